@@ -1,0 +1,24 @@
+import type { IsoDate } from './calendar.ts';
+import { DAY_MS } from './duration.ts';
+
+export function isIsoDate(text: string): boolean {
+  const atMs = Date.parse(text);
+  return (
+    /^[1-9]\d{3}-\d\d-\d\d$/.test(text) &&
+    !Number.isNaN(atMs) &&
+    new Date(atMs).toISOString().startsWith(text)
+  );
+}
+
+export function addDays(date: IsoDate, days: number): IsoDate {
+  return new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
+}
+
+export function daysBetween(from: IsoDate, to: IsoDate): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
+/** Monday is 0 and Sunday 6. */
+export function weekdayOf(date: IsoDate): number {
+  return (new Date(date).getUTCDay() + 6) % 7;
+}

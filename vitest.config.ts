@@ -1,0 +1,28 @@
+import { defineConfig } from 'vitest/config';
+
+const api = { include: ['apps/api/src/**/*.test.ts'], testTimeout: 60_000, hookTimeout: 60_000 };
+
+export default defineConfig({
+  test: {
+    projects: [
+      { test: { name: 'rules', include: ['packages/*/src/**/*.test.ts'], testTimeout: 30_000 } },
+      {
+        test: {
+          ...api,
+          name: 'pglite',
+          // Races and several processes need a real server.
+          exclude: ['**/*.postgres.test.ts'],
+          globalSetup: 'apps/api/src/testing/pglite-template.ts',
+        },
+      },
+      {
+        test: {
+          ...api,
+          name: 'postgres',
+          exclude: ['**/*.embedded.test.ts'],
+          globalSetup: 'apps/api/src/testing/postgres-template.ts',
+        },
+      },
+    ],
+  },
+});
