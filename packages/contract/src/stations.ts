@@ -1,0 +1,31 @@
+import { LANGUAGES } from '@salon/domain/profile';
+import * as v from 'valibot';
+import { endpoint } from './endpoint.ts';
+import { text } from './fields.ts';
+
+export const STATION_QUERY_MAX_CHARACTERS = 80;
+
+export const Station = v.object({
+  name: v.string(),
+  /** Where it is, to tell stations of one name apart. */
+  area: v.string(),
+  lat: v.number(),
+  lon: v.number(),
+});
+export type Station = v.InferOutput<typeof Station>;
+
+export const searchStations = endpoint({
+  method: 'GET',
+  path: '/stations',
+  summary: 'Up to five stations by name. Call it on submit, never while someone types',
+  access: 'public',
+  query: v.object({
+    q: text(STATION_QUERY_MAX_CHARACTERS, 1),
+    language: v.optional(v.picklist(LANGUAGES), 'en'),
+  }),
+  reply: v.object({
+    stations: v.array(Station),
+    /** Must be shown with the results. */
+    attribution: v.string(),
+  }),
+});
