@@ -1,0 +1,36 @@
+import { normaliseVoucherCode } from '@salon/domain/voucher';
+import * as v from 'valibot';
+import { endpoint } from './endpoint.ts';
+import { Instant, Month } from './fields.ts';
+
+const VoucherParams = v.object({
+  code: v.pipe(v.string(), v.maxLength(100), v.transform(normaliseVoucherCode)),
+});
+
+export const Redemption = v.object({
+  code: v.string(),
+  prize: v.string(),
+  month: Month,
+  redeemedAt: Instant,
+});
+export type Redemption = v.InferOutput<typeof Redemption>;
+
+export const redeemVoucher = endpoint({
+  method: 'POST',
+  path: '/operator/vouchers/:code/redeem',
+  summary: 'Redeem a voucher, once',
+  access: 'operator',
+  idempotent: true,
+  params: VoucherParams,
+  reply: Redemption,
+});
+
+export const redeemVoucherAtCounter = endpoint({
+  method: 'POST',
+  path: '/counter/vouchers/:code/redeem',
+  summary: 'Redeem a voucher at a counter, once',
+  access: ['counter'],
+  idempotent: true,
+  params: VoucherParams,
+  reply: Redemption,
+});

@@ -1,0 +1,39 @@
+import { addMonths, type IsoMonth, instantAt, wallClock } from './calendar.ts';
+import { addDays } from './dates.ts';
+
+export interface Prize {
+  name: string;
+  count: number;
+}
+
+const ANNOUNCEMENT_MINUTE = 10 * 60;
+
+export function monthEndsAtMs(month: IsoMonth, timeZone: string): number {
+  return instantAt(`${addMonths(month, 1)}-01`, 0, timeZone);
+}
+
+/** Entrants hear of a draw at the first 10:00 from when it was held. */
+export function announcementAtMs(drawnAtMs: number, timeZone: string): number {
+  const { date } = wallClock(drawnAtMs, timeZone);
+  const todayMs = instantAt(date, ANNOUNCEMENT_MINUTE, timeZone);
+  return todayMs >= drawnAtMs ? todayMs : instantAt(addDays(date, 1), ANNOUNCEMENT_MINUTE, timeZone);
+}
+
+export function prizeCount(prizes: readonly Prize[]): number {
+  return prizes.reduce((total, prize) => total + prize.count, 0);
+}
+
+/** Prizes go out in the order listed: each takes a run of places, counted from 1. */
+export function prizePlaces(prizes: readonly Prize[]): { name: string; first: number; last: number }[] {
+  let last = 0;
+  return prizes.map(({ name, count }) => {
+    const first = last + 1;
+    last += count;
+    return { name, first, last };
+  });
+}
+
+/** A result opens once its month is drawn and the customer has a stamp in a later month, whichever came first. */
+export function revealedAtMs(drawnAtMs: number | null, laterStampAtMs: number | null): number | null {
+  return drawnAtMs === null || laterStampAtMs === null ? null : Math.max(drawnAtMs, laterStampAtMs);
+}
