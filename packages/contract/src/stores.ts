@@ -1,0 +1,59 @@
+import { DAY_MINUTES } from '@salon/domain/opening-hours';
+import * as v from 'valibot';
+import { endpoint } from './endpoint.ts';
+import { Day, Instant, StoreCode, wholeNumber } from './fields.ts';
+
+const MAX_PERIODS_A_DAY = 12;
+
+const Period = v.pipe(
+  v.object({ opens: wholeNumber(0, DAY_MINUTES - 1), closes: wholeNumber(1, 2 * DAY_MINUTES) }),
+  v.check(
+    ({ opens, closes }) => closes > opens && closes - opens <= DAY_MINUTES,
+    'A period closes within 24 hours after it opens',
+  ),
+  v.description('Minutes after midnight. `closes` is past 1440 for hours that run into the next day'),
+);
+
+const Periods = v.pipe(
+  v.array(Period),
+  v.maxLength(MAX_PERIODS_A_DAY),
+  v.checkItems(
+    ({ opens }, index, periods) => opens > (periods[index - 1]?.closes ?? -1),
+    'Periods are in order, with a gap between them',
+  ),
+);
+
+export const OpeningHours = v.object({
+  weekly: v.pipe(
+    v.array(v.nullable(Periods)),
+    v.length(7),
+    v.description('From Monday. No periods means closed, and null that the hours are not listed'),
+  ),
+  special: v.record(Day, Periods),
+});
+
+const ZoneClock = v.object({
+  offsetMinutes: v.number(),
+  nextChange: v.nullable(v.object({ at: Instant, offsetMinutes: v.number() })),
+});
+
+export const Store = v.object({
+  code: StoreCode,
+  name: v.string(),
+  address: v.string(),
+  lat: v.number(),
+  lon: v.number(),
+  timeZone: v.string(),
+  seats: v.nullable(v.number()),
+  hours: OpeningHours,
+  clock: ZoneClock,
+});
+export type Store = v.InferOutput<typeof Store>;
+
+export const listStores = endpoint({
+  method: 'GET',
+  path: '/stores',
+  summary: 'Every active store, in the order of their codes',
+  access: 'public',
+  reply: v.object({ stores: v.array(Store) }),
+});

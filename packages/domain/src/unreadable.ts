@@ -1,0 +1,40 @@
+/** Why a typed value cannot be read, each with its English explanation. The console words them in other languages. */
+export const UNREADABLE_CAUSES = {
+  empty: 'needs a value',
+  too_long: 'is too long',
+  text_damaged: 'holds characters that cannot be read. Save the file as "CSV UTF-8" or xlsx',
+  code_invalid: 'is not a store code, which is 1 to 32 of A-Z and 0-9',
+  code_repeated: 'is already on an earlier row, with other values',
+  store_unknown: 'is not the code of any store. Import the stores first',
+  latitude_invalid: 'is not a latitude from -90 to 90',
+  longitude_invalid: 'is not a longitude from -180 to 180',
+  time_zone_invalid: 'is not an IANA time zone, such as Asia/Tokyo',
+  seats_invalid: 'is not a whole number from 1 to 99',
+  yes_no_invalid: 'is neither yes nor no',
+  count_invalid: 'is not a whole number from 0 to 999',
+  hours_invalid: 'is not opening hours. Write 10:00-20:00, or X for closed',
+  hours_ambiguous: 'could end in the afternoon or the next morning. Write 09:00-17:00 or 09:00-05:00',
+  special_hours_invalid: 'is not special hours. Write 2027-01-01: X, 2027-01-02: 10:00-17:00',
+  date_invalid: 'is not a date and time that exists. Write it like 2027-01-05 10:30',
+  date_ambiguous: 'is ambiguous: the day could come first, or the month. Write it like 2027-01-05 10:30',
+  time_missing: 'has no time of day. Write it like 2027-01-05 10:30',
+  time_skipped: "never showed on the store's clocks, which went forward then. Add its offset, such as -05:00",
+} as const;
+
+export type UnreadableCause = keyof typeof UNREADABLE_CAUSES;
+
+const QUOTED_UNITS = 60;
+
+/** A value that a person typed and that has no one meaning. */
+export class Unreadable extends Error {
+  readonly reason: UnreadableCause;
+  readonly value: string;
+
+  constructor(reason: UnreadableCause, value: string) {
+    const quoted = value.length > QUOTED_UNITS ? `${value.slice(0, QUOTED_UNITS)}…` : value;
+    super(`${quoted ? JSON.stringify(quoted) : 'It'} ${UNREADABLE_CAUSES[reason]}.`);
+    this.name = 'Unreadable';
+    this.reason = reason;
+    this.value = quoted;
+  }
+}
