@@ -32,6 +32,19 @@ export function instantAt(date: IsoDate, minuteOfDay: number, timeZone: string):
     .toZonedDateTime(timeZone).epochMilliseconds;
 }
 
+/** One zone's wall clock, for rules that also run on a phone, which builds its own without Temporal. */
+export interface LocalCalendar {
+  dateAt(atMs: number): IsoDate;
+  instantAt(date: IsoDate, minuteOfDay: number): number;
+}
+
+export function calendarOf(timeZone: string): LocalCalendar {
+  return {
+    dateAt: (atMs) => localDate(atMs, timeZone),
+    instantAt: (date, minuteOfDay) => instantAt(date, minuteOfDay, timeZone),
+  };
+}
+
 export function addMonths(month: IsoMonth, months: number): IsoMonth {
   return Temporal.PlainYearMonth.from(month).add({ months }).toString();
 }
