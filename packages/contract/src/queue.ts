@@ -6,29 +6,15 @@ import { endpoint } from './endpoint.ts';
 import { Id, Instant, StoreCode, StoreParams, wholeNumber } from './fields.ts';
 
 export const WaitMinutes = v.object({ low: v.number(), high: v.number() });
-const Closed = v.nullable(v.picklist(CLOSED_REASONS));
 const State = v.picklist(TICKET_STATES);
 
-const LineSummary = v.object({
+const PublicLine = v.object({
   storeCode: StoreCode,
+  storeName: v.string(),
   /** For someone who joins now. Null without word from a counter. */
   wait: v.nullable(WaitMinutes),
   /** Why check-in is closed, or null while it is open. */
-  closed: Closed,
-});
-export type LineSummary = v.InferOutput<typeof LineSummary>;
-
-export const getLines = endpoint({
-  method: 'GET',
-  path: '/lines',
-  summary: 'The wait in minutes, and whether check-in is open, at each store with a counter',
-  access: 'public',
-  reply: v.object({ lines: v.array(LineSummary) }),
-});
-
-const PublicLine = v.object({
-  ...LineSummary.entries,
-  storeName: v.string(),
+  closed: v.nullable(v.picklist(CLOSED_REASONS)),
   /** Rises with each change, so that a late reply can be told from a newer one. */
   version: v.number(),
   /** Rises each time that the numbers start again. */
