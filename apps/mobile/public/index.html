@@ -1,0 +1,27 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="#ECEDEF" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#121316" media="(prefers-color-scheme: dark)" />
+    <title>Salon</title>
+    <style>
+      html, body, #root { height: 100%; }
+      body {
+        margin: 0;
+        overflow: hidden;
+        background: light-dark(#ecedef, #121316);
+        font-family: -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif;
+        -webkit-tap-highlight-color: transparent;
+      }
+      #root { display: flex; }
+      :focus-visible { outline: 2px solid light-dark(#c2085e, #ff6fae); outline-offset: -2px; }
+    </style>
+  </head>
+  <body>
+    <noscript>This app needs JavaScript. このアプリにはJavaScriptが必要です。</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,15 @@
+// The complete web app, in dist/. Arguments go to `expo export`.
+import { copyFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { APP_DIR, expoExport, resolve } from './expo.mjs';
+
+const dist = join(APP_DIR, 'dist');
+
+// The web app always talks to the server that serves it.
+expoExport(['--platform', 'web', '--output-dir', dist, ...process.argv.slice(2)], {
+  EXPO_PUBLIC_API_URL: '',
+});
+
+// These libraries fetch a file of their own at run time, by default from a CDN.
+for (const file of ['zxing-wasm/reader/zxing_reader.wasm', 'maplibre-gl/dist/maplibre-gl-worker.mjs'])
+  copyFileSync(resolve(file), join(dist, basename(file)));

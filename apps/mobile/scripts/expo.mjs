@@ -1,0 +1,15 @@
+import { execFileSync } from 'node:child_process';
+import { createRequire } from 'node:module';
+import { fileURLToPath } from 'node:url';
+
+export const APP_DIR = fileURLToPath(new URL('..', import.meta.url));
+export const resolve = createRequire(import.meta.url).resolve;
+
+/** Runs `expo export`, with no call to Expo's servers. */
+export function expoExport(args, env = {}) {
+  execFileSync(process.execPath, [resolve('expo/bin/cli'), 'export', ...args], {
+    cwd: APP_DIR,
+    stdio: 'inherit',
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1', ...env },
+  });
+}

@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+import { useClockSync } from '../../data/service';
+
+/** What runs for as long as the app is open, one line a feature. All of it loads with the first screen. */
+export function StartUp(): ReactNode {
+  useClockSync();
+  return null;
+}

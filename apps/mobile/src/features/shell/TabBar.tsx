@@ -1,0 +1,75 @@
+import type { Tabs } from 'expo-router/js-tabs';
+import ChartColumn from 'lucide-react-native/icons/chart-no-axes-column';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Scissors from 'lucide-react-native/icons/scissors';
+import Stamp from 'lucide-react-native/icons/stamp';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { commonStrings } from '../../strings/common';
+import { useStrings } from '../../strings/translate';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+import { COLUMN_WIDTH, SPACE, useColors } from '../../ui/theme';
+
+export const TABS = [
+  { route: 'index', label: 'tabChart', icon: Scissors },
+  { route: 'forecast', label: 'tabForecast', icon: ChartColumn },
+  { route: 'survey', label: 'tabSurvey', icon: Stamp },
+  { route: 'map', label: 'tabMap', icon: MapPin },
+  { route: 'me', label: 'tabMe', icon: UserRound },
+] as const;
+
+type Props = Parameters<NonNullable<ComponentProps<typeof Tabs>['tabBar']>>[0];
+
+export function TabBar({ state, navigation, insets }: Props): ReactNode {
+  const t = useStrings(commonStrings);
+  const colors = useColors();
+  return (
+    <View
+      role="navigation"
+      style={[
+        styles.bar,
+        { backgroundColor: colors.paper, borderColor: colors.rule, paddingBottom: insets.bottom },
+      ]}
+    >
+      <View role="tablist" style={styles.tabs}>
+        {TABS.map(({ route, label, icon }) => {
+          const selected = state.routes[state.index]?.name === route;
+          const color = selected ? 'accent' : 'inkSoft';
+          return (
+            <Touchable
+              key={route}
+              role="tab"
+              aria-label={t(label)}
+              aria-selected={selected}
+              onPress={() =>
+                navigation.navigate(route, state.routes.find(({ name }) => name === route)?.params)
+              }
+              style={[styles.tab, { borderColor: selected ? colors.accent : 'transparent' }]}
+            >
+              <Icon icon={icon} size={22} color={color} />
+              <Text
+                variant="caption"
+                color={color}
+                bold={selected}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.3}
+              >
+                {t(label)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: 1, alignItems: 'center' },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: COLUMN_WIDTH, marginTop: -1 },
+  tab: { flex: 1, alignItems: 'center', gap: 2, borderTopWidth: 3, paddingTop: 6, paddingBottom: SPACE.s },
+});

@@ -1,0 +1,19 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { useColors } from '../../ui/theme';
+import { TABS, TabBar } from './TabBar';
+
+export function TabsLayout(): ReactNode {
+  const colors = useColors();
+  return (
+    <Tabs
+      backBehavior="history"
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.ground } }}
+    >
+      {TABS.map(({ route }) => (
+        <Tabs.Screen key={route} name={route} />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,128 @@
+import type { ColorName } from '@salon/domain/palette';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type Glyph, Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { RADIUS, SPACE, TOUCH, useColors } from './theme';
+
+const KINDS = {
+  primary: { fill: 'accent', line: 'accent', text: 'onAccent' },
+  secondary: { fill: 'paper', line: 'edge', text: 'ink' },
+  danger: { fill: 'paper', line: 'danger', text: 'danger' },
+  plain: { fill: null, line: null, text: 'ink' },
+} as const;
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  /** A screen has one `primary`. */
+  kind?: keyof typeof KINDS;
+  icon?: Glyph;
+  compact?: boolean;
+  disabled?: boolean;
+  /** Shows a spinner, and ignores presses. */
+  busy?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  kind = 'secondary',
+  icon,
+  compact,
+  disabled,
+  busy,
+  style,
+}: Props): ReactNode {
+  const colors = useColors();
+  const { fill, line, text } = KINDS[kind];
+  return (
+    <Touchable
+      role="button"
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        compact && styles.compact,
+        {
+          backgroundColor: fill ? colors[fill] : undefined,
+          borderColor: line ? colors[line] : 'transparent',
+        },
+        style,
+      ]}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors[text]} />
+      ) : (
+        icon && <Icon icon={icon} color={text} />
+      )}
+      <Text variant={compact ? 'small' : 'body'} bold center color={text} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface IconButtonProps {
+  label: string;
+  icon: Glyph;
+  onPress: () => void;
+  color?: ColorName;
+  outlined?: boolean;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function IconButton({
+  label,
+  icon,
+  onPress,
+  color,
+  outlined,
+  disabled,
+  style,
+}: IconButtonProps): ReactNode {
+  const colors = useColors();
+  return (
+    <Touchable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[
+        styles.icon,
+        outlined && { borderWidth: 1, borderColor: colors.edge, backgroundColor: colors.paper },
+        style,
+      ]}
+    >
+      <Icon icon={icon} size={22} color={color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.s,
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.s,
+    borderRadius: RADIUS,
+    borderWidth: 1,
+  },
+  compact: { minHeight: TOUCH, paddingHorizontal: SPACE.m },
+  label: { flexShrink: 1 },
+  icon: {
+    minWidth: TOUCH,
+    minHeight: TOUCH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS,
+  },
+});

@@ -1,0 +1,23 @@
+import type { ColorName } from '@salon/domain/palette';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useColors } from './theme';
+
+/** Import each from `lucide-react-native/icons/NAME`: the package's index would bundle them all. */
+export type Glyph = LucideIcon;
+
+interface Props {
+  icon: Glyph;
+  size?: number;
+  color?: ColorName;
+}
+
+export function Icon({ icon: Drawing, size = 20, color = 'ink' }: Props): ReactNode {
+  const colors = useColors();
+  return (
+    <View aria-hidden>
+      <Drawing size={size} color={colors[color]} strokeWidth={2} />
+    </View>
+  );
+}

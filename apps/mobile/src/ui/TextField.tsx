@@ -1,0 +1,39 @@
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Field, type FieldProps, useFieldBox } from './Field';
+import { MONO, SPACE, TYPE, useColors } from './theme';
+
+interface Props extends FieldProps, Omit<TextInputProps, 'style'> {
+  /** For codes and numbers. */
+  mono?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({ label, hint, error, aside, style, mono, ...input }: Props): ReactNode {
+  const colors = useColors();
+  const box = useFieldBox(error);
+  return (
+    <Field {...{ label, hint, error, aside, style }}>
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        placeholderTextColor={colors.inkSoft}
+        selectionColor={colors.accent}
+        {...input}
+        style={[
+          box,
+          styles.input,
+          { color: colors.ink },
+          mono && styles.mono,
+          input.multiline && styles.tall,
+        ]}
+      />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { fontSize: TYPE.body.fontSize, paddingHorizontal: SPACE.m, paddingVertical: SPACE.m },
+  mono: { fontFamily: MONO },
+  tall: { minHeight: 96, textAlignVertical: 'top' },
+});
