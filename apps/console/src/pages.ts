@@ -1,0 +1,32 @@
+import type { LucideIcon } from 'lucide-react';
+import * as icons from 'lucide-react';
+import type { ComponentType } from 'react';
+import type { menuStrings } from './strings/menu.ts';
+
+export interface PageRoute {
+  /** Below `/console/`, with `:name` for a parameter. */
+  path: string;
+  load: () => Promise<{ default: ComponentType }>;
+}
+
+export interface OperatorPage extends PageRoute {
+  adminOnly?: true;
+  menu?: [label: keyof typeof menuStrings, icon: LucideIcon];
+}
+
+/** Pages inside the signed-in frame, in the menu's order. An operator starts on the first that is theirs. */
+// biome-ignore format: one line a page
+export const OPERATOR_PAGES: OperatorPage[] = [
+  // stores
+
+  // queue
+
+  // draws
+
+  { path: 'audit', menu: ['audit', icons.ScrollText], adminOnly: true, load: () => import('./features/frame/NotFound.tsx') },
+];
+
+/** Pages with no frame and no operator's sign-in. */
+// biome-ignore format: one line a page
+export const STANDALONE_PAGES: PageRoute[] = [
+];

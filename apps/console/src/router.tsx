@@ -1,0 +1,32 @@
+import type { ComponentType } from 'react';
+import { createBrowserRouter, type RouteObject } from 'react-router';
+import NotFound from './features/frame/NotFound.tsx';
+import { PageCrashed } from './features/frame/PageCrashed.tsx';
+import { OPERATOR_PAGES, type PageRoute, STANDALONE_PAGES } from './pages.ts';
+import { Loading } from './ui/states.tsx';
+
+function lazily(load: PageRoute['load']): () => Promise<{ Component: ComponentType }> {
+  return async () => ({ Component: (await load()).default });
+}
+
+function routeOf(page: PageRoute): RouteObject {
+  return { path: page.path, handle: page, lazy: lazily(page.load), ErrorBoundary: PageCrashed };
+}
+
+export const router = createBrowserRouter(
+  [
+    {
+      HydrateFallback: Loading,
+      ErrorBoundary: PageCrashed,
+      children: [
+        ...STANDALONE_PAGES.map(routeOf),
+        {
+          path: '/',
+          lazy: lazily(() => import('./features/frame/SignedIn.tsx')),
+          children: [...OPERATOR_PAGES.map(routeOf), { path: '*', Component: NotFound }],
+        },
+      ],
+    },
+  ],
+  { basename: '/console' },
+);

@@ -1,0 +1,24 @@
+import { defineStrings } from './define.ts';
+
+export const commonStrings = defineStrings({
+  console: { en: 'Operator console', ja: '運営コンソール' },
+  loading: { en: 'Loading', ja: '読み込み中' },
+  retry: { en: 'Try again', ja: '再試行' },
+  cancel: { en: 'Cancel', ja: 'キャンセル' },
+  close: { en: 'Close', ja: '閉じる' },
+  save: { en: 'Save', ja: '保存' },
+  saved: { en: 'Saved', ja: '保存しました' },
+  search: { en: 'Search', ja: '検索' },
+  exportCsv: { en: 'Export CSV', ja: 'CSVを書き出す' },
+  language: { en: 'Language', ja: '言語' },
+  store: { en: 'Store', ja: '店舗' },
+  storeSearchHint: { en: 'Name or code', ja: '店名またはコード' },
+  noStoreFound: { en: 'No store matches', ja: '該当する店舗はありません' },
+  previousPage: { en: 'Previous page', ja: '前のページ' },
+  nextPage: { en: 'Next page', ja: '次のページ' },
+  page: { en: (page: number) => `Page ${page}`, ja: (page: number) => `${page}ページ` },
+  rowRange: {
+    en: (first: number, last: number, total: number) => `${first}–${last} of ${total}`,
+    ja: (first: number, last: number, total: number) => `${total}件中 ${first}〜${last}件`,
+  },
+});

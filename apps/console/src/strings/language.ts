@@ -1,0 +1,37 @@
+import { LANGUAGES, type Language } from '@salon/domain/profile';
+import { useMemo, useSyncExternalStore } from 'react';
+import { type Strings, type StringTable, stringsIn } from './define.ts';
+
+const STORAGE_KEY = 'salon-console-language';
+const listeners = new Set<() => void>();
+
+let language: Language =
+  [localStorage.getItem(STORAGE_KEY), ...navigator.languages]
+    .map((tag) => LANGUAGES.find((known) => known === tag?.split('-')[0]))
+    .find(Boolean) ?? 'en';
+document.documentElement.lang = language;
+
+export function currentLanguage(): Language {
+  return language;
+}
+
+export function setLanguage(chosen: Language): void {
+  language = chosen;
+  document.documentElement.lang = chosen;
+  localStorage.setItem(STORAGE_KEY, chosen);
+  for (const listener of listeners) listener();
+}
+
+function subscribe(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export function useLanguage(): Language {
+  return useSyncExternalStore(subscribe, currentLanguage);
+}
+
+export function useStrings<T extends StringTable>(table: T): Strings<T> {
+  const chosen = useLanguage();
+  return useMemo(() => stringsIn(table, chosen), [table, chosen]);
+}

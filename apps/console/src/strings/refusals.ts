@@ -1,0 +1,46 @@
+import { type ErrorCode, Refusal, Unreachable } from '@salon/contract/errors';
+import type { Language } from '@salon/domain/profile';
+import { defineStrings } from './define.ts';
+
+type Reason = ErrorCode | 'unreachable';
+
+export const refusalStrings: Partial<Record<Reason, Record<Language, string>>> = defineStrings({
+  unreachable: {
+    en: 'The server could not be reached. Check the connection and try again.',
+    ja: 'サーバーに接続できません。接続を確認して、もう一度お試しください。',
+  },
+  invalid_request: {
+    en: 'Something entered is not valid. Check it and try again.',
+    ja: '入力内容に誤りがあります。確認して、もう一度お試しください。',
+  },
+  import_invalid: { en: 'This file could not be imported.', ja: 'このファイルは取り込めませんでした。' },
+  unauthenticated: { en: 'You are signed out. Sign in again.', ja: 'もう一度サインインしてください。' },
+  forbidden: { en: 'Your role does not allow this.', ja: 'この操作を行う権限がありません。' },
+  not_found: { en: 'That was not found.', ja: '見つかりませんでした。' },
+  store_unknown: { en: 'There is no such store.', ja: '該当する店舗はありません。' },
+  month_not_over: { en: 'The month is not over yet.', ja: 'この月はまだ終わっていません。' },
+  no_prizes: { en: 'Set at least one prize first.', ja: '先に賞品を設定してください。' },
+  voucher_already_redeemed: { en: 'This voucher was already redeemed.', ja: 'この引換券は使用済みです。' },
+  voucher_expired: { en: 'This voucher has expired.', ja: 'この引換券は有効期限を過ぎています。' },
+  conflict: {
+    en: 'Someone else changed this first. Reload to see their change.',
+    ja: 'ほかの人が先に変更しました。再読み込みして確認してください。',
+  },
+  too_large: { en: 'That is too large.', ja: 'サイズが大きすぎます。' },
+  rate_limited: {
+    en: 'Too many tries. Wait a little, then try again.',
+    ja: '回数が多すぎます。しばらく待ってからお試しください。',
+  },
+  unavailable: {
+    en: 'This is unavailable just now. Try again later.',
+    ja: '現在利用できません。しばらくしてからお試しください。',
+  },
+});
+
+const FALLBACK = { en: 'Something went wrong. Try again.', ja: '問題が発生しました。もう一度お試しください。' };
+
+/** Words a failed call from its code. */
+export function describeError(error: unknown, language: Language): string {
+  const reason = error instanceof Refusal ? error.code : error instanceof Unreachable ? 'unreachable' : 'internal';
+  return (refusalStrings[reason] ?? FALLBACK)[language];
+}

@@ -1,0 +1,40 @@
+import { Button, Group, Modal, type ModalProps, Stack } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { commonStrings } from '../strings/common.ts';
+import { useStrings } from '../strings/language.ts';
+
+/** A modal that is open while it is rendered. A stray tap outside loses nothing typed in it. */
+export function Dialog(props: Omit<ModalProps, 'opened'> & { title: string }): ReactNode {
+  const t = useStrings(commonStrings);
+  return <Modal opened centered closeOnClickOutside={false} closeButtonProps={{ 'aria-label': t.close }} {...props} />;
+}
+
+interface ConfirmProps {
+  title: string;
+  /** The button that goes ahead, named for what it does. */
+  action: string;
+  danger?: boolean;
+  busy?: boolean;
+  onConfirm: () => void;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function Confirm({ title, action, danger, busy, onConfirm, onClose, children }: ConfirmProps): ReactNode {
+  const t = useStrings(commonStrings);
+  return (
+    <Dialog title={title} onClose={onClose}>
+      <Stack>
+        {children}
+        <Group justify="end" gap="xs">
+          <Button variant="default" onClick={onClose} data-autofocus>
+            {t.cancel}
+          </Button>
+          <Button color={danger ? 'danger' : undefined} loading={busy} onClick={onConfirm}>
+            {action}
+          </Button>
+        </Group>
+      </Stack>
+    </Dialog>
+  );
+}

@@ -1,0 +1,67 @@
+/* What Mantine takes from its grey scales, redirected to the palette. `html` outranks its per-scheme rules. */
+
+body {
+  background: var(--salon-ground);
+}
+
+html .mantine-Paper-root {
+  --paper-border-color: var(--salon-rule);
+}
+
+html .mantine-Input-wrapper[data-variant="default"]:not([data-error]) {
+  --input-bd: var(--salon-edge);
+  --input-bg: var(--salon-paper);
+}
+
+html :is(.mantine-Popover-dropdown, .mantine-Menu-dropdown, .mantine-Notification-root) {
+  background: var(--salon-paper);
+  border: 1px solid var(--salon-edge);
+}
+
+html .mantine-Notification-description {
+  color: var(--salon-ink);
+}
+
+html :is(.mantine-Checkbox-input, .mantine-Radio-radio):not(:checked) {
+  border-color: var(--salon-edge);
+}
+
+html .mantine-Modal-title {
+  font-size: var(--mantine-font-size-lg);
+  font-weight: 800;
+}
+
+html .mantine-Table-table {
+  --table-border-color: var(--salon-rule);
+  --table-hover-color: var(--salon-ground);
+}
+
+html .mantine-Table-tbody .mantine-Table-tr {
+  border-bottom-style: dashed;
+}
+
+html .mantine-Table-thead .mantine-Table-th,
+.section-label {
+  color: var(--salon-inkSoft);
+  font-family: var(--mantine-font-family-monospace);
+  font-size: var(--mantine-font-size-xs);
+  font-weight: 600;
+  white-space: nowrap;
+}
+
+/* On a tablet, whatever can be tapped fits a thumb. */
+@media (pointer: coarse) {
+  html
+    :is(
+      .mantine-Button-root,
+      .mantine-ActionIcon-root,
+      .mantine-CloseButton-root,
+      .mantine-Pagination-control,
+      .mantine-Input-input,
+      .mantine-Tabs-tab,
+      [role="option"]
+    ) {
+    min-width: 44px;
+    min-height: 44px;
+  }
+}
