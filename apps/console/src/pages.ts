@@ -23,7 +23,7 @@ export const OPERATOR_PAGES: OperatorPage[] = [
 
   // draws
 
-  { path: 'audit', menu: ['audit', icons.ScrollText], adminOnly: true, load: () => import('./features/frame/NotFound.tsx') },
+  { path: 'operators', menu: ['operators', icons.Users], adminOnly: true, load: () => import('./features/operators/OperatorsPage.tsx') },
 ];
 
 /** Pages with no frame and no operator's sign-in. */

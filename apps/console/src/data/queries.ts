@@ -25,6 +25,8 @@ interface ReadOptions {
   enabled?: boolean;
   refetchInterval?: number;
   staleTime?: number;
+  refetchOnWindowFocus?: boolean;
+  refetchOnReconnect?: boolean;
   /** Keeps the last reply on screen while another page or search loads. */
   keepPrevious?: boolean;
 }

@@ -10,7 +10,9 @@ export type Strings<T extends StringTable> = {
 };
 
 /** A feature's texts, each in every language. */
-export function defineStrings<T extends StringTable>(table: T & { [K in keyof T]: { ja: Strings<T>[K] } }): T {
+export function defineStrings<T extends StringTable>(
+  table: T & { [K in keyof T]: { ja: Strings<T>[K] } },
+): T {
   return table;
 }
 

@@ -37,10 +37,14 @@ export const refusalStrings: Partial<Record<Reason, Record<Language, string>>> =
   },
 });
 
-const FALLBACK = { en: 'Something went wrong. Try again.', ja: '問題が発生しました。もう一度お試しください。' };
+const FALLBACK = {
+  en: 'Something went wrong. Try again.',
+  ja: '問題が発生しました。もう一度お試しください。',
+};
 
 /** Words a failed call from its code. */
 export function describeError(error: unknown, language: Language): string {
-  const reason = error instanceof Refusal ? error.code : error instanceof Unreachable ? 'unreachable' : 'internal';
+  const reason =
+    error instanceof Refusal ? error.code : error instanceof Unreachable ? 'unreachable' : 'internal';
   return (refusalStrings[reason] ?? FALLBACK)[language];
 }

@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
 
-const tables = Object.values(import.meta.glob(['./*.ts', '!./*.test.ts', '!./language.ts', '!./format.ts'], { eager: true }))
+const tables = Object.values(
+  import.meta.glob(['./*.ts', '!./*.test.ts', '!./language.ts', '!./format.ts'], { eager: true }),
+)
   .flatMap((file) => Object.entries(file))
   .filter(([name]) => name.endsWith('Strings'));
 

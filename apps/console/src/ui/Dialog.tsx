@@ -6,7 +6,15 @@ import { useStrings } from '../strings/language.ts';
 /** A modal that is open while it is rendered. A stray tap outside loses nothing typed in it. */
 export function Dialog(props: Omit<ModalProps, 'opened'> & { title: string }): ReactNode {
   const t = useStrings(commonStrings);
-  return <Modal opened centered closeOnClickOutside={false} closeButtonProps={{ 'aria-label': t.close }} {...props} />;
+  return (
+    <Modal
+      opened
+      centered
+      closeOnClickOutside={false}
+      closeButtonProps={{ 'aria-label': t.close }}
+      {...props}
+    />
+  );
 }
 
 interface ConfirmProps {
@@ -20,7 +28,15 @@ interface ConfirmProps {
   children: ReactNode;
 }
 
-export function Confirm({ title, action, danger, busy, onConfirm, onClose, children }: ConfirmProps): ReactNode {
+export function Confirm({
+  title,
+  action,
+  danger,
+  busy,
+  onConfirm,
+  onClose,
+  children,
+}: ConfirmProps): ReactNode {
   const t = useStrings(commonStrings);
   return (
     <Dialog title={title} onClose={onClose}>

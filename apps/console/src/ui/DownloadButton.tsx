@@ -26,7 +26,12 @@ export function DownloadButton({ fileName, fetchFile, label }: DownloadButtonPro
     onError: notifyError,
   });
   return (
-    <Button variant="default" leftSection={<Download size={16} />} loading={download.isPending} onClick={() => download.mutate()}>
+    <Button
+      variant="default"
+      leftSection={<Download size={16} />}
+      loading={download.isPending}
+      onClick={() => download.mutate()}
+    >
       {label ?? t.exportCsv}
     </Button>
   );

@@ -25,7 +25,7 @@ function Heading({ title, description, actions, order }: HeadingProps & { order:
 export function Page({ children, ...heading }: HeadingProps & { children?: ReactNode }): ReactNode {
   useDocumentTitle(`${heading.title} · ${useStrings(commonStrings).console}`);
   return (
-    <Stack maw={1200} mx="auto">
+    <Stack w="100%" maw={1200} mx="auto">
       <Heading order={1} {...heading} />
       {children}
     </Stack>
@@ -33,7 +33,11 @@ export function Page({ children, ...heading }: HeadingProps & { children?: React
 }
 
 /** A sheet of paper on the ground, for one section of a page. */
-export function Slip({ children, title, ...heading }: Partial<HeadingProps> & { children: ReactNode }): ReactNode {
+export function Slip({
+  children,
+  title,
+  ...heading
+}: Partial<HeadingProps> & { children: ReactNode }): ReactNode {
   return (
     <Paper p="md">
       <Stack>

@@ -41,7 +41,14 @@ function HeaderCell<Row>({ header, numeric, sort }: Column<Row>): ReactNode {
   );
 }
 
-export function PagedTable<Row>({ label, columns, rows, rowKey, empty, paging }: PagedTableProps<Row>): ReactNode {
+export function PagedTable<Row>({
+  label,
+  columns,
+  rows,
+  rowKey,
+  empty,
+  paging,
+}: PagedTableProps<Row>): ReactNode {
   const [chosenPage, setPage] = useState(1);
   if (rows.length === 0) return empty;
   const page = Math.min(chosenPage, Math.ceil(rows.length / PAGE_SIZE));

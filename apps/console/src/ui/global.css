@@ -65,3 +65,23 @@ html .mantine-Table-thead .mantine-Table-th,
     min-height: 44px;
   }
 }
+
+.menu {
+  overflow-y: auto;
+}
+
+.menu [aria-current="page"] {
+  box-shadow: inset 3px 0 var(--salon-accent);
+  font-weight: 700;
+}
+
+/* A menu that has slid away takes no focus. */
+@media (width < 62em) {
+  .menu[data-open="false"] {
+    visibility: hidden;
+  }
+}
+
+.tear-line {
+  border-top: 1px dashed var(--salon-edge);
+}

@@ -7,5 +7,11 @@ import { Empty } from '../../ui/states.tsx';
 /** Mostly seen when a page's script cannot be fetched: offline, or after an upgrade replaced it. */
 export function PageCrashed(): ReactNode {
   const t = useStrings(frameStrings);
-  return <Empty title={t.crashed} hint={t.crashedHint} action={<Button onClick={() => location.reload()}>{t.reload}</Button>} />;
+  return (
+    <Empty
+      title={t.crashed}
+      hint={t.crashedHint}
+      action={<Button onClick={() => location.reload()}>{t.reload}</Button>}
+    />
+  );
 }

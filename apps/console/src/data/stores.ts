@@ -1,0 +1,27 @@
+import { listStores } from '@salon/contract/stores';
+import { MINUTE_MS } from '@salon/domain/duration';
+import { useMemo } from 'react';
+import { useRead } from './queries.ts';
+import { useOperator } from './session.ts';
+
+export interface StoreName {
+  code: string;
+  name: string;
+}
+
+interface MyStores {
+  /** Undefined until they have loaded. */
+  stores: StoreName[] | undefined;
+  error: Error | null;
+}
+
+/** The active stores that the operator works for: all of them, for an admin. */
+export function useMyStores(): MyStores {
+  const { role, storeCodes } = useOperator();
+  const { data, error } = useRead(listStores, {}, { staleTime: MINUTE_MS });
+  const stores = useMemo(
+    () => data?.stores.filter(({ code }) => role === 'admin' || storeCodes.includes(code)),
+    [data, role, storeCodes],
+  );
+  return { stores, error };
+}

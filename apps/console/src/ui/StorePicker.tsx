@@ -1,0 +1,74 @@
+import { type ComboboxItem, MultiSelect, type OptionsFilter, Select } from '@mantine/core';
+import { type ReactNode, useMemo } from 'react';
+import { useMyStores } from '../data/stores.ts';
+import { commonStrings } from '../strings/common.ts';
+import { useLanguage, useStrings } from '../strings/language.ts';
+import { describeError } from '../strings/refusals.ts';
+
+/** Drawing every store of a large chain would make the list slow to open; typing finds the rest. */
+const SHOWN_OPTIONS = 30;
+
+function folded(text: string): string {
+  return text.normalize('NFKC').toLowerCase();
+}
+
+const filter: OptionsFilter = ({ options, search }) => {
+  const words = folded(search).split(/\s+/);
+  return (options as ComboboxItem[])
+    .filter(({ label }) => words.every((word) => folded(label).includes(word)))
+    .slice(0, SHOWN_OPTIONS);
+};
+
+interface SharedProps {
+  label: string;
+  placeholder: string;
+  nothingFoundMessage: string;
+  data: ComboboxItem[];
+  error: ReactNode;
+  filter: OptionsFilter;
+  searchable: true;
+}
+
+interface PickerProps<Value, Chosen> {
+  value: Value;
+  onChange: (value: Chosen) => void;
+  label?: string;
+  error?: ReactNode;
+}
+
+function useSharedProps({ label, error }: { label?: string; error?: ReactNode }): SharedProps {
+  const t = useStrings(commonStrings);
+  const language = useLanguage();
+  const { stores, error: failure } = useMyStores();
+  return {
+    label: label ?? t.store,
+    placeholder: t.storeSearchHint,
+    nothingFoundMessage: stores ? t.noStoreFound : t.loading,
+    data: useMemo(
+      () => stores?.map(({ code, name }) => ({ value: code, label: `${code} ${name}` })) ?? [],
+      [stores],
+    ),
+    error: failure ? describeError(failure, language) : error,
+    filter,
+    searchable: true,
+  };
+}
+
+/** Chooses one of the operator's stores, by code. */
+export function StorePicker(props: PickerProps<string | null, string>): ReactNode {
+  return (
+    <Select
+      {...useSharedProps(props)}
+      w={320}
+      maw="100%"
+      value={props.value}
+      allowDeselect={false}
+      onChange={(code) => code && props.onChange(code)}
+      onFocus={(event) => event.currentTarget.select()}
+    />
+  );
+}
+
+export function StoresPicker(props: PickerProps<string[], string[]>): ReactNode {
+  return <MultiSelect {...useSharedProps(props)} value={props.value} onChange={props.onChange} />;
+}
