@@ -16,7 +16,8 @@ export const UNREADABLE_CAUSES = {
   hours_ambiguous: 'could end in the afternoon or the next morning. Write 09:00-17:00 or 09:00-05:00',
   special_hours_invalid: 'is not special hours. Write 2027-01-01: X, 2027-01-02: 10:00-17:00',
   date_invalid: 'is not a date and time that exists. Write it like 2027-01-05 10:30',
-  date_ambiguous: 'is ambiguous: the day could come first, or the month. Write it like 2027-01-05 10:30',
+  date_ambiguous:
+    'is ambiguous: its day, month and year could be in more than one order. Write it like 2027-01-05 10:30',
   time_missing: 'has no time of day. Write it like 2027-01-05 10:30',
   time_skipped: "never showed on the store's clocks, which went forward then. Add its offset, such as -05:00",
 } as const;

@@ -7,13 +7,13 @@ export interface ZoneClock {
   nextChange: { at: string; offsetMinutes: number } | null;
 }
 
-function offsetMsAt({ offsetMinutes, nextChange }: ZoneClock, atMs: number): number {
+function offsetMsOn({ offsetMinutes, nextChange }: ZoneClock, atMs: number): number {
   const changed = nextChange && atMs >= Date.parse(nextChange.at);
   return (changed ? nextChange.offsetMinutes : offsetMinutes) * MINUTE_MS;
 }
 
 export function readClock(clock: ZoneClock, atMs: number): WallClock {
-  const wallMs = atMs + offsetMsAt(clock, atMs);
+  const wallMs = atMs + offsetMsOn(clock, atMs);
   return {
     date: new Date(wallMs).toISOString().slice(0, 10),
     minuteOfDay: Math.floor((wallMs % DAY_MS) / MINUTE_MS),
@@ -24,7 +24,7 @@ export function readClock(clock: ZoneClock, atMs: number): WallClock {
 export function instantOnClock(clock: ZoneClock, date: IsoDate, minuteOfDay: number): number {
   const wallMs = Date.parse(date) + minuteOfDay * MINUTE_MS;
   const beforeChangeMs = wallMs - clock.offsetMinutes * MINUTE_MS;
-  const atMs = wallMs - offsetMsAt(clock, beforeChangeMs);
+  const atMs = wallMs - offsetMsOn(clock, beforeChangeMs);
   // A time that the change skips is reached at the change.
   return atMs < beforeChangeMs && clock.nextChange ? Math.max(atMs, Date.parse(clock.nextChange.at)) : atMs;
 }

@@ -1,0 +1,29 @@
+import { StoreCode } from '@salon/contract/fields';
+import { Unreadable, type UnreadableCause } from '@salon/domain/unreadable';
+import * as v from 'valibot';
+
+/** Full-width digits and letters, and the typographic minus, as their plain forms. */
+export function plain(text: string): string {
+  return text.normalize('NFKC').replace('−', '-').trim();
+}
+
+export function readCode(text: string): string {
+  const code = v.safeParse(StoreCode, plain(text));
+  if (!code.success) throw new Unreadable(text ? 'code_invalid' : 'empty', text);
+  return code.output;
+}
+
+/** Takes `3`, `3.0` and `3,00`, but not `3.000`, which is three thousand in some countries. */
+export function readWholeNumber(text: string, min: number, max: number, cause: UnreadableCause): number {
+  const digits = /^\d+$/.test(text) ? text : /^\+?(\d+)(?:[.,]00?)?$/.exec(plain(text))?.[1];
+  const value = Number(digits);
+  if (!(value >= min && value <= max)) throw new Unreadable(text ? cause : 'empty', text);
+  return value;
+}
+
+export function readDegrees(text: string, limit: number, cause: UnreadableCause): number {
+  const decimal = plain(text).replace(',', '.').replace(/ ?°$/, '');
+  const degrees = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i.test(decimal) ? Number(decimal) : Number.NaN;
+  if (!(Math.abs(degrees) <= limit)) throw new Unreadable(text ? cause : 'empty', text);
+  return degrees + 0;
+}

@@ -1,0 +1,98 @@
+import { once } from 'node:events';
+import { createReadStream } from 'node:fs';
+import { createRequire } from 'node:module';
+import { Worker } from 'node:worker_threads';
+import { Refusal } from '@salon/contract/errors';
+import { MAX_UNPACKED_BYTES } from '@salon/contract/imports';
+import { Unzip, UnzipInflate } from 'fflate';
+import { fileRefusal, megabytes, type RowBatch } from './sheet.ts';
+
+const WORKER_HEAP_MB = 1_024;
+const ROWS_A_BATCH = 250;
+
+// The library reads a workbook whole and at once. A thread keeps that off the server's event loop and bounds its memory.
+const WORKER_SOURCE = `
+  const { parentPort, workerData } = require('node:worker_threads');
+  const { once } = require('node:events');
+  require(workerData.library)(workerData.path).then(async (sheets) => {
+    const total = sheets.reduce((sum, { data }) => sum + data.length, 0);
+    let sent = 0;
+    for (const { sheet, data } of sheets)
+      for (let start = 0; start < data.length; start += ${ROWS_A_BATCH}) {
+        const rows = data.slice(start, start + ${ROWS_A_BATCH});
+        sent += rows.length;
+        parentPort.postMessage({ sheet: sheets.length > 1 ? sheet : null, rows, progress: sent / total });
+        await once(parentPort, 'message');
+      }
+    parentPort.postMessage(null);
+  });
+`;
+
+type Cell = string | number | boolean | Date | null;
+
+function cellText(cell: Cell): string {
+  if (!(cell instanceof Date)) return String(cell ?? '');
+  // A date cell is a fraction of a day with no zone, and 10:30 may be stored as 10:29:59.999.
+  return new Date(Math.round(cell.getTime() / 1_000) * 1_000).toJSON()?.slice(0, 19) ?? '';
+}
+
+function tooLarge(): Refusal {
+  return new Refusal(
+    'too_large',
+    `This workbook unpacks to more than ${megabytes(MAX_UNPACKED_BYTES)}. Save it as CSV instead.`,
+  );
+}
+
+/** Counts what really comes out, because a zip's stated sizes may be false. */
+async function refuseIfTooLarge(path: string): Promise<void> {
+  let unpackedBytes = 0;
+  let statedBytes = 0;
+  const unzip = new Unzip((entry) => {
+    statedBytes += entry.originalSize ?? 0;
+    entry.ondata = (error, chunk) => {
+      if (error) throw error;
+      unpackedBytes += chunk.length;
+    };
+    entry.start();
+  });
+  unzip.register(UnzipInflate);
+  for await (const chunk of createReadStream(path, { highWaterMark: 8_192 })) {
+    unzip.push(chunk);
+    if (Math.max(unpackedBytes, statedBytes) > MAX_UNPACKED_BYTES) throw tooLarge();
+  }
+}
+
+function refusalFor(error: unknown): Refusal {
+  if (error instanceof Refusal) return error;
+  if ((error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY') return tooLarge();
+  return fileRefusal(
+    'not_a_table',
+    'This file is damaged, or is not an xlsx workbook. Save it as CSV or xlsx.',
+  );
+}
+
+export async function* readXlsx(path: string): AsyncGenerator<RowBatch> {
+  const library = createRequire(import.meta.url).resolve('read-excel-file/node');
+  let worker: Worker | undefined;
+  try {
+    await refuseIfTooLarge(path);
+    worker = new Worker(WORKER_SOURCE, {
+      eval: true,
+      execArgv: [],
+      workerData: { library, path },
+      resourceLimits: { maxOldGenerationSizeMb: WORKER_HEAP_MB },
+    });
+    for (;;) {
+      const [batch] = (await once(worker, 'message')) as [
+        (Omit<RowBatch, 'rows'> & { rows: Cell[][] }) | null,
+      ];
+      if (!batch) return;
+      yield { ...batch, rows: batch.rows.map((row) => row.map(cellText)) };
+      worker.postMessage('next');
+    }
+  } catch (error) {
+    throw refusalFor(error);
+  } finally {
+    await worker?.terminate();
+  }
+}
