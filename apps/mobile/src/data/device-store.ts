@@ -1,4 +1,4 @@
-import { createStore, type Store } from 'tinybase/store';
+import { type Content, createStore, type Store } from 'tinybase/store';
 import { openStorage } from '../device/storage';
 
 export interface DeviceStore {
@@ -13,15 +13,10 @@ export interface DeviceStore {
 /** A TinyBase store that is kept on the device. */
 export function deviceStore(name: string): DeviceStore {
   const store = createStore();
-  let failure: unknown;
-  const storage = openStorage(name, store, (error) => {
-    failure = error;
-  });
+  const storage = openStorage(name);
 
-  async function attempt(step: () => Promise<unknown>): Promise<void> {
-    failure = undefined;
-    await step();
-    if (failure) throw new Error(`The device could not keep "${name}"`, { cause: failure });
+  function replaceContent(content: Content = [{}, {}]): void {
+    store.transaction(() => store.delTables().delValues().setContent(content));
   }
 
   let queue = Promise.resolve();
@@ -32,17 +27,17 @@ export function deviceStore(name: string): DeviceStore {
   }
 
   function reload(): Promise<void> {
-    return inTurn(() => attempt(storage.load)).catch(console.warn);
+    return inTurn(async () => replaceContent(await storage.read())).catch(console.warn);
   }
 
   async function editAndSave(edit: (store: Store) => unknown): Promise<void> {
-    await attempt(storage.load);
-    const [tables, values] = store.getContent();
+    const before = await storage.read();
+    replaceContent(before);
     try {
-      store.transaction(() => edit(store));
-      await attempt(storage.save);
+      edit(store);
+      await storage.write(store.getContent());
     } catch (error) {
-      store.transaction(() => store.delTables().delValues().setContent([tables, values]));
+      replaceContent(before);
       throw error;
     }
   }

@@ -1,23 +1,33 @@
 import { openDatabaseSync } from 'expo-sqlite';
-import { createExpoSqlitePersister } from 'tinybase/persisters/persister-expo-sqlite';
-import type { Store } from 'tinybase/store';
+import type { Content } from 'tinybase/store';
 
-/** Where one TinyBase store is kept. Failures go to `onError`, as TinyBase's persisters never reject. */
+/**
+ * Where one TinyBase store is kept. TinyBase's own persisters are not used: they swallow a failed save,
+ * and the one for SQLite reports an empty database as it does a damaged one.
+ */
 export interface Storage {
-  load: () => Promise<unknown>;
-  save: () => Promise<unknown>;
+  read: () => Promise<Content | undefined>;
+  write: (content: Content) => Promise<void>;
   /** Runs `work` while no other browser tab does. */
   exclusively: (work: () => Promise<void>) => Promise<void>;
   onChangeElsewhere: (listener: () => void) => void;
 }
 
 const database = openDatabaseSync('device.db');
+const created = database.execAsync(
+  'CREATE TABLE IF NOT EXISTS stores (name TEXT PRIMARY KEY, content TEXT NOT NULL)',
+);
 
-export function openStorage(name: string, store: Store, onError: (error: unknown) => void): Storage {
-  const persister = createExpoSqlitePersister(store, database, name, undefined, onError);
+export function openStorage(name: string): Storage {
   return {
-    load: () => persister.load(),
-    save: () => persister.save(),
+    async read() {
+      await created;
+      const [row] = await database.getAllAsync<{ content: string }>('SELECT content FROM stores WHERE name = ?', name);
+      return row && JSON.parse(row.content);
+    },
+    async write(content) {
+      await database.runAsync('INSERT OR REPLACE INTO stores VALUES (?, ?)', name, JSON.stringify(content));
+    },
     exclusively: (work) => work(),
     onChangeElsewhere: () => {},
   };
