@@ -1,0 +1,19 @@
+import * as v from 'valibot';
+import { InstantMs, RecordId, storedText } from './chart-fields.ts';
+import { CHILD_AGE_BANDS } from './profile.ts';
+
+export const NAME_CHARACTERS = 30;
+
+/** Someone whose cuts the phone's owner looks after. The record never leaves the device. */
+export const FamilyMemberSchema = v.object({
+  id: RecordId,
+  name: v.pipe(storedText(NAME_CHARACTERS), v.nonEmpty()),
+  /** Null for an adult. */
+  ageBand: v.nullable(v.picklist(CHILD_AGE_BANDS)),
+  lastCutAtMs: v.nullable(InstantMs),
+  cutIntervalDays: v.pipe(v.number(), v.integer(), v.minValue(14), v.maxValue(120)),
+  reminderOn: v.boolean(),
+  updatedAtMs: InstantMs,
+});
+
+export type FamilyMember = v.InferOutput<typeof FamilyMemberSchema>;
