@@ -10,7 +10,7 @@ const YEAR_9999_MS = 253_370_764_800_000;
 
 export const RecordId = v.pipe(v.string(), v.uuid());
 
-export const InstantMs = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(YEAR_9999_MS));
+export const InstantMs = v.pipe(v.number(), v.minValue(0), v.maxValue(YEAR_9999_MS));
 
 export function storedText(maxCharacters: number): v.GenericSchema<string> {
   return v.pipe(

@@ -1,11 +1,17 @@
 import { type Content, createStore, type Store } from 'tinybase/store';
+import * as v from 'valibot';
 import { openStorage } from '../device/storage';
+
+const Cells = v.record(v.string(), v.union([v.string(), v.number(), v.boolean(), v.null()]));
+const StoredContent = v.optional(v.tuple([v.record(v.string(), v.record(v.string(), Cells)), Cells]));
 
 export interface DeviceStore {
   /** For reading and listening. Writes go through `change`. */
   readonly store: Store;
   /** Settles after the first load, even a failed one. */
   readonly loaded: Promise<void>;
+  /** Whether the stored content cannot be loaded, or once could not and was set aside. */
+  isDamaged: () => boolean;
   /** Edits what is stored now, whichever tab wrote it. A failed save rejects, and the edit is undone. */
   change: (edit: (store: Store) => unknown) => Promise<void>;
 }
@@ -19,6 +25,14 @@ export function deviceStore(name: string): DeviceStore {
     store.transaction(() => store.delTables().delValues().setContent(content));
   }
 
+  let readable = false;
+  async function load(): Promise<unknown> {
+    const stored = await storage.read();
+    readable = v.is(StoredContent, stored);
+    replaceContent(readable ? (stored as Content | undefined) : undefined);
+    return stored;
+  }
+
   let queue = Promise.resolve();
   function inTurn(work: () => Promise<void>): Promise<void> {
     const done = queue.then(work);
@@ -27,12 +41,18 @@ export function deviceStore(name: string): DeviceStore {
   }
 
   function reload(): Promise<void> {
-    return inTurn(async () => replaceContent(await storage.read())).catch(console.warn);
+    return inTurn(async () => void (await load())).catch(console.warn);
   }
 
   async function editAndSave(edit: (store: Store) => unknown): Promise<void> {
-    const before = await storage.read();
-    replaceContent(before);
+    const stored = await load();
+    // TinyBase drops what it cannot read, and this save would overwrite it.
+    if (!readable) {
+      const setAsideAs = `${name}:damaged:${Date.now()}`;
+      await openStorage(setAsideAs).write(stored);
+      store.setValue('setAsideAs', setAsideAs);
+    }
+    const before = store.getContent();
     try {
       edit(store);
       await storage.write(store.getContent());
@@ -46,6 +66,7 @@ export function deviceStore(name: string): DeviceStore {
   return {
     store,
     loaded: reload(),
+    isDamaged: () => !readable || store.hasValue('setAsideAs'),
     change: (edit) => inTurn(() => storage.exclusively(() => editAndSave(edit))),
   };
 }

@@ -1,13 +1,12 @@
 import { openDatabaseSync } from 'expo-sqlite';
-import type { Content } from 'tinybase/store';
 
 /**
  * Where one TinyBase store is kept. TinyBase's own persisters are not used: they swallow a failed save,
  * and the one for SQLite reports an empty database as it does a damaged one.
  */
 export interface Storage {
-  read: () => Promise<Content | undefined>;
-  write: (content: Content) => Promise<void>;
+  read: () => Promise<unknown>;
+  write: (content: unknown) => Promise<void>;
   /** Runs `work` while no other browser tab does. */
   exclusively: (work: () => Promise<void>) => Promise<void>;
   onChangeElsewhere: (listener: () => void) => void;
@@ -22,8 +21,15 @@ export function openStorage(name: string): Storage {
   return {
     async read() {
       await created;
-      const [row] = await database.getAllAsync<{ content: string }>('SELECT content FROM stores WHERE name = ?', name);
-      return row && JSON.parse(row.content);
+      const [row] = await database.getAllAsync<{ content: string }>(
+        'SELECT content FROM stores WHERE name = ?',
+        name,
+      );
+      try {
+        return row && JSON.parse(row.content);
+      } catch {
+        return row?.content;
+      }
     },
     async write(content) {
       await database.runAsync('INSERT OR REPLACE INTO stores VALUES (?, ?)', name, JSON.stringify(content));

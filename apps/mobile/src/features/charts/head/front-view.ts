@@ -21,14 +21,17 @@ const BODY: Shape[] = [
     stroke: 'ink',
   },
   { d: 'M67 139a8 5.5 0 1 0 16 0a8 5.5 0 1 0-16 0M117 139a8 5.5 0 1 0 16 0a8 5.5 0 1 0-16 0', fill: 'blush' },
-  { d: 'M73 121Q81 129 89 121M111 121Q119 129 127 121M96 139Q100 142 104 139M88 151Q100 162 112 151', stroke: 'ink' },
+  {
+    d: 'M73 121Q81 129 89 121M111 121Q119 129 127 121M96 139Q100 142 104 139M88 151Q100 162 112 151',
+    stroke: 'ink',
+  },
   { d: 'M72 109Q80 105 88 108M112 108Q120 105 128 109', stroke: 'ink' },
 ];
 
 /** The hairline from the temple on the picture's right to the one on its left. */
 function fringeEdge(request: HeadRequest, templeY: number): string {
   const length = fullness(request, 'fringe');
-  const y = between(70, 109, length);
+  const y = between(73, 106, length);
   const { parting } = request.details;
   if (parting) {
     // The drawing faces us, so the customer's left is on its right.
@@ -48,30 +51,30 @@ export function frontView(request: HeadRequest): HeadDrawing {
   const sides = fullness(request, 'sides');
   const top = fullness(request, 'top');
   const back = fullness(request, 'back');
-  const out = between(46.5, 62, sides);
+  const out = between(47.5, 63, sides);
   const [left, right] = [100 - out, 100 + out];
   const endY = sideHairEndY(request);
-  const crownY = between(43, 20, top);
+  const crownY = between(43, 27, top);
   const widestY = Math.min(endY - 2, 96);
   const templeY = Math.min(endY - 4, 104);
   const burnY = sideburnEndY(request);
-  const napeY = between(128, 190, back);
-  const napeOut = between(36, 50, back);
+  const napeY = between(140, 190, (back - 0.45) / 0.5);
+  const napeOut = between(30, 50, (back - 0.3) / 0.6);
   const tuft = between(0, 11, top);
-  const shoulder = between(24, 38, (top + sides) / 2);
+  const shoulder = between(26, 38, (top + sides) / 2);
   const tipIn = between(0, 8, (endY - 96) / 50);
 
   const behind = path`M${100 - napeOut} 110 C${96 - napeOut} ${napeY - 20} ${100 - napeOut} ${napeY - 6} ${106 - napeOut} ${napeY}
     H${94 + napeOut} C${100 + napeOut} ${napeY - 6} ${104 + napeOut} ${napeY - 20} ${100 + napeOut} 110Z`;
   const stubble = path`M54 ${burnY - 3}V96C54 62 74 46 100 46S146 62 146 96V${burnY - 3}L140 ${burnY}
-    C141 104 137 92 133 76H67C63 92 59 104 60 ${burnY}Z`;
+    C141 104 138 92 135 78Q132 60 100 60T65 78C62 92 59 104 60 ${burnY}Z`;
   const hair = path`M${left + tipIn} ${endY} Q${left} ${(endY + widestY) / 2 + 4} ${left} ${widestY}
-    C${left} ${crownY + 22} ${100 - shoulder} ${crownY} 100 ${crownY}
+    C${left} ${crownY + 26} ${100 - shoulder} ${crownY} 100 ${crownY}
     Q${104 + tuft * 0.6} ${crownY - tuft * 0.3} ${106 + tuft} ${crownY - tuft} Q${110 + tuft} ${crownY - tuft * 0.2} 114 ${crownY + 2}
-    C${108 + shoulder} ${crownY + 5} ${right} ${crownY + 26} ${right} ${widestY}
+    C${108 + shoulder} ${crownY + 5} ${right} ${crownY + 28} ${right} ${widestY}
     Q${right} ${(endY + widestY) / 2 + 4} ${right - tipIn} ${endY}
     Q142 ${endY - 3} 138 ${templeY} ${fringeEdge(request, templeY)} L62 ${templeY} Q58 ${endY - 3} ${left + tipIn} ${endY}Z`;
-  const shineY = between(55, 40, top);
+  const shineY = between(53, 42, top);
   const shine = path`M${between(72, 62, sides)} ${shineY + 15}Q${between(76, 69, sides)} ${shineY + 4} 86 ${shineY}M93 ${shineY - 2}l4 -.5`;
 
   return {

@@ -19,7 +19,10 @@ const BODY: Shape[] = [
   { d: 'M52 222C58 206 70 198 82 193L135 182C152 192 164 204 168 222', fill: 'cape', stroke: 'ink' },
   { d: 'M81 186Q108 186 135 175L137 184Q110 195 81 195Z', fill: 'paper', stroke: 'ink' },
   { d: 'M69 139a8 5.5 0 1 0 16 0a8 5.5 0 1 0-16 0', fill: 'blush' },
-  { d: 'M60 122Q67 128 74 121M58 108Q66 105 75 109M53 153Q61 156 66 150M84 171Q97 166 103 154', stroke: 'ink' },
+  {
+    d: 'M60 122Q67 128 74 121M58 108Q66 105 75 109M53 153Q61 156 66 150M84 171Q97 166 103 154',
+    stroke: 'ink',
+  },
 ];
 
 const EAR: Shape[] = [
@@ -37,9 +40,9 @@ export function sideView(request: HeadRequest): HeadDrawing {
   const top = fullness(request, 'top');
   const back = fullness(request, 'back');
   const { neckline } = request.details;
-  const crownY = between(43, 20, top);
-  const fringeY = between(70, 109, fringe);
-  const fringeX = between(54, 42, fringe * 2);
+  const crownY = between(43, 27, top);
+  const fringeY = between(73, 106, fringe);
+  const fringeX = between(51, 42, fringe * 2);
   const sideY = sideHairEndY(request);
   const burnY = sideburnEndY(request);
   const napeY = Math.min(between(92, 180, back), neckline === 'napeTapered' ? 126 : 180);
@@ -48,7 +51,7 @@ export function sideView(request: HeadRequest): HeadDrawing {
   const widestY = Math.min(napeY - 4, 100);
   const tuft = between(0, 11, top);
   const notch = between(4, 17, fringe);
-  const templeY = Math.min(sideY - 3, fringeY + 2);
+  const templeY = Math.min(sideY + 6, fringeY + 2);
   const hemY = between(sideY, napeY, 0.85);
 
   const napeEdge =
@@ -64,7 +67,7 @@ export function sideView(request: HeadRequest): HeadDrawing {
     ${napeEdge} Q126 ${between(sideY, hemY, 0.3)} 120 ${sideY} Q110 ${sideY - 4} 104 ${sideY - 2} Q98 ${sideY + 1} 92 ${sideY + 1}
     Q90 ${between(templeY, sideY, 0.3)} 82 ${templeY - notch * 0.7} Q76 ${fringeY - 2} 64 ${fringeY} Q66 ${fringeY - notch * 0.4} 66 ${fringeY - notch * 0.7}
     Q59 ${fringeY - 2} ${fringeX + 3} ${fringeY}Z`;
-  const shineY = between(55, 40, top);
+  const shineY = between(53, 42, top);
   const shine = path`M${between(75, 66, top)} ${shineY + 11}Q${between(81, 75, top)} ${shineY + 2} 92 ${shineY - 1}M99 ${shineY - 2}h4`;
 
   return {

@@ -1,0 +1,38 @@
+import type { FamilyMember } from '@salon/domain/family';
+import { serverNow } from '../../data/clock';
+import { chartStore, family } from '../charts/chart-store';
+import { useTable } from '../charts/record-table';
+
+/** By name. Nothing of a member but the age band may go into a request. */
+export function useFamily(): FamilyMember[] {
+  return useTable(family).records;
+}
+
+export function useFamilyLoaded(): boolean {
+  return useTable(family).loaded;
+}
+
+export function addFamilyMember(member: Omit<FamilyMember, 'updatedAtMs'>): Promise<void> {
+  return chartStore.change((store) => family.put(store, { ...member, updatedAtMs: serverNow() }));
+}
+
+/** `change` receives the member as stored now. A member who has been removed stays removed. */
+export function updateFamilyMember(
+  id: string,
+  change: (member: FamilyMember) => Partial<FamilyMember>,
+): Promise<void> {
+  return chartStore.change((store) => {
+    const member = family.find(id);
+    if (member) family.put(store, { ...member, ...change(member), updatedAtMs: serverNow() });
+  });
+}
+
+/** The last cut only moves forward. */
+export function recordFamilyCut(id: string, atMs: number): Promise<void> {
+  return updateFamilyMember(id, ({ lastCutAtMs }) => ({ lastCutAtMs: Math.max(atMs, lastCutAtMs ?? 0) }));
+}
+
+/** Their charts are then listed as the owner's. */
+export function removeFamilyMember(id: string): Promise<void> {
+  return chartStore.change((store) => family.remove(store, id));
+}
