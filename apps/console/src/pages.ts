@@ -19,7 +19,9 @@ export interface OperatorPage extends PageRoute {
 export const OPERATOR_PAGES: OperatorPage[] = [
   // stores
 
-  // queue
+  { path: 'devices', menu: ['devices', icons.Tablet], load: () => import('./features/devices/DevicesPage.tsx') },
+  { path: 'devices/:code', load: () => import('./features/devices/StoreDevicesPage.tsx') },
+  { path: 'promises', menu: ['promises', icons.Target], load: () => import('./features/promises/PromisesPage.tsx') },
 
   // draws
 

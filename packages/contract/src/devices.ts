@@ -3,6 +3,8 @@ import { type DeviceKind, endpoint } from './endpoint.ts';
 import { Id, Instant, StoreCode, StoreParams, text } from './fields.ts';
 
 export const DEVICE_KINDS = ['counter', 'kiosk', 'board'] as const satisfies DeviceKind[];
+/** A store with one of these accepts only the barcodes that it issued. */
+export const ISSUING_KINDS = ['counter', 'kiosk'] as const satisfies DeviceKind[];
 export const MAX_DEVICE_NAME = 60;
 
 const Kind = v.picklist(DEVICE_KINDS);
@@ -40,7 +42,7 @@ export const listDevices = endpoint({
   summary: "A store's paired devices",
   access: 'store-operator',
   params: StoreParams,
-  reply: v.object({ devices: v.array(PairedDevice) }),
+  reply: v.object({ storeName: v.string(), devices: v.array(PairedDevice) }),
 });
 
 export const listEquipment = endpoint({

@@ -81,8 +81,7 @@ const CheckIn = v.object({
   storeName: v.string(),
   day: v.number(),
   travelMinutes: v.number(),
-  /** Whether a push can reach the customer. If not, a miss does not count. */
-  reachable: v.boolean(),
+  joinedAt: Instant,
   places: v.array(
     v.object({
       number: v.number(),
@@ -122,12 +121,17 @@ export const createCheckIn = endpoint({
   reply: CheckIn,
 });
 
-export const getCurrentCheckIn = endpoint({
+export const getLatestCheckIn = endpoint({
   method: 'GET',
-  path: '/check-ins/current',
-  summary: "The customer's live check-in, or one that ended within the hour",
+  path: '/check-ins/latest',
+  summary: "The customer's latest check-in, live or not",
   access: 'customer',
-  reply: v.object({ checkIn: v.nullable(CheckIn), suspendedUntil: v.nullable(Instant) }),
+  reply: v.object({
+    checkIn: v.nullable(CheckIn),
+    /** Whether a push can reach the customer. If not, a miss does not count. */
+    reachable: v.boolean(),
+    suspendedUntil: v.nullable(Instant),
+  }),
 });
 
 export const cancelCheckIn = endpoint({

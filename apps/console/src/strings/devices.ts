@@ -1,0 +1,78 @@
+import { counted, defineStrings } from './define.ts';
+
+export const devicesStrings = defineStrings({
+  intro: {
+    en: 'A counter runs the line and turns check-in on. A store with neither counter nor kiosk can only check the pattern of a barcode.',
+    ja: 'カウンターを登録すると順番受付が有効になります。カウンターも発券機もない店舗では、バーコードの形式しか確認できません。',
+  },
+  paired: { en: 'Paired', ja: '登録済み' },
+  none: { en: 'None', ja: 'なし' },
+  barcodes: { en: 'Barcodes accepted', ja: '有効なバーコード' },
+  issuedOnly: { en: 'Issued only', ja: '発行済みのみ' },
+  patternOnly: { en: 'Pattern only', ja: '形式のみ確認' },
+  onlyPatternOnly: {
+    en: (count: number) => `Only pattern-only stores (${count})`,
+    ja: (count: number) => `形式のみ確認の店舗だけ（${count}）`,
+  },
+  storeIntro: {
+    en: 'Each device has a key for this store and its own job alone.',
+    ja: '各端末のキーは、この店舗のその用途にだけ使えます。',
+  },
+  allStores: { en: 'All stores', ja: 'すべての店舗' },
+  name: { en: 'Name', ja: '名前' },
+  nameHint: { en: 'Where it stands, such as "Front desk"', ja: '「受付」など、設置場所がわかる名前' },
+  needsName: { en: 'Give it a name', ja: '名前を入力してください' },
+  kind: { en: 'Job', ja: '用途' },
+  counterJob: {
+    en: 'Runs the line, turns check-in on and redeems vouchers.',
+    ja: '順番の管理、アプリ受付、引換券の処理を行います。',
+  },
+  kioskJob: {
+    en: 'Only issues tickets. Choose this for a ticket machine too.',
+    ja: '発券のみ行います。既存の券売機もこちらを選びます。',
+  },
+  boardJob: { en: 'Only shows numbers.', ja: '番号の表示のみ行います。' },
+  pairedAt: { en: 'Paired on', ja: '登録日時' },
+  seenAt: { en: 'Last seen', ja: '最終接続' },
+  never: { en: 'Not yet', ja: '未接続' },
+  actions: { en: 'Actions', ja: '操作' },
+  noDevices: { en: 'No device is paired', ja: '登録済みの端末はありません' },
+  noDevicesHint: { en: 'Pair a counter first.', ja: 'まずカウンターを登録してください。' },
+  pairTitle: { en: 'Pair a device', ja: '端末を登録' },
+  pair: { en: 'Pair', ja: '登録' },
+  scan: {
+    en: 'Scan this with the tablet. A ticket machine takes the key below. Neither is shown again.',
+    ja: 'タブレットでこのコードを読み取ってください。券売機には下のキーを設定します。どちらも再表示できません。',
+  },
+  qr: { en: 'QR code that pairs the device', ja: '端末登録用のQRコード' },
+  openHere: { en: 'Open on this device', ja: 'この端末で開く' },
+  done: { en: 'Done', ja: '完了' },
+  revoke: { en: 'Revoke', ja: '登録解除' },
+  revokeOne: { en: (name: string) => `Revoke ${name}`, ja: (name: string) => `${name}の登録を解除` },
+  revokeWarning: {
+    en: 'Its key stops working at once. Without a counter, the store takes no check-ins.',
+    ja: 'キーはすぐに使えなくなります。カウンターがない店舗ではアプリ受付ができません。',
+  },
+});
+
+export const promisesStrings = defineStrings({
+  intro: {
+    en: (days: number) =>
+      `How often a turn came within the wait that was promised on joining, in the last ${days} days. The aim is 80%.`,
+    ja: (days: number) =>
+      `過去${days}日間に、受付時に案内した待ち時間の範囲内で順番が来た割合です。目標は80%です。`,
+  },
+  overall: {
+    en: (turns: number) => `within the range, over ${counted(turns, 'turn')}`,
+    ja: (turns: number) => `が範囲内（${turns.toLocaleString('ja')}件）`,
+  },
+  turns: { en: 'Turns', ja: '件数' },
+  early: { en: 'Earlier', ja: '早かった' },
+  kept: { en: 'Within range', ja: '範囲内' },
+  late: { en: 'Later', ja: '遅かった' },
+  none: { en: 'No promise to judge yet', ja: 'まだ記録がありません' },
+  noneHint: {
+    en: 'A store appears here once its counter has called a ticket.',
+    ja: 'カウンターで呼び出しを行った店舗が表示されます。',
+  },
+});
