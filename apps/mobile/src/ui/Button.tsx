@@ -72,6 +72,7 @@ interface IconButtonProps {
   icon: Glyph;
   onPress: () => void;
   color?: ColorName;
+  filled?: boolean;
   outlined?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -82,6 +83,7 @@ export function IconButton({
   icon,
   onPress,
   color,
+  filled,
   outlined,
   disabled,
   style,
@@ -99,7 +101,7 @@ export function IconButton({
         style,
       ]}
     >
-      <Icon icon={icon} size={22} color={color} />
+      <Icon icon={icon} size={22} color={color} filled={filled} />
     </Touchable>
   );
 }

@@ -11,13 +11,14 @@ interface Props {
   icon: Glyph;
   size?: number;
   color?: ColorName;
+  filled?: boolean;
 }
 
-export function Icon({ icon: Drawing, size = 20, color = 'ink' }: Props): ReactNode {
+export function Icon({ icon: Drawing, size = 20, color = 'ink', filled }: Props): ReactNode {
   const colors = useColors();
   return (
     <View aria-hidden>
-      <Drawing size={size} color={colors[color]} strokeWidth={2} />
+      <Drawing size={size} color={colors[color]} fill={filled ? colors[color] : 'none'} strokeWidth={2} />
     </View>
   );
 }

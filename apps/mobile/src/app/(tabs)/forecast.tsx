@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '../../ui/Screen';
-
-export default function ForecastTab(): ReactNode {
-  return <Screen title="Forecast">{null}</Screen>;
-}
+export { ForecastScreen as default } from '../../features/forecast/ForecastScreen';

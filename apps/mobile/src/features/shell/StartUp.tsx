@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useClockSync } from '../../data/service';
+import { useOfflineCopy } from '../../device/install';
 
 /** What runs for as long as the app is open, one line a feature. All of it loads with the first screen. */
 export function StartUp(): ReactNode {
   useClockSync();
+  useOfflineCopy();
   return null;
 }

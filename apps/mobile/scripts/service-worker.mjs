@@ -1,0 +1,38 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { generateSW } from 'workbox-build';
+import { APP_DIR } from './expo.mjs';
+
+/** The app's own addresses. The API, the console and every other page of the server go to the network. */
+function appAddresses() {
+  const routes = join(APP_DIR, 'src/app');
+  const firstSegments = [...readdirSync(routes), ...readdirSync(join(routes, '(tabs)'))]
+    .map((name) => name.replace(/\.tsx$/, ''))
+    .filter((name) => /^[a-z]/.test(name));
+  return new RegExp(`^/((${[...new Set(firstSegments)].join('|')})(/[^?]*)?)?(\\?|$)`);
+}
+
+export async function writeServiceWorker(dist) {
+  const { warnings } = await generateSW({
+    swDest: join(dist, 'sw.js'),
+    globDirectory: dist,
+    globPatterns: ['**/*.{html,js,mjs,css,wasm,png,webmanifest}'],
+    dontCacheBustURLsMatching: /^(_expo\/static|assets)\//,
+    navigateFallback: '/index.html',
+    navigateFallbackAllowlist: [appAddresses()],
+    runtimeCaching: [
+      {
+        urlPattern: ({ url, sameOrigin }) => sameOrigin && url.pathname.startsWith('/coast/'),
+        handler: 'StaleWhileRevalidate',
+        options: { cacheName: 'coast' },
+      },
+    ],
+    clientsClaim: true,
+    cleanupOutdatedCaches: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    mode: 'production',
+  });
+  // A file that is left out, for its size say, would be missing offline.
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+}

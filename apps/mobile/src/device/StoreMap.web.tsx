@@ -1,0 +1,105 @@
+import { PALETTE } from '@salon/domain/palette';
+import type * as MapLibre from 'maplibre-gl';
+import { memo, type ReactNode, useEffect, useRef, useState } from 'react';
+import { createPortal } from 'react-dom';
+import { useService } from '../data/service';
+import { mapStrings } from '../strings/map';
+import { useStrings } from '../strings/translate';
+import { Touchable } from '../ui/Touchable';
+import { useScheme } from '../ui/theme';
+import { coastlineStyle, DOTS, dotImage } from './coastline-style';
+import { FRAME_PADDING, MAP_LOAD_TIMEOUT_MS, type MapMarker, type StoreMapProps } from './map-types';
+
+interface Opened {
+  library: typeof MapLibre;
+  map: MapLibre.Map;
+}
+
+const Pin = memo(function Pin({ opened, marker }: { opened: Opened; marker: MapMarker }): ReactNode {
+  const { lat, lon, label, drawing, onPress } = marker;
+  const [element] = useState(() => document.createElement('div'));
+  useEffect(() => {
+    const placed = new opened.library.Marker({ element }).setLngLat([lon, lat]).addTo(opened.map);
+    // MapLibre makes the wrapper a button named "Map marker", which would hide ours.
+    element.removeAttribute('role');
+    element.removeAttribute('aria-label');
+    return () => void placed.remove();
+  }, [opened, element, lat, lon]);
+  return createPortal(
+    <Touchable role={onPress ? 'button' : 'img'} aria-label={label} tabIndex={onPress ? 0 : -1} onPress={onPress}>
+      {drawing}
+    </Touchable>,
+    element,
+  );
+});
+
+export function StoreMap({ frame, markers, onView, onFail }: StoreMapProps): ReactNode {
+  const title = useStrings(mapStrings)('mapOfStores');
+  const scheme = useScheme();
+  const styleUrl = useService()?.mapStyleUrl;
+  const container = useRef<HTMLDivElement>(null);
+  const shown = useRef(frame);
+  const [opened, setOpened] = useState<Opened>();
+
+  useEffect(() => {
+    let map: MapLibre.Map | undefined;
+    let left = false;
+    const timer = setTimeout(onFail, MAP_LOAD_TIMEOUT_MS);
+
+    async function open(): Promise<void> {
+      const library = await import('maplibre-gl');
+      if (left || !container.current) return;
+      library.setWorkerUrl('/maplibre-gl-worker.mjs');
+      const created = new library.Map({
+        container: container.current,
+        style: styleUrl ?? coastlineStyle(PALETTE[scheme]),
+        bounds: shown.current,
+        fitBoundsOptions: { padding: FRAME_PADDING },
+        maxZoom: 18,
+        maxPitch: 0,
+        dragRotate: false,
+        renderWorldCopies: false,
+        attributionControl: { compact: false },
+        locale: { 'Map.Title': title },
+      });
+      map = created;
+      created.touchZoomRotate.disableRotation();
+      created.keyboard.disableRotation();
+      created.addControl(new library.ScaleControl());
+      const report = (): void =>
+        onView({ bounds: created.getBounds().toArray().flat() as typeof frame, zoom: created.getZoom() });
+      created.on('moveend', report);
+      // Once the style is there, a missing tile is no reason to give up the map.
+      created.on('error', onFail);
+      created.once('style.load', () => {
+        clearTimeout(timer);
+        created.off('error', onFail);
+        created.addImage(DOTS, dotImage());
+        report();
+        setOpened({ library, map: created });
+      });
+    }
+
+    open().catch(onFail);
+    return () => {
+      left = true;
+      clearTimeout(timer);
+      setOpened(undefined);
+      map?.remove();
+    };
+  }, [styleUrl, scheme, title, onView, onFail]);
+
+  useEffect(() => {
+    if (!opened || shown.current === frame) return;
+    shown.current = frame;
+    opened.map.fitBounds(frame, { padding: FRAME_PADDING, duration: 240, linear: true });
+  }, [opened, frame]);
+
+  return (
+    <>
+      <link rel="stylesheet" href="/maplibre-gl.css" />
+      <div ref={container} style={{ position: 'absolute', inset: 0, overflow: 'hidden', zIndex: 0, color: '#000' }} />
+      {opened && markers.map((marker) => <Pin key={marker.key} opened={opened} marker={marker} />)}
+    </>
+  );
+}

@@ -1,0 +1,121 @@
+import { getForecast } from '@salon/contract/forecast';
+import type { Store } from '@salon/contract/stores';
+import { nearestFirst } from '@salon/domain/distance';
+import { MINUTE_MS } from '@salon/domain/duration';
+import { router, useLocalSearchParams } from 'expo-router';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { type ReactNode, useMemo } from 'react';
+import { useNow } from '../../data/clock';
+import { useApiQuery } from '../../data/queries';
+import { useSettings } from '../../data/settings';
+import { commonStrings } from '../../strings/common';
+import { forecastStrings } from '../../strings/forecast';
+import { useFormats } from '../../strings/format';
+import { storeStrings } from '../../strings/stores';
+import { useStrings } from '../../strings/translate';
+import { IconButton } from '../../ui/Button';
+import { Column, Inline } from '../../ui/layout';
+import { Row } from '../../ui/Row';
+import { Screen } from '../../ui/Screen';
+import { Select } from '../../ui/Select';
+import { Rows } from '../../ui/Slip';
+import { Pending, QueryState } from '../../ui/states';
+import { NoStores } from '../stores/NoStores';
+import { whereText } from '../stores/store-words';
+import { askPosition, useOrigin } from '../stores/use-origin';
+import { useStore, useStores } from '../stores/use-stores';
+import { DayForecast } from './DayForecast';
+import { chooseSlot, planDay } from './plan';
+
+// A type, since the router wants an index signature.
+type Wanted = { store?: string; date?: string; time?: string };
+
+function StoreForecast({ store, wanted, storeSelect }: { store: Store; wanted: Wanted; storeSelect: ReactNode }): ReactNode {
+  const t = useStrings(forecastStrings);
+  const formats = useFormats();
+  const { dates, date, fromTime } = planDay(store, useNow(MINUTE_MS), wanted.date);
+  const query = useApiQuery(getForecast, { params: { code: store.code }, query: { date } });
+  const slots = query.data?.slots ?? [];
+  const chosen = chooseSlot(slots, fromTime, wanted.time);
+  const chooseTime = (time: string): void => router.setParams({ time });
+
+  const dateOptions = dates.map((each, index) => {
+    const day = formats.day(each.date);
+    return { value: each.date, label: each.closed ? t('closedDate', { day }) : index === 0 ? t('today', { day }) : day };
+  });
+
+  return (
+    <>
+      <Column gap="s">
+        {storeSelect}
+        <Inline align="flex-end">
+          <Select label={t('date')} value={date} options={dateOptions} onChange={(value) => router.setParams({ date: value })} style={{ flex: 2 }} />
+          <Select
+            label={t('time')}
+            value={chosen?.time}
+            options={slots.map(({ time }) => ({ value: time, label: time }))}
+            onChange={chooseTime}
+            placeholder="–"
+            disabled={!chosen}
+            style={{ flex: 1 }}
+          />
+        </Inline>
+      </Column>
+      <QueryState query={query}>
+        {(forecast) => <DayForecast forecast={forecast} chosen={chosen} fromTime={fromTime} onChoose={chooseTime} />}
+      </QueryState>
+      <Rows>
+        <Row icon={MapPin} title={t('liveCount')} href={`/map?store=${store.code}`} />
+      </Rows>
+    </>
+  );
+}
+
+export function ForecastScreen(): ReactNode {
+  const common = useStrings(commonStrings);
+  const words = useStrings(storeStrings);
+  const wanted = useLocalSearchParams<Wanted>();
+  const { origin, location } = useOrigin();
+  const query = useStores();
+  const stores = query.data?.stores;
+  const nearest = useMemo(() => (stores && origin ? nearestFirst(stores, origin) : (stores ?? [])), [stores, origin]);
+  const options = useMemo(
+    () =>
+      nearest.map((store) => ({
+        value: store.code,
+        label: store.name,
+        detail: whereText(store, origin),
+      })),
+    [nearest, origin],
+  );
+  const lastVisited = useStore(useSettings().lastVisitedStore);
+  const store = useStore(wanted.store) ?? lastVisited ?? nearest[0];
+
+  return (
+    <Screen
+      title={common('tabForecast')}
+      actions={location === 'unasked' && <IconButton label={words('useLocation')} icon={LocateFixed} onPress={askPosition} />}
+    >
+      {store ? (
+        <StoreForecast
+          store={store}
+          wanted={wanted}
+          storeSelect={
+            <Select
+              label={words('store')}
+              searchLabel={words('searchStores')}
+              value={store.code}
+              options={options}
+              onChange={(code) => router.setParams({ store: code })}
+            />
+          }
+        />
+      ) : stores ? (
+        <NoStores />
+      ) : (
+        <Pending query={query} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import type { Store } from '@salon/contract/stores';
+import { type ForecastSlot, forecastDates, quietestSlots, slotTimeAt } from '@salon/domain/forecast';
+import { openPeriodsOn } from '@salon/domain/opening-hours';
+import { readClock } from '@salon/domain/zone-clock';
+
+export interface PlannedDay {
+  /** The store's today and the 13 days after it. */
+  dates: { date: string; closed: boolean }[];
+  date: string;
+  /** The earliest slot that is still to come on that date. */
+  fromTime: string;
+}
+
+/** The wanted date if it is on offer, and otherwise the first on which the store can still be visited. */
+export function planDay(store: Store, nowMs: number, wanted: string | undefined): PlannedDay {
+  const { date: today, minuteOfDay } = readClock(store.clock, nowMs);
+  const days = forecastDates(today).map((date) => ({ date, periods: openPeriodsOn(store.hours, date) }));
+  const day =
+    days.find(({ date }) => date === wanted) ??
+    days.find(({ date, periods }) => periods.some(({ closes }) => date > today || closes > minuteOfDay));
+  const date = day?.date ?? today;
+  return {
+    dates: days.map((each) => ({ date: each.date, closed: each.periods.length === 0 })),
+    date,
+    fromTime: slotTimeAt(date === today ? minuteOfDay : 0),
+  };
+}
+
+/** The slot of the wanted time, and otherwise the quietest that is still to come. */
+export function chooseSlot(slots: readonly ForecastSlot[], fromTime: string, wanted: string | undefined): ForecastSlot | undefined {
+  return (
+    slots.find(({ time }) => time === wanted) ??
+    quietestSlots(slots, fromTime, 1)[0] ??
+    slots.find(({ time }) => time >= fromTime) ??
+    slots.at(-1)
+  );
+}

@@ -1,0 +1,122 @@
+import type { Store } from '@salon/contract/stores';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Maximize from 'lucide-react-native/icons/maximize';
+import { type ReactNode, startTransition, useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Bounds, MapView } from '../../device/map-types';
+import { StoreMap } from '../../device/StoreMap';
+import { mapStrings } from '../../strings/map';
+import { useStrings } from '../../strings/translate';
+import { IconButton } from '../../ui/Button';
+import { Link } from '../../ui/Link';
+import { Column } from '../../ui/layout';
+import { goTo } from '../../ui/link-props';
+import { Sheet } from '../../ui/Sheet';
+import { Rows } from '../../ui/Slip';
+import { Text } from '../../ui/Text';
+import { SPACE, useColors } from '../../ui/theme';
+import { askPosition, type Origin, useOrigin } from '../stores/use-origin';
+import type { Cluster } from './clusters';
+import { frameAround, frameOfAll, startFrame } from './frames';
+import type { Layer } from './layer';
+import { StoreRow } from './StoreRow';
+import { useMarkers } from './use-markers';
+
+interface Props {
+  stores: readonly Store[];
+  layer: Layer;
+  /** The store that a link asked for. */
+  selected: Store | undefined;
+  onFail: () => void;
+}
+
+/** What the map is about. It moves by itself only when this changes, never when a position drifts. */
+function subjectOf(selected: Store | undefined, origin: Origin | null): string {
+  return selected ? `store ${selected.code}` : origin ? `origin ${origin.station}` : 'all';
+}
+
+export function MapPane({ stores, layer, selected, onFail }: Props): ReactNode {
+  const t = useStrings(mapStrings);
+  const colors = useColors();
+  const { origin } = useOrigin();
+  const [view, setView] = useState<MapView>();
+  const [together, setTogether] = useState<Store[]>();
+  const [trouble, setTrouble] = useState<'locationDenied' | 'locationUnavailable'>();
+
+  const subject = subjectOf(selected, origin);
+  const frameOfSubject = (): Bounds => (selected ? frameAround(selected) : startFrame(stores, origin));
+  const [framed, setFramed] = useState(() => ({ subject, frame: frameOfSubject() }));
+  if (framed.subject !== subject) setFramed({ subject, frame: frameOfSubject() });
+  const show = (frame: Bounds): void => setFramed({ subject, frame });
+
+  // As a transition, drawing new pins gives way to the next drag.
+  const onView = useCallback((moved: MapView) => startTransition(() => setView(moved)), []);
+
+  function openCluster(cluster: Cluster): void {
+    if (cluster.splitsOnZoom()) show(frameOfAll(cluster.stores()));
+    else setTogether(cluster.stores());
+  }
+
+  async function centreOnCustomer(): Promise<void> {
+    const located = await askPosition();
+    const centre = located.state === 'found' ? located.position : origin;
+    if (centre) show(startFrame(stores, centre));
+    else setTrouble(located.state === 'unavailable' ? 'locationUnavailable' : 'locationDenied');
+  }
+
+  const markers = useMarkers({ stores, view, layer, origin, selected, onCluster: openCluster });
+
+  return (
+    <View style={[styles.pane, { borderColor: colors.rule, backgroundColor: colors.paper }]}>
+      <View style={styles.map}>
+        <StoreMap frame={framed.frame} markers={markers} onView={onView} onFail={onFail} />
+        <Column gap="s" style={styles.buttons}>
+          <IconButton outlined label={t('locate')} icon={LocateFixed} onPress={centreOnCustomer} />
+          <IconButton outlined label={t('showAll')} icon={Maximize} onPress={() => show(frameOfAll(stores))} />
+        </Column>
+      </View>
+      {selected && (
+        <View style={[styles.selected, { borderColor: colors.rule }]}>
+          <StoreRow store={selected} layer={layer} origin={origin} />
+        </View>
+      )}
+      {together && (
+        <Sheet title={t('storesHere')} onClose={() => setTogether(undefined)}>
+          <Rows>
+            {together.map((store) => (
+              <StoreRow
+                key={store.code}
+                store={store}
+                layer={layer}
+                origin={origin}
+                onPress={() => {
+                  setTogether(undefined);
+                  goTo(`/store/${store.code}`);
+                }}
+              />
+            ))}
+          </Rows>
+        </Sheet>
+      )}
+      {trouble && !origin && (
+        <Sheet title={t('locate')} onClose={() => setTrouble(undefined)}>
+          <Text>{t(trouble)}</Text>
+          <Link
+            label={t('saveStation')}
+            onPress={() => {
+              setTrouble(undefined);
+              goTo('/station');
+            }}
+          />
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { flex: 1, borderTopWidth: 1 },
+  map: { flex: 1 },
+  buttons: { position: 'absolute', top: SPACE.m, right: SPACE.m },
+  selected: { borderTopWidth: 1 },
+});

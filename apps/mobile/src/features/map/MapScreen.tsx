@@ -1,0 +1,92 @@
+import type { SatisfactionFilters } from '@salon/contract/satisfaction';
+import { MINUTE_MS, SECOND_MS } from '@salon/domain/duration';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import List from 'lucide-react-native/icons/list';
+import MapIcon from 'lucide-react-native/icons/map';
+import { type ReactNode, useCallback, useEffect, useState } from 'react';
+import { useNow } from '../../data/clock';
+import { commonStrings } from '../../strings/common';
+import { mapStrings } from '../../strings/map';
+import { useStrings } from '../../strings/translate';
+import { Button } from '../../ui/Button';
+import { Column } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { Segmented } from '../../ui/Segmented';
+import { failureOf, LastValueNotice, Pending } from '../../ui/states';
+import { SPACE } from '../../ui/theme';
+import { errorText } from '../../strings/errors';
+import { NoStores } from '../stores/NoStores';
+import { askPosition, useOrigin } from '../stores/use-origin';
+import { useRatings } from '../stores/use-ratings';
+import { useStore, useStores } from '../stores/use-stores';
+import { useWaits } from '../stores/use-waits';
+import { FaceFilters } from './FaceFilters';
+import type { Layer } from './layer';
+import { MapPane } from './MapPane';
+import { StoreList } from './StoreList';
+
+const LAYERS = ['stores', 'satisfaction'] as const;
+
+/** The map is where a position is plainly of use, so the app first asks for it here. */
+function useAskPositionOnce(): void {
+  const unasked = useOrigin().location === 'unasked';
+  const [asked, setAsked] = useState(false);
+  useEffect(() => {
+    if (!unasked || asked) return;
+    setAsked(true);
+    void askPosition();
+  }, [unasked, asked]);
+}
+
+export function MapScreen(): ReactNode {
+  const t = useStrings(mapStrings);
+  const common = useStrings(commonStrings);
+  const focused = useIsFocused();
+  const nowMs = useNow(focused ? SECOND_MS : MINUTE_MS);
+  const [shows, setShows] = useState<Layer['shows']>('stores');
+  const [filters, setFilters] = useState<SatisfactionFilters>({});
+  const [pane, setPane] = useState<'map' | 'list' | 'failed'>('map');
+  const onFail = useCallback(() => setPane('failed'), []);
+  const storesQuery = useStores();
+  const waits = useWaits();
+  const ratings = useRatings(filters, shows === 'satisfaction');
+  const selected = useStore(useLocalSearchParams<{ store?: string }>().store);
+  useAskPositionOnce();
+
+  const selectedCode = selected?.code;
+  useEffect(() => {
+    if (!selectedCode) return;
+    setShows('stores');
+    setPane((current) => (current === 'list' ? 'map' : current));
+  }, [selectedCode]);
+
+  const stores = storesQuery.data?.stores;
+  if (!stores?.length)
+    return <Screen title={common('tabMap')}>{stores ? <NoStores /> : <Pending query={storesQuery} />}</Screen>;
+
+  const layer: Layer = { shows, waits: waits.byStore, ratings: ratings.byStore, nowMs };
+  const { query } = shows === 'stores' ? waits : ratings;
+  const failure = query.data === undefined && failureOf(query);
+  const onMap = pane === 'map';
+  return (
+    <Screen
+      title={common('tabMap')}
+      scroll={false}
+      actions={
+        <Button compact label={t(onMap ? 'showList' : 'showMap')} icon={onMap ? List : MapIcon} onPress={() => setPane(onMap ? 'list' : 'map')} />
+      }
+    >
+      <Column gap="s" style={{ paddingHorizontal: SPACE.l, paddingBottom: SPACE.m }}>
+        <Segmented label={t('layers')} value={shows} options={LAYERS.map((value) => ({ value, label: t(value) }))} onChange={setShows} />
+        {shows === 'satisfaction' && <FaceFilters filters={filters} onChange={setFilters} />}
+        {failure ? <Notice tone="warn" text={errorText(failure)} /> : <LastValueNotice query={query} />}
+      </Column>
+      {onMap ? (
+        <MapPane stores={stores} layer={layer} selected={selected} onFail={onFail} />
+      ) : (
+        <StoreList stores={stores} layer={layer} selected={selected} notice={pane === 'failed' && <Notice text={t('mapFailed')} />} />
+      )}
+    </Screen>
+  );
+}

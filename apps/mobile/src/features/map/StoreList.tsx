@@ -1,0 +1,125 @@
+import type { Store } from '@salon/contract/stores';
+import { nearestFirst } from '@salon/domain/distance';
+import { MINUTE_MS } from '@salon/domain/duration';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Star from 'lucide-react-native/icons/star';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { mapStrings } from '../../strings/map';
+import { storeStrings } from '../../strings/stores';
+import { useStrings } from '../../strings/translate';
+import { Chip } from '../../ui/Chip';
+import { Link } from '../../ui/Link';
+import { Column, Inline } from '../../ui/layout';
+import { Select } from '../../ui/Select';
+import { Perforation, Slip } from '../../ui/Slip';
+import { search } from '../../ui/search';
+import { EmptyState } from '../../ui/states';
+import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+import { RADIUS, SPACE, useColors } from '../../ui/theme';
+import { useFavourites } from '../stores/favourites';
+import { useOrigin } from '../stores/use-origin';
+import { useGoodForYou } from '../stores/use-ratings';
+import type { Layer } from './layer';
+import { type Listed, soonestFirst } from './order-stores';
+import { StoreRow } from './StoreRow';
+
+const ORDERS = ['nearest', 'soonest'] as const;
+
+interface Props {
+  stores: readonly Store[];
+  layer: Layer;
+  /** The store that a link asked for, which stands above the rest. */
+  selected: Store | undefined;
+  /** Scrolls away with the list's own controls. */
+  notice?: ReactNode;
+}
+
+export function StoreList({ stores, layer, selected, notice }: Props): ReactNode {
+  const t = useStrings(mapStrings);
+  const words = useStrings(storeStrings);
+  const colors = useColors();
+  const { origin } = useOrigin();
+  const favourites = useFavourites();
+  const isGoodForYou = useGoodForYou();
+  const [typed, setTyped] = useState('');
+  const [order, setOrder] = useState<(typeof ORDERS)[number]>('nearest');
+  const [onlyFavourites, setOnlyFavourites] = useState(false);
+  const query = useDeferredValue(typed);
+  const minuteMs = layer.nowMs - (layer.nowMs % MINUTE_MS);
+
+  const nearest = useMemo(() => (origin ? nearestFirst(stores, origin) : stores), [stores, origin]);
+  const ordered = useMemo<readonly Listed[]>(
+    () => (order === 'soonest' ? soonestFirst(nearest, layer.waits, origin, minuteMs) : nearest.map((store) => ({ store }))),
+    [nearest, order, layer.waits, origin, minuteMs],
+  );
+  const listed = useMemo(() => {
+    const kept = onlyFavourites ? ordered.filter(({ store }) => favourites.includes(store.code)) : ordered;
+    return search(kept, query, ({ store }) => `${store.name} ${store.address}`);
+  }, [ordered, onlyFavourites, favourites, query]);
+
+  const controls = (
+    <Column gap="s" style={styles.controls}>
+      {notice}
+      {selected && (<Slip bare><StoreRow store={selected} layer={layer} origin={origin} /></Slip>)}
+      <TextField label={words('searchStores')} value={typed} onChangeText={setTyped} inputMode="search" autoCorrect={false} />
+      <Inline align="flex-end">
+        <Select
+          label={t('sortBy')}
+          value={order}
+          options={ORDERS.map((value) => ({ value, label: t(value) }))}
+          onChange={setOrder}
+          style={styles.order}
+        />
+        <Chip label={t('favourites')} icon={Star} selected={onlyFavourites} onPress={() => setOnlyFavourites(!onlyFavourites)} />
+      </Inline>
+      {origin?.station !== null && (
+        <Text variant="caption" color="inkSoft">
+          {origin ? t('fromStation', { station: origin.station }) : t('noOrigin')}
+        </Text>
+      )}
+      {!origin && <Link label={t('saveStation')} href="/station" />}
+    </Column>
+  );
+
+  return (
+    <FlatList
+      data={listed}
+      keyExtractor={({ store }) => store.code}
+      keyboardShouldPersistTaps="handled"
+      windowSize={5}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={controls}
+      ListEmptyComponent={
+        onlyFavourites && !query ? (
+          <EmptyState icon={Star} title={t('noFavourites')} message={t('noFavouritesAdvice')} />
+        ) : (
+          <EmptyState icon={SearchX} title={t('noMatch')} message={t('noMatchAdvice')} />
+        )
+      }
+      renderItem={({ item, index }) => (
+        <View
+          style={[
+            styles.row,
+            { backgroundColor: colors.paper, borderColor: colors.rule },
+            index === 0 && styles.first,
+            index === listed.length - 1 && styles.last,
+          ]}
+        >
+          {index > 0 && <Perforation />}
+          <StoreRow {...item} layer={layer} origin={origin} goodForYou={isGoodForYou(item.store.code)} />
+        </View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.xl },
+  controls: { paddingBottom: SPACE.m },
+  order: { flex: 1 },
+  row: { borderLeftWidth: 1, borderRightWidth: 1 },
+  first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
+  last: { borderBottomWidth: 1, borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS },
+});

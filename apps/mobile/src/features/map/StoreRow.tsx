@@ -1,0 +1,78 @@
+import type { Store } from '@salon/contract/stores';
+import type { Position } from '@salon/domain/distance';
+import { waitDisplay } from '@salon/domain/live-wait';
+import Clock from 'lucide-react-native/icons/clock';
+import Star from 'lucide-react-native/icons/star';
+import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
+import type { ReactNode } from 'react';
+import { mapStrings } from '../../strings/map';
+import { storeStrings } from '../../strings/stores';
+import { useStrings } from '../../strings/translate';
+import { Badge } from '../../ui/Chip';
+import { Face } from '../../ui/Face';
+import { Column, Inline } from '../../ui/layout';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import { useFavourites } from '../stores/favourites';
+import { whereText, faceLevel, waitText } from '../stores/store-words';
+import type { Layer } from './layer';
+
+interface Props {
+  store: Store;
+  layer: Layer;
+  origin: Position | null;
+  goodForYou?: boolean;
+  /** Until the chair. */
+  minutes?: number | null;
+  /** In place of the link to the store. */
+  onPress?: () => void;
+}
+
+export function StoreRow({ store, layer, origin, goodForYou, minutes, onPress }: Props): ReactNode {
+  const t = useStrings(mapStrings);
+  const words = useStrings(storeStrings);
+  const favourite = useFavourites().includes(store.code);
+  const wait = waitDisplay(store, layer.waits.get(store.code), layer.nowMs);
+  const face = layer.ratings.get(store.code)?.face ?? null;
+  const showsFace = layer.shows === 'satisfaction';
+  const stale = !showsFace && wait.state === 'count' && !wait.fresh;
+
+  const figure = showsFace ? (
+    <Face level={faceLevel(face)} size={44} label={words(face ?? 'noFace')} />
+  ) : wait.state === 'count' ? (
+    <Column gap="none" align="center">
+      <Text variant="figure" color={stale ? 'warn' : 'ink'}>
+        {wait.waiting}
+      </Text>
+      <Text variant="caption" color="inkSoft">
+        {words('waitingUnit')}
+      </Text>
+    </Column>
+  ) : (
+    <Text variant="caption" color="inkSoft" bold>
+      {waitText(wait, words)}
+    </Text>
+  );
+
+  return (
+    <Row
+      title={store.name}
+      detail={whereText(store, origin)}
+      trailing={figure}
+      {...(onPress ? { onPress } : { href: `/store/${store.code}` })}
+    >
+      {typeof minutes === 'number' && (
+        <Text variant="small" bold>
+          {t('inChair', { count: minutes })}
+        </Text>
+      )}
+      {(goodForYou || favourite || stale) && (
+        <Inline gap="xs" wrap style={{ marginTop: 2 }}>
+          {goodForYou && <Badge color="good" icon={ThumbsUp} label={words('goodForYou')} />}
+          {favourite && <Badge icon={Star} label={words('favourite')} />}
+          {stale && <Badge color="warn" icon={Clock} label={words('stale')} />}
+        </Inline>
+      )}
+    </Row>
+  );
+}

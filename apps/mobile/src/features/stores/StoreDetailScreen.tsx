@@ -1,0 +1,112 @@
+import type { Store } from '@salon/contract/stores';
+import { useLocalSearchParams } from 'expo-router';
+import ChartColumn from 'lucide-react-native/icons/chart-no-axes-column';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Star from 'lucide-react-native/icons/star';
+import StoreIcon from 'lucide-react-native/icons/store';
+import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
+import { type ReactNode, useState } from 'react';
+import { useNow } from '../../data/clock';
+import { commonStrings } from '../../strings/common';
+import { storeDetailStrings } from '../../strings/store-detail';
+import { storeStrings } from '../../strings/stores';
+import { useStrings } from '../../strings/translate';
+import { Button, IconButton } from '../../ui/Button';
+import { Badge } from '../../ui/Chip';
+import { Face } from '../../ui/Face';
+import { goTo } from '../../ui/link-props';
+import { Notice } from '../../ui/Notice';
+import { Row } from '../../ui/Row';
+import { Screen } from '../../ui/Screen';
+import { Rows } from '../../ui/Slip';
+import { EmptyState, Pending } from '../../ui/states';
+import { Text } from '../../ui/Text';
+import { setFavourite, useFavourites } from './favourites';
+import { LiveWaitSlip } from './LiveWaitSlip';
+import { OpeningHours } from './OpeningHours';
+import { distanceText, faceLevel } from './store-words';
+import { useOrigin } from './use-origin';
+import { useGoodForYou, useRatings } from './use-ratings';
+import { useStore, useStores } from './use-stores';
+
+/** With no origin in it, the route starts at the device, so the position stays there. */
+function directionsUrl({ lat, lon }: Store): string {
+  return `https://www.google.com/maps/dir/?api=1&destination=${lat}%2C${lon}`;
+}
+
+function StoreDetail({ store }: { store: Store }): ReactNode {
+  const t = useStrings(storeDetailStrings);
+  const words = useStrings(storeStrings);
+  const common = useStrings(commonStrings);
+  const nowMs = useNow();
+  const { origin } = useOrigin();
+  const rating = useRatings().byStore.get(store.code);
+  const goodForYou = useGoodForYou()(store.code);
+  const favourite = useFavourites().includes(store.code);
+  const [saveFailed, setSaveFailed] = useState(false);
+
+  function toggleFavourite(): void {
+    setSaveFailed(false);
+    setFavourite(store.code, !favourite).catch(() => setSaveFailed(true));
+  }
+
+  return (
+    <Screen
+      title={store.name}
+      back
+      actions={
+        <IconButton
+          label={t(favourite ? 'removeFavourite' : 'addFavourite')}
+          icon={Star}
+          color={favourite ? 'accent' : 'ink'}
+          filled={favourite}
+          onPress={toggleFavourite}
+        />
+      }
+    >
+      {saveFailed && <Notice tone="danger" text={common('notSaved')} />}
+      <Text variant="small" color="inkSoft" selectable>
+        {store.address}
+      </Text>
+      <LiveWaitSlip store={store} nowMs={nowMs} />
+      <Rows>
+        {rating && (
+          <Row
+            title={words(rating.face ?? 'noFace')}
+            detail={t('satisfactionNote')}
+            trailing={<Face level={faceLevel(rating.face)} size={44} />}
+          >
+            {goodForYou && <Badge color="good" icon={ThumbsUp} label={words('goodForYou')} />}
+          </Row>
+        )}
+        <Row icon={ChartColumn} title={t('forecast')} detail={t('forecastNote')} href={`/forecast?store=${store.code}`} />
+        <Row
+          icon={Navigation}
+          title={t('directions')}
+          detail={origin ? distanceText(origin, store) : undefined}
+          href={directionsUrl(store)}
+        />
+      </Rows>
+      <OpeningHours store={store} nowMs={nowMs} />
+    </Screen>
+  );
+}
+
+export function StoreDetailScreen(): ReactNode {
+  const t = useStrings(storeDetailStrings);
+  const words = useStrings(storeStrings);
+  const stores = useStores();
+  const store = useStore(useLocalSearchParams<{ code: string }>().code);
+  if (store) return <StoreDetail store={store} />;
+  return (
+    <Screen title={words('store')} back>
+      {stores.data && !stores.isFetching ? (
+        <EmptyState icon={StoreIcon} title={t('gone')} message={t('goneAdvice')}>
+          <Button kind="primary" label={t('findAnother')} onPress={() => goTo('/map')} />
+        </EmptyState>
+      ) : (
+        <Pending query={stores} />
+      )}
+    </Screen>
+  );
+}

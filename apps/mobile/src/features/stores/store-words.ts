@@ -1,0 +1,28 @@
+import type { Store } from '@salon/contract/stores';
+import { distanceMetres, type Position } from '@salon/domain/distance';
+import type { WaitDisplay } from '@salon/domain/live-wait';
+import type { Face } from '@salon/domain/satisfaction';
+import type { storeStrings } from '../../strings/stores';
+import type { Translate } from '../../strings/translate';
+import type { FaceLevel } from '../../ui/face-shapes';
+
+const FACE_LEVELS: Readonly<Record<Face, FaceLevel>> = { big_smile: 5, smile: 4, neutral: 3, frown: 2 };
+
+export function faceLevel(face: Face | null): FaceLevel | null {
+  return face && FACE_LEVELS[face];
+}
+
+export function waitText(wait: WaitDisplay, t: Translate<typeof storeStrings>): string {
+  if (wait.state !== 'count') return t(wait.state === 'closed' ? 'closed' : 'noCount');
+  const count = t('waiting', { count: wait.waiting });
+  return wait.fresh ? count : `${count}, ${t('stale')}`;
+}
+
+export function distanceText(from: Position, to: Position): string {
+  const metres = Math.round(distanceMetres(from, to) / 10) * 10;
+  return metres < 1_000 ? `${metres} m` : `${(metres / 1_000).toFixed(metres < 10_000 ? 1 : 0)} km`;
+}
+
+export function whereText(store: Store, origin: Position | null): string {
+  return origin ? `${distanceText(origin, store)} · ${store.address}` : store.address;
+}

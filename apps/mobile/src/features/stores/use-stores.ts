@@ -1,0 +1,13 @@
+import type { Reply } from '@salon/contract/endpoint';
+import { listStores, type Store } from '@salon/contract/stores';
+import { MINUTE_MS } from '@salon/domain/duration';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useApiQuery } from '../../data/queries';
+
+export function useStores(): UseQueryResult<Reply<typeof listStores>> {
+  return useApiQuery(listStores, undefined, { staleTime: MINUTE_MS });
+}
+
+export function useStore(code: string | null | undefined): Store | undefined {
+  return useStores().data?.stores.find((store) => store.code === code?.toUpperCase());
+}
