@@ -6,6 +6,9 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#ECEDEF" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#121316" media="(prefers-color-scheme: dark)" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="icon" href="/icon-192.png" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <title>Salon</title>
     <style>
       html, body, #root { height: 100%; }

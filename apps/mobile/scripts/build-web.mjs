@@ -1,7 +1,9 @@
 // The complete web app, in dist/. Arguments go to `expo export`.
 import { copyFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
+import { writeCoastlines } from './coastlines.mjs';
 import { APP_DIR, expoExport, resolve } from './expo.mjs';
+import { writeServiceWorker } from './service-worker.mjs';
 
 const dist = join(APP_DIR, 'dist');
 
@@ -11,5 +13,12 @@ expoExport(['--platform', 'web', '--output-dir', dist, ...process.argv.slice(2)]
 });
 
 // These libraries fetch a file of their own at run time, by default from a CDN.
-for (const file of ['zxing-wasm/reader/zxing_reader.wasm', 'maplibre-gl/dist/maplibre-gl-worker.mjs'])
+for (const file of [
+  'zxing-wasm/reader/zxing_reader.wasm',
+  'maplibre-gl/dist/maplibre-gl-worker.mjs',
+  'maplibre-gl/dist/maplibre-gl.css',
+])
   copyFileSync(resolve(file), join(dist, basename(file)));
+
+writeCoastlines(join(dist, 'coast'));
+await writeServiceWorker(dist);

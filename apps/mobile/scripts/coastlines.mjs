@@ -10,7 +10,8 @@ const EXTENT = 8192;
 
 /** world-atlas lets a ring jump across the date line, which a flat map would draw as a stripe. */
 function unwrap(ring) {
-  for (let at = 1; at < ring.length; at++) ring[at][0] -= 360 * Math.round((ring[at][0] - ring[at - 1][0]) / 360);
+  for (let at = 1; at < ring.length; at++)
+    ring[at][0] -= 360 * Math.round((ring[at][0] - ring[at - 1][0]) / 360);
 }
 
 /** Natural Earth's 1:10m land as vector tiles, so that a map fetches only the coast in view. */
@@ -24,7 +25,10 @@ export function writeCoastlines(folder) {
       mkdirSync(join(folder, `${z}/${x}`), { recursive: true });
       for (let y = 0; y < 2 ** z; y++) {
         const tile = tiles.getTile(z, x, y) ?? { features: [] };
-        writeFileSync(join(folder, `${z}/${x}/${y}.pbf`), fromGeojsonVt({ land: tile }, { version: 2, extent: EXTENT }));
+        writeFileSync(
+          join(folder, `${z}/${x}/${y}.pbf`),
+          fromGeojsonVt({ land: tile }, { version: 2, extent: EXTENT }),
+        );
       }
     }
 }

@@ -1,8 +1,77 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { endpoint } from '@salon/contract/endpoint';
+import { Refusal, Unreachable } from '@salon/contract/errors';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { openDatabaseSync } from 'expo-sqlite';
+import * as v from 'valibot';
+import { serverNow } from '../src/data/clock';
+import { deviceValue } from '../src/data/device-value';
+import { forgetAccountReplies, setReply } from '../src/data/queries';
+import { keptReply } from '../src/data/reply-cache';
+import { changeSettings } from '../src/data/settings';
+import { errorText } from '../src/strings/errors';
+import { FORMATS } from '../src/strings/format';
+import { fakeApi } from './support/fake-api';
 import { openApp } from './support/open-app';
 
-test('the five tabs lead to their screens', async () => {
+const Names = v.array(v.string());
+
+describe('a value on the device', () => {
+  test('keeps what was stored when it is changed before it has loaded', async () => {
+    await deviceValue('early', Names, []).update(() => ['stored']);
+    const restarted = deviceValue('early', Names, []);
+    await Promise.all(['a', 'b'].map((name) => restarted.update((names) => [...names, name])));
+    expect(restarted.get()).toEqual(['stored', 'a', 'b']);
+  });
+
+  test('rejects a change that the device cannot save, and does not show it', async () => {
+    const names = deviceValue('full', Names, []);
+    await names.update(() => ['kept']);
+    jest.spyOn(openDatabaseSync('device.db'), 'runAsync').mockRejectedValueOnce(new Error('disk full'));
+    await expect(names.update(() => ['lost'])).rejects.toThrow('disk full');
+    expect(names.get()).toEqual(['kept']);
+  });
+
+  test('sets aside what it cannot read', async () => {
+    await deviceValue('other', v.number(), 0).update(() => 4242);
+    const names = deviceValue('other', Names, []);
+    await names.update((current) => [...current, 'new']);
+    expect(names.get()).toEqual(['new']);
+    const [row] = await openDatabaseSync('device.db').getAllAsync(
+      "SELECT content FROM stores WHERE name = 'other'",
+    );
+    expect(JSON.parse(row.content)[1]).toEqual({ version: 1, json: '["new"]', unreadable: '4242' });
+  });
+});
+
+test("signing out forgets the account's replies and keeps the public ones", async () => {
+  const route = (access) =>
+    endpoint({ method: 'GET', path: `/${access}`, summary: '', access, reply: Names });
+  const kept = async (access) => (await keptReply(route(access), `/api/v1/${access}`))?.data;
+  setReply(route('public'), ['stores']);
+  setReply(route('customer'), ['stamps']);
+  await waitFor(async () => expect(await kept('customer')).toEqual(['stamps']));
+  await forgetAccountReplies();
+  expect([await kept('public'), await kept('customer')]).toEqual([['stores'], undefined]);
+});
+
+test('failures are worded from their code', () => {
+  expect(errorText(new Refusal('ticket_already_used', 'anything'))).toBe('Ticket already used');
+  expect(errorText(new Unreachable(null))).toMatch(/cannot be reached/);
+  expect(errorText(new Refusal('from_a_newer_server', 'anything'))).toMatch(/Something went wrong/);
+});
+
+test('ages are worded in both languages', () => {
+  const ages = (language) => [0, 20, 60, 2880].map((minutes) => FORMATS[language].ago(0, minutes * 60_000));
+  expect(ages('en')).toEqual(['just now', '20 min ago', '1 hour ago', '2 days ago']);
+  expect(ages('ja')).toEqual(['たった今', '20分前', '1時間前', '2日前']);
+});
+
+test("the app follows the server's clock and the chosen language, and its tabs lead to their screens", async () => {
+  const now = '2031-03-01T00:00:00Z';
+  fakeApi.service({ now });
   await openApp();
-  fireEvent.press(screen.getByRole('tab', { name: 'Map' }));
-  expect(screen).toHavePathname('/map');
+  await waitFor(() => expect(Math.abs(serverNow() - Date.parse(now))).toBeLessThan(5_000));
+  await act(() => changeSettings({ language: 'ja' }));
+  fireEvent.press(screen.getByRole('tab', { name: '混雑予報' }));
+  expect(screen).toHavePathname('/forecast');
 });

@@ -4,7 +4,13 @@ import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import GoogleMap, { Marker, PROVIDER_GOOGLE, type Region } from 'react-native-maps';
 import { useScheme } from '../ui/theme';
 import { useReducedMotion } from '../ui/use-reduced-motion';
-import { type Bounds, FRAME_PADDING, MAP_LOAD_TIMEOUT_MS, type MapMarker, type StoreMapProps } from './map-types';
+import {
+  type Bounds,
+  FRAME_PADDING,
+  MAP_LOAD_TIMEOUT_MS,
+  type MapMarker,
+  type StoreMapProps,
+} from './map-types';
 
 const REDRAW_MS = 500;
 
@@ -68,7 +74,12 @@ export function StoreMap({ frame, markers, onView, onFail }: StoreMapProps): Rea
       { latitude: south, longitude: west },
       { latitude: north, longitude: east },
     ];
-    const edgePadding = { top: FRAME_PADDING, right: FRAME_PADDING, bottom: FRAME_PADDING, left: FRAME_PADDING };
+    const edgePadding = {
+      top: FRAME_PADDING,
+      right: FRAME_PADDING,
+      bottom: FRAME_PADDING,
+      left: FRAME_PADDING,
+    };
     map.current?.fitToCoordinates(corners, { edgePadding, animated });
   }, [loaded, frame, animated]);
 

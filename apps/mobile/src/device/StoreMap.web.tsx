@@ -26,7 +26,12 @@ const Pin = memo(function Pin({ opened, marker }: { opened: Opened; marker: MapM
     return () => void placed.remove();
   }, [opened, element, lat, lon]);
   return createPortal(
-    <Touchable role={onPress ? 'button' : 'img'} aria-label={label} tabIndex={onPress ? 0 : -1} onPress={onPress}>
+    <Touchable
+      role={onPress ? 'button' : 'img'}
+      aria-label={label}
+      tabIndex={onPress ? 0 : -1}
+      onPress={onPress}
+    >
       {drawing}
     </Touchable>,
     element,
@@ -98,7 +103,10 @@ export function StoreMap({ frame, markers, onView, onFail }: StoreMapProps): Rea
   return (
     <>
       <link rel="stylesheet" href="/maplibre-gl.css" />
-      <div ref={container} style={{ position: 'absolute', inset: 0, overflow: 'hidden', zIndex: 0, color: '#000' }} />
+      <div
+        ref={container}
+        style={{ position: 'absolute', inset: 0, overflow: 'hidden', zIndex: 0, color: '#000' }}
+      />
       {opened && markers.map((marker) => <Pin key={marker.key} opened={opened} marker={marker} />)}
     </>
   );

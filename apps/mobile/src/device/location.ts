@@ -1,7 +1,8 @@
 import type { Position } from '@salon/domain/distance';
 import * as Location from 'expo-location';
 
-export type Located = { state: 'found'; position: Position } | { state: 'unasked' | 'denied' | 'unavailable' };
+export type Located =
+  { state: 'found'; position: Position } | { state: 'unasked' | 'denied' | 'unavailable' };
 
 /** Where the customer is. Without `ask`, no permission dialog opens. */
 export async function locate(ask: boolean): Promise<Located> {

@@ -7,7 +7,10 @@ export const mapStrings = defineStrings('map', {
   satisfaction: { en: 'Satisfaction', ja: '満足度' },
   showList: { en: 'List', ja: 'リスト' },
   showMap: { en: 'Show map', ja: '地図を表示' },
-  mapFailed: { en: 'The map is unavailable, so here is the list.', ja: '地図を表示できないため、リストを表示しています。' },
+  mapFailed: {
+    en: 'The map is unavailable, so here is the list.',
+    ja: '地図を表示できないため、リストを表示しています。',
+  },
   cluster: { en: '{{count}} stores', ja: '{{count}}店舗' },
   storesHere: { en: 'Stores here', ja: 'この場所の店舗' },
   youAreHere: { en: 'You are here', ja: '現在地' },
@@ -33,7 +36,10 @@ export const mapStrings = defineStrings('map', {
   inChair: { en: 'In the chair in about {{count}} min', ja: '約{{count}}分後にカット開始' },
   favourites: { en: 'Favourites', ja: 'お気に入り' },
   noFavourites: { en: 'No favourites yet', ja: 'お気に入りはまだありません' },
-  noFavouritesAdvice: { en: 'Open a store and tap its star.', ja: '店舗のページで星をタップすると追加できます。' },
+  noFavouritesAdvice: {
+    en: 'Open a store and tap its star.',
+    ja: '店舗のページで星をタップすると追加できます。',
+  },
   noMatch: { en: 'No store matches', ja: '該当する店舗がありません' },
   noMatchAdvice: { en: 'Try part of its name or address.', ja: '店名や住所の一部で検索してください。' },
 });

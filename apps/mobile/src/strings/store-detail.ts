@@ -9,7 +9,10 @@ export const storeDetailStrings = defineStrings('storeDetail', {
   liveWait: { en: 'Live wait', ja: '現在の待ち人数' },
   updated: { en: 'Updated {{time}}, {{ago}}', ja: '{{time}} 更新（{{ago}}）' },
   staleCount: { en: 'This count may be out of date', ja: 'この人数は最新でない可能性があります' },
-  noCountAdvice: { en: 'The forecast shows what is usual.', ja: 'ふだんの混み具合は混雑予報で確認できます。' },
+  noCountAdvice: {
+    en: 'The forecast shows what is usual.',
+    ja: 'ふだんの混み具合は混雑予報で確認できます。',
+  },
   inMinutes: { en: 'In {{count}} min', ja: '{{count}}分後' },
   about: { en: 'about {{count}}', ja: '約{{count}}人' },
   openUntil: { en: 'Open until {{time}}', ja: '{{time}}まで営業' },

@@ -4,7 +4,10 @@ export const storeStrings = defineStrings('stores', {
   store: { en: 'Store', ja: '店舗' },
   searchStores: { en: 'Search stores', ja: '店舗を検索' },
   noStores: { en: 'No stores yet', ja: '店舗はまだありません' },
-  noStoresAdvice: { en: 'They appear here as soon as the chain adds them.', ja: '店舗が登録されると、ここに表示されます。' },
+  noStoresAdvice: {
+    en: 'They appear here as soon as the chain adds them.',
+    ja: '店舗が登録されると、ここに表示されます。',
+  },
   waiting: { en: '{{count}} waiting', ja: '{{count}}人待ち' },
   waitingUnit: { en: 'waiting', ja: '人待ち' },
   noCount: { en: 'No count', ja: '人数不明' },

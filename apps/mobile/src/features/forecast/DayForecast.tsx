@@ -87,7 +87,12 @@ export function DayForecast(props: Props): ReactNode {
           {chosen.thin && <Badge color="warn" label={t('thin')} />}
         </Inline>
         <Perforation />
-        <WaitBars label={t('chart', { weekday })} slots={forecast.slots} chosen={chosen} onChoose={onChoose} />
+        <WaitBars
+          label={t('chart', { weekday })}
+          slots={forecast.slots}
+          chosen={chosen}
+          onChoose={onChoose}
+        />
         <Text variant="caption" color="inkSoft">
           {t('basis', { weekday })}
           {forecast.slots.some(({ thin }) => thin) && ` ${t('thinNote')}`}
@@ -100,5 +105,12 @@ export function DayForecast(props: Props): ReactNode {
 
 const styles = StyleSheet.create({
   summary: { minWidth: 140 },
-  quiet: { flexGrow: 1, flexBasis: 88, alignItems: 'center', padding: SPACE.s, borderWidth: 1, borderRadius: RADIUS },
+  quiet: {
+    flexGrow: 1,
+    flexBasis: 88,
+    alignItems: 'center',
+    padding: SPACE.s,
+    borderWidth: 1,
+    borderRadius: RADIUS,
+  },
 });

@@ -31,7 +31,15 @@ import { chooseSlot, planDay } from './plan';
 // A type, since the router wants an index signature.
 type Wanted = { store?: string; date?: string; time?: string };
 
-function StoreForecast({ store, wanted, storeSelect }: { store: Store; wanted: Wanted; storeSelect: ReactNode }): ReactNode {
+function StoreForecast({
+  store,
+  wanted,
+  storeSelect,
+}: {
+  store: Store;
+  wanted: Wanted;
+  storeSelect: ReactNode;
+}): ReactNode {
   const t = useStrings(forecastStrings);
   const formats = useFormats();
   const { dates, date, fromTime } = planDay(store, useNow(MINUTE_MS), wanted.date);
@@ -42,7 +50,10 @@ function StoreForecast({ store, wanted, storeSelect }: { store: Store; wanted: W
 
   const dateOptions = dates.map((each, index) => {
     const day = formats.day(each.date);
-    return { value: each.date, label: each.closed ? t('closedDate', { day }) : index === 0 ? t('today', { day }) : day };
+    return {
+      value: each.date,
+      label: each.closed ? t('closedDate', { day }) : index === 0 ? t('today', { day }) : day,
+    };
   });
 
   return (
@@ -50,7 +61,13 @@ function StoreForecast({ store, wanted, storeSelect }: { store: Store; wanted: W
       <Column gap="s">
         {storeSelect}
         <Inline align="flex-end">
-          <Select label={t('date')} value={date} options={dateOptions} onChange={(value) => router.setParams({ date: value })} style={{ flex: 2 }} />
+          <Select
+            label={t('date')}
+            value={date}
+            options={dateOptions}
+            onChange={(value) => router.setParams({ date: value })}
+            style={{ flex: 2 }}
+          />
           <Select
             label={t('time')}
             value={chosen?.time}
@@ -63,7 +80,9 @@ function StoreForecast({ store, wanted, storeSelect }: { store: Store; wanted: W
         </Inline>
       </Column>
       <QueryState query={query}>
-        {(forecast) => <DayForecast forecast={forecast} chosen={chosen} fromTime={fromTime} onChoose={chooseTime} />}
+        {(forecast) => (
+          <DayForecast forecast={forecast} chosen={chosen} fromTime={fromTime} onChoose={chooseTime} />
+        )}
       </QueryState>
       <Rows>
         <Row icon={MapPin} title={t('liveCount')} href={`/map?store=${store.code}`} />
@@ -79,7 +98,10 @@ export function ForecastScreen(): ReactNode {
   const { origin, location } = useOrigin();
   const query = useStores();
   const stores = query.data?.stores;
-  const nearest = useMemo(() => (stores && origin ? nearestFirst(stores, origin) : (stores ?? [])), [stores, origin]);
+  const nearest = useMemo(
+    () => (stores && origin ? nearestFirst(stores, origin) : (stores ?? [])),
+    [stores, origin],
+  );
   const options = useMemo(
     () =>
       nearest.map((store) => ({
@@ -95,7 +117,11 @@ export function ForecastScreen(): ReactNode {
   return (
     <Screen
       title={common('tabForecast')}
-      actions={location === 'unasked' && <IconButton label={words('useLocation')} icon={LocateFixed} onPress={askPosition} />}
+      actions={
+        location === 'unasked' && (
+          <IconButton label={words('useLocation')} icon={LocateFixed} onPress={askPosition} />
+        )
+      }
     >
       {store ? (
         <StoreForecast

@@ -54,8 +54,18 @@ export function WaitBars({ label, slots, chosen, onChoose }: Props): ReactNode {
 
   let nextHourLabelAt = 0;
   return (
-    <View role="group" aria-label={label} style={styles.chart} onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}>
-      <View style={[styles.highlight, { left: slots.indexOf(chosen) * step, width: step, backgroundColor: colors.accentWash }]} />
+    <View
+      role="group"
+      aria-label={label}
+      style={styles.chart}
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+    >
+      <View
+        style={[
+          styles.highlight,
+          { left: slots.indexOf(chosen) * step, width: step, backgroundColor: colors.accentWash },
+        ]}
+      />
       <View aria-hidden style={styles.plot}>
         <BarChart
           data={bars}
@@ -80,13 +90,18 @@ export function WaitBars({ label, slots, chosen, onChoose }: Props): ReactNode {
           const { time, waiting, thin } = slot;
           const isChosen = slot === chosen;
           const left = index * step;
-          const namesHour = time.endsWith(':00') && left >= nextHourLabelAt && left + HOUR_LABEL_WIDTH <= width + gap;
+          const namesHour =
+            time.endsWith(':00') && left >= nextHourLabelAt && left + HOUR_LABEL_WIDTH <= width + gap;
           if (namesHour) nextHourLabelAt = left + HOUR_LABEL_WIDTH;
           return (
             <Pressable
               key={time}
               role="button"
-              aria-label={waiting === null ? t('emptyBar', { time }) : t(thin ? 'thinBar' : 'bar', { time, count: waiting })}
+              aria-label={
+                waiting === null
+                  ? t('emptyBar', { time })
+                  : t(thin ? 'thinBar' : 'bar', { time, count: waiting })
+              }
               aria-pressed={isChosen}
               accessibilityState={{ selected: isChosen }}
               tabIndex={isChosen ? 0 : -1}
@@ -94,12 +109,24 @@ export function WaitBars({ label, slots, chosen, onChoose }: Props): ReactNode {
               style={[styles.slot, { paddingBottom: heightOf(waiting) }]}
             >
               {waiting !== null && (allValuesFit || isChosen) && (
-                <Text variant="caption" color={isChosen ? 'accent' : 'inkSoft'} bold={isChosen} center allowFontScaling={false} style={styles.value}>
+                <Text
+                  variant="caption"
+                  color={isChosen ? 'accent' : 'inkSoft'}
+                  bold={isChosen}
+                  center
+                  allowFontScaling={false}
+                  style={styles.value}
+                >
                   {waiting}
                 </Text>
               )}
               {namesHour && (
-                <Text variant="caption" color="inkSoft" allowFontScaling={false} style={[styles.hour, { borderColor: colors.ink }]}>
+                <Text
+                  variant="caption"
+                  color="inkSoft"
+                  allowFontScaling={false}
+                  style={[styles.hour, { borderColor: colors.ink }]}
+                >
                   {time}
                 </Text>
               )}
@@ -116,7 +143,15 @@ const BASELINE = VALUE_ROOM + HEADROOM + PLOT_HEIGHT;
 const styles = StyleSheet.create({
   chart: { height: BASELINE + AXIS_HEIGHT },
   highlight: { position: 'absolute', top: 0, height: BASELINE },
-  plot: { position: 'absolute', top: VALUE_ROOM, left: 0, right: 0, height: HEADROOM + PLOT_HEIGHT, overflow: 'hidden', pointerEvents: 'none' },
+  plot: {
+    position: 'absolute',
+    top: VALUE_ROOM,
+    left: 0,
+    right: 0,
+    height: HEADROOM + PLOT_HEIGHT,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
   slots: { height: BASELINE + 2, flexDirection: 'row', borderBottomWidth: 2 },
   slot: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   value: { width: 3 * DIGIT_WIDTH + 2, fontFamily: MONO, pointerEvents: 'none' },

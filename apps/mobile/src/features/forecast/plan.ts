@@ -27,7 +27,11 @@ export function planDay(store: Store, nowMs: number, wanted: string | undefined)
 }
 
 /** The slot of the wanted time, and otherwise the quietest that is still to come. */
-export function chooseSlot(slots: readonly ForecastSlot[], fromTime: string, wanted: string | undefined): ForecastSlot | undefined {
+export function chooseSlot(
+  slots: readonly ForecastSlot[],
+  fromTime: string,
+  wanted: string | undefined,
+): ForecastSlot | undefined {
   return (
     slots.find(({ time }) => time === wanted) ??
     quietestSlots(slots, fromTime, 1)[0] ??

@@ -72,7 +72,12 @@ export function MapPane({ stores, layer, selected, onFail }: Props): ReactNode {
         <StoreMap frame={framed.frame} markers={markers} onView={onView} onFail={onFail} />
         <Column gap="s" style={styles.buttons}>
           <IconButton outlined label={t('locate')} icon={LocateFixed} onPress={centreOnCustomer} />
-          <IconButton outlined label={t('showAll')} icon={Maximize} onPress={() => show(frameOfAll(stores))} />
+          <IconButton
+            outlined
+            label={t('showAll')}
+            icon={Maximize}
+            onPress={() => show(frameOfAll(stores))}
+          />
         </Column>
       </View>
       {selected && (

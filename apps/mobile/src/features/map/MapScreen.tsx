@@ -6,6 +6,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { useNow } from '../../data/clock';
 import { commonStrings } from '../../strings/common';
+import { errorText } from '../../strings/errors';
 import { mapStrings } from '../../strings/map';
 import { useStrings } from '../../strings/translate';
 import { Button } from '../../ui/Button';
@@ -15,7 +16,6 @@ import { Screen } from '../../ui/Screen';
 import { Segmented } from '../../ui/Segmented';
 import { failureOf, LastValueNotice, Pending } from '../../ui/states';
 import { SPACE } from '../../ui/theme';
-import { errorText } from '../../strings/errors';
 import { NoStores } from '../stores/NoStores';
 import { askPosition, useOrigin } from '../stores/use-origin';
 import { useRatings } from '../stores/use-ratings';
@@ -63,7 +63,9 @@ export function MapScreen(): ReactNode {
 
   const stores = storesQuery.data?.stores;
   if (!stores?.length)
-    return <Screen title={common('tabMap')}>{stores ? <NoStores /> : <Pending query={storesQuery} />}</Screen>;
+    return (
+      <Screen title={common('tabMap')}>{stores ? <NoStores /> : <Pending query={storesQuery} />}</Screen>
+    );
 
   const layer: Layer = { shows, waits: waits.byStore, ratings: ratings.byStore, nowMs };
   const { query } = shows === 'stores' ? waits : ratings;
@@ -74,18 +76,33 @@ export function MapScreen(): ReactNode {
       title={common('tabMap')}
       scroll={false}
       actions={
-        <Button compact label={t(onMap ? 'showList' : 'showMap')} icon={onMap ? List : MapIcon} onPress={() => setPane(onMap ? 'list' : 'map')} />
+        <Button
+          compact
+          label={t(onMap ? 'showList' : 'showMap')}
+          icon={onMap ? List : MapIcon}
+          onPress={() => setPane(onMap ? 'list' : 'map')}
+        />
       }
     >
       <Column gap="s" style={{ paddingHorizontal: SPACE.l, paddingBottom: SPACE.m }}>
-        <Segmented label={t('layers')} value={shows} options={LAYERS.map((value) => ({ value, label: t(value) }))} onChange={setShows} />
+        <Segmented
+          label={t('layers')}
+          value={shows}
+          options={LAYERS.map((value) => ({ value, label: t(value) }))}
+          onChange={setShows}
+        />
         {shows === 'satisfaction' && <FaceFilters filters={filters} onChange={setFilters} />}
         {failure ? <Notice tone="warn" text={errorText(failure)} /> : <LastValueNotice query={query} />}
       </Column>
       {onMap ? (
         <MapPane stores={stores} layer={layer} selected={selected} onFail={onFail} />
       ) : (
-        <StoreList stores={stores} layer={layer} selected={selected} notice={pane === 'failed' && <Notice text={t('mapFailed')} />} />
+        <StoreList
+          stores={stores}
+          layer={layer}
+          selected={selected}
+          notice={pane === 'failed' && <Notice text={t('mapFailed')} />}
+        />
       )}
     </Screen>
   );

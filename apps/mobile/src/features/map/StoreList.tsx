@@ -51,7 +51,10 @@ export function StoreList({ stores, layer, selected, notice }: Props): ReactNode
 
   const nearest = useMemo(() => (origin ? nearestFirst(stores, origin) : stores), [stores, origin]);
   const ordered = useMemo<readonly Listed[]>(
-    () => (order === 'soonest' ? soonestFirst(nearest, layer.waits, origin, minuteMs) : nearest.map((store) => ({ store }))),
+    () =>
+      order === 'soonest'
+        ? soonestFirst(nearest, layer.waits, origin, minuteMs)
+        : nearest.map((store) => ({ store })),
     [nearest, order, layer.waits, origin, minuteMs],
   );
   const listed = useMemo(() => {
@@ -62,8 +65,18 @@ export function StoreList({ stores, layer, selected, notice }: Props): ReactNode
   const controls = (
     <Column gap="s" style={styles.controls}>
       {notice}
-      {selected && (<Slip bare><StoreRow store={selected} layer={layer} origin={origin} /></Slip>)}
-      <TextField label={words('searchStores')} value={typed} onChangeText={setTyped} inputMode="search" autoCorrect={false} />
+      {selected && (
+        <Slip bare>
+          <StoreRow store={selected} layer={layer} origin={origin} />
+        </Slip>
+      )}
+      <TextField
+        label={words('searchStores')}
+        value={typed}
+        onChangeText={setTyped}
+        inputMode="search"
+        autoCorrect={false}
+      />
       <Inline align="flex-end">
         <Select
           label={t('sortBy')}
@@ -72,7 +85,12 @@ export function StoreList({ stores, layer, selected, notice }: Props): ReactNode
           onChange={setOrder}
           style={styles.order}
         />
-        <Chip label={t('favourites')} icon={Star} selected={onlyFavourites} onPress={() => setOnlyFavourites(!onlyFavourites)} />
+        <Chip
+          label={t('favourites')}
+          icon={Star}
+          selected={onlyFavourites}
+          onPress={() => setOnlyFavourites(!onlyFavourites)}
+        />
       </Inline>
       {origin?.station !== null && (
         <Text variant="caption" color="inkSoft">

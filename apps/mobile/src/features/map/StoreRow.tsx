@@ -14,7 +14,7 @@ import { Column, Inline } from '../../ui/layout';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { useFavourites } from '../stores/favourites';
-import { whereText, faceLevel, waitText } from '../stores/store-words';
+import { faceLevel, waitText, whereText } from '../stores/store-words';
 import type { Layer } from './layer';
 
 interface Props {

@@ -28,7 +28,10 @@ export function clusterStores(stores: readonly Store[]): Clusterer {
   );
   return ({ bounds: [west, south, east, north], zoom }) => {
     const [across, down] = [(east - west) * MARGIN, (north - south) * MARGIN];
-    const features = index.getClusters([west - across, south - down, east + across, north + down], Math.min(zoom, MAX_ZOOM));
+    const features = index.getClusters(
+      [west - across, south - down, east + across, north + down],
+      Math.min(zoom, MAX_ZOOM),
+    );
     return features.map(({ properties, geometry }) => {
       if (!('cluster_id' in properties)) return properties.store;
       const [lon = 0, lat = 0] = geometry.coordinates;

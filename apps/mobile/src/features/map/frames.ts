@@ -16,7 +16,12 @@ export function frameAround({ lat, lon }: Position, metres: number = NEIGHBOURHO
 
 export function frameOfAll(places: readonly Position[]): Bounds {
   const [west, south, east, north] = places.reduce<Bounds>(
-    (box, { lat, lon }) => [Math.min(box[0], lon), Math.min(box[1], lat), Math.max(box[2], lon), Math.max(box[3], lat)],
+    (box, { lat, lon }) => [
+      Math.min(box[0], lon),
+      Math.min(box[1], lat),
+      Math.max(box[2], lon),
+      Math.max(box[3], lat),
+    ],
     [180, MAX_LATITUDE, -180, -MAX_LATITUDE],
   );
   return [west, south, Math.max(east, west + MIN_SPAN_DEGREES), Math.max(north, south + MIN_SPAN_DEGREES)];

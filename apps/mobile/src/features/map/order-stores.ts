@@ -10,7 +10,12 @@ export interface Listed {
   minutes?: number | null;
 }
 
-function minutesAt(store: Store, live: LiveWait | undefined, origin: Position | null, nowMs: number): number | null {
+function minutesAt(
+  store: Store,
+  live: LiveWait | undefined,
+  origin: Position | null,
+  nowMs: number,
+): number | null {
   const wait = waitDisplay(store, live, nowMs);
   if (wait.state !== 'count' || !wait.fresh) return null;
   const range = live?.checkIn && live.minutes;

@@ -14,7 +14,12 @@ function Named({ name, children }: { name: string; children: ReactNode }): React
   return (
     <View style={styles.pin}>
       {children}
-      <Text variant="caption" numberOfLines={1} allowFontScaling={false} style={[styles.name, { backgroundColor: colors.paper }]}>
+      <Text
+        variant="caption"
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={[styles.name, { backgroundColor: colors.paper }]}
+      >
         {name}
       </Text>
     </View>
@@ -50,7 +55,13 @@ export const WaitPin = memo(function WaitPin({ name, shown, stale, selected }: W
   );
 });
 
-export const FacePin = memo(function FacePin({ name, level }: { name: string; level: FaceLevel | null }): ReactNode {
+export const FacePin = memo(function FacePin({
+  name,
+  level,
+}: {
+  name: string;
+  level: FaceLevel | null;
+}): ReactNode {
   return (
     <Named name={name}>
       <Face level={level} size={38} />
@@ -96,5 +107,12 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS,
   },
   name: { maxWidth: 92, paddingHorizontal: 3, borderRadius: 2, fontWeight: '600' },
-  origin: { width: 30, height: 30, borderRadius: 15, borderWidth: 5, alignItems: 'center', justifyContent: 'center' },
+  origin: {
+    width: 30,
+    height: 30,
+    borderRadius: 15,
+    borderWidth: 5,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -33,14 +33,24 @@ export function useMarkers({ stores, view, layer, origin, selected, onCluster }:
     const name = store.name.slice(prefix.length);
     if (layer.shows === 'satisfaction') {
       const face = layer.ratings.get(store.code)?.face ?? null;
-      return { label: `${store.name}, ${words(face ?? 'noFace')}`, drawing: <FacePin name={name} level={faceLevel(face)} /> };
+      return {
+        label: `${store.name}, ${words(face ?? 'noFace')}`,
+        drawing: <FacePin name={name} level={faceLevel(face)} />,
+      };
     }
     const wait = waitDisplay(store, layer.waits.get(store.code), layer.nowMs);
     const text = waitText(wait, words);
     const counted = wait.state === 'count';
     return {
       label: `${store.name}, ${text}`,
-      drawing: <WaitPin name={name} shown={counted ? wait.waiting : text} stale={counted && !wait.fresh} selected={store === selected} />,
+      drawing: (
+        <WaitPin
+          name={name}
+          shown={counted ? wait.waiting : text}
+          stale={counted && !wait.fresh}
+          selected={store === selected}
+        />
+      ),
     };
   }
 
@@ -60,5 +70,8 @@ export function useMarkers({ stores, view, layer, origin, selected, onCluster }:
   });
   if (!origin) return markers;
   const drawing = <OriginPin isStation={origin.station !== null} />;
-  return [{ key: 'origin', lat: origin.lat, lon: origin.lon, label: origin.station || t('youAreHere'), drawing }, ...markers];
+  return [
+    { key: 'origin', lat: origin.lat, lon: origin.lon, label: origin.station || t('youAreHere'), drawing },
+    ...markers,
+  ];
 }

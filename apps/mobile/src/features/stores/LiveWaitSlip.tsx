@@ -37,7 +37,9 @@ function Doors({ store, nowMs }: Props): ReactNode {
   if (doors.state === 'open') {
     const { closesAtMs } = doors;
     const soon = closesAtMs !== null && closesAtMs - nowMs < DAY_MS;
-    return <Badge color="good" label={soon ? t('openUntil', { time: timeAt(store, closesAtMs) }) : t('open')} />;
+    return (
+      <Badge color="good" label={soon ? t('openUntil', { time: timeAt(store, closesAtMs) }) : t('open')} />
+    );
   }
   if (doors.opensAtMs === null) return null;
   const day = formats.day(readClock(store.clock, doors.opensAtMs).date);
@@ -97,7 +99,10 @@ export function LiveWaitSlip({ store, nowMs }: Props): ReactNode {
               <Text variant="strong"> {words('waitingUnit')}</Text>
             </Text>
             <Text variant="small" color="inkSoft">
-              {t('updated', { time: timeAt(store, wait.updatedAtMs), ago: formats.ago(wait.updatedAtMs, nowMs) })}
+              {t('updated', {
+                time: timeAt(store, wait.updatedAtMs),
+                ago: formats.ago(wait.updatedAtMs, nowMs),
+              })}
             </Text>
             {!wait.fresh && <Badge color="warn" icon={Clock} label={t('staleCount')} />}
           </Column>

@@ -64,7 +64,12 @@ export function OpeningHours({ store, nowMs }: { store: Store; nowMs: number }):
           </>
         )}
         {comingDates.map((date) => (
-          <HoursLine key={date} name={formats.day(date)} hours={special[date] ?? null} isToday={date === today} />
+          <HoursLine
+            key={date}
+            name={formats.day(date)}
+            hours={special[date] ?? null}
+            isToday={date === today}
+          />
         ))}
       </Slip>
     </Section>

@@ -79,7 +79,12 @@ function StoreDetail({ store }: { store: Store }): ReactNode {
             {goodForYou && <Badge color="good" icon={ThumbsUp} label={words('goodForYou')} />}
           </Row>
         )}
-        <Row icon={ChartColumn} title={t('forecast')} detail={t('forecastNote')} href={`/forecast?store=${store.code}`} />
+        <Row
+          icon={ChartColumn}
+          title={t('forecast')}
+          detail={t('forecastNote')}
+          href={`/forecast?store=${store.code}`}
+        />
         <Row
           icon={Navigation}
           title={t('directions')}

@@ -9,5 +9,8 @@ export function useFavourites(): readonly string[] {
 }
 
 export function setFavourite(storeCode: string, favourite: boolean): Promise<void> {
-  return favourites.update((codes) => [...codes.filter((code) => code !== storeCode), ...(favourite ? [storeCode] : [])]);
+  return favourites.update((codes) => [
+    ...codes.filter((code) => code !== storeCode),
+    ...(favourite ? [storeCode] : []),
+  ]);
 }

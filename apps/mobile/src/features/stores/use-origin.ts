@@ -17,7 +17,12 @@ export interface Origin extends Position {
 /** Where distances are measured from: the customer if they allow it, else their saved station. */
 export function useOrigin(): { origin: Origin | null; location: Located['state'] | undefined } {
   const { stationName, stationLat, stationLon } = useSettings();
-  const { data } = useQuery({ queryKey: KEY, queryFn: () => locate(false), staleTime: MINUTE_MS, networkMode: 'always' });
+  const { data } = useQuery({
+    queryKey: KEY,
+    queryFn: () => locate(false),
+    staleTime: MINUTE_MS,
+    networkMode: 'always',
+  });
   const position = data?.state === 'found' ? data.position : undefined;
   const origin = useMemo(() => {
     if (position) return { ...position, station: null };

@@ -1,0 +1,138 @@
+import { getOutlook } from '@salon/contract/forecast';
+import { getSatisfaction } from '@salon/contract/satisfaction';
+import { listStores } from '@salon/contract/stores';
+import { listWaits } from '@salon/contract/waits';
+import Constants from 'expo-constants';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Linking } from 'react-native';
+import { changeSettings } from '../src/data/settings';
+import { choose } from './support/choose';
+import { fakeApi } from './support/fake-api';
+import { everyDay, madeUpStore } from './support/made-up-stores';
+import { openApp } from './support/open-app';
+
+const stores = [
+  madeUpStore('A', { lat: 35.6, lon: 139.6 }),
+  madeUpStore('B', { lat: 35.7, lon: 139.7 }),
+  madeUpStore('C', { lat: 35.8, lon: 139.8, hours: everyDay([]) }),
+  madeUpStore('D', { lat: 35.8, lon: 139.6, hours: everyDay(null) }),
+  madeUpStore('E', { lat: 35.6, lon: 139.8 }),
+  madeUpStore('F', { lat: 35.6, lon: 139.8 }),
+];
+const STATION = { stationName: 'Sample Station', stationLat: 35.69, stationLon: 139.69 };
+const minutesAgo = (minutes) => new Date(Date.now() - minutes * 60_000).toISOString();
+const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+const listed = () =>
+  screen
+    .getAllByText(/^Store [A-F]$/)
+    .map((text) => text.props.children.slice(-1))
+    .join('');
+
+function withMapKey(hasKey) {
+  Constants.expoConfig.extra = { googleMaps: { ios: hasKey, android: hasKey } };
+}
+
+jest.mock('expo-constants', () => {
+  const actual = jest.requireActual('expo-constants');
+  return { ...actual, __esModule: true, default: { expoConfig: { scheme: 'salon' } } };
+});
+
+async function openMap(path = '/map') {
+  await openApp(path);
+  const map = await screen.findByTestId('map');
+  fireEvent(map, 'mapLoaded');
+  fireEvent(map, 'regionChangeComplete', {
+    latitude: 35.7,
+    longitude: 139.7,
+    latitudeDelta: 0.4,
+    longitudeDelta: 0.4,
+  });
+}
+
+beforeEach(() => {
+  withMapKey(true);
+  fakeApi.on(listStores, { stores });
+  fakeApi.on(listWaits, {
+    waits: [
+      { storeCode: 'A', waiting: 0, updatedAt: minutesAgo(1) },
+      { storeCode: 'B', waiting: 12, updatedAt: minutesAgo(14.5) },
+      { storeCode: 'E', waiting: 3, updatedAt: minutesAgo(20) },
+    ],
+  });
+  fakeApi.on(getSatisfaction, ({ query }) => ({
+    stores: stores.map(({ code }) => ({
+      storeCode: code,
+      face: query.ageBand === '70+' ? null : 'big_smile',
+      goodForYou: code === 'A',
+    })),
+  }));
+  fakeApi.on(getOutlook, {
+    outlook: [
+      { minutes: 30, waiting: 5, closed: false },
+      { minutes: 60, waiting: null, closed: true },
+    ],
+  });
+});
+
+test('pins tell 0, no count and closed apart, go out of date with no fetch, and are polled each minute', async () => {
+  await openMap();
+  for (const label of ['A, 0 waiting', 'B, 12 waiting', 'C, Closed', 'D, No count'])
+    await screen.findByLabelText(`Store ${label}`);
+  await wait(40_000);
+  expect(screen.getByLabelText('Store B, 12 waiting, may be out of date')).toBeOnTheScreen();
+  expect(fakeApi.callsTo(listWaits)).toHaveLength(1);
+  await wait(25_000);
+  expect(fakeApi.callsTo(listWaits)).toHaveLength(2);
+});
+
+test('two stores at one point are both reachable, and Store detail has the old count, outlook and directions', async () => {
+  await openMap();
+  fireEvent.press(await screen.findByLabelText('2 stores'));
+  expect(listed()).toMatch(/^(EF|FE)$/);
+  fireEvent.press(screen.getByRole('button', { name: /Store E/ }));
+  await screen.findByText('This count may be out of date');
+  await screen.findByText('about 5');
+  await screen.findByText('Big smile');
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  fireEvent.press(screen.getByRole('link', { name: /Directions/ }));
+  expect(openUrl).toHaveBeenCalledWith('https://www.google.com/maps/dir/?api=1&destination=35.6%2C139.8');
+});
+
+test('faces open unfiltered, and turn grey under a filter with too few answers', async () => {
+  await changeSettings({ ageBand: '70+' });
+  await openMap();
+  fireEvent.press(screen.getByRole('tab', { name: 'Satisfaction' }));
+  await screen.findByLabelText('Store A, Big smile');
+  choose('Age band', '70+');
+  await screen.findByLabelText('Store A, Not enough answers');
+});
+
+test('with location denied it centres on the saved station, and gives way to the list when no tiles come', async () => {
+  await changeSettings(STATION);
+  await openApp('/map');
+  const { initialRegion } = (await screen.findByTestId('map')).props;
+  expect(initialRegion.latitude).toBeCloseTo(35.69);
+  expect(initialRegion.longitude).toBeCloseTo(139.69);
+  await wait(15_000);
+  expect(screen.getByText('The map is unavailable, so here is the list.')).toBeOnTheScreen();
+});
+
+test('without a key no map mounts, and the list sorts by distance or by soonest in the chair', async () => {
+  withMapKey(false);
+  await changeSettings({ ...STATION, gender: 'female' });
+  await openApp('/map');
+  await screen.findByText('Good for you');
+  expect(screen.queryByTestId('map')).toBeNull();
+  expect(listed()).toBe('BAEFDC');
+  choose('Sort by', 'Soonest in the chair');
+  expect(listed()).toBe('ABEFDC');
+  expect(screen.getAllByText(/^In the chair in about/)).toHaveLength(2);
+
+  fireEvent.press(screen.getByRole('link', { name: /Store D/ }));
+  await screen.findByText('Hours not listed');
+  fireEvent.press(screen.getByRole('button', { name: 'Add to favourites' }));
+  await screen.findByRole('button', { name: 'Remove from favourites' });
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Favourites' }));
+  expect(listed()).toBe('D');
+});
