@@ -18,3 +18,11 @@ export const getService = endpoint({
     mapStyleUrl: v.nullable(v.string()),
   }),
 });
+
+export const getOpenApi = endpoint({
+  method: 'GET',
+  path: '/openapi.json',
+  summary: 'This description',
+  access: 'public',
+  reply: v.record(v.string(), v.unknown()),
+});

@@ -1,0 +1,43 @@
+#!/usr/bin/env node
+import { Refusal } from '@salon/contract/errors';
+import { Instant } from '@salon/contract/fields';
+import { InvalidArgumentError, program } from 'commander';
+import * as v from 'valibot';
+import { driverError, isOutage } from '../db/errors.ts';
+import { UserError } from '../runtime/user-error.ts';
+import type { DemoOptions } from './demo.ts';
+import { dataOption, type ServerOptions, withAddress } from './options.ts';
+
+// Each command loads its own code, so that a short one starts quickly.
+
+function parseInstant(text: string): number {
+  if (!v.is(Instant, text)) throw new InvalidArgumentError('Write it like 2027-01-05T10:30:00+09:00.');
+  return Date.parse(text);
+}
+
+program.name('salon').description('Runs a cut-only, walk-in haircut chain');
+
+withAddress(program.command('demo'))
+  .description('the whole product, with a made-up chain in Tokyo')
+  .addOption(dataOption('./salon-demo'))
+  .option('--empty', 'no made-up stores, customers or activity')
+  .option('--now <instant>', "where the demo's clock starts", parseInstant)
+  .option('--database <url>', 'a Postgres database that is empty or that a demo made')
+  .action(async (options: DemoOptions) => (await import('./demo.ts')).demo(options));
+
+withAddress(program.command('serve'))
+  .description('the real service, configured from the environment')
+  .addOption(dataOption())
+  .action(async (options: ServerOptions) => (await import('./serve.ts')).serve(options));
+
+function explain(error: unknown): string {
+  const { message, code, stack } = driverError(error);
+  if (error instanceof UserError || error instanceof Refusal) return message;
+  if (isOutage(error)) return `The database cannot be reached (${message || code}). Run "salon doctor".`;
+  return code ? message : (stack ?? message);
+}
+
+await program.parseAsync().catch((error: unknown) => {
+  console.error(explain(error));
+  process.exit(1);
+});

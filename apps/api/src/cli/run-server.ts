@@ -1,0 +1,46 @@
+import { once } from 'node:events';
+import type { Database } from '../db/database.ts';
+import { connect } from '../db/open.ts';
+import { openPort } from '../http/port.ts';
+import { startScheduler } from '../jobs/scheduler.ts';
+import type { Deps } from '../runtime/deps.ts';
+import type { Feature } from '../runtime/feature.ts';
+import { startServer } from '../runtime/server.ts';
+import type { ServerOptions } from './options.ts';
+
+export type Assemble = (
+  database: Database,
+  listeningUrl: string,
+) => Promise<{ deps: Deps; features: readonly Feature[] }>;
+
+/** What `serve` and `demo` share: runs until SIGTERM or SIGINT, then finishes what is under way. */
+export async function runServer(
+  options: ServerOptions,
+  databaseUrl: string | undefined,
+  assemble: Assemble,
+): Promise<void> {
+  const database = await connect({ dataDir: options.data, url: databaseUrl });
+  try {
+    const port = await openPort(options);
+    const { deps, features } = await assemble(database, port.url);
+    process.on('unhandledRejection', (err) => deps.log.error({ err }, 'unhandled rejection'));
+    const stopJobs = await startScheduler(
+      deps,
+      features.flatMap((feature) => feature.jobs ?? []),
+    );
+    const stopServer = await startServer(deps, features, port);
+
+    // A terminal and a wrapper such as npm may each send the signal, and the second must not cut the shutdown short.
+    const signals = ['SIGTERM', 'SIGINT'].map((signal) =>
+      once(
+        process.on(signal, () => {}),
+        signal,
+      ),
+    );
+    console.log(`Ready: ${port.url}`);
+    await Promise.race(signals);
+    await Promise.all([stopServer(), stopJobs()]);
+  } finally {
+    await database.close();
+  }
+}

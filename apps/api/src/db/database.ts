@@ -1,0 +1,26 @@
+import type { PgPool, PgPoolConfig } from 'bullmq';
+import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
+
+/** The pool or a transaction: what a query takes when either will do. */
+export type Db = PgDatabase<PgQueryResultHKT>;
+
+export type Chunks = AsyncIterable<string | Uint8Array> | Iterable<string | Uint8Array>;
+
+export type Tx = Db & {
+  /** Runs `COPY target FROM STDIN` on rows in COPY's text format. Each chunk must end at the end of a row. */
+  copyIn(target: string, chunks: Chunks): Promise<void>;
+};
+
+/** What differs between the embedded database and a Postgres server. */
+export interface Database {
+  readonly kind: 'embedded' | 'postgres';
+  readonly db: Db;
+  /** Inside `work`, use `tx` alone: the embedded database has one connection, and `db` would wait for ever. */
+  transaction<T>(work: (tx: Tx) => Promise<T>): Promise<T>;
+  /** Runs `work` while no other caller, in any process, runs work under this name. Holds no transaction. */
+  exclusive<T>(name: string, work: () => Promise<T>): Promise<T>;
+  /** Hears other processes' notifications. `onGap` says that some may have been missed. */
+  listen(channel: string, onMessage: (payload: string) => void, onGap: () => void): Promise<void>;
+  jobConnection(): Promise<PgPool | PgPoolConfig>;
+  close(): Promise<void>;
+}

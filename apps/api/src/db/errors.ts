@@ -1,0 +1,25 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+
+export type DriverError = Error & { code?: string; constraint?: string };
+
+/** The driver's own error. Drizzle's wrapper quotes the bound values, so it must never be logged or shown. */
+export function driverError(error: unknown): DriverError {
+  const inner = error instanceof DrizzleQueryError ? error.cause : error;
+  return inner instanceof Error ? inner : new Error(String(inner));
+}
+
+export function isUniqueViolation(error: unknown, constraint?: string): boolean {
+  const { code, constraint: violated } = driverError(error);
+  return code === '23505' && (constraint === undefined || violated === constraint);
+}
+
+/** SQLSTATE classes for a lost connection, a deadlock's victim, exhausted resources and a server that is stopping. */
+const TEMPORARY_STATE = /^(08|40|53|57)...$/;
+const SOCKET_ERROR = /^E(CONN\w+|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|HOSTUNREACH|NETUNREACH)$/;
+/** node-postgres gives these failures no code. */
+const LOST_CLIENT = /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered)/;
+
+export function isOutage(error: unknown): boolean {
+  const { code = '', message } = driverError(error);
+  return TEMPORARY_STATE.test(code) || SOCKET_ERROR.test(code) || LOST_CLIENT.test(message);
+}

@@ -1,0 +1,89 @@
+import { pipeline } from 'node:stream/promises';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+import copyStreams from 'pg-copy-streams';
+import { oneAtATime } from '../runtime/one-at-a-time.ts';
+import type { Chunks, Database, Db, Tx } from './database.ts';
+import { type Listener, listenOnPostgres } from './postgres-listener.ts';
+
+const POOL_SIZE = 10;
+const CONNECT_TIMEOUT_MS = 5_000;
+
+/** A dropped connection also fails the query that was using it, which is where it is reported. */
+function ignore(): void {}
+
+export function openPostgres(url: string): Database {
+  const config: pg.ClientConfig = {
+    connectionString: url,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+  };
+  const pool = new pg.Pool({
+    ...config,
+    max: POOL_SIZE,
+    onConnect: (client) =>
+      client.on('error', ignore).query("set timezone = 'UTC'; set datestyle = 'ISO'; set jit = off"),
+  }).on('error', ignore);
+  const transactions = new WeakMap<pg.PoolClient, Tx>();
+  const listeners: Listener[] = [];
+  const inTurn = oneAtATime();
+
+  function txOf(client: pg.PoolClient): Tx {
+    const tx =
+      transactions.get(client) ??
+      Object.assign(drizzle(client, { casing: 'snake_case' }) as Db, {
+        copyIn: (target: string, chunks: Chunks) =>
+          pipeline(chunks, client.query(copyStreams.from(`copy ${target} from stdin`))),
+      });
+    transactions.set(client, tx);
+    return tx;
+  }
+
+  return {
+    kind: 'postgres',
+    db: drizzle(pool, { casing: 'snake_case' }) as Db,
+
+    async transaction<T>(work: (tx: Tx) => Promise<T>): Promise<T> {
+      const client = await pool.connect();
+      let broken = false;
+      try {
+        await client.query('begin');
+        const result = await work(txOf(client));
+        // After a failed statement whose error was caught, COMMIT rolls back and reports no error.
+        const { command } = await client.query('commit');
+        if (command !== 'COMMIT') throw new Error('The transaction was rolled back');
+        return result;
+      } catch (error) {
+        await client.query('rollback').catch(() => {
+          broken = true;
+        });
+        throw error;
+      } finally {
+        client.release(broken);
+      }
+    },
+
+    exclusive: <T>(name: string, work: () => Promise<T>): Promise<T> =>
+      inTurn(name, async () => {
+        // A connection of its own, so that waiting for the lock takes nothing from the pool.
+        const client = new pg.Client(config).on('error', ignore);
+        await client.connect();
+        try {
+          await client.query('select pg_advisory_lock(hashtextextended($1, 1))', [name]);
+          return await work();
+        } finally {
+          await client.end();
+        }
+      }),
+
+    async listen(channel, onMessage, onGap): Promise<void> {
+      listeners.push(await listenOnPostgres(config, channel, onMessage, onGap));
+    },
+
+    jobConnection: async () => ({ connectionString: url, migrate: true, max: 2 }),
+
+    async close(): Promise<void> {
+      await Promise.all([...listeners.map((listener) => listener.close()), pool.end()]);
+    },
+  };
+}

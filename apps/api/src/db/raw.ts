@@ -1,0 +1,36 @@
+import { type SQL, sql } from 'drizzle-orm';
+import { PgDialect } from 'drizzle-orm/pg-core';
+import type { Db } from './database.ts';
+
+// In raw results, instants and dates are text, and a bigint is text on Postgres alone: cast counts with `::int`.
+
+export async function rows<Row>(db: Db, query: SQL): Promise<Row[]> {
+  return ((await db.execute(query)) as { rows: Row[] }).rows;
+}
+
+const dialect = new PgDialect({ casing: 'snake_case' });
+let statementCount = 0;
+
+/**
+ * A statement for a hot path: built once here, and planned once on each connection.
+ * Name its values with `sql.placeholder`. Call this at the top level of a module.
+ */
+export function prepared<Values extends object, Row = never>(
+  query: SQL,
+): (db: Db, values: Values) => Promise<Row[]> {
+  const built = dialect.sqlToQuery(query);
+  const name = `salon_${statementCount++}`;
+  return async (db, values) => {
+    const statement = db._.session.prepareQuery(built, undefined, name, false);
+    return ((await statement.execute(values as Record<string, unknown>)) as { rows: Row[] }).rows;
+  };
+}
+
+const advisoryLock = prepared<{ name: string }>(
+  sql`select pg_advisory_xact_lock(hashtextextended(${sql.placeholder('name')}, 0))`,
+);
+
+/** Makes other transactions that ask for this name wait until this one ends. */
+export async function lockUntilCommit(tx: Db, name: string): Promise<void> {
+  await advisoryLock(tx, { name });
+}

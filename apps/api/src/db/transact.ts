@@ -1,0 +1,29 @@
+import type { Deps } from '../runtime/deps.ts';
+import type { Change } from '../runtime/events.ts';
+import type { Tx } from './database.ts';
+
+/** Says that something under `topic` changed: the one thing named by `key`, or any of them. */
+export type Announce = (topic: string, key?: string) => void;
+
+/**
+ * One transaction. What it announces reaches caches and listeners only if it commits: in this process before the
+ * promise resolves, and in the others through Postgres.
+ */
+export async function transact<T>(
+  { database, events }: Pick<Deps, 'database' | 'events'>,
+  work: (tx: Tx, announce: Announce) => Promise<T>,
+): Promise<T> {
+  const changes: Change[] = [];
+  let committing = false;
+  try {
+    return await database.transaction(async (tx) => {
+      const result = await work(tx, (topic, key) => changes.push([topic, key ?? null]));
+      await events.tellOthers(tx, changes);
+      committing = true;
+      return result;
+    });
+  } finally {
+    // Also when the reply to COMMIT was lost: the write may stand, and a change heard in vain costs one read.
+    if (committing) events.tellSelf(changes);
+  }
+}

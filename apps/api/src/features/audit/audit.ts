@@ -1,0 +1,25 @@
+import type { Db } from '../../db/database.ts';
+import type { Device, Operator } from '../../runtime/actors.ts';
+import { auditLog } from './schema.ts';
+
+export type AuditActor = Operator | Device | 'command line' | 'scheduled job';
+
+export interface AuditEntry {
+  actor: AuditActor;
+  /** `thing.verb`, such as `store.update`. */
+  action: string;
+  /** A store's code, a month, an operator's address. Never anything of a customer's. */
+  subject: string;
+  details?: Record<string, unknown>;
+  nowMs: number;
+}
+
+function nameOf(actor: AuditActor): string {
+  if (typeof actor === 'string') return actor;
+  return 'email' in actor ? actor.email : `${actor.name} (${actor.storeCode} ${actor.kind})`;
+}
+
+/** Call it in the transaction of the change, so that neither exists without the other. */
+export async function audit(tx: Db, { actor, nowMs, ...entry }: AuditEntry): Promise<void> {
+  await tx.insert(auditLog).values({ ...entry, actor: nameOf(actor), at: nowMs });
+}

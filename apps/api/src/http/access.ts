@@ -1,0 +1,32 @@
+import type { Access } from '@salon/contract/endpoint';
+import { Refusal } from '@salon/contract/errors';
+import type { Context } from 'hono';
+import { type Customer, type Device, type Operator, requireStore } from '../runtime/actors.ts';
+import type { Deps } from '../runtime/deps.ts';
+import type { Authenticators } from '../runtime/feature.ts';
+import type { HttpEnv } from './route.ts';
+
+/** The caller, if the rule lets them in. */
+export async function admit(
+  deps: Deps,
+  authenticators: Authenticators,
+  access: Access,
+  c: Context<HttpEnv>,
+): Promise<Customer | Operator | Device | undefined> {
+  if (access === 'public') return undefined;
+  const token = /^Bearer +(\S+)$/i.exec(c.env.incoming.headers.authorization ?? '')?.[1];
+  if (!token) throw new Refusal('unauthenticated', 'Send a token as "Authorization: Bearer TOKEN"');
+  if (access === 'customer') return authenticators.customer(deps, token);
+
+  if (typeof access !== 'string') {
+    const device = await authenticators.device(deps, token);
+    if (!access.includes(device.kind)) throw new Refusal('forbidden', `A ${device.kind} may not do this`);
+    return device;
+  }
+
+  const operator = await authenticators.operator(deps, token);
+  if (access === 'admin' && operator.role !== 'admin')
+    throw new Refusal('forbidden', 'Only an admin may do this');
+  if (access === 'store-operator') requireStore(operator, (c.req.param('code') ?? '').toUpperCase());
+  return operator;
+}

@@ -1,0 +1,66 @@
+import { RESPONSE_ALREADY_SENT } from '@hono/node-server/utils/response';
+import { API_PREFIX } from '@salon/contract/endpoint';
+import { Refusal } from '@salon/contract/errors';
+import { getOpenApi } from '@salon/contract/service';
+import type { Context, Hono } from 'hono';
+import type { Deps } from '../runtime/deps.ts';
+import type { Authenticators, Feature } from '../runtime/feature.ts';
+import { admit } from './access.ts';
+import { bodyBytes, parse, parseIdempotencyKey, readJson } from './input.ts';
+import { sendPrebuilt } from './prebuilt-reply.ts';
+import type { ReadCache } from './read-cache.ts';
+import { type HttpEnv, publicRead, type ReadInput, type Route } from './route.ts';
+import { sendJson } from './send-json.ts';
+
+/** An empty parameter, as in `?gender=&style=short`, is one that was left out. */
+function queryOf(c: Context<HttpEnv>): Record<string, string> {
+  return Object.fromEntries(Object.entries(c.req.query()).filter(([, value]) => value !== ''));
+}
+
+/** Every route passes through here: access first, then input, then its handler. */
+export function mountApi(
+  app: Hono<HttpEnv>,
+  deps: Deps,
+  features: readonly Feature[],
+  cache: ReadCache,
+): void {
+  const authenticators: Authenticators = Object.assign(
+    {},
+    ...features.map((feature) => feature.authenticators),
+  );
+  const routes: Route[] = [
+    ...features.flatMap((feature) => feature.routes ?? []),
+    publicRead(getOpenApi, {
+      dependsOn: () => [],
+      sharedMaxAgeSeconds: 300,
+      read: async () => (await import('./openapi.ts')).describeApi(routes.map(({ endpoint }) => endpoint)),
+    }),
+  ];
+
+  async function answer(route: Route, c: Context<HttpEnv>): Promise<Response> {
+    const { endpoint } = route;
+    const { incoming, outgoing } = c.env;
+    const actor = await admit(deps, authenticators, endpoint.access, c);
+    const params = endpoint.params && parse(endpoint.params, c.req.param(), 'path');
+    const query = endpoint.query && parse(endpoint.query, queryOf(c), 'query');
+
+    if ('cached' in route) {
+      const input = { deps, params, query } as ReadInput<typeof endpoint>;
+      sendPrebuilt(await cache.load(incoming.url ?? '', endpoint, route.cached, input), incoming, outgoing);
+      return RESPONSE_ALREADY_SENT;
+    }
+
+    const idempotencyKey = endpoint.idempotent ? parseIdempotencyKey(incoming) : undefined;
+    const body = endpoint.body && parse(endpoint.body, await readJson(incoming), 'body');
+    const file = endpoint.upload && bodyBytes(incoming, endpoint.upload.maxBytes);
+    const result = await route.handle({ deps, actor, params, query, body, file, idempotencyKey, c });
+    if (endpoint.produces) return result as Response;
+    return endpoint.reply ? sendJson(deps, c, 200, result) : sendJson(deps, c, 204, undefined);
+  }
+
+  for (const route of routes)
+    app.on(route.endpoint.method, API_PREFIX + route.endpoint.path, (c) => answer(route, c));
+  app.all('/api/*', () => {
+    throw new Refusal('not_found', 'There is no such route');
+  });
+}

@@ -1,0 +1,29 @@
+import type { RequestListener } from 'node:http';
+import { getRequestListener } from '@hono/node-server';
+import { Refusal } from '@salon/contract/errors';
+import { Hono } from 'hono';
+import type { Deps } from '../runtime/deps.ts';
+import type { Feature } from '../runtime/feature.ts';
+import { mountApi } from './api.ts';
+import { sendPrebuilt } from './prebuilt-reply.ts';
+import { createReadCache } from './read-cache.ts';
+import { sendRefusal } from './refusals.ts';
+import { requestLog } from './request-log.ts';
+import type { HttpEnv } from './route.ts';
+
+export function createListener(deps: Deps, features: readonly Feature[]): RequestListener {
+  const cache = createReadCache(deps);
+  const app = new Hono<HttpEnv>();
+  app.use(requestLog(deps));
+  mountApi(app, deps, features, cache);
+  app.notFound((c) => sendRefusal(deps, c, new Refusal('not_found', 'There is nothing at this address')));
+  app.onError((error, c) => sendRefusal(deps, c, error));
+  const throughHono = getRequestListener(app.fetch);
+
+  // A cached public read needs no routing, parsing or log line, and those would halve its speed.
+  return (request, response) => {
+    const ready = request.method === 'GET' ? cache.peek(request.url ?? '') : undefined;
+    if (ready) sendPrebuilt(ready, request, response);
+    else void throughHono(request, response);
+  };
+}

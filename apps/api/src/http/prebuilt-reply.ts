@@ -1,0 +1,67 @@
+import { createHash } from 'node:crypto';
+import type { IncomingMessage, ServerResponse } from 'node:http';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+import { API_HEADERS, JSON_TYPE } from './headers.ts';
+
+const MIN_COMPRESSED_BYTES = 1_024;
+
+interface Variant {
+  /** Names and values in turn: the form that Node writes fastest. */
+  headers: string[];
+  body: Buffer;
+}
+
+/** Everything that a reply needs, so that sending it is two calls. */
+export interface PrebuiltReply {
+  etag: string;
+  notModified: string[];
+  plain: Variant;
+  gzipped: Variant | undefined;
+}
+
+export async function prebuild(value: unknown, sharedMaxAgeSeconds: number): Promise<PrebuiltReply> {
+  const body = Buffer.from(JSON.stringify(value));
+  const etag = `"${createHash('sha256').update(body).digest('base64url').slice(0, 22)}"`;
+  const notModified = Object.entries({
+    // Weak, because the plain and the compressed bytes share it.
+    etag: `W/${etag}`,
+    'cache-control': `public, max-age=0, s-maxage=${sharedMaxAgeSeconds}`,
+    vary: 'Accept-Encoding',
+  }).flat();
+  const variant = (bytes: Buffer, ...extra: string[]): Variant => ({
+    headers: [
+      ...notModified,
+      ...Object.entries({
+        ...API_HEADERS,
+        'content-type': JSON_TYPE,
+        'content-length': String(bytes.length),
+      }).flat(),
+      ...extra,
+    ],
+    body: bytes,
+  });
+  const compressed = body.length < MIN_COMPRESSED_BYTES ? undefined : await promisify(gzip)(body);
+  return {
+    etag,
+    notModified,
+    plain: variant(body),
+    gzipped: compressed && variant(compressed, 'content-encoding', 'gzip'),
+  };
+}
+
+const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/;
+
+export function sendPrebuilt(
+  reply: PrebuiltReply,
+  { headers }: IncomingMessage,
+  response: ServerResponse,
+): void {
+  if (headers['if-none-match']?.includes(reply.etag)) {
+    response.writeHead(304, reply.notModified).end();
+    return;
+  }
+  const variant =
+    reply.gzipped && ACCEPTS_GZIP.test(headers['accept-encoding'] ?? '') ? reply.gzipped : reply.plain;
+  response.writeHead(200, variant.headers).end(variant.body);
+}

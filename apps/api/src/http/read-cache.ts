@@ -1,0 +1,82 @@
+import { pathOf } from '@salon/contract/client';
+import type { Endpoint } from '@salon/contract/endpoint';
+import { MINUTE_MS } from '@salon/domain/duration';
+import { LRUCache } from 'lru-cache';
+import { type ChangeWatch, watchChanges } from '../runtime/change-watch.ts';
+import type { Deps } from '../runtime/deps.ts';
+import { type PrebuiltReply, prebuild } from './prebuilt-reply.ts';
+import type { CachedRead, ReadInput } from './route.ts';
+
+const MAX_BYTES = 48 * 1024 * 1024;
+const ENTRY_OVERHEAD_BYTES = 1_500;
+const MAX_AGE_MS = 10 * MINUTE_MS;
+
+interface Entry {
+  reply: PrebuiltReply;
+  validUntilMs: number;
+  isUnchanged(): boolean;
+}
+
+export interface ReadCache {
+  /** The current reply for a URL exactly as it was requested, if one is ready. */
+  peek(url: string): PrebuiltReply | undefined;
+  load(
+    url: string,
+    endpoint: Endpoint,
+    read: CachedRead<Endpoint>,
+    input: ReadInput<Endpoint>,
+  ): Promise<PrebuiltReply>;
+}
+
+export function createReadCache({ events, clock }: Deps): ReadCache {
+  const watch: ChangeWatch = watchChanges(events);
+  const entries = new LRUCache<string, Entry>({
+    maxSize: MAX_BYTES,
+    sizeCalculation: ({ reply }, url) =>
+      ENTRY_OVERHEAD_BYTES + url.length + reply.plain.body.length + (reply.gzipped?.body.length ?? 0),
+  });
+  const building = new Map<string, { entry: Promise<Entry>; isUnchanged(): boolean }>();
+
+  function current(url: string): Entry | undefined {
+    const entry = entries.get(url);
+    return entry?.isUnchanged() && clock.now() < entry.validUntilMs ? entry : undefined;
+  }
+
+  async function build(key: string, read: CachedRead<Endpoint>, input: ReadInput<Endpoint>): Promise<Entry> {
+    // Callers share a read under way, unless it began before a write that they may have seen acknowledged.
+    // Then they wait it out and share the next, so that a stream of writes never has several reads running at once.
+    const earlier = building.get(key);
+    if (earlier?.isUnchanged()) return earlier.entry;
+    if (earlier) await earlier.entry.catch(() => {});
+    const later = building.get(key);
+    if (later) return later.entry;
+
+    const isUnchanged = watch(read.dependsOn(input));
+    const nowMs = clock.now();
+    const entry = read
+      .read(input)
+      .then(async (value) => {
+        const validUntilMs = Math.min(
+          nowMs + MAX_AGE_MS,
+          read.validUntilMs?.(value, input, nowMs) ?? Infinity,
+        );
+        const built = { reply: await prebuild(value, read.sharedMaxAgeSeconds), validUntilMs, isUnchanged };
+        entries.set(key, built);
+        return built;
+      })
+      .finally(() => building.delete(key));
+    building.set(key, { entry, isUnchanged });
+    return entry;
+  }
+
+  return {
+    peek: (url) => current(url)?.reply,
+    async load(url, endpoint, read, input): Promise<PrebuiltReply> {
+      // Spellings of one request (letter case, order, unknown parameters) share one read.
+      const key = pathOf(endpoint, input);
+      const entry = current(key) ?? (await build(key, read, input));
+      if (url !== key) entries.set(url, entry);
+      return entry.reply;
+    },
+  };
+}

@@ -1,0 +1,27 @@
+import type { DeviceKind } from '@salon/contract/endpoint';
+import { Refusal } from '@salon/contract/errors';
+
+export interface Customer {
+  userId: string;
+}
+
+export interface Operator {
+  email: string;
+  role: 'admin' | 'staff';
+  /** The stores of a staff member. An admin has every store, whatever this holds. */
+  storeCodes: readonly string[];
+}
+
+export interface Device {
+  deviceId: string;
+  name: string;
+  kind: DeviceKind;
+  storeId: string;
+  storeCode: string;
+}
+
+export function requireStore(operator: Operator, storeCode: string): void {
+  if (operator.role !== 'admin' && !operator.storeCodes.includes(storeCode)) {
+    throw new Refusal('forbidden', 'This store is not one of yours');
+  }
+}

@@ -1,0 +1,43 @@
+import type { Events } from './events.ts';
+
+export type Dependency = string | readonly [topic: string, key: string];
+
+/** Call it before reading. The function that it returns says whether what was read still stands. */
+export type ChangeWatch = (dependencies: readonly Dependency[]) => () => boolean;
+
+/** For each topic, the sequence number of its latest changes. */
+interface TopicHistory {
+  any: number;
+  whole: number;
+  byKey: Map<string, number>;
+}
+
+/** Remembers every key that it hears of, so it suits topics with few: stores, not customers. */
+export function watchChanges(events: Events): ChangeWatch {
+  const histories = new Map<string, TopicHistory>();
+  let sequence = 0;
+
+  function historyOf(topic: string): TopicHistory {
+    const known = histories.get(topic);
+    if (known) return known;
+    const history: TopicHistory = { any: 0, whole: 0, byKey: new Map() };
+    histories.set(topic, history);
+    events.on(topic, (key) => {
+      history.any = ++sequence;
+      if (key === null) history.whole = sequence;
+      else history.byKey.set(key, sequence);
+    });
+    return history;
+  }
+
+  return (dependencies) => {
+    const since = sequence;
+    const checks = dependencies.map((dependency): (() => boolean) => {
+      const [topic, key] = typeof dependency === 'string' ? [dependency] : dependency;
+      const history = historyOf(topic);
+      if (key === undefined) return () => history.any <= since;
+      return () => history.whole <= since && (history.byKey.get(key) ?? 0) <= since;
+    });
+    return () => checks.every((check) => check());
+  };
+}

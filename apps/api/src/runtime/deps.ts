@@ -1,0 +1,45 @@
+import type { Logger } from 'pino';
+import type { Adapters } from '../adapters/index.ts';
+import type { Database, Db } from '../db/database.ts';
+import type { Events } from './events.ts';
+
+export interface Clock {
+  /** Milliseconds since 1970. Nothing else may tell the time: the demo and the tests move this clock. */
+  now(): number;
+}
+
+/** What a command needs to call an operation. */
+export interface CoreDeps {
+  database: Database;
+  /** `database.db`, for queries outside a transaction. */
+  db: Db;
+  clock: Clock;
+  events: Events;
+  log: Logger;
+}
+
+export interface Config {
+  /** For apps to show. No rule may depend on it. */
+  kind: 'real' | 'demo';
+  /** The chain's zone, for the daily cap, stamp months and draws. */
+  timeZone: string;
+  /** The origin that customers reach, with no trailing slash. */
+  publicUrl: string;
+  dataDir: string;
+  mapStyleUrl: string | null;
+}
+
+/** What the server's features run on. */
+export interface Deps extends CoreDeps {
+  config: Config;
+  adapters: Adapters;
+}
+
+/** State that a feature keeps in memory, such as a cache: made on first use, once for each running server. */
+export function perServer<T, D extends CoreDeps = Deps>(create: (deps: D) => T): (deps: D) => T {
+  const states = new WeakMap<Events, T>();
+  return (deps) => {
+    if (!states.has(deps.events)) states.set(deps.events, create(deps));
+    return states.get(deps.events) as T;
+  };
+}

@@ -1,0 +1,31 @@
+import type { Db, Tx } from '../db/database.ts';
+import type { Announce } from '../db/transact.ts';
+import type { Route } from '../http/route.ts';
+import type { Job } from '../jobs/job.ts';
+import type { Customer, Device, Operator } from './actors.ts';
+import type { Deps } from './deps.ts';
+
+/** Each turns a bearer token into its holder, or throws `unauthenticated`, `forbidden` or `unavailable`. */
+export interface Authenticators {
+  customer(deps: Deps, token: string): Promise<Customer>;
+  operator(deps: Deps, token: string): Promise<Operator>;
+  device(deps: Deps, token: string): Promise<Device>;
+}
+
+/** A feature's share of "download my data" and of account deletion. */
+export interface PersonalData {
+  export(db: Db, userId: string, nowMs: number): Promise<Record<string, unknown>>;
+  /** Runs in the deletion's transaction, before the user's row goes and takes its dependants with it. */
+  erase?(tx: Tx, userId: string, announce: Announce, deps: Deps): Promise<void>;
+}
+
+export type Stop = () => void | Promise<void>;
+
+export interface Feature {
+  routes?: readonly Route[];
+  jobs?: readonly Job[];
+  authenticators?: Partial<Authenticators>;
+  personalData?: PersonalData;
+  /** Background work and open streams. The returned function is called as soon as shutdown begins. */
+  start?(deps: Deps): Stop | Promise<Stop>;
+}

@@ -1,0 +1,14 @@
+import { createListener } from '../http/listener.ts';
+import type { Port } from '../http/port.ts';
+import type { Deps } from './deps.ts';
+import type { Feature, Stop } from './feature.ts';
+
+/** Starts the features and answers requests. Stopping lets requests under way finish, and leaves the database open. */
+export async function startServer(deps: Deps, features: readonly Feature[], port: Port): Promise<Stop> {
+  const stops: Stop[] = [];
+  for (const feature of features) if (feature.start) stops.push(await feature.start(deps));
+  port.answerWith(createListener(deps, features));
+  return async () => {
+    await Promise.all([port.close(), ...stops.map((stop) => stop())]);
+  };
+}
