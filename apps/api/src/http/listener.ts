@@ -1,5 +1,6 @@
 import type { RequestListener } from 'node:http';
 import { getRequestListener } from '@hono/node-server';
+import { RESPONSE_ALREADY_SENT } from '@hono/node-server/utils/response';
 import { Refusal } from '@salon/contract/errors';
 import { Hono } from 'hono';
 import type { Deps } from '../runtime/deps.ts';
@@ -18,7 +19,11 @@ export function createListener(deps: Deps, features: readonly Feature[]): Reques
   mountApi(app, deps, features, cache);
   app.notFound((c) => sendRefusal(deps, c, new Refusal('not_found', 'There is nothing at this address')));
   app.onError((error, c) => sendRefusal(deps, c, error));
-  const throughHono = getRequestListener(app.fetch);
+  const throughHono = getRequestListener(async (request, env) => {
+    const response = await app.fetch(request, env);
+    // For a HEAD request Hono makes a reply of its own, even when the route has written to the socket itself.
+    return env.outgoing.headersSent ? RESPONSE_ALREADY_SENT : response;
+  });
 
   // A cached public read needs no routing, parsing or log line, and those would halve its speed.
   return (request, response) => {
