@@ -12,11 +12,13 @@ const config: ExpoConfig = {
   slug: 'haircut-salon-booking',
   scheme: 'salon',
   version: '0.1.0',
+  icon: './assets/icon.png',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   ios: { bundleIdentifier: appId, config: { usesNonExemptEncryption: false } },
   android: {
     package: appId,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#FFFFFF' },
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',

@@ -9,7 +9,13 @@ jest.mock('expo-localization', () => ({
 }));
 jest.mock('react-native-maps', () => {
   const { View } = require('react-native');
-  return { __esModule: true, default: View, Marker: View, PROVIDER_GOOGLE: 'google' };
+  class MapView extends require('react').Component {
+    fitToCoordinates() {}
+    render() {
+      return <View {...this.props} />;
+    }
+  }
+  return { __esModule: true, default: MapView, Marker: View, PROVIDER_GOOGLE: 'google' };
 });
 // Real SQL, in memory.
 jest.mock('expo-sqlite', () => {

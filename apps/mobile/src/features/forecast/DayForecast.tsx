@@ -95,7 +95,7 @@ export function DayForecast(props: Props): ReactNode {
         />
         <Text variant="caption" color="inkSoft">
           {t('basis', { weekday })}
-          {forecast.slots.some(({ thin }) => thin) && ` ${t('thinNote')}`}
+          {forecast.slots.some(({ thin }) => thin) && `\n${t('thinNote')}`}
         </Text>
       </Slip>
       <QuietTimes {...props} />

@@ -9,9 +9,9 @@ import { Text } from '../../ui/Text';
 import { COLUMN_WIDTH, MONO, useColors } from '../../ui/theme';
 
 const PLOT_HEIGHT = 120;
-/** gifted-charts leaves this much above its plot. */
-const HEADROOM = 10;
-const VALUE_ROOM = 12;
+/** gifted-charts leaves this much above its tallest bar. */
+const HEADROOM = 6;
+const VALUE_ROOM = 14;
 const AXIS_HEIGHT = 24;
 /** The height of a 0, which must not look like a slot with no value. */
 const ZERO_HEIGHT = 3;

@@ -30,7 +30,7 @@ export function clusterStores(stores: readonly Store[]): Clusterer {
     const [across, down] = [(east - west) * MARGIN, (north - south) * MARGIN];
     const features = index.getClusters(
       [west - across, south - down, east + across, north + down],
-      Math.min(zoom, MAX_ZOOM),
+      Math.min(Math.round(zoom), MAX_ZOOM),
     );
     return features.map(({ properties, geometry }) => {
       if (!('cluster_id' in properties)) return properties.store;

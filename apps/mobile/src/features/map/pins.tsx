@@ -1,5 +1,4 @@
 import Clock from 'lucide-react-native/icons/clock';
-import StoreIcon from 'lucide-react-native/icons/store';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -69,15 +68,15 @@ export const FacePin = memo(function FacePin({
   );
 });
 
-/** Inverted, and with a shop front, so that a number of stores is never read as a number waiting. */
-export const ClusterPin = memo(function ClusterPin({ count }: { count: number }): ReactNode {
+/** A pile of slips, in words, so that a number of stores is never read as a number waiting. */
+export const ClusterPin = memo(function ClusterPin({ label }: { label: string }): ReactNode {
   const colors = useColors();
   return (
     <View style={styles.pin}>
-      <View style={[styles.tag, { backgroundColor: colors.ink, borderColor: colors.ink }]}>
-        <Icon icon={StoreIcon} size={15} color="paper" />
-        <Text variant="code" color="paper" bold allowFontScaling={false}>
-          {count}
+      <View style={[styles.under, { backgroundColor: colors.edge }]} />
+      <View style={[styles.pile, { backgroundColor: colors.ink }]}>
+        <Text variant="caption" color="paper" bold numberOfLines={1} allowFontScaling={false}>
+          {label}
         </Text>
       </View>
     </View>
@@ -106,6 +105,8 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: RADIUS,
   },
+  under: { height: 3, alignSelf: 'stretch', marginHorizontal: SPACE.xs, borderRadius: 2 },
+  pile: { padding: 6, borderRadius: RADIUS },
   name: { maxWidth: 92, paddingHorizontal: 3, borderRadius: 2, fontWeight: '600' },
   origin: {
     width: 30,

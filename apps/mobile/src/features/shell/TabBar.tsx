@@ -57,6 +57,7 @@ export function TabBar({ state, navigation, insets }: Props): ReactNode {
                 numberOfLines={1}
                 adjustsFontSizeToFit
                 maxFontSizeMultiplier={1.3}
+                style={styles.label}
               >
                 {t(label)}
               </Text>
@@ -71,5 +72,6 @@ export function TabBar({ state, navigation, insets }: Props): ReactNode {
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1, alignItems: 'center' },
   tabs: { flexDirection: 'row', width: '100%', maxWidth: COLUMN_WIDTH, marginTop: -1 },
+  label: { letterSpacing: -0.4 },
   tab: { flex: 1, alignItems: 'center', gap: 2, borderTopWidth: 3, paddingTop: 6, paddingBottom: SPACE.s },
 });
