@@ -1,0 +1,39 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { Refusal } from '@salon/contract/errors';
+import { MINUTE_MS } from '@salon/domain/duration';
+import { sql } from 'drizzle-orm';
+import { iso } from '../../db/columns.ts';
+import { prepared } from '../../db/raw.ts';
+import type { Device } from '../../runtime/actors.ts';
+import type { Deps } from '../../runtime/deps.ts';
+
+export const DEVICE_KEY_PREFIX = 'dev_';
+
+export function newDeviceKey(): string {
+  return DEVICE_KEY_PREFIX + randomBytes(24).toString('base64url');
+}
+
+/** Only this is stored. A key is random enough to need no salt or slow hash. */
+export function hashDeviceKey(key: string): string {
+  return createHash('sha256').update(key).digest('base64url');
+}
+
+const value = sql.placeholder;
+
+const findAndNote = prepared<{ keyHash: string; now: string; recently: string }, Device>(sql`
+  with seen as (
+    update devices set seen_at = ${value('now')}
+    where key_hash = ${value('keyHash')} and (seen_at is null or seen_at < ${value('recently')}))
+  select d.id as "deviceId", d.name, d.kind, s.id as "storeId", s.code as "storeCode"
+  from devices d join stores s on s.id = d.store_id where d.key_hash = ${value('keyHash')}`);
+
+export async function authenticateDevice({ db, clock }: Deps, key: string): Promise<Device> {
+  const nowMs = clock.now();
+  const [device] = await findAndNote(db, {
+    keyHash: hashDeviceKey(key),
+    now: iso(nowMs),
+    recently: iso(nowMs - MINUTE_MS),
+  });
+  if (!device) throw new Refusal('unauthenticated', 'This is not the key of a paired device');
+  return device;
+}
