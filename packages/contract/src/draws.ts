@@ -4,6 +4,8 @@ import { Instant, Month, text, wholeNumber } from './fields.ts';
 
 export const MAX_PRIZE_KINDS = 50;
 export const MAX_PRIZE_COUNT = 1_000_000;
+/** How long a client waits for a draw, which reads every entry of its month. */
+export const DRAW_TIMEOUT_MS = 120_000;
 
 const MonthParams = v.object({ month: Month });
 
@@ -42,7 +44,7 @@ export const getCurrentDraw = endpoint({
 export const listDraws = endpoint({
   method: 'GET',
   path: '/operator/draws',
-  summary: 'Next month, this month, last month and each other with entries or prizes, newest first',
+  summary: 'Next month, this month and each other with entries or prizes, newest first',
   access: 'admin',
   reply: v.object({ draws: v.array(DrawSummary) }),
 });

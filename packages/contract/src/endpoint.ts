@@ -5,9 +5,17 @@ export type DeviceKind = 'counter' | 'kiosk' | 'board';
 /**
  * Who may call a route. The server enforces it before the handler runs.
  * `operator` is any admin or staff member; `store-operator` is an admin, or staff of the store in `:code`.
+ * `operator-or-counter` also takes a paired counter's key.
  * A list of device kinds takes the key of a paired device of one of those kinds.
  */
-export type Access = 'public' | 'customer' | 'operator' | 'store-operator' | 'admin' | readonly DeviceKind[];
+export type Access =
+  | 'public'
+  | 'customer'
+  | 'operator'
+  | 'store-operator'
+  | 'operator-or-counter'
+  | 'admin'
+  | readonly DeviceKind[];
 
 /** One route of the API. The server's handler, the client's call and the OpenAPI description all derive from it. */
 export interface Endpoint {

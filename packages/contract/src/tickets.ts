@@ -49,10 +49,12 @@ export const scanTicket = endpoint({
   reply: Ticket,
 });
 
+export const LISTED_TICKETS = 100;
+
 export const listTickets = endpoint({
   method: 'GET',
   path: '/tickets',
-  summary: "The customer's latest 100 tickets, newest first",
+  summary: `The customer's latest ${LISTED_TICKETS} tickets, newest first`,
   access: 'customer',
   reply: v.object({ tickets: v.array(Ticket) }),
 });

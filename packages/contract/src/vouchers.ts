@@ -8,7 +8,6 @@ const VoucherParams = v.object({
 });
 
 export const Redemption = v.object({
-  code: v.string(),
   prize: v.string(),
   month: Month,
   redeemedAt: Instant,
@@ -19,7 +18,7 @@ export const redeemVoucher = endpoint({
   method: 'POST',
   path: '/operator/vouchers/:code/redeem',
   summary: 'Redeem a voucher, once',
-  access: 'operator',
+  access: 'operator-or-counter',
   idempotent: true,
   params: VoucherParams,
   reply: Redemption,

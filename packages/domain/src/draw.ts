@@ -23,6 +23,10 @@ export function prizeCount(prizes: readonly Prize[]): number {
   return prizes.reduce((total, prize) => total + prize.count, 0);
 }
 
+export function winnerCount({ entries, prizes }: { entries: number; prizes: readonly Prize[] }): number {
+  return Math.min(entries, prizeCount(prizes));
+}
+
 /** Prizes go out in the order listed: each takes a run of places, counted from 1. */
 export function prizePlaces(prizes: readonly Prize[]): { name: string; first: number; last: number }[] {
   let last = 0;

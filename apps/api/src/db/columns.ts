@@ -7,6 +7,10 @@ export const instant = customType<{ data: number; driverData: string }>({
   fromDriver: (text) => Date.parse(text),
 });
 
+export function parseInstant(text: string | null): number | null {
+  return text === null ? null : Date.parse(text);
+}
+
 export function iso(atMs: number): string {
   return new Date(atMs).toISOString();
 }

@@ -1,6 +1,7 @@
 import type { Access } from '@salon/contract/endpoint';
 import { Refusal } from '@salon/contract/errors';
 import type { Context } from 'hono';
+import { DEVICE_KEY_PREFIX } from '../features/queue/device-keys.ts';
 import { type Customer, type Device, type Operator, requireStore } from '../runtime/actors.ts';
 import type { Deps } from '../runtime/deps.ts';
 import type { Authenticators } from '../runtime/feature.ts';
@@ -17,6 +18,9 @@ export async function admit(
   const token = /^Bearer +(\S+)$/i.exec(c.env.incoming.headers.authorization ?? '')?.[1];
   if (!token) throw new Refusal('unauthenticated', 'Send a token as "Authorization: Bearer TOKEN"');
   if (access === 'customer') return authenticators.customer(deps, token);
+
+  if (access === 'operator-or-counter' && token.startsWith(DEVICE_KEY_PREFIX))
+    return admit(deps, authenticators, ['counter'], c);
 
   if (typeof access !== 'string') {
     const device = await authenticators.device(deps, token);

@@ -18,9 +18,11 @@ type ActorOf<A extends Access> = A extends 'public'
   ? undefined
   : A extends 'customer'
     ? Customer
-    : A extends string
-      ? Operator
-      : Device;
+    : A extends 'operator-or-counter'
+      ? Operator | Device
+      : A extends string
+        ? Operator
+        : Device;
 
 export interface ReadInput<E extends Endpoint> {
   deps: Deps;
