@@ -55,6 +55,48 @@ CREATE TABLE "audit_log" (
 	"details" jsonb
 );
 --> statement-breakpoint
+CREATE TABLE "draw_entries" (
+	"month" text NOT NULL,
+	"key" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid,
+	"first_stamp_at" timestamp with time zone,
+	"issued" boolean NOT NULL,
+	CONSTRAINT "draw_entries_month_key_pk" PRIMARY KEY("month","key")
+);
+--> statement-breakpoint
+CREATE TABLE "draw_terms" (
+	"month" text PRIMARY KEY NOT NULL,
+	"details" text NOT NULL,
+	"prizes" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "draw_winners" (
+	"month" text NOT NULL,
+	"place" integer NOT NULL,
+	"entry_key" uuid NOT NULL,
+	"prize" text NOT NULL,
+	CONSTRAINT "draw_winners_month_place_pk" PRIMARY KEY("month","place")
+);
+--> statement-breakpoint
+CREATE TABLE "draws" (
+	"month" text PRIMARY KEY NOT NULL,
+	"drawn_at" timestamp with time zone NOT NULL,
+	"seed" text NOT NULL,
+	"terms_from" text NOT NULL,
+	"details" text NOT NULL,
+	"prizes" jsonb NOT NULL,
+	"entries" integer NOT NULL,
+	"unissued_entries" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "vouchers" (
+	"code" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"month" text NOT NULL,
+	"prize" text NOT NULL,
+	"redeemed_at" timestamp with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "devices" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"store_id" uuid NOT NULL,
@@ -120,13 +162,57 @@ CREATE TABLE "stores" (
 	CONSTRAINT "stores_code_unique" UNIQUE("code")
 );
 --> statement-breakpoint
+CREATE TABLE "answers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"store_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"respondent_key" uuid NOT NULL,
+	"scores" smallint[] NOT NULL,
+	"score_total" smallint NOT NULL,
+	"gender" text,
+	"age_band" text,
+	"style" text,
+	"comment" text
+);
+--> statement-breakpoint
+CREATE TABLE "tickets" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"store_id" uuid NOT NULL,
+	"barcode" text NOT NULL,
+	"issued" boolean NOT NULL,
+	"child_age_band" text,
+	"scanned_at" timestamp with time zone NOT NULL,
+	"day" date NOT NULL,
+	"previous_cut_at" timestamp with time zone,
+	"answered_at" timestamp with time zone,
+	"stamp_month" text,
+	"expired_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "used_barcodes" (
+	"barcode" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "draw_entries" ADD CONSTRAINT "draw_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "line_tickets" ADD CONSTRAINT "line_tickets_store_id_lines_store_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."lines"("store_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "line_tickets" ADD CONSTRAINT "line_tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lines" ADD CONSTRAINT "lines_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "promise_tallies" ADD CONSTRAINT "promise_tallies_store_id_lines_store_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."lines"("store_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "answers" ADD CONSTRAINT "answers_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "idempotency_keys_user_id_index" ON "idempotency_keys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "demo_inbox_recipient_index" ON "demo_inbox" USING btree ("recipient");--> statement-breakpoint
+CREATE UNIQUE INDEX "draw_entries_user_id_month_index" ON "draw_entries" USING btree ("user_id","month");--> statement-breakpoint
+CREATE UNIQUE INDEX "vouchers_user_id_month_index" ON "vouchers" USING btree ("user_id","month");--> statement-breakpoint
+CREATE INDEX "vouchers_month_index" ON "vouchers" USING btree ("month");--> statement-breakpoint
 CREATE INDEX "devices_store_id_kind_index" ON "devices" USING btree ("store_id","kind");--> statement-breakpoint
-CREATE INDEX "line_tickets_user_id_issued_at_index" ON "line_tickets" USING btree ("user_id","issued_at") WHERE user_id is not null;
+CREATE INDEX "line_tickets_user_id_issued_at_index" ON "line_tickets" USING btree ("user_id","issued_at") WHERE user_id is not null;--> statement-breakpoint
+CREATE INDEX "answers_store_id_day_index" ON "answers" USING btree ("store_id","day");--> statement-breakpoint
+CREATE INDEX "answers_respondent_key_index" ON "answers" USING btree ("respondent_key");--> statement-breakpoint
+CREATE INDEX "tickets_user_id_day_index" ON "tickets" USING btree ("user_id","day");--> statement-breakpoint
+CREATE INDEX "tickets_scanned_at_index" ON "tickets" USING btree ("scanned_at") WHERE answered_at is null and expired_at is null;
