@@ -1,0 +1,43 @@
+import { join } from 'node:path';
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+import { TOOLS } from '../../scripts/paths.ts';
+
+/** Fails on any breach of WCAG 2.2 A or AA that axe can see on the page as it stands. */
+export async function expectAccessible(page: Page): Promise<void> {
+  // A colour caught half way through a fade has the wrong contrast.
+  await page.waitForFunction(() =>
+    document
+      .getAnimations()
+      .every((each) => each.playState !== 'running' || each.effect?.getTiming().iterations === Infinity),
+  );
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+    .analyze();
+  const found = violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.html.slice(0, 200)}\n${node.failureSummary}`),
+  );
+  expect(found).toEqual([]);
+}
+
+/**
+ * With SCREENSHOTS=1, saves the page to .tools/screenshots in light and dark, and on a phone also at the
+ * smallest size. Otherwise it does nothing, so a call costs the suite no time.
+ */
+export async function screenshot(page: Page, name: string): Promise<void> {
+  const viewport = page.viewportSize();
+  if (!process.env.SCREENSHOTS || !viewport) return;
+  const save = async (suffix: string): Promise<void> => {
+    await page.waitForTimeout(300);
+    await page.screenshot({ path: join(TOOLS, 'screenshots', `${name}${suffix}.png`), animations: 'disabled' });
+  };
+  await save('');
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await save('-dark');
+  await page.emulateMedia({ colorScheme: null });
+  if (viewport.width > 500) return;
+  await page.setViewportSize({ width: 360, height: 640 });
+  await save('-small');
+  await page.setViewportSize(viewport);
+}

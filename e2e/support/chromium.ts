@@ -1,0 +1,33 @@
+import type { LaunchOptions } from '@playwright/test';
+import { findChromium } from '../../scripts/find-program.ts';
+
+/** Chromium with a fake camera, which plays `video` if given, and no way to look up an outside host. */
+export function launchOptions(video?: string): LaunchOptions {
+  return {
+    executablePath: findChromium(),
+    args: [
+      '--use-fake-device-for-media-stream',
+      ...(video ? [`--use-file-for-fake-video-capture=${video}`] : []),
+      '--disable-quic',
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+    ],
+  };
+}
+
+export const PHONE = {
+  viewport: { width: 390, height: 844 },
+  isMobile: true,
+  hasTouch: true,
+  locale: 'en-US',
+  timezoneId: 'Asia/Tokyo',
+  permissions: ['camera', 'screen-wake-lock'],
+  // Installing the offline copy would cost every test a download of the whole app.
+  serviceWorkers: 'block' as const,
+};
+
+export const DESKTOP = {
+  ...PHONE,
+  viewport: { width: 1280, height: 800 },
+  isMobile: false,
+  hasTouch: false,
+};

@@ -1,0 +1,15 @@
+import { defineConfig } from '@playwright/test';
+import { launchOptions, PHONE } from './e2e/support/chromium.ts';
+
+export default defineConfig({
+  testDir: 'e2e',
+  testMatch: '*.spec.ts',
+  globalSetup: './e2e/support/build-first.ts',
+  fullyParallel: true,
+  workers: 1,
+  forbidOnly: process.env.CI === 'true',
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: { ...PHONE, launchOptions: launchOptions(), actionTimeout: 30_000, screenshot: 'only-on-failure' },
+});

@@ -1,0 +1,33 @@
+import { cp } from 'node:fs/promises';
+import { join } from 'node:path';
+import { build } from 'esbuild';
+import manifest from '../../package.json' with { type: 'json' };
+import { ROOT } from '../paths.ts';
+
+/**
+ * An installed package gets only the root's dependencies. Those are the ones that carry binaries or load
+ * files of their own, and everything else goes into the bundle.
+ */
+export async function bundleServer(folder: string): Promise<void> {
+  await build({
+    absWorkingDir: ROOT,
+    entryPoints: { salon: 'apps/api/src/cli/main.ts' },
+    outdir: folder,
+    bundle: true,
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node20',
+    charset: 'utf8',
+    external: Object.keys(manifest.dependencies),
+    // Bundled CommonJS packages still require Node's own modules.
+    banner: {
+      js: "import { createRequire as makeRequire } from 'node:module'; const require = makeRequire(import.meta.url);",
+    },
+    logLevel: 'error',
+  });
+  await cp(join(ROOT, 'apps/api/migrations'), join(folder, 'migrations'), {
+    recursive: true,
+    filter: (path) => !path.endsWith('_snapshot.json'),
+  });
+}

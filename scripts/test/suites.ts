@@ -1,0 +1,71 @@
+import { availableParallelism } from 'node:os';
+import { join } from 'node:path';
+import { EXPO_ENV } from '../build/targets.ts';
+import { ROOT, TOOLS } from '../paths.ts';
+import type { ProgramName } from '../programs.ts';
+
+export const REPORTS = join(TOOLS, 'reports');
+
+export interface Suite {
+  name: string;
+  commands: string[][];
+  cwd?: string;
+  env?: NodeJS.ProcessEnv;
+  /** It does not run without these. */
+  needs?: ProgramName[];
+  /** It skips some tests without these. */
+  uses?: ProgramName[];
+  needsBuild?: boolean;
+}
+
+/** Where a suite's runner writes its counts. A suite that writes none counts each command as one check. */
+export function reportOf(name: string): string {
+  return join(REPORTS, `${name}.json`);
+}
+
+/** Suites already run side by side, so each takes a part of the machine. */
+const WORKERS = Math.min(4, Math.max(1, availableParallelism() >> 1));
+const MOBILE = join(ROOT, 'apps/mobile');
+
+function vitest(name: string, more: Partial<Suite> = {}): Suite {
+  const reporters = ['--reporter=default', '--reporter=json', `--outputFile.json=${reportOf(name)}`];
+  return {
+    name,
+    commands: [['npx', 'vitest', 'run', `--project=${name}`, `--maxWorkers=${WORKERS}`, ...reporters]],
+    ...more,
+  };
+}
+
+/** Longest first, so that the cores finish together. */
+export const SUITES: Suite[] = [
+  {
+    name: 'browser',
+    commands: [['npx', 'playwright', 'test', `--workers=${Math.max(2, WORKERS)}`, '--reporter=list,json']],
+    env: { PLAYWRIGHT_JSON_OUTPUT_NAME: reportOf('browser') },
+    needs: ['Chromium', 'Japanese fonts'],
+    needsBuild: true,
+  },
+  {
+    name: 'native',
+    commands: [['npx', 'jest', `--maxWorkers=${WORKERS}`, '--json', `--outputFile=${reportOf('native')}`]],
+    cwd: MOBILE,
+    env: EXPO_ENV,
+  },
+  vitest('pglite'),
+  vitest('postgres', { needs: ['PostgreSQL'], uses: ['SeaweedFS'] }),
+  vitest('system', { needs: ['PostgreSQL'], needsBuild: true }),
+  {
+    name: 'exports',
+    commands: ['ios', 'android'].map((platform) => [
+      ...['npx', 'expo', 'export', '--platform', platform, '--max-workers', String(WORKERS)],
+      ...['--output-dir', `.expo/export-${platform}`],
+      // Hermes's compiler has no build for Linux on Arm.
+      ...(process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : []),
+    ]),
+    cwd: MOBILE,
+    env: EXPO_ENV,
+  },
+  vitest('rules'),
+  { name: 'types', commands: ['.', 'apps/mobile', 'apps/console'].map((path) => ['npx', 'tsc', '-p', path]) },
+  { name: 'lint', commands: [['npx', 'biome', 'check', '.']] },
+];
