@@ -1,5 +1,3 @@
-import { cp } from 'node:fs/promises';
-import { join } from 'node:path';
 import { build } from 'esbuild';
 import manifest from '../../package.json' with { type: 'json' };
 import { ROOT } from '../paths.ts';
@@ -25,9 +23,5 @@ export async function bundleServer(folder: string): Promise<void> {
       js: "import { createRequire as makeRequire } from 'node:module'; const require = makeRequire(import.meta.url);",
     },
     logLevel: 'error',
-  });
-  await cp(join(ROOT, 'apps/api/migrations'), join(folder, 'migrations'), {
-    recursive: true,
-    filter: (path) => !path.endsWith('_snapshot.json'),
   });
 }

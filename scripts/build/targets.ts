@@ -6,22 +6,18 @@ import { runCommand } from '../run-command.ts';
 import { fingerprint } from './fingerprint.ts';
 import { precompress } from './precompress.ts';
 
-export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
-
 interface Target {
   title: string;
   sources: string;
   write(folder: string): Promise<void>;
 }
 
-function pages(title: string, workspace: string, script: string): Target {
+function pages(title: string, workspace: string): Target {
   return {
     title,
     sources: workspace,
     async write(folder) {
-      // Served pages always talk to their own origin, whatever a phone build in this shell is told.
-      const env = { ...EXPO_ENV, NODE_ENV: 'production', EXPO_PUBLIC_API_URL: undefined };
-      await runCommand(['npm', 'run', script], { cwd: join(ROOT, workspace), env });
+      await runCommand(['npm', 'run', 'build'], { cwd: join(ROOT, workspace), env: { NODE_ENV: 'production' } });
       await cp(join(ROOT, workspace, 'dist'), folder, { recursive: true });
       await precompress(folder);
     },
@@ -34,8 +30,8 @@ const TARGETS = {
     sources: 'apps/api',
     write: async (folder) => (await import('./bundle-server.ts')).bundleServer(folder),
   },
-  app: pages('the customer app', 'apps/mobile', 'build:web'),
-  console: pages('the operator console', 'apps/console', 'build'),
+  app: pages('the customer app', 'apps/mobile'),
+  console: pages('the operator console', 'apps/console'),
 } satisfies Record<string, Target>;
 
 export type TargetName = keyof typeof TARGETS;

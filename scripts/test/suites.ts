@@ -1,6 +1,5 @@
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
-import { EXPO_ENV } from '../build/targets.ts';
 import { ROOT, TOOLS } from '../paths.ts';
 import type { ProgramName } from '../programs.ts';
 
@@ -49,22 +48,11 @@ export const SUITES: Suite[] = [
     name: 'native',
     commands: [['npx', 'jest', `--maxWorkers=${WORKERS}`, '--json', `--outputFile=${reportOf('native')}`]],
     cwd: MOBILE,
-    env: EXPO_ENV,
   },
   vitest('pglite'),
   vitest('postgres', { needs: ['PostgreSQL'], uses: ['SeaweedFS'] }),
   vitest('system', { needs: ['PostgreSQL'], needsBuild: true }),
-  {
-    name: 'exports',
-    commands: ['ios', 'android'].map((platform) => [
-      ...['npx', 'expo', 'export', '--platform', platform, '--max-workers', String(WORKERS)],
-      ...['--output-dir', `.expo/export-${platform}`],
-      // Hermes's compiler has no build for Linux on Arm.
-      ...(process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : []),
-    ]),
-    cwd: MOBILE,
-    env: EXPO_ENV,
-  },
+  { name: 'exports', commands: [['npm', 'run', 'export:native', '--', '--max-workers', String(WORKERS)]], cwd: MOBILE },
   vitest('rules'),
   { name: 'types', commands: ['.', 'apps/mobile', 'apps/console'].map((path) => ['npx', 'tsc', '-p', path]) },
   { name: 'lint', commands: [['npx', 'biome', 'check', '.']] },

@@ -44,7 +44,9 @@ export function serveWebFiles({ base, folder, outsideOrigins }: Site): Handler {
       .filter((name) => statSync(join(folder, name)).isFile())
       .map((name) => `/${name.replaceAll(sep, '/')}`),
   );
-  const security = pageHeaders(readFileSync(join(folder, 'index.html'), 'utf8'), outsideOrigins);
+  const pages = [...names].filter((name) => name.endsWith('.html'));
+  const html = pages.map((name) => readFileSync(join(folder, name), 'utf8')).join('');
+  const security = pageHeaders(html, outsideOrigins);
   const loaded = new Map<string, Loaded>();
 
   return async (c) => {
@@ -52,7 +54,8 @@ export function serveWebFiles({ base, folder, outsideOrigins }: Site): Handler {
     if (path === '') return c.redirect(`${base}/`, 308);
     // A missing script or picture must not be answered with a page, which a cache would then keep.
     if (!names.has(path) && (HASHED.test(path) || getMimeType(extname(path)))) return c.notFound();
-    const name = names.has(path) ? path : '/index.html';
+    // A folder with a page of its own, such as the kiosk's, answers for everything below it.
+    const name = [path, `/${path.split('/')[1]}/index.html`].find((each) => names.has(each)) ?? '/index.html';
 
     const supports = (Object.keys(SUFFIXES) as Encoding[]).filter((each) => names.has(name + SUFFIXES[each]));
     const encoding = accepts(c, {
