@@ -54,7 +54,10 @@ export async function startPostgres(settings: Record<string, string> = {}): Prom
     }
   }
 
-  await runCommand([initdb, '-D', 'data', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-sync'], options);
+  await runCommand(
+    [initdb, '-D', 'data', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-sync'],
+    options,
+  );
   await runCommand(start, options);
   process.on('exit', remove);
   return {

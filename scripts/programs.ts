@@ -49,7 +49,9 @@ export async function provide(name: ProgramName): Promise<string | undefined> {
   const ways = installers(name);
   for (const { command } of ways.filter((way) => way.unattended)) {
     console.log(`Installing ${name}: ${command}`);
-    const { output } = await tryCommand(['sh', '-c', command], { env: { DEBIAN_FRONTEND: 'noninteractive' } });
+    const { output } = await tryCommand(['sh', '-c', command], {
+      env: { DEBIAN_FRONTEND: 'noninteractive' },
+    });
     if (await isPresent()) return undefined;
     console.log(output);
   }

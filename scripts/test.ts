@@ -75,7 +75,10 @@ for (const [name, advice] of missing) {
   console.log(`NOT RUN, or not whole: ${suites.join(', ')}. ${advice}`);
 }
 const passed = results.reduce((sum, result) => sum + result.passed, 0);
-const failed = results.reduce((sum, result) => sum + result.failed, process.env.CI === 'true' ? missing.size : 0);
+const failed = results.reduce(
+  (sum, result) => sum + result.failed,
+  process.env.CI === 'true' ? missing.size : 0,
+);
 console.log(`${Math.round((Date.now() - startedAt) / 1000)} s in all. Full output is in .tools/reports.\n`);
 console.log(`${passed} passed, ${failed} failed`);
 process.exit(failed > 0 ? 1 : 0);

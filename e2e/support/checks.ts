@@ -30,7 +30,10 @@ export async function screenshot(page: Page, name: string): Promise<void> {
   if (!process.env.SCREENSHOTS || !viewport) return;
   const save = async (suffix: string): Promise<void> => {
     await page.waitForTimeout(300);
-    await page.screenshot({ path: join(TOOLS, 'screenshots', `${name}${suffix}.png`), animations: 'disabled' });
+    await page.screenshot({
+      path: join(TOOLS, 'screenshots', `${name}${suffix}.png`),
+      animations: 'disabled',
+    });
   };
   await save('');
   await page.emulateMedia({ colorScheme: 'dark' });

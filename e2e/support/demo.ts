@@ -1,4 +1,13 @@
-import { cpSync, existsSync, mkdirSync, mkdtempSync, readdirSync, readFileSync, renameSync, rmSync } from 'node:fs';
+import {
+  cpSync,
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+} from 'node:fs';
 import { join } from 'node:path';
 import { requestCode, verifyCode } from '@salon/contract/auth';
 import { getInbox, type InboxMessage, moveClock } from '@salon/contract/demo';
@@ -43,7 +52,10 @@ function start(dataDir: string, { empty, now }: DemoOptions): Promise<SalonProce
 async function prepared(options: DemoOptions): Promise<string> {
   const build = readFileSync(join(DIST, 'server.version'), 'utf8');
   const generation = `${build}-${Math.floor(Number(process.env.E2E_STARTED_MS) / (HOUR_MS / 4))}`;
-  const folder = join(PREPARED, `${generation}-${Date.parse(options.now)}-${options.empty ? 'empty' : 'seeded'}`);
+  const folder = join(
+    PREPARED,
+    `${generation}-${Date.parse(options.now)}-${options.empty ? 'empty' : 'seeded'}`,
+  );
   if (existsSync(folder)) return folder;
 
   mkdirSync(PREPARED, { recursive: true });

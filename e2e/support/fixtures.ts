@@ -39,7 +39,8 @@ export const test = base.extend<Fixtures>({
       const demo = await startDemo({ empty, now });
       await use(demo);
       await demo.remove();
-      if (testInfo.status !== testInfo.expectedStatus) await writeFile(testInfo.outputPath('server.log'), demo.output());
+      if (testInfo.status !== testInfo.expectedStatus)
+        await writeFile(testInfo.outputPath('server.log'), demo.output());
     },
     { timeout: 300_000 },
   ],

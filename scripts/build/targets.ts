@@ -17,7 +17,10 @@ function pages(title: string, workspace: string): Target {
     title,
     sources: workspace,
     async write(folder) {
-      await runCommand(['npm', 'run', 'build'], { cwd: join(ROOT, workspace), env: { NODE_ENV: 'production' } });
+      await runCommand(['npm', 'run', 'build'], {
+        cwd: join(ROOT, workspace),
+        env: { NODE_ENV: 'production' },
+      });
       await cp(join(ROOT, workspace, 'dist'), folder, { recursive: true });
       await precompress(folder);
     },
@@ -58,7 +61,10 @@ async function buildIfStale(name: TargetName): Promise<void> {
   const startedAt = Date.now();
   const elapsed = (): string => `${Math.round((Date.now() - startedAt) / 1000)} s`;
   console.error(`Building ${title}`);
-  const progress = setInterval(() => console.error(`Still building ${title} (${elapsed()})`), PROGRESS_EVERY_MS);
+  const progress = setInterval(
+    () => console.error(`Still building ${title} (${elapsed()})`),
+    PROGRESS_EVERY_MS,
+  );
   try {
     await rm(stamp, { force: true });
     await rm(folder, { recursive: true, force: true });

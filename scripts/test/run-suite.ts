@@ -22,14 +22,21 @@ function readCounts(path: string): Counts {
     : { passed: numPassedTests, failed: numFailedTests };
 }
 
-export async function runSuite(suite: Suite, env: NodeJS.ProcessEnv, filters: string[]): Promise<SuiteResult> {
+export async function runSuite(
+  suite: Suite,
+  env: NodeJS.ProcessEnv,
+  filters: string[],
+): Promise<SuiteResult> {
   const report = reportOf(suite.name);
   rmSync(report, { force: true });
   const startedAt = Date.now();
   const commands = { passed: 0, failed: 0 };
   let output = '';
   for (const command of suite.commands) {
-    const result = await tryCommand([...command, ...filters], { cwd: suite.cwd, env: { ...env, ...suite.env } });
+    const result = await tryCommand([...command, ...filters], {
+      cwd: suite.cwd,
+      env: { ...env, ...suite.env },
+    });
     commands[result.ok ? 'passed' : 'failed']++;
     output += result.output;
   }

@@ -52,7 +52,11 @@ export const SUITES: Suite[] = [
   vitest('pglite'),
   vitest('postgres', { needs: ['PostgreSQL'], uses: ['SeaweedFS'] }),
   vitest('system', { needs: ['PostgreSQL'], needsBuild: true }),
-  { name: 'exports', commands: [['npm', 'run', 'export:native', '--', '--max-workers', String(WORKERS)]], cwd: MOBILE },
+  {
+    name: 'exports',
+    commands: [['npm', 'run', 'export:native', '--', '--max-workers', String(WORKERS)]],
+    cwd: MOBILE,
+  },
   vitest('rules'),
   { name: 'types', commands: ['.', 'apps/mobile', 'apps/console'].map((path) => ['npx', 'tsc', '-p', path]) },
   { name: 'lint', commands: [['npx', 'biome', 'check', '.']] },

@@ -40,7 +40,12 @@ async function* mediaEntries(mediaDir: string): AsyncGenerator<Entry> {
   }
 }
 
-async function* entries(tx: Tx, migrations: string[], transfer: Transfer, totals: Totals): AsyncGenerator<Entry> {
+async function* entries(
+  tx: Tx,
+  migrations: string[],
+  transfer: Transfer,
+  totals: Totals,
+): AsyncGenerator<Entry> {
   const names = ownObjects(migrations.length).tables;
   // One snapshot for every table, while the service goes on writing. The lock only keeps migrations out.
   await tx.execute(sql`set transaction isolation level repeatable read, read only`);
@@ -83,7 +88,8 @@ async function* entries(tx: Tx, migrations: string[], transfer: Transfer, totals
 /** Writes the database as it stands at one instant, and the local media. The file appears only once it is whole. */
 export async function backUp(database: Database, transfer: Transfer): Promise<Totals> {
   const migrations = await appliedMigrations(database.db);
-  if (migrations.length === 0) throw new UserError('This database holds no salon data. Check DATABASE_URL and --data.');
+  if (migrations.length === 0)
+    throw new UserError('This database holds no salon data. Check DATABASE_URL and --data.');
   if (migrations.length > knownMigrations().length)
     throw new UserError('This database was made by a later version of salon. Back it up with that version.');
 

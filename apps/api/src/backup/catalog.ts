@@ -13,7 +13,10 @@ export function quoted(...names: string[]): string {
 export async function appliedMigrations(db: Db): Promise<string[]> {
   const [ledger] = await rows(db, sql`select from pg_class where oid = to_regclass('salon_meta.migrations')`);
   if (!ledger) return [];
-  const applied = await rows<{ hash: string }>(db, sql`select hash from salon_meta.migrations order by position`);
+  const applied = await rows<{ hash: string }>(
+    db,
+    sql`select hash from salon_meta.migrations order by position`,
+  );
   return applied.map(({ hash }) => hash);
 }
 

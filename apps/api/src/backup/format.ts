@@ -26,7 +26,8 @@ export type Manifest = v.InferOutput<typeof Manifest>;
 
 export type Part = { bytes: Buffer } & ({ table: string } | { mediaPath: string });
 
-export const LATER_VERSION = 'This backup was made by a later version of salon. Install that version, or a newer one.';
+export const LATER_VERSION =
+  'This backup was made by a later version of salon. Install that version, or a newer one.';
 
 function parseManifest({ path, bytes }: Entry): Manifest {
   if (path !== MANIFEST_PATH) throw new Error('it has no manifest');

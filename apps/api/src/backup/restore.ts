@@ -12,7 +12,7 @@ import { appliedMigrations, indexesAndForeignKeys, ownObjects, quoted } from './
 import { LATER_VERSION, type Manifest, readParts, verifyBackup } from './format.ts';
 
 /** A server fills these by merely running, so their rows are nobody's data. */
-const BOOKKEEPING = ['installation', 'rate_limits'];
+const BOOKKEEPING = ['installation', 'rate_limits', 'identity_keys'];
 
 /** Clears away the empty tables of a database that a server has only started on, and refuses any other. */
 async function requireUnused(tx: Tx, known: MigrationMeta[]): Promise<void> {
@@ -46,7 +46,13 @@ async function addFile(path: string, bytes: Buffer, added: string[]): Promise<vo
   added.push(path);
 }
 
-async function load(tx: Tx, manifest: Manifest, parts: number, transfer: Transfer, added: string[]): Promise<Totals> {
+async function load(
+  tx: Tx,
+  manifest: Manifest,
+  parts: number,
+  transfer: Transfer,
+  added: string[],
+): Promise<Totals> {
   const { tables } = ownObjects(manifest.migrations.length);
   const removed = await indexesAndForeignKeys(tx, tables);
   for (const { remove } of removed) await tx.execute(sql.raw(remove));
@@ -56,7 +62,8 @@ async function load(tx: Tx, manifest: Manifest, parts: number, transfer: Transfe
   for await (const part of readParts(transfer.file)) {
     if ('table' in part) {
       const columns = tables.includes(part.table) && manifest.tables[part.table];
-      if (!columns) throw new UserError(`${transfer.file} holds an unknown table, ${part.table}. Nothing was changed.`);
+      if (!columns)
+        throw new UserError(`${transfer.file} holds an unknown table, ${part.table}. Nothing was changed.`);
       await tx.copyIn(`${quoted(part.table)} (${quoted(...columns)})`, [part.bytes]);
       totals.rows += countRows(part.bytes);
     } else {
@@ -86,7 +93,8 @@ export async function restore(
   known: MigrationMeta[] = knownMigrations(),
 ): Promise<Totals> {
   const { manifest, parts } = await verifyBackup(transfer.file);
-  if (manifest.migrations.some((hash, position) => hash !== known[position]?.hash)) throw new UserError(LATER_VERSION);
+  if (manifest.migrations.some((hash, position) => hash !== known[position]?.hash))
+    throw new UserError(LATER_VERSION);
 
   const database = await connect();
   const added: string[] = [];

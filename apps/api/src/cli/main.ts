@@ -6,7 +6,7 @@ import * as v from 'valibot';
 import { driverError, isOutage } from '../db/errors.ts';
 import { UserError } from '../runtime/user-error.ts';
 import type { DemoOptions } from './demo.ts';
-import { dataOption, type ServerOptions, withAddress } from './options.ts';
+import { type DataOptions, dataOption, type ServerOptions, withAddress } from './options.ts';
 
 // Each command loads its own code, so that a short one starts quickly.
 
@@ -29,6 +29,18 @@ withAddress(program.command('serve'))
   .description('the real service, configured from the environment')
   .addOption(dataOption())
   .action(async (options: ServerOptions) => (await import('./serve.ts')).serve(options));
+
+program
+  .command('backup <file>')
+  .description('write the database and local media to a new file')
+  .addOption(dataOption())
+  .action(async (file: string, options: DataOptions) => (await import('./backup.ts')).backup(file, options));
+
+program
+  .command('restore <file>')
+  .description('load a backup into a new data folder or an empty database')
+  .addOption(dataOption())
+  .action(async (file: string, options: DataOptions) => (await import('./backup.ts')).restore(file, options));
 
 function explain(error: unknown): string {
   const { message, code, stack } = driverError(error);

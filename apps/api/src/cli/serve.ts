@@ -17,6 +17,9 @@ export async function serve(options: ServerOptions): Promise<void> {
       publicUrl: new URL(settings.PUBLIC_URL ?? listeningUrl).origin,
       dataDir: options.data,
       mapStyleUrl: settings.MAP_STYLE_URL ?? null,
+      mapOrigins: settings.MAP_ORIGINS,
+      trustedProxies: settings.TRUSTED_PROXIES,
+      metricsToken: settings.METRICS_TOKEN,
     };
     await claim(database, config);
     const core = await startCore(database, createLog(settings.LOG_LEVEL));

@@ -9,6 +9,8 @@ export type Chunks = AsyncIterable<string | Uint8Array> | Iterable<string | Uint
 export type Tx = Db & {
   /** Runs `COPY target FROM STDIN` on rows in COPY's text format. Each chunk must end at the end of a row. */
   copyIn(target: string, chunks: Chunks): Promise<void>;
+  /** A query's rows in COPY's text format, all in memory. */
+  copyOut(query: string): Promise<Buffer>;
 };
 
 /** What differs between the embedded database and a Postgres server. */

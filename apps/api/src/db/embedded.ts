@@ -18,6 +18,10 @@ function txOf(transaction: Transaction): Tx {
         await setImmediate();
       }
     },
+    async copyOut(query: string): Promise<Buffer> {
+      const { blob } = await transaction.query(`copy (${query}) to '/dev/blob'`);
+      return Buffer.from((await blob?.arrayBuffer()) ?? new ArrayBuffer(0));
+    },
   });
 }
 

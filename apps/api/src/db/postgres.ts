@@ -1,3 +1,4 @@
+import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
@@ -34,6 +35,7 @@ export function openPostgres(url: string): Database {
       Object.assign(drizzle(client, { casing: 'snake_case' }) as Db, {
         copyIn: (target: string, chunks: Chunks) =>
           pipeline(chunks, client.query(copyStreams.from(`copy ${target} from stdin`))),
+        copyOut: (query: string) => buffer(client.query(copyStreams.to(`copy (${query}) to stdout`))),
       });
     transactions.set(client, tx);
     return tx;

@@ -4,8 +4,12 @@ import type { Context } from 'hono';
 import { DEVICE_KEY_PREFIX } from '../features/queue/device-keys.ts';
 import { type Customer, type Device, type Operator, requireStore } from '../runtime/actors.ts';
 import type { Deps } from '../runtime/deps.ts';
-import type { Authenticators } from '../runtime/feature.ts';
+import type { Authenticators, Feature } from '../runtime/feature.ts';
 import type { HttpEnv } from './route.ts';
+
+export function authenticatorsOf(features: readonly Feature[]): Authenticators {
+  return Object.assign({}, ...features.map((feature) => feature.authenticators));
+}
 
 /** The caller, if the rule lets them in. */
 export async function admit(

@@ -4,8 +4,8 @@ import { Refusal } from '@salon/contract/errors';
 import { getOpenApi } from '@salon/contract/service';
 import type { Context, Hono } from 'hono';
 import type { Deps } from '../runtime/deps.ts';
-import type { Authenticators, Feature } from '../runtime/feature.ts';
-import { admit } from './access.ts';
+import type { Feature } from '../runtime/feature.ts';
+import { admit, authenticatorsOf } from './access.ts';
 import { bodyBytes, parse, parseIdempotencyKey, readJson } from './input.ts';
 import { sendPrebuilt } from './prebuilt-reply.ts';
 import type { ReadCache } from './read-cache.ts';
@@ -24,10 +24,7 @@ export function mountApi(
   features: readonly Feature[],
   cache: ReadCache,
 ): void {
-  const authenticators: Authenticators = Object.assign(
-    {},
-    ...features.map((feature) => feature.authenticators),
-  );
+  const authenticators = authenticatorsOf(features);
   const routes: Route[] = [
     ...features.flatMap((feature) => feature.routes ?? []),
     publicRead(getOpenApi, {

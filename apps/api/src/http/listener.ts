@@ -5,7 +5,11 @@ import { Refusal } from '@salon/contract/errors';
 import { Hono } from 'hono';
 import type { Deps } from '../runtime/deps.ts';
 import type { Feature } from '../runtime/feature.ts';
+import { authenticatorsOf } from './access.ts';
 import { mountApi } from './api.ts';
+import { metricsOf } from './metrics.ts';
+import { mountMonitoring } from './monitoring.ts';
+import { mountPages } from './pages.ts';
 import { sendPrebuilt } from './prebuilt-reply.ts';
 import { createReadCache } from './read-cache.ts';
 import { sendRefusal } from './refusals.ts';
@@ -14,9 +18,12 @@ import type { HttpEnv } from './route.ts';
 
 export function createListener(deps: Deps, features: readonly Feature[]): RequestListener {
   const cache = createReadCache(deps);
+  const metrics = metricsOf(deps);
   const app = new Hono<HttpEnv>();
   app.use(requestLog(deps));
   mountApi(app, deps, features, cache);
+  mountMonitoring(app, deps, authenticatorsOf(features));
+  mountPages(app, deps);
   app.notFound((c) => sendRefusal(deps, c, new Refusal('not_found', 'There is nothing at this address')));
   app.onError((error, c) => sendRefusal(deps, c, error));
   const throughHono = getRequestListener(async (request, env) => {
@@ -28,7 +35,8 @@ export function createListener(deps: Deps, features: readonly Feature[]): Reques
   // A cached public read needs no routing, parsing or log line, and those would halve its speed.
   return (request, response) => {
     const ready = request.method === 'GET' ? cache.peek(request.url ?? '') : undefined;
-    if (ready) sendPrebuilt(ready, request, response);
-    else void throughHono(request, response);
+    if (!ready) return void throughHono(request, response);
+    metrics.cachedReads++;
+    sendPrebuilt(ready, request, response);
   };
 }

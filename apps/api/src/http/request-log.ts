@@ -2,10 +2,12 @@ import { randomUUID } from 'node:crypto';
 import type { MiddlewareHandler } from 'hono';
 import { routePath } from 'hono/route';
 import type { Deps } from '../runtime/deps.ts';
+import { metricsOf } from './metrics.ts';
 import type { HttpEnv } from './route.ts';
 
 /** One line a request. It names the route's pattern, since a real path may hold a voucher code or a barcode. */
-export function requestLog({ log }: Deps): MiddlewareHandler<HttpEnv> {
+export function requestLog(deps: Deps): MiddlewareHandler<HttpEnv> {
+  const { requests } = metricsOf(deps);
   return async (c, next) => {
     const requestId = randomUUID();
     const startedMs = performance.now();
@@ -13,7 +15,9 @@ export function requestLog({ log }: Deps): MiddlewareHandler<HttpEnv> {
     c.env.outgoing.setHeader('x-request-id', requestId);
     await next();
     const status = c.env.outgoing.headersSent ? c.env.outgoing.statusCode : c.res.status;
-    const ms = Math.round(performance.now() - startedMs);
-    log.info({ requestId, method: c.req.method, route: routePath(c), status, ms }, 'request');
+    const ms = performance.now() - startedMs;
+    const labels = { method: c.req.method, route: routePath(c), status };
+    requests.observe(labels, ms / 1000);
+    deps.log.info({ requestId, ...labels, ms: Math.round(ms) }, 'request');
   };
 }

@@ -35,7 +35,8 @@ export function pageHeaders(html: string, outsideOrigins: readonly string[]): Re
     'referrer-policy': 'strict-origin',
     'cross-origin-opener-policy': 'same-origin',
     'cross-origin-resource-policy': 'same-origin',
-    'permissions-policy': 'camera=(self), geolocation=(self), screen-wake-lock=(self), microphone=(), payment=()',
+    'permissions-policy':
+      'camera=(self), geolocation=(self), screen-wake-lock=(self), microphone=(), payment=()',
     // Browsers ignore it over plain HTTP.
     'strict-transport-security': 'max-age=31536000',
   };

@@ -1,5 +1,6 @@
 import { createPostgresBackend, withBackend } from 'bullmq';
 import { driverError } from '../db/errors.ts';
+import { metricsOf } from '../http/metrics.ts';
 import type { Deps } from '../runtime/deps.ts';
 import type { Stop } from '../runtime/feature.ts';
 import { type Job, runJob } from './job.ts';
@@ -35,7 +36,9 @@ export async function startScheduler(deps: Deps, jobs: readonly Job[]): Promise<
     const job = jobs.find((candidate) => candidate.name === name);
     try {
       if (job) await runJob(deps, job);
+      metricsOf(deps).jobRuns.inc({ name, outcome: 'done' });
     } catch (err) {
+      metricsOf(deps).jobRuns.inc({ name, outcome: 'failed' });
       deps.log.error({ err, job: name }, 'job failed');
       // BullMQ stores the message.
       throw driverError(err);

@@ -1,3 +1,4 @@
+import type { BlockList } from 'node:net';
 import type { Logger } from 'pino';
 import type { Adapters } from '../adapters/index.ts';
 import type { Database, Db } from '../db/database.ts';
@@ -27,6 +28,11 @@ export interface Config {
   publicUrl: string;
   dataDir: string;
   mapStyleUrl: string | null;
+  /** Other hosts that the map's style loads tiles, fonts or sprites from. */
+  mapOrigins?: readonly string[];
+  /** The proxies whose X-Forwarded-For is believed. */
+  trustedProxies?: BlockList;
+  metricsToken?: string;
 }
 
 /** What the server's features run on. */

@@ -1,5 +1,6 @@
 import { isTimeZone } from '@salon/domain/calendar';
 import * as v from 'valibot';
+import { addressList } from '../http/client-address.ts';
 import { UserError } from './user-error.ts';
 
 // Messages never quote a value: it may hold a password.
@@ -12,6 +13,21 @@ function address(...schemes: string[]): v.GenericSchema<string> {
   );
 }
 
+/** Entries separated by commas. `read` throws if any is wrong. */
+function list<T>(read: (entries: string[]) => T, message: string): v.GenericSchema<string, T> {
+  return v.pipe(
+    v.string(),
+    v.rawTransform(({ dataset, addIssue, NEVER }) => {
+      try {
+        return read(dataset.value.split(',').map((entry) => entry.trim()));
+      } catch {
+        addIssue({ message });
+        return NEVER;
+      }
+    }),
+  );
+}
+
 const ZONE_HELP =
   "the chain's IANA time zone, such as Asia/Tokyo. It decides each day's ticket cap, stamp months and draws";
 
@@ -20,6 +36,18 @@ const SettingsSchema = v.object({
   PUBLIC_URL: v.optional(address('https', 'http')),
   DATABASE_URL: v.optional(address('postgres', 'postgresql')),
   MAP_STYLE_URL: v.optional(address('https', 'http')),
+  MAP_ORIGINS: v.optional(
+    list(
+      (urls) => v.parse(v.array(address('https', 'http')), urls),
+      'must be addresses that start with https://, separated by commas',
+    ),
+  ),
+  TRUSTED_PROXIES: v.optional(
+    list(addressList, 'must be IP addresses or ranges such as 10.0.0.0/8, separated by commas'),
+  ),
+  METRICS_TOKEN: v.optional(
+    v.pipe(v.string(), v.regex(/^[!-~]{20,}$/, 'must be 20 or more characters, with no spaces')),
+  ),
   LOG_LEVEL: v.optional(
     v.picklist(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error'),
     'info',

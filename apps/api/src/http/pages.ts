@@ -1,0 +1,18 @@
+import { join } from 'node:path';
+import type { Hono } from 'hono';
+import type { Deps } from '../runtime/deps.ts';
+import { PACKAGE_ROOT } from '../runtime/package-root.ts';
+import type { HttpEnv } from './route.ts';
+import { serveWebFiles } from './web-files.ts';
+
+/** The console and the customer app. Mount them last: the app answers every path that is left. */
+export function mountPages(app: Hono<HttpEnv>, { config, adapters }: Deps): void {
+  const { media } = adapters as { media?: { imageOrigin: string | null } };
+  const images = media?.imageOrigin ? [media.imageOrigin] : [];
+  const map = config.mapStyleUrl ? [config.mapStyleUrl, ...(config.mapOrigins ?? [])] : [];
+  const site = (base: string, name: string, outsideOrigins: string[]): void => {
+    app.get(`${base}/*`, serveWebFiles({ base, folder: join(PACKAGE_ROOT, 'dist', name), outsideOrigins }));
+  };
+  site('/console', 'console', images);
+  site('', 'app', [...images, ...map.map((url) => new URL(url).origin)]);
+}
