@@ -10,7 +10,7 @@ test('the app and the console open under a policy that runs no foreign script', 
   await page.goto('/forecast');
   await expect(page.getByRole('tab', { name: 'Forecast' })).toBeVisible();
   await consolePage.goto('/console');
-  await expect(consolePage.getByRole('textbox')).toBeVisible();
+  await expect(consolePage.getByRole('button').first()).toBeVisible();
   expect(problems).toEqual([]);
 
   for (const each of [page, consolePage]) {
