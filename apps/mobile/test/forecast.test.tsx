@@ -39,18 +39,18 @@ beforeEach(() => {
   });
 });
 
-const highlighted = (name) => screen.findByRole('button', { name, selected: true });
+const highlighted = (name) => screen.findByRole('img', { name, selected: true });
 
 test('opens at the quietest time still to come, and highlights the slot chosen for next Tuesday', async () => {
   await openApp('/forecast');
   await highlighted('11:30, 1 waiting');
-  expect(screen.getByRole('button', { name: '11:00, no data' })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: '12:30, 2 waiting, thin data' })).toBeOnTheScreen();
+  expect(screen.getByRole('img', { name: '11:00, no data' })).toBeOnTheScreen();
+  expect(screen.getByRole('img', { name: '12:30, 2 waiting, thin data' })).toBeOnTheScreen();
 
   choose('Date', 'Tue 12 Jan');
   await highlighted('10:00, 0 waiting');
   expect(fakeApi.callsTo(getForecast).at(-1).query).toEqual({ date: '2027-01-12' });
-  fireEvent.press(screen.getByRole('button', { name: '12:00, 7 waiting' }));
+  fireEvent.press(screen.getByRole('img', { name: '12:00, 7 waiting' }));
   await highlighted('12:00, 7 waiting');
   expect(chosen('Time')).toBe('12:00');
 

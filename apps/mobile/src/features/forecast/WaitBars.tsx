@@ -1,6 +1,6 @@
 import type { ForecastSlot } from '@salon/domain/forecast';
 import { type ReactNode, useState } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 // The package's index would bundle its seven other charts.
 import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
 import { forecastStrings } from '../../strings/forecast';
@@ -29,7 +29,7 @@ interface Props {
   onChoose: (time: string) => void;
 }
 
-/** The whole day at a glance. The Time select box makes the same choice with a full-size target. */
+/** The whole day at a glance. A tap on a bar is a shortcut: the Time select box is the control. */
 export function WaitBars({ label, slots, chosen, onChoose }: Props): ReactNode {
   const t = useStrings(forecastStrings);
   const colors = useColors();
@@ -96,15 +96,15 @@ export function WaitBars({ label, slots, chosen, onChoose }: Props): ReactNode {
           return (
             <Pressable
               key={time}
-              role="button"
+              role="img"
               aria-label={
                 waiting === null
                   ? t('emptyBar', { time })
                   : t(thin ? 'thinBar' : 'bar', { time, count: waiting })
               }
-              aria-pressed={isChosen}
+              aria-current={isChosen}
               accessibilityState={{ selected: isChosen }}
-              tabIndex={isChosen ? 0 : -1}
+              {...(Platform.OS === 'web' && { tabIndex: -1 })}
               onPress={() => onChoose(time)}
               style={[styles.slot, { paddingBottom: heightOf(waiting) }]}
             >
