@@ -3,6 +3,7 @@ import { copyFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { writeCoastlines } from './coastlines.mjs';
 import { APP_DIR, expoExport, resolve } from './expo.mjs';
+import { preloadScreens } from './preload-screens.mjs';
 import { writeServiceWorker } from './service-worker.mjs';
 
 const dist = join(APP_DIR, 'dist');
@@ -20,5 +21,6 @@ for (const file of [
 ])
   copyFileSync(resolve(file), join(dist, basename(file)));
 
+preloadScreens(dist);
 writeCoastlines(join(dist, 'coast'));
 await writeServiceWorker(dist);

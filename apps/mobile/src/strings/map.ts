@@ -12,6 +12,7 @@ export const mapStrings = defineStrings('map', {
     ja: '地図を表示できないため、リストを表示しています。',
   },
   cluster: { en: '{{count}} stores', ja: '{{count}}店舗' },
+  clusterUnit: { en: 'stores', ja: '店舗' },
   storesHere: { en: 'Stores here', ja: 'この場所の店舗' },
   youAreHere: { en: 'You are here', ja: '現在地' },
   locate: { en: 'Centre on me', ja: '現在地を表示' },

@@ -68,15 +68,24 @@ export const FacePin = memo(function FacePin({
   );
 });
 
-/** A pile of slips, in words, so that a number of stores is never read as a number waiting. */
-export const ClusterPin = memo(function ClusterPin({ label }: { label: string }): ReactNode {
+/** A pile of slips, with its unit, so that a number of stores is never read as a number waiting. */
+export const ClusterPin = memo(function ClusterPin({
+  count,
+  unit,
+}: {
+  count: number;
+  unit: string;
+}): ReactNode {
   const colors = useColors();
   return (
     <View style={styles.pin}>
       <View style={[styles.under, { backgroundColor: colors.edge }]} />
       <View style={[styles.pile, { backgroundColor: colors.ink }]}>
-        <Text variant="caption" color="paper" bold numberOfLines={1} allowFontScaling={false}>
-          {label}
+        <Text variant="code" color="paper" bold allowFontScaling={false} style={styles.count}>
+          {count}
+        </Text>
+        <Text variant="caption" color="paper" allowFontScaling={false} style={styles.unit}>
+          {unit}
         </Text>
       </View>
     </View>
@@ -106,7 +115,9 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS,
   },
   under: { height: 3, alignSelf: 'stretch', marginHorizontal: SPACE.xs, borderRadius: 2 },
-  pile: { padding: 6, borderRadius: RADIUS },
+  pile: { minWidth: TOUCH, alignItems: 'center', padding: SPACE.xs, borderRadius: RADIUS },
+  count: { lineHeight: 19 },
+  unit: { lineHeight: 15 },
   name: { maxWidth: 92, paddingHorizontal: 3, borderRadius: 2, fontWeight: '600' },
   origin: {
     width: 30,

@@ -58,14 +58,13 @@ export function useMarkers({ stores, view, layer, origin, selected, onCluster }:
     const { lat, lon } = place;
     if ('code' in place)
       return { key: place.code, lat, lon, ...storeLook(place), onPress: () => goTo(`/store/${place.code}`) };
-    const label = t('cluster', { count: place.count });
     return {
       // A cluster's id changes with the zoom, while the cluster often stays.
       key: `${place.count} at ${lat} ${lon}`,
       lat,
       lon,
-      label,
-      drawing: <ClusterPin label={label} />,
+      label: t('cluster', { count: place.count }),
+      drawing: <ClusterPin count={place.count} unit={t('clusterUnit')} />,
       onPress: () => onCluster(place),
     };
   });
