@@ -1,0 +1,49 @@
+import { type IsoDate, localDate } from '@salon/domain/calendar';
+import { addDays, weekdayOf } from '@salon/domain/dates';
+import { MIN_ACCOUNTS } from '@salon/domain/satisfaction';
+import { BASELINE_PERIODS, findDrop, RECENT_WEEKS } from '@salon/domain/score-drop';
+import { addUp, closePeriods, type Period, type Week } from '@salon/domain/survey-periods';
+import { desc, eq, sql } from 'drizzle-orm';
+import type { Db } from '../../db/database.ts';
+import { prepared } from '../../db/raw.ts';
+import type { Deps } from '../../runtime/deps.ts';
+import { eachAnsweredStore } from './each-store.ts';
+import { surveyPeriods } from './schema.ts';
+
+const storeId = sql.placeholder('storeId');
+
+const openWeeks = prepared<{ storeId: string; thisMonday: IsoDate }, Week>(sql`
+  select (day - extract(isodow from day)::int + 1)::text as monday, count(*)::int as answers,
+    array[sum(scores[1]), sum(scores[2]), sum(scores[3]), sum(scores[4]), sum(scores[5])]::int[] as totals,
+    sum(score_total * score_total)::float8 as squares,
+    (array_agg(distinct respondent_key))[1 : ${MIN_ACCOUNTS}]::text[] as accounts
+  from answers
+  where store_id = ${storeId} and day < ${sql.placeholder('thisMonday')}
+    and day > (select coalesce(max(last_day), '-infinity') from survey_periods where store_id = ${storeId})
+  group by 1 order by 1`);
+
+/** Oldest first. */
+export async function latestPeriods(db: Db, storeId: string, count: number): Promise<Period[]> {
+  const periods = await db.select().from(surveyPeriods).where(eq(surveyPeriods.storeId, storeId)).orderBy(desc(surveyPeriods.lastDay)).limit(count);
+  return periods.reverse();
+}
+
+/** Closes the periods that have finished, and works out where each store now stands. */
+export async function rollUpPeriods({ db, database, clock, config }: Deps): Promise<void> {
+  const today = localDate(clock.now(), config.timeZone);
+  const thisMonday = addDays(today, -weekdayOf(today));
+  const recentFrom = addDays(thisMonday, -7 * RECENT_WEEKS);
+  const standings: object[] = [];
+  for await (const storeId of eachAnsweredStore(db)) {
+    const closed = closePeriods(await openWeeks(db, { storeId, thisMonday }));
+    if (closed.length > 0) await db.insert(surveyPeriods).values(closed.map((period) => ({ storeId, ...period })));
+    const periods = await latestPeriods(db, storeId, RECENT_WEEKS + BASELINE_PERIODS);
+    const { answers, totals } = addUp(periods.filter(({ lastDay }) => lastDay >= recentFrom));
+    if (answers > 0) standings.push({ store_id: storeId, answers, totals, drop: findDrop(periods, recentFrom) });
+  }
+  await database.transaction(async (tx) => {
+    await tx.execute(sql`delete from survey_standings`);
+    await tx.execute(sql`insert into survey_standings
+      select * from json_populate_recordset(null::survey_standings, ${JSON.stringify(standings)}::text::json)`);
+  });
+}
