@@ -23,6 +23,13 @@ const CutModel = v.object({
 });
 export type CutModel = v.InferOutput<typeof CutModel>;
 
+const OfferedCutModel = v.object({
+  ...CutModel.entries,
+  /** The same image through the API, for a web page, which cannot read a bucket's bytes without CORS. */
+  copyUrl: v.string(),
+});
+export type OfferedCutModel = v.InferOutput<typeof OfferedCutModel>;
+
 const ManagedCutModel = v.object({ ...CutModel.entries, name: v.string(), active: v.boolean() });
 export type ManagedCutModel = v.InferOutput<typeof ManagedCutModel>;
 
@@ -33,15 +40,7 @@ export const getCutModels = endpoint({
   path: '/cut-models',
   summary: 'The cut models on offer, newest first',
   access: 'public',
-  reply: v.object({
-    models: v.array(
-      v.object({
-        ...CutModel.entries,
-        /** The same image through the API, for a web page, which cannot read a bucket's bytes without CORS. */
-        copyUrl: v.string(),
-      }),
-    ),
-  }),
+  reply: v.object({ models: v.array(OfferedCutModel) }),
 });
 
 export const getCutModelImage = endpoint({
