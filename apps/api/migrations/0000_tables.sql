@@ -55,6 +55,22 @@ CREATE TABLE "audit_log" (
 	"details" jsonb
 );
 --> statement-breakpoint
+CREATE TABLE "cut_model_copies" (
+	"model_id" uuid PRIMARY KEY NOT NULL,
+	"image" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "cut_models" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"image_key" text NOT NULL,
+	"gender" text NOT NULL,
+	"length" text NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"link_secret" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "draw_entries" (
 	"month" text NOT NULL,
 	"key" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -150,6 +166,40 @@ CREATE TABLE "promise_tallies" (
 	CONSTRAINT "promise_tallies_date_store_id_pk" PRIMARY KEY("date","store_id")
 );
 --> statement-breakpoint
+CREATE TABLE "store_ratings" (
+	"store_id" uuid PRIMARY KEY NOT NULL,
+	"letters" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "survey_periods" (
+	"store_id" uuid NOT NULL,
+	"first_day" date NOT NULL,
+	"last_day" date NOT NULL,
+	"answers" integer NOT NULL,
+	"totals" integer[] NOT NULL,
+	"squares" bigint NOT NULL,
+	CONSTRAINT "survey_periods_store_id_last_day_pk" PRIMARY KEY("store_id","last_day")
+);
+--> statement-breakpoint
+CREATE TABLE "survey_standings" (
+	"store_id" uuid PRIMARY KEY NOT NULL,
+	"answers" integer NOT NULL,
+	"totals" integer[] NOT NULL,
+	"drop" jsonb
+);
+--> statement-breakpoint
+CREATE TABLE "geocoder_turn" (
+	"only" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"free_at" timestamp with time zone NOT NULL,
+	"blocks_in_a_row" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "station_searches" (
+	"query_hash" text PRIMARY KEY NOT NULL,
+	"stations" json NOT NULL,
+	"stale_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "stores" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"code" text NOT NULL,
@@ -195,6 +245,7 @@ CREATE TABLE "used_barcodes" (
 );
 --> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cut_model_copies" ADD CONSTRAINT "cut_model_copies_model_id_cut_models_id_fk" FOREIGN KEY ("model_id") REFERENCES "public"."cut_models"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "draw_entries" ADD CONSTRAINT "draw_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -202,6 +253,9 @@ ALTER TABLE "line_tickets" ADD CONSTRAINT "line_tickets_store_id_lines_store_id_
 ALTER TABLE "line_tickets" ADD CONSTRAINT "line_tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lines" ADD CONSTRAINT "lines_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "promise_tallies" ADD CONSTRAINT "promise_tallies_store_id_lines_store_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."lines"("store_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "store_ratings" ADD CONSTRAINT "store_ratings_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "survey_periods" ADD CONSTRAINT "survey_periods_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "survey_standings" ADD CONSTRAINT "survey_standings_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "answers" ADD CONSTRAINT "answers_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

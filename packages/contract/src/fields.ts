@@ -47,3 +47,10 @@ export function text(maxCharacters: number, minCharacters = 0): v.GenericSchema<
     v.check((value) => countCharacters(value) <= maxCharacters, `At most ${maxCharacters} characters`),
   );
 }
+
+/** A whole number from 1, in a query string. */
+export const QueryNumber = v.pipe(
+  v.union([v.string(), v.number()]),
+  v.transform(Number),
+  wholeNumber(1, 2 ** 31 - 1),
+);

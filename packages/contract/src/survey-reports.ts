@@ -1,7 +1,7 @@
 import { QUESTIONS } from '@salon/domain/survey';
 import * as v from 'valibot';
 import { endpoint } from './endpoint.ts';
-import { Day, PageNumber, StoreParams, text } from './fields.ts';
+import { Day, QueryNumber, StoreParams, text } from './fields.ts';
 
 const CSV = 'text/csv';
 export const COMPARISON_PAGE_SIZE = 20;
@@ -33,7 +33,7 @@ export const compareStores = endpoint({
   path: '/operator/surveys/stores',
   summary: "The operator's stores, with their scores in the periods that ended in the last 4 finished weeks",
   access: 'operator',
-  query: v.object({ ...ComparisonQuery.entries, page: PageNumber }),
+  query: v.object({ ...ComparisonQuery.entries, page: v.optional(QueryNumber, 1) }),
   reply: v.object({
     total: v.number(),
     stores: v.array(ComparedStore),

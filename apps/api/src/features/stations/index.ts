@@ -1,0 +1,16 @@
+import { searchStations } from '@salon/contract/stations';
+import { publicRead } from '../../http/route.ts';
+import type { Feature } from '../../runtime/feature.ts';
+import { findStations } from './find-stations.ts';
+import { forgetOldSearches } from './look-up.ts';
+
+export const stationsFeature: Feature = {
+  routes: [
+    publicRead(searchStations, {
+      dependsOn: () => [],
+      sharedMaxAgeSeconds: 3_600,
+      read: ({ deps, query }) => findStations(deps, query.q, query.language),
+    }),
+  ],
+  jobs: [{ name: 'forget-station-searches', cron: '23 3 * * *', run: forgetOldSearches }],
+};
