@@ -3,25 +3,18 @@ import { FACES, FILTER_GENDERS } from '@salon/domain/satisfaction';
 import * as v from 'valibot';
 import { endpoint } from './endpoint.ts';
 
-/** An empty filter is no filter, and the `+` of an unescaped `70+` arrives as a space. */
-function filter<const T extends readonly string[]>(
-  options: T,
-): v.OptionalSchema<v.GenericSchema<T[number] | '', T[number] | undefined>, undefined> {
-  return v.optional(
-    v.pipe(
-      v.string(),
-      v.description(`One of ${options.join(', ')}`),
-      v.transform((text) => text.replace(/^70 $/, '70+') || undefined),
-      v.optional(v.picklist(options)),
-    ),
-  );
-}
+/** The `+` of an unescaped `70+` arrives as a space. */
+const AgeBand = v.union([
+  v.picklist(AGE_BANDS),
+  v.pipe(
+    v.literal('70 '),
+    v.transform(() => '70+' as const),
+  ),
+]);
 
-const Filters = v.object({
-  gender: filter(FILTER_GENDERS),
-  ageBand: filter(AGE_BANDS),
-  style: filter(STYLES),
-});
+const Filters = v.partial(
+  v.object({ gender: v.picklist(FILTER_GENDERS), ageBand: AgeBand, style: v.picklist(STYLES) }),
+);
 export type SatisfactionFilters = v.InferOutput<typeof Filters>;
 
 const StoreRating = v.object({

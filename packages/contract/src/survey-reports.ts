@@ -51,7 +51,13 @@ export const exportComparison = endpoint({
   produces: CSV,
 });
 
-const DroppedStore = v.object({ ...store, since: Day, before: v.number(), after: v.number(), question: v.picklist(QUESTIONS) });
+const DroppedStore = v.object({
+  ...store,
+  since: Day,
+  before: v.number(),
+  after: v.number(),
+  question: v.picklist(QUESTIONS),
+});
 export type DroppedStore = v.InferOutput<typeof DroppedStore>;
 
 export const listScoreDrops = endpoint({
@@ -76,7 +82,8 @@ export type ScoredPeriod = v.InferOutput<typeof ScoredPeriod>;
 export const getSurveyTrend = endpoint({
   method: 'GET',
   path: '/operator/stores/:code/surveys',
-  summary: "A store's last 52 finished periods, oldest first. Each is whole weeks in which 5 or more accounts answered",
+  summary:
+    "A store's last 52 finished periods, oldest first. Each is whole weeks in which 5 or more accounts answered",
   access: 'store-operator',
   params: StoreParams,
   reply: v.object({ name: v.string(), periods: v.array(ScoredPeriod) }),

@@ -28,10 +28,13 @@ function squaredDeviations(sums: ScoreSums): number {
 
 function dropBetween(earlier: ScoreSums, later: ScoreSums, since: IsoDate): Drop | null {
   const [before, after] = [overallMean(earlier), overallMean(later)];
-  const variance = (squaredDeviations(earlier) + squaredDeviations(later)) / (earlier.answers + later.answers - 2);
+  const variance =
+    (squaredDeviations(earlier) + squaredDeviations(later)) / (earlier.answers + later.answers - 2);
   const error = Math.sqrt(Math.max(variance, MIN_SPREAD ** 2) * (1 / earlier.answers + 1 / later.answers));
   if (before - after < Math.max(MIN_DROP, MIN_STANDARD_ERRORS * error)) return null;
-  const falls = earlier.totals.map((total, index) => total / earlier.answers - (later.totals[index] ?? 0) / later.answers);
+  const falls = earlier.totals.map(
+    (total, index) => total / earlier.answers - (later.totals[index] ?? 0) / later.answers,
+  );
   const question = QUESTIONS[falls.indexOf(Math.max(...falls))] as Question;
   return { since, before, after, question, sureDrop: before - after - 2 * error };
 }

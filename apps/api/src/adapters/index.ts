@@ -1,9 +1,25 @@
 import type { Config, CoreDeps } from '../runtime/deps.ts';
 import type { Settings } from '../runtime/settings.ts';
+import type { Geocoder } from './geocoder/geocoder.ts';
+import { nominatim } from './geocoder/nominatim.ts';
+import { createMedia } from './media/create.ts';
+import type { Media } from './media/media.ts';
 
 /** The outside services. One that is not configured is null. */
-export type Adapters = {};
+export type Adapters = {
+  media: Media;
+  geocoder: Geocoder | null;
+};
 
 export async function createAdapters(core: CoreDeps, config: Config, settings: Settings): Promise<Adapters> {
-  return {};
+  return {
+    media: createMedia(settings, config.dataDir),
+    geocoder: settings.NOMINATIM_URL
+      ? nominatim({
+          url: settings.NOMINATIM_URL,
+          countries: settings.NOMINATIM_COUNTRIES,
+          publicUrl: settings.PUBLIC_URL,
+        })
+      : null,
+  };
 }

@@ -1,8 +1,16 @@
 import type { Feature } from '../runtime/feature.ts';
+import { auditFeature } from './audit/index.ts';
+import { cutModelsFeature } from './cut-models/index.ts';
+import { satisfactionFeature } from './satisfaction/index.ts';
 import { serviceFeature } from './service/index.ts';
+import { stationsFeature } from './stations/index.ts';
 
 /** When the demo's clock skips, jobs run in this order. */
 export const features: readonly Feature[] = [
   // Housekeeping first, and the push feature last, after whatever may queue a message.
   serviceFeature,
+  auditFeature,
+  cutModelsFeature,
+  stationsFeature,
+  satisfactionFeature,
 ];

@@ -35,6 +35,23 @@ const SettingsSchema = v.object({
   SALON_TIME_ZONE: v.pipe(v.optional(v.string(), ''), v.check(isTimeZone, `must be ${ZONE_HELP}`)),
   PUBLIC_URL: v.optional(address('https', 'http')),
   DATABASE_URL: v.optional(address('postgres', 'postgresql')),
+  S3_BUCKET: v.optional(
+    v.pipe(v.string(), v.regex(/^[a-z0-9][a-z0-9.-]{1,61}[a-z0-9]$/, "must be a bucket's name")),
+  ),
+  S3_REGION: v.optional(
+    v.pipe(v.string(), v.regex(/^[a-z0-9-]+$/, 'must be a region, such as ap-northeast-1')),
+    'us-east-1',
+  ),
+  S3_ENDPOINT: v.optional(address('https', 'http')),
+  S3_ACCESS_KEY_ID: v.optional(v.string()),
+  S3_SECRET_ACCESS_KEY: v.optional(v.string()),
+  NOMINATIM_URL: v.optional(address('https', 'http')),
+  NOMINATIM_COUNTRIES: v.optional(
+    v.pipe(
+      v.string(),
+      v.regex(/^[a-z]{2}(,[a-z]{2})*$/i, 'must be country codes separated by commas, such as jp'),
+    ),
+  ),
   MAP_STYLE_URL: v.optional(address('https', 'http')),
   MAP_ORIGINS: v.optional(
     list(

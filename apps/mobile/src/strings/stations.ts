@@ -11,7 +11,10 @@ export const stationStrings = defineStrings('stations', {
   saved: { en: 'Nearest station', ja: '最寄り駅' },
   remove: { en: 'Remove', ja: '解除' },
   none: { en: 'No station found', ja: '駅が見つかりません' },
-  noneAdvice: { en: 'Check the spelling, or add the city.', ja: 'つづりを確認するか、市区町村名を加えてください。' },
+  noneAdvice: {
+    en: 'Check the spelling, or add the city.',
+    ja: 'つづりを確認するか、市区町村名を加えてください。',
+  },
   unavailable: { en: 'Station search is unavailable', ja: '駅の検索は利用できません' },
   unavailableAdvice: {
     en: 'The map can still sort stores by your location.',

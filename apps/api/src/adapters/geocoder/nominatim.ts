@@ -15,7 +15,13 @@ function degrees(limit: number): v.GenericSchema<string, number> {
 }
 
 const Places = v.array(
-  v.object({ display_name: v.string(), lat: degrees(90), lon: degrees(180), name: v.nullish(v.string()), type: v.nullish(v.string()) }),
+  v.object({
+    display_name: v.string(),
+    lat: degrees(90),
+    lon: degrees(180),
+    name: v.nullish(v.string()),
+    type: v.nullish(v.string()),
+  }),
 );
 
 export interface NominatimSettings {
@@ -34,20 +40,36 @@ function stationsOf(places: v.InferOutput<typeof Places>): Station[] {
       return { name: firstCharacters(name || first, MAX_NAME_CHARACTERS), area: rest.join(', '), lat, lon };
     });
   return stations.filter(
-    (station, index) => !stations.slice(0, index).some((other) => other.name === station.name && distanceMetres(other, station) < SAME_STATION_METRES),
+    (station, index) =>
+      !stations
+        .slice(0, index)
+        .some((other) => other.name === station.name && distanceMetres(other, station) < SAME_STATION_METRES),
   );
 }
 
-export function nominatim({ url, countries, publicUrl }: NominatimSettings, timeoutMs = GEOCODER_TIMEOUT_MS): Geocoder {
+export function nominatim(
+  { url, countries, publicUrl }: NominatimSettings,
+  timeoutMs = GEOCODER_TIMEOUT_MS,
+): Geocoder {
   const userAgent = `haircut-salon-booking${publicUrl ? ` (+${publicUrl})` : ''}`;
   return {
     attribution: '© OpenStreetMap contributors',
     remote: true,
     async search(q, language): Promise<Station[]> {
-      const query = new URLSearchParams({ q, format: 'json', limit: '5', 'accept-language': language, ...(countries && { countrycodes: countries }) });
-      const response = await fetch(`${url.replace(/\/$/, '')}/search?${query}`, { headers: { 'user-agent': userAgent }, signal: AbortSignal.timeout(timeoutMs) });
+      const query = new URLSearchParams({
+        q,
+        format: 'json',
+        limit: '5',
+        'accept-language': language,
+        ...(countries && { countrycodes: countries }),
+      });
+      const response = await fetch(`${url.replace(/\/$/, '')}/search?${query}`, {
+        headers: { 'user-agent': userAgent },
+        signal: AbortSignal.timeout(timeoutMs),
+      });
       const body = await readBody(response, MAX_REPLY_BYTES);
-      if ([403, 429].includes(response.status)) throw new GeocoderBlocked(`Nominatim refused the request (HTTP ${response.status})`);
+      if ([403, 429].includes(response.status))
+        throw new GeocoderBlocked(`Nominatim refused the request (HTTP ${response.status})`);
       if (!response.ok) throw new Error(`Nominatim failed (HTTP ${response.status})`);
       // The parsers' own errors would quote the reply, and with it the search, in the log.
       const places = v.safeParse(v.pipe(v.string(), v.parseJson(), Places), body.toString());

@@ -19,7 +19,9 @@ export interface S3Settings {
 function bucketUrl({ bucket, region, endpoint }: S3Settings): string {
   if (endpoint) return `${endpoint.replace(/\/$/, '')}/${bucket}`;
   // Amazon's certificate does not cover a host name made from a bucket with a dot.
-  return bucket.includes('.') ? `https://s3.${region}.amazonaws.com/${bucket}` : `https://${bucket}.s3.${region}.amazonaws.com`;
+  return bucket.includes('.')
+    ? `https://s3.${region}.amazonaws.com/${bucket}`
+    : `https://${bucket}.s3.${region}.amazonaws.com`;
 }
 
 export function s3Media(settings: S3Settings, timeoutMs = TIMEOUT_MS): Media {
@@ -35,13 +37,15 @@ export function s3Media(settings: S3Settings, timeoutMs = TIMEOUT_MS): Media {
       const response = await send(key, { method: 'PUT', headers, body: bytes });
       await response.body?.cancel();
       // Whatever answers 200 with no ETag is not S3, and has stored nothing.
-      if (!response.ok || !response.headers.has('etag')) throw new Error(`S3 did not store the image (HTTP ${response.status})`);
+      if (!response.ok || !response.headers.has('etag'))
+        throw new Error(`S3 did not store the image (HTTP ${response.status})`);
     },
     async getJpeg(key): Promise<Uint8Array | null> {
       const response = await send(key, { method: 'GET' });
       const bytes = await readBody(response, MAX_IMAGE_BYTES);
       if (response.status === 404) return null;
-      if (!response.ok || bytes.length < 2 || bytes.readUInt16BE() !== JPEG_START) throw new Error(`S3 did not send the image (HTTP ${response.status})`);
+      if (!response.ok || bytes.length < 2 || bytes.readUInt16BE() !== JPEG_START)
+        throw new Error(`S3 did not send the image (HTTP ${response.status})`);
       return bytes;
     },
     bucket: {

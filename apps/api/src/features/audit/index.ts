@@ -14,7 +14,12 @@ export const auditFeature: Feature = {
       const found = await deps.db
         .select()
         .from(auditLog)
-        .where(and(before ? lt(auditLog.id, before) : undefined, search ? sql`strpos(${searchedText}, lower(${search})) > 0` : undefined))
+        .where(
+          and(
+            before ? lt(auditLog.id, before) : undefined,
+            search ? sql`strpos(${searchedText}, lower(${search})) > 0` : undefined,
+          ),
+        )
         .orderBy(desc(auditLog.id))
         .limit(PAGE_SIZE + 1);
       const entries = found.slice(0, PAGE_SIZE).map((entry) => ({ ...entry, at: iso(entry.at) }));

@@ -25,7 +25,12 @@ export async function readUpload(name: string, file: AsyncIterable<Buffer>): Pro
   }
 }
 
-export async function addModel(deps: Deps, actor: AuditActor, { name, gender, length }: NewModel, file: Uint8Array): Promise<CutModelRow> {
+export async function addModel(
+  deps: Deps,
+  actor: AuditActor,
+  { name, gender, length }: NewModel,
+  file: Uint8Array,
+): Promise<CutModelRow> {
   const { media } = deps.adapters;
   const image = await prepareImage(name, file);
   const id = randomUUID();
@@ -34,9 +39,19 @@ export async function addModel(deps: Deps, actor: AuditActor, { name, gender, le
   await media.putJpeg(imageKey, image).catch(mediaFailed(deps));
   return transact(deps, async (tx, announce) => {
     const nowMs = deps.clock.now();
-    const [model] = await tx.insert(cutModels).values({ id, name, imageKey, gender, length, createdAt: nowMs }).returning();
-    if (!media.bucket && deps.database.kind === 'postgres') await tx.insert(cutModelCopies).values({ modelId: id, image });
-    await audit(tx, { actor, action: 'cut_model.upload', subject: name, details: { id, gender, length }, nowMs });
+    const [model] = await tx
+      .insert(cutModels)
+      .values({ id, name, imageKey, gender, length, createdAt: nowMs })
+      .returning();
+    if (!media.bucket && deps.database.kind === 'postgres')
+      await tx.insert(cutModelCopies).values({ modelId: id, image });
+    await audit(tx, {
+      actor,
+      action: 'cut_model.upload',
+      subject: name,
+      details: { id, gender, length },
+      nowMs,
+    });
     announce(MODELS_TOPIC);
     return model as CutModelRow;
   });

@@ -9,13 +9,25 @@ import { type CutModelRow, cutModels } from './schema.ts';
 
 type Changes = Partial<Pick<CutModelRow, 'gender' | 'length' | 'active'>>;
 
-export async function changeModel(deps: Deps, actor: Operator, id: string, changes: Changes): Promise<CutModelRow> {
-  if (Object.keys(changes).length === 0) throw new Refusal('invalid_request', 'Give a gender, a length or active');
+export async function changeModel(
+  deps: Deps,
+  actor: Operator,
+  id: string,
+  changes: Changes,
+): Promise<CutModelRow> {
+  if (Object.keys(changes).length === 0)
+    throw new Refusal('invalid_request', 'Give a gender, a length or active');
   return transact(deps, async (tx, announce) => {
     const [model] = await tx.update(cutModels).set(changes).where(eq(cutModels.id, id)).returning();
     if (!model) throw new Refusal('not_found', 'There is no such cut model');
     const action = changes.active === false ? 'cut_model.retire' : 'cut_model.update';
-    await audit(tx, { actor, action, subject: model.name, details: { id, ...changes }, nowMs: deps.clock.now() });
+    await audit(tx, {
+      actor,
+      action,
+      subject: model.name,
+      details: { id, ...changes },
+      nowMs: deps.clock.now(),
+    });
     announce(MODELS_TOPIC);
     return model;
   });

@@ -12,16 +12,24 @@ export function mediaFailed({ log }: Deps): (err: unknown) => never {
   };
 }
 
-export async function sendImage(deps: Deps, id: string, link: { expires: string; signature: string }): Promise<Response> {
+export async function sendImage(
+  deps: Deps,
+  id: string,
+  link: { expires: string; signature: string },
+): Promise<Response> {
   const nowMs = deps.clock.now();
   const [found] = await deps.db
     .select({ model: cutModels, copy: cutModelCopies.image })
     .from(cutModels)
     .leftJoin(cutModelCopies, eq(cutModelCopies.modelId, cutModels.id))
     .where(eq(cutModels.id, id));
-  if (!found || !isValidLink(found.model, link, nowMs)) throw new Refusal('forbidden', 'This link is wrong or has expired');
-  const image = found.copy ?? (await deps.adapters.media.getJpeg(found.model.imageKey).catch(mediaFailed(deps)));
+  if (!found || !isValidLink(found.model, link, nowMs))
+    throw new Refusal('forbidden', 'This link is wrong or has expired');
+  const image =
+    found.copy ?? (await deps.adapters.media.getJpeg(found.model.imageKey).catch(mediaFailed(deps)));
   if (!image) throw new Refusal('not_found', 'The image is missing from storage');
   const maxAge = Math.floor((Number(link.expires) - nowMs) / SECOND_MS);
-  return new Response(image, { headers: { 'content-type': 'image/jpeg', 'cache-control': `public, max-age=${maxAge}, immutable` } });
+  return new Response(image, {
+    headers: { 'content-type': 'image/jpeg', 'cache-control': `public, max-age=${maxAge}, immutable` },
+  });
 }

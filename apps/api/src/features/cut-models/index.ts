@@ -1,4 +1,10 @@
-import { getCutModelImage, getCutModels, getManagedCutModels, updateCutModel, uploadCutModel } from '@salon/contract/cut-models';
+import {
+  getCutModelImage,
+  getCutModels,
+  getManagedCutModels,
+  updateCutModel,
+  uploadCutModel,
+} from '@salon/contract/cut-models';
 import { publicRead, route } from '../../http/route.ts';
 import type { Feature } from '../../runtime/feature.ts';
 import { addModel, readUpload } from './add-model.ts';
@@ -17,7 +23,11 @@ export const cutModelsFeature: Feature = {
     }),
     route(getCutModelImage, ({ deps, params, query }) => sendImage(deps, params.id, query)),
     route(getManagedCutModels, async ({ deps }) => ({ models: await managedModels(deps) })),
-    route(uploadCutModel, async ({ deps, actor, query, file }) => asManaged(deps, await addModel(deps, actor, query, await readUpload(query.name, file)))),
-    route(updateCutModel, async ({ deps, actor, params, body }) => asManaged(deps, await changeModel(deps, actor, params.id, body))),
+    route(uploadCutModel, async ({ deps, actor, query, file }) =>
+      asManaged(deps, await addModel(deps, actor, query, await readUpload(query.name, file))),
+    ),
+    route(updateCutModel, async ({ deps, actor, params, body }) =>
+      asManaged(deps, await changeModel(deps, actor, params.id, body)),
+    ),
   ],
 };

@@ -20,16 +20,26 @@ function signatureOf({ linkSecret }: CutModelRow, expires: string): string {
 
 export function apiLink(model: CutModelRow, nowMs: number): string {
   const expires = String(signingTimeMs(nowMs) + LINK_LIFETIME_MS);
-  return pathOf(getCutModelImage, { params: { id: model.id }, query: { expires, signature: signatureOf(model, expires) } });
+  return pathOf(getCutModelImage, {
+    params: { id: model.id },
+    query: { expires, signature: signatureOf(model, expires) },
+  });
 }
 
 /** Straight to the bucket, where there is one. */
 export async function imageLink({ adapters, clock }: Deps, model: CutModelRow): Promise<string> {
   const nowMs = clock.now();
-  return adapters.media.bucket?.signedUrl(model.imageKey, signingTimeMs(nowMs), LINK_LIFETIME_MS) ?? apiLink(model, nowMs);
+  return (
+    adapters.media.bucket?.signedUrl(model.imageKey, signingTimeMs(nowMs), LINK_LIFETIME_MS) ??
+    apiLink(model, nowMs)
+  );
 }
 
-export function isValidLink(model: CutModelRow, link: { expires: string; signature: string }, nowMs: number): boolean {
+export function isValidLink(
+  model: CutModelRow,
+  link: { expires: string; signature: string },
+  nowMs: number,
+): boolean {
   const [given, expected] = [Buffer.from(link.signature), Buffer.from(signatureOf(model, link.expires))];
   return nowMs < Number(link.expires) && given.length === expected.length && timingSafeEqual(given, expected);
 }

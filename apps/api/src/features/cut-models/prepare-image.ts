@@ -27,7 +27,12 @@ export async function prepareImage(name: string, file: Uint8Array): Promise<Buff
     if (!FORMATS.includes(format)) throw refusal(name, 'not_an_image');
     if (width * height > MAX_PIXELS) throw refusal(name, 'too_many_pixels');
     return await inTurn('image', () =>
-      image.autoOrient().resize(LONG_SIDE, LONG_SIDE, { fit: 'inside', withoutEnlargement: true }).flatten({ background: 'white' }).jpeg({ quality: 82 }).toBuffer(),
+      image
+        .autoOrient()
+        .resize(LONG_SIDE, LONG_SIDE, { fit: 'inside', withoutEnlargement: true })
+        .flatten({ background: 'white' })
+        .jpeg({ quality: 82 })
+        .toBuffer(),
     );
   } catch (error) {
     throw error instanceof Refusal ? error : refusal(name, 'not_an_image');

@@ -14,16 +14,29 @@ export async function asManaged(deps: Deps, model: CutModelRow): Promise<Managed
 }
 
 export async function managedModels(deps: Deps): Promise<ManagedCutModel[]> {
-  const models = await deps.db.select().from(cutModels).orderBy(...NEWEST_FIRST);
+  const models = await deps.db
+    .select()
+    .from(cutModels)
+    .orderBy(...NEWEST_FIRST);
   return Promise.all(models.map((model) => asManaged(deps, model)));
 }
 
 export async function offeredModels(deps: Deps): Promise<OfferedCutModel[]> {
-  const models = await deps.db.select().from(cutModels).where(eq(cutModels.active, true)).orderBy(...NEWEST_FIRST);
+  const models = await deps.db
+    .select()
+    .from(cutModels)
+    .where(eq(cutModels.active, true))
+    .orderBy(...NEWEST_FIRST);
   return Promise.all(
     models.map(async (model) => {
       const { id, gender, length } = model;
-      return { id, gender, length, imageUrl: await imageLink(deps, model), copyUrl: apiLink(model, deps.clock.now()) };
+      return {
+        id,
+        gender,
+        length,
+        imageUrl: await imageLink(deps, model),
+        copyUrl: apiLink(model, deps.clock.now()),
+      };
     }),
   );
 }

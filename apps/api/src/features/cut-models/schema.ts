@@ -19,7 +19,9 @@ export const cutModels = pgTable('cut_models', {
 
 /** Processes that share a Postgres may not share a data folder, so without a bucket an image is kept here as well. */
 export const cutModelCopies = pgTable('cut_model_copies', {
-  modelId: uuid().primaryKey().references(() => cutModels.id),
+  modelId: uuid()
+    .primaryKey()
+    .references(() => cutModels.id),
   image: bytes().notNull(),
 });
 

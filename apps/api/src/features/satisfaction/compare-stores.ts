@@ -1,5 +1,12 @@
 import type { Reply } from '@salon/contract/endpoint';
-import { COMPARISON_PAGE_SIZE, type ComparedStore, type ComparisonOrder, type ComparisonQuery, type compareStores, type DroppedStore } from '@salon/contract/survey-reports';
+import {
+  COMPARISON_PAGE_SIZE,
+  type ComparedStore,
+  type ComparisonOrder,
+  type ComparisonQuery,
+  type compareStores,
+  type DroppedStore,
+} from '@salon/contract/survey-reports';
 import type { Drop } from '@salon/domain/score-drop';
 import { QUESTIONS } from '@salon/domain/survey';
 import { and, count, eq, inArray, isNotNull, type SQL, sql } from 'drizzle-orm';
@@ -24,30 +31,47 @@ function storesOf({ role, storeCodes }: Operator, search = ''): SQL | undefined 
 function sortKey(order: ComparisonOrder): SQL {
   if (order === 'code') return sql`${stores.code}`;
   if (order === 'answers') return sql`${answers}`;
-  const total = order === 'overall' ? sql.join(questionTotals, sql` + `) : questionTotals[QUESTIONS.indexOf(order)];
+  const total =
+    order === 'overall' ? sql.join(questionTotals, sql` + `) : questionTotals[QUESTIONS.indexOf(order)];
   return sql`(${total})::float8 / ${answers}`;
 }
 
 /** One page of them, or without a page all. */
-export async function comparedStores(db: Db, operator: Operator, { search, order, direction, page }: ComparisonQuery & { page?: number }): Promise<ComparedStore[]> {
+export async function comparedStores(
+  db: Db,
+  operator: Operator,
+  { search, order, direction, page }: ComparisonQuery & { page?: number },
+): Promise<ComparedStore[]> {
   const query = db
     .select({ storeCode: stores.code, name: stores.name, sums: { answers, totals } })
     .from(stores)
     .leftJoin(surveyStandings, ofStore)
     .where(storesOf(operator, search))
-    .orderBy(sql`${sortKey(order)} ${direction === 'ascending' ? sql`asc` : sql`desc`} nulls last`, stores.code);
-  const found = await (page ? query.limit(COMPARISON_PAGE_SIZE).offset((page - 1) * COMPARISON_PAGE_SIZE) : query);
+    .orderBy(
+      sql`${sortKey(order)} ${direction === 'ascending' ? sql`asc` : sql`desc`} nulls last`,
+      stores.code,
+    );
+  const found = await (page
+    ? query.limit(COMPARISON_PAGE_SIZE).offset((page - 1) * COMPARISON_PAGE_SIZE)
+    : query);
   return found.map(({ sums, ...store }) => ({ ...store, scores: sums && scoresOf(sums) }));
 }
 
-export async function comparisonPage(db: Db, operator: Operator, query: ComparisonQuery & { page: number }): Promise<Reply<typeof compareStores>> {
+export async function comparisonPage(
+  db: Db,
+  operator: Operator,
+  query: ComparisonQuery & { page: number },
+): Promise<Reply<typeof compareStores>> {
   const [page, [matching], [sums]] = await Promise.all([
     comparedStores(db, operator, query),
     db.select({ total: count() }).from(stores).where(storesOf(operator, query.search)),
     db
       .select({
         answers: sql<number>`sum(${answers})::int`,
-        totals: sql<number[]>`array[${sql.join(questionTotals.map((total) => sql`sum(${total})`), sql`, `)}]::int[]`,
+        totals: sql<number[]>`array[${sql.join(
+          questionTotals.map((total) => sql`sum(${total})`),
+          sql`, `,
+        )}]::int[]`,
       })
       .from(stores)
       .innerJoin(surveyStandings, ofStore)

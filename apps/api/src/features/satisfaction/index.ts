@@ -1,5 +1,14 @@
 import { getSatisfaction } from '@salon/contract/satisfaction';
-import { compareStores, exportComments, exportComparison, exportScoreDrops, exportSurveyTrend, getSurveyTrend, listComments, listScoreDrops } from '@salon/contract/survey-reports';
+import {
+  compareStores,
+  exportComments,
+  exportComparison,
+  exportScoreDrops,
+  exportSurveyTrend,
+  getSurveyTrend,
+  listComments,
+  listScoreDrops,
+} from '@salon/contract/survey-reports';
 import { csvDownload } from '../../http/csv.ts';
 import { publicRead, route } from '../../http/route.ts';
 import type { Feature } from '../../runtime/feature.ts';
@@ -18,13 +27,26 @@ export const satisfactionFeature: Feature = {
       read: async ({ deps, query }) => ({ stores: await readFaces(deps.db, query) }),
     }),
     route(compareStores, ({ deps, actor, query }) => comparisonPage(deps.db, actor, query)),
-    route(exportComparison, async ({ deps, actor, query }) => csvDownload('stores-compared.csv', comparisonSheet(await comparedStores(deps.db, actor, query)))),
+    route(exportComparison, async ({ deps, actor, query }) =>
+      csvDownload('stores-compared.csv', comparisonSheet(await comparedStores(deps.db, actor, query))),
+    ),
     route(listScoreDrops, async ({ deps, actor }) => ({ stores: await droppedStores(deps.db, actor) })),
-    route(exportScoreDrops, async ({ deps, actor }) => csvDownload('score-drops.csv', dropsSheet(await droppedStores(deps.db, actor)))),
+    route(exportScoreDrops, async ({ deps, actor }) =>
+      csvDownload('score-drops.csv', dropsSheet(await droppedStores(deps.db, actor))),
+    ),
     route(getSurveyTrend, ({ deps, params }) => surveyTrend(deps.db, params.code)),
-    route(exportSurveyTrend, async ({ deps, params: { code } }) => csvDownload(`${code}-scores.csv`, trendSheet((await surveyTrend(deps.db, code)).periods))),
-    route(listComments, async ({ deps, params: { code, lastDay } }) => ({ comments: await periodComments(deps.db, code, lastDay) })),
-    route(exportComments, async ({ deps, params: { code, lastDay } }) => csvDownload(`${code}-comments-${lastDay}.csv`, commentsSheet(await periodComments(deps.db, code, lastDay)))),
+    route(exportSurveyTrend, async ({ deps, params: { code } }) =>
+      csvDownload(`${code}-scores.csv`, trendSheet((await surveyTrend(deps.db, code)).periods)),
+    ),
+    route(listComments, async ({ deps, params: { code, lastDay } }) => ({
+      comments: await periodComments(deps.db, code, lastDay),
+    })),
+    route(exportComments, async ({ deps, params: { code, lastDay } }) =>
+      csvDownload(
+        `${code}-comments-${lastDay}.csv`,
+        commentsSheet(await periodComments(deps.db, code, lastDay)),
+      ),
+    ),
   ],
   jobs: [
     { name: 'faces', cron: '5 * * * *', run: rollUpFaces },

@@ -21,7 +21,9 @@ function keyOf({ gender, ageBand, style }: Group): string {
 }
 
 const KEYS = [null, ...FILTER_GENDERS].flatMap((gender) =>
-  [null, ...AGE_BANDS].flatMap((ageBand) => [null, ...STYLES].map((style) => keyOf({ gender, ageBand, style }))),
+  [null, ...AGE_BANDS].flatMap((ageBand) =>
+    [null, ...STYLES].map((style) => keyOf({ gender, ageBand, style })),
+  ),
 );
 
 const LETTERS = Object.entries(RATINGS);

@@ -7,7 +7,10 @@ import { storeRatings } from './schema.ts';
 
 export async function readFaces(db: Db, filters: SatisfactionFilters): Promise<StoreRating[]> {
   const found = await db
-    .select({ storeCode: stores.code, letter: sql<string | null>`substr(${storeRatings.letters}, ${letterPosition(filters)}::int, 1)` })
+    .select({
+      storeCode: stores.code,
+      letter: sql<string | null>`substr(${storeRatings.letters}, ${letterPosition(filters)}::int, 1)`,
+    })
     .from(stores)
     .leftJoin(storeRatings, eq(storeRatings.storeId, stores.id))
     .where(eq(stores.active, true))

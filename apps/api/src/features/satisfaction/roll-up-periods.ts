@@ -24,7 +24,12 @@ const openWeeks = prepared<{ storeId: string; thisMonday: IsoDate }, Week>(sql`
 
 /** Oldest first. */
 export async function latestPeriods(db: Db, storeId: string, count: number): Promise<Period[]> {
-  const periods = await db.select().from(surveyPeriods).where(eq(surveyPeriods.storeId, storeId)).orderBy(desc(surveyPeriods.lastDay)).limit(count);
+  const periods = await db
+    .select()
+    .from(surveyPeriods)
+    .where(eq(surveyPeriods.storeId, storeId))
+    .orderBy(desc(surveyPeriods.lastDay))
+    .limit(count);
   return periods.reverse();
 }
 
@@ -36,10 +41,12 @@ export async function rollUpPeriods({ db, database, clock, config }: Deps): Prom
   const standings: object[] = [];
   for await (const storeId of eachAnsweredStore(db)) {
     const closed = closePeriods(await openWeeks(db, { storeId, thisMonday }));
-    if (closed.length > 0) await db.insert(surveyPeriods).values(closed.map((period) => ({ storeId, ...period })));
+    if (closed.length > 0)
+      await db.insert(surveyPeriods).values(closed.map((period) => ({ storeId, ...period })));
     const periods = await latestPeriods(db, storeId, RECENT_WEEKS + BASELINE_PERIODS);
     const { answers, totals } = addUp(periods.filter(({ lastDay }) => lastDay >= recentFrom));
-    if (answers > 0) standings.push({ store_id: storeId, answers, totals, drop: findDrop(periods, recentFrom) });
+    if (answers > 0)
+      standings.push({ store_id: storeId, answers, totals, drop: findDrop(periods, recentFrom) });
   }
   await database.transaction(async (tx) => {
     await tx.execute(sql`delete from survey_standings`);

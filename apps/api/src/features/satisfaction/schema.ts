@@ -4,7 +4,9 @@ import { stores } from '../stores/schema.ts';
 
 /** Rebuilt from the answers every hour. */
 export const storeRatings = pgTable('store_ratings', {
-  storeId: uuid().primaryKey().references(() => stores.id),
+  storeId: uuid()
+    .primaryKey()
+    .references(() => stores.id),
   /** One letter for each combination of filters: see rating-letters.ts. */
   letters: text().notNull(),
 });
@@ -13,7 +15,9 @@ export const storeRatings = pgTable('store_ratings', {
 export const surveyPeriods = pgTable(
   'survey_periods',
   {
-    storeId: uuid().notNull().references(() => stores.id),
+    storeId: uuid()
+      .notNull()
+      .references(() => stores.id),
     firstDay: date().notNull(),
     lastDay: date().notNull(),
     answers: integer().notNull(),
@@ -25,7 +29,9 @@ export const surveyPeriods = pgTable(
 
 /** A store's recent periods added up, so that the chain's stores can be sorted. Rebuilt every hour. */
 export const surveyStandings = pgTable('survey_standings', {
-  storeId: uuid().primaryKey().references(() => stores.id),
+  storeId: uuid()
+    .primaryKey()
+    .references(() => stores.id),
   answers: integer().notNull(),
   totals: integer().array().notNull(),
   drop: jsonb().$type<Drop>(),

@@ -7,5 +7,9 @@ export function rounded(mean: number): number {
 
 export function scoresOf(sums: Pick<ScoreSums, 'answers' | 'totals'>): Scores {
   const { answers, totals } = sums;
-  return { answers, overall: rounded(overallMean(sums)), means: totals.map((total) => rounded(total / answers)) };
+  return {
+    answers,
+    overall: rounded(overallMean(sums)),
+    means: totals.map((total) => rounded(total / answers)),
+  };
 }

@@ -3,7 +3,13 @@ import type { ComparedStore, DroppedStore, ScoredPeriod, Scores } from '@salon/c
 import { QUESTIONS, type Question } from '@salon/domain/survey';
 import type { CsvCell } from '../../http/csv.ts';
 
-const QUESTION_NAMES: Record<Question, string> = { cut: 'Cut result', speed: 'Speed', manner: 'Staff manner', cleanliness: 'Cleanliness', return: 'Would return' };
+const QUESTION_NAMES: Record<Question, string> = {
+  cut: 'Cut result',
+  speed: 'Speed',
+  manner: 'Staff manner',
+  cleanliness: 'Cleanliness',
+  return: 'Would return',
+};
 const SCORE_HEADERS = ['Answers', 'Overall', ...QUESTIONS.map((question) => QUESTION_NAMES[question])];
 const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 
@@ -12,18 +18,31 @@ function scoreCells(scores: Scores | null): CsvCell[] {
 }
 
 export function comparisonSheet(stores: ComparedStore[]): CsvCell[][] {
-  return [['Store code', 'Business name', ...SCORE_HEADERS], ...stores.map(({ storeCode, name, scores }) => [storeCode, name, ...scoreCells(scores)])];
+  return [
+    ['Store code', 'Business name', ...SCORE_HEADERS],
+    ...stores.map(({ storeCode, name, scores }) => [storeCode, name, ...scoreCells(scores)]),
+  ];
 }
 
 export function dropsSheet(stores: DroppedStore[]): CsvCell[][] {
   return [
     ['Store code', 'Business name', 'Since', 'Before', 'After', 'Fell most'],
-    ...stores.map(({ storeCode, name, since, before, after, question }) => [storeCode, name, since, before, after, QUESTION_NAMES[question]]),
+    ...stores.map(({ storeCode, name, since, before, after, question }) => [
+      storeCode,
+      name,
+      since,
+      before,
+      after,
+      QUESTION_NAMES[question],
+    ]),
   ];
 }
 
 export function trendSheet(periods: ScoredPeriod[]): CsvCell[][] {
-  return [['First day', 'Last day', ...SCORE_HEADERS], ...periods.map((period) => [period.firstDay, period.lastDay, ...scoreCells(period)])];
+  return [
+    ['First day', 'Last day', ...SCORE_HEADERS],
+    ...periods.map((period) => [period.firstDay, period.lastDay, ...scoreCells(period)]),
+  ];
 }
 
 export function commentsSheet(comments: string[]): CsvCell[][] {

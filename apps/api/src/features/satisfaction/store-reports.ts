@@ -12,10 +12,20 @@ import { scoresOf } from './scores.ts';
 const TREND_PERIODS = 52;
 
 export async function surveyTrend(db: Db, code: string): Promise<{ name: string; periods: ScoredPeriod[] }> {
-  const [store] = await db.select({ id: stores.id, name: stores.name }).from(stores).where(eq(stores.code, code));
+  const [store] = await db
+    .select({ id: stores.id, name: stores.name })
+    .from(stores)
+    .where(eq(stores.code, code));
   if (!store) throw new Refusal('not_found', 'There is no such store');
   const periods = await latestPeriods(db, store.id, TREND_PERIODS);
-  return { name: store.name, periods: periods.map((period) => ({ firstDay: period.firstDay, lastDay: period.lastDay, ...scoresOf(period) })) };
+  return {
+    name: store.name,
+    periods: periods.map((period) => ({
+      firstDay: period.firstDay,
+      lastDay: period.lastDay,
+      ...scoresOf(period),
+    })),
+  };
 }
 
 export async function periodComments(db: Db, code: string, lastDay: IsoDate): Promise<string[]> {
@@ -28,7 +38,13 @@ export async function periodComments(db: Db, code: string, lastDay: IsoDate): Pr
   const found = await db
     .select({ comment: sql<string>`${answers.comment}` })
     .from(answers)
-    .where(and(eq(answers.storeId, period.storeId), between(answers.day, period.firstDay, lastDay), ne(answers.comment, '')))
+    .where(
+      and(
+        eq(answers.storeId, period.storeId),
+        between(answers.day, period.firstDay, lastDay),
+        ne(answers.comment, ''),
+      ),
+    )
     // An order that says nothing of time or writer, and is the same at each reading.
     .orderBy(sql`sha256(uuid_send(${answers.id}))`);
   return found.map(({ comment }) => comment);

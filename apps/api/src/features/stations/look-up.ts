@@ -32,32 +32,50 @@ export function searchUnavailable(): Refusal {
   return new Refusal('unavailable', 'Station search is unavailable. Try again later');
 }
 
-async function ask(deps: Deps, geocoder: Geocoder, { query, language }: Search, queryHash: string): Promise<Station[]> {
+async function ask(
+  deps: Deps,
+  geocoder: Geocoder,
+  { query, language }: Search,
+  queryHash: string,
+): Promise<Station[]> {
   const stations = await geocoder.search(query, language).catch(async (err: unknown) => {
     deps.log.warn({ err }, 'station search failed');
     await endTurn(deps.db, err instanceof GeocoderBlocked);
     throw searchUnavailable();
   });
-  const reply = { stations, staleAt: deps.clock.now() + (stations.length > 0 ? FOUND_FRESH_MS : EMPTY_FRESH_MS) };
-  await deps.db.insert(stationSearches).values({ queryHash, ...reply }).onConflictDoUpdate({ target: stationSearches.queryHash, set: reply });
+  const reply = {
+    stations,
+    staleAt: deps.clock.now() + (stations.length > 0 ? FOUND_FRESH_MS : EMPTY_FRESH_MS),
+  };
+  await deps.db
+    .insert(stationSearches)
+    .values({ queryHash, ...reply })
+    .onConflictDoUpdate({ target: stationSearches.queryHash, set: reply });
   await endTurn(deps.db, false);
   return stations;
 }
 
 /** From the cache, or else from the geocoder when this request's turn comes. Waiting holds no database connection. */
 export async function lookUp(deps: Deps, geocoder: Geocoder, search: Search): Promise<Station[]> {
-  const queryHash = createHash('sha256').update(`${search.language}\n${search.query.toLowerCase()}`).digest('base64url');
+  const queryHash = createHash('sha256')
+    .update(`${search.language}\n${search.query.toLowerCase()}`)
+    .digest('base64url');
   const room = waitingRoom(deps);
   while (true) {
     // Read again each time round: whoever had the turn may have asked the same.
-    const [kept] = await deps.db.select().from(stationSearches).where(eq(stationSearches.queryHash, queryHash));
+    const [kept] = await deps.db
+      .select()
+      .from(stationSearches)
+      .where(eq(stationSearches.queryHash, queryHash));
     if (kept && deps.clock.now() < kept.staleAt) return kept.stations;
     try {
       const turn = await takeTurn(deps.db);
       if (turn === 'taken') return await ask(deps, geocoder, search, queryHash);
       if (turn === 'blocked') throw searchUnavailable();
       if (search.patience.aborted || room.waiting >= MAX_WAITING) {
-        throw new Refusal('rate_limited', 'Station search is busy. Try again in a few seconds', { retryAfterSeconds: 3 });
+        throw new Refusal('rate_limited', 'Station search is busy. Try again in a few seconds', {
+          retryAfterSeconds: 3,
+        });
       }
     } catch (error) {
       if (kept) return kept.stations;

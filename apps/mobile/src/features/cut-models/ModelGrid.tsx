@@ -1,4 +1,10 @@
-import { MODEL_GENDERS, MODEL_LENGTHS, type ModelGender, type ModelLength, type OfferedCutModel } from '@salon/contract/cut-models';
+import {
+  MODEL_GENDERS,
+  MODEL_LENGTHS,
+  type ModelGender,
+  type ModelLength,
+  type OfferedCutModel,
+} from '@salon/contract/cut-models';
 import { type ReactNode, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { commonStrings } from '../../strings/common';
@@ -27,7 +33,9 @@ export function ModelGrid({ models, onPick }: Props): ReactNode {
   const [length, setLength] = useState<ModelLength | null>(null);
   const [failedUrls, setFailedUrls] = useState<readonly string[]>([]);
   const any = { value: null, label: common('any') };
-  const shown = models.filter((model) => (!gender || model.gender === gender) && (!length || model.length === length));
+  const shown = models.filter(
+    (model) => (!gender || model.gender === gender) && (!length || model.length === length),
+  );
 
   function showAll(): void {
     setGender(null);
@@ -45,10 +53,20 @@ export function ModelGrid({ models, onPick }: Props): ReactNode {
         <Column style={styles.header}>
           <Inline gap="s" align="flex-start">
             <View style={styles.filter}>
-              <Select label={genders('label')} value={gender} onChange={setGender} options={[any, ...MODEL_GENDERS.map((value) => ({ value, label: genders(value) }))]} />
+              <Select
+                label={genders('label')}
+                value={gender}
+                onChange={setGender}
+                options={[any, ...MODEL_GENDERS.map((value) => ({ value, label: genders(value) }))]}
+              />
             </View>
             <View style={styles.filter}>
-              <Select label={t('length')} value={length} onChange={setLength} options={[any, ...MODEL_LENGTHS.map((value) => ({ value, label: lengths(value) }))]} />
+              <Select
+                label={t('length')}
+                value={length}
+                onChange={setLength}
+                options={[any, ...MODEL_LENGTHS.map((value) => ({ value, label: lengths(value) }))]}
+              />
             </View>
           </Inline>
           {shown.some(({ imageUrl }) => failedUrls.includes(imageUrl)) && (
@@ -64,7 +82,13 @@ export function ModelGrid({ models, onPick }: Props): ReactNode {
         </EmptyState>
       }
       renderItem={({ item, index }) => (
-        <ModelTile model={item} number={index + 1} failed={failedUrls.includes(item.imageUrl)} onFail={() => setFailedUrls((urls) => [...urls, item.imageUrl])} onPress={() => onPick(item)} />
+        <ModelTile
+          model={item}
+          number={index + 1}
+          failed={failedUrls.includes(item.imageUrl)}
+          onFail={() => setFailedUrls((urls) => [...urls, item.imageUrl])}
+          onPress={() => onPick(item)}
+        />
       )}
     />
   );

@@ -28,7 +28,11 @@ function Models({ onPick }: Pick<Props, 'onPick'>): ReactNode {
   const t = useStrings(cutModelStrings);
   const common = useStrings(commonStrings);
   const online = useOnline();
-  const query = useApiQuery(getCutModels, undefined, { keep: false, gcTime: 0, refetchInterval: RENEW_LINKS_MS });
+  const query = useApiQuery(getCutModels, undefined, {
+    keep: false,
+    gcTime: 0,
+    refetchInterval: RENEW_LINKS_MS,
+  });
 
   if (!online || failureOf(query) instanceof Unreachable)
     return (
@@ -37,8 +41,14 @@ function Models({ onPick }: Pick<Props, 'onPick'>): ReactNode {
       </EmptyState>
     );
   if (!query.data) return <Pending query={query} />;
-  if (query.data.models.length === 0) return <EmptyState icon={Scissors} title={t('none')} message={t('noneAdvice')} />;
-  return <ModelGrid models={query.data.models} onPick={({ id, copyUrl }) => onPick({ id, imageUrl: API_URL + copyUrl })} />;
+  if (query.data.models.length === 0)
+    return <EmptyState icon={Scissors} title={t('none')} message={t('noneAdvice')} />;
+  return (
+    <ModelGrid
+      models={query.data.models}
+      onPick={({ id, copyUrl }) => onPick({ id, imageUrl: API_URL + copyUrl })}
+    />
+  );
 }
 
 /** Open while it is rendered. */

@@ -28,7 +28,13 @@ export function ModelTile({ model, number, failed, onFail, onPress }: Props): Re
   const uri = model.imageUrl.startsWith('/') ? API_URL + model.imageUrl : model.imageUrl;
   return (
     <View style={styles.cell}>
-      <Touchable role="button" aria-label={t('model', { number, gender, length })} disabled={failed} onPress={onPress} style={[styles.tile, { borderColor: colors.rule }]}>
+      <Touchable
+        role="button"
+        aria-label={t('model', { number, gender, length })}
+        disabled={failed}
+        onPress={onPress}
+        style={[styles.tile, { borderColor: colors.rule }]}
+      >
         <View style={[styles.picture, { backgroundColor: colors.ground }]}>
           {failed ? (
             <>

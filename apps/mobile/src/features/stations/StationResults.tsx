@@ -27,8 +27,10 @@ export function SearchUnavailable(): ReactNode {
 export function StationResults({ search, onChoose }: Props): ReactNode {
   const t = useStrings(stationStrings);
   if (isRefusal(search.error, 'unavailable')) return <SearchUnavailable />;
-  if (isRefusal(search.error, 'rate_limited')) return <EmptyState icon={CircleAlert} title={t('busy')} message={t('busyAdvice')} />;
-  if (search.isError) return <ErrorState error={search.error} onRetry={() => search.mutate(search.variables)} />;
+  if (isRefusal(search.error, 'rate_limited'))
+    return <EmptyState icon={CircleAlert} title={t('busy')} message={t('busyAdvice')} />;
+  if (search.isError)
+    return <ErrorState error={search.error} onRetry={() => search.mutate(search.variables)} />;
   if (!search.data) return null;
   const { stations, attribution } = search.data;
   if (stations.length === 0) return <EmptyState icon={SearchX} title={t('none')} message={t('noneAdvice')} />;
@@ -36,7 +38,13 @@ export function StationResults({ search, onChoose }: Props): ReactNode {
     <Column gap="s">
       <Rows>
         {stations.map((station) => (
-          <Row key={`${station.name} ${station.lat} ${station.lon}`} icon={TrainFront} title={station.name} detail={station.area} onPress={() => onChoose(station)} />
+          <Row
+            key={`${station.name} ${station.lat} ${station.lon}`}
+            icon={TrainFront}
+            title={station.name}
+            detail={station.area}
+            onPress={() => onChoose(station)}
+          />
         ))}
       </Rows>
       <Text variant="caption" color="inkSoft">

@@ -35,7 +35,11 @@ export function StationScreen(): ReactNode {
   const search = useMutation({ mutationFn: (q: string) => api(searchStations, { query: { q, language } }) });
   const save = useMutation({
     mutationFn: (station: Station | null) =>
-      changeSettings({ stationName: station?.name ?? null, stationLat: station?.lat ?? null, stationLon: station?.lon ?? null }),
+      changeSettings({
+        stationName: station?.name ?? null,
+        stationLat: station?.lat ?? null,
+        stationLon: station?.lon ?? null,
+      }),
   });
 
   function submit(): void {
@@ -47,15 +51,36 @@ export function StationScreen(): ReactNode {
     <Screen title={t('title')} back={backToMe}>
       {stationName ? (
         <Rows>
-          <Row title={stationName} detail={t('saved')} trailing={<Button compact label={t('remove')} onPress={() => save.mutate(null)} />} />
+          <Row
+            title={stationName}
+            detail={t('saved')}
+            trailing={<Button compact label={t('remove')} onPress={() => save.mutate(null)} />}
+          />
         </Rows>
       ) : null}
       {service?.stationSearch === false ? (
         <SearchUnavailable />
       ) : (
         <Slip>
-          <TextField label={t('name')} hint={t('hint')} error={blank ? t('nameNeeded') : undefined} value={text} onChangeText={setText} onSubmitEditing={submit} maxLength={STATION_QUERY_MAX_CHARACTERS} enterKeyHint="search" autoCorrect={false} autoFocus />
-          <Button kind="primary" icon={Search} label={common('search')} busy={search.isPending} onPress={submit} />
+          <TextField
+            label={t('name')}
+            hint={t('hint')}
+            error={blank ? t('nameNeeded') : undefined}
+            value={text}
+            onChangeText={setText}
+            onSubmitEditing={submit}
+            maxLength={STATION_QUERY_MAX_CHARACTERS}
+            enterKeyHint="search"
+            autoCorrect={false}
+            autoFocus
+          />
+          <Button
+            kind="primary"
+            icon={Search}
+            label={common('search')}
+            busy={search.isPending}
+            onPress={submit}
+          />
         </Slip>
       )}
       {save.isError && <Notice tone="danger" text={common('notSaved')} />}
