@@ -7,8 +7,7 @@ import { serveWebFiles } from './web-files.ts';
 
 /** The console and the customer app. Mount them last: the app answers every path that is left. */
 export function mountPages(app: Hono<HttpEnv>, { config, adapters }: Deps): void {
-  const { media } = adapters as { media?: { imageOrigin: string | null } };
-  const images = media?.imageOrigin ? [media.imageOrigin] : [];
+  const images = adapters.media.bucket ? [adapters.media.bucket.origin] : [];
   const map = config.mapStyleUrl ? [config.mapStyleUrl, ...(config.mapOrigins ?? [])] : [];
   const site = (base: string, name: string, outsideOrigins: string[]): void => {
     app.get(`${base}/*`, serveWebFiles({ base, folder: join(PACKAGE_ROOT, 'dist', name), outsideOrigins }));

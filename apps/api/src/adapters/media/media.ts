@@ -9,3 +9,10 @@ export interface Media {
     signedUrl(key: string, signedAtMs: number, lifetimeMs: number): Promise<string>;
   } | null;
 }
+
+/** For `salon doctor`: throws unless an image can be stored and read back. */
+export async function checkMedia(media: Media): Promise<void> {
+  const key = 'models/doctor.jpg';
+  await media.putJpeg(key, Uint8Array.of(0xff, 0xd8, 0xff, 0xd9));
+  if (!(await media.getJpeg(key))) throw new Error('An image that was stored could not be read back');
+}
