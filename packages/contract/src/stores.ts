@@ -4,6 +4,7 @@ import { endpoint } from './endpoint.ts';
 import { Day, Instant, StoreCode, wholeNumber } from './fields.ts';
 
 const MAX_PERIODS_A_DAY = 12;
+const MAX_SPECIAL_DATES = 1_000;
 
 const Period = v.pipe(
   v.object({ opens: wholeNumber(0, DAY_MINUTES - 1), closes: wholeNumber(1, 2 * DAY_MINUTES) }),
@@ -14,7 +15,7 @@ const Period = v.pipe(
   v.description('Minutes after midnight. `closes` is past 1440 for hours that run into the next day'),
 );
 
-const Periods = v.pipe(
+export const Periods = v.pipe(
   v.array(Period),
   v.maxLength(MAX_PERIODS_A_DAY),
   v.checkItems(
@@ -29,7 +30,7 @@ export const OpeningHours = v.object({
     v.length(7),
     v.description('From Monday. No periods means closed, and null that the hours are not listed'),
   ),
-  special: v.record(Day, Periods),
+  special: v.pipe(v.record(Day, Periods), v.maxEntries(MAX_SPECIAL_DATES)),
 });
 
 const ZoneClock = v.object({

@@ -49,8 +49,7 @@ function median(counts: readonly number[]): number {
   return Math.ceil(((sorted[Math.floor(middle)] ?? 0) + (sorted[Math.ceil(middle)] ?? 0)) / 2);
 }
 
-/** Takes the samples of the 56 days before today. */
-export function usualWeek(samples: Iterable<WallSample>): UsualWeek {
+function bySlot(samples: Iterable<WallSample>): { counts: number[]; days: Set<number> }[] {
   const slots = Array.from({ length: SLOTS_PER_WEEK }, () => ({
     counts: [] as number[],
     days: new Set<number>(),
@@ -60,8 +59,27 @@ export function usualWeek(samples: Iterable<WallSample>): UsualWeek {
     slot?.counts.push(waiting);
     slot?.days.add(Math.floor(wallMinute / DAY_MINUTES));
   }
-  return slots.map(({ counts, days }) =>
+  return slots;
+}
+
+/** Takes the samples of the 56 days before today. */
+export function usualWeek(samples: Iterable<WallSample>): UsualWeek {
+  return bySlot(samples).map(({ counts, days }) =>
     counts.length < MIN_SAMPLES ? null : { waiting: median(counts), thin: days.size < MIN_DAYS },
+  );
+}
+
+/** The mean count, to one decimal, for each hour of each weekday from Monday. */
+export function hourlyMeans(samples: Iterable<WallSample>): (number | null)[][] {
+  const slots = bySlot(samples);
+  const slotsPerHour = 60 / SLOT_MINUTES;
+  return Array.from({ length: 7 }, (_, weekday) =>
+    Array.from({ length: 24 }, (_, hour) => {
+      const first = weekday * SLOTS_PER_DAY + hour * slotsPerHour;
+      const counts = slots.slice(first, first + slotsPerHour).flatMap((slot) => slot.counts);
+      const total = counts.reduce((sum, count) => sum + count, 0);
+      return counts.length < MIN_SAMPLES ? null : Math.round((10 * total) / counts.length) / 10;
+    }),
   );
 }
 

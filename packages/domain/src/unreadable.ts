@@ -9,6 +9,7 @@ export const UNREADABLE_CAUSES = {
   latitude_invalid: 'is not a latitude from -90 to 90',
   longitude_invalid: 'is not a longitude from -180 to 180',
   time_zone_invalid: 'is not an IANA time zone, such as Asia/Tokyo',
+  time_zone_missing: 'has no time zone. Set SALON_TIME_ZONE, or fill in a "Time zone" column',
   seats_invalid: 'is not a whole number from 1 to 99',
   yes_no_invalid: 'is neither yes nor no',
   count_invalid: 'is not a whole number from 0 to 999',

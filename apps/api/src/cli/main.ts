@@ -1,11 +1,12 @@
 #!/usr/bin/env node
 import { Refusal } from '@salon/contract/errors';
 import { Instant } from '@salon/contract/fields';
-import { InvalidArgumentError, program } from 'commander';
+import { Argument, InvalidArgumentError, program } from 'commander';
 import * as v from 'valibot';
 import { driverError, isOutage } from '../db/errors.ts';
 import { UserError } from '../runtime/user-error.ts';
 import type { DemoOptions } from './demo.ts';
+import type { ImportCommandOptions } from './import.ts';
 import { type DataOptions, dataOption, type ServerOptions, withAddress } from './options.ts';
 
 // Each command loads its own code, so that a short one starts quickly.
@@ -41,6 +42,17 @@ program
   .description('load a backup into a new data folder or an empty database')
   .addOption(dataOption())
   .action(async (file: string, options: DataOptions) => (await import('./backup.ts')).restore(file, options));
+
+program
+  .command('import')
+  .description('import stores or wait history from a CSV or xlsx file, all or nothing')
+  .addArgument(new Argument('<kind>', 'what the file holds').choices(['stores', 'waits']))
+  .argument('<file>')
+  .addOption(dataOption())
+  .option('--dry-run', 'only report what would change')
+  .action(async (kind: 'stores' | 'waits', file: string, options: ImportCommandOptions) =>
+    (await import('./import.ts')).importFile(kind, file, options),
+  );
 
 function explain(error: unknown): string {
   const { message, code, stack } = driverError(error);

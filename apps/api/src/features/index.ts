@@ -4,6 +4,11 @@ import { cutModelsFeature } from './cut-models/index.ts';
 import { satisfactionFeature } from './satisfaction/index.ts';
 import { serviceFeature } from './service/index.ts';
 import { stationsFeature } from './stations/index.ts';
+import { forecastFeature } from './forecast/index.ts';
+import { importsFeature } from './imports/index.ts';
+import { serviceFeature } from './service/index.ts';
+import { storesFeature } from './stores/index.ts';
+import { waitsFeature } from './waits/index.ts';
 
 /** When the demo's clock skips, jobs run in this order. */
 export const features: readonly Feature[] = [
@@ -13,4 +18,8 @@ export const features: readonly Feature[] = [
   cutModelsFeature,
   stationsFeature,
   satisfactionFeature,
+  storesFeature,
+  waitsFeature,
+  forecastFeature,
+  importsFeature,
 ];

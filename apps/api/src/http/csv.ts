@@ -25,7 +25,11 @@ export function toCsv(rows: CsvCell[][]): string {
   });
 }
 
-export function download(fileName: string, mediaType: string, body: string | Uint8Array): Response {
+export function download(
+  fileName: string,
+  mediaType: string,
+  body: string | Uint8Array<ArrayBuffer>,
+): Response {
   return new Response(body, {
     headers: { 'content-type': mediaType, 'content-disposition': `attachment; filename="${fileName}"` },
   });

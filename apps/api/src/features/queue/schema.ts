@@ -25,7 +25,9 @@ export const devices = pgTable(
   'devices',
   {
     id: uuid().primaryKey().defaultRandom(),
-    storeId: uuid().notNull().references(() => stores.id),
+    storeId: uuid()
+      .notNull()
+      .references(() => stores.id),
     name: text().notNull(),
     kind: text({ enum: DEVICE_KINDS }).notNull(),
     keyHash: text().notNull().unique(),
@@ -37,7 +39,9 @@ export const devices = pgTable(
 
 /** One for each store that has had a device. Locking its row puts that store's events in one order. */
 export const lines = pgTable('lines', {
-  storeId: uuid().primaryKey().references(() => stores.id),
+  storeId: uuid()
+    .primaryKey()
+    .references(() => stores.id),
   version: integer().notNull().default(0),
   day: integer().notNull().default(1),
   dayStartedAt: instant(),
@@ -53,7 +57,9 @@ export const lineTickets = pgTable(
   'line_tickets',
   {
     barcode: text().primaryKey(),
-    storeId: uuid().notNull().references(() => lines.storeId),
+    storeId: uuid()
+      .notNull()
+      .references(() => lines.storeId),
     day: integer().notNull(),
     number: integer().notNull(),
     issuedAt: instant().notNull(),
@@ -83,7 +89,9 @@ export const lineTickets = pgTable(
 export const promiseTallies = pgTable(
   'promise_tallies',
   {
-    storeId: uuid().notNull().references(() => lines.storeId),
+    storeId: uuid()
+      .notNull()
+      .references(() => lines.storeId),
     date: date().notNull(),
     early: integer().notNull(),
     kept: integer().notNull(),

@@ -1,0 +1,18 @@
+import type { WaitHeatMap } from '@salon/contract/forecast';
+import { localDate } from '@salon/domain/calendar';
+import { addDays } from '@salon/domain/dates';
+import { hourlyMeans, WINDOW_DAYS } from '@salon/domain/forecast';
+import type { CoreDeps } from '../../runtime/deps.ts';
+import { findStore, noSuchStore } from '../stores/find-store.ts';
+import { readWindow } from './history.ts';
+
+export async function readHeatMap({ db, clock }: CoreDeps, code: string): Promise<WaitHeatMap> {
+  const store = await findStore(db, code);
+  if (!store) throw noSuchStore(code);
+  const today = localDate(clock.now(), store.timeZone);
+  return {
+    from: addDays(today, -WINDOW_DAYS),
+    to: addDays(today, -1),
+    weekdays: hourlyMeans(await readWindow(db, store, today)),
+  };
+}

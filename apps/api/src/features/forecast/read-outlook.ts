@@ -1,0 +1,37 @@
+import type { Outlook } from '@salon/contract/forecast';
+import { MINUTE_MS } from '@salon/domain/duration';
+import { usualWeek } from '@salon/domain/forecast';
+import { isFresh } from '@salon/domain/live-wait';
+import { isOpenAt } from '@salon/domain/opening-hours';
+import { learnBlend, OUTLOOK_MINUTES, outlookAt } from '@salon/domain/outlook';
+import { wallMinuteAt } from '@salon/domain/zone-offsets';
+import type { CoreDeps } from '../../runtime/deps.ts';
+import { requireActiveStore, timesOf } from '../stores/find-store.ts';
+import { selectWaits } from '../waits/list-waits.ts';
+import { fromHistory } from './history.ts';
+
+const learnedFor = fromHistory((samples) => {
+  const week = usualWeek(samples);
+  return {
+    week,
+    horizons: OUTLOOK_MINUTES.map((minutes) => ({ minutes, blend: learnBlend(samples, week, minutes) })),
+  };
+});
+
+export async function readOutlook(deps: CoreDeps, code: string): Promise<Outlook> {
+  const nowMs = deps.clock.now();
+  const [store, [wait]] = await Promise.all([
+    requireActiveStore(deps.db, code),
+    selectWaits(deps.db, [code]),
+  ]);
+  const { week, horizons } = await learnedFor(deps, store, nowMs);
+  const times = timesOf(store, nowMs);
+  const isLive = wait && isFresh(Date.parse(wait.updatedAt), nowMs) && isOpenAt(times, nowMs);
+  const now = { wallMinute: wallMinuteAt(nowMs, store.timeZone), live: isLive ? wait.waiting : null };
+  return {
+    outlook: horizons.map(({ minutes, blend }) => {
+      const closed = !isOpenAt(times, nowMs + minutes * MINUTE_MS);
+      return { minutes, waiting: closed ? null : outlookAt(week, blend, now, minutes), closed };
+    }),
+  };
+}

@@ -1,0 +1,41 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { importStores, importWaits } from '@salon/contract/imports';
+import { exportStoresCsv, exportStoresXlsx } from '@salon/contract/store-records';
+import { type RouteInput, route } from '../../http/route.ts';
+import type { Feature } from '../../runtime/feature.ts';
+import type { ImportOptions } from './import-options.ts';
+
+/** The upload goes to disk first, so that a slow sender holds no transaction open. */
+async function withUpload<T>(
+  { file, actor, query }: RouteInput<typeof importStores | typeof importWaits>,
+  work: (options: ImportOptions) => Promise<T>,
+): Promise<T> {
+  const folder = await mkdtemp(join(tmpdir(), 'salon-import-'));
+  try {
+    const path = join(folder, 'upload');
+    await writeFile(path, file);
+    return await work({ path, actor, dryRun: query.dryRun === 'true' });
+  } finally {
+    await rm(folder, { recursive: true, force: true });
+  }
+}
+
+// The readers load on first use: their encoding tables would cost every server start time and memory.
+export const importsFeature: Feature = {
+  routes: [
+    route(importStores, (input) =>
+      withUpload(input, async (options) =>
+        (await import('./import-stores.ts')).importStores(input.deps, options, input.deps.config.timeZone),
+      ),
+    ),
+    route(importWaits, (input) =>
+      withUpload(input, async (options) =>
+        (await import('./import-waits.ts')).importWaits(input.deps, options),
+      ),
+    ),
+    route(exportStoresCsv, async ({ deps }) => (await import('./export-stores.ts')).storesAsCsv(deps.db)),
+    route(exportStoresXlsx, async ({ deps }) => (await import('./export-stores.ts')).storesAsXlsx(deps.db)),
+  ],
+};

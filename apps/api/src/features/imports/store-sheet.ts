@@ -1,0 +1,126 @@
+import { MAX_UPLOAD_BYTES } from '@salon/contract/imports';
+import { MAX_SEATS, StoreFields } from '@salon/contract/store-records';
+import { OpeningHours, Periods } from '@salon/contract/stores';
+import {
+  formatDayHours,
+  formatSpecialHours,
+  parseDayHours,
+  parseSpecialHours,
+} from '@salon/domain/hours-text';
+import { Unreadable } from '@salon/domain/unreadable';
+import * as v from 'valibot';
+import { type CsvCell, unguardFormula } from '../../http/csv.ts';
+import { zoneNamed } from '../stores/store-fields.ts';
+import { plain, readDegrees, readWholeNumber } from './cell-values.ts';
+import type { Column } from './header.ts';
+import type { Table } from './read-table.ts';
+
+/** One column of the sheet: how a cell changes a store, and how the store is written back. */
+export interface StoreColumn extends Column {
+  apply(text: string, store: StoreFields): Partial<StoreFields>;
+  cell(store: StoreFields): CsvCell;
+}
+
+type TextField = 'name' | 'address' | 'addressLine2' | 'locality' | 'area' | 'postalCode';
+
+const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
+const YES = /^(yes|y|true|1)$/i;
+const NO = /^(no|n|false|0)$/i;
+
+function checked<T>(schema: v.GenericSchema<T>, value: T, text: string): T {
+  const result = v.safeParse(schema, value, { abortPipeEarly: true });
+  if (!result.success)
+    throw new Unreadable(result.issues[0].type === 'min_length' ? 'empty' : 'too_long', text);
+  return result.output;
+}
+
+function textColumn(field: TextField, column: Column): StoreColumn {
+  return {
+    ...column,
+    apply(text): Partial<StoreFields> {
+      if (/[\uFFFD\p{Surrogate}]/u.test(text)) throw new Unreadable('text_damaged', text);
+      return { [field]: checked(StoreFields.entries[field], unguardFormula(text), text) };
+    },
+    cell: (store) => store[field],
+  };
+}
+
+function weekdayColumn(name: string, weekday: number): StoreColumn {
+  return {
+    names: [`${name} hours`],
+    apply: (text, { hours }) => ({
+      hours: {
+        ...hours,
+        weekly: hours.weekly.with(weekday, checked(v.nullable(Periods), parseDayHours(text), text)),
+      },
+    }),
+    cell: ({ hours }) => formatDayHours(hours.weekly[weekday] ?? null),
+  };
+}
+
+function readTimeZone(text: string): string {
+  const timeZone = zoneNamed(plain(text));
+  if (!timeZone) throw new Unreadable('time_zone_invalid', text);
+  return timeZone;
+}
+
+function readYesOrNo(text: string): boolean {
+  if (!YES.test(plain(text)) && !NO.test(plain(text))) throw new Unreadable('yes_no_invalid', text);
+  return YES.test(plain(text));
+}
+
+export const CODE_COLUMN = 'Store code';
+
+/** Google Business Profile's bulk sheet, and three columns of our own. */
+export const STORE_COLUMNS: readonly StoreColumn[] = [
+  textColumn('name', { names: ['Business name', 'name'], required: true }),
+  textColumn('address', { names: ['Address line 1', 'address'], required: true }),
+  textColumn('addressLine2', { names: ['Address line 2'] }),
+  textColumn('locality', { names: ['Locality'] }),
+  textColumn('area', { names: ['Administrative area'] }),
+  textColumn('postalCode', { names: ['Postal code'] }),
+  {
+    names: ['Latitude', 'lat'],
+    required: true,
+    apply: (text) => ({ lat: readDegrees(text, 90, 'latitude_invalid') }),
+    cell: ({ lat }) => lat,
+  },
+  {
+    names: ['Longitude', 'lon'],
+    required: true,
+    apply: (text) => ({ lon: readDegrees(text, 180, 'longitude_invalid') }),
+    cell: ({ lon }) => lon,
+  },
+  ...WEEKDAYS.map(weekdayColumn),
+  {
+    names: ['Special hours'],
+    apply: (text, { hours }) => ({
+      hours: { ...hours, special: checked(OpeningHours.entries.special, parseSpecialHours(text), text) },
+    }),
+    cell: ({ hours }) => formatSpecialHours(hours.special),
+  },
+  {
+    names: ['Time zone'],
+    apply: (text) => (text ? { timeZone: readTimeZone(text) } : {}),
+    cell: ({ timeZone }) => timeZone,
+  },
+  {
+    names: ['Seats'],
+    apply: (text) => ({ seats: text ? readWholeNumber(text, 1, MAX_SEATS, 'seats_invalid') : null }),
+    cell: ({ seats }) => seats,
+  },
+  {
+    names: ['Shown in app'],
+    apply: (text) => (text ? { active: readYesOrNo(text) } : {}),
+    cell: ({ active }) => (active ? 'yes' : 'no'),
+  },
+];
+
+export const STORE_TABLE: Table<string> = {
+  columns: {
+    [CODE_COLUMN]: { names: [CODE_COLUMN, 'code'], required: true },
+    ...Object.fromEntries(STORE_COLUMNS.map((column) => [column.names[0], column])),
+  },
+  maxBytes: MAX_UPLOAD_BYTES,
+  maxRows: 100_000,
+};

@@ -1,0 +1,33 @@
+import { Refusal } from '@salon/contract/errors';
+import type { StoreTimes } from '@salon/domain/opening-hours';
+import { zoneClockAt } from '@salon/domain/zone-offsets';
+import { eq } from 'drizzle-orm';
+import type { Db } from '../../db/database.ts';
+import { type StoreRow, stores } from './schema.ts';
+
+/** Announced with a store's code when its record changes. */
+export const STORES_TOPIC = 'stores';
+
+export function noSuchStore(code: string): Refusal {
+  return new Refusal('not_found', `There is no store ${code}`);
+}
+
+/** Active or not. */
+export async function findStore(db: Db, code: string): Promise<StoreRow | undefined> {
+  const [store] = await db.select().from(stores).where(eq(stores.code, code));
+  return store;
+}
+
+export async function requireActiveStore(db: Db, code: string): Promise<StoreRow> {
+  const store = await findStore(db, code);
+  if (!store?.active) throw noSuchStore(code);
+  return store;
+}
+
+/** What the rules about opening hours take. */
+export function timesOf(
+  { hours, timeZone }: Pick<StoreRow, 'hours' | 'timeZone'>,
+  nowMs: number,
+): StoreTimes {
+  return { hours, clock: zoneClockAt(nowMs, timeZone) };
+}

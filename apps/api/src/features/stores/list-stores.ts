@@ -1,0 +1,31 @@
+import type { Store } from '@salon/contract/stores';
+import { fullAddress } from '@salon/domain/address';
+import { addDays } from '@salon/domain/dates';
+import { zoneClockAt } from '@salon/domain/zone-offsets';
+import { eq } from 'drizzle-orm';
+import { iso } from '../../db/columns.ts';
+import type { CoreDeps } from '../../runtime/deps.ts';
+import { stores } from './schema.ts';
+
+export async function listActiveStores({ db, clock }: CoreDeps): Promise<Store[]> {
+  const nowMs = clock.now();
+  // Early enough to hold last night's hours in any zone.
+  const earliestDate = addDays(iso(nowMs).slice(0, 10), -2);
+  const found = await db.select().from(stores).where(eq(stores.active, true)).orderBy(stores.code);
+  return found.map((store) => ({
+    code: store.code,
+    name: store.name,
+    address: fullAddress(store),
+    lat: store.lat,
+    lon: store.lon,
+    timeZone: store.timeZone,
+    seats: store.seats,
+    hours: {
+      weekly: store.hours.weekly,
+      special: Object.fromEntries(
+        Object.entries(store.hours.special).filter(([date]) => date >= earliestDate),
+      ),
+    },
+    clock: zoneClockAt(nowMs, store.timeZone),
+  }));
+}

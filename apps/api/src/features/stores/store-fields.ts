@@ -1,0 +1,32 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { StoreFields } from '@salon/contract/store-records';
+import { isTimeZone } from '@salon/domain/calendar';
+import { UNLISTED_HOURS } from '@salon/domain/opening-hours';
+import { properZoneName } from '@salon/domain/zone-offsets';
+
+/** A new store's values for all that is not required. */
+export function defaultFields(chainTimeZone: string): Omit<StoreFields, 'name' | 'address' | 'lat' | 'lon'> {
+  return {
+    addressLine2: '',
+    locality: '',
+    area: '',
+    postalCode: '',
+    timeZone: chainTimeZone,
+    seats: null,
+    hours: UNLISTED_HOURS,
+    active: true,
+  };
+}
+
+export function zoneNamed(name: string): string | undefined {
+  return isTimeZone(name) ? properZoneName(name) : undefined;
+}
+
+/** The fields of `next` that differ from what is stored. */
+export function changedFields(stored: StoreFields, next: Partial<StoreFields>): Partial<StoreFields> {
+  return Object.fromEntries(
+    Object.entries(next).filter(
+      ([key, value]) => !isDeepStrictEqual(value, stored[key as keyof StoreFields]),
+    ),
+  );
+}

@@ -1,0 +1,23 @@
+import type { LiveWait } from '@salon/contract/waits';
+import { iso } from '../../db/columns.ts';
+import { transact } from '../../db/transact.ts';
+import type { Operator } from '../../runtime/actors.ts';
+import type { CoreDeps } from '../../runtime/deps.ts';
+import { audit } from '../audit/audit.ts';
+import { requireActiveStore } from '../stores/find-store.ts';
+import { setLiveWait } from './set-live-wait.ts';
+
+export function enterCount(
+  deps: CoreDeps,
+  actor: Operator,
+  code: string,
+  waiting: number,
+): Promise<LiveWait> {
+  return transact(deps, async (tx, announce) => {
+    const store = await requireActiveStore(tx, code);
+    const atMs = deps.clock.now();
+    await setLiveWait(tx, announce, { storeId: store.id, waiting, atMs });
+    await audit(tx, { actor, action: 'wait.enter', subject: code, details: { waiting }, nowMs: atMs });
+    return { storeCode: code, waiting, updatedAt: iso(atMs) };
+  });
+}

@@ -1,0 +1,64 @@
+import type { LiveWait } from '@salon/contract/waits';
+import { and, eq, inArray } from 'drizzle-orm';
+import { iso } from '../../db/columns.ts';
+import type { Db } from '../../db/database.ts';
+import { type CoreDeps, perServer } from '../../runtime/deps.ts';
+import { STORES_TOPIC } from '../stores/find-store.ts';
+import { stores } from '../stores/schema.ts';
+import { liveWaits } from './schema.ts';
+import { WAITS_TOPIC } from './topics.ts';
+
+/** Past this many changes, reading every row costs no more. */
+const MAX_PATCHED = 200;
+
+/** The live waits of active stores: all of them, or those with these codes. */
+export async function selectWaits(db: Db, codes?: string[]): Promise<LiveWait[]> {
+  const found = await db
+    .select({ storeCode: stores.code, wait: liveWaits })
+    .from(liveWaits)
+    .innerJoin(stores, eq(stores.id, liveWaits.storeId))
+    .where(and(eq(stores.active, true), codes && inArray(stores.code, codes)))
+    .orderBy(stores.code);
+  return found.map(({ storeCode, wait: { waiting, updatedAt, lowMinutes, highMinutes, checkIn } }) => ({
+    storeCode,
+    waiting,
+    updatedAt: iso(updatedAt),
+    ...(lowMinutes !== null && highMinutes !== null && { minutes: [lowMinutes, highMinutes] }),
+    ...(checkIn !== null && { checkIn }),
+  }));
+}
+
+interface KnownWaits {
+  byCode: Map<string, LiveWait>;
+  /** The stores written since the last read, or null when any may have been. */
+  changed: Set<string> | null;
+}
+
+const knownWaits = perServer<KnownWaits, CoreDeps>(({ events }) => {
+  const known: KnownWaits = { byCode: new Map(), changed: null };
+  events.on(STORES_TOPIC, () => {
+    known.changed = null;
+  });
+  events.on(WAITS_TOPIC, (code) => {
+    if (code !== null && known.byCode.has(code)) known.changed?.add(code);
+    else known.changed = null;
+  });
+  return known;
+});
+
+/** Reads only the rows that changed, as a chain writes many counts a second. The read cache calls it one at a time. */
+export async function listLiveWaits(deps: CoreDeps): Promise<LiveWait[]> {
+  const known = knownWaits(deps);
+  const { changed } = known;
+  const codes = changed && changed.size > 0 && changed.size <= MAX_PATCHED ? [...changed] : undefined;
+  known.changed = new Set();
+  try {
+    const waits = await selectWaits(deps.db, codes);
+    if (!codes) known.byCode = new Map();
+    for (const wait of waits) known.byCode.set(wait.storeCode, wait);
+    return [...known.byCode.values()];
+  } catch (error) {
+    known.changed = null;
+    throw error;
+  }
+}

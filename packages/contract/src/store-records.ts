@@ -1,0 +1,112 @@
+import * as v from 'valibot';
+import { endpoint } from './endpoint.ts';
+import { StoreCode, StoreParams, text, wholeNumber } from './fields.ts';
+import { OpeningHours } from './stores.ts';
+
+export const MAX_SEATS = 99;
+export const MAX_LINE_CHARACTERS = 200;
+export const STORES_A_PAGE = 20;
+
+/** One line of text. Line breaks and other control characters become a space. */
+function line(minCharacters: number): v.GenericSchema<string> {
+  return v.pipe(
+    v.string(),
+    v.transform((value) => value.replace(/\p{Cc}+/gu, ' ')),
+    text(MAX_LINE_CHARACTERS, minCharacters),
+  );
+}
+
+function degrees(limit: number): v.GenericSchema<number> {
+  return v.pipe(v.number(), v.minValue(-limit), v.maxValue(limit));
+}
+
+/** What an operator may set, by form or by import. */
+export const StoreFields = v.object({
+  name: line(1),
+  address: line(1),
+  addressLine2: line(0),
+  locality: line(0),
+  area: line(0),
+  postalCode: line(0),
+  lat: degrees(90),
+  lon: degrees(180),
+  timeZone: v.pipe(v.string(), v.maxLength(64)),
+  seats: v.nullable(wholeNumber(1, MAX_SEATS)),
+  hours: OpeningHours,
+  active: v.boolean(),
+});
+export type StoreFields = v.InferOutput<typeof StoreFields>;
+
+export const StoreRecord = v.object({
+  code: StoreCode,
+  ...StoreFields.entries,
+  /** Goes up with each change. An edit names the version that it began from. */
+  version: v.number(),
+  /** Whether a counter or kiosk is paired. Without one, only a barcode's pattern can be checked. */
+  issuesTickets: v.boolean(),
+});
+export type StoreRecord = v.InferOutput<typeof StoreRecord>;
+
+export const STORE_FILTERS = ['all', 'active', 'inactive', 'pattern_only'] as const;
+export type StoreFilter = (typeof STORE_FILTERS)[number];
+
+export const searchStoreRecords = endpoint({
+  method: 'GET',
+  path: '/operator/stores',
+  summary: 'A page of the stores whose code, name or address holds every word of the search',
+  access: 'admin',
+  query: v.object({
+    search: v.optional(v.pipe(v.string(), v.maxLength(100)), ''),
+    show: v.optional(v.picklist(STORE_FILTERS), 'all'),
+    page: v.optional(v.pipe(v.string(), v.digits(), v.toNumber(), wholeNumber(1, 1_000_000)), '1'),
+  }),
+  reply: v.object({ stores: v.array(StoreRecord), total: v.number() }),
+});
+
+export const getStoreRecord = endpoint({
+  method: 'GET',
+  path: '/operator/stores/:code',
+  summary: 'One store, active or not',
+  access: 'store-operator',
+  params: StoreParams,
+  reply: StoreRecord,
+});
+
+export const addStore = endpoint({
+  method: 'POST',
+  path: '/operator/stores',
+  summary: 'Add a store. A code that was ever used gets 409',
+  access: 'admin',
+  body: v.object({
+    code: StoreCode,
+    ...v.partial(StoreFields).entries,
+    ...v.pick(StoreFields, ['name', 'address', 'lat', 'lon']).entries,
+  }),
+  reply: StoreRecord,
+});
+
+export const editStore = endpoint({
+  method: 'PATCH',
+  path: '/operator/stores/:code',
+  summary: 'Change, deactivate or reactivate a store. If it has changed since `version`, the reply is 409',
+  access: 'admin',
+  params: StoreParams,
+  body: v.object({ version: wholeNumber(1, 2 ** 31 - 1), ...v.partial(StoreFields).entries }),
+  reply: StoreRecord,
+});
+
+export const exportStoresCsv = endpoint({
+  method: 'GET',
+  path: '/operator/exports/stores.csv',
+  summary: 'Every store, in the columns that the import reads',
+  access: 'admin',
+  produces: 'text/csv',
+});
+
+export const exportStoresXlsx = endpoint({
+  method: 'GET',
+  path: '/operator/exports/stores.xlsx',
+  summary: 'The same as a workbook, in which Excel keeps the leading zeros of codes',
+  access: 'admin',
+  produces: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+});
