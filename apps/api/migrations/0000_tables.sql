@@ -205,10 +205,17 @@ CREATE TABLE "stores" (
 	"code" text NOT NULL,
 	"name" text NOT NULL,
 	"address" text NOT NULL,
+	"address_line2" text DEFAULT '' NOT NULL,
+	"locality" text DEFAULT '' NOT NULL,
+	"area" text DEFAULT '' NOT NULL,
+	"postal_code" text DEFAULT '' NOT NULL,
 	"lat" double precision NOT NULL,
 	"lon" double precision NOT NULL,
 	"time_zone" text NOT NULL,
+	"seats" smallint,
+	"hours" jsonb DEFAULT '{"weekly":[null,null,null,null,null,null,null],"special":{}}'::jsonb NOT NULL,
 	"active" boolean DEFAULT true NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
 	CONSTRAINT "stores_code_unique" UNIQUE("code")
 );
 --> statement-breakpoint
@@ -244,6 +251,22 @@ CREATE TABLE "used_barcodes" (
 	"barcode" text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "live_waits" (
+	"store_id" uuid PRIMARY KEY NOT NULL,
+	"waiting" smallint NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"low_minutes" smallint,
+	"high_minutes" smallint,
+	"check_in" boolean
+);
+--> statement-breakpoint
+CREATE TABLE "wait_samples" (
+	"store_id" uuid NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"waiting" smallint NOT NULL,
+	CONSTRAINT "wait_samples_store_id_at_pk" PRIMARY KEY("store_id","at")
+);
+--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cut_model_copies" ADD CONSTRAINT "cut_model_copies_model_id_cut_models_id_fk" FOREIGN KEY ("model_id") REFERENCES "public"."cut_models"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "draw_entries" ADD CONSTRAINT "draw_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -259,6 +282,7 @@ ALTER TABLE "survey_standings" ADD CONSTRAINT "survey_standings_store_id_stores_
 ALTER TABLE "answers" ADD CONSTRAINT "answers_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_waits" ADD CONSTRAINT "live_waits_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "idempotency_keys_user_id_index" ON "idempotency_keys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "demo_inbox_recipient_index" ON "demo_inbox" USING btree ("recipient");--> statement-breakpoint
 CREATE UNIQUE INDEX "draw_entries_user_id_month_index" ON "draw_entries" USING btree ("user_id","month");--> statement-breakpoint
