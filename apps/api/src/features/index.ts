@@ -1,12 +1,11 @@
 import type { Feature } from '../runtime/feature.ts';
 import { auditFeature } from './audit/index.ts';
 import { cutModelsFeature } from './cut-models/index.ts';
-import { satisfactionFeature } from './satisfaction/index.ts';
-import { serviceFeature } from './service/index.ts';
-import { stationsFeature } from './stations/index.ts';
 import { forecastFeature } from './forecast/index.ts';
 import { importsFeature } from './imports/index.ts';
-import { serviceFeature } from './service/index.ts';
+import { satisfactionFeature } from './satisfaction/index.ts';
+import { serviceFeature, serviceFeature } from './service/index.ts';
+import { stationsFeature } from './stations/index.ts';
 import { storesFeature } from './stores/index.ts';
 import { waitsFeature } from './waits/index.ts';
 
