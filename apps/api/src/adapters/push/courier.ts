@@ -1,0 +1,64 @@
+import { SECOND_MS } from '@salon/domain/duration';
+import * as v from 'valibot';
+import type { Push } from './push.ts';
+
+export interface CourierSettings {
+  apiKey: string;
+  baseUrl?: string | undefined;
+  timeoutMs?: number;
+}
+
+const Queued = v.pipe(v.string(), v.parseJson(), v.object({ requestId: v.string() }));
+
+export function courierPush(settings: CourierSettings): Push {
+  const { apiKey, baseUrl = 'https://api.courier.com', timeoutMs = 5 * SECOND_MS } = settings;
+
+  async function call(
+    method: string,
+    path: string,
+    sending?: { body: object; idempotencyKey: string },
+  ): Promise<{ status: number; text: string }> {
+    const response = await fetch(baseUrl.replace(/\/+$/, '') + path, {
+      method,
+      signal: AbortSignal.timeout(timeoutMs),
+      headers: {
+        authorization: `Bearer ${apiKey}`,
+        ...(sending && { 'content-type': 'application/json', 'idempotency-key': sending.idempotencyKey }),
+      },
+      body: sending && JSON.stringify(sending.body),
+    });
+    return { status: response.status, text: await response.text() };
+  }
+
+  return {
+    needsToken: true,
+
+    async send(to, { idempotencyKey, title, body, route, lifetimeSeconds }) {
+      const message = {
+        to: { user_id: to.userId, expo: { token: to.pushToken } },
+        content: { title, body },
+        data: { route },
+        routing: { method: 'single', channels: ['push'] },
+        ...(lifetimeSeconds && { providers: { expo: { override: { ttl: lifetimeSeconds } } } }),
+      };
+      const { status, text } = await call('POST', '/send', { body: { message }, idempotencyKey });
+      if (status < 300 && v.is(Queued, text)) return 'accepted';
+      if (status === 400 || status === 413) return 'rejected';
+      // A gateway's error, like a garbled reply, says nothing about what Courier did behind it.
+      if (status < 400 || status === 502 || status === 504)
+        throw new Error(`Courier gave an unusable reply (${status})`);
+      return 'failed';
+    },
+
+    async deleteProfile(userId) {
+      const { status } = await call('DELETE', `/profiles/${userId}`);
+      if (status >= 300 && status !== 404) throw new Error(`Courier did not delete a profile (${status})`);
+    },
+
+    async check() {
+      const { status } = await call('GET', '/messages/none');
+      if (status === 401 || status === 403) throw new Error('Courier refuses COURIER_API_KEY');
+      if (status >= 500) throw new Error(`Courier answers ${status}`);
+    },
+  };
+}

@@ -1,0 +1,28 @@
+export interface Recipient {
+  userId: string;
+  email: string;
+  pushToken: string | null;
+}
+
+export interface PushMessage {
+  /** A repeat with the same key is delivered once. */
+  idempotencyKey: string;
+  title: string;
+  body: string;
+  /** The screen of the app that a tap opens. */
+  route: string | null;
+  /** After this the message is of no use, and a phone that was off should not show it. */
+  lifetimeSeconds: number | null;
+}
+
+/** `failed` is a definite "not now", and `rejected` a definite "never". When the outcome is unknown, `send` throws. */
+export type PushOutcome = 'accepted' | 'failed' | 'rejected';
+
+export interface Push {
+  /** Whether a customer with no push token gets nothing. */
+  readonly needsToken: boolean;
+  send(to: Recipient, message: PushMessage): Promise<PushOutcome>;
+  deleteProfile(userId: string): Promise<void>;
+  /** Throws, saying what to fix, unless the service is usable. */
+  check(): Promise<void>;
+}
