@@ -1,27 +1,43 @@
-import { AGE_BANDS, GENDERS, LANGUAGES, STYLES } from '@salon/domain/profile';
+import { Settings as AccountSettings } from '@salon/contract/me';
+import { LANGUAGES } from '@salon/domain/profile';
+import { CUT_INTERVAL_DAYS } from '@salon/domain/reminder';
 import * as v from 'valibot';
 import { deviceValue, useDeviceValue } from './device-value';
 
+const AccountField = v.keyof(AccountSettings);
+
+export const ACCOUNT_FIELDS = AccountField.options;
+
 const Settings = v.object({
-  nickname: v.optional(v.string(), ''),
-  gender: v.nullish(v.picklist(GENDERS), null),
-  ageBand: v.nullish(v.picklist(AGE_BANDS), null),
-  preferredStyle: v.nullish(v.picklist(STYLES), null),
-  stationName: v.nullish(v.string(), null),
-  stationLat: v.nullish(v.number(), null),
-  stationLon: v.nullish(v.number(), null),
-  cutIntervalDays: v.nullish(v.number(), null),
-  reminderOn: v.optional(v.boolean(), false),
-  lastCutAt: v.nullish(v.string(), null),
+  ...AccountSettings.entries,
   /** Null follows the device. */
-  language: v.nullish(v.picklist(LANGUAGES), null),
+  language: v.nullable(v.picklist(LANGUAGES)),
   /** The code of the store of the last ticket or check-in. */
-  lastVisitedStore: v.nullish(v.string(), null),
+  lastVisitedStore: v.nullable(v.string()),
+  /** Fields changed on this device that the account has yet to hear of. */
+  unsent: v.array(AccountField),
+  /** The account that these settings have been merged with. */
+  mergedWith: v.nullable(v.string()),
 });
 
 export type Settings = v.InferOutput<typeof Settings>;
 
-export const EMPTY_SETTINGS: Settings = v.parse(Settings, {});
+export const EMPTY_SETTINGS: Settings = {
+  nickname: null,
+  gender: 'unstated',
+  ageBand: null,
+  preferredStyle: null,
+  stationName: null,
+  stationLat: null,
+  stationLon: null,
+  cutIntervalDays: CUT_INTERVAL_DAYS.usual,
+  reminderOn: false,
+  lastCutAt: null,
+  language: null,
+  lastVisitedStore: null,
+  unsent: [],
+  mergedWith: null,
+};
 
 export const settings = deviceValue('settings', Settings, EMPTY_SETTINGS);
 
@@ -29,6 +45,11 @@ export function useSettings(): Settings {
   return useDeviceValue(settings);
 }
 
-export function changeSettings(changes: Partial<Settings>): Promise<void> {
-  return settings.update((current) => ({ ...current, ...changes }));
+/** Works signed out and offline. The account gets the change when it can. */
+export function changeSettings(changes: Partial<Omit<Settings, 'unsent' | 'mergedWith'>>): Promise<void> {
+  return settings.update((current) => ({
+    ...current,
+    ...changes,
+    unsent: ACCOUNT_FIELDS.filter((field) => field in changes || current.unsent.includes(field)),
+  }));
 }

@@ -1,0 +1,16 @@
+import * as v from 'valibot';
+
+export const Notice = v.object({
+  /** Scheduling an id again replaces it. Ids that start with `account.` are cancelled at sign-out. */
+  id: v.string(),
+  /** By the server's clock. A time that has passed schedules nothing. */
+  atMs: v.number(),
+  title: v.string(),
+  body: v.string(),
+  /** The screen that a tap opens. */
+  route: v.string(),
+});
+
+export type Notice = v.InferOutput<typeof Notice>;
+
+export type NoticePermission = 'granted' | 'denied' | 'undetermined';

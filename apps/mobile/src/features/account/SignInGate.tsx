@@ -1,0 +1,45 @@
+import LogIn from 'lucide-react-native/icons/log-in';
+import type { ReactNode } from 'react';
+import { useOnline } from '../../data/online';
+import { signInStrings } from '../../strings/sign-in';
+import { useStrings } from '../../strings/translate';
+import { Button } from '../../ui/Button';
+import { goTo } from '../../ui/link-props';
+import { Notice } from '../../ui/Notice';
+import { Slip } from '../../ui/Slip';
+import { Loading } from '../../ui/states';
+import { Text } from '../../ui/Text';
+import { useSession } from './session';
+import { useSignInOutage } from './sign-in-outage';
+
+interface Props {
+  /** What an account is needed for. */
+  reason: string;
+  children?: ReactNode;
+}
+
+/** Its children for a customer who is signed in, and the way to sign in for anyone else. */
+export function SignInGate({ reason, children }: Props): ReactNode {
+  const t = useStrings(signInStrings);
+  const { status } = useSession();
+  const outage = useSignInOutage();
+  const online = useOnline();
+  if (status === 'loading') return <Loading />;
+
+  const signedIn = status === 'signed-in';
+  // A customer who is signed in and offline is told so by each screen, beside its last value.
+  const unavailable = signedIn ? outage && online : outage || !online;
+  return (
+    <>
+      {unavailable && <Notice tone="warn" text={t('unavailable')} />}
+      {signedIn ? (
+        children
+      ) : (
+        <Slip>
+          <Text>{reason}</Text>
+          <Button kind="primary" icon={LogIn} label={t('signIn')} onPress={() => goTo('/sign-in')} />
+        </Slip>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,175 @@
+import { CODE_DIGITS } from '@salon/contract/auth';
+import { isRefusal, isTemporary } from '@salon/contract/errors';
+import { Email } from '@salon/contract/fields';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { type ReactNode, useEffect, useState } from 'react';
+import * as v from 'valibot';
+import { useService } from '../../data/service';
+import { errorText } from '../../strings/errors';
+import { signInStrings } from '../../strings/sign-in';
+import { type Translate, useStrings } from '../../strings/translate';
+import { Button } from '../../ui/Button';
+import { Link } from '../../ui/Link';
+import { Column, Inline } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { Stub } from '../../ui/Slip';
+import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+import { sendCode, signIn, useSession } from './session';
+
+interface Challenge {
+  id: string;
+  email: string;
+}
+
+function failureText(t: Translate<typeof signInStrings>, error: unknown): string {
+  if (isTemporary(error)) return t('unavailable');
+  if (isRefusal(error, 'rate_limited'))
+    return t('tooManyCodes', { count: Math.ceil(Number(error.details?.retryAfterSeconds ?? 3600) / 60) });
+  return errorText(error);
+}
+
+function EmailStep({ initial, onSent }: { initial: string; onSent: (challenge: Challenge) => void }): ReactNode {
+  const t = useStrings(signInStrings);
+  const offered = useService()?.signIn !== false;
+  const [typed, setTyped] = useState(initial);
+  const [invalid, setInvalid] = useState(false);
+  const sending = useMutation({ mutationFn: sendCode, onSuccess: (id, email) => onSent({ id, email }) });
+
+  function submit(): void {
+    // A Japanese keyboard types full-width letters.
+    const email = v.safeParse(Email, typed.normalize('NFKC'));
+    setInvalid(!email.success);
+    if (email.success && !sending.isPending) sending.mutate(email.output);
+  }
+
+  return (
+    <Screen
+      back
+      title={t('signIn')}
+      footer={<Button kind="primary" label={t('sendCode')} busy={sending.isPending} onPress={submit} />}
+    >
+      <Stub
+        tear={
+          <TextField
+            label={t('email')}
+            value={typed}
+            onChangeText={setTyped}
+            onSubmitEditing={submit}
+            error={invalid ? t('emailInvalid') : undefined}
+            inputMode="email"
+            autoComplete="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="send"
+            autoFocus
+          />
+        }
+      >
+        <Text>{t('intro')}</Text>
+      </Stub>
+      {sending.error ? (
+        <Notice tone="danger" text={failureText(t, sending.error)} />
+      ) : (
+        !offered && <Notice tone="warn" text={t('unavailable')} />
+      )}
+      <Text variant="small" color="inkSoft">
+        {t('chartsStay')}
+      </Text>
+    </Screen>
+  );
+}
+
+function CodeStep({ first, onBack }: { first: Challenge; onBack: () => void }): ReactNode {
+  const t = useStrings(signInStrings);
+  const { email } = first;
+  const [challengeId, setChallengeId] = useState(first.id);
+  const [code, setCode] = useState('');
+  const [short, setShort] = useState(false);
+  const verifying = useMutation({ mutationFn: (digits: string) => signIn(challengeId, digits) });
+  const resending = useMutation({
+    mutationFn: () => sendCode(email),
+    onSuccess(id) {
+      setChallengeId(id);
+      type('');
+    },
+  });
+
+  function type(text: string): void {
+    setCode(text.normalize('NFKC').replace(/\D/g, '').slice(0, CODE_DIGITS));
+    setShort(false);
+    if (verifying.isError) verifying.reset();
+  }
+
+  function submit(): void {
+    setShort(code.length < CODE_DIGITS);
+    resending.reset();
+    if (code.length === CODE_DIGITS && !verifying.isPending) verifying.mutate(code);
+  }
+
+  const wrong = isRefusal(verifying.error, 'unauthenticated');
+  const failure = resending.error ?? (wrong ? null : verifying.error);
+  return (
+    <Screen
+      back={onBack}
+      title={t('signIn')}
+      footer={<Button kind="primary" label={t('signIn')} busy={verifying.isPending} onPress={submit} />}
+    >
+      <Stub
+        tear={
+          <TextField
+            mono
+            label={t('code')}
+            value={code}
+            onChangeText={type}
+            onSubmitEditing={submit}
+            hint={t('codeHint')}
+            error={short ? t('codeShort') : wrong ? t('codeWrong') : undefined}
+            inputMode="numeric"
+            autoComplete="one-time-code"
+            enterKeyHint="done"
+            autoFocus
+          />
+        }
+      >
+        <Column gap="xs">
+          <Text variant="small" color="inkSoft">
+            {t('sentTo')}
+          </Text>
+          <Text variant="strong">{email}</Text>
+        </Column>
+      </Stub>
+      {failure && <Notice tone="danger" text={failureText(t, failure)} />}
+      {resending.isSuccess && <Notice tone="good" text={t('resent')} />}
+      <Inline wrap justify="space-between">
+        <Link label={t('resend')} onPress={() => resending.isPending || resending.mutate()} />
+        <Link label={t('otherAddress')} onPress={onBack} />
+      </Inline>
+    </Screen>
+  );
+}
+
+export function SignInScreen(): ReactNode {
+  const { status } = useSession();
+  const [challenge, setChallenge] = useState<Challenge>();
+  const [lastEmail, setLastEmail] = useState('');
+
+  useEffect(() => {
+    if (status !== 'signed-in') return;
+    if (router.canGoBack()) router.back();
+    else router.replace('/me');
+  }, [status]);
+
+  if (!challenge) return <EmailStep initial={lastEmail} onSent={setChallenge} />;
+  return (
+    <CodeStep
+      first={challenge}
+      onBack={() => {
+        setLastEmail(challenge.email);
+        setChallenge(undefined);
+      }}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import type { IsoDate } from '@salon/domain/calendar';
+import { daysBetween } from '@salon/domain/dates';
+import { type CutHabit, dueDate, nextReminder } from '@salon/domain/reminder';
+import * as v from 'valibot';
+import { serverNow } from '../../data/clock';
+import { deviceValue } from '../../data/device-value';
+import { type Settings, settings } from '../../data/settings';
+import { deviceCalendar } from '../../device/local-calendar';
+import { cancelNotice, NOTIFIES_WHEN_CLOSED, noticePermission, scheduleNotice } from '../../device/notifications';
+import { noticeStrings } from '../../strings/notices';
+import { translator } from '../../strings/translate';
+
+const OWN_ID = 'account.reminder';
+const FAMILY_PREFIX = 'family.reminder.';
+
+const Entry = v.object({
+  planned: v.nullable(v.object({ dueOn: v.string(), atMs: v.number() })),
+  remindedFor: v.nullable(v.string()),
+});
+
+type Entry = v.InferOutput<typeof Entry>;
+
+/** By notice id. It is what keeps a reminder that has come from coming again each morning. */
+const ledger = deviceValue('reminders', v.record(v.string(), Entry), {});
+
+let turn: Promise<unknown> = Promise.resolve();
+
+function inTurn<T>(work: () => Promise<T>): Promise<T> {
+  const done = turn.then(() => ledger.loaded).then(work);
+  turn = done.catch(() => {});
+  return done;
+}
+
+export function ownHabit({ reminderOn, cutIntervalDays, lastCutAt }: Settings): CutHabit {
+  return { reminderOn, cutIntervalDays, lastCutAtMs: lastCutAt === null ? null : Date.parse(lastCutAt) };
+}
+
+/** Schedules, moves or cancels one person's reminder. Returns its due date if this device has taken care of it. */
+async function settle(id: string, habit: CutHabit, title: string, pushedFor: IsoDate | null): Promise<IsoDate | null> {
+  const nowMs = serverNow();
+  const before = ledger.get()[id] ?? { planned: null, remindedFor: null };
+  const dueOn = dueDate(habit, deviceCalendar);
+  const came = before.planned && before.planned.atMs <= nowMs ? before.planned.dueOn : before.remindedFor;
+  const cameElsewhere = pushedFor !== null && pushedFor === dueOn && before.planned?.dueOn !== dueOn;
+  const remindedFor = cameElsewhere ? pushedFor : came;
+  const allowed = habit.reminderOn && (await noticePermission()) === 'granted';
+  const planned = allowed ? nextReminder(habit, remindedFor, nowMs, deviceCalendar) : null;
+
+  if (planned) {
+    const count = habit.cutIntervalDays + daysBetween(planned.dueOn, deviceCalendar.dateAt(planned.atMs));
+    const body = translator(noticeStrings)('daysSinceCut', { count });
+    await scheduleNotice({ id, atMs: planned.atMs, title, body, route: '/forecast' });
+  } else if (id in ledger.get() && !(allowed && dueOn !== null && remindedFor === dueOn)) await cancelNotice(id);
+
+  const after: Entry = { planned, remindedFor };
+  if (JSON.stringify(after) !== JSON.stringify(before)) await ledger.update((all) => ({ ...all, [id]: after }));
+  return planned || remindedFor === dueOn ? dueOn : null;
+}
+
+/** `pushedFor` is the last due date that the server has dealt with. Returns the due date that needs no push. */
+export function scheduleOwnReminder(pushedFor: IsoDate | null = null): Promise<IsoDate | null> {
+  return inTurn(async () => {
+    const title = translator(noticeStrings)('timeForCut');
+    const dueOn = await settle(OWN_ID, ownHabit(settings.get()), title, pushedFor);
+    return NOTIFIES_WHEN_CLOSED ? dueOn : null;
+  });
+}
+
+export function scheduleFamilyReminders(members: readonly (CutHabit & { id: string; name: string })[]): Promise<void> {
+  return inTurn(async () => {
+    const t = translator(noticeStrings);
+    for (const member of members)
+      await settle(FAMILY_PREFIX + member.id, member, t('timeForCutOf', { name: member.name }), null);
+    for (const id of Object.keys(ledger.get())) {
+      if (id === OWN_ID || members.some((member) => FAMILY_PREFIX + member.id === id)) continue;
+      await cancelNotice(id);
+      await ledger.update(({ [id]: _removed, ...rest }) => rest);
+    }
+  });
+}

@@ -1,0 +1,12 @@
+import { defineStrings } from './translate';
+
+export const noticeStrings = defineStrings('notices', {
+  channel: { en: 'Reminders and visits', ja: 'リマインダーと来店のお知らせ' },
+  dismiss: { en: 'Dismiss', ja: '通知を閉じる' },
+  timeForCut: { en: 'Time for a cut', ja: 'そろそろカットの時期です' },
+  timeForCutOf: { en: 'Time for a cut: {{name}}', ja: '{{name}}さん、そろそろカットの時期です' },
+  daysSinceCut: {
+    en: 'It has been {{count}} days. See when your store is quiet.',
+    ja: '前回のカットから{{count}}日です。空いている時間を見てみましょう。',
+  },
+});

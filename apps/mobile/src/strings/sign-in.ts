@@ -1,0 +1,35 @@
+import { defineStrings } from './translate';
+
+export const signInStrings = defineStrings('signIn', {
+  signIn: { en: 'Sign in', ja: 'ログイン' },
+  unavailable: { en: 'Sign-in unavailable, try later', ja: '現在ログインできません。後ほどお試しください' },
+  intro: {
+    en: 'We mail you a 6-digit code. There is no password, and your first sign-in makes your account.',
+    ja: '6桁のコードをメールでお送りします。パスワードは不要で、初めての方はそのまま登録されます。',
+  },
+  email: { en: 'Email', ja: 'メールアドレス' },
+  emailInvalid: {
+    en: 'Enter an address like name@example.com',
+    ja: 'name@example.com の形式で入力してください',
+  },
+  sendCode: { en: 'Send code', ja: 'コードを送信' },
+  tooManyCodes: {
+    en: 'Too many codes for this address. Try again in {{count}} min.',
+    ja: 'コードの送信回数が上限に達しました。{{count}}分後にお試しください。',
+  },
+  sentTo: { en: 'We sent a code to', ja: 'コードの送信先' },
+  code: { en: 'Code', ja: 'コード' },
+  codeHint: { en: 'It works once, for 10 minutes.', ja: '10分以内に1回だけ使えます。' },
+  codeShort: { en: 'Enter the 6 digits from the mail', ja: 'メールに記載の6桁を入力してください' },
+  codeWrong: {
+    en: 'That code is wrong or has expired. Check it, or send a new one.',
+    ja: 'コードが違うか、有効期限が切れています。確認するか、再送信してください。',
+  },
+  resend: { en: 'Send a new code', ja: 'コードを再送信' },
+  resent: { en: 'A new code is on its way.', ja: '新しいコードを送信しました。' },
+  otherAddress: { en: 'Use another address', ja: '別のアドレスを使う' },
+  chartsStay: {
+    en: 'Charts need no account, and never leave this device.',
+    ja: 'カルテはログインなしで使え、この端末の外には送信されません。',
+  },
+});
