@@ -18,6 +18,8 @@ const Settings = v.object({
   unsent: v.array(AccountField),
   /** The account that these settings have been merged with. */
   mergedWith: v.nullable(v.string()),
+  /** The due date of the account's last reminder, whichever device it came to. */
+  remindedFor: v.nullable(v.string()),
 });
 
 export type Settings = v.InferOutput<typeof Settings>;
@@ -37,6 +39,7 @@ export const EMPTY_SETTINGS: Settings = {
   lastVisitedStore: null,
   unsent: [],
   mergedWith: null,
+  remindedFor: null,
 };
 
 export const settings = deviceValue('settings', Settings, EMPTY_SETTINGS);
@@ -46,7 +49,9 @@ export function useSettings(): Settings {
 }
 
 /** Works signed out and offline. The account gets the change when it can. */
-export function changeSettings(changes: Partial<Omit<Settings, 'unsent' | 'mergedWith'>>): Promise<void> {
+export function changeSettings(
+  changes: Partial<Omit<Settings, 'unsent' | 'mergedWith' | 'remindedFor'>>,
+): Promise<void> {
   return settings.update((current) => ({
     ...current,
     ...changes,

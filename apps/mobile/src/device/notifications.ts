@@ -14,7 +14,13 @@ const CHANNEL = 'default';
 
 const Tapped = v.object({ route: v.pipe(v.string(), v.regex(/^\/(?!\/)/)) });
 
-function permissionOf({ granted, canAskAgain }: { granted: boolean; canAskAgain: boolean }): NoticePermission {
+function permissionOf({
+  granted,
+  canAskAgain,
+}: {
+  granted: boolean;
+  canAskAgain: boolean;
+}): NoticePermission {
   return granted ? 'granted' : canAskAgain ? 'undetermined' : 'denied';
 }
 
@@ -35,7 +41,7 @@ export async function askNoticePermission(): Promise<NoticePermission> {
   return permissionOf(await Notifications.requestPermissionsAsync());
 }
 
-async function handToSystem(notice: Notice): Promise<void> {
+export async function scheduleNotice(notice: Notice): Promise<void> {
   const { id, title, body, atMs } = notice;
   await openChannel();
   await Notifications.scheduleNotificationAsync({
@@ -43,13 +49,13 @@ async function handToSystem(notice: Notice): Promise<void> {
     content: { title, body, data: notice },
     trigger:
       atMs > serverNow()
-        ? { type: Notifications.SchedulableTriggerInputTypes.DATE, date: toDeviceTime(atMs), channelId: CHANNEL }
+        ? {
+            type: Notifications.SchedulableTriggerInputTypes.DATE,
+            date: toDeviceTime(atMs),
+            channelId: CHANNEL,
+          }
         : null,
   });
-}
-
-export async function scheduleNotice(notice: Notice): Promise<void> {
-  if (notice.atMs > serverNow()) await handToSystem(notice);
 }
 
 export async function cancelNotice(id: string): Promise<void> {
@@ -68,7 +74,7 @@ async function followServerClock(): Promise<void> {
   for (const { content } of await Notifications.getAllScheduledNotificationsAsync()) {
     if (!v.is(Notice, content.data)) continue;
     await Notifications.cancelScheduledNotificationAsync(content.data.id);
-    await handToSystem(content.data);
+    await scheduleNotice(content.data);
   }
 }
 

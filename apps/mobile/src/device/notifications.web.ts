@@ -1,7 +1,7 @@
 // A browser cannot schedule a notification, so the app keeps the list, and shows each notice once it is due.
 import { DAY_MS, SECOND_MS } from '@salon/domain/duration';
 import * as v from 'valibot';
-import { serverNow, useNow } from '../data/clock';
+import { useNow } from '../data/clock';
 import { deviceValue, useDeviceValue } from '../data/device-value';
 import { Notice, type NoticePermission } from './notice';
 
@@ -17,9 +17,8 @@ export async function noticePermission(): Promise<NoticePermission> {
 
 export const askNoticePermission = noticePermission;
 
-export async function scheduleNotice(notice: Notice): Promise<void> {
-  if (notice.atMs > serverNow())
-    await notices.update((all) => [...all.filter(({ id }) => id !== notice.id), notice]);
+export function scheduleNotice(notice: Notice): Promise<void> {
+  return notices.update((all) => [...all.filter(({ id }) => id !== notice.id), notice]);
 }
 
 export function cancelNotice(id: string): Promise<void> {

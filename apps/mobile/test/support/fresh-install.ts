@@ -2,6 +2,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { queryClient } from '../../src/data/query-client';
 import { fakeApi } from './fake-api';
+import { fakeNotifications } from './fake-notifications';
 
 jest.mock('../../src/data/device-store', () => {
   const { deviceStore } = jest.requireActual('../../src/data/device-store');
@@ -14,6 +15,7 @@ beforeEach(async () => {
   queryClient.clear();
   onlineManager.setOnline(true);
   fakeApi.reset();
+  fakeNotifications.reset();
   for (const kept of jest.requireMock('../../src/data/device-store').opened)
     await kept.change((store) => store.delTables().delValues());
 });

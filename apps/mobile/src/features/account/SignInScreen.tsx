@@ -31,7 +31,13 @@ function failureText(t: Translate<typeof signInStrings>, error: unknown): string
   return errorText(error);
 }
 
-function EmailStep({ initial, onSent }: { initial: string; onSent: (challenge: Challenge) => void }): ReactNode {
+function EmailStep({
+  initial,
+  onSent,
+}: {
+  initial: string;
+  onSent: (challenge: Challenge) => void;
+}): ReactNode {
   const t = useStrings(signInStrings);
   const offered = useService()?.signIn !== false;
   const [typed, setTyped] = useState(initial);

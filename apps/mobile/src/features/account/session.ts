@@ -1,4 +1,10 @@
-import { refreshSession, requestCode, signOut as signOutRoute, type Tokens, verifyCode } from '@salon/contract/auth';
+import {
+  refreshSession,
+  requestCode,
+  signOut as signOutRoute,
+  type Tokens,
+  verifyCode,
+} from '@salon/contract/auth';
 import { isRefusal, isTemporary } from '@salon/contract/errors';
 import { MINUTE_MS, SECOND_MS } from '@salon/domain/duration';
 import { useSyncExternalStore } from 'react';
@@ -138,7 +144,9 @@ async function tellServer(): Promise<void> {
   await stored.loaded;
   const { leaving, pushToken } = stored.get();
   if (!leaving) return;
-  await api(signOutRoute, { body: { cookie: tokenVault.cookie, refreshToken: await tokenVault.read(), pushToken } });
+  await api(signOutRoute, {
+    body: { cookie: tokenVault.cookie, refreshToken: await tokenVault.read(), pushToken },
+  });
   await tokenVault.write(undefined);
   await stored.update(({ user }) => ({ user }));
 }

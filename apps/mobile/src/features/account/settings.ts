@@ -45,13 +45,22 @@ async function exchange(): Promise<void> {
   await settings.update((current) => {
     if (!stillSignedIn()) return current;
     const unsent = current.unsent.filter((field) => current[field] !== sent[field]);
-    const taken = ACCOUNT_FIELDS.filter((field) => !unsent.includes(field)).map((field) => [field, me[field]]);
-    return { ...current, ...Object.fromEntries(taken), unsent, mergedWith: me.id };
+    const taken = ACCOUNT_FIELDS.filter((field) => !unsent.includes(field)).map((field) => [
+      field,
+      me[field],
+    ]);
+    return {
+      ...current,
+      ...Object.fromEntries(taken),
+      unsent,
+      mergedWith: me.id,
+      remindedFor: me.remindedFor,
+    };
   });
   if (!stillSignedIn()) return;
 
   // The phone says that it has the reminder in the same request as its token, so the server never pushes a second.
-  const scheduledFor = await scheduleOwnReminder(me.remindedFor);
+  const scheduledFor = await scheduleOwnReminder();
   const token = await pushToken();
   if (token && stillSignedIn()) await rememberPushToken(token);
   await send(me, {

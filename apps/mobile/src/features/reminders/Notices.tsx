@@ -21,7 +21,10 @@ export function Notices(): ReactNode {
 
   const dismiss = (): void => void cancelNotice(notice.id).catch(console.warn);
   return (
-    <View role="status" style={[styles.bar, { backgroundColor: colors.accentWash, borderColor: colors.accent }]}>
+    <View
+      role="status"
+      style={[styles.bar, { backgroundColor: colors.accentWash, borderColor: colors.accent }]}
+    >
       <Inline gap="none" style={styles.column}>
         <Column grow>
           <Row

@@ -1,12 +1,18 @@
 import type { IsoDate } from '@salon/domain/calendar';
 import { daysBetween } from '@salon/domain/dates';
+import { MINUTE_MS } from '@salon/domain/duration';
 import { type CutHabit, dueDate, nextReminder } from '@salon/domain/reminder';
 import * as v from 'valibot';
 import { serverNow } from '../../data/clock';
 import { deviceValue } from '../../data/device-value';
 import { type Settings, settings } from '../../data/settings';
 import { deviceCalendar } from '../../device/local-calendar';
-import { cancelNotice, NOTIFIES_WHEN_CLOSED, noticePermission, scheduleNotice } from '../../device/notifications';
+import {
+  cancelNotice,
+  NOTIFIES_WHEN_CLOSED,
+  noticePermission,
+  scheduleNotice,
+} from '../../device/notifications';
 import { noticeStrings } from '../../strings/notices';
 import { translator } from '../../strings/translate';
 
@@ -36,13 +42,19 @@ export function ownHabit({ reminderOn, cutIntervalDays, lastCutAt }: Settings): 
 }
 
 /** Schedules, moves or cancels one person's reminder. Returns its due date if this device has taken care of it. */
-async function settle(id: string, habit: CutHabit, title: string, pushedFor: IsoDate | null): Promise<IsoDate | null> {
+async function settle(
+  id: string,
+  habit: CutHabit,
+  title: string,
+  accountRemindedFor: IsoDate | null,
+): Promise<IsoDate | null> {
   const nowMs = serverNow();
   const before = ledger.get()[id] ?? { planned: null, remindedFor: null };
   const dueOn = dueDate(habit, deviceCalendar);
   const came = before.planned && before.planned.atMs <= nowMs ? before.planned.dueOn : before.remindedFor;
-  const cameElsewhere = pushedFor !== null && pushedFor === dueOn && before.planned?.dueOn !== dueOn;
-  const remindedFor = cameElsewhere ? pushedFor : came;
+  // The server may settle a reminder a moment before this device's own comes, which must then still come.
+  const imminent = before.planned !== null && before.planned.atMs - nowMs < MINUTE_MS;
+  const remindedFor = dueOn !== null && accountRemindedFor === dueOn && !imminent ? dueOn : came;
   const allowed = habit.reminderOn && (await noticePermission()) === 'granted';
   const planned = allowed ? nextReminder(habit, remindedFor, nowMs, deviceCalendar) : null;
 
@@ -50,23 +62,27 @@ async function settle(id: string, habit: CutHabit, title: string, pushedFor: Iso
     const count = habit.cutIntervalDays + daysBetween(planned.dueOn, deviceCalendar.dateAt(planned.atMs));
     const body = translator(noticeStrings)('daysSinceCut', { count });
     await scheduleNotice({ id, atMs: planned.atMs, title, body, route: '/forecast' });
-  } else if (id in ledger.get() && !(allowed && dueOn !== null && remindedFor === dueOn)) await cancelNotice(id);
+  } else if (id in ledger.get() && !(allowed && dueOn !== null && remindedFor === dueOn))
+    await cancelNotice(id);
 
   const after: Entry = { planned, remindedFor };
-  if (JSON.stringify(after) !== JSON.stringify(before)) await ledger.update((all) => ({ ...all, [id]: after }));
+  if (JSON.stringify(after) !== JSON.stringify(before))
+    await ledger.update((all) => ({ ...all, [id]: after }));
   return planned || remindedFor === dueOn ? dueOn : null;
 }
 
-/** `pushedFor` is the last due date that the server has dealt with. Returns the due date that needs no push. */
-export function scheduleOwnReminder(pushedFor: IsoDate | null = null): Promise<IsoDate | null> {
+/** Returns the due date that needs no push from the server. */
+export function scheduleOwnReminder(): Promise<IsoDate | null> {
   return inTurn(async () => {
     const title = translator(noticeStrings)('timeForCut');
-    const dueOn = await settle(OWN_ID, ownHabit(settings.get()), title, pushedFor);
+    const dueOn = await settle(OWN_ID, ownHabit(settings.get()), title, settings.get().remindedFor);
     return NOTIFIES_WHEN_CLOSED ? dueOn : null;
   });
 }
 
-export function scheduleFamilyReminders(members: readonly (CutHabit & { id: string; name: string })[]): Promise<void> {
+export function scheduleFamilyReminders(
+  members: readonly (CutHabit & { id: string; name: string })[],
+): Promise<void> {
   return inTurn(async () => {
     const t = translator(noticeStrings);
     for (const member of members)

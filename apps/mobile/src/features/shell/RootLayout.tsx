@@ -10,6 +10,7 @@ import { useLanguage } from '../../strings/language';
 import { ConfirmHost } from '../../ui/confirm';
 import { useColors } from '../../ui/theme';
 import { useReducedMotion } from '../../ui/use-reduced-motion';
+import { Notices } from '../reminders/Notices';
 import { StartUp } from './StartUp';
 
 export function RootLayout(): ReactNode {
@@ -32,6 +33,7 @@ export function RootLayout(): ReactNode {
     <QueryClientProvider client={queryClient}>
       <View testID="app" style={{ flex: 1, backgroundColor: colors.ground }}>
         <StatusBar style="auto" />
+        <Notices />
         <Stack
           screenOptions={{
             headerShown: false,
