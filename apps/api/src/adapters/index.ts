@@ -1,18 +1,20 @@
 import type { Config, CoreDeps } from '../runtime/deps.ts';
 import type { Settings } from '../runtime/settings.ts';
+import { type AccountAdapters, accountAdapters } from './account-adapters.ts';
 import type { Geocoder } from './geocoder/geocoder.ts';
 import { nominatim } from './geocoder/nominatim.ts';
 import { createMedia } from './media/create.ts';
 import type { Media } from './media/media.ts';
 
 /** The outside services. One that is not configured is null. */
-export type Adapters = {
+export type Adapters = AccountAdapters & {
   media: Media;
   geocoder: Geocoder | null;
 };
 
 export async function createAdapters(core: CoreDeps, config: Config, settings: Settings): Promise<Adapters> {
   return {
+    ...accountAdapters(core, config, settings),
     media: createMedia(settings, config.dataDir),
     geocoder: settings.NOMINATIM_URL
       ? nominatim({

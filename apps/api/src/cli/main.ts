@@ -52,6 +52,14 @@ program
   .option('--dry-run', 'only report what would change')
   .action(async (kind: 'stores' | 'waits', file: string, options: ImportCommandOptions) =>
     (await import('./import.ts')).importFile(kind, file, options),
+
+  .command('admin')
+  .description("the chain's admins")
+  .command('add <email>')
+  .description('let this address sign in to the console as an admin')
+  .addOption(dataOption())
+  .action(async (email: string, options: DataOptions) =>
+    (await import('./admin.ts')).addAdmin(email, options),
   );
 
 function explain(error: unknown): string {

@@ -5,6 +5,11 @@ import { forecastFeature } from './forecast/index.ts';
 import { importsFeature } from './imports/index.ts';
 import { satisfactionFeature } from './satisfaction/index.ts';
 import { serviceFeature, serviceFeature } from './service/index.ts';
+import { accountsFeature } from './accounts/index.ts';
+import { operatorsFeature } from './operators/index.ts';
+import { pushFeature } from './push/index.ts';
+import { remindersFeature } from './reminders/index.ts';
+import { serviceFeature } from './service/index.ts';
 import { stationsFeature } from './stations/index.ts';
 import { storesFeature } from './stores/index.ts';
 import { waitsFeature } from './waits/index.ts';
@@ -21,4 +26,8 @@ export const features: readonly Feature[] = [
   waitsFeature,
   forecastFeature,
   importsFeature,
+  accountsFeature(() => features),
+  operatorsFeature,
+  remindersFeature,
+  pushFeature,
 ];

@@ -52,6 +52,15 @@ const SettingsSchema = v.object({
       v.regex(/^[a-z]{2}(,[a-z]{2})*$/i, 'must be country codes separated by commas, such as jp'),
     ),
   ),
+  FUSIONAUTH_URL: v.optional(address('https', 'http')),
+  FUSIONAUTH_API_KEY: v.optional(v.string()),
+  FUSIONAUTH_APPLICATION_ID: v.optional(v.pipe(v.string(), v.uuid('must be a UUID'), v.toLowerCase())),
+  FUSIONAUTH_ISSUER: v.optional(v.string()),
+  FUSIONAUTH_TENANT_ID: v.optional(v.pipe(v.string(), v.uuid('must be a UUID'))),
+  SMTP_URL: v.optional(address('smtps', 'smtp')),
+  MAIL_FROM: v.optional(v.pipe(v.string(), v.includes('@', 'must be an email address'))),
+  COURIER_API_KEY: v.optional(v.string()),
+  COURIER_BASE_URL: v.optional(address('https', 'http')),
   MAP_STYLE_URL: v.optional(address('https', 'http')),
   MAP_ORIGINS: v.optional(
     list(
@@ -73,13 +82,21 @@ const SettingsSchema = v.object({
 
 export type Settings = v.InferOutput<typeof SettingsSchema>;
 
+/** Settings that are of no use without others. */
+const COMPANIONS: Partial<Record<keyof Settings, (keyof Settings)[]>> = {
+  FUSIONAUTH_URL: ['FUSIONAUTH_API_KEY', 'FUSIONAUTH_APPLICATION_ID', 'FUSIONAUTH_ISSUER'],
+};
+
 /** An empty variable counts as unset. The error names every wrong setting, not just the first. */
 export function readSettings(env: NodeJS.ProcessEnv): Settings {
   const result = v.safeParse(
     SettingsSchema,
     Object.fromEntries(Object.entries(env).filter(([, value]) => value)),
   );
-  if (result.success) return result.output;
-  const lines = result.issues.map((issue) => `  ${v.getDotPath(issue)} ${issue.message}`);
+  const lines = (result.issues ?? []).map((issue) => `  ${v.getDotPath(issue)} ${issue.message}`);
+  for (const [name, companions] of Object.entries(COMPANIONS))
+    for (const companion of companions)
+      if (env[name] && !env[companion]) lines.push(`  ${companion} must be set, because ${name} is`);
+  if (result.success && lines.length === 0) return result.output;
   throw new UserError(`These settings need fixing:\n${lines.join('\n')}`);
 }

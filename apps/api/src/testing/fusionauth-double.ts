@@ -48,7 +48,9 @@ export async function startFusionAuthDouble(now: () => number): Promise<FusionAu
   function sign(claims: JWTPayload): Promise<string> {
     const iat = Math.floor(now() / 1000);
     const usual = { iss: issuer, aud: applicationId, applicationId, iat, exp: iat + 3600, jti: randomUUID() };
-    return new SignJWT({ ...usual, ...claims }).setProtectedHeader({ alg: 'RS256', kid: 'k1' }).sign(privateKey);
+    return new SignJWT({ ...usual, ...claims })
+      .setProtectedHeader({ alg: 'RS256', kid: 'k1' })
+      .sign(privateKey);
   }
 
   async function signIn(user: User): Promise<DoubleReply> {
@@ -73,7 +75,8 @@ export async function startFusionAuthDouble(now: () => number): Promise<FusionAu
       case 'POST /api/passwordless/login': {
         const [userId = '', start] = startOf(body.code) ?? [];
         const user = users.get(userId);
-        if (!user || !start || start.oneTimeCode !== body.oneTimeCode || start.expiresAtMs < now()) return [404];
+        if (!user || !start || start.oneTimeCode !== body.oneTimeCode || start.expiresAtMs < now())
+          return [404];
         pending.delete(userId);
         return signIn(user);
       }
@@ -94,7 +97,12 @@ export async function startFusionAuthDouble(now: () => number): Promise<FusionAu
       }
       case 'POST /api/user/registration': {
         if (byEmail(body.user.email)) return fieldError('user.email', 'duplicate');
-        const user = { id: randomUUID(), email: body.user.email, active: true, registrations: [body.registration] };
+        const user = {
+          id: randomUUID(),
+          email: body.user.email,
+          active: true,
+          registrations: [body.registration],
+        };
         users.set(user.id, user);
         return signIn(user);
       }

@@ -30,7 +30,10 @@ const FoundUser = v.object({
 });
 const Started = v.object({ code: v.string(), oneTimeCode: v.string() });
 const Issued = v.object({ token: v.string(), refreshToken: v.string() });
-const Errors = v.union([v.object({ fieldErrors: v.object({}) }), v.object({ generalErrors: v.array(v.any()) })]);
+const Errors = v.union([
+  v.object({ fieldErrors: v.object({}) }),
+  v.object({ generalErrors: v.array(v.any()) }),
+]);
 
 interface Answer {
   call: string;
@@ -173,7 +176,9 @@ export function fusionAuthIdentity(settings: FusionAuthSettings, now: () => numb
       if (answer.status !== 404) read(answer, FoundUser);
       await remoteKeys.reload();
       if (!remoteKeys.jwks()?.keys.some((key) => key.kty === 'RSA'))
-        throw new Error('FusionAuth publishes no RSA key: create an RS256 key and assign it to the application');
+        throw new Error(
+          'FusionAuth publishes no RSA key: create an RS256 key and assign it to the application',
+        );
     },
   };
 }

@@ -1,0 +1,69 @@
+import { Refusal } from '@salon/contract/errors';
+import type { Me, MeChanges } from '@salon/contract/me';
+import { isTimeZone } from '@salon/domain/calendar';
+import { DAY_MS } from '@salon/domain/duration';
+import { and, eq, ne } from 'drizzle-orm';
+import { iso } from '../../db/columns.ts';
+import type { Db } from '../../db/database.ts';
+import { lockUntilCommit } from '../../db/raw.ts';
+import type { Deps } from '../../runtime/deps.ts';
+import { planReminder } from '../reminders/plan-reminder.ts';
+import { notSignedIn } from './authenticate.ts';
+import { type User, users } from './schema.ts';
+
+const EARLIEST_CUT_MS = Date.UTC(2000, 0);
+
+function toMe(user: User): Me {
+  const { respondentKey, reminderDueOn, lastCutAt, remindAt, ...shown } = user;
+  return {
+    ...shown,
+    lastCutAt: lastCutAt === null ? null : iso(lastCutAt),
+    remindAt: remindAt === null ? null : iso(remindAt),
+  };
+}
+
+function invalid(field: string, cause: string): Refusal {
+  return new Refusal('invalid_request', `${field}: ${cause}`, { field });
+}
+
+export async function readProfile(db: Db, userId: string): Promise<Me> {
+  const [user] = await db.select().from(users).where(eq(users.id, userId));
+  if (!user) throw notSignedIn();
+  return toMe(user);
+}
+
+export async function changeProfile(deps: Deps, userId: string, changes: MeChanges): Promise<Me> {
+  const { lastCutAt, ...plain } = changes;
+  const edits: Partial<User> = plain;
+  if (lastCutAt !== undefined) edits.lastCutAt = lastCutAt === null ? null : Date.parse(lastCutAt);
+  if (typeof edits.lastCutAt === 'number' && edits.lastCutAt < EARLIEST_CUT_MS)
+    throw invalid('lastCutAt', 'It is before the year 2000');
+  // A day's grace lets an app send any time of today.
+  if (edits.lastCutAt && edits.lastCutAt > deps.clock.now() + DAY_MS)
+    throw invalid('lastCutAt', 'It is in the future');
+  if (typeof edits.timeZone === 'string' && !isTimeZone(edits.timeZone))
+    throw invalid('timeZone', 'A zone is written like Asia/Tokyo');
+
+  return deps.database.transaction(async (tx) => {
+    if (edits.pushToken) {
+      // A phone gets one account's pushes, also when the last one never managed to sign out.
+      await lockUntilCommit(tx, `push token ${edits.pushToken}`);
+      await tx
+        .update(users)
+        .set({ pushToken: null, reminderScheduledFor: null })
+        .where(and(eq(users.pushToken, edits.pushToken), ne(users.id, userId)));
+    }
+    const [before] = await tx.select().from(users).where(eq(users.id, userId)).for('no key update');
+    if (!before) throw notSignedIn();
+    const after = { ...before, ...edits };
+    if ((after.stationLat === null) !== (after.stationLon === null))
+      throw invalid('stationLat', 'A station needs both stationLat and stationLon');
+
+    const plan = planReminder(deps, after, after.timeZone !== before.timeZone);
+    await tx
+      .update(users)
+      .set({ ...edits, ...plan })
+      .where(eq(users.id, userId));
+    return toMe({ ...after, ...plan });
+  });
+}

@@ -1,0 +1,29 @@
+import type { Language } from '@salon/domain/profile';
+import type { Mail } from '../../adapters/mail/mail.ts';
+import type { Deps } from '../../runtime/deps.ts';
+
+const INVITATION: Record<Language, (consoleUrl: string) => Omit<Mail, 'to'>> = {
+  en: (consoleUrl) => ({
+    subject: 'You have been invited to the operator console',
+    text: `You can now use the operator console. Sign in with this address at\n${consoleUrl}`,
+  }),
+  ja: (consoleUrl) => ({
+    subject: '管理コンソールへのご招待',
+    text: `管理コンソールをご利用いただけるようになりました。このメールアドレスでログインしてください。\n${consoleUrl}`,
+  }),
+};
+
+/** The mail carries no secret, so an admin can pass the link on by hand when it could not be sent. */
+export async function mailInvitation(
+  { adapters, config, log }: Deps,
+  to: string,
+  language: Language,
+): Promise<boolean> {
+  try {
+    await adapters.mailer?.send({ to, ...INVITATION[language](`${config.publicUrl}/console/`) });
+    return adapters.mailer !== null;
+  } catch (err) {
+    log.warn({ err }, 'invitation not mailed');
+    return false;
+  }
+}
