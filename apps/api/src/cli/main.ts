@@ -52,7 +52,9 @@ program
   .option('--dry-run', 'only report what would change')
   .action(async (kind: 'stores' | 'waits', file: string, options: ImportCommandOptions) =>
     (await import('./import.ts')).importFile(kind, file, options),
+  );
 
+program
   .command('admin')
   .description("the chain's admins")
   .command('add <email>')
