@@ -1,0 +1,88 @@
+import { deleteMe, exportMe } from '@salon/contract/me';
+import { useMutation } from '@tanstack/react-query';
+import Download from 'lucide-react-native/icons/download';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Trash from 'lucide-react-native/icons/trash';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { api } from '../../data/api';
+import { offerFile } from '../../device/files';
+import { errorText } from '../../strings/errors';
+import { meStrings } from '../../strings/me';
+import { useStrings } from '../../strings/translate';
+import { confirm } from '../../ui/confirm';
+import { Section } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
+import { Row } from '../../ui/Row';
+import { Rows } from '../../ui/Slip';
+import { useColors } from '../../ui/theme';
+import { SignInGate } from '../account/SignInGate';
+import { signOut, useSession } from '../account/session';
+
+async function download(): Promise<void> {
+  const data = await api(exportMe);
+  await offerFile('salon-my-data.json', 'application/json', JSON.stringify(data, null, 2));
+}
+
+async function deleteAccount(): Promise<void> {
+  await api(deleteMe);
+  await signOut();
+}
+
+export function AccountSection(): ReactNode {
+  const t = useStrings(meStrings);
+  const colors = useColors();
+  const { user } = useSession();
+  const {
+    mutate,
+    variables: running,
+    isPending,
+    isSuccess,
+    error,
+  } = useMutation({
+    mutationFn: (action: () => Promise<void>) => action(),
+  });
+  const spinnerFor = (action: () => Promise<void>): ReactNode =>
+    isPending && running === action && <ActivityIndicator aria-hidden color={colors.inkSoft} />;
+
+  async function askToSignOut(): Promise<void> {
+    const question = { title: t('signOutTitle'), message: t('signOutMessage'), confirmLabel: t('signOut') };
+    if (await confirm(question)) mutate(signOut);
+  }
+
+  async function askToDelete(): Promise<void> {
+    const question = {
+      title: t('deleteTitle'),
+      message: t('deleteMessage'),
+      confirmLabel: t('deleteAccount'),
+    };
+    if (await confirm({ ...question, destructive: true })) mutate(deleteAccount);
+  }
+
+  return (
+    <Section title={t('account')}>
+      {error && <Notice tone="danger" text={errorText(error)} />}
+      {isSuccess && running === deleteAccount && !user && <Notice tone="good" text={t('deleted')} />}
+      <SignInGate reason={t('signInReason')}>
+        <Rows>
+          <Row icon={UserRound} title={t('signedInAs')} detail={user?.email} />
+          <Row
+            icon={Download}
+            title={t('download')}
+            trailing={spinnerFor(download)}
+            onPress={() => isPending || mutate(download)}
+          />
+          <Row icon={LogOut} title={t('signOut')} trailing={false} onPress={askToSignOut} />
+          <Row
+            icon={Trash}
+            color="danger"
+            title={t('deleteAccount')}
+            trailing={spinnerFor(deleteAccount)}
+            onPress={askToDelete}
+          />
+        </Rows>
+      </SignInGate>
+    </Section>
+  );
+}

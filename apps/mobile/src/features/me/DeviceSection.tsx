@@ -1,0 +1,45 @@
+import type { Language } from '@salon/domain/profile';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import SquarePlus from 'lucide-react-native/icons/square-plus';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { type Settings, useSettings } from '../../data/settings';
+import { useInstallOffer } from '../../device/install';
+import { meStrings } from '../../strings/me';
+import { useStrings } from '../../strings/translate';
+import { Section } from '../../ui/layout';
+import type { Option } from '../../ui/OptionSheet';
+import { Row } from '../../ui/Row';
+import { Select } from '../../ui/Select';
+import { Rows } from '../../ui/Slip';
+import { SPACE } from '../../ui/theme';
+
+/** Each in its own words, so that it can be found from the other. */
+const LANGUAGE_OPTIONS: Option<Language>[] = [
+  { value: 'en', label: 'English' },
+  { value: 'ja', label: '日本語' },
+];
+
+export function DeviceSection({ onChange }: { onChange: (changes: Partial<Settings>) => void }): ReactNode {
+  const t = useStrings(meStrings);
+  const { language } = useSettings();
+  const { install } = useInstallOffer();
+  return (
+    <Section title={t('device')}>
+      <Rows>
+        <Row icon={Users} title={t('family')} detail={t('familyDetail')} href="/family" />
+        <Row icon={ArrowLeftRight} title={t('transfer')} detail={t('transferDetail')} href="/transfer" />
+        {install && (
+          <Row icon={SquarePlus} title={t('install')} detail={t('installDetail')} onPress={install} />
+        )}
+        <Select
+          label={t('language')}
+          value={language}
+          options={[{ value: null, label: t('deviceLanguage') }, ...LANGUAGE_OPTIONS]}
+          onChange={(chosen) => onChange({ language: chosen })}
+          style={{ padding: SPACE.l }}
+        />
+      </Rows>
+    </Section>
+  );
+}

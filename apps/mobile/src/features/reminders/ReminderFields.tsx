@@ -1,0 +1,104 @@
+import type { IsoDate } from '@salon/domain/calendar';
+import { addDays, daysBetween } from '@salon/domain/dates';
+import { MINUTE_MS } from '@salon/domain/duration';
+import { CUT_INTERVAL_DAYS, type CutHabit } from '@salon/domain/reminder';
+import { type ReactNode, useMemo } from 'react';
+import { serverNow, useNow } from '../../data/clock';
+import { deviceCalendar } from '../../device/local-calendar';
+import { NOTIFIES_WHEN_CLOSED } from '../../device/notifications';
+import { commonStrings } from '../../strings/common';
+import { useFormats } from '../../strings/format';
+import { reminderStrings } from '../../strings/reminder';
+import { useStrings } from '../../strings/translate';
+import { Link } from '../../ui/Link';
+import { Column } from '../../ui/layout';
+import type { Option } from '../../ui/OptionSheet';
+import { Select } from '../../ui/Select';
+import { SettingsLink } from '../../ui/SettingsLink';
+import { Toggle } from '../../ui/Toggle';
+import { requestNoticePermission, useNoticePermission } from './permission';
+
+const DAYS_OFFERED = 180;
+const NOON = 12 * 60;
+const { min, max } = CUT_INTERVAL_DAYS;
+
+interface Props {
+  habit: CutHabit;
+  onChange: (changes: Partial<CutHabit>) => void;
+}
+
+function LastCutSelect({ habit, onChange }: Props): ReactNode {
+  const t = useStrings(reminderStrings);
+  const common = useStrings(commonStrings);
+  const formats = useFormats();
+  const today = deviceCalendar.dateAt(useNow(MINUTE_MS));
+  const chosen = habit.lastCutAtMs === null ? null : deviceCalendar.dateAt(habit.lastCutAtMs);
+
+  const options = useMemo((): Option<IsoDate | null>[] => {
+    const dates = Array.from({ length: DAYS_OFFERED + 1 }, (_, daysAgo) => addDays(today, -daysAgo));
+    if (chosen && !dates.includes(chosen)) dates.push(chosen);
+    const labelled = dates.map((date) => ({
+      value: date,
+      label:
+        date >= today ? t('today') : t('dayAgo', { day: formats.day(date), count: daysBetween(date, today) }),
+    }));
+    return [{ value: null, label: common('notSet') }, ...labelled];
+  }, [today, chosen, t, common, formats]);
+
+  function choose(date: IsoDate | null): void {
+    onChange({
+      lastCutAtMs: date === null ? null : Math.min(deviceCalendar.instantAt(date, NOON), serverNow()),
+    });
+  }
+
+  return <Select label={t('lastCut')} value={chosen} options={options} onChange={choose} />;
+}
+
+function ReminderToggle({ habit, onChange }: Props): ReactNode {
+  const t = useStrings(reminderStrings);
+  const permission = useNoticePermission();
+  const ask = (): void => void requestNoticePermission().catch(console.warn);
+  const needsPermission = permission === 'denied' || (permission === 'undetermined' && habit.reminderOn);
+  const idle = habit.reminderOn && habit.lastCutAtMs === null;
+  const usual = NOTIFIES_WHEN_CLOSED ? 'atTen' : 'inApp';
+  return (
+    <Column gap="none">
+      <Toggle
+        label={t('toggle')}
+        detail={t(needsPermission ? 'needsPermission' : idle ? 'needsLastCut' : usual)}
+        value={habit.reminderOn}
+        onChange={(reminderOn) => {
+          onChange({ reminderOn });
+          if (reminderOn) ask();
+        }}
+      />
+      {needsPermission &&
+        (permission === 'denied' ? <SettingsLink /> : <Link label={t('allow')} onPress={ask} />)}
+    </Column>
+  );
+}
+
+/** One person's last cut, cut interval and reminder. */
+export function ReminderFields(props: Props): ReactNode {
+  const t = useStrings(reminderStrings);
+  const intervals = useMemo(
+    () =>
+      Array.from({ length: max - min + 1 }, (_, at) => ({
+        value: min + at,
+        label: t('days', { count: min + at }),
+      })),
+    [t],
+  );
+  return (
+    <Column>
+      <LastCutSelect {...props} />
+      <Select
+        label={t('interval')}
+        value={props.habit.cutIntervalDays}
+        options={intervals}
+        onChange={(cutIntervalDays) => props.onChange({ cutIntervalDays })}
+      />
+      <ReminderToggle {...props} />
+    </Column>
+  );
+}
