@@ -38,11 +38,61 @@ CREATE TABLE "demo_seeds" (
 	"part" text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "challenges" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"language" text NOT NULL,
+	"secret" text,
+	"guesses" smallint DEFAULT 0 NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "erasures" (
+	"service" text NOT NULL,
+	"subject" text NOT NULL,
+	CONSTRAINT "erasures_service_subject_pk" PRIMARY KEY("service","subject")
+);
+--> statement-breakpoint
+CREATE TABLE "identity_accounts" (
+	"id" text PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	CONSTRAINT "identity_accounts_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "identity_keys" (
+	"kid" text PRIMARY KEY NOT NULL,
+	"private_jwk" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "identity_sessions" (
+	"refresh_token_hash" text PRIMARY KEY NOT NULL,
+	"account_id" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"auth_id" text NOT NULL,
 	"email" text NOT NULL,
-	CONSTRAINT "users_authId_unique" UNIQUE("auth_id"),
+	"respondent_key" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"nickname" text,
+	"gender" text DEFAULT 'unstated' NOT NULL,
+	"age_band" text,
+	"preferred_style" text,
+	"station_name" text,
+	"station_lat" double precision,
+	"station_lon" double precision,
+	"language" text DEFAULT 'en' NOT NULL,
+	"time_zone" text,
+	"push_token" text,
+	"cut_interval_days" smallint DEFAULT 30 NOT NULL,
+	"reminder_on" boolean DEFAULT false NOT NULL,
+	"last_cut_at" timestamp with time zone,
+	"reminder_due_on" date,
+	"remind_at" timestamp with time zone,
+	"reminder_scheduled_for" date,
+	"reminded_for" date,
+	CONSTRAINT "users_auth_id_unique" UNIQUE("auth_id"),
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
@@ -111,6 +161,41 @@ CREATE TABLE "vouchers" (
 	"month" text NOT NULL,
 	"prize" text NOT NULL,
 	"redeemed_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "operator_stores" (
+	"operator_id" uuid NOT NULL,
+	"store_id" uuid NOT NULL,
+	CONSTRAINT "operator_stores_operator_id_store_id_pk" PRIMARY KEY("operator_id","store_id")
+);
+--> statement-breakpoint
+CREATE TABLE "operators" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"role" text NOT NULL,
+	"invited_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "operators_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "push_broadcasts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"audience" text NOT NULL,
+	"subject" text NOT NULL,
+	"wording" jsonb NOT NULL,
+	"route" text,
+	"send_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_outbox" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"wording" jsonb NOT NULL,
+	"route" text,
+	"urgent" boolean DEFAULT false NOT NULL,
+	"send_at" timestamp with time zone NOT NULL,
+	"expires_at" timestamp with time zone,
+	"attempts" smallint DEFAULT 0 NOT NULL,
+	"failures" smallint DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "devices" (
@@ -268,9 +353,13 @@ CREATE TABLE "wait_samples" (
 );
 --> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "identity_sessions" ADD CONSTRAINT "identity_sessions_account_id_identity_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."identity_accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cut_model_copies" ADD CONSTRAINT "cut_model_copies_model_id_cut_models_id_fk" FOREIGN KEY ("model_id") REFERENCES "public"."cut_models"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "draw_entries" ADD CONSTRAINT "draw_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "operator_stores" ADD CONSTRAINT "operator_stores_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "operator_stores" ADD CONSTRAINT "operator_stores_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_outbox" ADD CONSTRAINT "push_outbox_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "line_tickets" ADD CONSTRAINT "line_tickets_store_id_lines_store_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."lines"("store_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "line_tickets" ADD CONSTRAINT "line_tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -285,9 +374,15 @@ ALTER TABLE "tickets" ADD CONSTRAINT "tickets_store_id_stores_id_fk" FOREIGN KEY
 ALTER TABLE "live_waits" ADD CONSTRAINT "live_waits_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "idempotency_keys_user_id_index" ON "idempotency_keys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "demo_inbox_recipient_index" ON "demo_inbox" USING btree ("recipient");--> statement-breakpoint
+CREATE INDEX "challenges_email_index" ON "challenges" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "identity_sessions_account_id_index" ON "identity_sessions" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "users_remind_at_index" ON "users" USING btree ("remind_at") WHERE "users"."remind_at" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "users_push_token_index" ON "users" USING btree ("push_token") WHERE "users"."push_token" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "draw_entries_user_id_month_index" ON "draw_entries" USING btree ("user_id","month");--> statement-breakpoint
 CREATE UNIQUE INDEX "vouchers_user_id_month_index" ON "vouchers" USING btree ("user_id","month");--> statement-breakpoint
 CREATE INDEX "vouchers_month_index" ON "vouchers" USING btree ("month");--> statement-breakpoint
+CREATE INDEX "push_outbox_urgent_send_at_index" ON "push_outbox" USING btree ("urgent","send_at");--> statement-breakpoint
+CREATE INDEX "push_outbox_user_id_index" ON "push_outbox" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "devices_store_id_kind_index" ON "devices" USING btree ("store_id","kind");--> statement-breakpoint
 CREATE INDEX "line_tickets_user_id_issued_at_index" ON "line_tickets" USING btree ("user_id","issued_at") WHERE user_id is not null;--> statement-breakpoint
 CREATE INDEX "answers_store_id_day_index" ON "answers" USING btree ("store_id","day");--> statement-breakpoint
