@@ -23,7 +23,8 @@ export const OPERATOR_PAGES: OperatorPage[] = [
   { path: 'devices/:code', load: () => import('./features/devices/StoreDevicesPage.tsx') },
   { path: 'promises', menu: ['promises', icons.Target], load: () => import('./features/promises/PromisesPage.tsx') },
 
-  // draws
+  { path: 'draws', menu: ['draws', icons.Gift], adminOnly: true, load: () => import('./features/draws/DrawsPage.tsx') },
+  { path: 'vouchers', menu: ['vouchers', icons.TicketCheck], load: () => import('./features/vouchers/VouchersPage.tsx') },
 
   { path: 'operators', menu: ['operators', icons.Users], adminOnly: true, load: () => import('./features/operators/OperatorsPage.tsx') },
 ];

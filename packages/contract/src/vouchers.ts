@@ -23,13 +23,3 @@ export const redeemVoucher = endpoint({
   params: VoucherParams,
   reply: Redemption,
 });
-
-export const redeemVoucherAtCounter = endpoint({
-  method: 'POST',
-  path: '/counter/vouchers/:code/redeem',
-  summary: 'Redeem a voucher at a counter, once',
-  access: ['counter'],
-  idempotent: true,
-  params: VoucherParams,
-  reply: Redemption,
-});

@@ -1,17 +1,19 @@
 import type { Feature } from '../runtime/feature.ts';
+import { accountsFeature } from './accounts/index.ts';
 import { auditFeature } from './audit/index.ts';
 import { cutModelsFeature } from './cut-models/index.ts';
+import { drawsFeature } from './draws/index.ts';
 import { forecastFeature } from './forecast/index.ts';
 import { importsFeature } from './imports/index.ts';
-import { satisfactionFeature } from './satisfaction/index.ts';
-import { serviceFeature, serviceFeature } from './service/index.ts';
-import { accountsFeature } from './accounts/index.ts';
 import { operatorsFeature } from './operators/index.ts';
 import { pushFeature } from './push/index.ts';
 import { remindersFeature } from './reminders/index.ts';
-import { serviceFeature } from './service/index.ts';
+import { satisfactionFeature } from './satisfaction/index.ts';
+import { serviceFeature, serviceFeature, serviceFeature } from './service/index.ts';
 import { stationsFeature } from './stations/index.ts';
 import { storesFeature } from './stores/index.ts';
+import { surveysFeature } from './surveys/index.ts';
+import { ticketsFeature } from './tickets/index.ts';
 import { waitsFeature } from './waits/index.ts';
 
 /** When the demo's clock skips, jobs run in this order. */
@@ -28,6 +30,9 @@ export const features: readonly Feature[] = [
   importsFeature,
   accountsFeature(() => features),
   operatorsFeature,
+  ticketsFeature,
+  surveysFeature,
+  drawsFeature,
   remindersFeature,
   pushFeature,
 ];

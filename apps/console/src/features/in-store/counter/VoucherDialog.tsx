@@ -1,6 +1,6 @@
 import type { Call } from '@salon/contract/client';
 import { isTemporary } from '@salon/contract/errors';
-import { redeemVoucherAtCounter } from '@salon/contract/vouchers';
+import { redeemVoucher } from '@salon/contract/vouchers';
 import { type ReactNode, useRef, useState } from 'react';
 import { commonStrings } from '../../../strings/common.ts';
 import { counterStrings } from '../../../strings/in-store.ts';
@@ -22,7 +22,7 @@ export function VoucherDialog({ api, onClose }: { api: Call; onClose: () => void
   async function redeem(): Promise<void> {
     setResult({ busy: true });
     try {
-      setResult(await api(redeemVoucherAtCounter, { params: { code }, idempotencyKey: requestKey.current }));
+      setResult(await api(redeemVoucher, { params: { code }, idempotencyKey: requestKey.current }));
       setCode('');
     } catch (error) {
       setResult({ error });

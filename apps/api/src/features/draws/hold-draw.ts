@@ -1,0 +1,39 @@
+import { randomBytes } from 'node:crypto';
+import { Refusal } from '@salon/contract/errors';
+import type { IsoMonth } from '@salon/domain/calendar';
+import { VOUCHER_CODE_LENGTH } from '@salon/domain/voucher';
+import { eq, sql } from 'drizzle-orm';
+import type { Db } from '../../db/database.ts';
+import { countEntries, freezeEntries } from './entries.ts';
+import { winnersOf } from './ranking.ts';
+import { draws } from './schema.ts';
+import { termsFor } from './terms.ts';
+
+export type Draw = typeof draws.$inferSelect;
+
+/** `gen_random_uuid` is cryptographically random, and hashing it spreads that over every digit. */
+export const NEW_VOUCHER_CODE = sql`upper(left(encode(sha256(uuid_send(gen_random_uuid())), 'hex'), ${VOUCHER_CODE_LENGTH}))`;
+
+/** Draws a month unless it is drawn already. It writes one row for the draw and two for each winner. */
+export async function holdDraw(
+  tx: Db,
+  month: IsoMonth,
+  drawnAt: number,
+): Promise<{ draw: Draw; isNew: boolean }> {
+  await freezeEntries(tx, month);
+  const [earlier] = await tx.select().from(draws).where(eq(draws.month, month));
+  if (earlier) return { draw: earlier, isNew: false };
+
+  const { termsFrom, details, prizes } = await termsFor(tx, month);
+  if (!termsFrom || prizes.length === 0) throw new Refusal('no_prizes', "Set this month's prizes first");
+  const seed = randomBytes(32).toString('hex');
+  const draw = { month, drawnAt, seed, termsFrom, details, prizes, ...(await countEntries(tx, month)) };
+  await tx.insert(draws).values(draw);
+  await tx.execute(sql`
+    with winners as (${winnersOf(month, seed, prizes)}), kept as (
+      insert into draw_winners (month, place, entry_key, prize) select ${month}, place, entry_key, prize from winners
+    )
+    insert into vouchers (code, user_id, month, prize)
+    select ${NEW_VOUCHER_CODE}, user_id, ${month}, prize from winners where user_id is not null`);
+  return { draw, isNew: true };
+}

@@ -1,0 +1,52 @@
+import * as contract from '@salon/contract/draws';
+import { getStamps } from '@salon/contract/stamps';
+import * as vouchers from '@salon/contract/vouchers';
+import { localMonth } from '@salon/domain/calendar';
+import { monthEndsAtMs, winnerCount } from '@salon/domain/draw';
+import { iso } from '../../db/columns.ts';
+import { publicRead, route } from '../../http/route.ts';
+import type { Feature } from '../../runtime/feature.ts';
+import { withdrawEntries } from './entries.ts';
+import { listDraws } from './list-draws.ts';
+import { recomputeDraw } from './recompute-draw.ts';
+import { redeemVoucher } from './redeem-voucher.ts';
+import { runDraw, runDueDraws } from './run-draw.ts';
+import { stampMonthsOf } from './stamp-sheet.ts';
+import { DRAW_TERMS_CHANGED, setTerms, termsFor } from './terms.ts';
+
+export const drawsFeature: Feature = {
+  routes: [
+    publicRead(contract.getCurrentDraw, {
+      dependsOn: () => [DRAW_TERMS_CHANGED],
+      validUntilMs: ({ month }, { deps }) => monthEndsAtMs(month, deps.config.timeZone),
+      sharedMaxAgeSeconds: 60,
+      async read({ deps: { db, clock, config } }) {
+        const month = localMonth(clock.now(), config.timeZone);
+        const { details, prizes } = await termsFor(db, month);
+        return { month, details, prizes };
+      },
+    }),
+    route(getStamps, async ({ deps: { db, clock, config }, actor }) => ({
+      currentMonth: localMonth(clock.now(), config.timeZone),
+      months: await stampMonthsOf(db, actor.userId, clock.now()),
+    })),
+    route(contract.listDraws, async ({ deps }) => ({ draws: await listDraws(deps) })),
+    route(contract.setDrawTerms, async ({ deps, actor, params: { month }, body }) => {
+      await setTerms(deps, actor, month, body);
+      return { month, ...body };
+    }),
+    route(contract.runDraw, async ({ deps, actor, params: { month } }) => {
+      const draw = await runDraw(deps, month, actor);
+      return { month, drawnAt: iso(draw.drawnAt), entries: draw.entries, winners: winnerCount(draw) };
+    }),
+    route(contract.recomputeDraw, ({ deps, params }) => recomputeDraw(deps.db, params.month)),
+    route(vouchers.redeemVoucher, ({ deps, actor, params, idempotencyKey }) =>
+      redeemVoucher(deps, actor, params.code, idempotencyKey),
+    ),
+  ],
+  jobs: [{ name: 'draws', cron: '5 0 * * *', run: runDueDraws }],
+  personalData: {
+    export: async (db, userId, nowMs) => ({ stamps: await stampMonthsOf(db, userId, nowMs) }),
+    erase: withdrawEntries,
+  },
+};

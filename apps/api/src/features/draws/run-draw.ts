@@ -1,0 +1,50 @@
+import { isRefusal, Refusal } from '@salon/contract/errors';
+import { type IsoMonth, localMonth } from '@salon/domain/calendar';
+import { announcementAtMs } from '@salon/domain/draw';
+import type { Deps } from '../../runtime/deps.ts';
+import { type AuditActor, audit } from '../audit/audit.ts';
+import { enqueueBroadcast, type Wording } from '../push/outbox.ts';
+import { undrawnMonths } from './entries.ts';
+import { type Draw, holdDraw } from './hold-draw.ts';
+
+/** The same for winners and losers. */
+function announcement(month: IsoMonth): Wording {
+  const name = (locale: string): string =>
+    new Date(`${month}-01`).toLocaleDateString(locale, { month: 'long', timeZone: 'UTC' });
+  return {
+    en: { title: `The ${name('en')} draw has been held`, body: 'Your next stamp opens your result.' },
+    ja: { title: `${name('ja')}の抽選を行いました`, body: '次のスタンプで結果が開きます。' },
+  };
+}
+
+/** What both "Run draw" and the job do. */
+export async function runDraw(deps: Deps, month: IsoMonth, actor: AuditActor): Promise<Draw> {
+  const nowMs = deps.clock.now();
+  const { timeZone } = deps.config;
+  if (month >= localMonth(nowMs, timeZone)) throw new Refusal('month_not_over', 'This month is not over yet');
+  return deps.database.transaction(async (tx) => {
+    const { draw, isNew } = await holdDraw(tx, month, nowMs);
+    if (!isNew) return draw;
+    await enqueueBroadcast(tx, {
+      audience: 'draw-entrants',
+      subject: month,
+      wording: announcement(month),
+      route: '/stamps',
+      sendAt: announcementAtMs(nowMs, timeZone),
+    });
+    await audit(tx, { actor, action: 'draw.run', subject: month, details: { entries: draw.entries }, nowMs });
+    return draw;
+  });
+}
+
+/** Every finished month with entries, so that one missed while the server was down is made up. */
+export async function runDueDraws(deps: Deps): Promise<void> {
+  const current = localMonth(deps.clock.now(), deps.config.timeZone);
+  for (const month of await undrawnMonths(deps.db)) {
+    if (month >= current) return;
+    await runDraw(deps, month, 'scheduled job').catch((error: unknown) => {
+      if (!isRefusal(error, 'no_prizes')) throw error;
+      deps.log.warn({ month }, 'a finished month has entries and no prizes, so it was not drawn');
+    });
+  }
+}
