@@ -58,9 +58,9 @@ export function joiningWaits(line: Line, people: number, nowMs: number): WaitEst
 }
 
 /** Adds a party to the end of the line. `details` holds what the caller keeps with each of its tickets. */
-export function join<D extends object, L extends Line<PromisedTicket & D>>(
+export function join<L extends Line>(
   line: L,
-  details: readonly D[],
+  details: readonly Omit<L['tickets'][number], keyof PromisedTicket>[],
   nowMs: number,
 ): L {
   const waits = joiningWaits(line, details.length, nowMs);

@@ -7,6 +7,7 @@ import { forecastFeature } from './forecast/index.ts';
 import { importsFeature } from './imports/index.ts';
 import { operatorsFeature } from './operators/index.ts';
 import { pushFeature } from './push/index.ts';
+import { queueFeature } from './queue/index.ts';
 import { remindersFeature } from './reminders/index.ts';
 import { satisfactionFeature } from './satisfaction/index.ts';
 import { serviceFeature, serviceFeature, serviceFeature } from './service/index.ts';
@@ -30,6 +31,7 @@ export const features: readonly Feature[] = [
   importsFeature,
   accountsFeature(() => features),
   operatorsFeature,
+  queueFeature,
   ticketsFeature,
   surveysFeature,
   drawsFeature,

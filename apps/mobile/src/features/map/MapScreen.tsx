@@ -16,6 +16,7 @@ import { Screen } from '../../ui/Screen';
 import { Segmented } from '../../ui/Segmented';
 import { failureOf, LastValueNotice, Pending } from '../../ui/states';
 import { SPACE } from '../../ui/theme';
+import { CheckInBanner } from '../queue/CheckInBanner';
 import { NoStores } from '../stores/NoStores';
 import { askPosition, useOrigin } from '../stores/use-origin';
 import { useRatings } from '../stores/use-ratings';
@@ -85,6 +86,7 @@ export function MapScreen(): ReactNode {
       }
     >
       <Column gap="s" style={{ paddingHorizontal: SPACE.l, paddingBottom: SPACE.m }}>
+        <CheckInBanner />
         <Segmented
           label={t('layers')}
           value={shows}

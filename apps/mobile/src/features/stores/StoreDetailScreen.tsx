@@ -1,4 +1,5 @@
 import type { Store } from '@salon/contract/stores';
+import { distanceMetres } from '@salon/domain/distance';
 import { useLocalSearchParams } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Navigation from 'lucide-react-native/icons/navigation';
@@ -21,6 +22,7 @@ import { Screen } from '../../ui/Screen';
 import { Rows } from '../../ui/Slip';
 import { EmptyState, Pending } from '../../ui/states';
 import { Text } from '../../ui/Text';
+import { CheckInPanel } from '../queue/CheckInPanel';
 import { setFavourite, useFavourites } from './favourites';
 import { LiveWaitSlip } from './LiveWaitSlip';
 import { OpeningHours } from './OpeningHours';
@@ -69,6 +71,7 @@ function StoreDetail({ store }: { store: Store }): ReactNode {
         {store.address}
       </Text>
       <LiveWaitSlip store={store} nowMs={nowMs} />
+      <CheckInPanel storeCode={store.code} distanceKm={origin && distanceMetres(origin, store) / 1_000} />
       <Rows>
         {rating && (
           <Row

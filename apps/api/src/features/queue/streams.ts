@@ -1,0 +1,126 @@
+import type { ServerResponse } from 'node:http';
+import { Refusal } from '@salon/contract/errors';
+import { STREAM_PING_MS } from '@salon/contract/queue';
+import { driverError } from '../../db/errors.ts';
+import { API_HEADERS } from '../../http/headers.ts';
+import { type Deps, perServer } from '../../runtime/deps.ts';
+import { readPublicLine } from './public-line.ts';
+import { LINES_TOPIC } from './store-line.ts';
+
+/** For each process. A phone that is turned away polls instead. */
+export const MAX_OPEN_STREAMS = 5_000;
+/** Every event holds the whole line, so a client this far behind loses nothing by connecting again. */
+const MAX_UNSENT_BYTES = 64 * 1024;
+
+const HEADERS = {
+  ...API_HEADERS,
+  'content-type': 'text/event-stream; charset=utf-8',
+  'cache-control': 'no-store, no-transform',
+  'x-accel-buffering': 'no',
+};
+
+/** Everyone who watches one store in this process. They share each read, and its bytes. */
+interface Audience {
+  members: Set<ServerResponse>;
+  /** The latest event, or the read that is making it. */
+  event: Promise<Buffer>;
+  reading: boolean;
+  /** The line changed after the read under way began. */
+  outdated: boolean;
+  ping: NodeJS.Timeout;
+}
+
+export interface LineStreams {
+  /** Resolves once the first event is written. The response then stays open. */
+  open(code: string, response: ServerResponse): Promise<void>;
+  close(): void;
+}
+
+function send(response: ServerResponse, event: Buffer): void {
+  if (response.writableLength > MAX_UNSENT_BYTES) response.destroy();
+  else if (!response.writableEnded) response.write(event);
+}
+
+export function createLineStreams(deps: Deps, maxOpen: number = MAX_OPEN_STREAMS): LineStreams {
+  const audiences = new Map<string, Audience>();
+  let openCount = 0;
+  let closed = false;
+
+  async function readEvent(code: string): Promise<Buffer> {
+    return Buffer.from(`data: ${JSON.stringify(await readPublicLine(deps, code))}\n\n`);
+  }
+
+  async function broadcast(code: string, audience: Audience): Promise<void> {
+    try {
+      const event = await audience.event;
+      for (const member of audience.members) if (member.headersSent) send(member, event);
+    } catch (error) {
+      if (!(error instanceof Refusal)) deps.log.warn({ err: driverError(error) }, 'A line could not be read');
+      // Their polls will tell them what is wrong; an open, silent stream would pass for a quiet line.
+      for (const member of audience.members) if (member.headersSent) member.end();
+    }
+    audience.reading = false;
+    if (audience.outdated) refresh(code);
+  }
+
+  function refresh(code: string): void {
+    const audience = audiences.get(code);
+    if (!audience || closed) return;
+    audience.outdated = audience.reading;
+    if (audience.reading) return;
+    audience.reading = true;
+    audience.ping.refresh();
+    audience.event = readEvent(code);
+    void broadcast(code, audience);
+  }
+
+  function audienceOf(code: string): Audience {
+    const known = audiences.get(code);
+    if (known) return known;
+    // Waits shrink and doors close with no event, so a ping is the line read afresh.
+    const ping = setInterval(refresh, STREAM_PING_MS, code);
+    const audience: Audience = {
+      members: new Set(),
+      event: readEvent(code),
+      reading: true,
+      outdated: false,
+      ping,
+    };
+    audiences.set(code, audience);
+    void broadcast(code, audience);
+    return audience;
+  }
+
+  const stopListening = deps.events.on(LINES_TOPIC, (code) => {
+    for (const changed of code === null ? audiences.keys() : [code]) refresh(changed);
+  });
+
+  return {
+    async open(code, response): Promise<void> {
+      if (closed || openCount >= maxOpen)
+        throw new Refusal('unavailable', 'No stream is free. Poll the line instead');
+      if (response.closed) return;
+      const audience = audienceOf(code);
+      openCount++;
+      audience.members.add(response);
+      response.once('close', () => {
+        openCount--;
+        audience.members.delete(response);
+        if (audience.members.size > 0) return;
+        clearInterval(audience.ping);
+        audiences.delete(code);
+      });
+      const event = await audience.event;
+      response.writeHead(200, HEADERS).write(event);
+      if (closed || response.req.method === 'HEAD') response.end();
+    },
+    close(): void {
+      closed = true;
+      stopListening();
+      for (const { members } of audiences.values())
+        for (const member of members) if (member.headersSent) member.end();
+    },
+  };
+}
+
+export const lineStreams = perServer((deps) => createLineStreams(deps));

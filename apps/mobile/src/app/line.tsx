@@ -1,0 +1,1 @@
+export { PlaceInLineScreen as default } from '../features/queue/PlaceInLineScreen';

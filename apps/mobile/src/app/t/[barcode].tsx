@@ -1,0 +1,1 @@
+export { IssuedTicketScreen as default } from '../../features/queue/IssuedTicketScreen';

@@ -1,0 +1,18 @@
+import * as v from 'valibot';
+import { deviceValue } from '../../data/device-value';
+
+/** What only this device knows about its latest check-in. */
+export const partyNotes = deviceValue(
+  'check-in',
+  v.nullable(
+    v.object({
+      checkInId: v.string(),
+      /** For each place, the family member whose it is. */
+      memberIds: v.array(v.nullable(v.string())),
+      /** When "Leave now" is, or was, due. */
+      leaveAtMs: v.nullable(v.number()),
+      toldNext: v.boolean(),
+    }),
+  ),
+  null,
+);

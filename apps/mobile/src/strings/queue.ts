@@ -1,0 +1,122 @@
+import { defineStrings } from './translate';
+
+export const queueStrings = defineStrings('queue', {
+  checkIn: { en: 'Check in', ja: '順番受付' },
+  waitNow: { en: 'Wait if you join now', ja: '今受付した場合の待ち時間' },
+  minutes: { en: '{{low}}–{{high}} min', ja: '{{low}}〜{{high}}分' },
+  noWait: { en: 'No wait', ja: '待ちなし' },
+  stylists: {
+    en: { one: '{{count}} stylist on duty', other: '{{count}} stylists on duty' },
+    ja: 'スタイリスト{{count}}名',
+  },
+  offline: { en: 'Check-in is unavailable offline.', ja: 'オフラインでは順番受付を利用できません。' },
+  no_counter: {
+    en: 'This store has no check-in. Walk in and take a ticket.',
+    ja: 'この店舗は順番受付に対応していません。店頭で受付してください。',
+  },
+  store_closed: {
+    en: 'Check-in opens when the store does.',
+    ja: '順番受付は営業時間内にご利用いただけます。',
+  },
+  paused: { en: 'The store has paused check-in. Try again soon.', ja: '店舗が受付を一時停止しています。' },
+  counter_offline: {
+    en: "The store's counter is offline. You can still walk in.",
+    ja: '店舗の端末と通信できません。店頭では受付できます。',
+  },
+  past_closing: {
+    en: 'The wait would run past closing time.',
+    ja: '閉店までにご案内できないため、受付を終了しました。',
+  },
+  line_full: { en: 'The line is full. Try again later.', ja: '満員のため受付を停止しています。' },
+  suspended: {
+    en: 'After three missed turns, check-in is paused for you until {{when}}. You can still walk in.',
+    ja: 'ご不在が3回あったため、{{when}}まで順番受付を利用できません。店頭では受付できます。',
+  },
+
+  signInReason: {
+    en: 'Sign in to join the line from where you are.',
+    ja: 'ログインすると、お店に行く前に順番を取れます。',
+  },
+  partySize: { en: 'People', ja: '人数' },
+  people: { en: { one: '{{count}} person', other: '{{count}} people' }, ja: '{{count}}名' },
+  person: { en: 'Person {{place}}', ja: '{{place}}人目' },
+  own: { en: 'Me', ja: '自分' },
+  child: { en: 'A child', ja: 'お子さま' },
+  youngChild: { en: 'A child under 10', ja: 'お子さま（10歳未満）' },
+  teenager: { en: 'A child aged 10 to 19', ja: 'お子さま（10代）' },
+  guest: { en: 'A guest', ja: 'お連れさま' },
+  namesStay: { en: 'Names stay on this device.', ja: 'お名前は端末の外に送信されません。' },
+  travel: { en: 'Travel time', ja: '移動時間' },
+  travelHint: { en: 'We tell you when to leave.', ja: '出発の時間をお知らせします。' },
+  atStore: { en: 'I am at the store', ja: '店舗にいます' },
+  travelMinutes: { en: '{{count}} min', ja: '{{count}}分' },
+  tooFar: {
+    en: 'Your turn may come before you arrive. A place is held for 10 minutes, so check in when you are closer.',
+    ja: '到着前に順番が来るかもしれません。お取り置きは10分間のため、お店に近づいてからの受付がおすすめです。',
+  },
+  join: { en: 'Join the line', ja: '受付する' },
+
+  place: { en: 'Place in line', ja: '順番待ち' },
+  seePlace: { en: 'See my place in line', ja: '順番を確認する' },
+  alreadyAt: { en: 'You are in line at {{store}}.', ja: '{{store}}で受付済みです。' },
+  yourNumber: { en: { one: 'Your number', other: 'Your {{count}} numbers' }, ja: '受付番号（{{count}}名）' },
+  aheadLabel: { en: 'Ahead of you', ja: '前の人数' },
+  waitLabel: { en: 'Wait', ja: '待ち時間' },
+  nowServing: { en: 'Now serving {{numbers}}', ja: 'ご案内中 {{numbers}}' },
+  ahead: { en: '{{count}} ahead of you', ja: 'あと{{count}}人' },
+  next: { en: "You're next", ja: '次の番です' },
+  nextBody: { en: 'Number {{number}} at {{store}}.', ja: '{{store}}、受付番号{{number}}番です。' },
+  waiting: { en: 'In line', ja: '順番待ち中' },
+  called: { en: "It's your turn", ja: 'お呼びしています' },
+  held: { en: 'We called you', ja: 'お呼び出し済みです' },
+  heldUntil: {
+    en: 'Your place is held until {{time}}. Tell the counter when you arrive, and you go next.',
+    ja: '{{time}}までお取り置きします。到着後スタッフにお声がけいただくと、次にご案内します。',
+  },
+  cutting: { en: 'In the chair', ja: 'カット中' },
+  done: { en: 'Thank you for coming', ja: 'ご来店ありがとうございました' },
+  missed: { en: 'Your turn was missed', ja: 'ご不在のため受付を取り消しました' },
+  cancelled: { en: 'Cancelled', ja: '取り消し済み' },
+  leaveNow: { en: 'Leave now', ja: '出発の時間です' },
+  leaveBody: {
+    en: 'Your turn at {{store}} is coming up. Your number is {{number}}.',
+    ja: '{{store}}の順番が近づいています。受付番号は{{number}}番です。',
+  },
+  leaveAt: { en: 'Leave at about {{time}}', ja: '{{time}}ごろに出発してください' },
+  keepOpen: {
+    en: 'Keep the app open: no notification can reach this device. If you miss your turn, it will not count against you.',
+    ja: 'この端末には通知が届かないため、アプリを開いたままお待ちください。ご不在でも利用制限の対象にはなりません。',
+  },
+  lost: {
+    en: 'No connection. Your place is kept, but this may be out of date.',
+    ja: '接続できません。順番は有効ですが、表示が古い可能性があります。',
+  },
+  cancelCheckIn: { en: 'Cancel check-in', ja: '受付を取り消す' },
+  cancelQuestion: { en: 'Give up your place?', ja: '受付を取り消しますか？' },
+  cancelMessage: {
+    en: 'If you check in again, you join the end of the line.',
+    ja: 'もう一度受付すると、列の最後になります。',
+  },
+  giveUp: { en: 'Give up my place', ja: '取り消す' },
+  keep: { en: 'Keep my place', ja: 'そのまま待つ' },
+  toSurvey: { en: 'Go to my survey', ja: 'アンケートへ' },
+  guestTicket: { en: 'Ticket for number {{number}}', ja: '{{number}}番のチケット' },
+  guestAdvice: {
+    en: 'Your guest can scan this today for a stamp of their own.',
+    ja: 'お連れさまが本日中に読み取ると、ご自身のスタンプがもらえます。',
+  },
+  notInLine: { en: 'You are not in a line', ja: '受付中の店舗はありません' },
+  notInLineAdvice: {
+    en: 'Choose a store on the map, and check in.',
+    ja: 'マップで店舗を選んで受付してください。',
+  },
+  findStore: { en: 'Find a store', ja: '店舗を探す' },
+
+  ticket: { en: 'Your ticket', ja: '受付チケット' },
+  noTicket: { en: 'We cannot find this ticket', ja: 'チケットが見つかりません' },
+  noTicketAdvice: {
+    en: 'Scan the QR code again, or ask at the counter.',
+    ja: 'QRコードを読み取り直すか、スタッフにお尋ねください。',
+  },
+  earnStamp: { en: 'Use this ticket for a stamp', ja: 'このチケットでスタンプをもらう' },
+});
