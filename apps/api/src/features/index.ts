@@ -10,7 +10,7 @@ import { pushFeature } from './push/index.ts';
 import { queueFeature } from './queue/index.ts';
 import { remindersFeature } from './reminders/index.ts';
 import { satisfactionFeature } from './satisfaction/index.ts';
-import { serviceFeature, serviceFeature, serviceFeature } from './service/index.ts';
+import { serviceFeature } from './service/index.ts';
 import { stationsFeature } from './stations/index.ts';
 import { storesFeature } from './stores/index.ts';
 import { surveysFeature } from './surveys/index.ts';
