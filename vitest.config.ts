@@ -1,4 +1,5 @@
 import { defineConfig } from 'vitest/config';
+import { PROGRAM } from './scripts/paths.ts';
 
 const api = { include: ['apps/api/src/**/*.test.ts'], testTimeout: 60_000, hookTimeout: 60_000 };
 
@@ -27,6 +28,16 @@ export default defineConfig({
           name: 'postgres',
           exclude: ['**/*.embedded.test.ts'],
           globalSetup: 'apps/api/src/testing/postgres-template.ts',
+        },
+      },
+      {
+        test: {
+          // The built program and the packed package, as separate processes.
+          name: 'system',
+          include: ['system/**/*.test.ts'],
+          env: { SALON_PROGRAM: PROGRAM },
+          testTimeout: 600_000,
+          hookTimeout: 600_000,
         },
       },
     ],
