@@ -63,12 +63,16 @@ test('nesting', async () => {
 
 test('image pixels', async () => {
   const side = 16_000;
-  const bomb = await sharp({ create: { width: side, height: side, channels: 3, background: 'white' } }).png({ compressionLevel: 1 }).toBuffer();
+  const bomb = await sharp({ create: { width: side, height: side, channels: 3, background: 'white' } })
+    .png({ compressionLevel: 1 })
+    .toBuffer();
   expect((await refusalOf(MODELS, bomb)).details.cause).toBe('too_many_pixels');
 });
 
 test('an xlsx that unpacks too far, also when it lies about its size', async () => {
-  const bomb = Buffer.from(zipSync({ 'xl/worksheets/sheet1.xml': new Uint8Array(MAX_UNPACKED_BYTES + 1) }, { level: 1 }));
+  const bomb = Buffer.from(
+    zipSync({ 'xl/worksheets/sheet1.xml': new Uint8Array(MAX_UNPACKED_BYTES + 1) }, { level: 1 }),
+  );
   expect((await refusalOf('/operator/imports/waits', bomb)).code).toBe('too_large');
   // The local header's uncompressed size.
   bomb.writeUInt32LE(100, 22);
@@ -77,7 +81,9 @@ test('an xlsx that unpacks too far, also when it lies about its size', async () 
 
 test('rows, and the length of one row', async () => {
   const stores = Array.from({ length: 1_000_000 }, (_, index) => `R${index},Name,Street,35,139\n`);
-  expect((await refusalOf('/operator/imports/stores', `code,name,address,lat,lon\n${stores.join('')}`)).code).toBe('too_large');
+  expect(
+    (await refusalOf('/operator/imports/stores', `code,name,address,lat,lon\n${stores.join('')}`)).code,
+  ).toBe('too_large');
   const oneRow = `store,at,waiting\n${'S01,'.repeat(20_000_000)}`;
   expect((await refusalOf('/operator/imports/waits', oneRow)).code).toBe('import_invalid');
   expect((await server.request('GET', '/stores')).json.stores).toHaveLength(1);
@@ -92,7 +98,8 @@ test('open event streams', async () => {
     return Number(String((await once(socket, 'data'))[0]).slice(9, 12));
   }
   const statuses = [];
-  while (statuses.length < MAX_OPEN_STREAMS + 100) statuses.push(...(await Promise.all(Array.from({ length: 100 }, openStream))));
+  while (statuses.length < MAX_OPEN_STREAMS + 100)
+    statuses.push(...(await Promise.all(Array.from({ length: 100 }, openStream))));
   expect(statuses.filter((status) => status === 200)).toHaveLength(MAX_OPEN_STREAMS);
   expect(statuses.filter((status) => status === 503)).toHaveLength(100);
   for (const socket of sockets) socket.destroy();

@@ -17,7 +17,9 @@ const OUTSIDE = {
       .filter((name) => /^(npm_(package|lifecycle|command|config_local_prefix)|VITEST|NODE_ENV)/.test(name))
       .map((name) => [name, undefined]),
   ),
-  PATH: process.env.PATH.split(':').filter((folder) => !folder.includes('node_modules')).join(':'),
+  PATH: process.env.PATH.split(':')
+    .filter((folder) => !folder.includes('node_modules'))
+    .join(':'),
 };
 
 async function specifierOf(source, folder) {
@@ -35,29 +37,38 @@ async function expectPages(url) {
   }
 }
 
-test.for(SOURCES)(`the package works when installed from %s, on Node ${process.versions.node}`, { timeout: 1_800_000 }, async (source) => {
-  const folder = scratchFolder();
-  onTestFinished(folder.remove);
-  const outside = { cwd: folder.path, env: OUTSIDE };
-  writeFileSync(join(folder.path, 'package.json'), '{}');
-  await runCommand(['npm', 'install', '--prefer-offline', '--no-audit', await specifierOf(source, folder.path)], outside);
-  expect(await runCommand(['npx', '--no', '--', 'salon', '--help'], outside)).toContain('restore');
-  expect(existsSync(join(folder.path, 'node_modules/haircut-salon-booking/apps/api/src'))).toBe(false);
-  vi.stubEnv('SALON_PROGRAM', join(folder.path, 'node_modules/.bin/salon'));
+test.for(SOURCES)(
+  `the package works when installed from %s, on Node ${process.versions.node}`,
+  { timeout: 1_800_000 },
+  async (source) => {
+    const folder = scratchFolder();
+    onTestFinished(folder.remove);
+    const outside = { cwd: folder.path, env: OUTSIDE };
+    writeFileSync(join(folder.path, 'package.json'), '{}');
+    await runCommand(
+      ['npm', 'install', '--prefer-offline', '--no-audit', await specifierOf(source, folder.path)],
+      outside,
+    );
+    expect(await runCommand(['npx', '--no', '--', 'salon', '--help'], outside)).toContain('restore');
+    expect(existsSync(join(folder.path, 'node_modules/haircut-salon-booking/apps/api/src'))).toBe(false);
+    vi.stubEnv('SALON_PROGRAM', join(folder.path, 'node_modules/.bin/salon'));
 
-  const demo = await spawnSalon(['demo', '--data', join(folder.path, 'demo')]);
-  await expectPages(demo.url);
-  expect((await demo.request('GET', '/stores')).json.stores.length).toBeGreaterThan(30);
-  expect((await demo.request('GET', '/openapi.json')).json.paths).not.toEqual({});
-  const { models } = (await demo.request('GET', '/cut-models')).json;
-  expect((await fetch(new URL(models[0].imageUrl, demo.url))).headers.get('content-type')).toBe('image/jpeg');
-  expect((await demo.stop()).status).toBe(0);
+    const demo = await spawnSalon(['demo', '--data', join(folder.path, 'demo')]);
+    await expectPages(demo.url);
+    expect((await demo.request('GET', '/stores')).json.stores.length).toBeGreaterThan(30);
+    expect((await demo.request('GET', '/openapi.json')).json.paths).not.toEqual({});
+    const { models } = (await demo.request('GET', '/cut-models')).json;
+    expect((await fetch(new URL(models[0].imageUrl, demo.url))).headers.get('content-type')).toBe(
+      'image/jpeg',
+    );
+    expect((await demo.stop()).status).toBe(0);
 
-  const serve = await spawnSalon(['serve', '--data', join(folder.path, 'real')], {
-    SALON_TIME_ZONE: 'Asia/Tokyo',
-  });
-  await expectPages(serve.url);
-  expect((await serve.request('GET', '/stores')).json).toEqual({ stores: [] });
-  expect((await serve.request('GET', '/demo/inbox?to=a@b.example')).status).toBe(404);
-  expect((await serve.stop()).status).toBe(0);
-});
+    const serve = await spawnSalon(['serve', '--data', join(folder.path, 'real')], {
+      SALON_TIME_ZONE: 'Asia/Tokyo',
+    });
+    await expectPages(serve.url);
+    expect((await serve.request('GET', '/stores')).json).toEqual({ stores: [] });
+    expect((await serve.request('GET', '/demo/inbox?to=a@b.example')).status).toBe(404);
+    expect((await serve.stop()).status).toBe(0);
+  },
+);

@@ -25,7 +25,9 @@ test('Android asks only for what the app uses', () => {
       .map((name) => join(ROOT, 'node_modules', name, 'android/src/main/AndroidManifest.xml'))
       .filter(existsSync),
   ];
-  const tags = manifests.flatMap((path) => readFileSync(path, 'utf8').match(/<uses-permission\s[^>]*>/g) ?? []);
+  const tags = manifests.flatMap(
+    (path) => readFileSync(path, 'utf8').match(/<uses-permission\s[^>]*>/g) ?? [],
+  );
   const nameOf = (tag) => /android:name="(?:android\.permission\.)?([^"]+)"/.exec(tag)[1];
   const removed = tags.filter((tag) => tag.includes('tools:node="remove"')).map(nameOf);
   expect([...new Set(tags.map(nameOf))].filter((name) => !removed.includes(name)).sort()).toEqual([

@@ -47,7 +47,9 @@ export class Cluster {
   }
 
   #mend(work: Promise<unknown>): void {
-    const watched = work.catch((error: unknown) => (this.#failure = error)).finally(() => this.#mending.delete(watched));
+    const watched = work
+      .catch((error: unknown) => (this.#failure = error))
+      .finally(() => this.#mending.delete(watched));
     this.#mending.add(watched);
   }
 
@@ -87,7 +89,8 @@ export class Cluster {
         continue;
       }
       const errors = (): string[] => server.output().match(/^\{"level":50.*/gm) ?? [];
-      if (reply.status >= 300) throw new Error(`${method} ${path}: ${reply.status} ${reply.text}\n${errors()}`);
+      if (reply.status >= 300)
+        throw new Error(`${method} ${path}: ${reply.status} ${reply.text}\n${errors()}`);
       if (dropped && dropped !== reply.json.id) throw new Error(`A repeat of ${path} made a second record`);
       if (!this.stormy) return reply.json;
       if (this.random() >= DROPPED_SHARE) {

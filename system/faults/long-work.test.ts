@@ -50,14 +50,23 @@ describe.for(['postgres', 'embedded'])('killed half way, on %s', { timeout: TIME
     onTestFinished(chain.remove);
     const token = await adminToken(chain);
     await chain.withDeps(({ db }) =>
-      db.execute(sql`insert into stores (code, name, address, lat, lon, time_zone) values ('S01', 'One', 'Street', 35, 139, 'Asia/Tokyo')`),
+      db.execute(
+        sql`insert into stores (code, name, address, lat, lon, time_zone) values ('S01', 'One', 'Street', 35, 139, 'Asia/Tokyo')`,
+      ),
     );
 
-    const lines = Array.from({ length: SAMPLES }, (_, index) => `S01,${new Date(1.7e12 + index * MINUTE_MS).toISOString()},3\n`);
+    const lines = Array.from(
+      { length: SAMPLES },
+      (_, index) => `S01,${new Date(1.7e12 + index * MINUTE_MS).toISOString()},3\n`,
+    );
     const body = `store,at,waiting\n${lines.join('')}`;
-    await killUntilDone(chain, (server) => server.request('POST', '/operator/imports/waits', { token, body }), {
-      wait_samples: SAMPLES,
-    });
+    await killUntilDone(
+      chain,
+      (server) => server.request('POST', '/operator/imports/waits', { token, body }),
+      {
+        wait_samples: SAMPLES,
+      },
+    );
 
     await chain.withDeps(async ({ db }) => {
       await db.execute(sql`
@@ -66,7 +75,9 @@ describe.for(['postgres', 'embedded'])('killed half way, on %s', { timeout: TIME
           returning id)
         insert into draw_entries (month, user_id, first_stamp_at, issued) select '2024-01', id, '2024-01-10', true from made`);
       const prizes = JSON.stringify([{ name: 'A free cut', count: WINNERS }]);
-      await db.execute(sql`insert into draw_terms (month, details, prizes) values ('2024-01', '', ${prizes}::text::jsonb)`);
+      await db.execute(
+        sql`insert into draw_terms (month, details, prizes) values ('2024-01', '', ${prizes}::text::jsonb)`,
+      );
     });
     await killUntilDone(chain, (server) => server.request('POST', '/operator/draws/2024-01/run', { token }), {
       draws: 1,

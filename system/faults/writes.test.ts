@@ -40,55 +40,74 @@ async function liveOneDay(cluster, customer, day, ledger) {
 test.for([
   { name: 'two processes on Postgres', processes: 2 },
   { name: 'the embedded database', processes: 1 },
-])('every acknowledged write is there exactly once: $name', { timeout: TIMEOUT_MS }, async ({ name, processes }) => {
-  const folder = scratchFolder();
-  const postgres = processes > 1 ? await startPostgres() : undefined;
-  const args = ['demo', '--empty', '--data', folder.path, '--now', new Date(FIRST_DAY_MS).toISOString()];
-  const cluster = new Cluster(postgres ? [...args, '--database', postgres.url] : args, processes, seededRandom(SEED), postgres);
-  onTestFinished(async () => {
+])(
+  'every acknowledged write is there exactly once: $name',
+  { timeout: TIMEOUT_MS },
+  async ({ name, processes }) => {
+    const folder = scratchFolder();
+    const postgres = processes > 1 ? await startPostgres() : undefined;
+    const args = ['demo', '--empty', '--data', folder.path, '--now', new Date(FIRST_DAY_MS).toISOString()];
+    const cluster = new Cluster(
+      postgres ? [...args, '--database', postgres.url] : args,
+      processes,
+      seededRandom(SEED),
+      postgres,
+    );
+    onTestFinished(async () => {
+      await cluster.stop();
+      postgres?.remove();
+      folder.remove();
+    });
+    await cluster.calm();
+
+    const admin = (await signIn(cluster, 'admin@demo.example')).accessToken;
+    await cluster.send('POST', '/operator/imports/stores', { token: admin, body: STORES });
+    const { deviceKey } = await cluster.send('POST', '/operator/stores/LINE/devices', {
+      token: admin,
+      body: { name: 'Counter' },
+    });
+    const customers = [];
+    for (let index = 0; index < CUSTOMERS; index++)
+      customers.push({ ...(await signIn(cluster, `customer${index}@faults.example`)), open: [] });
+
+    const ledger = { scanned: [], answered: [], inLine: [], barcodes: 0 };
+    for (let days = 0; days < 2 || cluster.tally.kills < KILLS; days++) {
+      const now = new Date(FIRST_DAY_MS + days * DAY_MS).toISOString();
+      for (const server of await cluster.calm())
+        await server.request('POST', '/demo/clock', { body: { now } });
+      await cluster.send('PATCH', '/counter/queue', { token: deviceKey, body: { stylists: 10 } });
+      for (const customer of customers) {
+        const body = { refreshToken: customer.refreshToken };
+        customer.token = (await cluster.send('POST', '/auth/refresh', { body })).accessToken;
+      }
+
+      cluster.stormy = true;
+      const day = now.slice(0, 10).replaceAll('-', '');
+      await Promise.all(customers.map((customer) => liveOneDay(cluster, customer, day, ledger)));
+
+      // Each process's cached view of the line must come right too, whatever news it missed.
+      const promised = ledger.inLine.splice(0).sort((a, b) => a - b);
+      expect(promised).toEqual(Array.from({ length: CUSTOMERS * 2 }, (_, index) => index + 1));
+      for (const server of await cluster.calm()) {
+        const line = async () =>
+          (await server.request('GET', '/stores/LINE/line')).json.waiting?.map(({ number }) => number);
+        await expect.poll(line, { timeout: 30_000 }).toEqual(promised);
+      }
+    }
+
     await cluster.stop();
-    postgres?.remove();
-    folder.remove();
-  });
-  await cluster.calm();
-
-  const admin = (await signIn(cluster, 'admin@demo.example')).accessToken;
-  await cluster.send('POST', '/operator/imports/stores', { token: admin, body: STORES });
-  const { deviceKey } = await cluster.send('POST', '/operator/stores/LINE/devices', { token: admin, body: { name: 'Counter' } });
-  const customers = [];
-  for (let index = 0; index < CUSTOMERS; index++)
-    customers.push({ ...(await signIn(cluster, `customer${index}@faults.example`)), open: [] });
-
-  const ledger = { scanned: [], answered: [], inLine: [], barcodes: 0 };
-  for (let days = 0; days < 2 || cluster.tally.kills < KILLS; days++) {
-    const now = new Date(FIRST_DAY_MS + days * DAY_MS).toISOString();
-    for (const server of await cluster.calm()) await server.request('POST', '/demo/clock', { body: { now } });
-    await cluster.send('PATCH', '/counter/queue', { token: deviceKey, body: { stylists: 10 } });
-    for (const customer of customers) {
-      const body = { refreshToken: customer.refreshToken };
-      customer.token = (await cluster.send('POST', '/auth/refresh', { body })).accessToken;
-    }
-
-    cluster.stormy = true;
-    const day = now.slice(0, 10).replaceAll('-', '');
-    await Promise.all(customers.map((customer) => liveOneDay(cluster, customer, day, ledger)));
-
-    // Each process's cached view of the line must come right too, whatever news it missed.
-    const promised = ledger.inLine.splice(0).sort((a, b) => a - b);
-    expect(promised).toEqual(Array.from({ length: CUSTOMERS * 2 }, (_, index) => index + 1));
-    for (const server of await cluster.calm()) {
-      const line = async () => (await server.request('GET', '/stores/LINE/line')).json.waiting?.map(({ number }) => number);
-      await expect.poll(line, { timeout: 30_000 }).toEqual(promised);
-    }
-  }
-
-  await cluster.stop();
-  const database = await connect({ dataDir: folder.path, url: postgres?.url });
-  const [storedTickets, storedAnswers] = [await database.db.select().from(tickets), await database.db.select().from(answers)];
-  await database.close();
-  expect(storedTickets.map(({ id }) => id).sort()).toEqual(ledger.scanned.sort());
-  expect(storedTickets.flatMap(({ id, stampMonth }) => (stampMonth ? id : [])).sort()).toEqual(ledger.answered.sort());
-  expect(storedAnswers.map(({ comment }) => comment).sort()).toEqual(ledger.answered);
-  expect(cluster.tally.cutOff).toBeGreaterThan(0);
-  console.log(`${name}, seed ${SEED}: ${JSON.stringify(cluster.tally)}`);
-});
+    const database = await connect({ dataDir: folder.path, url: postgres?.url });
+    const [storedTickets, storedAnswers] = [
+      await database.db.select().from(tickets),
+      await database.db.select().from(answers),
+    ];
+    await database.close();
+    expect(storedTickets.map(({ id }) => id).sort()).toEqual(ledger.scanned.sort());
+    expect(storedTickets.flatMap(({ id, stampMonth }) => (stampMonth ? id : [])).sort()).toEqual(
+      ledger.answered.sort(),
+    );
+    expect(storedAnswers.map(({ comment }) => comment).sort()).toEqual(ledger.answered);
+    expect(cluster.tally.cutOff).toBeGreaterThan(0);
+    console.log(`${name}, seed ${SEED}: ${JSON.stringify(cluster.tally)}`);
+  },
+);

@@ -63,7 +63,12 @@ test('only its owner can read a backup', () => {
 test('a damaged backup is refused before the database is even opened', async () => {
   const bytes = readFileSync(file);
   const random = seededRandom(7);
-  const damaged = [Buffer.alloc(0), Buffer.from('code,name'), bytes.subarray(0, -1), bytes.subarray(0, bytes.length >> 1)];
+  const damaged = [
+    Buffer.alloc(0),
+    Buffer.from('code,name'),
+    bytes.subarray(0, -1),
+    bytes.subarray(0, bytes.length >> 1),
+  ];
   for (let count = 0; count < 10; count++) {
     const flipped = Buffer.from(bytes);
     flipped[10 + Math.floor(random() * (bytes.length - 10))] ^= 0x10;
@@ -75,11 +80,17 @@ test('a damaged backup is refused before the database is even opened', async () 
     writeFileSync(path, each);
     await expect(attempt(path)).rejects.toThrow(/damaged or is not a salon backup/);
   }
-  await expect(attempt(await rewritten((entry) => (entry.path === 'end' ? [] : [entry])))).rejects.toThrow('cut short');
+  await expect(attempt(await rewritten((entry) => (entry.path === 'end' ? [] : [entry])))).rejects.toThrow(
+    'cut short',
+  );
   const escaping = await rewritten((entry) => [{ ...entry, path: entry.path.replace('models', '..') }]);
   await expect(attempt(escaping)).rejects.toThrow('does not belong');
   const later = await rewritten(({ path, bytes }) => [
-    { path, bytes: path === 'manifest.json' ? Buffer.from(`${bytes}`.replace('"migrations": [', '$&"new",')) : bytes },
+    {
+      path,
+      bytes:
+        path === 'manifest.json' ? Buffer.from(`${bytes}`.replace('"migrations": [', '$&"new",')) : bytes,
+    },
   ]);
   await expect(attempt(later)).rejects.toThrow('later version');
 });
@@ -93,7 +104,10 @@ test('a restore that fails at its last step leaves no row and no file', async ()
 });
 
 test('a backup opens whole in a later version, with its keys, indexes and sequences', async () => {
-  const later = [...knownMigrations(), { hash: 'next', sql: ['create view store_names as select name from stores'] }];
+  const later = [
+    ...knownMigrations(),
+    { hash: 'next', sql: ['create view store_names as select name from stores'] },
+  ];
   await restoreFrom(file, later);
   const structure = (db) =>
     rows(

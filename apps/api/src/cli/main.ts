@@ -64,6 +64,12 @@ program
     (await import('./admin.ts')).addAdmin(email, options),
   );
 
+program
+  .command('doctor')
+  .description('check the settings, the database and each configured service')
+  .addOption(dataOption())
+  .action(async (options: DataOptions) => (await import('./doctor.ts')).doctor(options));
+
 function explain(error: unknown): string {
   const { message, code, stack } = driverError(error);
   if (error instanceof UserError || error instanceof Refusal) return message;

@@ -22,15 +22,24 @@ const salon = await salonForFile({
 
 test('metrics are for admins and the scraper alone, and count cached reads', async () => {
   await makeStore(salon.deps, 'S01');
-  const scrape = (token) => fetch(`${salon.url}/metrics`, { headers: token && { authorization: `Bearer ${token}` } });
-  const [admin, staff, customer] = [await signInAdmin(salon), await signInStaff(salon, ['S01']), await signIn(salon)];
+  const scrape = (token) =>
+    fetch(`${salon.url}/metrics`, { headers: token && { authorization: `Bearer ${token}` } });
+  const [admin, staff, customer] = [
+    await signInAdmin(salon),
+    await signInStaff(salon, ['S01']),
+    await signIn(salon),
+  ];
   const tokens = [undefined, `${METRICS_TOKEN}x`, customer.token, staff.token, admin.token];
-  expect(await Promise.all(tokens.map(async (token) => (await scrape(token)).status))).toEqual([401, 401, 403, 403, 200]);
+  expect(await Promise.all(tokens.map(async (token) => (await scrape(token)).status))).toEqual([
+    401, 401, 403, 403, 200,
+  ]);
 
   for (let count = 0; count < 4; count++) await salon.request('GET', '/stores');
   const text = await (await scrape(METRICS_TOKEN)).text();
   expect(text).toContain('\nsalon_cached_reads_total 3\n');
-  expect(text).toContain('salon_request_duration_seconds_count{method="GET",route="/api/v1/stores",status="200"} 1');
+  expect(text).toContain(
+    'salon_request_duration_seconds_count{method="GET",route="/api/v1/stores",status="200"} 1',
+  );
 });
 
 test.for([
@@ -43,7 +52,9 @@ test.for([
   [['127.0.0.1'], '2001:DB8::1:2:3:4', '2001:0db8:0000:0000::/64'],
 ])('trusting %j, a request forwarded for "%s" is from %s', async ([proxies, forwardedFor, client]) => {
   salon.deps.config.trustedProxies = proxies && addressList(proxies);
-  expect((await salon.request('GET', '/who', { headers: { 'x-forwarded-for': forwardedFor } })).json).toBe(client);
+  expect((await salon.request('GET', '/who', { headers: { 'x-forwarded-for': forwardedFor } })).json).toBe(
+    client,
+  );
 });
 
 test('pages are served compressed, cached by their kind, and only from their folder', async () => {
@@ -59,7 +70,10 @@ test('pages are served compressed, cached by their kind, and only from their fol
     'assets/a-1.js.br': brotliCompressSync('code'),
   };
   for (const [name, bytes] of Object.entries(files)) writeFileSync(join(folder, name), bytes);
-  const app = new Hono().get('/console/*', serveWebFiles({ base: '/console', folder, outsideOrigins: ['https://pictures.example'] }));
+  const app = new Hono().get(
+    '/console/*',
+    serveWebFiles({ base: '/console', folder, outsideOrigins: ['https://pictures.example'] }),
+  );
   const get = (path, headers) => app.request(`/console${path}`, { headers });
 
   const page = await get('/stores/S01');

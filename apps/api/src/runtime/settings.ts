@@ -33,7 +33,12 @@ const ZONE_HELP =
 
 const SettingsSchema = v.object({
   SALON_TIME_ZONE: v.pipe(v.optional(v.string(), ''), v.check(isTimeZone, `must be ${ZONE_HELP}`)),
-  PUBLIC_URL: v.optional(address('https', 'http')),
+  PUBLIC_URL: v.optional(
+    v.pipe(
+      address('https', 'http'),
+      v.check((text) => new URL(text).pathname === '/', 'must have no path: the app is served at the root'),
+    ),
+  ),
   DATABASE_URL: v.optional(address('postgres', 'postgresql')),
   S3_BUCKET: v.optional(
     v.pipe(v.string(), v.regex(/^[a-z0-9][a-z0-9.-]{1,61}[a-z0-9]$/, "must be a bucket's name")),
@@ -82,21 +87,43 @@ const SettingsSchema = v.object({
 
 export type Settings = v.InferOutput<typeof SettingsSchema>;
 
-/** Settings that are of no use without others. */
+/** Settings that are of no use without others. Half of a service's settings must not quietly select the fallback. */
 const COMPANIONS: Partial<Record<keyof Settings, (keyof Settings)[]>> = {
   FUSIONAUTH_URL: ['FUSIONAUTH_API_KEY', 'FUSIONAUTH_APPLICATION_ID', 'FUSIONAUTH_ISSUER'],
+  FUSIONAUTH_API_KEY: ['FUSIONAUTH_URL'],
+  S3_BUCKET: ['S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'],
+  S3_ACCESS_KEY_ID: ['S3_BUCKET'],
+  MAP_ORIGINS: ['MAP_STYLE_URL'],
 };
 
-/** An empty variable counts as unset. The error names every wrong setting, not just the first. */
+export interface WrongSetting {
+  name: string;
+  message: string;
+}
+
+/** An empty variable counts as unset. */
+function present(env: NodeJS.ProcessEnv): NodeJS.ProcessEnv {
+  return Object.fromEntries(Object.entries(env).filter(([, value]) => value));
+}
+
+export function wrongSettings(env: NodeJS.ProcessEnv): WrongSetting[] {
+  const { issues = [] } = v.safeParse(SettingsSchema, present(env), { abortPipeEarly: true });
+  const wrong = issues.map((issue) => ({ name: v.getDotPath(issue) ?? '', message: issue.message }));
+  for (const [given, companions] of Object.entries(COMPANIONS))
+    for (const name of companions)
+      if (env[given] && !env[name]) wrong.push({ name, message: `must be set, because ${given} is` });
+  return wrong;
+}
+
+/** The settings that are right, as if the others were unset, for `salon doctor` to try. */
+export function usableSettings(env: NodeJS.ProcessEnv): Settings {
+  const unset = Object.fromEntries(wrongSettings(env).map(({ name }) => [name, undefined]));
+  return v.parse(SettingsSchema, { SALON_TIME_ZONE: 'UTC', ...present({ ...env, ...unset }) });
+}
+
+/** The error names every wrong setting, not just the first. */
 export function readSettings(env: NodeJS.ProcessEnv): Settings {
-  const result = v.safeParse(
-    SettingsSchema,
-    Object.fromEntries(Object.entries(env).filter(([, value]) => value)),
-  );
-  const lines = (result.issues ?? []).map((issue) => `  ${v.getDotPath(issue)} ${issue.message}`);
-  for (const [name, companions] of Object.entries(COMPANIONS))
-    for (const companion of companions)
-      if (env[name] && !env[companion]) lines.push(`  ${companion} must be set, because ${name} is`);
-  if (result.success && lines.length === 0) return result.output;
-  throw new UserError(`These settings need fixing:\n${lines.join('\n')}`);
+  const lines = wrongSettings(env).map(({ name, message }) => `  ${name} ${message}`);
+  if (lines.length > 0) throw new UserError(`These settings need fixing:\n${lines.join('\n')}`);
+  return v.parse(SettingsSchema, present(env));
 }

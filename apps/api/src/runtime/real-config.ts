@@ -1,0 +1,15 @@
+import type { Config } from './deps.ts';
+import type { Settings } from './settings.ts';
+
+export function realConfig(settings: Settings, dataDir: string, listeningUrl = 'http://127.0.0.1'): Config {
+  return {
+    kind: 'real',
+    timeZone: settings.SALON_TIME_ZONE,
+    publicUrl: new URL(settings.PUBLIC_URL ?? listeningUrl).origin,
+    dataDir: dataDir,
+    mapStyleUrl: settings.MAP_STYLE_URL ?? null,
+    mapOrigins: settings.MAP_ORIGINS,
+    trustedProxies: settings.TRUSTED_PROXIES,
+    metricsToken: settings.METRICS_TOKEN,
+  };
+}
