@@ -22,9 +22,18 @@ const salon = await spawnSalon(['demo', '--empty', '--data', data.path, '--now',
 const admin = await signIn(salon, 'admin@demo.example');
 const customer = await signIn(salon, 'customer@demo.example');
 
-async function send(who: SignedIn | string, method: string, path: string, body?: unknown): Promise<RawReply['json']> {
+async function send(
+  who: SignedIn | string,
+  method: string,
+  path: string,
+  body?: unknown,
+): Promise<RawReply['json']> {
   const token = typeof who === 'string' ? who : await who.renew();
-  const reply = await salon.request(method, path, { token, body, headers: { 'idempotency-key': crypto.randomUUID() } });
+  const reply = await salon.request(method, path, {
+    token,
+    body,
+    headers: { 'idempotency-key': crypto.randomUUID() },
+  });
   if (reply.status >= 300) throw new Error(`${path}: ${reply.text}`);
   return reply.json;
 }
@@ -33,7 +42,10 @@ async function visit(date: string): Promise<void> {
   await send('', 'POST', '/demo/clock', { now: `${date}T11:00:00+09:00` });
   const { id } = await send(customer, 'POST', '/tickets', { barcode: `S02-${date.replaceAll('-', '')}-7` });
   await send('', 'POST', '/demo/clock', { now: `${date}T12:10:00+09:00` });
-  await send(customer, 'POST', `/tickets/${id}/answer`, { scores: [5, 4, 3, 4, 5], comment: 'ありがとう 💈' });
+  await send(customer, 'POST', `/tickets/${id}/answer`, {
+    scores: [5, 4, 3, 4, 5],
+    comment: 'ありがとう 💈',
+  });
 }
 
 const stores = [
@@ -48,11 +60,25 @@ const samples = Array.from({ length: 28 * 4 }, (_, index) => {
 });
 await send(admin, 'POST', '/operator/imports/waits', ['store,at,waiting', ...samples].join('\n'));
 await send(admin, 'PUT', '/operator/stores/S02/wait', { waiting: 4 });
-await send(admin, 'POST', '/operator/operators', { email: 'staff@demo.example', role: 'staff', storeCodes: ['S01'] });
-await send(admin, 'PUT', '/operator/draws/2027-01', { details: 'Made up', prizes: [{ name: 'A free cut', count: 1 }] });
-const picture = await sharp({ create: { width: 60, height: 80, channels: 3, background: 'teal' } }).png().toBuffer();
+await send(admin, 'POST', '/operator/operators', {
+  email: 'staff@demo.example',
+  role: 'staff',
+  storeCodes: ['S01'],
+});
+await send(admin, 'PUT', '/operator/draws/2027-01', {
+  details: 'Made up',
+  prizes: [{ name: 'A free cut', count: 1 }],
+});
+const picture = await sharp({ create: { width: 60, height: 80, channels: 3, background: 'teal' } })
+  .png()
+  .toBuffer();
 await send(admin, 'POST', '/operator/cut-models?name=teal.png&gender=other&length=short', picture);
-await send(customer, 'PATCH', '/me', { nickname: 'みほん', ageBand: '30s', reminderOn: true, cutIntervalDays: 45 });
+await send(customer, 'PATCH', '/me', {
+  nickname: 'みほん',
+  ageBand: '30s',
+  reminderOn: true,
+  cutIntervalDays: 45,
+});
 await visit('2027-01-31');
 await visit('2027-02-01');
 const { deviceKey } = await send(admin, 'POST', '/operator/stores/S01/devices', { name: 'Front desk' });
@@ -63,7 +89,12 @@ const keys = { refreshTokens: { admin: admin.refreshToken, customer: customer.re
 const replies = await observe(salon, keys);
 const { now } = await send('', 'GET', '/service');
 await salon.stop();
-const expected: Expected = { now, ...keys, rowCounts: await rowCounts({ dataDir: data.path, url: undefined }), replies };
+const expected: Expected = {
+  now,
+  ...keys,
+  rowCounts: await rowCounts({ dataDir: data.path, url: undefined }),
+  replies,
+};
 
 rmSync(folder, { recursive: true, force: true });
 mkdirSync(folder);

@@ -16,7 +16,9 @@ export interface Expected {
 export async function rowCounts(location: DatabaseLocation): Promise<Record<string, number>> {
   const database = await connect(location);
   const contents = await tableContents(database.db).finally(() => database.close());
-  return Object.fromEntries(Object.entries(contents).map(([table, text]) => [table, Number.parseInt(text, 10)]));
+  return Object.fromEntries(
+    Object.entries(contents).map(([table, text]) => [table, Number.parseInt(text, 10)]),
+  );
 }
 
 /** The stored data as its users see it. */
