@@ -35,7 +35,7 @@ export async function recordVisit(
     day: localDate(nowMs, deps.config.timeZone),
   });
   if (!ticket?.id) return { refused: ticket?.capped ? 'daily_limit_reached' : 'ticket_already_used' };
-  if (!visit.childAgeBand) await recordCut(tx, deps, visit.userId, nowMs, visit.storeId);
+  if (!visit.childAgeBand) await recordCut(tx, deps, visit.userId, nowMs);
   return { ticketId: ticket.id };
 }
 
@@ -62,5 +62,5 @@ export async function withdrawStartedCut(
   if (!ticket) return;
   await tx.delete(usedBarcodes).where(eq(usedBarcodes.barcode, barcode));
   if (!ticket.childAgeBand && user?.lastCutAt === ticket.scannedAt)
-    await recordCut(tx, deps, userId, ticket.previousCutAt, ticket.storeId);
+    await recordCut(tx, deps, userId, ticket.previousCutAt);
 }
