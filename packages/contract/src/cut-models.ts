@@ -11,7 +11,7 @@ export const MODEL_MAX_MEGABYTES = 20;
 export const MODEL_MAX_MEGAPIXELS = 52;
 
 /** `details.cause` of a refused upload; `details.name` is the file's name. */
-export type ModelRefusalCause = 'not_an_image' | 'too_many_pixels';
+export type ModelRefusalCause = 'not_an_image' | 'too_many_pixels' | 'too_many_bytes';
 
 const traits = { gender: v.picklist(MODEL_GENDERS), length: v.picklist(MODEL_LENGTHS) };
 

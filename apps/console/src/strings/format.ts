@@ -10,6 +10,7 @@ export interface Format {
   /** A `YYYY-MM-DD`, with its year. */
   day: (day: string) => string;
   shortDay: (day: string) => string;
+  days: (firstDay: string, lastDay: string) => string;
   /** A `YYYY-MM`. */
   month: (month: string) => string;
   /** Monday is 0. */
@@ -30,6 +31,7 @@ export function useFormat(): Format {
       time: (at, timeZone = chainZone) => show(at, { timeStyle: 'short', timeZone }),
       day: (day) => show(day, { dateStyle: 'medium' }),
       shortDay: (day) => show(day, { month: 'short', day: 'numeric' }),
+      days: (firstDay, lastDay) => new Intl.DateTimeFormat(locale, { dateStyle: 'medium', timeZone: 'UTC' }).formatRange(new Date(firstDay), new Date(lastDay)),
       month: (month) => show(month, { year: 'numeric', month: 'long' }),
       // 1 January 2024 was a Monday.
       weekday: (weekday) => show(Date.UTC(2024, 0, 1 + weekday), { weekday: 'short' }),

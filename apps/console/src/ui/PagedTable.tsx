@@ -25,7 +25,7 @@ interface PagedTableProps<Row> {
   paging?: Paging;
 }
 
-function HeaderCell<Row>({ header, numeric, sort }: Column<Row>): ReactNode {
+function HeaderCell<Row>({ column: { header, numeric, sort } }: { column: Column<Row> }): ReactNode {
   const Arrow = sort?.direction === 'ascending' ? ArrowUp : ArrowDown;
   return (
     <Table.Th ta={numeric ? 'right' : undefined} aria-sort={sort?.direction}>
@@ -60,7 +60,7 @@ export function PagedTable<Row>({
           <Table.Thead>
             <Table.Tr>
               {columns.map((column) => (
-                <HeaderCell key={column.header} {...column} />
+                <HeaderCell key={column.header} column={column} />
               ))}
             </Table.Tr>
           </Table.Thead>

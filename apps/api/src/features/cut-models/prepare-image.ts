@@ -10,7 +10,7 @@ const FORMATS = ['jpeg', 'png', 'webp', 'heif'];
 /** A large image takes hundreds of megabytes to decode. */
 const inTurn = oneAtATime();
 
-function refusal(name: string, cause: ModelRefusalCause): Refusal {
+function refusal(name: string, cause: Exclude<ModelRefusalCause, 'too_many_bytes'>): Refusal {
   return cause === 'too_many_pixels'
     ? new Refusal('too_large', `${name} has more than ${MODEL_MAX_MEGAPIXELS} megapixels`, { name, cause })
     : new Refusal('invalid_request', `${name} is not a whole JPEG, PNG, WebP or AVIF image`, { name, cause });

@@ -11,6 +11,7 @@ import { describeError } from '../../strings/refusals.ts';
 import { signInStrings } from '../../strings/sign-in.ts';
 import { Form } from '../../ui/Form.tsx';
 import { Page } from '../../ui/Page.tsx';
+import { DemoCode } from './DemoCode.tsx';
 import { Doorway } from './Doorway.tsx';
 
 interface Challenge {
@@ -79,6 +80,7 @@ function EmailStep({ email, onEmail, onSent }: EmailStepProps): ReactNode {
 function CodeStep({ challenge, onBack }: { challenge: Challenge; onBack: () => void }): ReactNode {
   const t = useStrings(signInStrings);
   const language = useLanguage();
+  const demo = useService()?.demo;
   const [code, setCode] = useState('');
   const [problem, setProblem] = useState<string>();
   const verify = useWrite(verifyCode, {
@@ -104,6 +106,7 @@ function CodeStep({ challenge, onBack }: { challenge: Challenge; onBack: () => v
         onChange={(event) => setCode(event.currentTarget.value)}
         error={problem}
       />
+      {demo && <DemoCode email={challenge.email} />}
       <Stack gap="xs">
         <Button type="submit" size="md" loading={verify.isPending}>
           {t.signIn}
