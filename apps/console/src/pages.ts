@@ -3,18 +3,15 @@ import * as icons from 'lucide-react';
 import type { ComponentType } from 'react';
 import type { menuStrings } from './strings/menu.ts';
 
-export interface PageRoute {
+export interface OperatorPage {
   /** Below `/console/`, with `:name` for a parameter. */
   path: string;
   load: () => Promise<{ default: ComponentType }>;
-}
-
-export interface OperatorPage extends PageRoute {
   adminOnly?: true;
   menu?: [label: keyof typeof menuStrings, icon: LucideIcon];
 }
 
-/** Pages inside the signed-in frame, in the menu's order. An operator starts on the first that is theirs. */
+/** In the menu's order. An operator starts on the first that is theirs. */
 // biome-ignore format: one line a page
 export const OPERATOR_PAGES: OperatorPage[] = [
   // stores
@@ -26,10 +23,10 @@ export const OPERATOR_PAGES: OperatorPage[] = [
   { path: 'draws', menu: ['draws', icons.Gift], adminOnly: true, load: () => import('./features/draws/DrawsPage.tsx') },
   { path: 'vouchers', menu: ['vouchers', icons.TicketCheck], load: () => import('./features/vouchers/VouchersPage.tsx') },
 
+  { path: 'surveys', menu: ['surveys', icons.ChartLine], load: () => import('./features/surveys/SurveysPage.tsx') },
+  { path: 'surveys/:code', load: () => import('./features/surveys/StoreSurveysPage.tsx') },
+  { path: 'busy-hours', menu: ['busyHours', icons.CalendarClock], load: () => import('./features/busy-hours/BusyHoursPage.tsx') },
+  { path: 'cut-models', menu: ['cutModels', icons.Scissors], adminOnly: true, load: () => import('./features/cut-models/CutModelsPage.tsx') },
   { path: 'operators', menu: ['operators', icons.Users], adminOnly: true, load: () => import('./features/operators/OperatorsPage.tsx') },
-];
-
-/** Pages with no frame and no operator's sign-in. */
-// biome-ignore format: one line a page
-export const STANDALONE_PAGES: PageRoute[] = [
+  { path: 'audit', menu: ['audit', icons.ScrollText], adminOnly: true, load: () => import('./features/audit/AuditPage.tsx') },
 ];

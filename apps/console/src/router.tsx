@@ -2,30 +2,25 @@ import type { ComponentType } from 'react';
 import { createBrowserRouter, type RouteObject } from 'react-router';
 import NotFound from './features/frame/NotFound.tsx';
 import { PageCrashed } from './features/frame/PageCrashed.tsx';
-import { OPERATOR_PAGES, type PageRoute, STANDALONE_PAGES } from './pages.ts';
+import { OPERATOR_PAGES, type OperatorPage } from './pages.ts';
 import { Loading } from './ui/states.tsx';
 
-function lazily(load: PageRoute['load']): () => Promise<{ Component: ComponentType }> {
+function lazily(load: OperatorPage['load']): () => Promise<{ Component: ComponentType }> {
   return async () => ({ Component: (await load()).default });
 }
 
-function routeOf(page: PageRoute): RouteObject {
+function routeOf(page: OperatorPage): RouteObject {
   return { path: page.path, handle: page, lazy: lazily(page.load), ErrorBoundary: PageCrashed };
 }
 
 export const router = createBrowserRouter(
   [
     {
+      path: '/',
+      lazy: lazily(() => import('./features/frame/SignedIn.tsx')),
       HydrateFallback: Loading,
       ErrorBoundary: PageCrashed,
-      children: [
-        ...STANDALONE_PAGES.map(routeOf),
-        {
-          path: '/',
-          lazy: lazily(() => import('./features/frame/SignedIn.tsx')),
-          children: [...OPERATOR_PAGES.map(routeOf), { path: '*', Component: NotFound }],
-        },
-      ],
+      children: [...OPERATOR_PAGES.map(routeOf), { path: '*', Component: NotFound }],
     },
   ],
   { basename: '/console' },

@@ -7,8 +7,10 @@ export const busyHoursStrings = defineStrings({
   },
   weekday: { en: 'Day', ja: '曜日' },
   busiest: {
-    en: (weekday: string, hour: number, waiting: string) => `Busiest: ${weekday} at ${hour}:00, with ${waiting} waiting.`,
-    ja: (weekday: string, hour: number, waiting: string) => `最も混むのは${weekday}曜の${hour}時台で、平均${waiting}人待ちです。`,
+    en: (weekday: string, hour: number, waiting: string) =>
+      `Busiest: ${weekday} at ${hour}:00, with ${waiting} waiting.`,
+    ja: (weekday: string, hour: number, waiting: string) =>
+      `最も混むのは${weekday}曜の${hour}時台で、平均${waiting}人待ちです。`,
   },
   noData: { en: 'Not enough data for this store', ja: 'この店舗のデータが足りません' },
   noDataHint: {

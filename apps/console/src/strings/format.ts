@@ -31,7 +31,11 @@ export function useFormat(): Format {
       time: (at, timeZone = chainZone) => show(at, { timeStyle: 'short', timeZone }),
       day: (day) => show(day, { dateStyle: 'medium' }),
       shortDay: (day) => show(day, { month: 'short', day: 'numeric' }),
-      days: (firstDay, lastDay) => new Intl.DateTimeFormat(locale, { dateStyle: 'medium', timeZone: 'UTC' }).formatRange(new Date(firstDay), new Date(lastDay)),
+      days: (firstDay, lastDay) =>
+        new Intl.DateTimeFormat(locale, { dateStyle: 'medium', timeZone: 'UTC' }).formatRange(
+          new Date(firstDay),
+          new Date(lastDay),
+        ),
       month: (month) => show(month, { year: 'numeric', month: 'long' }),
       // 1 January 2024 was a Monday.
       weekday: (weekday) => show(Date.UTC(2024, 0, 1 + weekday), { weekday: 'short' }),

@@ -27,7 +27,10 @@ export const surveysStrings = defineStrings({
   change: { en: 'Change', ja: '変化' },
   fellMost: { en: 'Fell most', ja: '最も下がった項目' },
   compared: { en: 'Stores compared', ja: '店舗の比較' },
-  comparedHint: { en: 'Periods that ended in the last 4 finished weeks.', ja: '直近4週間に終了した期間の結果です。' },
+  comparedHint: {
+    en: 'Periods that ended in the last 4 finished weeks.',
+    ja: '直近4週間に終了した期間の結果です。',
+  },
   together: {
     en: (answers: number) => `All your stores, ${counted(answers, 'answer')}`,
     ja: (answers: number) => `担当する全店舗（回答${answers.toLocaleString('ja')}件）`,
@@ -49,7 +52,10 @@ export const surveysStrings = defineStrings({
   period: { en: 'Period', ja: '期間' },
   comments: { en: 'Comments', ja: 'コメント' },
   commentCount: { en: (count: number) => counted(count, 'comment'), ja: (count: number) => `${count}件` },
-  commentsHint: { en: 'Shuffled, with no name, time or profile.', ja: '順不同で、名前・日時・属性は含みません。' },
+  commentsHint: {
+    en: 'Shuffled, with no name, time or profile.',
+    ja: '順不同で、名前・日時・属性は含みません。',
+  },
   noComments: { en: 'No comments in this period', ja: 'この期間のコメントはありません' },
   noCommentsHint: { en: 'Choose another period.', ja: 'ほかの期間を選んでください。' },
 });

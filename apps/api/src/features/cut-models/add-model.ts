@@ -21,7 +21,10 @@ export async function readUpload(name: string, file: AsyncIterable<Buffer>): Pro
     return await buffer(file);
   } catch (error) {
     if (!isRefusal(error, 'too_large')) throw error;
-    throw new Refusal('too_large', `${name} is larger than ${MODEL_MAX_MEGABYTES} MB`, { name, cause: 'too_many_bytes' });
+    throw new Refusal('too_large', `${name} is larger than ${MODEL_MAX_MEGABYTES} MB`, {
+      name,
+      cause: 'too_many_bytes',
+    });
   }
 }
 

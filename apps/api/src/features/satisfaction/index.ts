@@ -5,6 +5,7 @@ import {
   exportComparison,
   exportScoreDrops,
   exportSurveyTrend,
+  exportWaitHeatMap,
   getSurveyTrend,
   listComments,
   listScoreDrops,
@@ -12,11 +13,12 @@ import {
 import { csvDownload } from '../../http/csv.ts';
 import { publicRead, route } from '../../http/route.ts';
 import type { Feature } from '../../runtime/feature.ts';
+import { readHeatMap } from '../forecast/read-heat-map.ts';
 import { comparedStores, comparisonPage, droppedStores } from './compare-stores.ts';
 import { readFaces } from './read-faces.ts';
 import { RATINGS_TOPIC, rollUpFaces } from './roll-up-faces.ts';
 import { rollUpPeriods } from './roll-up-periods.ts';
-import { commentsSheet, comparisonSheet, dropsSheet, trendSheet } from './sheets.ts';
+import { commentsSheet, comparisonSheet, dropsSheet, heatMapSheet, trendSheet } from './sheets.ts';
 import { periodComments, surveyTrend } from './store-reports.ts';
 
 export const satisfactionFeature: Feature = {
@@ -46,6 +48,9 @@ export const satisfactionFeature: Feature = {
         `${code}-comments-${lastDay}.csv`,
         commentsSheet(await periodComments(deps.db, code, lastDay)),
       ),
+    ),
+    route(exportWaitHeatMap, async ({ deps, params: { code } }) =>
+      csvDownload(`${code}-busy-hours.csv`, heatMapSheet(await readHeatMap(deps, code))),
     ),
   ],
   jobs: [

@@ -17,7 +17,12 @@ function Details({ details }: Pick<AuditEntry, 'details'>): ReactNode {
   return (
     <details>
       <summary style={{ cursor: 'pointer', whiteSpace: 'nowrap' }}>{t.show}</summary>
-      <Code block maw={360} bg="var(--salon-ground)" style={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}>
+      <Code
+        block
+        maw={360}
+        bg="var(--salon-ground)"
+        style={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}
+      >
         {Object.entries(details)
           .map(([name, value]) => `${name}: ${JSON.stringify(value)}`)
           .join('\n')}
@@ -47,14 +52,30 @@ export default function AuditPage(): ReactNode {
       <Slip>
         <SearchField hint={t.searchHint} onSearch={(text) => setView({ search: text, trail: [] })} />
         <Loaded query={query}>
-          {({ entries }) => <PagedTable label={title} columns={columns} rows={entries} rowKey={({ id }) => id} empty={<Empty title={search ? t.noMatch : t.empty} />} />}
+          {({ entries }) => (
+            <PagedTable
+              label={title}
+              columns={columns}
+              rows={entries}
+              rowKey={({ id }) => id}
+              empty={<Empty title={search ? t.noMatch : t.empty} />}
+            />
+          )}
         </Loaded>
         {(older || trail.length > 0) && (
           <Group justify="end" gap="xs">
-            <Button variant="default" disabled={trail.length === 0} onClick={() => setView({ search, trail: trail.slice(0, -1) })}>
+            <Button
+              variant="default"
+              disabled={trail.length === 0}
+              onClick={() => setView({ search, trail: trail.slice(0, -1) })}
+            >
               {t.newer}
             </Button>
-            <Button variant="default" disabled={!older} onClick={() => older && setView({ search, trail: [...trail, older] })}>
+            <Button
+              variant="default"
+              disabled={!older}
+              onClick={() => older && setView({ search, trail: [...trail, older] })}
+            >
               {t.older}
             </Button>
           </Group>

@@ -27,7 +27,12 @@ export default function BusyHoursPage(): ReactNode {
       <Slip>
         <Group justify="space-between" align="end">
           <StorePicker value={code || null} onChange={(store) => setSearch({ store }, { replace: true })} />
-          {code && <DownloadButton fileName={`${code}-busy-hours.csv`} fetchFile={() => api(exportWaitHeatMap, { params: { code } })} />}
+          {code && (
+            <DownloadButton
+              fileName={`${code}-busy-hours.csv`}
+              fetchFile={() => api(exportWaitHeatMap, { params: { code } })}
+            />
+          )}
         </Group>
         {code && <Loaded query={query}>{(heatMap) => <HeatMap {...heatMap} />}</Loaded>}
         {!code && stores && <Empty title={t.noStores} hint={t.noStoresHint} />}

@@ -12,7 +12,9 @@ const DEEPEST_PERCENT = 55;
 export function HeatMap({ from, to, weekdays }: WaitHeatMap): ReactNode {
   const t = useStrings(busyHoursStrings);
   const format = useFormat();
-  const cells = weekdays.flatMap((row, weekday) => row.flatMap((waiting, hour) => (waiting === null ? [] : { weekday, hour, waiting })));
+  const cells = weekdays.flatMap((row, weekday) =>
+    row.flatMap((waiting, hour) => (waiting === null ? [] : { weekday, hour, waiting })),
+  );
   const [busiest] = cells.toSorted((a, b) => b.waiting - a.waiting);
   if (!busiest) return <Empty title={t.noData} hint={t.noDataHint} />;
   const hours = [...new Set(cells.map(({ hour }) => hour))].sort((a, b) => a - b);
@@ -21,9 +23,18 @@ export function HeatMap({ from, to, weekdays }: WaitHeatMap): ReactNode {
 
   return (
     <>
-      <Text fw={700}>{t.busiest(format.weekday(busiest.weekday), busiest.hour, format.number(busiest.waiting, 1))}</Text>
+      <Text fw={700}>
+        {t.busiest(format.weekday(busiest.weekday), busiest.hour, format.number(busiest.waiting, 1))}
+      </Text>
       <Box component="section" aria-label={format.days(from, to)} tabIndex={0} style={{ overflowX: 'auto' }}>
-        <Table withRowBorders={false} horizontalSpacing={4} verticalSpacing="sm" ff="monospace" ta="center" fz="xs">
+        <Table
+          withRowBorders={false}
+          horizontalSpacing={4}
+          verticalSpacing="sm"
+          ff="monospace"
+          ta="center"
+          fz="xs"
+        >
           <Table.Caption>{format.days(from, to)}</Table.Caption>
           <Table.Thead>
             <Table.Tr>
@@ -42,7 +53,11 @@ export function HeatMap({ from, to, weekdays }: WaitHeatMap): ReactNode {
                 {hours.map((hour) => {
                   const waiting = row[hour] ?? null;
                   return (
-                    <Table.Td key={hour} bg={waiting === null ? undefined : shade(waiting)} bd="2px solid var(--salon-paper)">
+                    <Table.Td
+                      key={hour}
+                      bg={waiting === null ? undefined : shade(waiting)}
+                      bd="2px solid var(--salon-paper)"
+                    >
                       {waiting === null ? '–' : format.number(waiting, 1)}
                     </Table.Td>
                   );

@@ -46,10 +46,16 @@ export default function CutModelsPage(): ReactNode {
               <Tabs.Tab value="retired">{t.retired}</Tabs.Tab>
             </Tabs.List>
             <Tabs.Panel value="offered">
-              <Models models={models.filter(({ active }) => active)} empty={<Empty title={t.noneOffered} hint={t.noneOfferedHint} />} />
+              <Models
+                models={models.filter(({ active }) => active)}
+                empty={<Empty title={t.noneOffered} hint={t.noneOfferedHint} />}
+              />
             </Tabs.Panel>
             <Tabs.Panel value="retired">
-              <Models models={models.filter(({ active }) => !active)} empty={<Empty title={t.noneRetired} />} />
+              <Models
+                models={models.filter(({ active }) => !active)}
+                empty={<Empty title={t.noneRetired} />}
+              />
             </Tabs.Panel>
           </Tabs>
         )}

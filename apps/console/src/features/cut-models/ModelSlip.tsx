@@ -23,14 +23,24 @@ export function ModelSlip({ model }: { model: ManagedCutModel }): ReactNode {
         {failedUrl === model.imageUrl ? (
           <Text c="dimmed">{t.noPicture}</Text>
         ) : (
-          <Image src={model.imageUrl} alt="" h={220} fit="contain" loading="lazy" onError={() => setFailedUrl(model.imageUrl)} />
+          <Image
+            src={model.imageUrl}
+            alt=""
+            h={220}
+            fit="contain"
+            loading="lazy"
+            onError={() => setFailedUrl(model.imageUrl)}
+          />
         )}
       </Center>
       <Stack p="sm" gap="xs" className="tear-line">
         <Text fw={700} truncate title={model.name}>
           {model.name}
         </Text>
-        <TraitSelects value={{ ...model, ...(update.isPending && update.variables.body) }} onChange={(body) => update.mutate({ params, body })} />
+        <TraitSelects
+          value={{ ...model, ...(update.isPending && update.variables.body) }}
+          onChange={(body) => update.mutate({ params, body })}
+        />
         <Button variant="default" onClick={() => update.mutate({ params, body: { active: !model.active } })}>
           {model.active ? t.retire : t.restore}
         </Button>

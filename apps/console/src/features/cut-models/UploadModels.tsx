@@ -10,7 +10,7 @@ import { cutModelsStrings } from '../../strings/cut-models.ts';
 import { useLanguage, useStrings } from '../../strings/language.ts';
 import { describeError } from '../../strings/refusals.ts';
 import { Slip } from '../../ui/Page.tsx';
-import { type Traits, TraitSelects } from './TraitSelects.tsx';
+import { TraitSelects, type Traits } from './TraitSelects.tsx';
 
 const UPLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
 
@@ -22,7 +22,8 @@ interface Batch {
 
 async function upload(file: File, traits: Traits): Promise<void> {
   // The server would refuse it too, but only after the browser had begun to send it.
-  if (file.size > uploadCutModel.upload.maxBytes) throw new Refusal('too_large', file.name, { cause: 'too_many_bytes' });
+  if (file.size > uploadCutModel.upload.maxBytes)
+    throw new Refusal('too_large', file.name, { cause: 'too_many_bytes' });
   await api(uploadCutModel, { query: { name: file.name, ...traits }, file, timeoutMs: UPLOAD_TIMEOUT_MS });
 }
 
@@ -49,7 +50,8 @@ export function UploadModels(): ReactNode {
   }
 
   function reason(error: unknown): string {
-    const cause = error instanceof Refusal ? (error.details?.cause as ModelRefusalCause | undefined) : undefined;
+    const cause =
+      error instanceof Refusal ? (error.details?.cause as ModelRefusalCause | undefined) : undefined;
     return cause ? t[cause] : describeError(error, language);
   }
 
@@ -59,7 +61,12 @@ export function UploadModels(): ReactNode {
         <Box w={320} maw="100%">
           <TraitSelects value={traits} onChange={(changes) => setTraits({ ...traits, ...changes })} />
         </Box>
-        <FileButton multiple accept="image/jpeg,image/png,image/webp,image/avif" resetRef={resetFiles} onChange={uploadAll}>
+        <FileButton
+          multiple
+          accept="image/jpeg,image/png,image/webp,image/avif"
+          resetRef={resetFiles}
+          onChange={uploadAll}
+        >
           {(props) => (
             <Button {...props} leftSection={<Upload size={16} />} loading={done < total}>
               {t.upload}

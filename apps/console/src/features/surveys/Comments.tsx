@@ -23,8 +23,19 @@ export function Comments({ code, newestFirst }: { code: string; newestFirst: Sco
       description={t.commentsHint}
       actions={
         <>
-          <NativeSelect aria-label={t.period} data={newestFirst.map((period) => ({ value: period.lastDay, label: format.days(period.firstDay, period.lastDay) }))} value={lastDay} onChange={(event) => setLastDay(event.currentTarget.value)} />
-          <DownloadButton fileName={`${code}-comments-${lastDay}.csv`} fetchFile={() => api(exportComments, { params })} />
+          <NativeSelect
+            aria-label={t.period}
+            data={newestFirst.map((period) => ({
+              value: period.lastDay,
+              label: format.days(period.firstDay, period.lastDay),
+            }))}
+            value={lastDay}
+            onChange={(event) => setLastDay(event.currentTarget.value)}
+          />
+          <DownloadButton
+            fileName={`${code}-comments-${lastDay}.csv`}
+            fetchFile={() => api(exportComments, { params })}
+          />
         </>
       }
     >
@@ -33,7 +44,14 @@ export function Comments({ code, newestFirst }: { code: string; newestFirst: Sco
           <PagedTable
             key={lastDay}
             label={t.comments}
-            columns={[{ header: t.commentCount(comments.length), cell: ([, comment]) => <Text style={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}>{comment}</Text> }]}
+            columns={[
+              {
+                header: t.commentCount(comments.length),
+                cell: ([, comment]) => (
+                  <Text style={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}>{comment}</Text>
+                ),
+              },
+            ]}
             rows={[...comments.entries()]}
             rowKey={([index]) => index}
             empty={<Empty title={t.noComments} hint={t.noCommentsHint} />}

@@ -22,7 +22,11 @@ export function ScoreBars({ scores }: { scores: Scores }): ReactNode {
               {format.number(meanOf(scores, measure), 2)}
             </Text>
             <Box h={6} bg="var(--salon-rule)">
-              <Box h={6} w={`${(meanOf(scores, measure) - 1) * 25}%`} bg={measure === 'overall' ? 'accent' : 'ink'} />
+              <Box
+                h={6}
+                w={`${(meanOf(scores, measure) - 1) * 25}%`}
+                bg={measure === 'overall' ? 'accent' : 'ink'}
+              />
             </Box>
           </div>
         ))}

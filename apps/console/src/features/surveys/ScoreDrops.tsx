@@ -36,9 +36,25 @@ export function ScoreDrops(): ReactNode {
     },
   ];
   return (
-    <Slip title={t.drops} description={t.dropsHint} actions={!!query.data?.stores.length && <DownloadButton fileName="score-drops.csv" fetchFile={() => api(exportScoreDrops)} />}>
+    <Slip
+      title={t.drops}
+      description={t.dropsHint}
+      actions={
+        !!query.data?.stores.length && (
+          <DownloadButton fileName="score-drops.csv" fetchFile={() => api(exportScoreDrops)} />
+        )
+      }
+    >
       <Loaded query={query}>
-        {({ stores }) => <PagedTable label={t.drops} columns={columns} rows={stores} rowKey={({ storeCode }) => storeCode} empty={<Text>{t.noDrops}</Text>} />}
+        {({ stores }) => (
+          <PagedTable
+            label={t.drops}
+            columns={columns}
+            rows={stores}
+            rowKey={({ storeCode }) => storeCode}
+            empty={<Text>{t.noDrops}</Text>}
+          />
+        )}
       </Loaded>
     </Slip>
   );

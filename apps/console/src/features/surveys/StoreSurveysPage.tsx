@@ -34,8 +34,25 @@ function Periods({ code, periods }: { code: string; periods: ScoredPeriod[] }): 
         <TrendCharts periods={periods} />
       </Slip>
       <Comments code={code} newestFirst={newestFirst} />
-      <Slip title={t.periods} actions={<DownloadButton fileName={`${code}-scores.csv`} fetchFile={() => api(exportSurveyTrend, { params: { code } })} />}>
-        <PagedTable label={t.periods} columns={[{ header: t.period, cell: ({ firstDay, lastDay }) => format.days(firstDay, lastDay) }, ...scoreColumns]} rows={newestFirst} rowKey={({ lastDay }) => lastDay} empty={null} />
+      <Slip
+        title={t.periods}
+        actions={
+          <DownloadButton
+            fileName={`${code}-scores.csv`}
+            fetchFile={() => api(exportSurveyTrend, { params: { code } })}
+          />
+        }
+      >
+        <PagedTable
+          label={t.periods}
+          columns={[
+            { header: t.period, cell: ({ firstDay, lastDay }) => format.days(firstDay, lastDay) },
+            ...scoreColumns,
+          ]}
+          rows={newestFirst}
+          rowKey={({ lastDay }) => lastDay}
+          empty={null}
+        />
       </Slip>
     </>
   );

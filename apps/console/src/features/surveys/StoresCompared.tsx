@@ -1,4 +1,11 @@
-import { COMPARISON_PAGE_SIZE, type ComparedStore, type ComparisonOrder, type ComparisonQuery, compareStores, exportComparison } from '@salon/contract/survey-reports';
+import {
+  COMPARISON_PAGE_SIZE,
+  type ComparedStore,
+  type ComparisonOrder,
+  type ComparisonQuery,
+  compareStores,
+  exportComparison,
+} from '@salon/contract/survey-reports';
 import { type ReactNode, useState } from 'react';
 import { api } from '../../data/api.ts';
 import { useRead } from '../../data/queries.ts';
@@ -16,7 +23,11 @@ import { StoreLink, useScoreColumns } from './score-columns.tsx';
 export function StoresCompared(): ReactNode {
   const t = useStrings(surveysStrings);
   const common = useStrings(commonStrings);
-  const [view, setView] = useState<ComparisonQuery>({ search: '', order: 'overall', direction: 'descending' });
+  const [view, setView] = useState<ComparisonQuery>({
+    search: '',
+    order: 'overall',
+    direction: 'descending',
+  });
   const [page, setPage] = useState(1);
   const query = useRead(compareStores, { query: { ...view, page } }, { keepPrevious: true });
 
@@ -31,16 +42,35 @@ export function StoresCompared(): ReactNode {
   }
   const columns: Column<ComparedStore>[] = [
     { header: common.store, cell: (store) => <StoreLink {...store} />, sort: sortBy('code') },
-    ...useScoreColumns<ComparedStore>(({ scores }) => scores).map(({ key, ...column }) => ({ ...column, sort: sortBy(key) })),
+    ...useScoreColumns<ComparedStore>(({ scores }) => scores).map(({ key, ...column }) => ({
+      ...column,
+      sort: sortBy(key),
+    })),
   ];
 
   return (
-    <Slip title={t.compared} description={t.comparedHint} actions={<DownloadButton fileName="stores-compared.csv" fetchFile={() => api(exportComparison, { query: view })} />}>
+    <Slip
+      title={t.compared}
+      description={t.comparedHint}
+      actions={
+        <DownloadButton
+          fileName="stores-compared.csv"
+          fetchFile={() => api(exportComparison, { query: view })}
+        />
+      }
+    >
       {query.data?.together && <ScoreBars scores={query.data.together} />}
       <SearchField hint={common.storeSearchHint} onSearch={(search) => change({ search })} />
       <Loaded query={query}>
         {({ stores, total }) => (
-          <PagedTable label={t.compared} columns={columns} rows={stores} rowKey={({ storeCode }) => storeCode} empty={<Empty title={common.noStoreFound} />} paging={{ page, pageSize: COMPARISON_PAGE_SIZE, total, onPage: setPage }} />
+          <PagedTable
+            label={t.compared}
+            columns={columns}
+            rows={stores}
+            rowKey={({ storeCode }) => storeCode}
+            empty={<Empty title={common.noStoreFound} />}
+            paging={{ page, pageSize: COMPARISON_PAGE_SIZE, total, onPage: setPage }}
+          />
         )}
       </Loaded>
     </Slip>

@@ -17,7 +17,10 @@ export function TrendCharts({ periods }: { periods: ScoredPeriod[] }): ReactNode
   return (
     <SimpleGrid cols={{ base: 1, xs: 2, lg: 3 }} spacing="lg">
       {MEASURES.map((measure) => {
-        const data = periods.map((period) => ({ day: format.shortDay(period.lastDay), mean: meanOf(period, measure) }));
+        const data = periods.map((period) => ({
+          day: format.shortDay(period.lastDay),
+          mean: meanOf(period, measure),
+        }));
         return (
           <Stack key={measure} gap={4}>
             <Group justify="space-between" align="baseline">
@@ -32,7 +35,13 @@ export function TrendCharts({ periods }: { periods: ScoredPeriod[] }): ReactNode
               h={160}
               data={data}
               dataKey="day"
-              series={[{ name: 'mean', label: names[measure], color: `var(--salon-${measure === 'overall' ? 'accent' : 'ink'})` }]}
+              series={[
+                {
+                  name: 'mean',
+                  label: names[measure],
+                  color: `var(--salon-${measure === 'overall' ? 'accent' : 'ink'})`,
+                },
+              ]}
               curveType="linear"
               dotProps={{ r: 2 }}
               valueFormatter={(mean) => format.number(mean, 2)}

@@ -28,7 +28,9 @@ export function StoreLink({ storeCode, name }: { storeCode: string; name: string
   );
 }
 
-export function useScoreColumns<Row>(scoresOf: (row: Row) => Scores | null): (Column<Row> & { key: Measure | 'answers' })[] {
+export function useScoreColumns<Row>(
+  scoresOf: (row: Row) => Scores | null,
+): (Column<Row> & { key: Measure | 'answers' })[] {
   const t = useStrings(surveysStrings);
   const names = useStrings(questionStrings);
   const format = useFormat();
