@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '../../ui/Screen';
-
-export default function ChartTab(): ReactNode {
-  return <Screen title="Chart">{null}</Screen>;
-}
+export { ChartListScreen as default } from '../../features/charts/list/ChartListScreen';

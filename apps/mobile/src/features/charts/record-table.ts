@@ -18,8 +18,8 @@ export interface RecordTable<T> {
   /** These two are for use inside the store's `change`. */
   put: (store: Store, record: T) => void;
   remove: (store: Store, id: string) => void;
-  /** Whether any row holds this text, unreadable rows included. */
-  mentions: (text: string) => boolean;
+  /** Every row as it is stored, unreadable ones included. */
+  storedText: () => string;
 }
 
 /** A TinyBase table of versioned JSON records, each checked once. */
@@ -72,8 +72,7 @@ export function recordTable<T extends { id: string }>(
       store.setRow(table, record.id, { version: CHART_FORMAT_VERSION, json });
     },
     remove: (store, id) => void store.delRow(table, id),
-    mentions: (text) =>
-      kept.store.getRowIds(table).some((id) => String(kept.store.getCell(table, id, 'json')).includes(text)),
+    storedText: () => JSON.stringify(kept.store.getTable(table)),
   };
 }
 

@@ -1,8 +1,8 @@
 import type { CutRequest, Zone } from '@salon/domain/cut-request';
 import { isKept } from '@salon/domain/cut-request';
 
-export const HEAD_WIDTH = 200;
-export const HEAD_HEIGHT = 220;
+export const HEAD_VIEW_BOX = '24 12 152 208';
+export const HEAD_ASPECT = 152 / 208;
 
 export type Paint = 'ink' | 'paper' | 'stubble' | 'cape' | 'blush';
 
@@ -23,7 +23,7 @@ export interface ZoneArea {
 export interface HeadDrawing {
   /** Back to front. */
   shapes: Shape[];
-  areas: Partial<Record<Zone, ZoneArea>>;
+  areas: Record<Zone, ZoneArea>;
 }
 
 export type HeadRequest = Pick<CutRequest, Zone | 'amounts' | 'details'>;

@@ -1,0 +1,1 @@
+export { AfterCutScreen as default } from '../../features/charts/AfterCutScreen';

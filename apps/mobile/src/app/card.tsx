@@ -1,0 +1,1 @@
+export { LinkedCardScreen as default } from '../features/charts/card/LinkedCardScreen';

@@ -1,0 +1,1 @@
+export { ChartEditorScreen as default } from '../../features/charts/editor/ChartEditorScreen';

@@ -1,0 +1,110 @@
+import { say } from '@salon/domain/card-phrases';
+import { sayZone } from '@salon/domain/card-wording';
+import { type Chart, type CutResult, VERDICTS } from '@salon/domain/chart';
+import { cutAtMs } from '@salon/domain/chart-repeat';
+import { ZONES } from '@salon/domain/cut-request';
+import { DAY_MS } from '@salon/domain/duration';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { serverNow } from '../../data/clock';
+import { editorStrings } from '../../strings/chart-editor';
+import { chartStrings } from '../../strings/charts';
+import { commonStrings } from '../../strings/common';
+import { useFormats } from '../../strings/format';
+import { useLanguage } from '../../strings/language';
+import { useStrings } from '../../strings/translate';
+import { Button } from '../../ui/Button';
+import { Column, Inline, Section } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
+import { goBack, Screen } from '../../ui/Screen';
+import { Select } from '../../ui/Select';
+import { Slip } from '../../ui/Slip';
+import { Text } from '../../ui/Text';
+import { ChartGone } from './ChartGone';
+import { saveResult } from './chart-changes';
+import { charts } from './chart-store';
+import { PhotoArea } from './photos/PhotoArea';
+import { useTable } from './record-table';
+import { Tile } from './Tile';
+import { useAttempt } from './use-attempt';
+
+const DAYS_OFFERED = 120;
+
+function resultOf(chart: Chart): CutResult {
+  return chart.result ?? { cutAtMs: cutAtMs(chart), verdicts: {}, photos: {}, updatedAtMs: 0 };
+}
+
+function CutDay({ atMs, onChange }: { atMs: number; onChange: (atMs: number) => void }): ReactNode {
+  const t = useStrings(editorStrings);
+  const { date } = useFormats();
+  const [nowMs] = useState(serverNow);
+  const recent = Array.from({ length: DAYS_OFFERED }, (_, daysAgo) => nowMs - daysAgo * DAY_MS);
+  const byDay = new Map([...recent, atMs].map((value) => [date(value), value]));
+  const options = [...byDay].map(([label, value]) => ({ label, value }));
+  return <Select label={t('cutDay')} value={atMs} options={options} onChange={onChange} />;
+}
+
+/** Each answer is stored as it is given. */
+export function AfterCutScreen(): ReactNode {
+  const t = useStrings(editorStrings);
+  const shared = useStrings(chartStrings);
+  const common = useStrings(commonStrings);
+  const language = useLanguage();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { loaded } = useTable(charts);
+  const writing = useAttempt();
+  const chart = charts.find(id);
+  if (!chart) return loaded && <ChartGone />;
+  const { verdicts, photos } = resultOf(chart);
+
+  function record(change: (result: CutResult) => Partial<CutResult>): void {
+    void writing.run(() => saveResult(id, (stored) => ({ ...resultOf(stored), ...change(resultOf(stored)) })));
+  }
+
+  return (
+    <Screen
+      title={shared('afterCut')}
+      back
+      footer={
+        <>
+          {writing.failed && <Notice tone="danger" text={common('notSaved')} />}
+          <Button label={common('done')} kind="primary" onPress={goBack} />
+        </>
+      }
+    >
+      <Text variant="small" color="inkSoft">
+        {t('afterCutAdvice')}
+      </Text>
+      <Slip>
+        {ZONES.map((zone) => (
+          <Column key={zone} gap="xs" role="group" aria-label={say(zone, language)}>
+            <Inline justify="space-between">
+              <Text variant="strong">{say(zone, language)}</Text>
+              <Text variant="small" color="inkSoft">
+                {sayZone(chart, zone, language).instruction}
+              </Text>
+            </Inline>
+            <Inline align="stretch">
+              {VERDICTS.map((verdict) => {
+                const selected = verdicts[zone] === verdict;
+                const next = selected ? undefined : verdict;
+                return (
+                  <Tile
+                    key={verdict}
+                    label={t(verdict)}
+                    selected={selected}
+                    onPress={() => record((result) => ({ verdicts: { ...result.verdicts, [zone]: next } }))}
+                  />
+                );
+              })}
+            </Inline>
+          </Column>
+        ))}
+      </Slip>
+      <Section title={t('resultPhotos')}>
+        <PhotoArea ofResult photos={photos} onChange={(view, photo) => record((result) => ({ photos: { ...result.photos, [view]: photo } }))} />
+      </Section>
+      <CutDay atMs={cutAtMs(chart)} onChange={(atMs) => record(() => ({ cutAtMs: atMs }))} />
+    </Screen>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { chartStrings } from '../../strings/charts';
+import { commonStrings } from '../../strings/common';
+import { useStrings } from '../../strings/translate';
+import { Button } from '../../ui/Button';
+import { goTo } from '../../ui/link-props';
+import { Screen } from '../../ui/Screen';
+import { EmptyState } from '../../ui/states';
+
+/** For an address whose chart was deleted, or lives on another device. */
+export function ChartGone(): ReactNode {
+  const t = useStrings(chartStrings);
+  const common = useStrings(commonStrings);
+  return (
+    <Screen title={t('title')} back>
+      <EmptyState title={t('gone')}>
+        <Button label={common('toStart')} onPress={() => goTo('/')} />
+      </EmptyState>
+    </Screen>
+  );
+}

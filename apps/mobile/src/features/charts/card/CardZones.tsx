@@ -1,0 +1,85 @@
+import { say } from '@salon/domain/card-phrases';
+import { sayZone } from '@salon/domain/card-wording';
+import { bandOf, type CutRequest, isKept, ZONES, type Zone } from '@salon/domain/cut-request';
+import { type ReactNode, use } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { BandBar } from '../BandBar';
+import { DialFace } from '../DialFace';
+import { CardTypeContext, Pair, Words } from './card-type';
+
+function meter(name: string, level: number, words: string): ViewProps {
+  return {
+    role: 'progressbar',
+    accessible: true,
+    'aria-label': name,
+    'aria-valuemin': 0,
+    'aria-valuemax': 100,
+    'aria-valuenow': level,
+    'aria-valuetext': words,
+  };
+}
+
+function ZoneRow({ request, zone }: { request: CutRequest; zone: Zone }): ReactNode {
+  const { stylist, customer, scale } = use(CardTypeContext);
+  const theirs = sayZone(request, zone, stylist);
+  const mine = sayZone(request, zone, customer);
+  const kept = isKept(request, zone);
+  const level = kept ? 0 : request[zone];
+  return (
+    <View style={styles.row}>
+      <Pair size="large" words={(language) => say(zone, language)} style={{ width: NAME_WIDTH * scale }} />
+      <View style={[styles.value, { gap: 3 * scale }]}>
+        <View>
+          <View style={styles.instruction}>
+            <Words size="large" language={stylist} color={kept ? 'accent' : 'ink'}>
+              {theirs.instruction}
+            </Words>
+            {theirs.versusLastTime ? (
+              <Words size="small" language={stylist} color="accent" style={styles.versus}>
+                {theirs.versusLastTime}
+              </Words>
+            ) : null}
+          </View>
+          {stylist !== customer && (
+            <Words size="small" language={customer} color="inkSoft">
+              {[mine.instruction, mine.versusLastTime].filter(Boolean).join(' · ')}
+            </Words>
+          )}
+        </View>
+        <View {...meter(mine.name, level, mine.instruction)}>
+          <BandBar level={level} height={Math.round(8 * scale)} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+/** The dial and the four bars. */
+export function CardZones({ request }: { request: CutRequest }): ReactNode {
+  const { customer, scale } = use(CardTypeContext);
+  const band = `dial${bandOf(request.dial)}` as const;
+  return (
+    <View style={{ gap: 14 * scale - 5 }}>
+      <View style={[styles.row, styles.overall]}>
+        <View {...meter(say('overall', customer), request.dial, say(band, customer))} style={{ width: NAME_WIDTH * scale }}>
+          <DialFace level={request.dial} size={Math.round(76 * scale - 14)} small />
+        </View>
+        <Pair size="large" words={(language) => `${say('overall', language)}: ${say(band, language)}`} />
+      </View>
+      {ZONES.map((zone) => (
+        <ZoneRow key={zone} request={request} zone={zone} />
+      ))}
+    </View>
+  );
+}
+
+/** Room for "Flequillo", the widest name. */
+const NAME_WIDTH = 118;
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 6 },
+  overall: { alignItems: 'center' },
+  value: { flex: 1 },
+  instruction: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  versus: { fontWeight: '700' },
+});

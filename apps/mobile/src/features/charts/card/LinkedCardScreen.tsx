@@ -1,0 +1,42 @@
+import { useLocalSearchParams } from 'expo-router';
+import Link2Off from 'lucide-react-native/icons/link-2-off';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { cardStrings } from '../../../strings/cut-card';
+import { useStrings } from '../../../strings/translate';
+import { goBack, Screen } from '../../../ui/Screen';
+import { EmptyState, Loading } from '../../../ui/states';
+import { usePacking } from '../use-packing';
+import { CardFrame } from './CardFrame';
+import { CutCard } from './CutCard';
+
+/** A handed-over card. It is read from the address alone, and nothing of it is stored. */
+export function LinkedCardScreen(): ReactNode {
+  const t = useStrings(cardStrings);
+  const fragment = useLocalSearchParams<{ '#'?: string }>()['#'] ?? '';
+  const opened = usePacking()?.decodeCard(fragment);
+
+  if (opened && 'card' in opened) {
+    const { card } = opened;
+    return (
+      <View role="main" aria-label={t('title')} style={{ flex: 1 }}>
+        <CardFrame key={fragment} stylist={card.stylistLanguage} customer={card.customerLanguage} onClose={goBack}>
+          <CutCard request={card} photos={{}} />
+        </CardFrame>
+      </View>
+    );
+  }
+  return (
+    <Screen title={t('title')} back>
+      {opened ? (
+        <EmptyState
+          icon={Link2Off}
+          title={t(opened.problem)}
+          message={t(opened.problem === 'newerVersion' ? 'versionAdvice' : 'linkAdvice')}
+        />
+      ) : (
+        <Loading />
+      )}
+    </Screen>
+  );
+}

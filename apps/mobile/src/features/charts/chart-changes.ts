@@ -1,0 +1,68 @@
+import { type Chart, type CutResult, photoFiles } from '@salon/domain/chart';
+import { v4 as uuid } from 'uuid';
+import { serverNow } from '../../data/clock';
+import type { DeviceStore } from '../../data/device-store';
+import { chartStore, charts, type Draft, draftStore, drafts } from './chart-store';
+import { requestLastingCharts } from './erasure-risk';
+import { releasePhotos } from './photos/release-photos';
+
+/** `edit` returns the chart that it replaced or removed, whose photos may then be unused. */
+async function changeAndRelease(
+  kept: DeviceStore,
+  edit: (store: DeviceStore['store']) => Chart | undefined,
+): Promise<void> {
+  let replaced: Chart | undefined;
+  await kept.change((store) => {
+    replaced = edit(store);
+  });
+  if (replaced) await releasePhotos(photoFiles(replaced));
+}
+
+export function saveDraft(draft: Draft): Promise<void> {
+  return changeAndRelease(draftStore, (store) => {
+    const before = drafts.find(draft.id);
+    drafts.put(store, draft);
+    return String(before && photoFiles(before.chart)) === String(photoFiles(draft.chart)) ? undefined : before?.chart;
+  });
+}
+
+export function discardDraft(id: string): Promise<void> {
+  return changeAndRelease(draftStore, (store) => {
+    const before = drafts.find(id);
+    drafts.remove(store, id);
+    return before?.chart;
+  });
+}
+
+/** If another tab has edited the same chart meanwhile, both versions are kept. */
+export async function saveChart({ id: draftId, chart, basedOnMs }: Draft): Promise<void> {
+  await changeAndRelease(chartStore, (store) => {
+    const stored = charts.find(chart.id);
+    // An import keeps the later version, so an edit must count as later even if the clock went back.
+    const updatedAtMs = Math.max(serverNow(), (stored?.updatedAtMs ?? 0) + 1);
+    if (stored && stored.updatedAtMs !== basedOnMs) charts.put(store, { ...chart, id: uuid(), updatedAtMs });
+    else charts.put(store, { ...chart, result: stored?.result ?? chart.result, updatedAtMs });
+    return stored;
+  });
+  requestLastingCharts().catch(console.warn);
+  await discardDraft(draftId).catch(console.warn);
+}
+
+export function saveResult(chartId: string, change: (chart: Chart) => Omit<CutResult, 'updatedAtMs'>): Promise<void> {
+  return changeAndRelease(chartStore, (store) => {
+    const stored = charts.find(chartId);
+    if (stored) charts.put(store, { ...stored, result: { ...change(stored), updatedAtMs: serverNow() } });
+    return stored;
+  });
+}
+
+export async function deleteChart(id: string): Promise<void> {
+  await changeAndRelease(chartStore, (store) => {
+    const stored = charts.find(id);
+    charts.remove(store, id);
+    return stored;
+  });
+  for (const draft of drafts.contents().records) {
+    if (draft.chart.id === id) await discardDraft(draft.id).catch(console.warn);
+  }
+}

@@ -1,0 +1,58 @@
+import { LANGUAGE_NAMES } from '@salon/domain/card-phrases';
+import { countCharacters } from '@salon/domain/characters';
+import { type Chart, TITLE_CHARACTERS } from '@salon/domain/chart';
+import { fitText } from '@salon/domain/chart-fields';
+import { CARD_LANGUAGES, NOTE_CHARACTERS } from '@salon/domain/cut-request';
+import { memo, type ReactNode } from 'react';
+import { editorStrings } from '../../../strings/chart-editor';
+import { chartStrings } from '../../../strings/charts';
+import { useFormats } from '../../../strings/format';
+import { useStrings } from '../../../strings/translate';
+import { Select } from '../../../ui/Select';
+import { TextField } from '../../../ui/TextField';
+import { useFamily } from '../../family/family';
+import type { ChangeChart } from './use-draft';
+
+const LANGUAGE_OPTIONS = CARD_LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+
+type Props = Pick<Chart, 'title' | 'note' | 'stylistLanguage' | 'personId' | 'createdAtMs'> & { change: ChangeChart };
+
+export const ChartFields = memo(function ChartFields(props: Props): ReactNode {
+  const { title, note, stylistLanguage, personId, createdAtMs, change } = props;
+  const t = useStrings(editorStrings);
+  const shared = useStrings(chartStrings);
+  const formats = useFormats();
+  const family = useFamily();
+  return (
+    <>
+      <TextField
+        label={t('title')}
+        value={title}
+        placeholder={formats.date(createdAtMs)}
+        onChangeText={(text) => change(() => ({ title: fitText(text, TITLE_CHARACTERS) }))}
+      />
+      <TextField
+        label={t('note')}
+        hint={t('noteHint')}
+        aside={`${countCharacters(note)}/${NOTE_CHARACTERS}`}
+        multiline
+        value={note}
+        onChangeText={(text) => change(() => ({ note: fitText(text, NOTE_CHARACTERS) }))}
+      />
+      <Select
+        label={t('stylistLanguage')}
+        value={stylistLanguage}
+        options={LANGUAGE_OPTIONS}
+        onChange={(language) => change(() => ({ stylistLanguage: language }))}
+      />
+      {family.length > 0 && (
+        <Select<string | null>
+          label={t('person')}
+          value={family.find(({ id }) => id === personId)?.id ?? null}
+          options={[{ value: null, label: shared('me') }, ...family.map(({ id, name }) => ({ value: id, label: name }))]}
+          onChange={(id) => change(() => ({ personId: id }))}
+        />
+      )}
+    </>
+  );
+});

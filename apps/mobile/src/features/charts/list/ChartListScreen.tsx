@@ -1,0 +1,129 @@
+import type { Chart } from '@salon/domain/chart';
+import { router } from 'expo-router';
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import Plus from 'lucide-react-native/icons/plus';
+import Users from 'lucide-react-native/icons/users';
+import { memo, type ReactNode, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { chartStrings } from '../../../strings/charts';
+import { useStrings } from '../../../strings/translate';
+import { Button, IconButton } from '../../../ui/Button';
+import { Chip } from '../../../ui/Chip';
+import { Column, Inline } from '../../../ui/layout';
+import { Screen } from '../../../ui/Screen';
+import { Perforation } from '../../../ui/Slip';
+import { EmptyState } from '../../../ui/states';
+import { Text } from '../../../ui/Text';
+import { RADIUS, SPACE, useColors } from '../../../ui/theme';
+import { useFamily } from '../../family/family';
+import { charts } from '../chart-store';
+import { HEAD_ASPECT } from '../head/drawing';
+import { Head } from '../head/Head';
+import { useTable } from '../record-table';
+import { ChartRow } from './ChartRow';
+import { LastCard } from './LastCard';
+import { DamageNotice, DraftNotices, ErasureNotice } from './ListNotices';
+
+const SAMPLE_CUT = { fringe: 35, sides: 60, top: 25, back: 70, amounts: {}, details: {} };
+
+/** One row of a slip that the list draws piece by piece. */
+const EarlierChart = memo(function EarlierChart(props: { chart: Chart; first: boolean; last: boolean }): ReactNode {
+  const { paper, rule } = useColors();
+  return (
+    <View style={[styles.piece, props.first && styles.first, props.last && styles.last, { backgroundColor: paper, borderColor: rule }]}>
+      {!props.first && <Perforation />}
+      <View style={styles.row}>
+        <ChartRow chart={props.chart} />
+      </View>
+    </View>
+  );
+});
+
+export function ChartListScreen(): ReactNode {
+  const t = useStrings(chartStrings);
+  const { loaded, records } = useTable(charts);
+  const family = useFamily();
+  const [chosenId, setChosenId] = useState<string | null>(null);
+  // A removed member's charts are the owner's.
+  const personOf = (id: string | null): string | null => (family.some((member) => member.id === id) ? id : null);
+  const personId = personOf(chosenId);
+  const [latest, ...earlier] = records.filter((chart) => personOf(chart.personId) === personId);
+
+  const newChart = (): void => router.navigate(personId ? `/chart/new?person=${personId}` : '/chart/new');
+
+  const header = (
+    <Column gap="l">
+      {family.length > 0 && (
+        <Inline wrap>
+          {[{ id: null, name: t('me') }, ...family].map(({ id, name }) => (
+            <Chip key={id ?? 'me'} label={name} selected={id === personId} onPress={() => setChosenId(id)} />
+          ))}
+        </Inline>
+      )}
+      <DamageNotice />
+      <DraftNotices />
+      {latest ? (
+        <>
+          <LastCard chart={latest} />
+          <ErasureNotice />
+        </>
+      ) : (
+        <EmptyState
+          title={t('empty')}
+          message={t('emptyAdvice')}
+          picture={
+            <Inline gap="l">
+              <Head request={SAMPLE_CUT} view="front" decorative style={styles.head} />
+              <Head request={SAMPLE_CUT} view="side" decorative style={styles.head} />
+            </Inline>
+          }
+        >
+          <Button label={t('new')} icon={Plus} kind="primary" onPress={newChart} style={styles.firstChart} />
+        </EmptyState>
+      )}
+      {earlier.length > 0 && (
+        <Text variant="label" color="inkSoft" level={2} style={styles.earlier}>
+          {t('earlier')}
+        </Text>
+      )}
+    </Column>
+  );
+
+  return (
+    <Screen
+      title={t('title')}
+      scroll={false}
+      actions={
+        <>
+          <IconButton label={t('family')} icon={Users} onPress={() => router.navigate('/family')} />
+          <IconButton label={t('transfer')} icon={ArrowDownUp} onPress={() => router.navigate('/transfer')} />
+          {latest && <Button label={t('new')} icon={Plus} compact onPress={newChart} />}
+        </>
+      }
+    >
+      {loaded && (
+        <FlatList
+          testID="chart-list"
+          data={earlier}
+          ListHeaderComponent={header}
+          renderItem={({ item, index }) => <EarlierChart chart={item} first={index === 0} last={index === earlier.length - 1} />}
+          initialNumToRender={5}
+          maxToRenderPerBatch={6}
+          windowSize={5}
+          contentContainerStyle={styles.content}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACE.l, paddingTop: SPACE.xs, paddingBottom: SPACE.xl },
+  head: { height: 160, aspectRatio: HEAD_ASPECT },
+  firstChart: { minWidth: 200, marginTop: SPACE.s },
+  earlier: { marginBottom: SPACE.s },
+  piece: { borderLeftWidth: 1, borderRightWidth: 1 },
+  first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
+  last: { borderBottomWidth: 1, borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS },
+  row: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
+});

@@ -1,0 +1,10 @@
+import { say } from '@salon/domain/card-phrases';
+import type { PhotoMark, PhotoView } from '@salon/domain/chart';
+import type { CardLanguage } from '@salon/domain/cut-request';
+
+const VIEW_PHRASES = { front: 'viewFront', side: 'viewSide', back: 'viewBack' } as const;
+
+/** "Like this · Front" */
+export function photoCaption({ view, mark }: { view: PhotoView; mark: PhotoMark }, language: CardLanguage): string {
+  return `${say(mark, language)} · ${say(VIEW_PHRASES[view], language)}`;
+}

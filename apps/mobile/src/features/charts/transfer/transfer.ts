@@ -1,0 +1,58 @@
+import { lastChangedAtMs, photoFiles } from '@salon/domain/chart';
+import type { ExportProblem } from '@salon/domain/chart-export';
+import { serverNow } from '../../../data/clock';
+import { offerFile, type PickedFile } from '../../../device/files';
+import { readPhoto, writePhoto } from '../../../device/photo-files';
+import { chartStore, charts, family } from '../chart-store';
+import { requestLastingCharts } from '../erasure-risk';
+import { releasePhotos } from '../photos/release-photos';
+import { loadPacking } from '../use-packing';
+
+/** False when the file would be larger than an import takes. */
+export async function exportCharts(): Promise<boolean> {
+  const { filesOf, writeExport, MAX_EXPORT_BYTES } = await loadPacking();
+  const everything = { charts: charts.contents().records, family: family.contents().records };
+  const photos = new Map<string, Uint8Array>();
+  for (const file of filesOf(everything.charts)) {
+    const bytes = await readPhoto(file);
+    if (bytes) photos.set(file, bytes);
+  }
+  const archive = writeExport({ ...everything, photos });
+  if (archive.length > MAX_EXPORT_BYTES) return false;
+  await offerFile(`salon-charts-${new Date(serverNow()).toISOString().slice(0, 10)}.zip`, 'application/zip', archive);
+  return true;
+}
+
+/** Adds what is new or later than the device's own, in one write, and deletes nothing. */
+export async function importCharts(file: PickedFile): Promise<{ count: number } | { problem: ExportProblem }> {
+  const { readExport, MAX_EXPORT_BYTES } = await loadPacking();
+  if (file.sizeBytes > MAX_EXPORT_BYTES) return { problem: 'tooLarge' };
+  const read = readExport(await file.read());
+  if ('problem' in read) return read;
+
+  const maybeUnused = read.charts.flatMap(photoFiles);
+  let count = 0;
+  try {
+    // Photos go first, so that an interrupted import leaves no chart without them.
+    for (const [name, bytes] of read.photos) {
+      if (!(await readPhoto(name))) await writePhoto(name, bytes);
+    }
+    await chartStore.change((store) => {
+      const laterCharts = read.charts.filter((chart) => {
+        const own = charts.find(chart.id);
+        if (own) maybeUnused.push(...photoFiles(own));
+        return !own || lastChangedAtMs(chart) > lastChangedAtMs(own);
+      });
+      const laterMembers = read.family.filter(({ id, updatedAtMs }) => updatedAtMs > (family.find(id)?.updatedAtMs ?? -1));
+      count = laterCharts.length;
+      store.transaction(() => {
+        for (const chart of laterCharts) charts.put(store, chart);
+        for (const member of laterMembers) family.put(store, member);
+      });
+    });
+  } finally {
+    await releasePhotos(maybeUnused);
+  }
+  requestLastingCharts().catch(console.warn);
+  return { count };
+}
