@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { InstantMs, RecordId, storedText } from './chart-fields.ts';
 import { CHILD_AGE_BANDS } from './profile.ts';
+import { CUT_INTERVAL_DAYS } from './reminder.ts';
 
 export const NAME_CHARACTERS = 30;
 
@@ -11,7 +12,12 @@ export const FamilyMemberSchema = v.object({
   /** Null for an adult. */
   ageBand: v.nullable(v.picklist(CHILD_AGE_BANDS)),
   lastCutAtMs: v.nullable(InstantMs),
-  cutIntervalDays: v.pipe(v.number(), v.integer(), v.minValue(14), v.maxValue(120)),
+  cutIntervalDays: v.pipe(
+    v.number(),
+    v.integer(),
+    v.minValue(CUT_INTERVAL_DAYS.min),
+    v.maxValue(CUT_INTERVAL_DAYS.max),
+  ),
   reminderOn: v.boolean(),
   updatedAtMs: InstantMs,
 });

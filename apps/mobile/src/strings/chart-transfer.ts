@@ -25,7 +25,10 @@ export const transferStrings = defineStrings('chartTransfer', {
     en: { one: 'Imported {{count}} chart.', other: 'Imported {{count}} charts.' },
     ja: 'カルテを{{count}}件読み込みました。',
   },
-  nothingNew: { en: 'Every chart in that file is here already.', ja: 'このファイルのカルテはすべて端末にあります。' },
+  nothingNew: {
+    en: 'Every chart in that file is here already.',
+    ja: 'このファイルのカルテはすべて端末にあります。',
+  },
   notAnExport: {
     en: 'That is not a chart export. Choose the .zip file that “Export” made. Nothing was changed.',
     ja: 'カルテのファイルではありません。「書き出す」で作成した.zipファイルを選んでください。何も変更していません。',

@@ -30,7 +30,8 @@ export const chartStrings = defineStrings('charts', {
   damagedRecords: {
     en: {
       one: '{{count}} record is damaged or needs a later version of the app. It has been kept, not erased.',
-      other: '{{count}} records are damaged or need a later version of the app. They have been kept, not erased.',
+      other:
+        '{{count}} records are damaged or need a later version of the app. They have been kept, not erased.',
     },
     ja: '{{count}}件のデータが破損しているか、新しいバージョンのアプリが必要です。消さずに残しています。',
   },

@@ -19,7 +19,10 @@ export const cardStrings = defineStrings('cutCard', {
   empty: { en: 'This link holds no card', ja: 'このリンクにはカードがありません' },
   damaged: { en: 'This link is damaged', ja: 'リンクが壊れています' },
   tooLarge: { en: 'This link is too long to be a card', ja: 'リンクが長すぎて開けません' },
-  newerVersion: { en: 'This card needs a later version of the app', ja: '新しいバージョンのアプリが必要です' },
+  newerVersion: {
+    en: 'This card needs a later version of the app',
+    ja: '新しいバージョンのアプリが必要です',
+  },
   linkAdvice: {
     en: 'Ask the customer to show the QR code again, or to send the whole link.',
     ja: 'お客様にQRコードをもう一度見せてもらうか、リンク全体を送ってもらってください。',

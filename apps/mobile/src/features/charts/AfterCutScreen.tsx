@@ -58,7 +58,9 @@ export function AfterCutScreen(): ReactNode {
   const { verdicts, photos } = resultOf(chart);
 
   function record(change: (result: CutResult) => Partial<CutResult>): void {
-    void writing.run(() => saveResult(id, (stored) => ({ ...resultOf(stored), ...change(resultOf(stored)) })));
+    void writing.run(() =>
+      saveResult(id, (stored) => ({ ...resultOf(stored), ...change(resultOf(stored)) })),
+    );
   }
 
   return (
@@ -102,7 +104,11 @@ export function AfterCutScreen(): ReactNode {
         ))}
       </Slip>
       <Section title={t('resultPhotos')}>
-        <PhotoArea ofResult photos={photos} onChange={(view, photo) => record((result) => ({ photos: { ...result.photos, [view]: photo } }))} />
+        <PhotoArea
+          ofResult
+          photos={photos}
+          onChange={(view, photo) => record((result) => ({ photos: { ...result.photos, [view]: photo } }))}
+        />
       </Section>
       <CutDay atMs={cutAtMs(chart)} onChange={(atMs) => record(() => ({ cutAtMs: atMs }))} />
     </Screen>

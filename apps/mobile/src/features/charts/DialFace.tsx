@@ -19,15 +19,35 @@ function ticks(levels: number[]): string {
 }
 
 /** A knob inside a ring of ticks. A `small` one has heavier lines, and a pointer that reaches its centre. */
-export function DialFace({ level, size, small }: { level: number; size: number; small?: boolean }): ReactNode {
+export function DialFace({
+  level,
+  size,
+  small,
+}: {
+  level: number;
+  size: number;
+  small?: boolean;
+}): ReactNode {
   const colors = useColors();
   const tickWidth = small ? 9 : 4;
   return (
     <Svg width={size} height={size} viewBox="-100 -100 200 200" strokeLinecap="round">
-      <Path d={ticks(TICK_LEVELS.filter((tick) => tick > level))} stroke={colors.rule} strokeWidth={tickWidth} />
-      <Path d={ticks(TICK_LEVELS.filter((tick) => tick <= level))} stroke={colors.accent} strokeWidth={tickWidth} />
+      <Path
+        d={ticks(TICK_LEVELS.filter((tick) => tick > level))}
+        stroke={colors.rule}
+        strokeWidth={tickWidth}
+      />
+      <Path
+        d={ticks(TICK_LEVELS.filter((tick) => tick <= level))}
+        stroke={colors.accent}
+        strokeWidth={tickWidth}
+      />
       <Circle r={small ? 62 : 68} fill={colors.ink} />
-      <Path d={spoke(level, small ? 0 : 46, small ? 46 : 60)} stroke={colors.paper} strokeWidth={small ? 13 : 7} />
+      <Path
+        d={spoke(level, small ? 0 : 46, small ? 46 : 60)}
+        stroke={colors.paper}
+        strokeWidth={small ? 13 : 7}
+      />
     </Svg>
   );
 }

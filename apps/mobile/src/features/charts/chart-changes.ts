@@ -22,7 +22,9 @@ export function saveDraft(draft: Draft): Promise<void> {
   return changeAndRelease(draftStore, (store) => {
     const before = drafts.find(draft.id);
     drafts.put(store, draft);
-    return String(before && photoFiles(before.chart)) === String(photoFiles(draft.chart)) ? undefined : before?.chart;
+    return String(before && photoFiles(before.chart)) === String(photoFiles(draft.chart))
+      ? undefined
+      : before?.chart;
   });
 }
 
@@ -48,7 +50,10 @@ export async function saveChart({ id: draftId, chart, basedOnMs }: Draft): Promi
   await discardDraft(draftId).catch(console.warn);
 }
 
-export function saveResult(chartId: string, change: (chart: Chart) => Omit<CutResult, 'updatedAtMs'>): Promise<void> {
+export function saveResult(
+  chartId: string,
+  change: (chart: Chart) => Omit<CutResult, 'updatedAtMs'>,
+): Promise<void> {
   return changeAndRelease(chartStore, (store) => {
     const stored = charts.find(chartId);
     if (stored) charts.put(store, { ...stored, result: { ...change(stored), updatedAtMs: serverNow() } });

@@ -7,12 +7,26 @@ import { Touchable } from '../../../ui/Touchable';
 import { RADIUS, SPACE, TOUCH, useColors } from '../../../ui/theme';
 import { CardTypeContext, Pair } from './card-type';
 
-const wordsOf = (phrase: Phrase) => (language: CardLanguage): string => say(phrase, language);
+const wordsOf =
+  (phrase: Phrase) =>
+  (language: CardLanguage): string =>
+    say(phrase, language);
 
-function Choices<T extends Phrase>({ phrases, onChoose }: { phrases: readonly T[]; onChoose: (phrase: T) => void }): ReactNode {
+function Choices<T extends Phrase>({
+  phrases,
+  onChoose,
+}: {
+  phrases: readonly T[];
+  onChoose: (phrase: T) => void;
+}): ReactNode {
   const colors = useColors();
   return phrases.map((phrase) => (
-    <Touchable key={phrase} role="button" onPress={() => onChoose(phrase)} style={[styles.choice, { borderColor: colors.edge }]}>
+    <Touchable
+      key={phrase}
+      role="button"
+      onPress={() => onChoose(phrase)}
+      style={[styles.choice, { borderColor: colors.edge }]}
+    >
       <Pair size="medium" words={wordsOf(phrase)} />
     </Touchable>
   ));
@@ -55,6 +69,13 @@ export function AskBack({ onClose }: { onClose: () => void }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  choice: { minHeight: TOUCH, justifyContent: 'center', paddingHorizontal: SPACE.m, paddingVertical: SPACE.s, borderWidth: 1, borderRadius: RADIUS },
+  choice: {
+    minHeight: TOUCH,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.m,
+    paddingVertical: SPACE.s,
+    borderWidth: 1,
+    borderRadius: RADIUS,
+  },
   said: { paddingVertical: SPACE.xl, paddingHorizontal: SPACE.m, borderRadius: RADIUS },
 });

@@ -36,7 +36,13 @@ export function CardFrame({ stylist, customer, actions, onClose, children }: Pro
         <View style={[styles.screen, styles.column]}>{children}</View>
         <View style={{ backgroundColor: colors.ground, paddingBottom: bottom }}>
           <Inline gap="xs" style={[styles.column, styles.bar]}>
-            <Button label={say('ask', stylist)} icon={MessageCircleQuestionMark} kind="plain" compact onPress={() => setAsking(true)} />
+            <Button
+              label={say('ask', stylist)}
+              icon={MessageCircleQuestionMark}
+              kind="plain"
+              compact
+              onPress={() => setAsking(true)}
+            />
             <View style={styles.screen} />
             {actions}
             <IconButton label={common('close')} icon={X} onPress={onClose} />

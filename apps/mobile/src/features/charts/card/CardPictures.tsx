@@ -19,7 +19,11 @@ export function CardPictures({ request, photos }: { request: CutRequest; photos:
     <View style={[StyleSheet.absoluteFill, styles.row]}>
       {listed.map((photo) => (
         <View key={photo.view} style={{ flex: listed.length === 1 ? 1.9 : 1.25 }}>
-          <StoredPhoto file={photo.file} label={`${t('photo')}: ${photoCaption(photo, customer)}`} style={styles.fill} />
+          <StoredPhoto
+            file={photo.file}
+            label={`${t('photo')}: ${photoCaption(photo, customer)}`}
+            style={styles.fill}
+          />
           <Words size="small" language={stylist} style={styles.mark}>
             {say(photo.mark, stylist)}
           </Words>

@@ -61,7 +61,10 @@ export function CardZones({ request }: { request: CutRequest }): ReactNode {
   return (
     <View style={{ gap: 14 * scale - 5 }}>
       <View style={[styles.row, styles.overall]}>
-        <View {...meter(say('overall', customer), request.dial, say(band, customer))} style={{ width: NAME_WIDTH * scale }}>
+        <View
+          {...meter(say('overall', customer), request.dial, say(band, customer))}
+          style={{ width: NAME_WIDTH * scale }}
+        >
           <DialFace level={request.dial} size={Math.round(76 * scale - 14)} small />
         </View>
         <Pair size="large" words={(language) => `${say('overall', language)}: ${say(band, language)}`} />

@@ -28,11 +28,19 @@ function Warnings({ request }: { request: CutRequest }): ReactNode {
   const warnings = sayWarnings(request, stylist);
   if (warnings.length === 0) return null;
   return (
-    <View testID="card-warnings" style={[styles.warnings, { backgroundColor: colors.accent, padding: 8 * scale, gap: 8 * scale }]}>
+    <View
+      testID="card-warnings"
+      style={[styles.warnings, { backgroundColor: colors.accent, padding: 8 * scale, gap: 8 * scale }]}
+    >
       <Icon icon={TriangleAlert} size={22 * scale} color="onAccent" />
       <View style={[styles.flow, styles.fill, { columnGap: 18 * scale, rowGap: 4 * scale }]}>
         {warnings.map((warning, index) => (
-          <Pair key={warning} size="medium" color="onAccent" words={(language) => sayWarnings(request, language)[index] ?? ''} />
+          <Pair
+            key={warning}
+            size="medium"
+            color="onAccent"
+            words={(language) => sayWarnings(request, language)[index] ?? ''}
+          />
         ))}
       </View>
     </View>
@@ -54,7 +62,14 @@ export function CutCard({ request, photos, onTap }: Props): ReactNode {
   const note = noteOnCard(request.note);
   return (
     <CardTypeContext value={{ ...languages, scale }}>
-      <ScrollView testID="cut-card" tabIndex={0} bounces={false} onLayout={onLayout} style={styles.fill} contentContainerStyle={styles.grow}>
+      <ScrollView
+        testID="cut-card"
+        tabIndex={0}
+        bounces={false}
+        onLayout={onLayout}
+        style={styles.fill}
+        contentContainerStyle={styles.grow}
+      >
         <TapToClose onClose={onTap} style={[styles.grow, styles.card, { gap: 14 * scale - 4 }]}>
           <Warnings request={request} />
           <View ref={pictures} style={[styles.grow, { minHeight: picturesHeight(scale) }]}>

@@ -45,7 +45,9 @@ export default function HandOver({ card, onClose }: { card: Card; onClose: () =>
             kind="primary"
             onPress={() => shareLink(url).then(setOutcome, () => setOutcome('copyByHand'))}
           />
-          {outcome && outcome !== 'shared' && <Notice tone={outcome === 'copied' ? 'good' : 'info'} text={t(outcome)} />}
+          {outcome && outcome !== 'shared' && (
+            <Notice tone={outcome === 'copied' ? 'good' : 'info'} text={t(outcome)} />
+          )}
           <TextField label={t('link')} value={url} readOnly selectTextOnFocus mono />
         </>
       ) : (

@@ -20,7 +20,12 @@ export function LinkedCardScreen(): ReactNode {
     const { card } = opened;
     return (
       <View role="main" aria-label={t('title')} style={{ flex: 1 }}>
-        <CardFrame key={fragment} stylist={card.stylistLanguage} customer={card.customerLanguage} onClose={goBack}>
+        <CardFrame
+          key={fragment}
+          stylist={card.stylistLanguage}
+          customer={card.customerLanguage}
+          onClose={goBack}
+        >
           <CutCard request={card} photos={{}} />
         </CardFrame>
       </View>

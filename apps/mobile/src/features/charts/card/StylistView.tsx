@@ -34,7 +34,9 @@ export function StylistView({ chart, onClose }: { chart: Chart; onClose: () => v
         onClose={onClose}
         actions={
           <>
-            {photos.length > 0 && <IconButton label={shared('photos')} icon={Images} onPress={() => setSheet('photos')} />}
+            {photos.length > 0 && (
+              <IconButton label={shared('photos')} icon={Images} onPress={() => setSheet('photos')} />
+            )}
             <IconButton label={t('handOver')} icon={QrCode} onPress={() => setSheet('handOver')} />
           </>
         }
@@ -45,7 +47,11 @@ export function StylistView({ chart, onClose }: { chart: Chart; onClose: () => v
             {photos.map((photo) => (
               <View key={photo.view} style={styles.enlarged}>
                 <Pair size="medium" words={(language) => photoCaption(photo, language)} />
-                <StoredPhoto file={photo.file} label={photoCaption(photo, customerLanguage)} style={styles.photo} />
+                <StoredPhoto
+                  file={photo.file}
+                  label={photoCaption(photo, customerLanguage)}
+                  style={styles.photo}
+                />
               </View>
             ))}
           </Sheet>

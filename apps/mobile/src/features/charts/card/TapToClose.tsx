@@ -11,7 +11,11 @@ export function TapToClose({ onClose, style, children }: ViewProps & { onClose?:
   const touch = useRef({ x: 0, y: 0, isTap: false });
 
   function start({ nativeEvent }: GestureResponderEvent): boolean {
-    touch.current = { x: nativeEvent.pageX, y: nativeEvent.pageY, isTap: performance.now() - openedAtMs >= GRACE_MS };
+    touch.current = {
+      x: nativeEvent.pageX,
+      y: nativeEvent.pageY,
+      isTap: performance.now() - openedAtMs >= GRACE_MS,
+    };
     return false;
   }
 
@@ -22,8 +26,18 @@ export function TapToClose({ onClose, style, children }: ViewProps & { onClose?:
   }
 
   return (
-    <View testID="card-surface" onStartShouldSetResponderCapture={start} onMoveShouldSetResponderCapture={move} style={{ flexGrow: 1 }}>
-      <Pressable accessible={false} tabIndex={-1} onPress={() => touch.current.isTap && onClose?.()} style={style}>
+    <View
+      testID="card-surface"
+      onStartShouldSetResponderCapture={start}
+      onMoveShouldSetResponderCapture={move}
+      style={{ flexGrow: 1 }}
+    >
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => touch.current.isTap && onClose?.()}
+        style={style}
+      >
         {children}
       </Pressable>
     </View>

@@ -45,7 +45,8 @@ export function ChartEditor({ opened }: { opened: Draft }): ReactNode {
   const isSaved = opened.basedOnMs !== null;
 
   const changePhoto = useCallback(
-    (view: PhotoView, photo: Photo | undefined) => change(({ photos }) => ({ photos: { ...photos, [view]: photo } })),
+    (view: PhotoView, photo: Photo | undefined) =>
+      change(({ photos }) => ({ photos: { ...photos, [view]: photo } })),
     [change],
   );
 
@@ -62,7 +63,12 @@ export function ChartEditor({ opened }: { opened: Draft }): ReactNode {
   }
 
   async function remove(): Promise<void> {
-    const question = { title: t('deleteTitle'), message: t('deleteMessage'), confirmLabel: common('delete'), destructive: true };
+    const question = {
+      title: t('deleteTitle'),
+      message: t('deleteMessage'),
+      confirmLabel: common('delete'),
+      destructive: true,
+    };
     if (await confirm(question)) await finish(() => keep().then(() => deleteChart(chart.id)));
   }
 
@@ -80,13 +86,22 @@ export function ChartEditor({ opened }: { opened: Draft }): ReactNode {
         <>
           {writing.failed && <Notice tone="danger" text={common('notSaved')} />}
           <Inline align="stretch">
-            <Button label={common('save')} busy={writing.busy} onPress={() => finish(save)} style={styles.save} />
+            <Button
+              label={common('save')}
+              busy={writing.busy}
+              onPress={() => finish(save)}
+              style={styles.save}
+            />
             <Button label={t('show')} kind="primary" onPress={() => setShowing(true)} style={styles.show} />
           </Inline>
         </>
       }
     >
-      <ScrollView scrollEnabled={!dragging || Platform.OS === 'web'} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ScrollView
+        scrollEnabled={!dragging || Platform.OS === 'web'}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         {!isSaved && chart.previousCutAtMs !== null && <MadeFromLast cutAtMs={chart.previousCutAtMs} />}
         <PhotoArea photos={chart.photos} onChange={changePhoto} onLeaving={keep} />
         <DialSlip request={chart} change={change} onDragging={setDragging} />
@@ -105,7 +120,11 @@ export function ChartEditor({ opened }: { opened: Draft }): ReactNode {
           <>
             <Rows>
               <Row title={shared('afterCut')} icon={Smile} onPress={() => goOnTo(`/after-cut/${chart.id}`)} />
-              <Row title={shared('useAgain')} icon={Repeat} onPress={() => goOnTo(`/chart/new?from=${chart.id}`)} />
+              <Row
+                title={shared('useAgain')}
+                icon={Repeat}
+                onPress={() => goOnTo(`/chart/new?from=${chart.id}`)}
+              />
             </Rows>
             <Button label={common('delete')} kind="danger" icon={Trash2} onPress={remove} />
           </>

@@ -15,7 +15,9 @@ import type { ChangeChart } from './use-draft';
 
 const LANGUAGE_OPTIONS = CARD_LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
-type Props = Pick<Chart, 'title' | 'note' | 'stylistLanguage' | 'personId' | 'createdAtMs'> & { change: ChangeChart };
+type Props = Pick<Chart, 'title' | 'note' | 'stylistLanguage' | 'personId' | 'createdAtMs'> & {
+  change: ChangeChart;
+};
 
 export const ChartFields = memo(function ChartFields(props: Props): ReactNode {
   const { title, note, stylistLanguage, personId, createdAtMs, change } = props;
@@ -49,7 +51,10 @@ export const ChartFields = memo(function ChartFields(props: Props): ReactNode {
         <Select<string | null>
           label={t('person')}
           value={family.find(({ id }) => id === personId)?.id ?? null}
-          options={[{ value: null, label: shared('me') }, ...family.map(({ id, name }) => ({ value: id, label: name }))]}
+          options={[
+            { value: null, label: shared('me') },
+            ...family.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
           onChange={(id) => change(() => ({ personId: id }))}
         />
       )}

@@ -56,7 +56,13 @@ export function DialSlip({ request, change, onDragging }: Props): ReactNode {
     <Slip>
       <Reading name={label} words={band} />
       <View style={styles.dial}>
-        <Dial label={label} level={request.dial} band={band} onChange={(dial) => change(() => ({ dial }))} onDragging={onDragging} />
+        <Dial
+          label={label}
+          level={request.dial}
+          band={band}
+          onChange={(dial) => change(() => ({ dial }))}
+          onDragging={onDragging}
+        />
         <View style={styles.dialEnds}>
           <Ends low={say('dial0', language)} high={say('dial4', language)} />
         </View>
@@ -89,7 +95,10 @@ export function ZonesSlip({ request, change, onDragging }: Props): ReactNode {
                 muted={kept}
                 onDragging={onDragging}
                 onChange={(level) =>
-                  change((chart) => ({ [zone]: level, versusLastTime: { ...chart.versusLastTime, [zone]: undefined } }))
+                  change((chart) => ({
+                    [zone]: level,
+                    versusLastTime: { ...chart.versusLastTime, [zone]: undefined },
+                  }))
                 }
               />
               {versusLastTime ? (

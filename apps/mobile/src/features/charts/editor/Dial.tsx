@@ -61,5 +61,11 @@ const ON_WEB = { touchAction: 'none', userSelect: 'none', cursor: 'pointer' } as
 
 const styles = StyleSheet.create({
   dial: { width: SIZE, height: SIZE, borderRadius: SIZE / 2 },
-  layer: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  layer: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
 });

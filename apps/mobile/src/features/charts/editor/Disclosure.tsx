@@ -38,7 +38,13 @@ export function Disclosure({ title, count, children }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: SPACE.s, paddingHorizontal: SPACE.l },
+  header: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.s,
+    paddingHorizontal: SPACE.l,
+  },
   title: { flex: 1 },
   content: { padding: SPACE.l, paddingTop: 0, gap: SPACE.m },
 });

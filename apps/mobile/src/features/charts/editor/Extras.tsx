@@ -47,7 +47,9 @@ export const Extras = memo(function Extras({ details, comforts, change }: Props)
                     key={detail}
                     label={say(detail, language)}
                     selected={selected}
-                    onPress={() => change(() => ({ details: { ...details, [kind]: selected ? undefined : detail } }))}
+                    onPress={() =>
+                      change(() => ({ details: { ...details, [kind]: selected ? undefined : detail } }))
+                    }
                   >
                     <DetailPicture detail={detail} />
                   </Tile>
@@ -62,7 +64,14 @@ export const Extras = memo(function Extras({ details, comforts, change }: Props)
           {COMFORTS.map((comfort) => {
             const selected = comforts.includes(comfort);
             const toggled = selected ? comforts.filter((each) => each !== comfort) : [...comforts, comfort];
-            return <Chip key={comfort} label={say(comfort, language)} selected={selected} onPress={() => change(() => ({ comforts: toggled }))} />;
+            return (
+              <Chip
+                key={comfort}
+                label={say(comfort, language)}
+                selected={selected}
+                onPress={() => change(() => ({ comforts: toggled }))}
+              />
+            );
           })}
         </Inline>
       </Disclosure>

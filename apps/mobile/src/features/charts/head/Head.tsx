@@ -38,7 +38,10 @@ export function Head({ request, view, style, decorative }: Props): ReactNode {
   const kept = ZONES.filter((zone) => isKept(request, zone));
   const label = t(view === 'front' ? 'headFront' : 'headSide');
   return (
-    <View style={style} {...(decorative ? { 'aria-hidden': true } : { role: 'img', accessible: true, 'aria-label': label })}>
+    <View
+      style={style}
+      {...(decorative ? { 'aria-hidden': true } : { role: 'img', accessible: true, 'aria-label': label })}
+    >
       <Svg width="100%" height="100%" viewBox={HEAD_VIEW_BOX} style={StyleSheet.absoluteFill}>
         {kept.map((zone) => (
           <ClipPath key={zone} id={id + zone}>
@@ -56,9 +59,11 @@ export function Head({ request, view, style, decorative }: Props): ReactNode {
               ))}
           </Fragment>
         ))}
-        {kept.flatMap((zone) => areas[zone].locks).map(([x, y]) => (
-          <Padlock key={`${x},${y}`} x={x} y={y} />
-        ))}
+        {kept
+          .flatMap((zone) => areas[zone].locks)
+          .map(([x, y]) => (
+            <Padlock key={`${x},${y}`} x={x} y={y} />
+          ))}
       </Svg>
     </View>
   );

@@ -20,7 +20,10 @@ function aroundEar(request: HeadRequest): Picture {
 
 function sideburn(sideburns: CutRequest['details']['sideburns']): Picture {
   const { shapes, viewBox } = aroundEar(cut({ sideburns }, 70));
-  return { viewBox, shapes: shapes.map((shape) => (shape.fill === 'stubble' ? { ...shape, fill: 'ink' } : shape)) };
+  return {
+    viewBox,
+    shapes: shapes.map((shape) => (shape.fill === 'stubble' ? { ...shape, fill: 'ink' } : shape)),
+  };
 }
 
 function parting(side: CutRequest['details']['parting']): Picture {
@@ -39,7 +42,10 @@ const CROWN = 'M21 38C17-6 83-6 79 38';
 
 function strands(count: number): Picture {
   const xs = Array.from({ length: count }, (_, index) => 20 + (60 * index) / (count - 1));
-  return { shapes: [{ d: xs.map((x) => `M${x} 14c-12 24 12 48 0 72`).join(''), stroke: 'ink' }], viewBox: PLAIN };
+  return {
+    shapes: [{ d: xs.map((x) => `M${x} 14c-12 24 12 48 0 72`).join(''), stroke: 'ink' }],
+    viewBox: PLAIN,
+  };
 }
 
 /** The drawing on each detail's chip. */
@@ -68,7 +74,11 @@ export const DETAIL_PICTURES: Record<Detail, Picture> = {
   partRight: parting('partRight'),
   clippersOk: {
     shapes: [
-      { d: 'M33 22V10M41.5 22V10M50 22V10M58.5 22V10M67 22V10M30 22H70V33H30Z', fill: 'paper', stroke: 'ink' },
+      {
+        d: 'M33 22V10M41.5 22V10M50 22V10M58.5 22V10M67 22V10M30 22H70V33H30Z',
+        fill: 'paper',
+        stroke: 'ink',
+      },
       { d: 'M32 33H68C68 52 62 60 62 80Q62 92 50 92T38 80C38 60 32 52 32 33Z', fill: 'ink', stroke: 'ink' },
       { d: 'M50 48V60', stroke: 'paper' },
     ],
@@ -76,8 +86,15 @@ export const DETAIL_PICTURES: Record<Detail, Picture> = {
   },
   scissorsOnly: {
     shapes: [
-      { d: 'M28 8Q48 30 60 68L46 50Q34 32 28 8ZM72 8Q52 30 40 68L54 50Q66 32 72 8Z', fill: 'ink', stroke: 'ink' },
-      { d: 'M22 78a11 11 0 1 0 22 0a11 11 0 1 0-22 0M56 78a11 11 0 1 0 22 0a11 11 0 1 0-22 0', stroke: 'ink' },
+      {
+        d: 'M28 8Q48 30 60 68L46 50Q34 32 28 8ZM72 8Q52 30 40 68L54 50Q66 32 72 8Z',
+        fill: 'ink',
+        stroke: 'ink',
+      },
+      {
+        d: 'M22 78a11 11 0 1 0 22 0a11 11 0 1 0-22 0M56 78a11 11 0 1 0 22 0a11 11 0 1 0-22 0',
+        stroke: 'ink',
+      },
     ],
     viewBox: PLAIN,
   },

@@ -27,10 +27,21 @@ import { DamageNotice, DraftNotices, ErasureNotice } from './ListNotices';
 const SAMPLE_CUT = { fringe: 35, sides: 60, top: 25, back: 70, amounts: {}, details: {} };
 
 /** One row of a slip that the list draws piece by piece. */
-const EarlierChart = memo(function EarlierChart(props: { chart: Chart; first: boolean; last: boolean }): ReactNode {
+const EarlierChart = memo(function EarlierChart(props: {
+  chart: Chart;
+  first: boolean;
+  last: boolean;
+}): ReactNode {
   const { paper, rule } = useColors();
   return (
-    <View style={[styles.piece, props.first && styles.first, props.last && styles.last, { backgroundColor: paper, borderColor: rule }]}>
+    <View
+      style={[
+        styles.piece,
+        props.first && styles.first,
+        props.last && styles.last,
+        { backgroundColor: paper, borderColor: rule },
+      ]}
+    >
       {!props.first && <Perforation />}
       <View style={styles.row}>
         <ChartRow chart={props.chart} />
@@ -45,7 +56,8 @@ export function ChartListScreen(): ReactNode {
   const family = useFamily();
   const [chosenId, setChosenId] = useState<string | null>(null);
   // A removed member's charts are the owner's.
-  const personOf = (id: string | null): string | null => (family.some((member) => member.id === id) ? id : null);
+  const personOf = (id: string | null): string | null =>
+    family.some((member) => member.id === id) ? id : null;
   const personId = personOf(chosenId);
   const [latest, ...earlier] = records.filter((chart) => personOf(chart.personId) === personId);
 
@@ -106,7 +118,9 @@ export function ChartListScreen(): ReactNode {
           testID="chart-list"
           data={earlier}
           ListHeaderComponent={header}
-          renderItem={({ item, index }) => <EarlierChart chart={item} first={index === 0} last={index === earlier.length - 1} />}
+          renderItem={({ item, index }) => (
+            <EarlierChart chart={item} first={index === 0} last={index === earlier.length - 1} />
+          )}
           initialNumToRender={5}
           maxToRenderPerBatch={6}
           windowSize={5}

@@ -33,7 +33,12 @@ export function ChartRow({ chart, large, children }: Props): ReactNode {
       {photo ? (
         <StoredPhoto file={photo.file} thumbnail style={size} />
       ) : (
-        <Head request={chart} view="front" decorative style={[size, { backgroundColor: colors.ground, borderRadius: RADIUS }]} />
+        <Head
+          request={chart}
+          view="front"
+          decorative
+          style={[size, { backgroundColor: colors.ground, borderRadius: RADIUS }]}
+        />
       )}
       <View style={styles.words}>
         <Text variant={large ? 'heading' : 'strong'} numberOfLines={2}>

@@ -28,8 +28,20 @@ export function LastCard({ chart }: { chart: Chart }): ReactNode {
         tear={
           <>
             <Inline wrap>
-              <Button label={t('showCard')} kind="primary" compact onPress={() => setShowing(true)} style={styles.action} />
-              <Button label={t('useAgain')} icon={Repeat} compact onPress={() => router.navigate(`/chart/new?from=${chart.id}`)} style={styles.action} />
+              <Button
+                label={t('showCard')}
+                kind="primary"
+                compact
+                onPress={() => setShowing(true)}
+                style={styles.action}
+              />
+              <Button
+                label={t('useAgain')}
+                icon={Repeat}
+                compact
+                onPress={() => router.navigate(`/chart/new?from=${chart.id}`)}
+                style={styles.action}
+              />
             </Inline>
             <Inline justify="center" style={styles.afterCut}>
               <Link label={t('afterCut')} icon={Smile} href={`/after-cut/${chart.id}`} />

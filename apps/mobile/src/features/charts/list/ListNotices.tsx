@@ -35,7 +35,9 @@ export function DraftNotices(): ReactNode {
       <Inline gap="xl" wrap>
         <Link
           label={t('continue')}
-          onPress={() => router.navigate(`/chart/${draft.basedOnMs === null ? 'new' : draft.chart.id}?draft=${draft.id}`)}
+          onPress={() =>
+            router.navigate(`/chart/${draft.basedOnMs === null ? 'new' : draft.chart.id}?draft=${draft.id}`)
+          }
         />
         <Link label={t('discard')} onPress={() => discard(draft)} />
       </Inline>

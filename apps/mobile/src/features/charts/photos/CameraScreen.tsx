@@ -35,14 +35,21 @@ export function CameraScreen({ onPhoto, onClose }: Props): ReactNode {
   return (
     <Modal statusBarTranslucent navigationBarTranslucent aria-label={t('camera')} onRequestClose={onClose}>
       <View style={styles.picture}>
-        <Viewfinder ref={shutter} facing={facing} onReady={() => setState('ready')} onFailure={() => setState('failed')} />
+        <Viewfinder
+          ref={shutter}
+          facing={facing}
+          onReady={() => setState('ready')}
+          onFailure={() => setState('failed')}
+        />
         {(state === 'failed' || shot.failed) && (
           <View style={styles.message}>
             <Notice tone="danger" text={t('cameraFailed')} />
           </View>
         )}
       </View>
-      <Inline style={{ backgroundColor: colors.paper, padding: SPACE.l, paddingBottom: SPACE.l + insets.bottom }}>
+      <Inline
+        style={{ backgroundColor: colors.paper, padding: SPACE.l, paddingBottom: SPACE.l + insets.bottom }}
+      >
         <Button label={common('cancel')} compact kind="plain" onPress={onClose} />
         <Button
           label={t('takePhoto')}
@@ -53,7 +60,11 @@ export function CameraScreen({ onPhoto, onClose }: Props): ReactNode {
           onPress={() => void shot.run(take)}
           style={styles.shutter}
         />
-        <IconButton label={t('flip')} icon={SwitchCamera} onPress={() => setFacing(facing === 'front' ? 'back' : 'front')} />
+        <IconButton
+          label={t('flip')}
+          icon={SwitchCamera}
+          onPress={() => setFacing(facing === 'front' ? 'back' : 'front')}
+        />
       </Inline>
     </Modal>
   );

@@ -1,5 +1,12 @@
 import { say } from '@salon/domain/card-phrases';
-import { listPhotos, PHOTO_MARKS, PHOTO_VIEWS, type Photo, type Photos, type PhotoView } from '@salon/domain/chart';
+import {
+  listPhotos,
+  PHOTO_MARKS,
+  PHOTO_VIEWS,
+  type Photo,
+  type Photos,
+  type PhotoView,
+} from '@salon/domain/chart';
 import Camera from 'lucide-react-native/icons/camera';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
@@ -28,7 +35,12 @@ interface Props {
 }
 
 /** One photo and its sources. The other two views and the marks appear once there is a photo. */
-export const PhotoArea = memo(function PhotoArea({ photos, ofResult, onChange, onLeaving }: Props): ReactNode {
+export const PhotoArea = memo(function PhotoArea({
+  photos,
+  ofResult,
+  onChange,
+  onLeaving,
+}: Props): ReactNode {
   const t = useStrings(editorStrings);
   const shared = useStrings(chartStrings);
   const language = useLanguage();
@@ -47,10 +59,21 @@ export const PhotoArea = memo(function PhotoArea({ photos, ofResult, onChange, o
         {photo ? (
           <View style={styles.picture}>
             <StoredPhoto file={photo.file} label={shared('photo')} style={StyleSheet.absoluteFill} />
-            <IconButton label={t('removePhoto')} icon={X} outlined onPress={() => onChange(view, undefined)} style={styles.remove} />
+            <IconButton
+              label={t('removePhoto')}
+              icon={X}
+              outlined
+              onPress={() => onChange(view, undefined)}
+              style={styles.remove}
+            />
           </View>
         ) : (
-          <Column gap="s" align="center" justify="center" style={[styles.picture, styles.blank, { borderColor: colors.edge }]}>
+          <Column
+            gap="s"
+            align="center"
+            justify="center"
+            style={[styles.picture, styles.blank, { borderColor: colors.edge }]}
+          >
             <Icon icon={Camera} size={28} color="inkSoft" />
             <Text variant="caption" color="inkSoft" center>
               {t('noPhoto')}
@@ -61,7 +84,12 @@ export const PhotoArea = memo(function PhotoArea({ photos, ofResult, onChange, o
       {photo && !ofResult && (
         <Inline align="stretch">
           {PHOTO_MARKS.map((mark) => (
-            <Tile key={mark} label={say(mark, language)} selected={photo.mark === mark} onPress={() => onChange(view, { ...photo, mark })} />
+            <Tile
+              key={mark}
+              label={say(mark, language)}
+              selected={photo.mark === mark}
+              onPress={() => onChange(view, { ...photo, mark })}
+            />
           ))}
         </Inline>
       )}

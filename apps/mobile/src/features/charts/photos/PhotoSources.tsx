@@ -65,9 +65,28 @@ export function PhotoSources({ children, withModels, onLeaving, onPhoto }: Props
       <Inline gap="m" align="stretch">
         {children}
         <Column gap="s" grow>
-          <Button {...source('camera')} label={t('camera')} icon={Camera} disabled={camera.denied} onPress={openCamera} />
-          {withModels && <Button {...source('model')} label={t('models')} icon={LayoutGrid} onPress={() => setOpen('model')} />}
-          <Button {...source('library')} label={t('library')} icon={Images} disabled={library.denied} onPress={openLibrary} />
+          <Button
+            {...source('camera')}
+            label={t('camera')}
+            icon={Camera}
+            disabled={camera.denied}
+            onPress={openCamera}
+          />
+          {withModels && (
+            <Button
+              {...source('model')}
+              label={t('models')}
+              icon={LayoutGrid}
+              onPress={() => setOpen('model')}
+            />
+          )}
+          <Button
+            {...source('library')}
+            label={t('library')}
+            icon={Images}
+            disabled={library.denied}
+            onPress={openLibrary}
+          />
         </Column>
       </Inline>
       {(camera.denied || library.denied) && (
@@ -75,13 +94,14 @@ export function PhotoSources({ children, withModels, onLeaving, onPhoto }: Props
           <SettingsLink />
         </Notice>
       )}
-      {copying.failed && <Notice tone="danger" text={t(lastSource === 'model' ? 'modelFailed' : 'photoFailed')} />}
+      {copying.failed && (
+        <Notice tone="danger" text={t(lastSource === 'model' ? 'modelFailed' : 'photoFailed')} />
+      )}
       {open === 'camera' && (
         <CameraScreen onPhoto={(uri) => add(uri, { source: 'camera' })} onClose={() => setOpen(undefined)} />
       )}
       {open === 'model' && (
         <ModelPicker
-          visible
           onPick={({ id, imageUrl }) => add(imageUrl, { source: 'model', modelId: id })}
           onClose={() => setOpen(undefined)}
         />

@@ -5,6 +5,9 @@ import type { CardLanguage } from '@salon/domain/cut-request';
 const VIEW_PHRASES = { front: 'viewFront', side: 'viewSide', back: 'viewBack' } as const;
 
 /** "Like this · Front" */
-export function photoCaption({ view, mark }: { view: PhotoView; mark: PhotoMark }, language: CardLanguage): string {
+export function photoCaption(
+  { view, mark }: { view: PhotoView; mark: PhotoMark },
+  language: CardLanguage,
+): string {
   return `${say(mark, language)} · ${say(VIEW_PHRASES[view], language)}`;
 }

@@ -40,7 +40,9 @@ function ExportSection(): ReactNode {
           onPress={() => exporting.run(async () => setFits(await exportCharts()))}
         />
       </Slip>
-      {(exporting.failed || !fits) && <Notice tone="danger" text={t(fits ? 'exportFailed' : 'exportTooLarge')} />}
+      {(exporting.failed || !fits) && (
+        <Notice tone="danger" text={t(fits ? 'exportFailed' : 'exportTooLarge')} />
+      )}
     </Section>
   );
 }
@@ -68,7 +70,9 @@ function ImportSection(): ReactNode {
       </Slip>
       {importing.failed && <Notice tone="danger" text={common('notSaved')} />}
       {outcome && 'problem' in outcome && <Notice tone="danger" text={t(outcome.problem)} />}
-      {outcome && 'count' in outcome && <Notice tone="good" text={outcome.count > 0 ? t('imported', outcome) : t('nothingNew')} />}
+      {outcome && 'count' in outcome && (
+        <Notice tone="good" text={outcome.count > 0 ? t('imported', outcome) : t('nothingNew')} />
+      )}
     </Section>
   );
 }

@@ -19,12 +19,18 @@ export async function exportCharts(): Promise<boolean> {
   }
   const archive = writeExport({ ...everything, photos });
   if (archive.length > MAX_EXPORT_BYTES) return false;
-  await offerFile(`salon-charts-${new Date(serverNow()).toISOString().slice(0, 10)}.zip`, 'application/zip', archive);
+  await offerFile(
+    `salon-charts-${new Date(serverNow()).toISOString().slice(0, 10)}.zip`,
+    'application/zip',
+    archive,
+  );
   return true;
 }
 
 /** Adds what is new or later than the device's own, in one write, and deletes nothing. */
-export async function importCharts(file: PickedFile): Promise<{ count: number } | { problem: ExportProblem }> {
+export async function importCharts(
+  file: PickedFile,
+): Promise<{ count: number } | { problem: ExportProblem }> {
   const { readExport, MAX_EXPORT_BYTES } = await loadPacking();
   if (file.sizeBytes > MAX_EXPORT_BYTES) return { problem: 'tooLarge' };
   const read = readExport(await file.read());
@@ -43,7 +49,9 @@ export async function importCharts(file: PickedFile): Promise<{ count: number } 
         if (own) maybeUnused.push(...photoFiles(own));
         return !own || lastChangedAtMs(chart) > lastChangedAtMs(own);
       });
-      const laterMembers = read.family.filter(({ id, updatedAtMs }) => updatedAtMs > (family.find(id)?.updatedAtMs ?? -1));
+      const laterMembers = read.family.filter(
+        ({ id, updatedAtMs }) => updatedAtMs > (family.find(id)?.updatedAtMs ?? -1),
+      );
       count = laterCharts.length;
       store.transaction(() => {
         for (const chart of laterCharts) charts.put(store, chart);

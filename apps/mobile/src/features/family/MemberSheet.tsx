@@ -1,0 +1,65 @@
+import { fitText } from '@salon/domain/chart-fields';
+import { type FamilyMember, NAME_CHARACTERS } from '@salon/domain/family';
+import { CHILD_AGE_BANDS, type ChildAgeBand } from '@salon/domain/profile';
+import { CUT_INTERVAL_DAYS } from '@salon/domain/reminder';
+import { type ReactNode, useState } from 'react';
+import { v4 as uuid } from 'uuid';
+import { commonStrings } from '../../strings/common';
+import { familyStrings } from '../../strings/family';
+import { ageBandStrings } from '../../strings/profile';
+import { useStrings } from '../../strings/translate';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { Select } from '../../ui/Select';
+import { Sheet } from '../../ui/Sheet';
+import { TextField } from '../../ui/TextField';
+import { useAttempt } from '../charts/use-attempt';
+import { addFamilyMember, updateFamilyMember } from './family';
+
+/** Adds a person or, given a `member`, changes their name and age band. */
+export function MemberSheet({ member, onClose }: { member?: FamilyMember; onClose: () => void }): ReactNode {
+  const t = useStrings(familyStrings);
+  const common = useStrings(commonStrings);
+  const ages = useStrings(ageBandStrings);
+  const writing = useAttempt();
+  const [name, setName] = useState(member?.name ?? '');
+  const [ageBand, setAgeBand] = useState<ChildAgeBand | null>(member ? member.ageBand : 'child');
+  const [submitted, setSubmitted] = useState(false);
+  const fields = { name: name.trim(), ageBand };
+
+  function write(): Promise<void> {
+    if (member) return updateFamilyMember(member.id, () => fields);
+    const habit = { lastCutAtMs: null, cutIntervalDays: CUT_INTERVAL_DAYS.usual, reminderOn: false };
+    return addFamilyMember({ id: uuid(), ...fields, ...habit });
+  }
+
+  async function save(): Promise<void> {
+    setSubmitted(true);
+    if (fields.name && !writing.busy && (await writing.run(write))) onClose();
+  }
+
+  return (
+    <Sheet title={member ? t('edit', { name: member.name }) : t('add')} onClose={onClose}>
+      <TextField
+        label={t('name')}
+        hint={t('nameHint')}
+        error={submitted && !fields.name ? t('nameMissing') : undefined}
+        value={name}
+        autoComplete="off"
+        onChangeText={(text) => setName(fitText(text, NAME_CHARACTERS))}
+        onSubmitEditing={save}
+      />
+      <Select
+        label={ages('label')}
+        value={ageBand}
+        options={[
+          ...CHILD_AGE_BANDS.map((value) => ({ value, label: ages(value) })),
+          { value: null, label: t('adult') },
+        ]}
+        onChange={setAgeBand}
+      />
+      {writing.failed && <Notice tone="danger" text={common('notSaved')} />}
+      <Button label={common('save')} kind="primary" busy={writing.busy} onPress={save} />
+    </Sheet>
+  );
+}
