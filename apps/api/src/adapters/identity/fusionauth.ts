@@ -17,6 +17,7 @@ export interface FusionAuthSettings {
   timeoutMs?: number;
 }
 
+const KEYS_PATH = '/.well-known/jwks.json';
 const KEYS_FRESH_MS = 10 * MINUTE_MS;
 
 /** A wrong, used or expired code, and an account that is blocked, expired or locked. */
@@ -28,6 +29,7 @@ const FoundUser = v.object({
     registrations: v.optional(v.array(v.object({ applicationId: v.string() })), []),
   }),
 });
+const Keys = v.object({ keys: v.array(v.object({ kty: v.string() })) });
 const Started = v.object({ code: v.string(), oneTimeCode: v.string() });
 const Issued = v.object({ token: v.string(), refreshToken: v.string() });
 const Errors = v.union([
@@ -79,7 +81,7 @@ export function fusionAuthIdentity(settings: FusionAuthSettings, now: () => numb
   }
 
   // Known keys never lapse and are renewed in the background, so that an outage stops no one who has a token.
-  const remoteKeys = createRemoteJWKSet(new URL(`${base}/.well-known/jwks.json`), {
+  const remoteKeys = createRemoteJWKSet(new URL(base + KEYS_PATH), {
     cacheMaxAge: Number.POSITIVE_INFINITY,
     timeoutDuration: timeoutMs,
   });
@@ -174,8 +176,8 @@ export function fusionAuthIdentity(settings: FusionAuthSettings, now: () => numb
       const answer = await findUser(deadline(), 'nobody@example.invalid');
       if (answer.status === 401) throw new Error('FusionAuth refuses FUSIONAUTH_API_KEY');
       if (answer.status !== 404) read(answer, FoundUser);
-      await remoteKeys.reload();
-      if (!remoteKeys.jwks()?.keys.some((key) => key.kty === 'RSA'))
+      const published = read(await call(deadline(), 'GET', KEYS_PATH), Keys);
+      if (!published.keys.some((key) => key.kty === 'RSA'))
         throw new Error(
           'FusionAuth publishes no RSA key: create an RS256 key and assign it to the application',
         );

@@ -10,6 +10,9 @@ export interface CourierSettings {
 
 const Queued = v.pipe(v.string(), v.parseJson(), v.object({ requestId: v.string() }));
 
+/** Empty or JSON. A page from some proxy in between proves nothing. */
+const OwnReply = v.union([v.literal(''), v.pipe(v.string(), v.parseJson())]);
+
 export function courierPush(settings: CourierSettings): Push {
   const { apiKey, baseUrl = 'https://api.courier.com', timeoutMs = 5 * SECOND_MS } = settings;
 
@@ -51,14 +54,16 @@ export function courierPush(settings: CourierSettings): Push {
     },
 
     async deleteProfile(userId) {
-      const { status } = await call('DELETE', `/profiles/${userId}`);
-      if (status >= 300 && status !== 404) throw new Error(`Courier did not delete a profile (${status})`);
+      const { status, text } = await call('DELETE', `/profiles/${userId}`);
+      if (!((status < 300 || status === 404) && v.is(OwnReply, text)))
+        throw new Error(`Courier did not delete a profile (${status})`);
     },
 
     async check() {
-      const { status } = await call('GET', '/messages/none');
+      const { status, text } = await call('GET', '/messages/none');
       if (status === 401 || status === 403) throw new Error('Courier refuses COURIER_API_KEY');
-      if (status >= 500) throw new Error(`Courier answers ${status}`);
+      if (status >= 500 || !v.is(OwnReply, text))
+        throw new Error(`Courier gave an unusable reply (${status})`);
     },
   };
 }

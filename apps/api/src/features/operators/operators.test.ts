@@ -1,16 +1,84 @@
+import { getInbox } from '@salon/contract/demo';
 import { getMe } from '@salon/contract/me';
-import { getOperatorMe } from '@salon/contract/operators';
+import {
+  getOperatorMe,
+  inviteOperator,
+  listOperators,
+  removeOperator,
+  updateOperator,
+} from '@salon/contract/operators';
+import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { salonForFile } from '../../testing/salon.ts';
 import { signIn, signInAdmin } from '../../testing/sign-in.ts';
+import { makeStore } from '../../testing/stores.ts';
+import { auditLog } from '../audit/schema.ts';
 
 const salon = await salonForFile();
-test('smoke', async () => {
-  expect(await (await signIn(salon)).call(getMe)).toMatchObject({ ageBand: null });
-  expect(await (await signInAdmin(salon)).call(getOperatorMe)).toMatchObject({
-    role: 'admin',
-    storeCodes: [],
+for (const code of ['S01', 'S02']) await makeStore(salon.deps, code);
+const admin = await signInAdmin(salon, 'admin@example.com');
+
+test('an operator is invited, changed and removed: each holds at once and is audited', async () => {
+  const email = 'staff@example.com';
+  const staff = await signIn(salon, email);
+  await expect(staff.call(getOperatorMe)).rejects.toMatchObject({ code: 'forbidden' });
+
+  const { id, mailed } = await admin.call(inviteOperator, {
+    body: { email: 'Staff@Example.com', role: 'staff', storeCodes: ['s02', 'S02'] },
   });
-  await salon.runJob('reminders');
-  await salon.runJob('push');
+  expect(mailed).toBe(true);
+  expect((await salon.call(getInbox, { query: { to: email } })).messages.at(-1)?.text).toContain(
+    `${salon.url}/console/`,
+  );
+  expect(await staff.call(getOperatorMe)).toMatchObject({ id, email, role: 'staff', storeCodes: ['S02'] });
+  await expect(staff.call(listOperators)).rejects.toMatchObject({ code: 'forbidden' });
+
+  const changed = await admin.call(updateOperator, {
+    params: { id },
+    body: { role: 'admin', storeCodes: ['S01'] },
+  });
+  expect(changed).toMatchObject({ role: 'admin', storeCodes: [] });
+  expect((await staff.call(listOperators)).operators).toEqual([await admin.call(getOperatorMe), changed]);
+
+  await admin.call(removeOperator, { params: { id } });
+  await expect(staff.call(getOperatorMe)).rejects.toMatchObject({ code: 'forbidden' });
+  expect((await staff.call(getMe)).email).toBe(email);
+  await expect(admin.call(removeOperator, { params: { id } })).rejects.toMatchObject({ code: 'not_found' });
+
+  const log = await salon.deps.db
+    .select()
+    .from(auditLog)
+    .where(eq(auditLog.subject, email))
+    .orderBy(auditLog.id);
+  expect(log.map(({ actor, action }) => `${actor} ${action}`)).toEqual(
+    ['invite', 'update', 'remove'].map((verb) => `admin@example.com operator.${verb}`),
+  );
+});
+
+test.each([
+  [{ email: 'new@example.com', role: 'staff' }, 'invalid_request'],
+  [{ email: 'new@example.com', role: 'staff', storeCodes: ['S01', 'S99'] }, 'store_unknown'],
+  [{ email: 'admin@example.com', role: 'staff', storeCodes: ['S01'] }, 'conflict'],
+])('inviting %j is %s, and changes nothing', async (body, code) => {
+  const before = await admin.call(listOperators);
+  const { json } = await salon.request('POST', '/operator/operators', { token: admin.token, body });
+  expect(json.error.code).toBe(code);
+  expect(await admin.call(listOperators)).toEqual(before);
+});
+
+test('the last admin can be neither removed nor demoted', async () => {
+  const params = { id: (await admin.call(getOperatorMe)).id };
+  const refusal = { code: 'conflict', details: { reason: 'last_admin' } };
+  await expect(admin.call(removeOperator, { params })).rejects.toMatchObject(refusal);
+  await expect(
+    admin.call(updateOperator, { params, body: { role: 'staff', storeCodes: ['S01'] } }),
+  ).rejects.toMatchObject(refusal);
+  expect((await admin.call(getOperatorMe)).role).toBe('admin');
+});
+
+test('a role holds when its invitation cannot be mailed', async () => {
+  salon.deps.adapters.mailer = null;
+  const body = { email: 'second@example.com', role: 'admin' } as const;
+  expect((await admin.call(inviteOperator, { body })).mailed).toBe(false);
+  expect((await (await signIn(salon, body.email)).call(getOperatorMe)).role).toBe('admin');
 });

@@ -1,0 +1,154 @@
+import { deleteMe, updateMe } from '@salon/contract/me';
+import { HOUR_MS, MINUTE_MS } from '@salon/domain/duration';
+import { sql } from 'drizzle-orm';
+import { afterAll, beforeEach, expect, test } from 'vitest';
+import { courierPush } from '../../adapters/push/courier.ts';
+import { startCourierDouble } from '../../testing/courier-double.ts';
+import { salonForFile } from '../../testing/salon.ts';
+import { FAULTS } from '../../testing/service-double.ts';
+import { signIn } from '../../testing/sign-in.ts';
+import { users } from '../accounts/schema.ts';
+import { AUDIENCES } from './audiences.ts';
+import { canPushReach, enqueueBroadcast, enqueuePush, type OutgoingPush } from './outbox.ts';
+import { pushOutbox } from './schema.ts';
+
+const courier = await startCourierDouble();
+afterAll(courier.stop);
+const salon = await salonForFile({
+  adapters: () => ({ push: courierPush({ ...courier.settings, timeoutMs: 2_000 }) }),
+});
+const { db, database } = salon.deps;
+const wording = { en: { title: 'Hello', body: 'English' }, ja: { title: 'こんにちは', body: '日本語' } };
+const pushToken = 'ExponentPushToken[one]';
+const { userId, call } = await signIn(salon);
+await call(updateMe, { body: { pushToken, language: 'ja' } });
+
+beforeEach(async () => {
+  Object.assign(courier, { fault: null, script: [], keys: [], delivered: [] });
+  await db.delete(pushOutbox);
+});
+
+const enqueue = (push: Partial<OutgoingPush> = {}) =>
+  enqueuePush(db, { userId, wording, sendAt: salon.clock.now(), ...push });
+
+async function sendHourly(times: number) {
+  for (let run = 0; run < times; run++) {
+    await salon.runJob('push');
+    salon.clock.advance(HOUR_MS);
+  }
+}
+
+test("a push goes to the customer's token in their language, once, and not before its time", async () => {
+  await enqueue({ route: '/stamps', sendAt: salon.clock.now() + MINUTE_MS });
+  await sendHourly(1);
+  expect(courier.delivered).toEqual([]);
+  await sendHourly(2);
+  expect(courier.keys).toHaveLength(1);
+  expect(courier.delivered).toEqual([
+    {
+      to: { user_id: userId, expo: { token: pushToken } },
+      content: wording.ja,
+      data: { route: '/stamps' },
+      routing: { method: 'single', channels: ['push'] },
+    },
+  ]);
+});
+
+test('nothing is sent for a transaction that rolled back, after its expiry, or with no token', async () => {
+  const rolledBack = database.transaction(async (tx) => {
+    await enqueuePush(tx, { userId, wording, sendAt: 0 });
+    throw new Error('refused');
+  });
+  await expect(rolledBack).rejects.toThrow('refused');
+  await enqueue({ expiresAt: salon.clock.now() });
+  const browser = await signIn(salon);
+  await enqueue({ userId: browser.userId });
+
+  await sendHourly(1);
+  expect([courier.keys, await db.$count(pushOutbox)]).toEqual([[], 0]);
+  expect(await canPushReach(db, salon.deps, browser.userId)).toBe(false);
+  expect(await canPushReach(db, salon.deps, userId)).toBe(true);
+});
+
+test.each([
+  { script: ['stall'], requests: 2, keys: 1, delivered: 1 },
+  { script: [500, 429, 503], requests: 4, keys: 4, delivered: 1 },
+  { script: [500, 500, 500, 500], requests: 4, keys: 4, delivered: 0 },
+  { script: [400], requests: 1, keys: 1, delivered: 0 },
+] as const)(
+  'after $script: $requests requests under $keys keys deliver $delivered',
+  async ({ script, ...expected }) => {
+    courier.script = [...script];
+    const linesBefore = salon.logLines.length;
+    await enqueue();
+    await sendHourly(6);
+    const { keys, delivered } = courier;
+    expect({ requests: keys.length, keys: new Set(keys).size, delivered: delivered.length }).toEqual(
+      expected,
+    );
+    expect(await db.$count(pushOutbox)).toBe(0);
+    const logged = salon.logLines.slice(linesBefore).join('');
+    expect(logged.match(/push not/g)).toHaveLength(script.length);
+    expect(logged).not.toContain(pushToken);
+  },
+);
+
+test.each(FAULTS)(
+  'when Courier meets "%s", only pushes wait, and they go out once it is back',
+  async (fault) => {
+    courier.fault = fault;
+    await enqueue();
+    const [, me] = await Promise.all([sendHourly(1), call(updateMe, { body: { nickname: fault } })]);
+    expect([me.nickname, courier.delivered]).toEqual([fault, []]);
+    courier.fault = null;
+    await sendHourly(1);
+    expect(courier.delivered).toHaveLength(1);
+  },
+);
+
+test('a broadcast reaches each member who has a token, once', async () => {
+  const members = Array.from({ length: 130 }, (_, at) => `member-${at}`);
+  await db
+    .insert(users)
+    .values(members.map((name, at) => ({ authId: name, email: name, pushToken: at < 120 ? name : null })));
+  AUDIENCES.members = (prefix) => sql`select id as user_id from users where starts_with(email, ${prefix})`;
+  await enqueueBroadcast(db, {
+    audience: 'members',
+    subject: 'member-',
+    wording,
+    sendAt: salon.clock.now() + HOUR_MS,
+  });
+  await sendHourly(1);
+  expect(courier.delivered).toEqual([]);
+
+  await sendHourly(2);
+  expect(courier.delivered.map(({ to }) => to.expo.token).sort()).toEqual(members.slice(0, 120).sort());
+});
+
+test('an urgent push goes out by itself, past those that were due before it', async () => {
+  await enqueue({ sendAt: 0 });
+  await enqueue({ urgent: true, expiresAt: salon.clock.now() + 10 * MINUTE_MS });
+  await expect
+    .poll(() => courier.delivered, { timeout: 20_000 })
+    .toMatchObject([{ providers: { expo: { override: { ttl: 600 } } } }]);
+});
+
+test('deleting an account drops its pushes and its Courier profile, also when Courier was down', async () => {
+  const leaver = await signIn(salon);
+  await enqueue({ userId: leaver.userId });
+  courier.fault = 'rubbish';
+  await leaver.call(deleteMe);
+  await salon.runJob('retry-erasures');
+  expect([courier.deletedProfiles, await db.$count(pushOutbox)]).toEqual([[], 0]);
+
+  courier.fault = null;
+  for (const _ of [1, 2]) await salon.runJob('retry-erasures');
+  expect(courier.deletedProfiles).toEqual([leaver.userId]);
+});
+
+test('the check names a wrong key', async () => {
+  await courierPush(courier.settings).check();
+  await expect(courierPush({ ...courier.settings, apiKey: 'wrong' }).check()).rejects.toThrow(
+    'COURIER_API_KEY',
+  );
+});
