@@ -14,7 +14,8 @@ export interface OperatorPage {
 /** In the menu's order. An operator starts on the first that is theirs. */
 // biome-ignore format: one line a page
 export const OPERATOR_PAGES: OperatorPage[] = [
-  // stores
+  { path: 'live-wait', menu: ['liveWait', icons.Timer], load: () => import('./features/live-wait/LiveWaitPage.tsx') },
+  { path: 'stores', menu: ['stores', icons.Store], adminOnly: true, load: () => import('./features/stores/StoresPage.tsx') },
 
   { path: 'devices', menu: ['devices', icons.Tablet], load: () => import('./features/devices/DevicesPage.tsx') },
   { path: 'devices/:code', load: () => import('./features/devices/StoreDevicesPage.tsx') },

@@ -40,3 +40,14 @@ export class Unreadable extends Error {
     this.value = quoted;
   }
 }
+
+/** Why `read` found its value unreadable, or null if it did not. */
+export function causeOf(read: () => unknown): UnreadableCause | null {
+  try {
+    read();
+    return null;
+  } catch (error) {
+    if (error instanceof Unreadable) return error.reason;
+    throw error;
+  }
+}

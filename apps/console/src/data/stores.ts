@@ -1,4 +1,4 @@
-import { listStores } from '@salon/contract/stores';
+import { listStores, type Store } from '@salon/contract/stores';
 import { MINUTE_MS } from '@salon/domain/duration';
 import { useMemo } from 'react';
 import { useRead } from './queries.ts';
@@ -11,7 +11,7 @@ export interface StoreName {
 
 interface MyStores {
   /** Undefined until they have loaded. */
-  stores: StoreName[] | undefined;
+  stores: Store[] | undefined;
   error: Error | null;
 }
 

@@ -1,5 +1,6 @@
 import type { StoreImportReport } from '@salon/contract/imports';
 import type { StoreFields } from '@salon/contract/store-records';
+import { readCode } from '@salon/contract/typed-values';
 import { Unreadable } from '@salon/domain/unreadable';
 import { getTableColumns, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
@@ -10,7 +11,6 @@ import { audit } from '../audit/audit.ts';
 import { STORES_TOPIC } from '../stores/find-store.ts';
 import { stores } from '../stores/schema.ts';
 import { defaultFields } from '../stores/store-fields.ts';
-import { readCode } from './cell-values.ts';
 import { IMPORT_LOCK, type ImportOptions, subjectOf } from './import-options.ts';
 import { readTable } from './read-table.ts';
 import { CODE_COLUMN, STORE_COLUMNS, STORE_TABLE } from './store-sheet.ts';

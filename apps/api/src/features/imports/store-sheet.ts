@@ -1,17 +1,20 @@
 import { MAX_UPLOAD_BYTES } from '@salon/contract/imports';
-import { MAX_SEATS, StoreFields } from '@salon/contract/store-records';
-import { OpeningHours, Periods } from '@salon/contract/stores';
+import type { StoreFields } from '@salon/contract/store-records';
+import { OpeningHours } from '@salon/contract/stores';
 import {
-  formatDayHours,
-  formatSpecialHours,
-  parseDayHours,
-  parseSpecialHours,
-} from '@salon/domain/hours-text';
+  plain,
+  readDayHours,
+  readLatitude,
+  readLine,
+  readLongitude,
+  readSeats,
+  type TextField,
+  withinLimits,
+} from '@salon/contract/typed-values';
+import { formatDayHours, formatSpecialHours, parseSpecialHours } from '@salon/domain/hours-text';
 import { Unreadable } from '@salon/domain/unreadable';
-import * as v from 'valibot';
 import { type CsvCell, unguardFormula } from '../../http/csv.ts';
 import { zoneNamed } from '../stores/store-fields.ts';
-import { plain, readDegrees, readWholeNumber } from './cell-values.ts';
 import type { Column } from './header.ts';
 import type { Table } from './read-table.ts';
 
@@ -21,25 +24,16 @@ export interface StoreColumn extends Column {
   cell(store: StoreFields): CsvCell;
 }
 
-type TextField = 'name' | 'address' | 'addressLine2' | 'locality' | 'area' | 'postalCode';
-
 const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 const YES = /^(yes|y|true|1)$/i;
 const NO = /^(no|n|false|0)$/i;
-
-function checked<T>(schema: v.GenericSchema<T>, value: T, text: string): T {
-  const result = v.safeParse(schema, value, { abortPipeEarly: true });
-  if (!result.success)
-    throw new Unreadable(result.issues[0].type === 'min_length' ? 'empty' : 'too_long', text);
-  return result.output;
-}
 
 function textColumn(field: TextField, column: Column): StoreColumn {
   return {
     ...column,
     apply(text): Partial<StoreFields> {
       if (/[\uFFFD\p{Surrogate}]/u.test(text)) throw new Unreadable('text_damaged', text);
-      return { [field]: checked(StoreFields.entries[field], unguardFormula(text), text) };
+      return { [field]: readLine(field, unguardFormula(text)) };
     },
     cell: (store) => store[field],
   };
@@ -51,7 +45,7 @@ function weekdayColumn(name: string, weekday: number): StoreColumn {
     apply: (text, { hours }) => ({
       hours: {
         ...hours,
-        weekly: hours.weekly.with(weekday, checked(v.nullable(Periods), parseDayHours(text), text)),
+        weekly: hours.weekly.with(weekday, readDayHours(text)),
       },
     }),
     cell: ({ hours }) => formatDayHours(hours.weekly[weekday] ?? null),
@@ -82,20 +76,20 @@ export const STORE_COLUMNS: readonly StoreColumn[] = [
   {
     names: ['Latitude', 'lat'],
     required: true,
-    apply: (text) => ({ lat: readDegrees(text, 90, 'latitude_invalid') }),
+    apply: (text) => ({ lat: readLatitude(text) }),
     cell: ({ lat }) => lat,
   },
   {
     names: ['Longitude', 'lon'],
     required: true,
-    apply: (text) => ({ lon: readDegrees(text, 180, 'longitude_invalid') }),
+    apply: (text) => ({ lon: readLongitude(text) }),
     cell: ({ lon }) => lon,
   },
   ...WEEKDAYS.map(weekdayColumn),
   {
     names: ['Special hours'],
     apply: (text, { hours }) => ({
-      hours: { ...hours, special: checked(OpeningHours.entries.special, parseSpecialHours(text), text) },
+      hours: { ...hours, special: withinLimits(OpeningHours.entries.special, parseSpecialHours(text), text) },
     }),
     cell: ({ hours }) => formatSpecialHours(hours.special),
   },
@@ -106,7 +100,7 @@ export const STORE_COLUMNS: readonly StoreColumn[] = [
   },
   {
     names: ['Seats'],
-    apply: (text) => ({ seats: text ? readWholeNumber(text, 1, MAX_SEATS, 'seats_invalid') : null }),
+    apply: (text) => ({ seats: readSeats(text) }),
     cell: ({ seats }) => seats,
   },
   {

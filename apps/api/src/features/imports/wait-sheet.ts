@@ -1,9 +1,8 @@
 import { Refusal } from '@salon/contract/errors';
-import { MAX_WAITING } from '@salon/domain/live-wait';
+import { plain, readCode, readCount } from '@salon/contract/typed-values';
 import { Unreadable } from '@salon/domain/unreadable';
 import { type DayOrder, dayOrderOf, parseWrittenTime } from '@salon/domain/written-time';
 import { instantsShowing } from '@salon/domain/zone-offsets';
-import { plain, readCode, readWholeNumber } from './cell-values.ts';
 import { readTable, type Table } from './read-table.ts';
 import type { TableRow } from './table-row.ts';
 
@@ -40,10 +39,6 @@ async function findDayOrder(path: string): Promise<DayOrder | null> {
   }
   orders.delete(null);
   return orders.size === 1 ? ([...orders][0] ?? null) : null;
-}
-
-function readCount(text: string): number {
-  return readWholeNumber(text, 0, MAX_WAITING, 'count_invalid');
 }
 
 function sampleReader(

@@ -1,0 +1,149 @@
+import { Group, Stack, Tabs, Text } from '@mantine/core';
+import type { Store } from '@salon/contract/stores';
+import { type LiveWait, listWaits } from '@salon/contract/waits';
+import { DAY_MS, SECOND_MS } from '@salon/domain/duration';
+import { type WaitDisplay, waitDisplay } from '@salon/domain/live-wait';
+import { type ReactNode, useState } from 'react';
+import { useServerNow } from '../../data/clock.ts';
+import { useRead } from '../../data/queries.ts';
+import { useMyStores } from '../../data/stores.ts';
+import { commonStrings } from '../../strings/common.ts';
+import { useFormat } from '../../strings/format.ts';
+import { useStrings } from '../../strings/language.ts';
+import { liveWaitStrings } from '../../strings/live-wait.ts';
+import { menuStrings } from '../../strings/menu.ts';
+import { Page, Slip } from '../../ui/Page.tsx';
+import { type Column, PagedTable } from '../../ui/PagedTable.tsx';
+import { SearchField } from '../../ui/SearchField.tsx';
+import { Empty, Failed, Loaded, Loading } from '../../ui/states.tsx';
+import { CountButtons } from './CountButtons.tsx';
+
+const REFRESH_MS = 15 * SECOND_MS;
+
+interface Row {
+  store: Store;
+  display: WaitDisplay;
+  hasCounter: boolean;
+  /** The store is open, and customers see no fresh count. */
+  isStale: boolean;
+}
+
+function rowsOf(stores: Store[], waits: LiveWait[], nowMs: number): Row[] {
+  const byCode = new Map(waits.map((wait) => [wait.storeCode, wait]));
+  return stores.map((store) => {
+    const wait = byCode.get(store.code);
+    const display = waitDisplay(store, wait, nowMs);
+    const isStale = display.state === 'no_count' || (display.state === 'count' && !display.fresh);
+    return { store, display, isStale, hasCounter: wait?.checkIn !== undefined };
+  });
+}
+
+function matches({ store }: Row, search: string): boolean {
+  return `${store.code} ${store.name}`.normalize('NFKC').toLowerCase().includes(search.toLowerCase());
+}
+
+function Freshness({ row: { store, display, hasCounter }, nowMs }: { row: Row; nowMs: number }): ReactNode {
+  const t = useStrings(liveWaitStrings);
+  const format = useFormat();
+  if (display.state === 'closed') return <Text c="dimmed">{t.closed}</Text>;
+  if (display.state === 'no_count') return <Text c="warn">{t.noCount}</Text>;
+  const formatAt = nowMs - display.updatedAtMs < DAY_MS / 2 ? format.time : format.dateTime;
+  return (
+    <>
+      <Text ff="monospace">{formatAt(display.updatedAtMs, store.timeZone)}</Text>
+      {!display.fresh && (
+        <Text c="warn" size="xs" fw={700}>
+          {hasCounter ? t.counterSilent : t.outOfDate}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function Counts({ stores, waits }: { stores: Store[]; waits: LiveWait[] }): ReactNode {
+  const t = useStrings(liveWaitStrings);
+  const common = useStrings(commonStrings);
+  const nowMs = useServerNow(REFRESH_MS);
+  const [search, setSearch] = useState('');
+  const [tab, setTab] = useState<'all' | 'stale'>('all');
+  if (stores.length === 0) return <Empty title={t.noStores} hint={t.noStoresHint} />;
+
+  const all = rowsOf(stores, waits, nowMs);
+  const rows = { all, stale: all.filter(({ isStale }) => isStale) };
+  const columns: Column<Row>[] = [
+    {
+      header: common.store,
+      cell: ({ store }) => (
+        <>
+          <Text fw={700}>{store.name}</Text>
+          <Text c="dimmed" size="xs" ff="monospace">
+            {store.code}
+          </Text>
+        </>
+      ),
+    },
+    {
+      header: t.waitingNow,
+      numeric: true,
+      cell: ({ display }) => (
+        <Text fz={28} lh={1} fw={800} ff="monospace">
+          {display.state === 'count' ? display.waiting : '–'}
+        </Text>
+      ),
+    },
+    { header: t.updated, cell: (row) => <Freshness row={row} nowMs={nowMs} /> },
+    {
+      header: t.enter,
+      cell: ({ store, display, hasCounter, isStale }) =>
+        hasCounter && !isStale ? (
+          <Text c="dimmed">{t.byCounter}</Text>
+        ) : (
+          <CountButtons store={store} current={display.state === 'count' ? display.waiting : undefined} />
+        ),
+    },
+  ];
+
+  return (
+    <Tabs value={tab} onChange={(value) => setTab(value === 'stale' ? 'stale' : 'all')}>
+      <Stack>
+        <Group justify="space-between">
+          <Tabs.List>
+            <Tabs.Tab value="all">{t.all(rows.all.length)}</Tabs.Tab>
+            <Tabs.Tab value="stale">{t.stale(rows.stale.length)}</Tabs.Tab>
+          </Tabs.List>
+          {stores.length > 1 && <SearchField hint={common.storeSearchHint} onSearch={setSearch} />}
+        </Group>
+        <Tabs.Panel value={tab}>
+          <PagedTable
+            key={`${tab} ${search}`}
+            label={t.waitingNow}
+            columns={columns}
+            rows={rows[tab].filter((row) => matches(row, search))}
+            rowKey={({ store }) => store.code}
+            empty={
+              search ? (
+                <Empty title={common.noStoreFound} />
+              ) : (
+                <Empty title={t.noneStale} hint={t.noneStaleHint} />
+              )
+            }
+          />
+        </Tabs.Panel>
+      </Stack>
+    </Tabs>
+  );
+}
+
+export default function LiveWaitPage(): ReactNode {
+  const t = useStrings(liveWaitStrings);
+  const { stores, error } = useMyStores();
+  const waits = useRead(listWaits, {}, { refetchInterval: REFRESH_MS });
+  return (
+    <Page title={useStrings(menuStrings).liveWait} description={t.intro}>
+      <Slip>
+        {!stores && (error ? <Failed error={error} /> : <Loading />)}
+        {stores && <Loaded query={waits}>{(reply) => <Counts stores={stores} waits={reply.waits} />}</Loaded>}
+      </Slip>
+    </Page>
+  );
+}

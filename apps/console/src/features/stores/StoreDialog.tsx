@@ -1,0 +1,128 @@
+import { Alert, Button, Group } from '@mantine/core';
+import { useForm } from '@mantine/form';
+import { isRefusal } from '@salon/contract/errors';
+import { addStore, editStore, getStoreRecord, type StoreRecord } from '@salon/contract/store-records';
+import { readCode } from '@salon/contract/typed-values';
+import { TriangleAlert } from 'lucide-react';
+import { type ReactNode, useState } from 'react';
+import { api } from '../../data/api.ts';
+import { useWrite } from '../../data/queries.ts';
+import { causeStrings } from '../../strings/causes.ts';
+import { commonStrings } from '../../strings/common.ts';
+import { useStrings } from '../../strings/language.ts';
+import { storesStrings } from '../../strings/stores.ts';
+import { Confirm, Dialog } from '../../ui/Dialog.tsx';
+import { Form } from '../../ui/Form.tsx';
+import { notifyDone, notifyError } from '../../ui/notify.ts';
+import { DetailFields, SpecialHoursFields, WeeklyHoursFields } from './StoreFormFields.tsx';
+import {
+  blankDraft,
+  draftOf,
+  fieldsOf,
+  type Merged,
+  mergeDrafts,
+  problemsOf,
+  type StoreDraft,
+} from './store-draft.ts';
+import { STORE_READS } from './store-reads.ts';
+
+interface StoreDialogProps {
+  /** Without one, the dialog adds a store. */
+  store?: StoreRecord;
+  chainTimeZone: string;
+  onClose: () => void;
+}
+
+export function StoreDialog({ store, chainTimeZone, onClose }: StoreDialogProps): ReactNode {
+  const t = useStrings(storesStrings);
+  const common = useStrings(commonStrings);
+  const problems = { ...useStrings(causeStrings), dateInvalid: t.dateInvalid, dateRepeated: t.dateRepeated };
+  const [base, setBase] = useState(store);
+  const [clashes, setClashes] = useState<Merged['clashes']>();
+  const [leaving, setLeaving] = useState(false);
+  const form = useForm<StoreDraft>({
+    initialValues: store ? draftOf(store) : blankDraft(chainTimeZone),
+    validate: (draft) =>
+      Object.fromEntries(problemsOf(draft).map(([path, problem]) => [path, problems[problem]])),
+  });
+
+  async function takeInTheirChanges(from: StoreRecord): Promise<void> {
+    const latest = await api(getStoreRecord, { params: { code: from.code } });
+    const merged = mergeDrafts(draftOf(from), form.getValues(), draftOf(latest));
+    form.setValues(merged.draft);
+    setClashes(merged.clashes);
+    setBase(latest);
+  }
+
+  const options = {
+    refresh: STORE_READS,
+    onSuccess(): void {
+      notifyDone(common.saved);
+      onClose();
+    },
+    onError(error: Error): void {
+      if (!isRefusal(error, 'conflict')) notifyError(error);
+      else if (base) takeInTheirChanges(base).catch(notifyError);
+      else showError('code', t.codeTaken);
+    },
+  };
+  const add = useWrite(addStore, options);
+  const edit = useWrite(editStore, options);
+
+  function showError(path: string, message: ReactNode): void {
+    form.setFieldError(path, message);
+    form.getInputNode(path)?.focus();
+  }
+
+  const submit = form.onSubmit(
+    (draft) => {
+      if (base)
+        edit.mutate({ params: { code: base.code }, body: { version: base.version, ...fieldsOf(draft) } });
+      else add.mutate({ body: { code: readCode(draft.code), ...fieldsOf(draft) } });
+    },
+    (errors) => form.getInputNode(Object.keys(errors)[0] ?? '')?.focus(),
+  );
+  const leave = (): void => (form.isDirty() ? setLeaving(true) : onClose());
+  const fields = { form, clashes: clashes ?? {} };
+
+  return (
+    <>
+      <Dialog
+        title={store ? t.editOne(store.name) : t.add}
+        size="xl"
+        closeOnEscape={!leaving}
+        onClose={leave}
+      >
+        <Form onSubmit={submit}>
+          <DetailFields {...fields} isNew={!store} />
+          <WeeklyHoursFields {...fields} />
+          <SpecialHoursFields {...fields} />
+          {clashes && (
+            <Alert color="warn" icon={<TriangleAlert />} title={t.conflictTitle}>
+              {t.conflictMerged}
+            </Alert>
+          )}
+          <Group justify="end" gap="xs">
+            <Button variant="default" onClick={leave}>
+              {common.cancel}
+            </Button>
+            <Button type="submit" loading={add.isPending || edit.isPending}>
+              {common.save}
+            </Button>
+          </Group>
+        </Form>
+      </Dialog>
+      {leaving && (
+        <Confirm
+          title={t.discardTitle}
+          action={t.discard}
+          danger
+          onConfirm={onClose}
+          onClose={() => setLeaving(false)}
+        >
+          {t.discardBody}
+        </Confirm>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import type { ImportProblem } from '@salon/contract/imports';
+import type { Language } from '@salon/domain/profile';
+import { defineStrings } from './define.ts';
+
+/** What is wrong with a typed or imported value, and how to put it right. */
+export const causeStrings = defineStrings({
+  empty: { en: 'Enter a value', ja: '値を入力してください' },
+  too_long: { en: 'This is too long', ja: '長すぎます' },
+  text_damaged: {
+    en: 'Some characters cannot be read. Save the file as “CSV UTF-8” or xlsx',
+    ja: '読み取れない文字があります。「CSV UTF-8」またはxlsxで保存してください',
+  },
+  code_invalid: { en: 'Use 1 to 32 of A-Z and 0-9', ja: '半角英数字1〜32文字で入力してください' },
+  code_repeated: {
+    en: 'This code is on an earlier row, with other values',
+    ja: '同じコードが、異なる内容で前の行にもあります',
+  },
+  store_unknown: {
+    en: 'No store has this code. Import the stores first',
+    ja: 'このコードの店舗はありません。先に店舗を取り込んでください',
+  },
+  latitude_invalid: { en: 'Enter a latitude from -90 to 90', ja: '-90〜90の緯度を入力してください' },
+  longitude_invalid: { en: 'Enter a longitude from -180 to 180', ja: '-180〜180の経度を入力してください' },
+  time_zone_invalid: {
+    en: 'Name a time zone such as Asia/Tokyo',
+    ja: 'Asia/Tokyoのようなタイムゾーン名を入力してください',
+  },
+  time_zone_missing: { en: 'This store needs a time zone', ja: 'この店舗にはタイムゾーンが必要です' },
+  seats_invalid: { en: 'Enter a whole number from 1 to 99', ja: '1〜99の整数を入力してください' },
+  yes_no_invalid: { en: 'Write yes or no', ja: 'yesまたはnoを入力してください' },
+  count_invalid: { en: 'Enter a whole number from 0 to 999', ja: '0〜999の整数を入力してください' },
+  hours_invalid: {
+    en: 'Write 10:00-20:00, or X for closed',
+    ja: '10:00-20:00の形式で入力してください（休業日はX）',
+  },
+  hours_ambiguous: {
+    en: 'Use the 24-hour clock: 09:00-17:00, or 09:00-05:00 for overnight',
+    ja: '09:00-17:00のように24時間表記で入力してください（翌朝までなら09:00-05:00）',
+  },
+  special_hours_invalid: {
+    en: 'Write 2027-01-01: X, 2027-01-02: 10:00-17:00',
+    ja: '2027-01-01: X, 2027-01-02: 10:00-17:00の形式で入力してください',
+  },
+  date_invalid: {
+    en: 'Write a date and time that exists, like 2027-01-05 10:30',
+    ja: '2027-01-05 10:30の形式で、実在する日時を入力してください',
+  },
+  date_ambiguous: {
+    en: 'The day, month and year could be in more than one order. Write it like 2027-01-05 10:30',
+    ja: '年月日の順序を判別できません。2027-01-05 10:30の形式で入力してください',
+  },
+  time_missing: {
+    en: 'Add the time of day, like 2027-01-05 10:30',
+    ja: '2027-01-05 10:30のように時刻も入力してください',
+  },
+  time_skipped: {
+    en: 'The store’s clocks went forward over this time. Add its offset, such as -05:00',
+    ja: '夏時間への切り替えで存在しない時刻です。-05:00のように時差を付けてください',
+  },
+  not_a_table: {
+    en: 'This file cannot be read. Save it as CSV or xlsx, with no password',
+    ja: 'このファイルは読み取れません。パスワードなしのCSVまたはxlsxで保存してください',
+  },
+  columns_missing: { en: 'The header lacks this column', ja: '見出し行にこの列がありません' },
+  column_repeated: { en: 'The header has this column twice', ja: '見出し行にこの列が2つあります' },
+  quote_unclosed: {
+    en: 'A quotation mark never closes, or the row is too long',
+    ja: '引用符が閉じられていないか、行が長すぎます',
+  },
+  row_too_wide: {
+    en: 'There are more cells than the header has columns. Put quotation marks around any value that holds the separator',
+    ja: '見出しよりセルが多い行です。区切り文字を含む値は引用符で囲んでください',
+  },
+}) satisfies Record<ImportProblem['reason'], Record<Language, string>>;

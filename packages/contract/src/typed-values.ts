@@ -1,0 +1,73 @@
+// Values as a person types them, in a form or a sheet. Each reader returns the value or throws `Unreadable`.
+import { parseDayHours } from '@salon/domain/hours-text';
+import { MAX_WAITING } from '@salon/domain/live-wait';
+import type { DayHours } from '@salon/domain/opening-hours';
+import { Unreadable, type UnreadableCause } from '@salon/domain/unreadable';
+import * as v from 'valibot';
+import { StoreCode } from './fields.ts';
+import { MAX_SEATS, StoreFields } from './store-records.ts';
+import { Periods } from './stores.ts';
+
+/** Full-width digits and letters, and the typographic minus, as their plain forms. */
+export function plain(text: string): string {
+  return text.normalize('NFKC').replace('−', '-').trim();
+}
+
+export function readCode(text: string): string {
+  const code = v.safeParse(StoreCode, plain(text));
+  if (!code.success) throw new Unreadable(text ? 'code_invalid' : 'empty', text);
+  return code.output;
+}
+
+/** NaN unless it is a plain decimal, with a point or a comma. */
+function decimalOf(text: string): number {
+  const decimal = plain(text).replace(',', '.');
+  return /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i.test(decimal) ? Number(decimal) + 0 : Number.NaN;
+}
+
+/** Takes `3`, `3.0` and `3,00`, but not `3.000`, which is three thousand in some countries. */
+function readWholeNumber(text: string, min: number, max: number, cause: UnreadableCause): number {
+  const value = /^\d+$/.test(text) ? Number(text) : decimalOf(text);
+  const inRange = Number.isInteger(value) && value >= min && value <= max;
+  if (!inRange || /^[1-9]\d{0,2}[.,]000$/.test(text)) throw new Unreadable(text ? cause : 'empty', text);
+  return value;
+}
+
+function readDegrees(text: string, limit: number, cause: UnreadableCause): number {
+  const degrees = decimalOf(text.replace(/°$/, ''));
+  if (!(Math.abs(degrees) <= limit)) throw new Unreadable(text ? cause : 'empty', text);
+  return degrees;
+}
+
+/** Applies a wire schema's limits of length. */
+export function withinLimits<T>(schema: v.GenericSchema<T>, value: T, text: string): T {
+  const result = v.safeParse(schema, value, { abortPipeEarly: true });
+  if (result.success) return result.output;
+  throw new Unreadable(result.issues[0].type === 'min_length' ? 'empty' : 'too_long', text);
+}
+
+export type TextField = 'name' | 'address' | 'addressLine2' | 'locality' | 'area' | 'postalCode';
+
+export function readLine(field: TextField, text: string): string {
+  return withinLimits(StoreFields.entries[field], text, text);
+}
+
+export function readLatitude(text: string): number {
+  return readDegrees(text, 90, 'latitude_invalid');
+}
+
+export function readLongitude(text: string): number {
+  return readDegrees(text, 180, 'longitude_invalid');
+}
+
+export function readSeats(text: string): number | null {
+  return text.trim() ? readWholeNumber(text, 1, MAX_SEATS, 'seats_invalid') : null;
+}
+
+export function readCount(text: string): number {
+  return readWholeNumber(text, 0, MAX_WAITING, 'count_invalid');
+}
+
+export function readDayHours(text: string): DayHours {
+  return withinLimits(v.nullable(Periods), parseDayHours(text), text);
+}
