@@ -1,15 +1,18 @@
 import type { Store } from '@salon/contract/stores';
+import { router } from 'expo-router';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Maximize from 'lucide-react-native/icons/maximize';
+import X from 'lucide-react-native/icons/x';
 import { type ReactNode, startTransition, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Bounds, MapView } from '../../device/map-types';
 import { StoreMap } from '../../device/StoreMap';
+import { commonStrings } from '../../strings/common';
 import { mapStrings } from '../../strings/map';
 import { useStrings } from '../../strings/translate';
 import { IconButton } from '../../ui/Button';
 import { Link } from '../../ui/Link';
-import { Column } from '../../ui/layout';
+import { Column, Inline } from '../../ui/layout';
 import { goTo } from '../../ui/link-props';
 import { Sheet } from '../../ui/Sheet';
 import { Rows } from '../../ui/Slip';
@@ -37,6 +40,7 @@ function subjectOf(selected: Store | undefined, origin: Origin | null): string {
 
 export function MapPane({ stores, layer, selected, onFail }: Props): ReactNode {
   const t = useStrings(mapStrings);
+  const common = useStrings(commonStrings);
   const colors = useColors();
   const { origin } = useOrigin();
   const [view, setView] = useState<MapView>();
@@ -81,9 +85,16 @@ export function MapPane({ stores, layer, selected, onFail }: Props): ReactNode {
         </Column>
       </View>
       {selected && (
-        <View style={[styles.selected, { borderColor: colors.rule }]}>
-          <StoreRow store={selected} layer={layer} origin={origin} />
-        </View>
+        <Inline gap="none" style={[styles.selected, { borderColor: colors.rule }]}>
+          <Column grow>
+            <StoreRow store={selected} layer={layer} origin={origin} />
+          </Column>
+          <IconButton
+            label={common('close')}
+            icon={X}
+            onPress={() => router.setParams({ store: undefined })}
+          />
+        </Inline>
       )}
       {together && (
         <Sheet title={t('storesHere')} onClose={() => setTogether(undefined)}>
@@ -123,5 +134,5 @@ const styles = StyleSheet.create({
   pane: { flex: 1, borderTopWidth: 1 },
   map: { flex: 1 },
   buttons: { position: 'absolute', top: SPACE.m, right: SPACE.m },
-  selected: { borderTopWidth: 1 },
+  selected: { borderTopWidth: 1, paddingRight: SPACE.xs },
 });

@@ -68,9 +68,10 @@ export function MapScreen(): ReactNode {
       <Screen title={common('tabMap')}>{stores ? <NoStores /> : <Pending query={storesQuery} />}</Screen>
     );
 
-  const layer: Layer = { shows, waits: waits.byStore, ratings: ratings.byStore, nowMs };
   const { query } = shows === 'stores' ? waits : ratings;
-  const failure = query.data === undefined && failureOf(query);
+  const known = query.data !== undefined;
+  const layer: Layer = { shows, known, waits: waits.byStore, ratings: ratings.byStore, nowMs };
+  const failure = !known && failureOf(query);
   const onMap = pane === 'map';
   return (
     <Screen

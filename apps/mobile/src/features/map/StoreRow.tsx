@@ -58,7 +58,7 @@ export function StoreRow({ store, layer, origin, goodForYou, minutes, onPress }:
     <Row
       title={store.name}
       detail={whereText(store, origin)}
-      trailing={figure}
+      trailing={layer.known ? figure : undefined}
       {...(onPress ? { onPress } : { href: `/store/${store.code}` })}
     >
       {typeof minutes === 'number' && (

@@ -29,8 +29,8 @@ interface WaitPinProps {
   name: string;
   /** The count, or the words that stand in for one. */
   shown: number | string;
-  stale: boolean;
-  selected: boolean;
+  stale?: boolean;
+  selected?: boolean;
 }
 
 export const WaitPin = memo(function WaitPin({ name, shown, stale, selected }: WaitPinProps): ReactNode {

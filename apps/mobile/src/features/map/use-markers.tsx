@@ -31,6 +31,7 @@ export function useMarkers({ stores, view, layer, origin, selected, onCluster }:
 
   function storeLook(store: Store): Pick<MapMarker, 'label' | 'drawing'> {
     const name = store.name.slice(prefix.length);
+    if (!layer.known) return { label: store.name, drawing: <WaitPin name={name} shown="…" /> };
     if (layer.shows === 'satisfaction') {
       const face = layer.ratings.get(store.code)?.face ?? null;
       return {

@@ -9,5 +9,7 @@ export function useStores(): UseQueryResult<Reply<typeof listStores>> {
 }
 
 export function useStore(code: string | null | undefined): Store | undefined {
-  return useStores().data?.stores.find((store) => store.code === code?.toUpperCase());
+  const { data } = useStores();
+  const wanted = code?.toUpperCase();
+  return wanted ? data?.stores.find((store) => store.code === wanted) : undefined;
 }
