@@ -40,7 +40,7 @@ test('acceptance 5: next Tuesday shows the medians of eight weeks, with the chos
   await screenshot(page, 'forecast-not-enough');
 
   await page.getByRole('button', { name: 'Search stores' }).click();
-  await page.getByRole('textbox', { name: 'Search stores' }).fill('shib');
+  await page.getByRole('searchbox', { name: 'Search stores' }).fill('shib');
   await expectAccessible(page);
   await page.getByRole('button', { name: /Shibuya/ }).click();
   await select('Date').selectOption('2027-03-15');
