@@ -1,0 +1,220 @@
+import { refreshSession, requestCode, signOut as signOutRoute } from '@salon/contract/auth';
+import { Refusal } from '@salon/contract/errors';
+import { getMe, updateMe } from '@salon/contract/me';
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { getItemAsync } from 'expo-secure-store';
+import { api } from '../src/data/api';
+import { noteServerTime, toServerTime } from '../src/data/clock';
+import { changeSettings, settings } from '../src/data/settings';
+import { scheduleNotice } from '../src/device/notifications';
+import { finishSignOut, getSession, signOut } from '../src/features/account/session';
+import { refreshSettings } from '../src/features/account/settings';
+import { addFamilyMember, removeFamilyMember } from '../src/features/family/family';
+import { scheduleOwnReminder } from '../src/features/reminders/schedule-reminders';
+import { fakeAccount, startSignedIn, USER } from './support/fake-account';
+import { fakeApi } from './support/fake-api';
+import { fakeNotifications } from './support/fake-notifications';
+import { openApp } from './support/open-app';
+
+/** An hour of a day in March 2027, on the phone's own wall clock. */
+const march = (day, hour) => new Date(2027, 2, day, hour).getTime();
+const iso = (atMs) => new Date(atMs).toISOString();
+const reminders = () => fakeNotifications.scheduled().filter(({ id }) => id.includes('reminder'));
+const slowly = { timeout: 20_000 };
+
+/** Sets the phone's clock and the server's. */
+function setClocks(atMs) {
+  jest.useFakeTimers({ now: atMs, advanceTimers: true });
+  noteServerTime(atMs);
+}
+
+async function choose(select, option) {
+  fireEvent.press(await screen.findByRole('combobox', { name: select }));
+  fireEvent.press(await screen.findByRole('button', { name: option }));
+}
+
+function returnToApp() {
+  act(() => {
+    focusManager.setFocused(false);
+    focusManager.setFocused(true);
+  });
+}
+
+beforeEach(() => setClocks(march(10, 8)));
+
+test('30 days after the last cut, "Time for a cut" is scheduled for 10:00, and a tap opens the forecast', async () => {
+  fakeNotifications.setPermission('undetermined', 'granted');
+  await changeSettings({ lastCutAt: iso(march(10 - 30, 18)) });
+  await openApp('/me');
+  fireEvent.press(await screen.findByRole('switch', { name: 'Reminder' }));
+  await waitFor(
+    () => expect(reminders()).toMatchObject([{ title: 'Time for a cut', atMs: march(10, 10) }]),
+    slowly,
+  );
+
+  await choose('Last cut', 'Today');
+  await waitFor(() => expect(reminders()).toMatchObject([{ atMs: march(10 + 30, 10) }]), slowly);
+  const [{ id }] = reminders();
+  act(() => fakeNotifications.tap(id));
+  expect(screen).toHavePathname('/forecast');
+
+  await act(() => changeSettings({ reminderOn: false }));
+  await waitFor(() => expect(reminders()).toEqual([]), slowly);
+});
+
+test('with notifications denied the toggle says so, and the reminder follows once they are allowed', async () => {
+  fakeNotifications.setPermission('denied');
+  await changeSettings({ lastCutAt: iso(march(1, 12)), reminderOn: true });
+  await openApp('/me');
+  await screen.findByText('Notification permission is needed');
+  expect(screen.getByRole('link', { name: 'Settings' })).toBeTruthy();
+  expect(reminders()).toEqual([]);
+
+  fakeNotifications.setPermission('granted');
+  returnToApp();
+  await waitFor(() => expect(reminders()).toMatchObject([{ atMs: march(31, 10) }]), slowly);
+  await waitFor(() => expect(screen.queryByText('Notification permission is needed')).toBeNull(), slowly);
+});
+
+test('each family member has a reminder of their own, whose name reaches no request', async () => {
+  await startSignedIn();
+  const member = { ageBand: 'child', lastCutAtMs: march(1, 12), reminderOn: true };
+  const [hana, ren] = ['5f0c1f0e-0000-4000-8000-000000000001', '5f0c1f0e-0000-4000-8000-000000000002'];
+  await addFamilyMember({ ...member, id: hana, name: 'Hana', cutIntervalDays: 14 });
+  await addFamilyMember({ ...member, id: ren, name: 'Ren', cutIntervalDays: 21 });
+  await openApp('/me');
+  const both = [
+    { title: 'Time for a cut: Hana', atMs: march(15, 10) },
+    { title: 'Time for a cut: Ren', atMs: march(22, 10) },
+  ];
+  await waitFor(() => expect(reminders()).toMatchObject(both), slowly);
+  await act(refreshSettings);
+  expect(JSON.stringify(fakeApi.callsTo(updateMe))).not.toMatch(/Hana|Ren/);
+
+  await act(signOut);
+  await act(() => removeFamilyMember(hana));
+  await waitFor(() => expect(reminders()).toMatchObject(both.slice(1)), slowly);
+});
+
+test('sign-in says when it is unavailable, and keeps the refresh token in secure storage', async () => {
+  fakeAccount();
+  fakeApi.on(requestCode, () => {
+    throw new Refusal('unavailable', 'Down');
+  });
+  await openApp('/sign-in');
+  fireEvent.changeText(await screen.findByLabelText('Email'), USER.email);
+  fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
+  await screen.findByText('Sign-in unavailable, try later');
+
+  fakeAccount();
+  fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
+  fireEvent.changeText(await screen.findByLabelText('Code'), '１２３ ４５６');
+  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  await screen.findByText('Signed in as', {}, slowly);
+  expect(await getItemAsync('refresh-token')).toBe('refresh');
+});
+
+test('an overdue reminder comes at the next 10:00, and only once', async () => {
+  setClocks(march(10, 15));
+  await changeSettings({ lastCutAt: iso(march(-60, 12)), reminderOn: true });
+  await scheduleOwnReminder();
+  expect(reminders()).toMatchObject([{ atMs: march(11, 10), body: expect.stringContaining('71 days') }]);
+
+  setClocks(march(11, 12));
+  fakeNotifications.reset();
+  for (const _ of [1, 2]) await scheduleOwnReminder();
+  expect(reminders()).toEqual([]);
+});
+
+test('a phone with a wrong clock is still reminded at 10:00 by the server', async () => {
+  noteServerTime(march(12, 8));
+  await changeSettings({ lastCutAt: iso(march(1, 12)), reminderOn: true });
+  await scheduleOwnReminder();
+  expect(toServerTime(reminders()[0].atMs)).toBe(march(31, 10));
+});
+
+test('the phone registers its zone and token, and confirms the reminder that it scheduled', async () => {
+  const me = await startSignedIn({
+    lastCutAt: iso(march(1, 12)),
+    reminderOn: true,
+    remindAt: iso(march(31, 10)),
+  });
+  await refreshSettings();
+  expect(reminders()).toMatchObject([{ atMs: march(31, 10) }]);
+  expect(me).toMatchObject({
+    timeZone: 'Asia/Tokyo',
+    pushToken: 'ExponentPushToken[test]',
+    reminderScheduledFor: '2027-03-31',
+  });
+});
+
+test('a reminder that came to another device does not come again', async () => {
+  await startSignedIn({ lastCutAt: iso(march(-25, 12)), reminderOn: true, remindedFor: '2027-03-05' });
+  await refreshSettings();
+  expect([settings.get().reminderOn, reminders()]).toEqual([true, []]);
+});
+
+test('a merge keeps what was set here, the rest of the account and the later cut; offline edits follow', async () => {
+  await changeSettings({ preferredStyle: 'buzz', lastCutAt: iso(march(1, 12)) });
+  const me = await startSignedIn({ preferredStyle: 'long', ageBand: '30s', lastCutAt: iso(march(5, 12)) });
+  await refreshSettings();
+  const merged = { preferredStyle: 'buzz', ageBand: '30s', lastCutAt: iso(march(5, 12)) };
+  expect([me, settings.get()]).toMatchObject([merged, merged]);
+
+  fakeApi.setReachable(false);
+  await changeSettings({ lastCutAt: iso(march(2, 12)) });
+  expect(await refreshSettings()).toBe(false);
+  fakeApi.setReachable(true);
+  await refreshSettings();
+  expect(me.lastCutAt).toBe(iso(march(2, 12)));
+});
+
+test('an expired token is renewed once; an outage signs nobody out, and a refusal does', async () => {
+  await startSignedIn();
+  setClocks(march(10, 10));
+  await Promise.all([api(getMe), api(getMe), api(getMe)]);
+  expect(fakeApi.callsTo(refreshSession)).toMatchObject([{ body: { refreshToken: 'refresh' } }]);
+
+  setClocks(march(10, 12));
+  for (const [code, status] of [
+    ['unavailable', 'signed-in'],
+    ['unauthenticated', 'signed-out'],
+  ]) {
+    fakeApi.on(refreshSession, () => {
+      throw new Refusal(code, 'No');
+    });
+    fakeApi.on(getMe, () => {
+      throw new Refusal('unauthenticated', 'No');
+    });
+    await expect(api(getMe)).rejects.toMatchObject({ code });
+    expect(getSession().status).toBe(status);
+  }
+});
+
+test("signing out offline drops the account's notices and settings at once, and tells the server later", async () => {
+  await startSignedIn({ nickname: 'Kei', lastCutAt: iso(march(1, 12)), reminderOn: true });
+  await changeSettings({ language: 'ja' });
+  await refreshSettings();
+  await scheduleNotice({
+    id: 'account.survey',
+    atMs: march(10, 9),
+    title: 'Survey',
+    body: '',
+    route: '/survey',
+  });
+  expect(fakeNotifications.scheduled()).toHaveLength(2);
+
+  fakeApi.setReachable(false);
+  await signOut();
+  await finishSignOut();
+  expect([getSession().status, fakeNotifications.scheduled()]).toEqual(['signed-out', []]);
+  expect(settings.get()).toMatchObject({ nickname: null, reminderOn: false, language: 'ja' });
+
+  fakeApi.setReachable(true);
+  await finishSignOut();
+  expect(fakeApi.callsTo(signOutRoute)).toMatchObject([
+    { body: { refreshToken: 'refresh', pushToken: 'ExponentPushToken[test]' } },
+  ]);
+  expect(await getItemAsync('refresh-token')).toBeNull();
+});
