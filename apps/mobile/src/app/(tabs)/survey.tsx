@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '../../ui/Screen';
-
-export default function SurveyTab(): ReactNode {
-  return <Screen title="Survey">{null}</Screen>;
-}
+export { SurveyHomeScreen as default } from '../../features/tickets/SurveyHomeScreen';

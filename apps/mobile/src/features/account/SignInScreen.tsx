@@ -17,6 +17,7 @@ import { Screen } from '../../ui/Screen';
 import { Stub } from '../../ui/Slip';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
+import { DemoCode } from '../demo/DemoCode';
 import { sendCode, signIn, useSession } from './session';
 
 interface Challenge {
@@ -149,6 +150,7 @@ function CodeStep({ first, onBack }: { first: Challenge; onBack: () => void }): 
       </Stub>
       {failure && <Notice tone="danger" text={failureText(t, failure)} />}
       {resending.isSuccess && <Notice tone="good" text={t('resent')} />}
+      <DemoCode key={challengeId} email={email} onUse={type} />
       <Inline wrap justify="space-between">
         <Link label={t('resend')} onPress={() => resending.isPending || resending.mutate()} />
         <Link label={t('otherAddress')} onPress={onBack} />

@@ -1,0 +1,1 @@
+export { StampSheetScreen as default } from '../features/stamps/StampSheetScreen';

@@ -1,0 +1,1 @@
+export { SurveyGameScreen as default } from '../../features/survey/SurveyGameScreen';

@@ -1,0 +1,1 @@
+export function feel(_kind: 'tap' | 'thud'): void {}

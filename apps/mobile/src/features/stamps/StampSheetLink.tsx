@@ -1,0 +1,30 @@
+import { getStamps } from '@salon/contract/stamps';
+import type { ReactNode } from 'react';
+import { useDeviceValue } from '../../data/device-value';
+import { useApiQuery } from '../../data/queries';
+import { stampStrings } from '../../strings/stamps';
+import { useStrings } from '../../strings/translate';
+import { Badge } from '../../ui/Chip';
+import { Row } from '../../ui/Row';
+import { Rows } from '../../ui/Slip';
+import { lastOpenedMonth, unopenedResult } from './opened-results';
+import { StampMark } from './StampMark';
+
+export function StampSheetLink(): ReactNode {
+  const t = useStrings(stampStrings);
+  const { data } = useApiQuery(getStamps);
+  const lastOpened = useDeviceValue(lastOpenedMonth);
+  const count = data?.months.find(({ month }) => month === data.currentMonth)?.stamps ?? 0;
+  return (
+    <Rows>
+      <Row
+        href="/stamps"
+        leading={<StampMark size={44} tilt={-12} />}
+        title={t('sheet')}
+        detail={data && t('thisMonth', { count })}
+      >
+        {data && unopenedResult(data.months, lastOpened) && <Badge color="accent" label={t('resultReady')} />}
+      </Row>
+    </Rows>
+  );
+}

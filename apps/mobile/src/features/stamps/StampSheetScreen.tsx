@@ -1,0 +1,83 @@
+import type { Reply } from '@salon/contract/endpoint';
+import { getStamps } from '@salon/contract/stamps';
+import { SECOND_MS } from '@salon/domain/duration';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, Suspense, useCallback, useState } from 'react';
+import { useDeviceValue, useIsLoaded } from '../../data/device-value';
+import { useApiQuery } from '../../data/queries';
+import { stampStrings } from '../../strings/stamps';
+import { ticketStrings } from '../../strings/tickets';
+import { useStrings } from '../../strings/translate';
+import { goTo } from '../../ui/link-props';
+import { Screen } from '../../ui/Screen';
+import { Loading, QueryState } from '../../ui/states';
+import { SignInGate } from '../account/SignInGate';
+import { DrawDetails } from './DrawDetails';
+import { lastOpenedMonth, unopenedResult } from './opened-results';
+import { PastMonths } from './PastMonths';
+import { Reveal } from './Reveal';
+import { LANDS_MS, StampGrid } from './StampGrid';
+
+/** Often enough for a voucher to turn "redeemed" while the customer is still at the counter. */
+const VOUCHER_POLL_MS = 10 * SECOND_MS;
+
+function StampSheet({ currentMonth, months }: Reply<typeof getStamps>): ReactNode {
+  const newTicketId = useLocalSearchParams<{ new?: string }>().new;
+  const [openedHere, setOpenedHere] = useState<string>();
+  const unopened = unopenedResult(months, useDeviceValue(lastOpenedMonth));
+  const revealing = unopened ?? months.find(({ month }) => month === openedHere);
+  const revealingMonth = revealing?.month;
+  const opened = revealingMonth === openedHere;
+
+  const open = useCallback(() => {
+    setOpenedHere(revealingMonth);
+    lastOpenedMonth.update((last) => revealingMonth ?? last).catch(console.warn);
+  }, [revealingMonth]);
+
+  return (
+    <>
+      <StampGrid
+        month={currentMonth}
+        visits={months.find(({ month }) => month === currentMonth)?.visits ?? []}
+        newTicketId={newTicketId}
+      />
+      {revealing && (
+        <Reveal
+          key={revealing.month}
+          result={revealing}
+          delayMs={newTicketId ? LANDS_MS + 200 : 0}
+          opened={opened}
+          onOpened={open}
+        />
+      )}
+      <PastMonths
+        months={months.filter(({ month }) => month < currentMonth && (opened || month !== revealingMonth))}
+      />
+      {months.length === 0 && <DrawDetails />}
+    </>
+  );
+}
+
+function SignedInSheet(): ReactNode {
+  const query = useApiQuery(getStamps, undefined, {
+    staleTime: 0,
+    refetchInterval: ({ state }) =>
+      state.data?.months.some(({ voucher }) => voucher?.state === 'valid') === true && VOUCHER_POLL_MS,
+  });
+  if (!useIsLoaded(lastOpenedMonth)) return <Loading />;
+  return (
+    <Suspense fallback={<Loading />}>
+      <QueryState query={query}>{(sheet) => <StampSheet {...sheet} />}</QueryState>
+    </Suspense>
+  );
+}
+
+export function StampSheetScreen(): ReactNode {
+  return (
+    <Screen back={() => goTo('/survey')} title={useStrings(stampStrings)('sheet')}>
+      <SignInGate reason={useStrings(ticketStrings)('signInReason')}>
+        <SignedInSheet />
+      </SignInGate>
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import type { Voucher } from '@salon/contract/stamps';
+import { formatVoucherCode } from '@salon/domain/voucher';
+import type { ReactNode } from 'react';
+import { useFormats } from '../../strings/format';
+import { stampStrings } from '../../strings/stamps';
+import { useStrings } from '../../strings/translate';
+import { Badge } from '../../ui/Chip';
+import { Column, Inline } from '../../ui/layout';
+import { QrCode } from '../../ui/QrCode';
+import { Stub } from '../../ui/Slip';
+import { Text } from '../../ui/Text';
+
+interface Props {
+  month: string;
+  prize: string | undefined;
+  voucher: Voucher;
+}
+
+export function VoucherStub({ month, prize, voucher }: Props): ReactNode {
+  const t = useStrings(stampStrings);
+  const formats = useFormats();
+  return (
+    <Stub
+      tear={
+        <Column gap="s">
+          <QrCode value={voucher.code} label={t('voucherQr')} size={174} />
+          <Text variant="figure" center selectable>
+            {formatVoucherCode(voucher.code)}
+          </Text>
+          <Text variant="small" color="inkSoft" center>
+            {t('showVoucher', { at: formats.dateTime(Date.parse(voucher.expiresAt)) })}
+          </Text>
+        </Column>
+      }
+    >
+      <Column gap="xs">
+        <Inline justify="space-between" wrap>
+          <Text variant="label" color="inkSoft" level={2}>
+            {t('voucher', { month: formats.month(month) })}
+          </Text>
+          <Badge label={t('won')} color="accent" />
+        </Inline>
+        <Text variant="heading">{prize}</Text>
+      </Column>
+    </Stub>
+  );
+}

@@ -1,0 +1,117 @@
+import { Answer, type Ticket } from '@salon/contract/tickets';
+import { countCharacters } from '@salon/domain/characters';
+import { MAX_COMMENT_CHARACTERS, QUESTIONS, type Score, scoreTotal } from '@salon/domain/survey';
+import { router } from 'expo-router';
+import Stamp from 'lucide-react-native/icons/stamp';
+import Undo from 'lucide-react-native/icons/undo-2';
+import { type ReactNode, Suspense, useState } from 'react';
+import * as v from 'valibot';
+import { surveyStrings } from '../../strings/survey';
+import { useStrings } from '../../strings/translate';
+import { Button } from '../../ui/Button';
+import { confirm } from '../../ui/confirm';
+import { Face } from '../../ui/Face';
+import { Link } from '../../ui/Link';
+import { Inline } from '../../ui/layout';
+import { goTo } from '../../ui/link-props';
+import { Motion } from '../../ui/Motion';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { Stub } from '../../ui/Slip';
+import { Loading } from '../../ui/states';
+import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+import { useSubmit } from '../tickets/use-submit';
+import { AnswerStrip } from './AnswerStrip';
+import { QuestionStub } from './QuestionStub';
+
+function Thanks({ scores }: { scores: Score[] }): ReactNode {
+  const t = useStrings(surveyStrings);
+  return (
+    <Inline gap="l" role="status" aria-live="polite">
+      <Motion
+        from={{ scale: 0.3, rotate: '-90deg' }}
+        animate={{ scale: 1, rotate: '0deg' }}
+        transition={{ type: 'spring', duration: 240, dampingRatio: 0.6 }}
+      >
+        <Face level={Math.round(scoreTotal(scores) / scores.length) as Score} size={72} fill="accent" />
+      </Motion>
+      <Text variant="heading" level={2} style={{ flex: 1 }}>
+        {t('finished')}
+      </Text>
+    </Inline>
+  );
+}
+
+export function SurveyGame({ ticket }: { ticket: Ticket }): ReactNode {
+  const t = useStrings(surveyStrings);
+  const [scores, setScores] = useState<Score[]>([]);
+  const [step, setStep] = useState(0);
+  const [comment, setComment] = useState('');
+  const { send, busy, failure } = useSubmit((outcome) =>
+    outcome === 'sent' ? router.replace(`/stamps?new=${ticket.id}`) : goTo('/survey'),
+  );
+  const question = QUESTIONS[step];
+  const commentFits = v.is(Answer.entries.comment, comment);
+
+  function choose(score: Score): void {
+    const next = [...scores];
+    next[step] = score;
+    setScores(next);
+    setStep(next.length);
+  }
+
+  async function leave(): Promise<void> {
+    const asked = {
+      title: t('leaveTitle'),
+      message: t('leaveMessage'),
+      confirmLabel: t('leave'),
+      destructive: true,
+    };
+    if (!comment.trim() || (await confirm(asked))) goTo('/survey');
+  }
+
+  return (
+    <Screen
+      back={leave}
+      title={ticket.storeName}
+      footer={
+        !question && (
+          <Button
+            kind="primary"
+            icon={Stamp}
+            label={t('submit')}
+            busy={busy}
+            disabled={!commentFits}
+            onPress={() => send({ kind: 'answer', ticketId: ticket.id, body: { scores, comment } })}
+          />
+        )
+      }
+    >
+      {failure && <Notice tone="danger" text={failure} />}
+      <Suspense fallback={<Loading />}>
+        <AnswerStrip scores={scores} step={step} onRevisit={setStep} />
+        {question ? (
+          <QuestionStub question={question} chosen={scores[step]} onChoose={choose} />
+        ) : (
+          <Stub
+            tear={
+              <TextField
+                multiline
+                label={t('comment')}
+                hint={t('commentHint')}
+                aside={`${countCharacters(comment)} / ${MAX_COMMENT_CHARACTERS}`}
+                error={commentFits ? undefined : t('commentTooLong')}
+                value={comment}
+                onChangeText={setComment}
+              />
+            }
+          >
+            <Thanks scores={scores} />
+          </Stub>
+        )}
+        {step > 0 && <Link icon={Undo} label={t('previous')} onPress={() => setStep(step - 1)} />}
+      </Suspense>
+    </Screen>
+  );
+}

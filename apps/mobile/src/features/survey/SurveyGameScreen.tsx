@@ -1,0 +1,68 @@
+import type { Ticket } from '@salon/contract/tickets';
+import { ticketState } from '@salon/domain/ticket';
+import { useLocalSearchParams } from 'expo-router';
+import TicketIcon from 'lucide-react-native/icons/ticket';
+import { type ReactNode, useState } from 'react';
+import { useNow } from '../../data/clock';
+import { commonStrings } from '../../strings/common';
+import { errorStrings } from '../../strings/errors';
+import { surveyStrings } from '../../strings/survey';
+import { ticketStrings } from '../../strings/tickets';
+import { useStrings } from '../../strings/translate';
+import { Button } from '../../ui/Button';
+import { goTo } from '../../ui/link-props';
+import { Screen } from '../../ui/Screen';
+import { EmptyState, Loading, Pending } from '../../ui/states';
+import { SignInGate } from '../account/SignInGate';
+import { useSession } from '../account/session';
+import { timesOf } from '../tickets/ticket-times';
+import { useAnswerKept } from '../tickets/unsent';
+import { useTickets } from '../tickets/use-tickets';
+import { SurveyGame } from './SurveyGame';
+
+/** An open ticket is closed to the game only when its answer waits on the device. */
+const WHY_CLOSED = {
+  waiting: 'survey_not_open',
+  expired: 'ticket_expired',
+  answered: 'already_answered',
+  open: 'already_answered',
+} as const;
+
+export function SurveyGameScreen(): ReactNode {
+  const t = useStrings(surveyStrings);
+  const common = useStrings(commonStrings);
+  const errors = useStrings(errorStrings);
+  const tickets = useStrings(ticketStrings);
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const signedIn = useSession().status === 'signed-in';
+  const query = useTickets();
+  const nowMs = useNow();
+  const kept = useAnswerKept(id);
+  const ticket = query.data?.tickets.find((each) => each.id === id);
+  const state = ticket && ticketState(timesOf(ticket), nowMs);
+
+  // Once begun, the game stays on screen whatever becomes of its ticket, so that nothing typed vanishes.
+  const [playing, setPlaying] = useState<Ticket>();
+  if (playing?.id !== id && state === 'open' && !kept) setPlaying(ticket);
+  if (signedIn && playing && playing.id === id) return <SurveyGame key={id} ticket={playing} />;
+
+  return (
+    <Screen back={() => goTo('/survey')} title={common('tabSurvey')}>
+      <SignInGate reason={tickets('signInReason')}>
+        {!query.data ? (
+          <Pending query={query} />
+        ) : !ticket && query.isFetching ? (
+          <Loading />
+        ) : (
+          <EmptyState
+            icon={TicketIcon}
+            title={errors(state ? WHY_CLOSED[state] : 'not_found')}
+            message={kept ? tickets('answerKept') : undefined}
+          >
+            <Button label={t('toTickets')} onPress={() => goTo('/survey')} />
+          </EmptyState>
+        )}
+      </SignInGate>
+    </Screen>
+  );
+}

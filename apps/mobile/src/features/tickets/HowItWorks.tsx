@@ -1,0 +1,36 @@
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { ticketStrings } from '../../strings/tickets';
+import { useStrings } from '../../strings/translate';
+import { Face } from '../../ui/Face';
+import { Icon } from '../../ui/Icon';
+import { Column, Inline } from '../../ui/layout';
+import { Slip } from '../../ui/Slip';
+import { Text } from '../../ui/Text';
+import { StampMark } from '../stamps/StampMark';
+
+const SIZE = 56;
+
+export function HowItWorks(): ReactNode {
+  const t = useStrings(ticketStrings);
+  const steps = [
+    [t('stepScan'), <Icon key="scan" icon={ScanBarcode} size={SIZE - 8} />],
+    [t('stepRate'), <Face key="rate" level={5} size={SIZE - 8} />],
+    [t('stepStamp'), <StampMark key="stamp" size={SIZE} tilt={-12} />],
+  ] as const;
+  return (
+    <Slip>
+      <Inline align="flex-start">
+        {steps.map(([words, picture]) => (
+          <Column key={words} grow gap="s" align="center">
+            <View style={{ height: SIZE, justifyContent: 'center' }}>{picture}</View>
+            <Text variant="small" bold center>
+              {words}
+            </Text>
+          </Column>
+        ))}
+      </Inline>
+    </Slip>
+  );
+}

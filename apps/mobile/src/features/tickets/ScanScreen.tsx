@@ -1,0 +1,33 @@
+import { type Barcode, parseBarcode } from '@salon/domain/barcode';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useEffect, useState } from 'react';
+import { feel } from '../../device/haptics';
+import { ticketStrings } from '../../strings/tickets';
+import { useStrings } from '../../strings/translate';
+import { Screen } from '../../ui/Screen';
+import { SignInGate } from '../account/SignInGate';
+import { ClaimTicket } from './ClaimTicket';
+import { ReadTicket } from './ReadTicket';
+
+/** `?barcode=` comes from a ticket's own web page, and skips the camera. */
+export function ScanScreen(): ReactNode {
+  const t = useStrings(ticketStrings);
+  const given = useLocalSearchParams().barcode;
+  const [barcode, setBarcode] = useState<Barcode | null>(() => parseBarcode(String(given ?? '')));
+
+  useEffect(() => {
+    if (barcode) feel('tap');
+  }, [barcode]);
+
+  return (
+    <Screen back title={t('scan')}>
+      <SignInGate reason={t('signInReason')}>
+        {barcode ? (
+          <ClaimTicket barcode={barcode} onAnother={() => setBarcode(null)} />
+        ) : (
+          <ReadTicket onRead={(read) => setBarcode((first) => first ?? read)} />
+        )}
+      </SignInGate>
+    </Screen>
+  );
+}

@@ -1,0 +1,110 @@
+import type { Ticket } from '@salon/contract/tickets';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@salon/domain/duration';
+import { expiresAtMs, opensAtMs, SURVEY_DELAY_MS } from '@salon/domain/ticket';
+import { useMachine } from '@xstate/react';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ticketStrings } from '../../strings/tickets';
+import { type Translate, useStrings } from '../../strings/translate';
+import { Button } from '../../ui/Button';
+import { Badge } from '../../ui/Chip';
+import { Column, Inline } from '../../ui/layout';
+import { goTo } from '../../ui/link-props';
+import { Stub } from '../../ui/Slip';
+import { Text } from '../../ui/Text';
+import { useColors } from '../../ui/theme';
+import { ticketMachine } from './ticket-machine';
+import { timesOf } from './ticket-times';
+import { useAnswerKept } from './unsent';
+
+const TEETH = Array.from({ length: 30 }, (_, tooth) => tooth);
+
+/** A comb, whose teeth fill with ink as the hour passes. */
+function Comb({ share }: { share: number }): ReactNode {
+  const colors = useColors();
+  return (
+    <View style={[styles.comb, { borderColor: colors.ink }]}>
+      {TEETH.map((tooth) => (
+        <View
+          key={tooth}
+          style={[
+            styles.tooth,
+            { backgroundColor: tooth <= share * TEETH.length ? colors.accent : colors.rule },
+          ]}
+        />
+      ))}
+    </View>
+  );
+}
+
+function Countdown({ leftMs }: { leftMs: number }): ReactNode {
+  const t = useStrings(ticketStrings);
+  const seconds = Math.ceil(Math.min(leftMs, SURVEY_DELAY_MS) / SECOND_MS);
+  const clock = [Math.floor(seconds / 60), seconds % 60]
+    .map((part) => String(part).padStart(2, '0'))
+    .join(':');
+  return (
+    <Column
+      gap="s"
+      role="timer"
+      accessible
+      aria-label={t('opensInSpoken', { count: Math.ceil(leftMs / MINUTE_MS) })}
+    >
+      <Inline justify="space-between" wrap>
+        <Text variant="label" color="inkSoft">
+          {t('opensIn')}
+        </Text>
+        <Text variant="number">{clock}</Text>
+      </Inline>
+      <Comb share={1 - leftMs / SURVEY_DELAY_MS} />
+    </Column>
+  );
+}
+
+function timeLeft(t: Translate<typeof ticketStrings>, leftMs: number): string {
+  if (leftMs >= DAY_MS) return t('daysLeft', { count: Math.floor(leftMs / DAY_MS) });
+  return leftMs >= HOUR_MS ? t('hoursLeft', { count: Math.floor(leftMs / HOUR_MS) }) : t('lastHour');
+}
+
+export function TicketCard({ ticket }: { ticket: Ticket }): ReactNode {
+  const answerKept = useAnswerKept(ticket.id);
+  const t = useStrings(ticketStrings);
+  const [{ value: state, context }] = useMachine(ticketMachine, { input: timesOf(ticket) });
+  const { nowMs, times } = context;
+
+  function tear(): ReactNode {
+    if (state === 'waiting') return <Countdown leftMs={opensAtMs(times.scannedAtMs) - nowMs} />;
+    if (answerKept || state !== 'open')
+      return <Text variant="small">{t(answerKept ? 'answerKept' : state)}</Text>;
+    return (
+      <>
+        <Button kind="primary" label={t('start')} onPress={() => goTo(`/survey/${ticket.id}`)} />
+        <Text variant="caption" color="inkSoft" center>
+          {timeLeft(t, expiresAtMs(times.scannedAtMs) - nowMs)}
+        </Text>
+      </>
+    );
+  }
+
+  return (
+    <Stub role="group" aria-label={ticket.barcode} tear={tear()}>
+      <Column gap="xs">
+        <Inline justify="space-between" wrap>
+          <Text variant="label" color="inkSoft">
+            {t(ticket.forChild ? 'forChild' : 'forMe')}
+          </Text>
+          <Badge label={t(state)} color={state === 'open' ? 'good' : 'inkSoft'} />
+        </Inline>
+        <Text variant="heading">{ticket.storeName}</Text>
+        <Text variant="label" color="inkSoft">
+          {ticket.barcode}
+        </Text>
+      </Column>
+    </Stub>
+  );
+}
+
+const styles = StyleSheet.create({
+  comb: { flexDirection: 'row', justifyContent: 'space-between', borderTopWidth: 4 },
+  tooth: { width: 4, height: 16, borderBottomLeftRadius: 2, borderBottomRightRadius: 2 },
+});

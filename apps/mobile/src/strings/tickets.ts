@@ -1,0 +1,75 @@
+import { defineStrings } from './translate';
+
+export const ticketStrings = defineStrings('tickets', {
+  signInReason: {
+    en: 'Sign in to rate your visits and collect stamps.',
+    ja: 'ログインすると、アンケートに答えてスタンプを集められます。',
+  },
+  scan: { en: 'Scan ticket', ja: 'チケットを読み取る' },
+  stepScan: { en: 'Scan your ticket', ja: 'チケットを読み取る' },
+  stepRate: { en: 'Rate it in five taps', ja: '5タップで回答' },
+  stepStamp: { en: 'Get a stamp', ja: 'スタンプ獲得' },
+  earlier: { en: 'Earlier visits', ja: 'これまでの来店' },
+  forMe: { en: 'For me', ja: '自分のカット' },
+  forChild: { en: 'For a child', ja: '子どものカット' },
+  waiting: { en: 'Waiting', ja: '回答待ち' },
+  open: { en: 'Open', ja: '回答受付中' },
+  answered: { en: 'Answered', ja: '回答済み' },
+  expired: { en: 'Expired', ja: '期限切れ' },
+  opensIn: { en: 'Survey opens in', ja: 'アンケート開始まで' },
+  opensInSpoken: { en: 'Survey opens in {{count}} min', ja: 'アンケート開始まで{{count}}分' },
+  daysLeft: {
+    en: { one: '{{count}} day left to answer', other: '{{count}} days left to answer' },
+    ja: '回答期限まであと{{count}}日',
+  },
+  hoursLeft: {
+    en: { one: '{{count}} hour left to answer', other: '{{count}} hours left to answer' },
+    ja: '回答期限まであと{{count}}時間',
+  },
+  lastHour: { en: 'Under an hour left to answer', ja: '回答期限まで1時間を切りました' },
+  start: { en: 'Start survey', ja: 'アンケートに答える' },
+  answerKept: {
+    en: 'Your answer is saved on this device. The stamp follows once it has been sent.',
+    ja: '回答は端末に保存されています。送信でき次第、スタンプが押されます。',
+  },
+  scanKept: {
+    en: '{{barcode}} is saved, and will be sent when there is a connection. It must arrive today.',
+    ja: '{{barcode}} を保存しました。接続でき次第送信します。本日中の送信が必要です。',
+  },
+  sendNow: { en: 'Send now', ja: '今すぐ送信' },
+  scanRefused: {
+    en: '{{barcode}} was not accepted. {{reason}}',
+    ja: '{{barcode}} は受け付けられませんでした。{{reason}}',
+  },
+  answerRefused: {
+    en: 'Your answer was not accepted. {{reason}}',
+    ja: '回答は受け付けられませんでした。{{reason}}',
+  },
+  aim: {
+    en: 'Point the camera at the barcode or QR on your ticket.',
+    ja: 'チケットのバーコードかQRコードを枠に合わせてください。',
+  },
+  cameraDenied: {
+    en: 'The camera is turned off for this app. Allow it, or type the barcode below.',
+    ja: 'カメラの使用が許可されていません。許可するか、下にバーコードを入力してください。',
+  },
+  cameraFailed: {
+    en: 'The camera did not start. Type the barcode below.',
+    ja: 'カメラを起動できません。下にバーコードを入力してください。',
+  },
+  barcode: { en: 'Barcode', ja: 'バーコード' },
+  barcodeHint: {
+    en: 'Or type it as printed, such as S01-20270105-7',
+    ja: '印字どおりの入力もできます（例：S01-20270105-7）',
+  },
+  next: { en: 'Continue', ja: '次へ' },
+  ticketRead: { en: 'Visit ticket', ja: '来店チケット' },
+  whoFor: { en: 'Who is this cut for?', ja: 'どなたのカットですか？' },
+  childAge: { en: "Child's age band", ja: 'お子さまの年代' },
+  namesStay: {
+    en: 'Names stay on this device. Only the age band is sent.',
+    ja: '名前は端末にだけ保存され、送信されるのは年代のみです。',
+  },
+  addTicket: { en: 'Add ticket', ja: 'チケットを登録' },
+  another: { en: 'Scan another ticket', ja: '別のチケットを読み取る' },
+});

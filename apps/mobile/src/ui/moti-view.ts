@@ -1,0 +1,1 @@
+export { MotiView as default } from 'moti';
