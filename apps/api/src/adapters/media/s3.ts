@@ -34,7 +34,7 @@ export function s3Media(settings: S3Settings, timeoutMs = TIMEOUT_MS): Media {
   return {
     async putJpeg(key, bytes): Promise<void> {
       const headers = { 'content-type': 'image/jpeg', 'cache-control': 'max-age=3600, immutable' };
-      const response = await send(key, { method: 'PUT', headers, body: bytes });
+      const response = await send(key, { method: 'PUT', headers, body: Buffer.from(bytes) });
       await response.body?.cancel();
       // Whatever answers 200 with no ETag is not S3, and has stored nothing.
       if (!response.ok || !response.headers.has('etag'))

@@ -29,7 +29,7 @@ export async function sendImage(
     found.copy ?? (await deps.adapters.media.getJpeg(found.model.imageKey).catch(mediaFailed(deps)));
   if (!image) throw new Refusal('not_found', 'The image is missing from storage');
   const maxAge = Math.floor((Number(link.expires) - nowMs) / SECOND_MS);
-  return new Response(image, {
+  return new Response(Buffer.from(image), {
     headers: { 'content-type': 'image/jpeg', 'cache-control': `public, max-age=${maxAge}, immutable` },
   });
 }
