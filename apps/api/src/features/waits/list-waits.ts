@@ -1,4 +1,5 @@
 import type { LiveWait } from '@salon/contract/waits';
+import { SECOND_MS } from '@salon/domain/duration';
 import { and, eq, inArray } from 'drizzle-orm';
 import { iso } from '../../db/columns.ts';
 import type { Db } from '../../db/database.ts';
@@ -22,7 +23,8 @@ export async function selectWaits(db: Db, codes?: string[]): Promise<LiveWait[]>
   return found.map(({ storeCode, wait: { waiting, updatedAt, lowMinutes, highMinutes, checkIn } }) => ({
     storeCode,
     waiting,
-    updatedAt: iso(updatedAt),
+    // Counters' entries are the long ones, and their milliseconds would be a sixth of a compressed poll.
+    updatedAt: iso(checkIn === null ? updatedAt : updatedAt - (updatedAt % SECOND_MS)),
     ...(lowMinutes !== null && highMinutes !== null && { minutes: [lowMinutes, highMinutes] }),
     ...(checkIn !== null && { checkIn }),
   }));
