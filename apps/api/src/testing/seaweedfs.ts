@@ -46,7 +46,8 @@ export async function startS3(): Promise<{ settings: S3Settings; stop(): Promise
   const weed = spawn(
     'weed',
     ['server', ...Object.entries(flags).map(([flag, value]) => `-${flag}=${value}`)],
-    { stdio: 'ignore' },
+    // Before it grows a second volume, a new master holds uploads for 15 seconds.
+{ stdio: 'ignore', env: { ...process.env, WEED_MASTER_VOLUME_GROWTH_COPY_1: '1' } },
   );
   const exited = once(weed, 'exit');
   async function stop(): Promise<void> {
