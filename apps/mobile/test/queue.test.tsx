@@ -9,6 +9,7 @@ import {
 import { MINUTE_MS } from '@salon/domain/duration';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { addFamilyMember } from '../src/features/family/family';
+import { choose } from './support/choose';
 import { startSignedIn } from './support/fake-account';
 import { fakeApi } from './support/fake-api';
 import { fakeNotifications } from './support/fake-notifications';
@@ -24,6 +25,7 @@ jest.mock('expo/fetch', () => ({
 }));
 
 const ID = '5f0c1c0e-8a55-4c8e-9a51-0d6c7a1b2c3d';
+const CHILD_ID = '0f6a3d52-1c2b-4e7a-8b90-3a4b5c6d7e8f';
 const STORE = { storeCode: 'S01', storeName: 'Shibuya', day: 1 };
 let version = 0;
 
@@ -56,11 +58,6 @@ async function stream(line) {
   }
 }
 
-async function choose(label, option) {
-  fireEvent.press(screen.getByRole('combobox', { name: label }));
-  fireEvent.press(await screen.findByRole('button', { name: option }));
-}
-
 beforeEach(() => {
   mockStreams.readers.clear();
   mockStreams.refused = false;
@@ -69,7 +66,7 @@ beforeEach(() => {
 test('checks in with a child without sending the name, and moves "Leave now" with the line', async () => {
   await startSignedIn();
   await addFamilyMember({
-    id: 'haru',
+    id: CHILD_ID,
     name: 'Haru',
     ageBand: 'child',
     lastCutAtMs: null,
@@ -114,7 +111,7 @@ test('checks in with a child without sending the name, and moves "Leave now" wit
   fireEvent.press(screen.getByRole('button', { name: 'Join the line' }));
   await screen.findByText('This is unavailable now. Try later.');
   fireEvent.press(screen.getByRole('button', { name: 'Join the line' }));
-  await screen.findByText('7 8');
+  await screen.findByText('7, 8');
 
   const [first, second] = fakeApi.callsTo(createCheckIn);
   expect(second).toEqual(first);

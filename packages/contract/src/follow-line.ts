@@ -2,7 +2,7 @@ import { createParser } from 'eventsource-parser';
 import { type Call, pathOf } from './client.ts';
 import { getLine, type PublicLine, STREAM_PING_MS, streamLine } from './queue.ts';
 
-export const POLL_MS = 5_000;
+const POLL_MS = 5_000;
 const RECONNECT_MS = 15_000;
 /** A proxy that holds a stream back lets it open, and then passes nothing on. */
 const FIRST_EVENT_MS = 4_000;
@@ -18,6 +18,8 @@ export interface FollowOptions {
   baseUrl: string;
   fetch: StreamingFetch;
   storeCode: string;
+  /** Polls only. Over HTTP/1.1 a browser has six connections for all its tabs, and streams would use them up. */
+  inBackground?: boolean;
   onLine: (line: PublicLine) => void;
   /** A poll failed, so the last line may be out of date. The next `onLine` ends that. */
   onLost: (error: unknown) => void;
@@ -83,14 +85,15 @@ export function followLine(options: FollowOptions): () => void {
       poll();
     }
     // Spread out, so that a restart does not bring every phone back in the same instant.
-    after(Math.random() * RECONNECT_MS, connect);
+    if (!options.inBackground) after(Math.random() * RECONNECT_MS, connect);
   }
 
   function connect(): void {
     readStream().then(fallBack, fallBack);
   }
 
-  connect();
+  if (options.inBackground) fallBack();
+  else connect();
   return () => {
     stopped = true;
     stopPolling();

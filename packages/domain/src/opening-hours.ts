@@ -73,9 +73,14 @@ export function isOpenAt({ hours, clock }: StoreTimes, atMs: number): boolean {
   return periodAround(hours, date, minuteOfDay) !== undefined;
 }
 
-function nextClosingMs({ hours, clock }: StoreTimes, today: IsoDate, current: Period): number | null {
+function nextClosingMs(
+  { hours, clock }: StoreTimes,
+  today: IsoDate,
+  current: Period,
+  days: number,
+): number | null {
   let { closes } = current;
-  for (let day = 0; day < LOOK_AHEAD_DAYS; day++) {
+  for (let day = 0; day < days; day++) {
     const following = closes === DAY_MINUTES && periodAround(hours, addDays(today, day + 1), 0);
     if (!following) return instantOnClock(clock, addDays(today, day), closes);
     closes = following.closes;
@@ -94,12 +99,17 @@ function nextOpeningMs({ hours, clock }: StoreTimes, today: IsoDate, minuteOfDay
   return null;
 }
 
-export function openStateAt(store: StoreTimes, atMs: number): OpenState {
+/** `closingWithinDays` shortens the search for a closing time, which at a store that never closes runs to its end. */
+export function openStateAt(
+  store: StoreTimes,
+  atMs: number,
+  closingWithinDays: number = LOOK_AHEAD_DAYS,
+): OpenState {
   const { date, minuteOfDay } = readClock(store.clock, atMs);
   if (hoursOn(store.hours, date) === null) return { state: 'unlisted' };
   const current = periodAround(store.hours, date, minuteOfDay);
   return current
-    ? { state: 'open', closesAtMs: nextClosingMs(store, date, current) }
+    ? { state: 'open', closesAtMs: nextClosingMs(store, date, current, closingWithinDays) }
     : { state: 'closed', opensAtMs: nextOpeningMs(store, date, minuteOfDay) };
 }
 

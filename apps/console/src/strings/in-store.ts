@@ -25,7 +25,7 @@ export const inStoreStrings = defineStrings({
     en: ({ low, high }: WaitRange) => `${low}–${high} min`,
     ja: ({ low, high }: WaitRange) => `${low}〜${high}分`,
   },
-  noWait: { en: 'No wait', ja: '待ちなし' },
+  noWait: { en: 'Right away', ja: 'すぐご案内' },
   wait: { en: 'Wait', ja: '待ち時間' },
   waitingCount: { en: (count: number) => `${count} waiting`, ja: (count: number) => `${count}人待ち` },
   paused: { en: 'Admissions are paused', ja: '受付を一時停止しています' },

@@ -4,7 +4,7 @@ export const queueStrings = defineStrings('queue', {
   checkIn: { en: 'Check in', ja: '順番受付' },
   waitNow: { en: 'Wait if you join now', ja: '今受付した場合の待ち時間' },
   minutes: { en: '{{low}}–{{high}} min', ja: '{{low}}〜{{high}}分' },
-  noWait: { en: 'No wait', ja: '待ちなし' },
+  noWait: { en: 'Right away', ja: 'すぐご案内' },
   stylists: {
     en: { one: '{{count}} stylist on duty', other: '{{count}} stylists on duty' },
     ja: 'スタイリスト{{count}}名',

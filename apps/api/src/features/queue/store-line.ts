@@ -9,7 +9,7 @@ import {
   MAX_IN_LINE,
   type PromisedTicket,
 } from '@salon/domain/line';
-import { openStateAt, type StoreTimes } from '@salon/domain/opening-hours';
+import { DAY_MINUTES, openStateAt, type StoreTimes } from '@salon/domain/opening-hours';
 import type { ChildAgeBand } from '@salon/domain/profile';
 import { readClock } from '@salon/domain/zone-clock';
 
@@ -72,7 +72,8 @@ export function withContact(line: StoreLine, nowMs: number): StoreLine {
 }
 
 export function whyClosed(line: StoreLine, partySize: number, nowMs: number): ClosedReason | null {
-  const hours = openStateAt(line.store, nowMs);
+  const waitMinutes = joiningWaits(line, partySize, nowMs).at(-1)?.expected ?? 0;
+  const hours = openStateAt(line.store, nowMs, 1 + Math.ceil(waitMinutes / DAY_MINUTES));
   return closedReason(
     {
       hasCounter: line.contactAtMs !== null,
@@ -80,7 +81,7 @@ export function whyClosed(line: StoreLine, partySize: number, nowMs: number): Cl
       paused: line.paused,
       contactAtMs: line.contactAtMs,
       closesAtMs: hours.state === 'open' ? hours.closesAtMs : null,
-      waitMinutes: joiningWaits(line, partySize, nowMs).at(-1)?.expected ?? 0,
+      waitMinutes,
       full: liveCount(line) + partySize > MAX_IN_LINE,
     },
     nowMs,

@@ -1,3 +1,4 @@
+import { useDocumentVisibility } from '@mantine/hooks';
 import type { Call } from '@salon/contract/client';
 import { followLine } from '@salon/contract/follow-line';
 import type { PublicLine } from '@salon/contract/queue';
@@ -10,6 +11,7 @@ interface FollowedLine {
 
 export function useLine(api: Call, storeCode: string): FollowedLine {
   const [followed, setFollowed] = useState<FollowedLine>({ lost: false });
+  const inBackground = useDocumentVisibility() === 'hidden';
   useEffect(
     () =>
       followLine({
@@ -17,10 +19,11 @@ export function useLine(api: Call, storeCode: string): FollowedLine {
         baseUrl: '',
         fetch: (url, init) => fetch(url, init),
         storeCode,
+        inBackground,
         onLine: (line) => setFollowed({ line, lost: false }),
         onLost: () => setFollowed(({ line }) => ({ line, lost: true })),
       }),
-    [api, storeCode],
+    [api, storeCode, inBackground],
   );
   return followed;
 }

@@ -66,11 +66,11 @@ export function PlaceStub({ storeName, numbers, standing, line }: Props): ReactN
           {t('yourNumber', { count: numbers.length })}
         </Text>
         <Text
-          variant={numbers.length > 2 ? 'number' : 'display'}
+          variant={numbers.join().length > 5 ? 'number' : 'display'}
           color={hasEnded(state) ? 'inkSoft' : 'ink'}
           center
         >
-          {numbers.join(' ')}
+          {numbers.join(', ')}
         </Text>
       </Column>
     </Stub>

@@ -1,8 +1,9 @@
 import { followLine } from '@salon/contract/follow-line';
 import type { PublicLine } from '@salon/contract/queue';
+import { focusManager } from '@tanstack/react-query';
 import { useCallback, useSyncExternalStore } from 'react';
 import { API_URL, api } from '../../data/api';
-import { onForeground, onReconnect } from '../../data/online';
+import { onReconnect } from '../../data/online';
 import { streamingFetch } from '../../device/streaming-fetch';
 
 export interface FollowedLine {
@@ -32,6 +33,7 @@ function follow(storeCode: string): Followed {
       baseUrl: API_URL,
       fetch: streamingFetch,
       storeCode,
+      inBackground: !focusManager.isFocused(),
       onLine: (line) => show({ line }),
       onLost: (failure) => show({ line: entry.state.line, failure }),
     });
@@ -44,7 +46,7 @@ function follow(storeCode: string): Followed {
   }
 
   let disconnect = connect();
-  const stops = [onForeground(reconnect), onReconnect(reconnect), () => disconnect()];
+  const stops = [focusManager.subscribe(reconnect), onReconnect(reconnect), () => disconnect()];
   const entry: Followed = {
     state: NOTHING,
     listeners: new Set(),

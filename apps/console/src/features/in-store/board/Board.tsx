@@ -12,7 +12,7 @@ const NUMBERS_SHOWN = 9;
 function Numbers({ title, numbers, look }: { title: string; numbers: number[]; look: string }): ReactNode {
   const hidden = numbers.length > NUMBERS_SHOWN ? numbers.length - NUMBERS_SHOWN + 1 : 0;
   return (
-    <section aria-label={title} className={look} data-many={numbers.length > 2}>
+    <section aria-label={title} className={look} data-many={numbers.length > 3}>
       <h2>{title}</h2>
       <ol>
         {numbers.slice(0, numbers.length - hidden).map((number) => (
@@ -39,7 +39,9 @@ export function Board({ api, device }: DeviceProps): ReactNode {
       </header>
       <div aria-live="polite">
         {called.length > 0 && <Numbers title={t.nowCalling} numbers={called} look="calling" />}
-        <Numbers title={t.nowServing} numbers={cutting} look={called.length > 0 ? 'plain' : 'serving'} />
+        {(cutting.length > 0 || called.length === 0) && (
+          <Numbers title={t.nowServing} numbers={cutting} look={called.length > 0 ? 'plain' : 'serving'} />
+        )}
       </div>
       <div>
         <Numbers title={t.next} numbers={numbersOf(waiting.filter((entry) => !entry.called))} look="plain" />

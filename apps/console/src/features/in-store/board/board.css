@@ -45,7 +45,7 @@
   & ol {
     display: flex;
     flex-wrap: wrap;
-    gap: 0 0.55em;
+    gap: 0 0.8em;
     font-size: calc(var(--size) * var(--unit));
   }
 
@@ -55,12 +55,16 @@
 }
 
 .plain {
-  --size: 6.4;
+  --size: 9;
+
+  &[data-many="true"] {
+    --size: 7;
+  }
 }
 
 .serving,
 .calling {
-  --size: 14;
+  --size: 13;
 
   &[data-many="true"] {
     --size: 9;
