@@ -78,10 +78,16 @@ test.describe('with no stores', () => {
       await expectAccessible(page);
       await screenshot(page, 'sign-in-email');
 
-      await page.getByRole('textbox', { name: 'Email' }).fill('Ｃustomer@example.com ');
+      await page.getByRole('textbox', { name: 'Email' }).fill(EMAIL);
       await page.route('**/auth/code', (route) => route.abort(), { times: 1 });
       await button(page, 'Send code').click();
       await expect(page.getByRole('alert').getByText('Sign-in unavailable, try later')).toBeVisible();
+      await button(page, 'Back').click();
+      await page.getByRole('tab', { name: 'Survey' }).click();
+      await expect(page.getByRole('status').getByText('Sign-in unavailable, try later')).toBeVisible();
+      await page.getByRole('tab', { name: 'Me' }).click();
+      await button(page, 'Sign in').click();
+      await page.getByRole('textbox', { name: 'Email' }).fill('Ｃustomer@example.com ');
       await button(page, 'Send code').click();
 
       const code = page.getByRole('textbox', { name: 'Code' });

@@ -108,12 +108,15 @@ export function useDueNotices(): Notice[] {
   return [];
 }
 
+let knownToken: string | null = null;
+
 /** Null without permission, a network or a build that is set up for push. The app works without it. */
 export async function pushToken(): Promise<string | null> {
   if ((await noticePermission()) !== 'granted') return null;
   const projectId: string | undefined = Constants.expoConfig?.extra?.eas?.projectId;
-  return Notifications.getExpoPushTokenAsync({ projectId }).then(
+  knownToken ??= await Notifications.getExpoPushTokenAsync({ projectId }).then(
     ({ data }) => data,
     () => null,
   );
+  return knownToken;
 }

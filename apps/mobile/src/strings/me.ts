@@ -33,7 +33,7 @@ export const meStrings = defineStrings('me', {
     ja: 'カルテと家族はこの端末に残ります。スタンプと設定はアカウントに残ります。未送信の内容は失われます。',
   },
   deleteAccount: { en: 'Delete account', ja: 'アカウントを削除' },
-  deleteTitle: { en: 'Delete your account?', ja: 'アカウントを削除しますか？' },
+  deleteTitle: { en: 'Delete your account?', ja: 'アカウントの削除' },
   deleteMessage: {
     en: 'Your profile, tickets, stamps, draw results and vouchers are deleted for good. Survey scores are kept with no link to you. Your charts and family stay on this device.',
     ja: 'プロフィール、チケット、スタンプ、抽選結果、引換券は削除され、元に戻せません。アンケートの評価は匿名で残ります。カルテと家族はこの端末に残ります。',

@@ -5,7 +5,7 @@ export const reminderStrings = defineStrings('reminder', {
   today: { en: 'Today', ja: '今日' },
   dayAgo: {
     en: { one: '{{day}} ({{count}} day ago)', other: '{{day}} ({{count}} days ago)' },
-    ja: '{{day}}（{{count}}日前）',
+    ja: '{{day}}・{{count}}日前',
   },
   interval: { en: 'Cut interval', ja: 'カットの周期' },
   days: { en: '{{count}} days', ja: '{{count}}日' },

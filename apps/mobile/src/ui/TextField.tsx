@@ -6,10 +6,12 @@ import { MONO, SPACE, TYPE, useColors } from './theme';
 interface Props extends FieldProps, Omit<TextInputProps, 'style'> {
   /** For codes and numbers. */
   mono?: boolean;
+  /** For the few digits that a screen is about. */
+  large?: boolean;
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, hint, error, aside, style, mono, ...input }: Props): ReactNode {
+export function TextField({ label, hint, error, aside, style, mono, large, ...input }: Props): ReactNode {
   const colors = useColors();
   const box = useFieldBox(error);
   return (
@@ -25,6 +27,7 @@ export function TextField({ label, hint, error, aside, style, mono, ...input }: 
           styles.input,
           { color: colors.ink },
           mono && styles.mono,
+          large && styles.large,
           input.multiline && styles.tall,
         ]}
       />
@@ -35,5 +38,6 @@ export function TextField({ label, hint, error, aside, style, mono, ...input }: 
 const styles = StyleSheet.create({
   input: { fontSize: TYPE.body.fontSize, paddingHorizontal: SPACE.m, paddingVertical: SPACE.m },
   mono: { fontFamily: MONO },
+  large: { fontSize: TYPE.title.fontSize, letterSpacing: SPACE.s, textAlign: 'center' },
   tall: { minHeight: 96, textAlignVertical: 'top' },
 });

@@ -1,6 +1,5 @@
 import LogIn from 'lucide-react-native/icons/log-in';
 import type { ReactNode } from 'react';
-import { useOnline } from '../../data/online';
 import { signInStrings } from '../../strings/sign-in';
 import { useStrings } from '../../strings/translate';
 import { Button } from '../../ui/Button';
@@ -23,12 +22,11 @@ export function SignInGate({ reason, children }: Props): ReactNode {
   const t = useStrings(signInStrings);
   const { status } = useSession();
   const outage = useSignInOutage();
-  const online = useOnline();
   if (status === 'loading') return <Loading />;
 
   const signedIn = status === 'signed-in';
   // A customer who is signed in and offline is told so by each screen, beside its last value.
-  const unavailable = signedIn ? outage && online : outage || !online;
+  const unavailable = outage === 'provider' || (outage === 'server' && !signedIn);
   return (
     <>
       {unavailable && <Notice tone="warn" text={t('unavailable')} />}

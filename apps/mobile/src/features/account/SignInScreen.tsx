@@ -128,6 +128,7 @@ function CodeStep({ first, onBack }: { first: Challenge; onBack: () => void }): 
         tear={
           <TextField
             mono
+            large
             label={t('code')}
             value={code}
             onChangeText={type}

@@ -9,6 +9,7 @@ import { scheduleOwnReminder } from '../reminders/schedule-reminders';
 import { getSession, rememberPushToken } from './session';
 
 let turn: Promise<unknown> = Promise.resolve();
+let waiting: Promise<boolean> | undefined;
 
 /** What was set on this device wins over the account's value, except that a merge keeps the later cut. */
 function unsentChanges(local: Settings, me: Me): MeChanges {
@@ -35,6 +36,7 @@ async function send(me: Me, changes: MeChanges): Promise<Me> {
 }
 
 async function exchange(): Promise<void> {
+  waiting = undefined;
   if (!getSession().user) return;
   const before = await api(getMe);
   const sent = settings.get();
@@ -71,10 +73,11 @@ async function exchange(): Promise<void> {
 
 /** Sends this device's changes to the account and takes the account's. Resolves to whether it got through. */
 export function refreshSettings(): Promise<boolean> {
-  const done = turn.then(exchange).then(
+  // Calls made during one exchange share the next.
+  waiting ??= turn.then(exchange).then(
     () => true,
     () => false,
   );
-  turn = done;
-  return done;
+  turn = waiting;
+  return waiting;
 }

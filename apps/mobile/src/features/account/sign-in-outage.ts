@@ -1,11 +1,18 @@
+import { getService } from '@salon/contract/service';
+import { MINUTE_MS, SECOND_MS } from '@salon/domain/duration';
 import { useSyncExternalStore } from 'react';
-import { useService } from '../../data/service';
+import { serverNow, useNow } from '../../data/clock';
+import { useOnline } from '../../data/online';
+import { useApiQuery } from '../../data/queries';
+
+/** Nothing tells the app that sign-in is back, so after this a failure is no longer worth a warning. */
+const FAILURE_STANDS_MS = 2 * MINUTE_MS;
 
 const listeners = new Set<() => void>();
-let lastTryFailed = false;
+let failedAtMs = 0;
 
 export function noteSignInOutage(failed: boolean): void {
-  lastTryFailed = failed;
+  failedAtMs = failed ? serverNow() : 0;
   for (const listener of listeners) listener();
 }
 
@@ -14,8 +21,11 @@ function subscribe(listener: () => void): () => void {
   return () => void listeners.delete(listener);
 }
 
-/** Whether the server has no sign-in, or the last try to reach it failed. */
-export function useSignInOutage(): boolean {
-  const failed = useSyncExternalStore(subscribe, () => lastTryFailed);
-  return useService()?.signIn === false || failed;
+/** Whether our server is out of reach, or answers but has no working sign-in. */
+export function useSignInOutage(): 'server' | 'provider' | null {
+  const online = useOnline();
+  const service = useApiQuery(getService, undefined, { staleTime: MINUTE_MS });
+  const failedMsAgo = useNow(10 * SECOND_MS) - useSyncExternalStore(subscribe, () => failedAtMs);
+  if (!online || service.failureReason) return 'server';
+  return service.data?.signIn === false || failedMsAgo < FAILURE_STANDS_MS ? 'provider' : null;
 }

@@ -8,6 +8,8 @@ import { useNoticePermission } from '../reminders/permission';
 import { finishSignOut, useSession } from './session';
 import { refreshSettings } from './settings';
 
+/** Long enough for the next letter of a nickname. */
+const PAUSE_MS = 400;
 const RETRY_MS = 30 * SECOND_MS;
 
 /** Keeps the account in step with this device for as long as the app is open. */
@@ -20,19 +22,18 @@ export function useAccountSync(): void {
 
   // biome-ignore lint/correctness/useExhaustiveDependencies: each of them is news for the account
   useEffect(() => {
-    let retry: ReturnType<typeof setTimeout> | undefined;
+    let timer = setTimeout(sync, settings.unsent.length > 0 ? PAUSE_MS : 0);
     let watching = true;
     async function sync(): Promise<void> {
       await finishSignOut();
       const done = await refreshSettings();
-      clearTimeout(retry);
-      if (!done && watching) retry = setTimeout(sync, RETRY_MS);
+      clearTimeout(timer);
+      if (!done && watching) timer = setTimeout(sync, RETRY_MS);
     }
-    void sync();
     const stops = [onForeground(sync), onReconnect(sync), onClockJump(sync)];
     return () => {
       watching = false;
-      clearTimeout(retry);
+      clearTimeout(timer);
       for (const stop of stops) stop();
     };
   }, [userId, unsent, language, permission]);

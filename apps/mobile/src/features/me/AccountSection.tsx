@@ -17,7 +17,6 @@ import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { Rows } from '../../ui/Slip';
 import { useColors } from '../../ui/theme';
-import { SignInGate } from '../account/SignInGate';
 import { signOut, useSession } from '../account/session';
 
 async function download(): Promise<void> {
@@ -60,29 +59,27 @@ export function AccountSection(): ReactNode {
     if (await confirm({ ...question, destructive: true })) mutate(deleteAccount);
   }
 
+  if (!user) return isSuccess && running === deleteAccount && <Notice tone="good" text={t('deleted')} />;
   return (
     <Section title={t('account')}>
       {error && <Notice tone="danger" text={errorText(error)} />}
-      {isSuccess && running === deleteAccount && !user && <Notice tone="good" text={t('deleted')} />}
-      <SignInGate reason={t('signInReason')}>
-        <Rows>
-          <Row icon={UserRound} title={t('signedInAs')} detail={user?.email} />
-          <Row
-            icon={Download}
-            title={t('download')}
-            trailing={spinnerFor(download)}
-            onPress={() => isPending || mutate(download)}
-          />
-          <Row icon={LogOut} title={t('signOut')} trailing={false} onPress={askToSignOut} />
-          <Row
-            icon={Trash}
-            color="danger"
-            title={t('deleteAccount')}
-            trailing={spinnerFor(deleteAccount)}
-            onPress={askToDelete}
-          />
-        </Rows>
-      </SignInGate>
+      <Rows>
+        <Row icon={UserRound} title={t('signedInAs')} detail={user.email} />
+        <Row
+          icon={Download}
+          title={t('download')}
+          trailing={spinnerFor(download)}
+          onPress={() => isPending || mutate(download)}
+        />
+        <Row icon={LogOut} title={t('signOut')} trailing={false} onPress={askToSignOut} />
+        <Row
+          icon={Trash}
+          color="danger"
+          title={t('deleteAccount')}
+          trailing={spinnerFor(deleteAccount)}
+          onPress={askToDelete}
+        />
+      </Rows>
     </Section>
   );
 }
