@@ -44,8 +44,7 @@ async function keepOfflineCopy(workers: ServiceWorkerContainer): Promise<void> {
   if (waiting && alone) {
     workers.addEventListener('controllerchange', () => location.reload());
     waiting.postMessage({ type: 'SKIP_WAITING' });
-  }
-  await workers.register('/sw.js');
+  } else await workers.register('/sw.js');
 }
 
 export function useOfflineCopy(): void {

@@ -1,0 +1,50 @@
+import { createHash } from 'node:crypto';
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { splitCommon } from './split-common.mjs';
+
+const FOLDER = '/_expo/static/js/web';
+const SCRIPT_PATH = new RegExp(`${FOLDER}/[^"]+\\.js`, 'g');
+
+/** Runs in the page. Wraps Expo's script loader so that `shared` comes first, and loads `screens` at the first touch or key. */
+function loadLater(shared, screens) {
+  let load;
+  Object.defineProperty(window, '__loadBundleAsync', {
+    get: () => load,
+    set(loadScript) {
+      load = (path) => loadScript(shared).then(() => loadScript(path));
+      for (const type of ['pointerdown', 'keydown'])
+        addEventListener(type, () => Promise.allSettled(screens.map(load)), { capture: true, once: true });
+    },
+  });
+}
+
+/**
+ * The page gets the first screen's scripts and nothing else. The other screens' follow before they are opened,
+ * since React holds a screen back for 300 ms if its script was missing when it first rendered.
+ */
+export function arrangeScripts(dist) {
+  const read = (path) => readFileSync(join(dist, path), 'utf8');
+  function write(name, script) {
+    const path = `${FOLDER}/${name}-${createHash('sha256').update(script).digest('hex').slice(0, 32)}.js`;
+    writeFileSync(join(dist, path), script);
+    return path;
+  }
+
+  const html = read('index.html');
+  const [, common, entry] = html.match(SCRIPT_PATH);
+  if (!common.includes('__common') || !entry) throw new Error("Expo's page has other scripts than expected");
+  const screens = [...new Set(read(entry).match(SCRIPT_PATH))];
+  const first = screens.filter((path) => /^(_layout|index)-/.test(basename(path)));
+  const others = screens.filter((path) => !first.includes(path));
+  const { now, later } = splitCommon(read(common), [entry, ...first].map(read));
+  rmSync(join(dist, common));
+
+  const loader = `<script>(${loadLater})(...${JSON.stringify([write('shared', later), others])})</script>`;
+  const tag = (path) => `<script src="${path}" defer></script>`;
+  const scripts = loader + [write('start', now), ...first].map(tag).join('');
+  writeFileSync(
+    join(dist, 'index.html'),
+    html.replace(tag(common), () => scripts),
+  );
+}
