@@ -1,46 +1,46 @@
-/* What Mantine takes from its grey scales, redirected to the palette. `html` outranks its per-scheme rules. */
+/* What Mantine takes from its grey scales, redirected to the palette. `html:root` outranks its per-scheme rules. */
 
 body {
   background: var(--salon-ground);
 }
 
-html .mantine-Paper-root {
+html:root .mantine-Paper-root {
   --paper-border-color: var(--salon-rule);
 }
 
-html .mantine-Input-wrapper[data-variant="default"]:not([data-error]) {
+html:root .mantine-Input-wrapper[data-variant="default"]:not([data-error]) {
   --input-bd: var(--salon-edge);
   --input-bg: var(--salon-paper);
 }
 
-html :is(.mantine-Popover-dropdown, .mantine-Menu-dropdown, .mantine-Notification-root) {
+html:root :is(.mantine-Popover-dropdown, .mantine-Menu-dropdown, .mantine-Notification-root) {
   background: var(--salon-paper);
   border: 1px solid var(--salon-edge);
 }
 
-html .mantine-Notification-description {
+html:root .mantine-Notification-description {
   color: var(--salon-ink);
 }
 
-html :is(.mantine-Checkbox-input, .mantine-Radio-radio):not(:checked) {
+html:root :is(.mantine-Checkbox-input, .mantine-Radio-radio):not(:checked) {
   border-color: var(--salon-edge);
 }
 
-html .mantine-Modal-title {
+html:root .mantine-Modal-title {
   font-size: var(--mantine-font-size-lg);
   font-weight: 800;
 }
 
-html .mantine-Table-table {
+html:root .mantine-Table-table {
   --table-border-color: var(--salon-rule);
   --table-hover-color: var(--salon-ground);
 }
 
-html .mantine-Table-tbody .mantine-Table-tr {
+html:root .mantine-Table-tbody .mantine-Table-tr[data-with-row-border]:not(:last-of-type) {
   border-bottom-style: dashed;
 }
 
-html .mantine-Table-thead .mantine-Table-th,
+html:root .mantine-Table-thead .mantine-Table-th,
 .section-label {
   color: var(--salon-inkSoft);
   font-family: var(--mantine-font-family-monospace);
@@ -51,7 +51,7 @@ html .mantine-Table-thead .mantine-Table-th,
 
 /* On a tablet, whatever can be tapped fits a thumb. */
 @media (pointer: coarse) {
-  html
+  html:root
     :is(
       .mantine-Button-root,
       .mantine-ActionIcon-root,

@@ -42,7 +42,7 @@ export function Failed({ error, onRetry }: { error: unknown; onRetry?: () => voi
   const t = useStrings(commonStrings);
   const language = useLanguage();
   return (
-    <Alert color="danger" icon={<CircleAlert />}>
+    <Alert data-failed color="danger" icon={<CircleAlert />}>
       <Stack align="start" gap="xs">
         {describeError(error, language)}
         {onRetry && (

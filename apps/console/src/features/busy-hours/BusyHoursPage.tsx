@@ -12,13 +12,13 @@ import { menuStrings } from '../../strings/menu.ts';
 import { DownloadButton } from '../../ui/DownloadButton.tsx';
 import { Page, Slip } from '../../ui/Page.tsx';
 import { StorePicker } from '../../ui/StorePicker.tsx';
-import { Empty, Loaded } from '../../ui/states.tsx';
+import { Empty, Loaded, Loading } from '../../ui/states.tsx';
 import { HeatMap } from './HeatMap.tsx';
 
 export default function BusyHoursPage(): ReactNode {
   const t = useStrings(busyHoursStrings);
   const title = useStrings(menuStrings).busyHours;
-  const { stores } = useMyStores();
+  const { stores, error } = useMyStores();
   const [search, setSearch] = useSearchParams();
   const code = search.get('store') ?? stores?.[0]?.code ?? '';
   const query = useRead(getWaitHeatMap, { params: { code } }, { enabled: code !== '' });
@@ -35,6 +35,7 @@ export default function BusyHoursPage(): ReactNode {
           )}
         </Group>
         {code && <Loaded query={query}>{(heatMap) => <HeatMap {...heatMap} />}</Loaded>}
+        {!code && !stores && !error && <Loading />}
         {!code && stores && <Empty title={t.noStores} hint={t.noStoresHint} />}
       </Slip>
     </Page>

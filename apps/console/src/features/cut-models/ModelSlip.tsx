@@ -19,7 +19,7 @@ export function ModelSlip({ model }: { model: ManagedCutModel }): ReactNode {
   const params = { id: model.id };
   return (
     <Paper role="group" aria-label={model.name} style={{ overflow: 'hidden' }}>
-      <Center h={220} bg="var(--salon-ground)">
+      <Center h={220} m="sm">
         {failedUrl === model.imageUrl ? (
           <Text c="dimmed">{t.noPicture}</Text>
         ) : (

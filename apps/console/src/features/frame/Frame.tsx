@@ -27,7 +27,7 @@ export function Frame(): ReactNode {
   return (
     <AppShell
       header={{ height: { base: 56, md: 0 } }}
-      navbar={{ width: 240, breakpoint: 'md', collapsed: { mobile: !menuOpen } }}
+      navbar={{ width: 260, breakpoint: 'md', collapsed: { mobile: !menuOpen } }}
       padding={{ base: 'md', md: 'lg' }}
     >
       <AppShell.Header hiddenFrom="md">
