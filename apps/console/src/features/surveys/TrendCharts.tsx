@@ -45,7 +45,13 @@ export function TrendCharts({ periods }: { periods: ScoredPeriod[] }): ReactNode
               curveType="linear"
               dotProps={{ r: 2 }}
               valueFormatter={(mean) => format.number(mean, 2)}
-              yAxisProps={{ domain: [1, 5], ticks: [...SCORES], width: 24, interval: 0, tickFormatter: String }}
+              yAxisProps={{
+                domain: [1, 5],
+                ticks: [...SCORES],
+                width: 24,
+                interval: 0,
+                tickFormatter: String,
+              }}
               xAxisProps={{ minTickGap: 24 }}
               gridColor="var(--salon-rule)"
               lineChartProps={{ accessibilityLayer: false, margin: { top: 12, right: 4 } }}
