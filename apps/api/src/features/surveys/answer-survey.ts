@@ -8,6 +8,7 @@ import { type TicketState, ticketState } from '@salon/domain/ticket';
 import * as v from 'valibot';
 import { iso, parseInstant } from '../../db/columns.ts';
 import type { Tx } from '../../db/database.ts';
+import { idempotent } from '../../db/idempotent.ts';
 import type { Deps } from '../../runtime/deps.ts';
 import { lockTicket, saveAnswer } from './queries.ts';
 
@@ -18,7 +19,7 @@ const REFUSALS = {
 } as const satisfies Record<Exclude<TicketState, 'open'>, unknown>;
 
 /** The answer, its stamp and the month's entry are one statement. Reveals follow from the entry, with no write. */
-export async function answerSurvey(
+async function record(
   tx: Tx,
   { clock, config }: Deps,
   userId: string,
@@ -57,4 +58,17 @@ export async function answerSurvey(
     nextMonth: addMonths(month, 1),
   });
   return { id: ticketId, state: 'answered', month: stamp?.month ?? month };
+}
+
+export function answerSurvey(
+  deps: Deps,
+  userId: string,
+  ticketId: string,
+  answer: Answer,
+  key: string | undefined,
+): Promise<Reply<typeof endpoint>> {
+  const attempt = { key, caller: { userId }, request: ['answer', ticketId, answer], nowMs: deps.clock.now() };
+  return deps.database.transaction((tx) =>
+    idempotent(tx, attempt, () => record(tx, deps, userId, ticketId, answer)),
+  );
 }

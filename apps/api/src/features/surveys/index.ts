@@ -1,5 +1,4 @@
 import * as contract from '@salon/contract/tickets';
-import { idempotent } from '../../db/idempotent.ts';
 import { route } from '../../http/route.ts';
 import type { Feature } from '../../runtime/feature.ts';
 import { answerSurvey } from './answer-survey.ts';
@@ -7,14 +6,8 @@ import { answersData } from './personal-data.ts';
 
 export const surveysFeature: Feature = {
   routes: [
-    route(contract.answerSurvey, ({ deps, actor: { userId }, params: { id }, body, idempotencyKey: key }) =>
-      deps.database.transaction((tx) =>
-        idempotent(
-          tx,
-          { key, caller: { userId }, request: ['answer', id, body], nowMs: deps.clock.now() },
-          () => answerSurvey(tx, deps, userId, id, body),
-        ),
-      ),
+    route(contract.answerSurvey, ({ deps, actor, params, body, idempotencyKey }) =>
+      answerSurvey(deps, actor.userId, params.id, body, idempotencyKey),
     ),
   ],
   personalData: answersData,
