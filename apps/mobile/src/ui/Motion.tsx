@@ -1,8 +1,10 @@
-import type { MotiView } from 'moti';
 import { lazy } from 'react';
 
-/** Reanimated is large, so it is reached through this one `import()`. Call it early to have it ready. */
-export const loadMotion = (): Promise<{ default: typeof MotiView }> => import('./moti-view');
+/** moti and Reanimated are large, so they are reached through this one `import()`. Call it early to have them ready. */
+export const loadMotion = (): Promise<typeof import('./PlayOnce')> => import('./PlayOnce');
 
-/** moti's view, which needs a `Suspense` above it. It jumps to the end when the system asks for reduced motion. */
+/**
+ * A view that animates once, on mounting; a new `key` plays it again. It needs a `Suspense` above it, and jumps to
+ * the end when the system asks for reduced motion.
+ */
 export const Motion = lazy(loadMotion);

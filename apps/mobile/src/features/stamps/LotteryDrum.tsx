@@ -40,7 +40,7 @@ export function LotteryDrum({ delayMs, ball }: Props): ReactNode {
             <Path d={OCTAGON} fill={colors.paper} />
             <Path d={PANELS} fill={colors.accentWash} />
             <Path d="M52 52L78 26" strokeWidth={5} />
-            <Circle cx={78} cy={26} r={7} fill={colors.accent} />
+            <Circle cx={78} cy={26} r={6} fill={colors.ink} />
           </G>
         </Svg>
       </Motion>

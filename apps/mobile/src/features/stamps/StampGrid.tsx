@@ -100,6 +100,7 @@ export function StampGrid({ month, visits, newTicketId }: Props): ReactNode {
   return (
     // The sheet jolts under the stamp.
     <Motion
+      key={String(lands)}
       from={{ translateY: 0 }}
       animate={{ translateY: lands ? [{ value: 6, delay: LANDS_MS }, -2, 0] : 0 }}
       transition={{ type: 'timing', duration: 70 }}

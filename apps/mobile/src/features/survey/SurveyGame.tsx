@@ -4,14 +4,13 @@ import { MAX_COMMENT_CHARACTERS, QUESTIONS, type Score, scoreTotal } from '@salo
 import { router } from 'expo-router';
 import Stamp from 'lucide-react-native/icons/stamp';
 import Undo from 'lucide-react-native/icons/undo-2';
-import { type ReactNode, Suspense, useState } from 'react';
+import { type ReactNode, Suspense, useEffect, useState } from 'react';
 import * as v from 'valibot';
 import { surveyStrings } from '../../strings/survey';
 import { useStrings } from '../../strings/translate';
 import { Button } from '../../ui/Button';
 import { confirm } from '../../ui/confirm';
 import { Face } from '../../ui/Face';
-import { Link } from '../../ui/Link';
 import { Inline } from '../../ui/layout';
 import { goTo } from '../../ui/link-props';
 import { Motion } from '../../ui/Motion';
@@ -21,6 +20,7 @@ import { Stub } from '../../ui/Slip';
 import { Loading } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
+import { cancelSurveyNotice } from '../tickets/survey-notice';
 import { useSubmit } from '../tickets/use-submit';
 import { AnswerStrip } from './AnswerStrip';
 import { QuestionStub } from './QuestionStub';
@@ -53,6 +53,8 @@ export function SurveyGame({ ticket }: { ticket: Ticket }): ReactNode {
   );
   const question = QUESTIONS[step];
   const commentFits = v.is(Answer.entries.comment, comment);
+
+  useEffect(() => cancelSurveyNotice(ticket.id), [ticket.id]);
 
   function choose(score: Score): void {
     const next = [...scores];
@@ -110,7 +112,7 @@ export function SurveyGame({ ticket }: { ticket: Ticket }): ReactNode {
             <Thanks scores={scores} />
           </Stub>
         )}
-        {step > 0 && <Link icon={Undo} label={t('previous')} onPress={() => setStep(step - 1)} />}
+        {step > 0 && <Button kind="plain" compact icon={Undo} label={t('previous')} onPress={() => setStep(step - 1)} />}
       </Suspense>
     </Screen>
   );

@@ -10,7 +10,6 @@ import { ticketStrings } from '../../strings/tickets';
 import { useStrings } from '../../strings/translate';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
-import { Link } from '../../ui/Link';
 import { Column, Inline } from '../../ui/layout';
 import { goTo } from '../../ui/link-props';
 import { Notice } from '../../ui/Notice';
@@ -63,7 +62,7 @@ export function ClaimTicket({ barcode, onAnother }: { barcode: Barcode; onAnothe
   const t = useStrings(ticketStrings);
   const formats = useFormats();
   const [child, setChild] = useState<Child>();
-  const { send, busy, failure } = useSubmit(() => {
+  const { send, busy, failure, refused } = useSubmit(() => {
     goTo('/survey');
     requestNoticePermission().catch(console.warn);
   });
@@ -74,41 +73,33 @@ export function ClaimTicket({ barcode, onAnother }: { barcode: Barcode; onAnothe
     send({ kind: 'scan', body, familyMemberId: forChild?.familyMemberId });
   }
 
+  const question = (
+    <>
+      <Text variant="heading" level={2}>
+        {t('whoFor')}
+      </Text>
+      <Button kind={child ? 'secondary' : 'primary'} icon={User} label={t('forMe')} busy={busy && !child} onPress={() => claim()} />
+      {child ? (
+        <>
+          <Text variant="label" color="inkSoft" level={3}>
+            {t('forChild')}
+          </Text>
+          <ChildFields child={child} onChange={setChild} />
+          <Button kind="primary" icon={Baby} label={t('addTicket')} busy={busy} onPress={() => claim(child)} />
+        </>
+      ) : (
+        <Button icon={Baby} label={t('forChild')} disabled={busy} onPress={() => setChild({ ageBand: 'child' })} />
+      )}
+    </>
+  );
+
   return (
     <>
-      {failure && <Notice tone="danger" text={failure} />}
       <Stub
         tear={
           <>
-            <Text variant="heading" level={2}>
-              {t('whoFor')}
-            </Text>
-            <Button
-              kind={child ? 'secondary' : 'primary'}
-              icon={User}
-              label={t('forMe')}
-              busy={busy && !child}
-              onPress={() => claim()}
-            />
-            {child ? (
-              <>
-                <ChildFields child={child} onChange={setChild} />
-                <Button
-                  kind="primary"
-                  icon={Baby}
-                  label={t('addTicket')}
-                  busy={busy}
-                  onPress={() => claim(child)}
-                />
-              </>
-            ) : (
-              <Button
-                icon={Baby}
-                label={t('forChild')}
-                disabled={busy}
-                onPress={() => setChild({ ageBand: 'child' })}
-              />
-            )}
+            {failure && <Notice tone="danger" text={failure} />}
+            {!refused && question}
           </>
         }
       >
@@ -124,7 +115,7 @@ export function ClaimTicket({ barcode, onAnother }: { barcode: Barcode; onAnothe
           <Text variant="figure">{barcode.text}</Text>
         </Column>
       </Stub>
-      <Link icon={ScanLine} label={t('another')} onPress={onAnother} />
+      <Button kind={refused ? 'primary' : 'plain'} icon={ScanLine} label={t('another')} onPress={onAnother} />
     </>
   );
 }

@@ -8,7 +8,6 @@ import { deviceValue, useDeviceValue } from '../../data/device-value';
 import { refresh } from '../../data/queries';
 import { getSession } from '../account/session';
 import { afterScan } from './after-scan';
-import { cancelSurveyNotice } from './survey-notice';
 
 const ScanWrite = v.object({ kind: v.literal('scan'), body: Scan, familyMemberId: v.optional(v.string()) });
 const AnswerWrite = v.object({ kind: v.literal('answer'), body: Answer, ticketId: v.string() });
@@ -57,7 +56,6 @@ async function send(entry: Unsent): Promise<Outcome> {
       if (isMine(entry)) await afterScan(ticket, write.familyMemberId);
     } else {
       await api(answerSurvey, { params: { id: write.ticketId }, body: write.body, idempotencyKey: key });
-      cancelSurveyNotice(write.ticketId);
     }
   } catch (error) {
     if (!(error instanceof Refusal) || isTemporary(error) || isRefusal(error, 'unauthenticated'))

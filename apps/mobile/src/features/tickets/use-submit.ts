@@ -10,6 +10,8 @@ interface Submission {
   busy: boolean;
   /** Why the last try failed, in the customer's words. */
   failure: string | undefined;
+  /** The server said no, so sending the same again is of no use. */
+  refused: boolean;
 }
 
 /** `onDone` is not called if the screen has been left meanwhile. */
@@ -19,6 +21,7 @@ export function useSubmit(onDone: (outcome: 'sent' | 'kept') => void): Submissio
   return {
     send: (write) => mutate(write, { onSuccess: (outcome) => outcome instanceof Refusal || onDone(outcome) }),
     busy: isPending,
+    refused: data instanceof Refusal,
     failure: isError ? common('notSaved') : data instanceof Refusal ? errorText(data) : undefined,
   };
 }

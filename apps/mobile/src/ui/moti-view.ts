@@ -1,1 +1,0 @@
-export { MotiView as default } from 'moti';
