@@ -1,0 +1,202 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { Camera } from 'expo-camera';
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
+import { useKeepAwake } from 'expo-keep-awake';
+import { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
+import { shareAsync } from 'expo-sharing';
+import { openDatabaseSync } from 'expo-sqlite';
+import { Linking, Platform } from 'react-native';
+import v1 from '../../../packages/domain/src/fixtures/charts-v1.json';
+import { chartStore, charts, family } from '../src/features/charts/chart-store';
+import { readExport } from '../src/features/charts/packing';
+import { recordFamilyCut } from '../src/features/family/family';
+import { openApp } from './support/open-app';
+
+jest.mock('expo-camera', () => {
+  const { Component } = require('react');
+  const { File, Paths } = require('expo-file-system');
+  class CameraView extends Component {
+    componentDidMount() {
+      this.props.onCameraReady();
+    }
+    async takePictureAsync() {
+      const file = new File(Paths.cache, 'shot.jpg');
+      file.write('with EXIF');
+      return { uri: file.uri };
+    }
+    render = () => null;
+  }
+  return { CameraView, Camera: { requestCameraPermissionsAsync: jest.fn(), getCameraPermissionsAsync: jest.fn() } };
+});
+// The "JPEG" that it saves holds the size that was asked for.
+jest.mock('expo-image-manipulator', () => {
+  const { File, Paths } = require('expo-file-system');
+  const image = (size) => ({
+    ...size,
+    async saveAsync() {
+      const file = new File(Paths.cache, 'scaled.jpg');
+      file.write(`${size.width}x${size.height}`);
+      return { uri: file.uri };
+    },
+  });
+  const context = (size) => ({ resize: context, renderAsync: async () => image(size) });
+  return { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate: () => context({ width: 3000, height: 4000 }) } };
+});
+jest.mock('expo-image-picker', () => ({
+  requestMediaLibraryPermissionsAsync: jest.fn(async () => ({ granted: false })),
+  getMediaLibraryPermissionsAsync: async () => ({ granted: false }),
+  launchImageLibraryAsync: async () => ({ canceled: true, assets: null }),
+}));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const slider = (name) => screen.getByRole('slider', { name });
+const photoFolder = () => new Directory(Paths.document, 'photos');
+
+function allowCamera(granted) {
+  Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted });
+  Camera.getCameraPermissionsAsync.mockResolvedValue({ granted });
+}
+
+/** Puts text in the phone's database, and has the store load it as it does at start. */
+async function storeOnPhone(content) {
+  await openDatabaseSync('device.db').runAsync('INSERT OR REPLACE INTO stores VALUES (?, ?)', 'charts', content);
+  await chartStore.change(() => {});
+}
+
+const asRows = (records) => Object.fromEntries(records.map((record) => [record.id, { version: 1, json: JSON.stringify(record) }]));
+
+async function importVersion1() {
+  const file = new File(Paths.cache, 'picked.zip');
+  file.write(new Uint8Array(readFileSync(join(__dirname, '../../../packages/domain/src/fixtures/charts-v1.zip'))));
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri: file.uri }] });
+  await openApp('/');
+  await press('Export and import');
+  await press('Import');
+  await screen.findByText('Imported 2 charts.');
+}
+
+beforeEach(() => {
+  if (photoFolder().exists) photoFolder().delete();
+});
+
+test('a chart with a camera photo and 20/40/60/80 reopens with the same values', async () => {
+  allowCamera(true);
+  await openApp('/');
+  await screen.findByText('No charts yet');
+  await press('New');
+  await press('Camera');
+  await press('Take photo');
+  await screen.findByLabelText('Photo');
+
+  const levels = { Fringe: 20, Sides: 40, Top: 60, Back: 80 };
+  for (const [name, level] of Object.entries(levels)) {
+    const actionName = level > 30 ? 'increment' : 'decrement';
+    for (let swipes = Math.abs(level - 30) / 5; swipes > 0; swipes--)
+      fireEvent(slider(name), 'accessibilityAction', { nativeEvent: { actionName } });
+  }
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Usual');
+  await press('Save');
+  await press(/Usual/);
+
+  await screen.findByText('Edit chart');
+  for (const [name, now] of Object.entries(levels)) expect(slider(name)).toHaveAccessibilityValue({ now });
+  const { uri } = screen.getByLabelText('Photo').props.source;
+  expect(await new File(uri).text()).toBe('960x1280');
+  expect(new File(Paths.cache, 'shot.jpg').exists).toBe(false);
+  const [{ content }] = await openDatabaseSync('device.db').getAllAsync("SELECT content FROM stores WHERE name = 'charts'");
+  expect(content).toContain(new File(uri).name);
+  expect(content).not.toContain('/');
+});
+
+test('a denied source is disabled, with a link to the phone’s settings', async () => {
+  allowCamera(false);
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  await openApp('/chart/new');
+  await press('Camera');
+  fireEvent.press(await screen.findByRole('link', { name: 'Settings' }));
+  expect(screen.getByRole('button', { name: 'Camera' })).toBeDisabled();
+  expect(openSettings).toHaveBeenCalled();
+
+  await press('Library');
+  await act(async () => {});
+  const needsPermission = Platform.OS === 'ios';
+  expect(requestMediaLibraryPermissionsAsync).toHaveBeenCalledTimes(needsPermission ? 1 : 0);
+  expect(screen.queryByRole('button', { name: 'Library', disabled: needsPermission })).toBeTruthy();
+});
+
+test('Show to stylist has the photo, dial and four bars, and asks the phone to stay awake', async () => {
+  await importVersion1();
+  await press('Back');
+  await press('Haru');
+  await press(/School cut/);
+  useKeepAwake.mockClear();
+  await press('Show to stylist');
+  const card = within(screen.getByTestId('cut-card'));
+  expect(card.getByLabelText('Photo: Like this · Front')).toBeTruthy();
+  expect(card.getAllByRole('progressbar').map((bar) => bar.props['aria-valuenow'])).toEqual([45, 0, 85, 40, 100]);
+  expect(useKeepAwake).toHaveBeenCalled();
+
+  function tap() {
+    fireEvent(screen.getByTestId('card-surface'), 'startShouldSetResponderCapture', { nativeEvent: { pageX: 1, pageY: 1 } });
+    fireEvent.press(card.getByText('つむじ注意 💇'));
+  }
+  tap();
+  act(() => jest.advanceTimersByTime(120_000));
+  await press('Hand over');
+  expect((await screen.findByLabelText('Link')).props.value).toMatch(/^http:\/\/salon\.test\/card#1\./);
+  tap();
+  expect(screen.queryByTestId('cut-card')).toBeNull();
+});
+
+test('an imported file is exported again whole', async () => {
+  await importVersion1();
+  await press('Export');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  const exported = readExport(await new File(shareAsync.mock.lastCall[0]).bytes());
+  expect(exported).toMatchObject({ charts: v1.charts, family: v1.family });
+  expect([...exported.photos.keys()]).toEqual(Object.keys(v1.photoBytes));
+});
+
+test('a version 1 store opens; a missing photo keeps its values, and unreadable rows are kept and reported', async () => {
+  const unreadable = { cut: { version: 1, json: '{"id":' }, later: { version: 2, json: '{}' } };
+  await storeOnPhone(JSON.stringify([{ charts: { ...asRows(v1.charts), ...unreadable }, family: asRows(v1.family) }, {}]));
+  expect(charts.contents().records).toEqual(v1.charts);
+  await openApp('/');
+  await screen.findByText(/2 records are damaged/);
+  await press('Haru');
+  await press(/School cut/);
+  await screen.findByLabelText('Photo no longer available');
+  expect(slider('Sides')).toHaveAccessibilityValue({ now: 85 });
+  await press('Save');
+  await screen.findByText('Last card');
+  expect(chartStore.store.getTable('charts')).toMatchObject(unreadable);
+});
+
+test('a database row that is not JSON is set aside and reported', async () => {
+  await storeOnPhone('[{"charts":{"cut off');
+  await openApp('/');
+  await screen.findByText(/could not be read/);
+  const rows = await openDatabaseSync('device.db').getAllAsync('SELECT content FROM stores');
+  expect(rows).toContainEqual({ content: '[{"charts":{"cut off' });
+});
+
+test('a member’s last cut only moves forward, and removing them keeps their charts', async () => {
+  await storeOnPhone(JSON.stringify([{ charts: asRows(v1.charts), family: asRows(v1.family) }, {}]));
+  const [{ id, lastCutAtMs }] = v1.family;
+  await recordFamilyCut(id, lastCutAtMs + 5);
+  await recordFamilyCut(id, lastCutAtMs - 5);
+  expect(family.find(id).lastCutAtMs).toBe(lastCutAtMs + 5);
+
+  await openApp('/family');
+  await press('Remove');
+  await screen.findByText('Remove Haru?');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Remove' }).at(-1));
+  await screen.findByText('Nobody here yet');
+  await press('Back');
+  await screen.findByRole('button', { name: /School cut/ });
+});
