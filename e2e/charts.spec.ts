@@ -1,5 +1,13 @@
 import sharp from 'sharp';
-import { button, chooseFile, importCharts, madeUpChart, madeUpPhoto, portrait, storedIn } from './support/charts.ts';
+import {
+  button,
+  chooseFile,
+  importCharts,
+  madeUpChart,
+  madeUpPhoto,
+  portrait,
+  storedIn,
+} from './support/charts.ts';
 import { expect, expectAccessible, screenshot, test } from './support/fixtures.ts';
 
 test.use({ empty: true });
@@ -41,7 +49,9 @@ async function addChart(page, title) {
   await expect(row(page, title)).toBeVisible();
 }
 
-test('acceptance 1: a chart with a camera photo and 20/40/60/80 reopens with the same values', async ({ page }) => {
+test('acceptance 1: a chart with a camera photo and 20/40/60/80 reopens with the same values', async ({
+  page,
+}) => {
   await page.goto('/');
   await expect(page.getByText('No charts yet')).toBeVisible();
   await expectAccessible(page);
@@ -57,15 +67,32 @@ test('acceptance 1: a chart with a camera photo and 20/40/60/80 reopens with the
   await screenshot(page, 'charts-editor');
 
   await test.step('the dial turns under a finger, and stops at its end', async () => {
-    await drag(page, slider(page, 'Overall'), [[0.1, 0.5], [0.2, 0.2], [0.5, 0.1]]);
+    await drag(page, slider(page, 'Overall'), [
+      [0.1, 0.5],
+      [0.2, 0.2],
+      [0.5, 0.1],
+    ]);
     await expectLevels(page, { Overall: 50 });
-    await drag(page, slider(page, 'Overall'), [[0.9, 0.5], [0.8, 0.85], [0.5, 0.9], [0.2, 0.8]]);
+    await drag(page, slider(page, 'Overall'), [
+      [0.9, 0.5],
+      [0.8, 0.85],
+      [0.5, 0.9],
+      [0.2, 0.8],
+    ]);
     await expectLevels(page, { Overall: 100 });
   });
   await test.step('a slider follows a sideways drag, and ignores a scroll', async () => {
-    await drag(page, slider(page, 'Top'), [[0.2, 0.5], [0.35, 0.5], [0.5, 0.6]]);
+    await drag(page, slider(page, 'Top'), [
+      [0.2, 0.5],
+      [0.35, 0.5],
+      [0.5, 0.6],
+    ]);
     await expectLevels(page, { Top: 50 });
-    await drag(page, slider(page, 'Top'), [[0.9, 0.5], [0.9, 0], [0.9, -1]]);
+    await drag(page, slider(page, 'Top'), [
+      [0.9, 0.5],
+      [0.9, 0],
+      [0.9, -1],
+    ]);
     await expectLevels(page, { Top: 50 });
   });
 
@@ -96,7 +123,9 @@ test('acceptance 1: a chart with a camera photo and 20/40/60/80 reopens with the
   await screenshot(page, 'charts-comfort');
 });
 
-test('acceptance 2: with the camera denied, Camera is disabled and a Settings link shows', async ({ openPhone }) => {
+test('acceptance 2: with the camera denied, Camera is disabled and a Settings link shows', async ({
+  openPhone,
+}) => {
   const page = await openPhone({ permissions: [] });
   await page.goto('/chart/new');
   await button(page, 'Camera').click();
@@ -118,7 +147,15 @@ test('acceptance 3: Show to stylist fills the screen and keeps it awake for 2 mi
   });
   const held = () => page.evaluate(() => window.locks.filter((lock) => !lock.released).length);
   const levels = { dial: 45, fringe: 20, sides: 70, top: 40, back: 85 };
-  await importCharts(page, [madeUpChart({ title: 'Usual', ...levels, note: 'Keep the parting', stylistLanguage: 'ja', photos: { front: madeUpPhoto() } })]);
+  await importCharts(page, [
+    madeUpChart({
+      title: 'Usual',
+      ...levels,
+      note: 'Keep the parting',
+      stylistLanguage: 'ja',
+      photos: { front: madeUpPhoto() },
+    }),
+  ]);
   await page.clock.install();
   await page.goto('/');
   await row(page, 'Usual').click();
@@ -133,14 +170,20 @@ test('acceptance 3: Show to stylist fills the screen and keeps it awake for 2 mi
   await page.clock.fastForward('02:01');
   expect(await view.boundingBox()).toEqual({ x: 0, y: 0, ...page.viewportSize() });
   await expect(view.getByRole('img', { name: 'Photo: Like this' })).toHaveJSProperty('naturalHeight', 1280);
-  const shown = await view.getByRole('progressbar').evaluateAll((bars) => bars.map((bar) => Number(bar.ariaValueNow)));
+  const shown = await view
+    .getByRole('progressbar')
+    .evaluateAll((bars) => bars.map((bar) => Number(bar.ariaValueNow)));
   expect(shown).toEqual(Object.values(levels));
   await expect(view.getByText('前髪')).toBeVisible();
   await expect.poll(held).toBe(1);
   await expectAccessible(page);
   await screenshot(page, 'charts-card');
 
-  await drag(page, view, [[0.2, 0.4], [0.4, 0.4], [0.7, 0.4]]);
+  await drag(page, view, [
+    [0.2, 0.4],
+    [0.4, 0.4],
+    [0.7, 0.4],
+  ]);
   await page.mouse.move(100, 300);
   await page.mouse.down();
   await page.mouse.move(200, 320, { steps: 3 });
@@ -161,14 +204,21 @@ test('acceptance 3: Show to stylist fills the screen and keeps it awake for 2 mi
   await expectLevels(page, { Overall: 45 });
 });
 
-test('photos are stored upright without EXIF, and files follow drafts, cancels and deletes', async ({ page }) => {
+test('photos are stored upright without EXIF, and files follow drafts, cancels and deletes', async ({
+  page,
+}) => {
   await page.goto('/');
   await button(page, 'New').click();
   // What a camera stores under each EXIF orientation, for a viewer to turn upright.
-  const asStored = { 2: (image) => image.flop(), 3: (image) => image.rotate(180), 6: (image) => image.rotate(270), 8: (image) => image.rotate(90) };
+  const asStored = {
+    2: (image) => image.flop(),
+    3: (image) => image.rotate(180),
+    6: (image) => image.rotate(270),
+    8: (image) => image.rotate(90),
+  };
   const seen = new Set();
   async function nextPhoto() {
-    let files;
+    let files = {};
     await expect(async () => {
       files = await storedPhotos(page);
       expect(Object.keys(files).map((name) => seen.has(name))).toEqual([false, false]);
@@ -177,7 +227,9 @@ test('photos are stored upright without EXIF, and files follow drafts, cancels a
     return Buffer.from(Object.entries(files).find(([name]) => !name.includes('small'))[1]);
   }
   for (const [orientation, turn] of Object.entries(asStored)) {
-    const tagged = turn(portrait(2000)).withMetadata({ orientation: Number(orientation) }).withExifMerge({ IFD0: { Make: 'Private' } });
+    const tagged = turn(portrait(2000))
+      .withMetadata({ orientation: Number(orientation) })
+      .withExifMerge({ IFD0: { Make: 'Private' } });
     await chooseFile(page, 'Library', await tagged.jpeg().toBuffer());
     const kept = sharp(await nextPhoto());
     expect(await kept.metadata()).toMatchObject({ width: 960, height: 1280 });
@@ -275,7 +327,9 @@ test('two tabs, a full disk and a damaged store lose no chart', async ({ page, c
   });
 });
 
-test('offline: a child’s chart gets feedback, is used again, and moves to a new phone', async ({ openPhone }) => {
+test('offline: a child’s chart gets feedback, is used again, and moves to a new phone', async ({
+  openPhone,
+}) => {
   const page = await openPhone({ serviceWorkers: 'allow' });
   await page.goto('/');
   await page.evaluate(() => navigator.serviceWorker.ready);

@@ -12,9 +12,21 @@ const FULLEST = {
   sides: 85,
   top: 45,
   back: 65,
-  amounts: { fringe: { kind: 'keep' }, sides: { kind: 'leave', mm: 1.5 }, top: { kind: 'take', mm: 150 }, back: { kind: 'leave', mm: 13 } },
+  amounts: {
+    fringe: { kind: 'keep' },
+    sides: { kind: 'leave', mm: 1.5 },
+    top: { kind: 'take', mm: 150 },
+    back: { kind: 'leave', mm: 13 },
+  },
   versusLastTime: { fringe: 'longer', sides: 'shorter', top: 'longer', back: 'shorter' },
-  details: { ears: 'earsHalf', neckline: 'napeTapered', sideburns: 'burnsNatural', thinning: 'thinNone', parting: 'partLeft', tools: 'scissorsOnly' },
+  details: {
+    ears: 'earsHalf',
+    neckline: 'napeTapered',
+    sideburns: 'burnsNatural',
+    thinning: 'thinNone',
+    parting: 'partLeft',
+    tools: 'scissorsOnly',
+  },
   comforts: [...COMFORTS],
   photos: { front: madeUpPhoto('likeThis'), side: madeUpPhoto('lastTime'), back: madeUpPhoto('now') },
   note: 'つむじの周りは立ちやすいので長めに残してください。'.repeat(8),
@@ -23,8 +35,12 @@ const FULLEST = {
 /** Text that leaves the card's frame or its own box, or lies over other text. */
 function misplacedText(card) {
   const frame = card.getBoundingClientRect();
-  const texts = [...card.querySelectorAll('[dir=auto]')].map((text) => ({ text, box: text.getBoundingClientRect() }));
-  const overlap = (a, b) => a.left < b.right - 1 && b.left < a.right - 1 && a.top < b.bottom - 1 && b.top < a.bottom - 1;
+  const texts = [...card.querySelectorAll('[dir=auto]')].map((text) => ({
+    text,
+    box: text.getBoundingClientRect(),
+  }));
+  const overlap = (a, b) =>
+    a.left < b.right - 1 && b.left < a.right - 1 && a.top < b.bottom - 1 && b.top < a.bottom - 1;
   return texts
     .filter(
       ({ text, box }) =>
@@ -37,7 +53,9 @@ function misplacedText(card) {
     .map(({ text }) => text.textContent);
 }
 
-test('the fullest card fits 360x640 in all six languages: warnings, zones, then the note', async ({ page }) => {
+test('the fullest card fits 360x640 in all six languages: warnings, zones, then the note', async ({
+  page,
+}) => {
   await page.setViewportSize({ width: 360, height: 640 });
   await importCharts(page, [madeUpChart(FULLEST)]);
   await page.goto('/');
@@ -51,20 +69,32 @@ test('the fullest card fits 360x640 in all six languages: warnings, zones, then 
     await expect.poll(() => card.evaluate((frame) => frame.scrollHeight - frame.clientHeight), name).toBe(0);
     await screenshot(page, `card-${name}`);
     expect(await card.evaluate(misplacedText), name).toEqual([]);
-    const inOrder = [say('scissorsOnly', language), say('fringe', language), say('back', language)].map((text) => card.getByText(text, { exact: true }).first());
-    const tops = await Promise.all([...inOrder, card.getByText(note)].map(async (text) => (await text.boundingBox()).y));
+    const inOrder = [say('scissorsOnly', language), say('fringe', language), say('back', language)].map(
+      (text) => card.getByText(text, { exact: true }).first(),
+    );
+    const tops = await Promise.all(
+      [...inOrder, card.getByText(note)].map(async (text) => (await text.boundingBox()).y),
+    );
     expect(tops).toEqual(tops.toSorted((a, b) => a - b));
     await button(page, 'Close').click();
   }
 
   for (const language of CARD_LANGUAGES) await expectFit(language, language, FULLEST.note);
-  for (const [name, note] of Object.entries({ emoji: '💇'.repeat(200), lines: '髪\n'.repeat(100), word: 'W'.repeat(200) })) {
+  for (const [name, note] of Object.entries({
+    emoji: '💇'.repeat(200),
+    lines: '髪\n'.repeat(100),
+    word: 'W'.repeat(200),
+  })) {
     await page.getByRole('textbox', { name: 'Note' }).fill(note);
     await expectFit('es', name, [...note][0].repeat(name === 'word' ? 9 : 1));
   }
 });
 
-test('no request carries any of a card while it is made, shown and handed over', async ({ page, openPhone, demo }) => {
+test('no request carries any of a card while it is made, shown and handed over', async ({
+  page,
+  openPhone,
+  demo,
+}) => {
   const tablet = await openPhone({ viewport: { width: 820, height: 1180 }, locale: 'ja-JP' });
   const requests = [];
   for (const device of [page, tablet]) device.context().on('request', (request) => requests.push(request));
@@ -90,7 +120,12 @@ test('no request carries any of a card while it is made, shown and handed over',
   expect(address).toBe(`${demo.url}/card`);
 
   await tablet.goto(link);
-  for (const words of ['切らないで：前髪', 'Do not cut: Fringe', '6 mmで刈り上げ', 'Mind the <b>xylograph</b> scar'])
+  for (const words of [
+    '切らないで：前髪',
+    'Do not cut: Fringe',
+    '6 mmで刈り上げ',
+    'Mind the <b>xylograph</b> scar',
+  ])
     await expect(tablet.getByText(words)).toBeVisible();
   await expect(tablet.getByText(/Quokka|Zephyrine/)).toHaveCount(0);
   await expect(tablet.locator('img')).toHaveCount(0);
@@ -112,8 +147,17 @@ test('no request carries any of a card while it is made, shown and handed over',
 
   const sent = requests.filter((request) => request.url().startsWith('http'));
   expect(sent.length).toBeGreaterThan(5);
-  expect(sent.filter((request) => request.method() !== 'GET' && !request.url().includes('/auth/')).map((request) => request.url())).toEqual([]);
-  const texts = await Promise.all(sent.map(async (request) => JSON.stringify([request.url(), await request.allHeaders(), request.postData()])));
+  expect(
+    sent
+      .filter((request) => request.method() !== 'GET' && !request.url().includes('/auth/'))
+      .map((request) => request.url()),
+  ).toEqual([]);
+  const texts = await Promise.all(
+    sent.map(async (request) =>
+      JSON.stringify([request.url(), await request.allHeaders(), request.postData()]),
+    ),
+  );
   const everything = texts.join('\n') + demo.output();
-  for (const secret of ['Zephyrine', 'Quokka', 'xylograph', fragment.slice(0, 24)]) expect(everything).not.toContain(secret);
+  for (const secret of ['Zephyrine', 'Quokka', 'xylograph', fragment.slice(0, 24)])
+    expect(everything).not.toContain(secret);
 });

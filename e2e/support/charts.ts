@@ -24,7 +24,10 @@ export function madeUpPhoto(mark: 'likeThis' | 'lastTime' | 'now' = 'likeThis'):
 
 /** An export of these charts, with the portrait for each of their photos. */
 export async function exportOf(charts: Chart[]): Promise<Buffer> {
-  const [full, small] = await Promise.all([portrait(1280).jpeg().toBuffer(), portrait(320).jpeg().toBuffer()]);
+  const [full, small] = await Promise.all([
+    portrait(1280).jpeg().toBuffer(),
+    portrait(320).jpeg().toBuffer(),
+  ]);
   const photos = new Map<string, Uint8Array>();
   for (const file of charts.flatMap(photoFiles)) photos.set(file, full).set(thumbnailOf(file), small);
   return Buffer.from(writeExport({ charts, family: [], photos }));

@@ -29,7 +29,10 @@ jest.mock('expo-camera', () => {
     }
     render = () => null;
   }
-  return { CameraView, Camera: { requestCameraPermissionsAsync: jest.fn(), getCameraPermissionsAsync: jest.fn() } };
+  return {
+    CameraView,
+    Camera: { requestCameraPermissionsAsync: jest.fn(), getCameraPermissionsAsync: jest.fn() },
+  };
 });
 // The "JPEG" that it saves holds the size that was asked for.
 jest.mock('expo-image-manipulator', () => {
@@ -43,7 +46,10 @@ jest.mock('expo-image-manipulator', () => {
     },
   });
   const context = (size) => ({ resize: context, renderAsync: async () => image(size) });
-  return { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate: () => context({ width: 3000, height: 4000 }) } };
+  return {
+    SaveFormat: { JPEG: 'jpeg' },
+    ImageManipulator: { manipulate: () => context({ width: 3000, height: 4000 }) },
+  };
 });
 jest.mock('expo-image-picker', () => ({
   requestMediaLibraryPermissionsAsync: jest.fn(async () => ({ granted: false })),
@@ -64,15 +70,22 @@ function allowCamera(granted) {
 
 /** Puts text in the phone's database, and has the store load it as it does at start. */
 async function storeOnPhone(content) {
-  await openDatabaseSync('device.db').runAsync('INSERT OR REPLACE INTO stores VALUES (?, ?)', 'charts', content);
+  await openDatabaseSync('device.db').runAsync(
+    'INSERT OR REPLACE INTO stores VALUES (?, ?)',
+    'charts',
+    content,
+  );
   await chartStore.change(() => {});
 }
 
-const asRows = (records) => Object.fromEntries(records.map((record) => [record.id, { version: 1, json: JSON.stringify(record) }]));
+const asRows = (records) =>
+  Object.fromEntries(records.map((record) => [record.id, { version: 1, json: JSON.stringify(record) }]));
 
 async function importVersion1() {
   const file = new File(Paths.cache, 'picked.zip');
-  file.write(new Uint8Array(readFileSync(join(__dirname, '../../../packages/domain/src/fixtures/charts-v1.zip'))));
+  file.write(
+    new Uint8Array(readFileSync(join(__dirname, '../../../packages/domain/src/fixtures/charts-v1.zip'))),
+  );
   getDocumentAsync.mockResolvedValue({ assets: [{ uri: file.uri }] });
   await openApp('/');
   await press('Export and import');
@@ -108,7 +121,9 @@ test('a chart with a camera photo and 20/40/60/80 reopens with the same values',
   const { uri } = screen.getByLabelText('Photo').props.source;
   expect(await new File(uri).text()).toBe('960x1280');
   expect(new File(Paths.cache, 'shot.jpg').exists).toBe(false);
-  const [{ content }] = await openDatabaseSync('device.db').getAllAsync("SELECT content FROM stores WHERE name = 'charts'");
+  const [{ content }] = await openDatabaseSync('device.db').getAllAsync(
+    "SELECT content FROM stores WHERE name = 'charts'",
+  );
   expect(content).toContain(new File(uri).name);
   expect(content).not.toContain('/');
 });
@@ -138,11 +153,15 @@ test('Show to stylist has the photo, dial and four bars, and asks the phone to s
   await press('Show to stylist');
   const card = within(screen.getByTestId('cut-card'));
   expect(card.getByLabelText('Photo: Like this · Front')).toBeTruthy();
-  expect(card.getAllByRole('progressbar').map((bar) => bar.props['aria-valuenow'])).toEqual([45, 0, 85, 40, 100]);
+  expect(card.getAllByRole('progressbar').map((bar) => bar.props['aria-valuenow'])).toEqual([
+    45, 0, 85, 40, 100,
+  ]);
   expect(useKeepAwake).toHaveBeenCalled();
 
   function tap() {
-    fireEvent(screen.getByTestId('card-surface'), 'startShouldSetResponderCapture', { nativeEvent: { pageX: 1, pageY: 1 } });
+    fireEvent(screen.getByTestId('card-surface'), 'startShouldSetResponderCapture', {
+      nativeEvent: { pageX: 1, pageY: 1 },
+    });
     fireEvent.press(card.getByText('つむじ注意 💇'));
   }
   tap();
@@ -164,7 +183,9 @@ test('an imported file is exported again whole', async () => {
 
 test('a version 1 store opens; a missing photo keeps its values, and unreadable rows are kept and reported', async () => {
   const unreadable = { cut: { version: 1, json: '{"id":' }, later: { version: 2, json: '{}' } };
-  await storeOnPhone(JSON.stringify([{ charts: { ...asRows(v1.charts), ...unreadable }, family: asRows(v1.family) }, {}]));
+  await storeOnPhone(
+    JSON.stringify([{ charts: { ...asRows(v1.charts), ...unreadable }, family: asRows(v1.family) }, {}]),
+  );
   expect(charts.contents().records).toEqual(v1.charts);
   await openApp('/');
   await screen.findByText(/2 records are damaged/);

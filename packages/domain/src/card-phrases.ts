@@ -4,7 +4,7 @@ import { CARD_LANGUAGES, type CardLanguage } from './cut-request.ts';
 type Translations = readonly [en: string, ja: string, hans: string, hant: string, ko: string, es: string];
 
 export const PHRASES = {
-  overall: ['Overall', '全体', '整体', '整體', '전체', 'En general'],
+  overall: ['Overall', '全体', '整体', '整體', '전체', 'General'],
   dial0: ['Just tidy', '整えるだけ', '修整一下就好', '修整一下就好', '다듬기만', 'Solo arreglar'],
   dial1: ['Small change', '少し変える', '稍作改变', '稍作改變', '살짝 변화', 'Cambio leve'],
   dial2: ['Some change', 'ほどよく変える', '适度改变', '適度改變', '적당히 변화', 'Cambio medio'],

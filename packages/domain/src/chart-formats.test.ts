@@ -13,7 +13,8 @@ const seeded = { seed: 6, numRuns: 200 };
 const v1Export = new Uint8Array(readFileSync(new URL('fixtures/charts-v1.zip', import.meta.url)));
 
 describe('a card link', () => {
-  const { id, personId, title, photos, previousCutAtMs, result, createdAtMs, updatedAtMs, ...request } = v1.charts[0];
+  const { id, personId, title, photos, previousCutAtMs, result, createdAtMs, updatedAtMs, ...request } =
+    v1.charts[0];
   const card = { ...request, customerLanguage: 'en' };
 
   function sealed(version, content) {
@@ -44,14 +45,20 @@ describe('a card link', () => {
   test('takes the longest note that the editor does', () => {
     const random = seededRandom(1);
     const mark = () => String.fromCharCode(0x300 + random() * 0x70);
-    const note = Array.from({ length: 200 }, () => String.fromCharCode(0x4e00 + random() * 20_000) + Array.from({ length: 15 }, mark).join('')).join('');
+    const note = Array.from(
+      { length: 200 },
+      () => String.fromCharCode(0x4e00 + random() * 20_000) + Array.from({ length: 15 }, mark).join(''),
+    ).join('');
     expect(decodeCard(encodeCard({ ...card, note })).card.note).toBe(note);
   });
 
   test('cut short or changed at any place is damaged, never another card', () => {
     for (let at = 1; at < v1.link.length; at++) {
       const changed = v1.link.slice(0, at) + (v1.link[at] === 'a' ? 'b' : 'a') + v1.link.slice(at + 1);
-      expect([decodeCard(changed), decodeCard(v1.link.slice(0, at))]).toEqual([{ problem: 'damaged' }, { problem: 'damaged' }]);
+      expect([decodeCard(changed), decodeCard(v1.link.slice(0, at))]).toEqual([
+        { problem: 'damaged' },
+        { problem: 'damaged' },
+      ]);
     }
   });
 
@@ -83,20 +90,33 @@ describe('an export', () => {
   function withContents(change) {
     const entries = unzipSync(v1Export);
     const contents = strToU8(JSON.stringify(change(JSON.parse(strFromU8(entries['charts.json'])))));
-    const checksums = { ...JSON.parse(strFromU8(entries['checksums.json'])), 'charts.json': CRC32.buf(contents) };
-    return zipSync({ ...entries, 'charts.json': contents, 'checksums.json': strToU8(JSON.stringify(checksums)) });
+    const checksums = {
+      ...JSON.parse(strFromU8(entries['checksums.json'])),
+      'charts.json': CRC32.buf(contents),
+    };
+    return zipSync({
+      ...entries,
+      'charts.json': contents,
+      'checksums.json': strToU8(JSON.stringify(checksums)),
+    });
   }
 
   test('of version 1 opens whole', () => {
     expect(whole.charts).toEqual(v1.charts);
     expect(whole.family).toEqual(v1.family);
-    expect(Object.fromEntries([...whole.photos].map(([name, bytes]) => [name, bytes.length]))).toEqual(v1.photoBytes);
+    expect(Object.fromEntries([...whole.photos].map(([name, bytes]) => [name, bytes.length]))).toEqual(
+      v1.photoBytes,
+    );
   });
 
   test('gives back the same charts, family and photos', () => {
     fc.assert(
       fc.property(fc.array(anyChart, { maxLength: 4 }), fc.uint8Array(), (charts, bytes) => {
-        const photos = new Map(filesOf(charts).slice(1).map((name, index) => [name, Uint8Array.of(index, ...bytes)]));
+        const photos = new Map(
+          filesOf(charts)
+            .slice(1)
+            .map((name, index) => [name, Uint8Array.of(index, ...bytes)]),
+        );
         const everything = { charts, family: v1.family, photos };
         expect(readExport(writeExport(everything))).toEqual(everything);
       }),
@@ -107,13 +127,17 @@ describe('an export', () => {
   test('with bytes changed or missing is refused, or opens exactly as it was', () => {
     const place = fc.nat(v1Export.length - 1);
     fc.assert(
-      fc.property(fc.array(fc.tuple(place, fc.nat(255)), { minLength: 1, maxLength: 3 }), place, (changes, end) => {
-        const bytes = v1Export.slice();
-        for (const [at, value] of changes) bytes[at] = value;
-        for (const read of [readExport(bytes), readExport(v1Export.subarray(0, end))]) {
-          if (!('problem' in read)) expect(read).toEqual(whole);
-        }
-      }),
+      fc.property(
+        fc.array(fc.tuple(place, fc.nat(255)), { minLength: 1, maxLength: 3 }),
+        place,
+        (changes, end) => {
+          const bytes = v1Export.slice();
+          for (const [at, value] of changes) bytes[at] = value;
+          for (const read of [readExport(bytes), readExport(v1Export.subarray(0, end))]) {
+            if (!('problem' in read)) expect(read).toEqual(whole);
+          }
+        },
+      ),
       { ...seeded, numRuns: 1_000 },
     );
   });
@@ -124,7 +148,10 @@ describe('an export', () => {
     ['notAnExport', zipSync({ 'xl/workbook.xml': strToU8('<a/>') })],
     ['damaged', v1Export.subarray(0, 2_000)],
     ['damaged', withContents((json) => ({ ...json, charts: [{ ...json.charts[0], dial: -1 }] }))],
-    ['damaged', withContents((json) => JSON.parse(JSON.stringify(json).replace(/[\w-]+\.jpg/, '../device.db')))],
+    [
+      'damaged',
+      withContents((json) => JSON.parse(JSON.stringify(json).replace(/[\w-]+\.jpg/, '../device.db'))),
+    ],
     ['newerVersion', withContents(({ format }) => ({ format, version: 2 }))],
     ['tooLarge', zipSync({ 'charts.json': [new Uint8Array(32_000_001), { level: 1 }] })],
   ])('says %s', (problem, bytes) => {

@@ -31,11 +31,17 @@ describe('the card’s words', () => {
       CARD_LANGUAGES.filter((_, index) => {
         const words = PHRASES[phrase][index] ?? '';
         const untranslated = index > 0 && words === PHRASES[phrase][0];
-        return !SCRIPTS[index].test(words) || untranslated || words.includes('{}') !== PHRASES[phrase][0].includes('{}');
+        return (
+          !SCRIPTS[index].test(words) ||
+          untranslated ||
+          words.includes('{}') !== PHRASES[phrase][0].includes('{}')
+        );
       }).map((language) => `${phrase} in ${language}`),
     );
     expect(lacking).toEqual([]);
-    expect(Object.keys(PHRASES)).toEqual(expect.arrayContaining([...ZONES, ...COMFORTS, ...Object.entries(DETAILS).flat(2)]));
+    expect(Object.keys(PHRASES)).toEqual(
+      expect.arrayContaining([...ZONES, ...COMFORTS, ...Object.entries(DETAILS).flat(2)]),
+    );
   });
 
   test('a slider reads as one of five bands', () => {
@@ -69,7 +75,12 @@ describe('the card’s words', () => {
       details: { tools: 'scissorsOnly', sideburns: 'burnsShort' },
       comforts: ['quiet', 'warnClippers'],
     });
-    expect(sayWarnings(request, 'en')).toEqual(['Do not cut: Fringe, Top', 'Scissors only', 'Tell me before using clippers', 'Quiet, please']);
+    expect(sayWarnings(request, 'en')).toEqual([
+      'Do not cut: Fringe, Top',
+      'Scissors only',
+      'Tell me before using clippers',
+      'Quiet, please',
+    ]);
     expect(finishingDetails(request).map((detail) => say(detail, 'ja'))).toEqual(['もみあげ短め']);
   });
 });

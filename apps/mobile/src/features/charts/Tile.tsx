@@ -24,6 +24,7 @@ export function Tile({ label, selected, onPress, children }: Props): ReactNode {
       onPress={() => onPress()}
       style={[
         styles.tile,
+        !children && { justifyContent: 'center' },
         selected
           ? [styles.selected, { borderColor: colors.accent, backgroundColor: colors.accentWash }]
           : { borderColor: colors.edge, backgroundColor: colors.paper },
@@ -42,7 +43,6 @@ const styles = StyleSheet.create({
     flex: 1,
     minHeight: TOUCH,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: SPACE.xs,
     padding: 6,
     borderWidth: 1,

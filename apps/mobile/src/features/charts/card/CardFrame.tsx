@@ -2,7 +2,7 @@ import { say } from '@salon/domain/card-phrases';
 import type { CardLanguage } from '@salon/domain/cut-request';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScreenAwake } from '../../../device/keep-awake';
@@ -11,7 +11,6 @@ import { useStrings } from '../../../strings/translate';
 import { Button, IconButton } from '../../../ui/Button';
 import { Inline } from '../../../ui/layout';
 import { SPACE, useColors } from '../../../ui/theme';
-import { AskBack } from './AskBack';
 import { CardTypeContext } from './card-type';
 
 interface Props {
@@ -19,16 +18,16 @@ interface Props {
   customer: CardLanguage;
   /** Buttons between Ask and Close. */
   actions?: ReactNode;
+  onAsk: () => void;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** The whole screen, kept awake, with a card above a bar of buttons. */
-export function CardFrame({ stylist, customer, actions, onClose, children }: Props): ReactNode {
+export function CardFrame({ stylist, customer, actions, onAsk, onClose, children }: Props): ReactNode {
   const common = useStrings(commonStrings);
   const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
-  const [asking, setAsking] = useState(false);
   useScreenAwake();
   return (
     <CardTypeContext value={{ stylist, customer, scale: 1 }}>
@@ -41,7 +40,7 @@ export function CardFrame({ stylist, customer, actions, onClose, children }: Pro
               icon={MessageCircleQuestionMark}
               kind="plain"
               compact
-              onPress={() => setAsking(true)}
+              onPress={onAsk}
             />
             <View style={styles.screen} />
             {actions}
@@ -49,7 +48,6 @@ export function CardFrame({ stylist, customer, actions, onClose, children }: Pro
           </Inline>
         </View>
       </View>
-      {asking && <AskBack onClose={() => setAsking(false)} />}
     </CardTypeContext>
   );
 }

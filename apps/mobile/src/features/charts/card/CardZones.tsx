@@ -19,6 +19,19 @@ function meter(name: string, level: number, words: string): ViewProps {
   };
 }
 
+function Name({ phrase }: { phrase: Zone | 'overall' }): ReactNode {
+  const { stylist, scale } = use(CardTypeContext);
+  // Room for "Flequillo" and "Overall", the widest names.
+  const width = (stylist === 'es' ? 122 : 96) * scale;
+  return (
+    <Pair
+      size="large"
+      words={(language) => say(phrase, language)}
+      style={{ minWidth: width, flexShrink: 0 }}
+    />
+  );
+}
+
 function ZoneRow({ request, zone }: { request: CutRequest; zone: Zone }): ReactNode {
   const { stylist, customer, scale } = use(CardTypeContext);
   const theirs = sayZone(request, zone, stylist);
@@ -27,7 +40,7 @@ function ZoneRow({ request, zone }: { request: CutRequest; zone: Zone }): ReactN
   const level = kept ? 0 : request[zone];
   return (
     <View style={styles.row}>
-      <Pair size="large" words={(language) => say(zone, language)} style={{ width: NAME_WIDTH * scale }} />
+      <Name phrase={zone} />
       <View style={[styles.value, { gap: 3 * scale }]}>
         <View>
           <View style={styles.instruction}>
@@ -61,13 +74,11 @@ export function CardZones({ request }: { request: CutRequest }): ReactNode {
   return (
     <View style={{ gap: 14 * scale - 5 }}>
       <View style={[styles.row, styles.overall]}>
-        <View
-          {...meter(say('overall', customer), request.dial, say(band, customer))}
-          style={{ width: NAME_WIDTH * scale }}
-        >
-          <DialFace level={request.dial} size={Math.round(76 * scale - 14)} small />
+        <Name phrase="overall" />
+        <Pair size="large" words={(language) => say(band, language)} style={styles.value} />
+        <View {...meter(say('overall', customer), request.dial, say(band, customer))}>
+          <DialFace level={request.dial} size={Math.round(58 * scale)} small />
         </View>
-        <Pair size="large" words={(language) => `${say('overall', language)}: ${say(band, language)}`} />
       </View>
       {ZONES.map((zone) => (
         <ZoneRow key={zone} request={request} zone={zone} />
@@ -75,9 +86,6 @@ export function CardZones({ request }: { request: CutRequest }): ReactNode {
     </View>
   );
 }
-
-/** Room for "Flequillo", the widest name. */
-const NAME_WIDTH = 118;
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 6 },

@@ -1,12 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { cardStrings } from '../../../strings/cut-card';
 import { useStrings } from '../../../strings/translate';
 import { goBack, Screen } from '../../../ui/Screen';
 import { EmptyState, Loading } from '../../../ui/states';
 import { usePacking } from '../use-packing';
+import { AskBack } from './AskBack';
 import { CardFrame } from './CardFrame';
 import { CutCard } from './CutCard';
 
@@ -14,6 +15,7 @@ import { CutCard } from './CutCard';
 export function LinkedCardScreen(): ReactNode {
   const t = useStrings(cardStrings);
   const fragment = useLocalSearchParams<{ '#'?: string }>()['#'] ?? '';
+  const [asking, setAsking] = useState(false);
   const opened = usePacking()?.decodeCard(fragment);
 
   if (opened && 'card' in opened) {
@@ -24,9 +26,11 @@ export function LinkedCardScreen(): ReactNode {
           key={fragment}
           stylist={card.stylistLanguage}
           customer={card.customerLanguage}
+          onAsk={() => setAsking(true)}
           onClose={goBack}
         >
           <CutCard request={card} photos={{}} />
+          {asking && <AskBack onClose={() => setAsking(false)} />}
         </CardFrame>
       </View>
     );

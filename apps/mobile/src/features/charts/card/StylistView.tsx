@@ -11,6 +11,7 @@ import { Sheet } from '../../../ui/Sheet';
 import { SPACE } from '../../../ui/theme';
 import { photoCaption } from '../photos/photo-caption';
 import { StoredPhoto } from '../photos/StoredPhoto';
+import { AskBack } from './AskBack';
 import { CardFrame } from './CardFrame';
 import { CutCard } from './CutCard';
 import { Pair } from './card-type';
@@ -23,14 +24,21 @@ export function StylistView({ chart, onClose }: { chart: Chart; onClose: () => v
   const t = useStrings(cardStrings);
   const shared = useStrings(chartStrings);
   const customerLanguage = useCustomerLanguage();
-  const [sheet, setSheet] = useState<'photos' | 'handOver'>();
+  const [sheet, setSheet] = useState<'ask' | 'photos' | 'handOver'>();
   const photos = listPhotos(chart.photos);
   const closeSheet = (): void => setSheet(undefined);
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label={t('title')} onRequestClose={onClose}>
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={t('title')}
+      aria-hidden={sheet !== undefined}
+      onRequestClose={onClose}
+    >
       <CardFrame
         stylist={chart.stylistLanguage}
         customer={customerLanguage}
+        onAsk={() => setSheet('ask')}
         onClose={onClose}
         actions={
           <>
@@ -42,6 +50,7 @@ export function StylistView({ chart, onClose }: { chart: Chart; onClose: () => v
         }
       >
         <CutCard request={chart} photos={chart.photos} onTap={onClose} />
+        {sheet === 'ask' && <AskBack onClose={closeSheet} />}
         {sheet === 'photos' && (
           <Sheet title={shared('photos')} onClose={closeSheet}>
             {photos.map((photo) => (

@@ -9,18 +9,20 @@ import { useStrings } from '../../../strings/translate';
 import { Chip } from '../../../ui/Chip';
 import { Inline, Section } from '../../../ui/layout';
 import { Rows } from '../../../ui/Slip';
+import { useColors } from '../../../ui/theme';
 import { DETAIL_PICTURES } from '../head/detail-pictures';
 import { Print } from '../head/Print';
 import { Tile } from '../Tile';
 import { Disclosure } from './Disclosure';
 import type { ChangeChart } from './use-draft';
 
-const PICTURE_SIZE = 60;
+const PICTURE_SIZE = 68;
 
 function DetailPicture({ detail }: { detail: Detail }): ReactNode {
+  const { ground } = useColors();
   const { shapes, viewBox } = DETAIL_PICTURES[detail];
   return (
-    <View aria-hidden style={styles.picture}>
+    <View aria-hidden style={[styles.picture, { backgroundColor: ground }]}>
       <Svg width={PICTURE_SIZE} height={PICTURE_SIZE} viewBox={viewBox}>
         <Print shapes={shapes} lineWidth={3} />
       </Svg>
@@ -80,5 +82,5 @@ export const Extras = memo(function Extras({ details, comforts, change }: Props)
 });
 
 const styles = StyleSheet.create({
-  picture: { overflow: 'hidden' },
+  picture: { overflow: 'hidden', borderRadius: PICTURE_SIZE / 2 },
 });

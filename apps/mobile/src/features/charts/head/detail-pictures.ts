@@ -1,5 +1,5 @@
 import type { CutRequest, Detail } from '@salon/domain/cut-request';
-import type { HeadRequest, Shape } from './drawing';
+import { type HeadRequest, type Shape, sideburnEndY } from './drawing';
 import { frontView } from './front-view';
 import { sideView } from './side-view';
 
@@ -8,32 +8,32 @@ export interface Picture {
   viewBox: string;
 }
 
-const PLAIN = '0 0 100 100';
+const PLAIN = '-10 -10 120 120';
 
 function cut(details: CutRequest['details'], sides = 55): HeadRequest {
   return { fringe: 35, sides, top: 45, back: 45, amounts: {}, details };
 }
 
 function aroundEar(request: HeadRequest): Picture {
-  return { shapes: sideView(request).shapes, viewBox: '46 72 100 100' };
+  return { shapes: sideView(request).shapes, viewBox: '36 66 116 116' };
 }
 
 function sideburn(sideburns: CutRequest['details']['sideburns']): Picture {
-  const { shapes, viewBox } = aroundEar(cut({ sideburns }, 70));
-  return {
-    viewBox,
-    shapes: shapes.map((shape) => (shape.fill === 'stubble' ? { ...shape, fill: 'ink' } : shape)),
-  };
+  const request = cut({ sideburns }, 70);
+  const { shapes, viewBox } = aroundEar(request);
+  const endY = sideburnEndY(request);
+  const d = `M82 92H104L102 ${endY - 3}L94 ${endY}C95 108 86 102 82 96Z`;
+  return { viewBox, shapes: [...shapes, { d, fill: 'ink', stroke: 'ink' }] };
 }
 
 function parting(side: CutRequest['details']['parting']): Picture {
-  return { shapes: frontView(cut({ parting: side }, 45)).shapes, viewBox: '38 20 124 124' };
+  return { shapes: frontView(cut({ parting: side }, 45)).shapes, viewBox: '26 14 148 148' };
 }
 
 function nape(...hair: Shape[]): Picture {
   const neck: Shape[] = [
     { d: 'M22 34C10 28 12 52 25 54M78 34C90 28 88 52 75 54', fill: 'paper', stroke: 'ink' },
-    { d: 'M4 100C10 88 30 90 31 76V50H69V76C70 90 90 88 96 100', fill: 'paper', stroke: 'ink' },
+    { d: 'M0 112C0 86 30 92 31 76V50H69V76C70 92 100 86 100 112', fill: 'paper', stroke: 'ink' },
   ];
   return { shapes: [...neck, ...hair], viewBox: PLAIN };
 }
