@@ -1,4 +1,5 @@
-module.exports = (api) => {
-  api.cache(true);
-  return { presets: ['babel-preset-expo'] };
-};
+module.exports = (api) => ({
+  presets: ['babel-preset-expo'],
+  // Jest has no import() of its own.
+  plugins: api.env('test') ? ['@babel/plugin-transform-dynamic-import'] : [],
+});
