@@ -46,11 +46,16 @@ export function writeExport({ charts, family, photos }: ChartExport): Uint8Array
 
 class TooLarge extends Error {}
 
+/** Safari unzips a download, and zipping that folder again puts its name before each path. */
+function ownPath(name: string): string | undefined {
+  return /(?:^|\/)(charts\.json|checksums\.json|photos\/[^/]+)$/.exec(name)?.[1];
+}
+
 function unpack(bytes: Uint8Array): Record<string, Uint8Array> {
   let totalBytes = 0;
-  return unzipSync(bytes, {
+  const entries = unzipSync(bytes, {
     filter: ({ name, size, originalSize }) => {
-      if (name !== CONTENTS && name !== CHECKSUMS && !name.startsWith(PHOTO_FOLDER)) return false;
+      if (!ownPath(name)) return false;
       const entryBytes = Math.max(size, originalSize);
       if (size > bytes.length) throw new RangeError('An entry is longer than the file');
       totalBytes += entryBytes;
@@ -58,6 +63,7 @@ function unpack(bytes: Uint8Array): Record<string, Uint8Array> {
       return true;
     },
   });
+  return Object.fromEntries(Object.entries(entries).map(([name, entry]) => [ownPath(name), entry]));
 }
 
 /** The whole export or a problem, never a part. */

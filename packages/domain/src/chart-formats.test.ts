@@ -109,6 +109,15 @@ describe('an export', () => {
     );
   });
 
+  test('that a Mac unzipped and zipped again opens whole', () => {
+    const inFolder = Object.entries(unzipSync(v1Export)).map(([path, bytes]) => [`My charts/${path}`, bytes]);
+    const again = zipSync({
+      ...Object.fromEntries(inFolder),
+      '__MACOSX/My charts/._charts.json': Uint8Array.of(0),
+    });
+    expect(readExport(again)).toEqual(whole);
+  });
+
   test('gives back the same charts, family and photos', () => {
     fc.assert(
       fc.property(fc.array(anyChart, { maxLength: 4 }), fc.uint8Array(), (charts, bytes) => {

@@ -1,1 +1,1 @@
-export { ChartEditorScreen as default } from '../../features/charts/editor/ChartEditorScreen';
+export { ChartScreen as default } from '../../features/charts/ChartScreen';

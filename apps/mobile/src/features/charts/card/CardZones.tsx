@@ -1,6 +1,13 @@
 import { say } from '@salon/domain/card-phrases';
 import { sayZone } from '@salon/domain/card-wording';
-import { bandOf, type CutRequest, isKept, ZONES, type Zone } from '@salon/domain/cut-request';
+import {
+  bandOf,
+  type CardLanguage,
+  type CutRequest,
+  isKept,
+  ZONES,
+  type Zone,
+} from '@salon/domain/cut-request';
 import { type ReactNode, use } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { BandBar } from '../BandBar';
@@ -19,10 +26,12 @@ function meter(name: string, level: number, words: string): ViewProps {
   };
 }
 
+/** Room for each language's widest name. Three square characters take less. */
+const NAME_WIDTHS: Partial<Record<CardLanguage, number>> = { en: 96, es: 122 };
+
 function Name({ phrase }: { phrase: Zone | 'overall' }): ReactNode {
   const { stylist, scale } = use(CardTypeContext);
-  // Room for "Flequillo" and "Overall", the widest names.
-  const width = (stylist === 'es' ? 122 : 96) * scale;
+  const width = (NAME_WIDTHS[stylist] ?? 84) * scale;
   return (
     <Pair
       size="large"
@@ -77,7 +86,7 @@ export function CardZones({ request }: { request: CutRequest }): ReactNode {
         <Name phrase="overall" />
         <Pair size="large" words={(language) => say(band, language)} style={styles.value} />
         <View {...meter(say('overall', customer), request.dial, say(band, customer))}>
-          <DialFace level={request.dial} size={Math.round(58 * scale)} small />
+          <DialFace level={request.dial} size={Math.round(54 * scale)} small />
         </View>
       </View>
       {ZONES.map((zone) => (

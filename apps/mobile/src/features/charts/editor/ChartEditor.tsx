@@ -119,7 +119,11 @@ export function ChartEditor({ opened }: { opened: Draft }): ReactNode {
         {isSaved && (
           <>
             <Rows>
-              <Row title={shared('afterCut')} icon={Smile} onPress={() => goOnTo(`/after-cut/${chart.id}`)} />
+              <Row
+                title={shared('afterCut')}
+                icon={Smile}
+                onPress={() => goOnTo(`/chart/${chart.id}?step=after-cut`)}
+              />
               <Row
                 title={shared('useAgain')}
                 icon={Repeat}

@@ -44,7 +44,7 @@ export function LastCard({ chart }: { chart: Chart }): ReactNode {
               />
             </Inline>
             <Inline justify="center" style={styles.afterCut}>
-              <Link label={t('afterCut')} icon={Smile} href={`/after-cut/${chart.id}`} />
+              <Link label={t('afterCut')} icon={Smile} href={`/chart/${chart.id}?step=after-cut`} />
             </Inline>
           </>
         }

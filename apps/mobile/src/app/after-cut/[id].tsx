@@ -1,1 +1,0 @@
-export { AfterCutScreen as default } from '../../features/charts/AfterCutScreen';
