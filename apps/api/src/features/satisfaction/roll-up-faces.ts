@@ -27,7 +27,7 @@ const tallyGroups = prepared<{ storeId: string; afterDay: string }, Group & Tall
 export async function rollUpFaces(deps: Deps): Promise<void> {
   const afterDay = addDays(localDate(deps.clock.now(), deps.config.timeZone), -SATISFACTION_WINDOW_DAYS);
   const lettersByStore: Record<string, string> = {};
-  for await (const storeId of eachAnsweredStore(deps.db)) {
+  for await (const storeId of eachAnsweredStore(deps.database)) {
     const groups = await tallyGroups(deps.db, { storeId, afterDay });
     lettersByStore[storeId] = toLetters(groups.map((group) => Object.assign(group, rate(group))));
   }

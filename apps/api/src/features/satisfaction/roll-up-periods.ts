@@ -39,7 +39,7 @@ export async function rollUpPeriods({ db, database, clock, config }: Deps): Prom
   const thisMonday = addDays(today, -weekdayOf(today));
   const recentFrom = addDays(thisMonday, -7 * RECENT_WEEKS);
   const standings: object[] = [];
-  for await (const storeId of eachAnsweredStore(db)) {
+  for await (const storeId of eachAnsweredStore(database)) {
     const closed = closePeriods(await openWeeks(db, { storeId, thisMonday }));
     if (closed.length > 0)
       await db.insert(surveyPeriods).values(closed.map((period) => ({ storeId, ...period })));
