@@ -4,8 +4,6 @@ import { endpoint } from './endpoint.ts';
 import { Instant } from './fields.ts';
 
 export const MAX_UPLOAD_BYTES = 100_000_000;
-/** For an xlsx workbook, by route or by command. */
-export const MAX_UNPACKED_BYTES = 200_000_000;
 
 export type FileProblem =
   'not_a_table' | 'columns_missing' | 'column_repeated' | 'quote_unclosed' | 'row_too_wide';

@@ -1,6 +1,6 @@
 import { truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { importStores, importWaits, MAX_UNPACKED_BYTES } from '@salon/contract/imports';
+import { importStores, importWaits } from '@salon/contract/imports';
 import { addStore, editStore, exportStoresCsv, exportStoresXlsx } from '@salon/contract/store-records';
 import { listStores } from '@salon/contract/stores';
 import { eq } from 'drizzle-orm';
@@ -14,6 +14,7 @@ import { everyDay, makeStore } from '../../testing/stores.ts';
 import { findStore } from '../stores/find-store.ts';
 import { waitSamples } from '../waits/schema.ts';
 import { importWaits as importWaitsFrom } from './import-waits.ts';
+import { MAX_UNPACKED_BYTES } from './workbook-size.ts';
 
 const salon = await salonForFile();
 const admin = (await signInAdmin(salon)).call;
@@ -232,5 +233,7 @@ describe('wait history', () => {
       code: 'too_large',
       message: expect.stringContaining('200 MB'),
     });
+    const sparse = zipSync({ 'xl/worksheets/sheet1.xml': Buffer.from('<c r="XFD9999"><v>1</v></c>') });
+    expect((await refusalOf(sendWaits(sparse))).code).toBe('too_large');
   });
 });

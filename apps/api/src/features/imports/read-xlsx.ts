@@ -1,11 +1,9 @@
 import { once } from 'node:events';
-import { createReadStream } from 'node:fs';
 import { createRequire } from 'node:module';
 import { Worker } from 'node:worker_threads';
 import { Refusal } from '@salon/contract/errors';
-import { MAX_UNPACKED_BYTES } from '@salon/contract/imports';
-import { Unzip, UnzipInflate } from 'fflate';
-import { fileRefusal, megabytes, type RowBatch } from './sheet.ts';
+import { fileRefusal, type RowBatch } from './sheet.ts';
+import { refuseIfTooLarge, workbookTooLarge } from './workbook-size.ts';
 
 const WORKER_HEAP_MB = 1_024;
 const ROWS_A_BATCH = 250;
@@ -36,35 +34,9 @@ function cellText(cell: Cell): string {
   return new Date(Math.round(cell.getTime() / 1_000) * 1_000).toJSON()?.slice(0, 19) ?? '';
 }
 
-function tooLarge(): Refusal {
-  return new Refusal(
-    'too_large',
-    `This workbook unpacks to more than ${megabytes(MAX_UNPACKED_BYTES)}. Save it as CSV instead.`,
-  );
-}
-
-/** Counts what really comes out, because a zip's stated sizes may be false. */
-async function refuseIfTooLarge(path: string): Promise<void> {
-  let unpackedBytes = 0;
-  let statedBytes = 0;
-  const unzip = new Unzip((entry) => {
-    statedBytes += entry.originalSize ?? 0;
-    entry.ondata = (error, chunk) => {
-      if (error) throw error;
-      unpackedBytes += chunk.length;
-    };
-    entry.start();
-  });
-  unzip.register(UnzipInflate);
-  for await (const chunk of createReadStream(path, { highWaterMark: 8_192 })) {
-    unzip.push(chunk);
-    if (Math.max(unpackedBytes, statedBytes) > MAX_UNPACKED_BYTES) throw tooLarge();
-  }
-}
-
 function refusalFor(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
-  if ((error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY') return tooLarge();
+  if ((error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY') return workbookTooLarge();
   return fileRefusal(
     'not_a_table',
     'This file is damaged, or is not an xlsx workbook. Save it as CSV or xlsx.',
