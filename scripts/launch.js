@@ -56,7 +56,12 @@ if (!isInstalled()) {
   console.error('Installing dependencies (about a minute, the first time only)');
   const install = existsSync(join(root, 'node_modules')) ? ['install', '--no-save'] : ['ci'];
   const flags = ['--include=dev', '--ignore-scripts', '--no-audit', '--no-fund', '--loglevel=error'];
+  const progress = setInterval(
+    () => console.error(`Still installing (${Math.round(process.uptime())} s)`),
+    10_000,
+  );
   await run('npm', [...install, ...flags], TO_STDERR);
+  clearInterval(progress);
 }
 
 if (task === 'salon') {

@@ -1,3 +1,5 @@
+import { spawn } from 'node:child_process';
+import { on, once } from 'node:events';
 import { existsSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -62,6 +64,16 @@ test.for(SOURCES)(
       'image/jpeg',
     );
     expect((await demo.stop()).status).toBe(0);
+
+    const npx = spawn('npx', ['--no', '--', 'salon', 'demo', '--port', '0', '--data', 'demo'], {
+      cwd: folder.path,
+      env: { ...process.env, ...OUTSIDE },
+    });
+    for await (const [text] of on(npx.stdout, 'data', { close: ['end'] }))
+      if (`${text}`.includes('Ready: ')) break;
+    expect(npx.kill()).toBe(true);
+    // The server shares this output, so it closes only once the server has stopped too.
+    await once(npx, 'close');
 
     const serve = await spawnSalon(['serve', '--data', join(folder.path, 'real')], {
       SALON_TIME_ZONE: 'Asia/Tokyo',

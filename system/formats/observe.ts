@@ -30,7 +30,7 @@ export async function observe(
     (await api.call(refreshSession, { body: { refreshToken } })).accessToken;
   const readers: [token: string | undefined, paths: string[]][] = [
     [undefined, ['/stores', '/stores/S02/forecast']],
-    [await tokenFor(refreshTokens.customer), ['/me', '/tickets', '/stamps', '/check-ins/current']],
+    [await tokenFor(refreshTokens.customer), ['/me', '/tickets', '/stamps', '/check-ins/latest']],
     [await tokenFor(refreshTokens.admin), ['/operator/draws', '/operator/operators', '/operator/audit']],
     [deviceKey, ['/counter/device']],
   ];

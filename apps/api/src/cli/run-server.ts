@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import type { Database } from '../db/database.ts';
 import { connect } from '../db/open.ts';
 import { openPort } from '../http/port.ts';
@@ -12,6 +11,17 @@ export type Assemble = (
   database: Database,
   listeningUrl: string,
 ) => Promise<{ deps: Deps; features: readonly Feature[] }>;
+
+function toldToStop(): Promise<unknown> {
+  return new Promise((resolve) => {
+    // A terminal and a wrapper such as npm may each send the signal, and the second must not cut the shutdown short.
+    process.on('SIGTERM', resolve).on('SIGINT', resolve);
+    // npx passes its signal only to the shell between us, which dies of it.
+    const parent = process.ppid;
+    if (process.env.npm_command === 'exec')
+      setInterval(() => process.ppid !== parent && resolve(null), 200).unref();
+  });
+}
 
 /** What `serve` and `demo` share: runs until SIGTERM or SIGINT, then finishes what is under way. */
 export async function runServer(
@@ -30,15 +40,9 @@ export async function runServer(
     );
     const stopServer = await startServer(deps, features, port);
 
-    // A terminal and a wrapper such as npm may each send the signal, and the second must not cut the shutdown short.
-    const signals = ['SIGTERM', 'SIGINT'].map((signal) =>
-      once(
-        process.on(signal, () => {}),
-        signal,
-      ),
-    );
+    const stopping = toldToStop();
     console.log(`Ready: ${port.url}`);
-    await Promise.race(signals);
+    await stopping;
     await Promise.all([stopServer(), stopJobs()]);
   } finally {
     await database.close();
