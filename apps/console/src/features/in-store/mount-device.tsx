@@ -62,6 +62,8 @@ function Paired({ kind, Page, api }: PageProps & { api: Call }): ReactNode {
   useEffect(() => {
     const key = savedKey(kind);
     if (!device || device.kind === kind || !key) return;
+    // The key was typed into the page of another job.
+    saveKey(kind, '');
     location.replace(`../${device.kind}/#${key}`);
   }, [device, kind]);
 

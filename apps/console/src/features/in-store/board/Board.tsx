@@ -9,10 +9,16 @@ import { Wait } from '../Wait.tsx';
 /** More would be too small to read across a room. */
 const NUMBERS_SHOWN = 9;
 
+/** A panel is two medium three-digit numbers wide, or three small ones. */
+function sizeOf(count: number, rows: number): string {
+  if (count === 1) return 'large';
+  return count <= 2 * rows ? 'medium' : 'small';
+}
+
 function Numbers({ title, numbers, look }: { title: string; numbers: number[]; look: string }): ReactNode {
   const hidden = numbers.length > NUMBERS_SHOWN ? numbers.length - NUMBERS_SHOWN + 1 : 0;
   return (
-    <section aria-label={title} className={look} data-many={numbers.length > 3}>
+    <section aria-label={title} className={look}>
       <h2>{title}</h2>
       <ol>
         {numbers.slice(0, numbers.length - hidden).map((number) => (
@@ -30,6 +36,7 @@ export function Board({ api, device }: DeviceProps): ReactNode {
   const { waiting = [], held = [], cutting = [] } = line ?? {};
   const numbersOf = (entries: { number: number }[]): number[] => entries.map(({ number }) => number);
   const called = numbersOf(waiting.filter((entry) => entry.called));
+  const next = numbersOf(waiting.filter((entry) => !entry.called));
   return (
     <main className="board">
       <header>
@@ -38,13 +45,19 @@ export function Board({ api, device }: DeviceProps): ReactNode {
         <LanguageButton />
       </header>
       <div aria-live="polite">
-        {called.length > 0 && <Numbers title={t.nowCalling} numbers={called} look="calling" />}
+        {called.length > 0 && (
+          <Numbers title={t.nowCalling} numbers={called} look={`calling ${sizeOf(called.length, 1)}`} />
+        )}
         {(cutting.length > 0 || called.length === 0) && (
-          <Numbers title={t.nowServing} numbers={cutting} look={called.length > 0 ? 'plain' : 'serving'} />
+          <Numbers
+            title={t.nowServing}
+            numbers={cutting}
+            look={called.length > 0 ? 'small' : sizeOf(cutting.length, 2)}
+          />
         )}
       </div>
       <div>
-        <Numbers title={t.next} numbers={numbersOf(waiting.filter((entry) => !entry.called))} look="plain" />
+        <Numbers title={t.next} numbers={next} look={sizeOf(next.length, 2)} />
         {held.length > 0 && <Numbers title={t.onHold} numbers={numbersOf(held)} look="held" />}
       </div>
       <footer>

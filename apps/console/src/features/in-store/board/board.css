@@ -45,30 +45,25 @@
   & ol {
     display: flex;
     flex-wrap: wrap;
-    gap: 0 0.8em;
+    gap: 0 0.7em;
     font-size: calc(var(--size) * var(--unit));
   }
 
   & > footer {
-    font-size: calc(6 * var(--unit));
+    font-size: calc(5.4 * var(--unit));
   }
 }
 
-.plain {
-  --size: 9;
-
-  &[data-many="true"] {
-    --size: 7;
-  }
-}
-
-.serving,
-.calling {
+.large {
   --size: 13;
+}
 
-  &[data-many="true"] {
-    --size: 9;
-  }
+.medium {
+  --size: 9.5;
+}
+
+.small {
+  --size: 6;
 }
 
 .calling {
@@ -76,7 +71,7 @@
 }
 
 .held {
-  --size: 4.5;
+  --size: 4;
   color: var(--salon-warn);
 }
 
