@@ -117,6 +117,8 @@ test.describe('in a chain of one store', () => {
     }
     await page.getByLabel('Comment (optional)').fill('Quick and tidy');
     await look(page, 'survey-comment');
+    await page.reload();
+    await expect(page.getByLabel('Comment (optional)')).toHaveValue('Quick and tidy');
     await button(page, 'Submit').click();
 
     await expect(page.getByRole('heading', { name: 'March 2027' })).toBeVisible();
@@ -247,7 +249,7 @@ test("the demo's panel leads a Japanese visitor from sign-in to a won voucher", 
   await button(page, 'デモ用チケットを受け取る').click();
   await button(page, '自分のカット').click();
   await expect(page.getByRole('timer')).toBeVisible();
-  await button(page, '1時間進める').click();
+  await button(page, '1時間後へ').click();
   await button(page, 'アンケートに答える').click();
   await screenshot(page, 'ja-survey-question');
   for (let question = 0; question < 5; question++) await button(page, /5段階中4/).click();
@@ -260,4 +262,10 @@ test("the demo's panel leads a Japanese visitor from sign-in to a won voucher", 
   await expect(page.getByRole('img', { name: '引換券のQRコード' })).toBeVisible();
   await expect(page.getByText('結果を開いています…')).toBeHidden();
   await look(page, 'ja-voucher');
+
+  await button(page, '戻る').click();
+  await button(page, '1か月後へ').click();
+  await expect(page.getByText('2027年4月の抽選')).toBeVisible();
+  await page.getByRole('link', { name: /^スタンプ台紙/ }).click();
+  await expect(page.getByText('次のスタンプで結果が開きます。')).toBeVisible();
 });

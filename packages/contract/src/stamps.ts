@@ -1,7 +1,7 @@
 import { VOUCHER_STATES } from '@salon/domain/voucher';
 import * as v from 'valibot';
 import { endpoint } from './endpoint.ts';
-import { Day, Id, Instant, Month } from './fields.ts';
+import { Day, Instant, Month } from './fields.ts';
 
 export const Voucher = v.object({
   code: v.string(),
@@ -15,7 +15,7 @@ export const StampMonth = v.object({
   month: Month,
   stamps: v.number(),
   /** One for each stamp, oldest first. */
-  visits: v.array(v.object({ ticketId: Id, day: Day, storeName: v.string() })),
+  visits: v.array(v.object({ day: Day, storeName: v.string() })),
   drawn: v.boolean(),
   outcome: v.picklist(['pending', 'won', 'lost']),
   revealedAt: v.optional(Instant),

@@ -33,8 +33,5 @@ export const surveyStrings = defineStrings('survey', {
   },
   commentTooLong: { en: 'At most 1,000 characters', ja: '1,000文字以内で入力してください' },
   submit: { en: 'Submit', ja: '送信する' },
-  leaveTitle: { en: 'Leave the survey?', ja: 'アンケートを中断しますか？' },
-  leaveMessage: { en: 'Your comment has not been sent.', ja: 'コメントはまだ送信されていません。' },
-  leave: { en: 'Leave', ja: '中断する' },
   toTickets: { en: 'Go to my tickets', ja: 'チケット一覧へ' },
 });

@@ -152,6 +152,7 @@ describe('January', async () => {
       expect(await pushesTo(entrant)).toMatchObject([
         { text: expect.stringContaining('Your next stamp opens your result') },
       ]);
+    expect(await winner.call(getStamps)).toEqual(await loser.call(getStamps));
     expect(await resultOf(winner, '2027-01')).toMatchObject({ outcome: 'pending', drawn: true });
     expect(await outcomeOf(admin.call(redeemVoucher, { params: { code: String(won[0]?.code) } }))).toBe(
       'not_found',

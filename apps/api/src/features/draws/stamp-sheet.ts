@@ -18,7 +18,7 @@ interface MonthRow {
 const readMonths = prepared<{ userId: string }, MonthRow>(sql`
   select entry.month, draws.drawn_at as "drawnAt",
     ${laterStampAt(sql`entry.user_id`, sql`entry.month`)} as "laterStampAt",
-    (select coalesce(json_agg(json_build_object('ticketId', t.id, 'day', t.day, 'storeName', s.name)
+    (select coalesce(json_agg(json_build_object('day', t.day, 'storeName', s.name)
                               order by t.answered_at, t.id), '[]')
      from tickets t join stores s on s.id = t.store_id
      where t.user_id = entry.user_id and t.stamp_month = entry.month) as visits,

@@ -1,4 +1,4 @@
-import { Alert, Badge, Button, Group, Text } from '@mantine/core';
+import { Alert, Badge, Button, Stack, Text } from '@mantine/core';
 import { type DrawSummary, listDraws } from '@salon/contract/draws';
 import { TriangleAlert } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
@@ -26,7 +26,14 @@ export default function DrawsPage(): ReactNode {
   const due = query.data?.draws.filter(({ status }) => status === 'due') ?? [];
 
   const columns: Column<DrawSummary>[] = [
-    { header: t.month, cell: ({ month }) => <Text fw={700}>{format.month(month)}</Text> },
+    {
+      header: t.month,
+      cell: ({ month }) => (
+        <Text fw={700} w="max-content">
+          {format.month(month)}
+        </Text>
+      ),
+    },
     {
       header: t.status,
       cell: ({ status }) => (
@@ -63,7 +70,7 @@ export default function DrawsPage(): ReactNode {
     {
       header: t.actions,
       cell: (draw) => (
-        <Group gap="xs">
+        <Stack gap="xs" w="max-content">
           <Button
             variant="default"
             size="xs"
@@ -80,7 +87,7 @@ export default function DrawsPage(): ReactNode {
               {t.run}
             </Button>
           )}
-        </Group>
+        </Stack>
       ),
     },
   ];

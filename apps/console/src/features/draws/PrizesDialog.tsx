@@ -73,7 +73,7 @@ export function PrizesDialog({ draw, onClose }: { draw: DrawSummary; onClose: ()
             <ActionIcon
               variant="default"
               size="input-sm"
-              mt={25}
+              mt={23}
               aria-label={t.removePrize(index + 1)}
               onClick={() => form.removeListItem('prizes', index)}
             >

@@ -8,7 +8,7 @@ import { useStrings } from '../../strings/translate';
 import { Motion } from '../../ui/Motion';
 import { Slip } from '../../ui/Slip';
 import { Text } from '../../ui/Text';
-import { SPACE } from '../../ui/theme';
+import { SPACE, useColors } from '../../ui/theme';
 import { useReducedMotion } from '../../ui/use-reduced-motion';
 import { Burst } from './Burst';
 import { LotteryDrum, ROLL_MS, SPIN_MS } from './LotteryDrum';
@@ -24,6 +24,7 @@ interface Props {
 export function Reveal({ result, delayMs, opened, onOpened }: Props): ReactNode {
   const t = useStrings(stampStrings);
   const formats = useFormats();
+  const colors = useColors();
   const reducedMotion = useReducedMotion();
   const [stopped, setStopped] = useState(false);
   const won = result.outcome === 'won';
@@ -47,8 +48,11 @@ export function Reveal({ result, delayMs, opened, onOpened }: Props): ReactNode 
       <Text variant="label" color="inkSoft" center level={2}>
         {t('drawOf', { month: formats.month(result.month) })}
       </Text>
-      <LotteryDrum delayMs={delayMs} ball={stopped ? (won ? 'won' : 'lost') : undefined} />
-      <View role="status" aria-live="polite" style={styles.words}>
+      <View>
+        {opened && won && <Burst pieces={36} radius={170} delayMs={0} durationMs={1_400} />}
+        <LotteryDrum delayMs={delayMs} ball={stopped ? (won ? 'won' : 'lost') : undefined} />
+      </View>
+      <View role="status" aria-live="polite" style={[styles.words, { backgroundColor: colors.paper }]}>
         {opened ? (
           <Motion
             from={{ scale: won ? 0.3 : 0.9 }}
@@ -68,7 +72,6 @@ export function Reveal({ result, delayMs, opened, onOpened }: Props): ReactNode 
           </Text>
         )}
       </View>
-      {opened && won && <Burst pieces={36} radius={170} delayMs={0} durationMs={1_400} />}
     </Slip>
   );
 }

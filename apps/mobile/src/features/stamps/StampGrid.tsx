@@ -21,8 +21,8 @@ const FALL_STARTS_MS = 300;
 export const LANDS_MS = 700;
 
 /** No two are pressed quite straight, and each keeps its own lean. */
-function tiltOf(ticketId: string): number {
-  return (Number.parseInt(ticketId.slice(0, 2), 16) % 29) - 14;
+function tiltOf(slot: number, day: string): number {
+  return ((Number(day.slice(-2)) * 7 + slot * 11) % 29) - 14;
 }
 
 function easeIn(time: number): number {
@@ -58,17 +58,16 @@ function Landing({ children }: { children: ReactNode }): ReactNode {
 interface Props {
   month: string;
   visits: StampMonth['visits'];
-  /** The ticket whose stamp was just earned. */
-  newTicketId: string | undefined;
+  /** Whether the last stamp was just earned. */
+  lands: boolean;
 }
 
-export function StampGrid({ month, visits, newTicketId }: Props): ReactNode {
+export function StampGrid({ month, visits, lands }: Props): ReactNode {
   const t = useStrings(stampStrings);
   const formats = useFormats();
   const colors = useColors();
   const rows = Math.max(LEAST_ROWS, Math.ceil((visits.length + 1) / COLUMNS));
   const slots = Array.from({ length: rows * COLUMNS }, (_, slot) => slot);
-  const lands = visits.some(({ ticketId }) => ticketId === newTicketId);
 
   const grid = slots.map((slot) => {
     const visit = visits[slot];
@@ -82,8 +81,8 @@ export function StampGrid({ month, visits, newTicketId }: Props): ReactNode {
           </View>
         </View>
       );
-    const mark = <StampMark size={SIZE} tilt={tiltOf(visit.ticketId)} day={visit.day} />;
-    const isNew = visit.ticketId === newTicketId;
+    const mark = <StampMark size={SIZE} tilt={tiltOf(slot, visit.day)} day={visit.day} />;
+    const isNew = lands && slot === visits.length - 1;
     return (
       <View
         key={slot}

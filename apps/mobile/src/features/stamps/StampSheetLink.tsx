@@ -9,12 +9,13 @@ import { Row } from '../../ui/Row';
 import { Rows } from '../../ui/Slip';
 import { lastOpenedMonth, unopenedResult } from './opened-results';
 import { StampMark } from './StampMark';
+import { visitsThisMonth } from './this-month';
 
 export function StampSheetLink(): ReactNode {
   const t = useStrings(stampStrings);
   const { data } = useApiQuery(getStamps);
   const lastOpened = useDeviceValue(lastOpenedMonth);
-  const count = data?.months.find(({ month }) => month === data.currentMonth)?.stamps ?? 0;
+  const count = visitsThisMonth(data).length;
   return (
     <Rows>
       <Row

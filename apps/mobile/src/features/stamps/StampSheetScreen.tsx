@@ -17,12 +17,16 @@ import { lastOpenedMonth, unopenedResult } from './opened-results';
 import { PastMonths } from './PastMonths';
 import { Reveal } from './Reveal';
 import { LANDS_MS, StampGrid } from './StampGrid';
+import { visitsThisMonth } from './this-month';
 
 /** Often enough for a voucher to turn "redeemed" while the customer is still at the counter. */
 const VOUCHER_POLL_MS = 10 * SECOND_MS;
 
-function StampSheet({ currentMonth, months }: Reply<typeof getStamps>): ReactNode {
-  const newTicketId = useLocalSearchParams<{ new?: string }>().new;
+function StampSheet(sheet: Reply<typeof getStamps>): ReactNode {
+  const { currentMonth, months } = sheet;
+  const visits = visitsThisMonth(sheet);
+  // The survey game says how many stamps there were before its own.
+  const lands = visits.length > Number(useLocalSearchParams().had);
   const [openedHere, setOpenedHere] = useState<string>();
   const unopened = unopenedResult(months, useDeviceValue(lastOpenedMonth));
   const revealing = unopened ?? months.find(({ month }) => month === openedHere);
@@ -36,16 +40,12 @@ function StampSheet({ currentMonth, months }: Reply<typeof getStamps>): ReactNod
 
   return (
     <>
-      <StampGrid
-        month={currentMonth}
-        visits={months.find(({ month }) => month === currentMonth)?.visits ?? []}
-        newTicketId={newTicketId}
-      />
+      <StampGrid month={currentMonth} visits={visits} lands={lands} />
       {revealing && (
         <Reveal
           key={revealing.month}
           result={revealing}
-          delayMs={newTicketId ? LANDS_MS + 200 : 0}
+          delayMs={lands ? LANDS_MS + 200 : 0}
           opened={opened}
           onOpened={open}
         />

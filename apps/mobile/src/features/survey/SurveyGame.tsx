@@ -1,3 +1,4 @@
+import { getStamps } from '@salon/contract/stamps';
 import { Answer, type Ticket } from '@salon/contract/tickets';
 import { countCharacters } from '@salon/domain/characters';
 import { MAX_COMMENT_CHARACTERS, QUESTIONS, type Score, scoreTotal } from '@salon/domain/survey';
@@ -6,10 +7,10 @@ import Stamp from 'lucide-react-native/icons/stamp';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, Suspense, useEffect, useState } from 'react';
 import * as v from 'valibot';
+import { useApiQuery } from '../../data/queries';
 import { surveyStrings } from '../../strings/survey';
 import { useStrings } from '../../strings/translate';
 import { Button } from '../../ui/Button';
-import { confirm } from '../../ui/confirm';
 import { Face } from '../../ui/Face';
 import { Inline } from '../../ui/layout';
 import { goTo } from '../../ui/link-props';
@@ -20,9 +21,11 @@ import { Stub } from '../../ui/Slip';
 import { Loading } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
+import { visitsThisMonth } from '../stamps/this-month';
 import { cancelSurveyNotice } from '../tickets/survey-notice';
 import { useSubmit } from '../tickets/use-submit';
 import { AnswerStrip } from './AnswerStrip';
+import { dropSurveyDraft, surveyDraft } from './draft';
 import { QuestionStub } from './QuestionStub';
 
 function Thanks({ scores }: { scores: Score[] }): ReactNode {
@@ -45,16 +48,25 @@ function Thanks({ scores }: { scores: Score[] }): ReactNode {
 
 export function SurveyGame({ ticket }: { ticket: Ticket }): ReactNode {
   const t = useStrings(surveyStrings);
-  const [scores, setScores] = useState<Score[]>([]);
-  const [step, setStep] = useState(0);
-  const [comment, setComment] = useState('');
-  const { send, busy, failure } = useSubmit((outcome) =>
-    outcome === 'sent' ? router.replace(`/stamps?new=${ticket.id}`) : goTo('/survey'),
-  );
+  const [draft] = useState(() => (surveyDraft.get()?.ticketId === ticket.id ? surveyDraft.get() : null));
+  const [scores, setScores] = useState<Score[]>(draft?.scores ?? []);
+  const [comment, setComment] = useState(draft?.comment ?? '');
+  const [step, setStep] = useState(scores.length);
+  const stampsBefore = visitsThisMonth(useApiQuery(getStamps).data).length;
+  const { send, busy, failure } = useSubmit((outcome) => {
+    void dropSurveyDraft();
+    if (outcome === 'sent') router.replace(`/stamps?had=${stampsBefore}`);
+    else goTo('/survey');
+  });
   const question = QUESTIONS[step];
   const commentFits = v.is(Answer.entries.comment, comment);
 
   useEffect(() => cancelSurveyNotice(ticket.id), [ticket.id]);
+
+  useEffect(() => {
+    if (scores.length > 0)
+      surveyDraft.update(() => ({ ticketId: ticket.id, scores, comment })).catch(console.warn);
+  }, [ticket.id, scores, comment]);
 
   function choose(score: Score): void {
     const next = [...scores];
@@ -63,19 +75,9 @@ export function SurveyGame({ ticket }: { ticket: Ticket }): ReactNode {
     setStep(next.length);
   }
 
-  async function leave(): Promise<void> {
-    const asked = {
-      title: t('leaveTitle'),
-      message: t('leaveMessage'),
-      confirmLabel: t('leave'),
-      destructive: true,
-    };
-    if (!comment.trim() || (await confirm(asked))) goTo('/survey');
-  }
-
   return (
     <Screen
-      back={leave}
+      back={() => goTo('/survey')}
       title={ticket.storeName}
       footer={
         !question && (
@@ -112,7 +114,9 @@ export function SurveyGame({ ticket }: { ticket: Ticket }): ReactNode {
             <Thanks scores={scores} />
           </Stub>
         )}
-        {step > 0 && <Button kind="plain" compact icon={Undo} label={t('previous')} onPress={() => setStep(step - 1)} />}
+        {step > 0 && (
+          <Button kind="plain" compact icon={Undo} label={t('previous')} onPress={() => setStep(step - 1)} />
+        )}
       </Suspense>
     </Screen>
   );

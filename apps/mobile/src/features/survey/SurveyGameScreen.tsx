@@ -4,6 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import TicketIcon from 'lucide-react-native/icons/ticket';
 import { type ReactNode, useState } from 'react';
 import { useNow } from '../../data/clock';
+import { useIsLoaded } from '../../data/device-value';
 import { commonStrings } from '../../strings/common';
 import { errorStrings } from '../../strings/errors';
 import { surveyStrings } from '../../strings/survey';
@@ -18,6 +19,7 @@ import { useSession } from '../account/session';
 import { timesOf } from '../tickets/ticket-times';
 import { useAnswerKept } from '../tickets/unsent';
 import { useTickets } from '../tickets/use-tickets';
+import { surveyDraft } from './draft';
 import { SurveyGame } from './SurveyGame';
 
 /** An open ticket is closed to the game only when its answer waits on the device. */
@@ -37,13 +39,14 @@ export function SurveyGameScreen(): ReactNode {
   const signedIn = useSession().status === 'signed-in';
   const query = useTickets();
   const nowMs = useNow();
+  const draftLoaded = useIsLoaded(surveyDraft);
   const kept = useAnswerKept(id);
   const ticket = query.data?.tickets.find((each) => each.id === id);
   const state = ticket && ticketState(timesOf(ticket), nowMs);
 
   // Once begun, the game stays on screen whatever becomes of its ticket, so that nothing typed vanishes.
   const [playing, setPlaying] = useState<Ticket>();
-  if (playing?.id !== id && state === 'open' && !kept) setPlaying(ticket);
+  if (playing?.id !== id && state === 'open' && !kept && draftLoaded) setPlaying(ticket);
   if (signedIn && playing && playing.id === id) return <SurveyGame key={id} ticket={playing} />;
 
   return (
@@ -51,7 +54,7 @@ export function SurveyGameScreen(): ReactNode {
       <SignInGate reason={tickets('signInReason')}>
         {!query.data ? (
           <Pending query={query} />
-        ) : !ticket && query.isFetching ? (
+        ) : !draftLoaded || (!ticket && query.isFetching) ? (
           <Loading />
         ) : (
           <EmptyState

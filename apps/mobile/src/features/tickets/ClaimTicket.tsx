@@ -78,17 +78,34 @@ export function ClaimTicket({ barcode, onAnother }: { barcode: Barcode; onAnothe
       <Text variant="heading" level={2}>
         {t('whoFor')}
       </Text>
-      <Button kind={child ? 'secondary' : 'primary'} icon={User} label={t('forMe')} busy={busy && !child} onPress={() => claim()} />
+      <Button
+        kind={child ? 'secondary' : 'primary'}
+        icon={User}
+        label={t('forMe')}
+        busy={busy && !child}
+        onPress={() => claim()}
+      />
       {child ? (
         <>
           <Text variant="label" color="inkSoft" level={3}>
             {t('forChild')}
           </Text>
           <ChildFields child={child} onChange={setChild} />
-          <Button kind="primary" icon={Baby} label={t('addTicket')} busy={busy} onPress={() => claim(child)} />
+          <Button
+            kind="primary"
+            icon={Baby}
+            label={t('addTicket')}
+            busy={busy}
+            onPress={() => claim(child)}
+          />
         </>
       ) : (
-        <Button icon={Baby} label={t('forChild')} disabled={busy} onPress={() => setChild({ ageBand: 'child' })} />
+        <Button
+          icon={Baby}
+          label={t('forChild')}
+          disabled={busy}
+          onPress={() => setChild({ ageBand: 'child' })}
+        />
       )}
     </>
   );

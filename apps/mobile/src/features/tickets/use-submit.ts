@@ -14,7 +14,7 @@ interface Submission {
   refused: boolean;
 }
 
-/** `onDone` is not called if the screen has been left meanwhile. */
+/** `onDone` is the one of the render that sent, and is not called if the screen has been left meanwhile. */
 export function useSubmit(onDone: (outcome: 'sent' | 'kept') => void): Submission {
   const common = useStrings(commonStrings);
   const { mutate, isPending, isError, data } = useMutation({ mutationFn: submit, networkMode: 'always' });

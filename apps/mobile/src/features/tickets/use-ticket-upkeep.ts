@@ -3,6 +3,7 @@ import { useEffect, useRef } from 'react';
 import { onForeground, onReconnect } from '../../data/online';
 import { onSignOut, useSession } from '../account/session';
 import { forgetOpenedResults } from '../stamps/opened-results';
+import { dropSurveyDraft } from '../survey/draft';
 import { cancelSurveyNotice, scheduleSurveyNotice } from './survey-notice';
 import { dropUnsent, sendUnsent, useUnsent } from './unsent';
 import { useTickets } from './use-tickets';
@@ -10,6 +11,7 @@ import { useTickets } from './use-tickets';
 const RETRY_MS = 15 * SECOND_MS;
 
 onSignOut(dropUnsent);
+onSignOut(dropSurveyDraft);
 onSignOut(forgetOpenedResults);
 
 function retry(): void {
