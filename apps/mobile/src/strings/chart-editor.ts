@@ -18,7 +18,7 @@ export const editorStrings = defineStrings('chartEditor', {
   camera: { en: 'Camera', ja: 'カメラ' },
   models: { en: 'Models', ja: 'モデル' },
   library: { en: 'Library', ja: 'ライブラリ' },
-  noPhoto: { en: 'A photo helps, but is optional', ja: '写真はなくても作れます' },
+  noPhoto: { en: 'A photo helps, but is optional', ja: '写真は任意です' },
   frontPhoto: { en: 'Front view', ja: '正面の写真' },
   sidePhoto: { en: 'Side view', ja: '横の写真' },
   backPhoto: { en: 'Rear view', ja: '後ろの写真' },

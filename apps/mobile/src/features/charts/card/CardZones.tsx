@@ -81,7 +81,7 @@ export function CardZones({ request }: { request: CutRequest }): ReactNode {
   const { customer, scale } = use(CardTypeContext);
   const band = `dial${bandOf(request.dial)}` as const;
   return (
-    <View style={{ gap: 14 * scale - 5 }}>
+    <View style={{ gap: 22 * scale - 10, paddingBottom: 10 * scale - 6 }}>
       <View style={[styles.row, styles.overall]}>
         <Name phrase="overall" />
         <Pair size="large" words={(language) => say(band, language)} style={styles.value} />

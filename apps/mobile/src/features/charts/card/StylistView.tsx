@@ -2,7 +2,7 @@ import { type Chart, listPhotos } from '@salon/domain/chart';
 import Images from 'lucide-react-native/icons/images';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { lazy, type ReactNode, Suspense, useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { chartStrings } from '../../../strings/charts';
 import { cardStrings } from '../../../strings/cut-card';
 import { useStrings } from '../../../strings/translate';
@@ -32,7 +32,8 @@ export function StylistView({ chart, onClose }: { chart: Chart; onClose: () => v
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={t('title')}
-      aria-hidden={sheet !== undefined}
+      // In a browser a sheet is a dialog beside this one. On a phone it is inside it.
+      aria-hidden={Platform.OS === 'web' && sheet !== undefined}
       onRequestClose={onClose}
     >
       <CardFrame
