@@ -55,5 +55,5 @@ export async function provide(name: ProgramName): Promise<string | undefined> {
     if (await isPresent()) return undefined;
     console.log(output);
   }
-  return `${name} is missing. Install it with: ${ways.map((way) => way.command).join('  or: ')}`;
+  return `Cannot find ${name}. Install with: ${ways.map((way) => way.command).join('  or: ')}`;
 }

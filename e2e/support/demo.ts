@@ -9,12 +9,12 @@ import {
   rmSync,
 } from 'node:fs';
 import { join } from 'node:path';
-import { requestCode, verifyCode } from '@salon/contract/auth';
 import { getInbox, type InboxMessage, moveClock } from '@salon/contract/demo';
 import { getService } from '@salon/contract/service';
 import { HOUR_MS } from '@salon/domain/duration';
 import { type SalonProcess, spawnSalon } from '../../apps/api/src/testing/salon-process.ts';
 import { scratchFolder } from '../../apps/api/src/testing/scratch.ts';
+import { signIn } from '../../apps/api/src/testing/sign-in.ts';
 import { DIST, PROGRAM, TOOLS } from '../../scripts/paths.ts';
 
 process.env.SALON_PROGRAM = PROGRAM;
@@ -86,11 +86,7 @@ export async function startDemo(options: DemoOptions): Promise<Demo> {
       if (!code) throw new Error(`No code was mailed to ${email}`);
       return code;
     },
-    async signIn(email) {
-      const { challengeId } = await salon.call(requestCode, { body: { email } });
-      const code = await demo.codeFor(email);
-      return (await salon.call(verifyCode, { body: { challengeId, code } })).accessToken;
-    },
+    signIn: async (email) => (await signIn(salon, email)).token,
     async remove() {
       await salon.stop('SIGKILL');
       data.remove();

@@ -6,6 +6,7 @@ import { connect } from '../../apps/api/src/db/open.ts';
 import { answers } from '../../apps/api/src/features/surveys/schema.ts';
 import { tickets } from '../../apps/api/src/features/tickets/schema.ts';
 import { scratchFolder } from '../../apps/api/src/testing/scratch.ts';
+import { signIn } from '../../apps/api/src/testing/sign-in.ts';
 import { startPostgres } from '../../scripts/local-postgres.ts';
 import { Cluster } from './cluster.ts';
 import { IS_LONG, KILLS, SEED, TIMEOUT_MS } from './options.ts';
@@ -14,12 +15,6 @@ const FIRST_DAY_MS = Date.parse('2027-03-01T11:00:00+09:00');
 const CUSTOMERS = IS_LONG ? 24 : 8;
 // Customers scan at SCAN, which has no counter, and check in at LINE.
 const STORES = 'code,name,address,lat,lon\nSCAN,Scan,1 Test Street,35,139\nLINE,Line,2 Test Street,35,139\n';
-
-async function signIn(cluster, email) {
-  const { challengeId } = await cluster.send('POST', '/auth/code', { body: { email } });
-  const { messages } = await cluster.send('GET', `/demo/inbox?to=${email}`);
-  return cluster.send('POST', '/auth/verify', { body: { challengeId, code: messages.at(-1).code } });
-}
 
 /** Answers yesterday's tickets, checks in, and scans three more. What the server acknowledged goes into `ledger`. */
 async function liveOneDay(cluster, customer, day, ledger) {
@@ -58,9 +53,9 @@ test.for([
       postgres?.remove();
       folder.remove();
     });
-    await cluster.calm();
+    const [first] = await cluster.calm();
 
-    const admin = (await signIn(cluster, 'admin@demo.example')).accessToken;
+    const admin = (await signIn(first, 'admin@demo.example')).token;
     await cluster.send('POST', '/operator/imports/stores', { token: admin, body: STORES });
     const { deviceKey } = await cluster.send('POST', '/operator/stores/LINE/devices', {
       token: admin,
@@ -68,7 +63,7 @@ test.for([
     });
     const customers = [];
     for (let index = 0; index < CUSTOMERS; index++)
-      customers.push({ ...(await signIn(cluster, `customer${index}@faults.example`)), open: [] });
+      customers.push({ ...(await signIn(first, `customer${index}@faults.example`)), open: [] });
 
     const ledger = { scanned: [], answered: [], inLine: [], barcodes: 0 };
     for (let days = 0; days < 2 || cluster.tally.kills < KILLS; days++) {
