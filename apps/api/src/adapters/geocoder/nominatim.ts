@@ -36,7 +36,8 @@ function stationsOf(places: v.InferOutput<typeof Places>): Station[] {
   const stations = places
     .toSorted((a, b) => Number(b.type === 'station') - Number(a.type === 'station'))
     .map(({ display_name, name, lat, lon }) => {
-      const [first = '', ...rest] = display_name.split(', ');
+      // A nameless place's address may start with its house number.
+      const [first = '', ...rest] = display_name.replace(/^(\d+), /, '$1 ').split(', ');
       return { name: firstCharacters(name || first, MAX_NAME_CHARACTERS), area: rest.join(', '), lat, lon };
     });
   return stations.filter(

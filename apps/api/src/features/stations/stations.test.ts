@@ -73,7 +73,7 @@ test('stations come first and once, and a place needs only its three documented 
   answer = () => [
     200,
     [
-      { display_name: 'Fuchu Heights, 183-0000, Japan', lat: '35.6', lon: '-139.4' },
+      { display_name: '2, Fuchu Heights, 183-0000, Japan', lat: '35.6', lon: '-139.4' },
       place('Fuchu', { type: 'stop', lat: '35.659' }),
       place('Fuchu'),
       place('Fuchu', { name: '', lat: '34.57', class: undefined, category: 'railway' }),
@@ -83,7 +83,7 @@ test('stations come first and once, and a place needs only its three documented 
   expect((await search('Fuchu')).stations.map(({ name, lat }) => [name, lat])).toEqual([
     ['Fuchu', 35.658],
     ['Fuchu', 34.57],
-    ['Fuchu Heights', 35.6],
+    ['2 Fuchu Heights', 35.6],
     ['Fuchu Road', 35.658],
   ]);
 });
