@@ -72,6 +72,12 @@ describe('stores', () => {
     expect(await sendStores(await make())).toMatchObject({ added: 0, updated: 0, unchanged: 2 });
   });
 
+  test('empty cells between tabs keep their place, and text far down a long file keeps its letters', async () => {
+    const filler = `S02\t\tGinza\tRoad\t\t1\t2\t${'x'.repeat(1_000)}\n`.repeat(250);
+    const file = `code\tSeats\tname\taddress\tLocality\tlat\tlon\tNotes\n${filler}S03\t\t渋谷 Café\tRoad\t\t1\t2`;
+    expect((await sendStores(file, 'true')).changes.map(({ name }) => name)).toEqual(['Ginza', '渋谷 Café']);
+  });
+
   test('a column that the file lacks keeps its values, and an edit begun earlier is refused', async () => {
     await sendStores(`${HEADER},Locality,Sunday hours\nS01,Nakano,5 Broadway,35.7,139.6,Tokyo,09:00-17:00`);
     const report = await sendStores(`${HEADER}\nS01,Nakano,6 Broadway,35.7,139.6`);
@@ -165,6 +171,16 @@ describe('wait history', () => {
       '2027-01-04T01:30:00 0',
       '2027-06-01T01:00:00 1',
     ]);
+  });
+
+  test('an instant is kept to the millisecond', async () => {
+    const { id } = await makeStore(salon.deps, 'H6');
+    const instants = ['1970-01-01T00:00:00+09:00', '2026-01-02T03:04:05.006Z', '2026-01-02T23:59:59.999Z'];
+    const file = history(...instants.map((at) => `H6,${at},1`));
+    await sendWaits(file);
+    const found = await salon.deps.db.select().from(waitSamples).where(eq(waitSamples.storeId, id));
+    expect(found.map(({ at }) => at)).toEqual(instants.map(Date.parse));
+    expect((await sendWaits(file)).unchanged).toBe(3);
   });
 
   test("xlsx date cells are the store's wall clock to the second, on every sheet that has the header", async () => {

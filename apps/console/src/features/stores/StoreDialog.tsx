@@ -33,6 +33,19 @@ interface StoreDialogProps {
   onClose: () => void;
 }
 
+function bringIntoView(notice: HTMLElement | null): void {
+  notice?.scrollIntoView({ block: 'center' });
+}
+
+function ConflictNotice(): ReactNode {
+  const t = useStrings(storesStrings);
+  return (
+    <Alert ref={bringIntoView} color="warn" icon={<TriangleAlert />} title={t.conflictTitle}>
+      {t.conflictMerged}
+    </Alert>
+  );
+}
+
 export function StoreDialog({ store, chainTimeZone, onClose }: StoreDialogProps): ReactNode {
   const t = useStrings(storesStrings);
   const common = useStrings(commonStrings);
@@ -94,14 +107,10 @@ export function StoreDialog({ store, chainTimeZone, onClose }: StoreDialogProps)
         onClose={leave}
       >
         <Form onSubmit={submit}>
+          {clashes && <ConflictNotice key={base?.version} />}
           <DetailFields {...fields} isNew={!store} />
           <WeeklyHoursFields {...fields} />
           <SpecialHoursFields {...fields} />
-          {clashes && (
-            <Alert color="warn" icon={<TriangleAlert />} title={t.conflictTitle}>
-              {t.conflictMerged}
-            </Alert>
-          )}
           <Group justify="end" gap="xs">
             <Button variant="default" onClick={leave}>
               {common.cancel}
