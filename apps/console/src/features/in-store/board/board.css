@@ -45,8 +45,6 @@
   & ol {
     display: flex;
     flex-wrap: wrap;
-    gap: 0 0.7em;
-    font-size: calc(var(--size) * var(--unit));
   }
 
   & > footer {
@@ -54,24 +52,11 @@
   }
 }
 
-.large {
-  --size: 13;
-}
-
-.medium {
-  --size: 9.5;
-}
-
-.small {
-  --size: 6;
-}
-
 .calling {
   color: var(--salon-accent);
 }
 
 .held {
-  --size: 4;
   color: var(--salon-warn);
 }
 
