@@ -4,7 +4,7 @@ import * as Location from 'expo-location';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { queryClient } from '../src/data/query-client';
 import { changeSettings } from '../src/data/settings';
-import { planDay } from '../src/features/forecast/plan';
+import { planDay, quietTimes } from '../src/features/forecast/plan';
 import { choose, chosen } from './support/choose';
 import { fakeApi } from './support/fake-api';
 import { everyDay, madeUpStore } from './support/made-up-stores';
@@ -99,4 +99,10 @@ test("offers 14 of the store's dates, and starts tomorrow once it has closed", (
   expect([dates.length, dates[0].date, dates[13].date]).toEqual([14, '2027-01-06', '2027-01-19']);
   expect([date, fromTime]).toEqual(['2027-01-08', '00:00']);
   expect(planDay(shibuya, lateMs - 1, undefined)).toMatchObject({ date: '2027-01-06', fromTime: '12:30' });
+});
+
+test('a busy slot is never offered as quiet, even when few are left', () => {
+  const times = (fromTime) => quietTimes(slots, fromTime).map(({ time }) => time);
+  expect(times('00:00')).toEqual(['10:00', '11:30', '12:30']);
+  expect(times('12:00')).toEqual(['12:30']);
 });

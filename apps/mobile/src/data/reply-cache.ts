@@ -1,15 +1,17 @@
-import type { Endpoint } from '@salon/contract/endpoint';
+import type { Access, Endpoint } from '@salon/contract/endpoint';
 import * as v from 'valibot';
 import { type DeviceStore, deviceStore } from './device-store';
 
 const REPLIES = 'replies';
 const MAX_REPLIES = 80;
 
-const publicReplies = deviceStore('public-replies');
-const accountReplies = deviceStore('account-replies');
+/** Opened at first use: a large chain's replies must not be read before the first screen. */
+const caches: { public?: DeviceStore; account?: DeviceStore } = {};
 
-function cacheFor(endpoint: Endpoint): DeviceStore {
-  return endpoint.access === 'public' ? publicReplies : accountReplies;
+function cacheFor(access: Access): DeviceStore {
+  const scope = access === 'public' ? 'public' : 'account';
+  caches[scope] ??= deviceStore(`${scope}-replies`);
+  return caches[scope];
 }
 
 export interface KeptReply {
@@ -19,7 +21,7 @@ export interface KeptReply {
 }
 
 export function keepReply(endpoint: Endpoint, path: string, { data, atMs }: KeptReply): Promise<void> {
-  return cacheFor(endpoint).change((store) => {
+  return cacheFor(endpoint.access).change((store) => {
     store.setRow(REPLIES, path, { json: JSON.stringify(data), atMs });
     for (const oldest of store.getSortedRowIds(REPLIES, 'atMs', true, MAX_REPLIES))
       store.delRow(REPLIES, oldest);
@@ -28,7 +30,7 @@ export function keepReply(endpoint: Endpoint, path: string, { data, atMs }: Kept
 
 /** The last reply from this path, unless an earlier release kept it in a shape that no longer fits. */
 export async function keptReply(endpoint: Endpoint, path: string): Promise<KeptReply | undefined> {
-  const { store, loaded } = cacheFor(endpoint);
+  const { store, loaded } = cacheFor(endpoint.access);
   await loaded;
   const { json, atMs } = store.getRow(REPLIES, path);
   const parsed = v.safeParse(v.pipe(v.string(), v.parseJson(), endpoint.reply ?? v.never()), json);
@@ -36,5 +38,5 @@ export async function keptReply(endpoint: Endpoint, path: string): Promise<KeptR
 }
 
 export function dropAccountReplies(): Promise<void> {
-  return accountReplies.change((store) => store.delTables());
+  return cacheFor('customer').change((store) => store.delTables());
 }

@@ -1,6 +1,6 @@
 import type { Forecast } from '@salon/contract/forecast';
 import { weekdayOf } from '@salon/domain/dates';
-import { type ForecastSlot, quietestSlots } from '@salon/domain/forecast';
+import type { ForecastSlot } from '@salon/domain/forecast';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
@@ -16,6 +16,7 @@ import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { RADIUS, SPACE, useColors } from '../../ui/theme';
+import { quietTimes } from './plan';
 import { WaitBars } from './WaitBars';
 
 interface Props {
@@ -29,7 +30,7 @@ function QuietTimes({ forecast, chosen, fromTime, onChoose }: Props): ReactNode 
   const t = useStrings(forecastStrings);
   const words = useStrings(storeStrings);
   const colors = useColors();
-  const quietest = quietestSlots(forecast.slots, fromTime);
+  const quietest = quietTimes(forecast.slots, fromTime);
   if (quietest.length === 0) return null;
   return (
     <Section title={t('quietest')}>

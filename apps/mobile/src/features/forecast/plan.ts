@@ -39,3 +39,10 @@ export function chooseSlot(
     slots.at(-1)
   );
 }
+
+/** The quietest slots still to come, leaving out any that is in the busier half of its day. */
+export function quietTimes(slots: readonly ForecastSlot[], fromTime: string): ForecastSlot[] {
+  const counts = slots.flatMap(({ waiting }) => waiting ?? []).sort((a, b) => a - b);
+  const middle = counts[Math.floor((counts.length - 1) / 2)] ?? 0;
+  return quietestSlots(slots, fromTime).filter(({ waiting }) => Number(waiting) <= middle);
+}

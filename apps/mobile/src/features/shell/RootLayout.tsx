@@ -1,27 +1,36 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { clockLoaded } from '../../data/clock';
 import { queryClient } from '../../data/query-client';
 import { settings } from '../../data/settings';
+// The browser offers installation once, maybe before start-up, and this listens for it.
+import '../../device/install';
 import { useLanguage } from '../../strings/language';
 import { ConfirmHost } from '../../ui/confirm';
 import { useColors } from '../../ui/theme';
 import { useReducedMotion } from '../../ui/use-reduced-motion';
+import { chartStore } from '../charts/chart-store';
 import { Notices } from '../reminders/Notices';
-import { StartUp } from './StartUp';
+
+/** Required here rather than imported, so that its modules do not run before the first screen is drawn. */
+function LateStartUp(): ReactNode {
+  const { StartUp } = require('./StartUp') as typeof import('./StartUp');
+  return <StartUp />;
+}
 
 export function RootLayout(): ReactNode {
   const colors = useColors();
   const language = useLanguage();
   const reducedMotion = useReducedMotion();
   const [loaded, setLoaded] = useState(false);
+  const painted = useDeferredValue(loaded);
 
-  // Waiting for these keeps the wrong language and the wrong time from flashing by.
+  // Waiting for these keeps the wrong language, the wrong time and an empty list from flashing by.
   useEffect(() => {
-    void Promise.all([settings.loaded, clockLoaded]).then(() => setLoaded(true));
+    void Promise.all([settings.loaded, clockLoaded, chartStore.loaded]).then(() => setLoaded(true));
   }, []);
 
   useEffect(() => {
@@ -41,7 +50,7 @@ export function RootLayout(): ReactNode {
             contentStyle: { backgroundColor: colors.ground },
           }}
         />
-        <StartUp />
+        {painted && <LateStartUp />}
         <ConfirmHost />
       </View>
     </QueryClientProvider>
