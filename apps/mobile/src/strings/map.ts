@@ -35,6 +35,7 @@ export const mapStrings = defineStrings('map', {
   nearest: { en: 'Nearest', ja: '近い順' },
   soonest: { en: 'Soonest in the chair', ja: '早くカットできる順' },
   inChair: { en: 'In the chair in about {{count}} min', ja: '約{{count}}分後にカット開始' },
+  waitOnly: { en: 'About {{count}} min, plus travel', ja: '約{{count}}分（移動時間を除く）' },
   favourites: { en: 'Favourites', ja: 'お気に入り' },
   noFavourites: { en: 'No favourites yet', ja: 'お気に入りはまだありません' },
   noFavouritesAdvice: {

@@ -63,7 +63,7 @@ export function StoreRow({ store, layer, origin, goodForYou, minutes, onPress }:
     >
       {typeof minutes === 'number' && (
         <Text variant="small" bold>
-          {t('inChair', { count: minutes })}
+          {t(origin ? 'inChair' : 'waitOnly', { count: minutes })}
         </Text>
       )}
       {(goodForYou || favourite || stale) && (
