@@ -46,8 +46,7 @@ export async function startS3(): Promise<{ settings: S3Settings; stop(): Promise
   const weed = spawn(
     'weed',
     ['server', ...Object.entries(flags).map(([flag, value]) => `-${flag}=${value}`)],
-    // Before it grows a second volume, a new master holds uploads for 15 seconds.
-{ stdio: 'ignore', env: { ...process.env, WEED_MASTER_VOLUME_GROWTH_COPY_1: '1' } },
+    { stdio: 'ignore' },
   );
   const exited = once(weed, 'exit');
   async function stop(): Promise<void> {
