@@ -69,6 +69,11 @@ test('three spellings find a station, and two of them share one request', async 
   ]);
 });
 
+test("a search's text is only ever a query value", async () => {
+  await search('../status?x=1&limit=40#');
+  expect(requests).toMatchObject([{ path: '/search', q: '../status?x=1&limit=40# station', limit: '5' }]);
+});
+
 test('stations come first and once, and a place needs only its three documented fields', async () => {
   answer = () => [
     200,
