@@ -8,7 +8,6 @@ export const liveWaitStrings = defineStrings({
   all: { en: (count: number) => `All stores (${count})`, ja: (count: number) => `すべての店舗（${count}）` },
   stale: { en: (count: number) => `Out of date (${count})`, ja: (count: number) => `未更新（${count}）` },
   waitingNow: { en: 'Waiting', ja: '待ち人数' },
-  updated: { en: 'Updated', ja: '更新' },
   enter: { en: 'Enter the count', ja: '人数を入力' },
   closed: { en: 'Closed', ja: '営業時間外' },
   noCount: { en: 'No count', ja: '未入力' },

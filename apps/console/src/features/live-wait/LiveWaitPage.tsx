@@ -42,18 +42,29 @@ function matches({ store }: Row, search: string): boolean {
   return `${store.code} ${store.name}`.normalize('NFKC').toLowerCase().includes(search.toLowerCase());
 }
 
-function Freshness({ row: { store, display, hasCounter }, nowMs }: { row: Row; nowMs: number }): ReactNode {
+function StoreCell({
+  row: { store, display, hasCounter, isStale },
+  nowMs,
+}: {
+  row: Row;
+  nowMs: number;
+}): ReactNode {
   const t = useStrings(liveWaitStrings);
   const format = useFormat();
-  if (display.state === 'closed') return <Text c="dimmed">{t.closed}</Text>;
-  if (display.state === 'no_count') return <Text c="warn">{t.noCount}</Text>;
-  const formatAt = nowMs - display.updatedAtMs < DAY_MS / 2 ? format.time : format.dateTime;
+  const updatedAtMs = display.state === 'count' ? display.updatedAtMs : undefined;
+  const formatAt = updatedAtMs && nowMs - updatedAtMs > DAY_MS / 2 ? format.dateTime : format.time;
+  const staleNote = display.state === 'no_count' ? t.noCount : hasCounter ? t.counterSilent : t.outOfDate;
   return (
     <>
-      <Text ff="monospace">{formatAt(display.updatedAtMs, store.timeZone)}</Text>
-      {!display.fresh && (
+      <Text fw={700}>{store.name}</Text>
+      <Text c="dimmed" size="xs" ff="monospace">
+        {store.code}
+        {updatedAtMs && ` · ${formatAt(updatedAtMs, store.timeZone)}`}
+        {display.state === 'closed' && ` · ${t.closed}`}
+      </Text>
+      {isStale && (
         <Text c="warn" size="xs" fw={700}>
-          {hasCounter ? t.counterSilent : t.outOfDate}
+          {staleNote}
         </Text>
       )}
     </>
@@ -71,17 +82,7 @@ function Counts({ stores, waits }: { stores: Store[]; waits: LiveWait[] }): Reac
   const all = rowsOf(stores, waits, nowMs);
   const rows = { all, stale: all.filter(({ isStale }) => isStale) };
   const columns: Column<Row>[] = [
-    {
-      header: common.store,
-      cell: ({ store }) => (
-        <>
-          <Text fw={700}>{store.name}</Text>
-          <Text c="dimmed" size="xs" ff="monospace">
-            {store.code}
-          </Text>
-        </>
-      ),
-    },
+    { header: common.store, cell: (row) => <StoreCell row={row} nowMs={nowMs} /> },
     {
       header: t.waitingNow,
       numeric: true,
@@ -91,7 +92,6 @@ function Counts({ stores, waits }: { stores: Store[]; waits: LiveWait[] }): Reac
         </Text>
       ),
     },
-    { header: t.updated, cell: (row) => <Freshness row={row} nowMs={nowMs} /> },
     {
       header: t.enter,
       cell: ({ store, display, hasCounter, isStale }) =>
