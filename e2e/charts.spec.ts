@@ -184,6 +184,8 @@ test('acceptance 3: Show to stylist fills the screen and keeps it awake for 2 mi
     [0.4, 0.4],
     [0.7, 0.4],
   ]);
+  // The browser's own Back gesture would take a moment to finish.
+  await page.waitForTimeout(1_100);
   await page.mouse.move(100, 300);
   await page.mouse.down();
   await page.mouse.move(200, 320, { steps: 3 });

@@ -1,9 +1,12 @@
 import { type ReactNode, useRef, useState } from 'react';
-import { type GestureResponderEvent, Pressable, View, type ViewProps } from 'react-native';
+import { type GestureResponderEvent, Pressable, View, type ViewProps, type ViewStyle } from 'react-native';
 
 /** The finger that opened the card, or the hand that takes the phone, must not close it. */
 const GRACE_MS = 500;
 const DRAG_POINTS = 10;
+
+/** Chrome takes a sideways drag that nothing claims as its Back gesture. */
+const SURFACE = { flexGrow: 1, touchAction: 'pan-y pinch-zoom' } as ViewStyle;
 
 /** Closes on a tap, but not on a drag. Keyboards and screen readers have the Close button. */
 export function TapToClose({ onClose, style, children }: ViewProps & { onClose?: () => void }): ReactNode {
@@ -30,7 +33,7 @@ export function TapToClose({ onClose, style, children }: ViewProps & { onClose?:
       testID="card-surface"
       onStartShouldSetResponderCapture={start}
       onMoveShouldSetResponderCapture={move}
-      style={{ flexGrow: 1 }}
+      style={SURFACE}
     >
       <Pressable
         accessible={false}
