@@ -21,6 +21,7 @@ test.describe('early in the morning', () => {
     demo,
   }) => {
     await signInApp(page, demo, EMAIL);
+    await page.reload();
     await select(page, 'Cut interval').selectOption({ label: '30 days' });
     await select(page, 'Last cut').selectOption({ label: 'Mon 8 Feb (30 days ago)' });
     await page.getByRole('switch', { name: 'Reminder' }).click();

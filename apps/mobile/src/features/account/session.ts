@@ -34,28 +34,50 @@ export interface Session {
 
 const stored = deviceValue('session', Stored, { user: null });
 const cleanUps = new Set<() => unknown>();
+const listeners = new Set<() => void>();
+let savesUnderWay = 0;
 let session: Session = { status: 'loading' };
 let access: { token: string; expiresAtMs: number } | undefined;
 let renewal: Promise<string | null> | undefined;
 let farewell: Promise<void> = Promise.resolve();
 
-// This also hears of a sign-in or sign-out in another browser tab.
-stored.subscribe(() => {
+function follow(): void {
   const { user } = stored.get();
-  if (!stored.isLoaded() || (session.status !== 'loading' && user?.id === session.user?.id)) return;
+  const unchanged = session.status !== 'loading' && user?.id === session.user?.id;
+  if (!stored.isLoaded() || savesUnderWay > 0 || unchanged) return;
   if (session.user) {
     access = undefined;
     forgetAccountReplies().catch(console.warn);
   }
   session = user ? { status: 'signed-in', user } : { status: 'signed-out' };
-});
+  for (const listener of listeners) listener();
+}
+
+// This also hears of a sign-in or sign-out in another browser tab.
+stored.subscribe(follow);
+
+/** A sign-in or sign-out shows only once it is on disk, so that a reload at that moment cannot undo it. */
+async function save(next: Parameters<typeof stored.update>[0]): Promise<void> {
+  savesUnderWay++;
+  try {
+    await stored.update(next);
+  } finally {
+    savesUnderWay--;
+    follow();
+  }
+}
+
+function subscribe(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}
 
 export function getSession(): Session {
   return session;
 }
 
 export function useSession(): Session {
-  return useSyncExternalStore(stored.subscribe, getSession);
+  return useSyncExternalStore(subscribe, getSession);
 }
 
 /** For what a feature keeps of an account. Call it from a module that loads with the app, or it may be missed. */
@@ -122,7 +144,7 @@ export async function signIn(challengeId: string, code: string): Promise<void> {
   const body = { challengeId, code, cookie: tokenVault.cookie };
   const tokens = await askSignInService(api(verifyCode, { body }));
   await keep(tokens);
-  await stored.update(() => ({ user: tokens.user }));
+  await save(() => ({ user: tokens.user }));
 }
 
 export function rememberPushToken(pushToken: string): Promise<void> {
@@ -131,7 +153,7 @@ export function rememberPushToken(pushToken: string): Promise<void> {
 
 /** Takes effect at once, also offline. Charts, family and the language stay. */
 export async function signOut(): Promise<void> {
-  await stored.update((current) => ({ ...current, user: null, leaving: true }));
+  await save((current) => ({ ...current, user: null, leaving: true }));
   await Promise.allSettled([
     cancelNotices('account.'),
     settings.update(({ language }) => ({ ...EMPTY_SETTINGS, language })),
