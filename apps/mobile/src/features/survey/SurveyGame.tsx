@@ -13,7 +13,6 @@ import { useStrings } from '../../strings/translate';
 import { Button } from '../../ui/Button';
 import { Face } from '../../ui/Face';
 import { Inline } from '../../ui/layout';
-import { goTo } from '../../ui/link-props';
 import { Motion } from '../../ui/Motion';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
@@ -22,6 +21,7 @@ import { Loading } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { visitsThisMonth } from '../stamps/this-month';
+import { backToSurvey } from '../tickets/back-to-survey';
 import { cancelSurveyNotice } from '../tickets/survey-notice';
 import { useSubmit } from '../tickets/use-submit';
 import { AnswerStrip } from './AnswerStrip';
@@ -56,7 +56,7 @@ export function SurveyGame({ ticket }: { ticket: Ticket }): ReactNode {
   const { send, busy, failure } = useSubmit((outcome) => {
     void dropSurveyDraft();
     if (outcome === 'sent') router.replace(`/stamps?had=${stampsBefore}`);
-    else goTo('/survey');
+    else backToSurvey();
   });
   const question = QUESTIONS[step];
   const commentFits = v.is(Answer.entries.comment, comment);
@@ -77,7 +77,7 @@ export function SurveyGame({ ticket }: { ticket: Ticket }): ReactNode {
 
   return (
     <Screen
-      back={() => goTo('/survey')}
+      back={backToSurvey}
       title={ticket.storeName}
       footer={
         !question && (

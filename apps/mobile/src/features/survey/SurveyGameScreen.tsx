@@ -11,11 +11,11 @@ import { surveyStrings } from '../../strings/survey';
 import { ticketStrings } from '../../strings/tickets';
 import { useStrings } from '../../strings/translate';
 import { Button } from '../../ui/Button';
-import { goTo } from '../../ui/link-props';
 import { Screen } from '../../ui/Screen';
 import { EmptyState, Loading, Pending } from '../../ui/states';
 import { SignInGate } from '../account/SignInGate';
 import { useSession } from '../account/session';
+import { backToSurvey } from '../tickets/back-to-survey';
 import { timesOf } from '../tickets/ticket-times';
 import { useAnswerKept } from '../tickets/unsent';
 import { useTickets } from '../tickets/use-tickets';
@@ -50,7 +50,7 @@ export function SurveyGameScreen(): ReactNode {
   if (signedIn && playing && playing.id === id) return <SurveyGame key={id} ticket={playing} />;
 
   return (
-    <Screen back={() => goTo('/survey')} title={common('tabSurvey')}>
+    <Screen back={backToSurvey} title={common('tabSurvey')}>
       <SignInGate reason={tickets('signInReason')}>
         {!query.data ? (
           <Pending query={query} />
@@ -62,7 +62,7 @@ export function SurveyGameScreen(): ReactNode {
             title={errors(state ? WHY_CLOSED[state] : 'not_found')}
             message={kept ? tickets('answerKept') : undefined}
           >
-            <Button label={t('toTickets')} onPress={() => goTo('/survey')} />
+            <Button label={t('toTickets')} onPress={backToSurvey} />
           </EmptyState>
         )}
       </SignInGate>

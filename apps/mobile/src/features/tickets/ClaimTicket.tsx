@@ -11,13 +11,13 @@ import { useStrings } from '../../strings/translate';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { Column, Inline } from '../../ui/layout';
-import { goTo } from '../../ui/link-props';
 import { Notice } from '../../ui/Notice';
 import { Select } from '../../ui/Select';
 import { Stub } from '../../ui/Slip';
 import { Text } from '../../ui/Text';
 import { useFamily } from '../family/family';
 import { requestNoticePermission } from '../reminders/permission';
+import { backToSurvey } from './back-to-survey';
 import { useSubmit } from './use-submit';
 
 interface Child {
@@ -63,7 +63,7 @@ export function ClaimTicket({ barcode, onAnother }: { barcode: Barcode; onAnothe
   const formats = useFormats();
   const [child, setChild] = useState<Child>();
   const { send, busy, failure, refused } = useSubmit(() => {
-    goTo('/survey');
+    backToSurvey();
     requestNoticePermission().catch(console.warn);
   });
 

@@ -6,6 +6,7 @@ import { ticketStrings } from '../../strings/tickets';
 import { useStrings } from '../../strings/translate';
 import { Screen } from '../../ui/Screen';
 import { SignInGate } from '../account/SignInGate';
+import { backToSurvey } from './back-to-survey';
 import { ClaimTicket } from './ClaimTicket';
 import { ReadTicket } from './ReadTicket';
 
@@ -20,7 +21,7 @@ export function ScanScreen(): ReactNode {
   }, [barcode]);
 
   return (
-    <Screen back title={t('scan')}>
+    <Screen back={backToSurvey} title={t('scan')}>
       <SignInGate reason={t('signInReason')}>
         {barcode ? (
           <ClaimTicket barcode={barcode} onAnother={() => setBarcode(null)} />
