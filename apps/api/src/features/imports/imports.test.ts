@@ -78,6 +78,16 @@ describe('stores', () => {
     expect((await sendStores(file, 'true')).changes.map(({ name }) => name)).toEqual(['Ginza', '渋谷 Café']);
   });
 
+  test('a few letters that fit two encodings are refused, never stored garbled', async () => {
+    const sheet = (name, encoding) => iconv.encode(`${HEADER}\nE1,${name},1 Road,35,139`, encoding);
+    for (const name of ['東京', '横浜店', '駅前店']) {
+      const { message } = await refusalOf(sendStores(sheet(name, 'sjis'), 'true'));
+      expect(message).toMatch(/^Row 2, column "Business name": .* Save the file as "CSV UTF-8"/);
+    }
+    for (const name of ['Coiffure Élégance', 'Joe’s', 'Montréal Bélanger'])
+      expect((await sendStores(sheet(name, 'win1252'), 'true')).changes).toMatchObject([{ name }]);
+  });
+
   test('a column that the file lacks keeps its values, and an edit begun earlier is refused', async () => {
     await sendStores(`${HEADER},Locality,Sunday hours\nS01,Nakano,5 Broadway,35.7,139.6,Tokyo,09:00-17:00`);
     const report = await sendStores(`${HEADER}\nS01,Nakano,6 Broadway,35.7,139.6`);

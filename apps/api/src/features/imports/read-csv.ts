@@ -19,6 +19,21 @@ const LENIENT: Options = {
   ltrim: true,
 };
 
+/**
+ * A few kanji (whose first bytes are 0x81 to 0x9F) also pass for Western punctuation. Such a file is read as ASCII,
+ * so that a cell which holds them is refused rather than stored garbled.
+ */
+function encodingOf(head: Buffer): string {
+  const [best = 'UTF-8', ...others] = jschardet
+    .detectAll(head, { detectEncodings: ENCODINGS })
+    .map(({ encoding }) => encoding?.toUpperCase());
+  const ambiguous =
+    best === 'WINDOWS-1252' &&
+    others.includes('SHIFT_JIS') &&
+    head.some((byte) => byte > 0x80 && byte < 0xa0);
+  return ambiguous ? 'ASCII' : best;
+}
+
 /** The separator under which some row looks most like the header. */
 function delimiterOf(head: string, headerScore: (row: string[]) => number): string {
   const scores = DELIMITERS.map((delimiter) => {
@@ -37,7 +52,7 @@ export async function* readCsv(
   file: { path: string; bytes: number; head: Buffer },
   headerScore: (row: string[]) => number,
 ): AsyncGenerator<RowBatch> {
-  const encoding = jschardet.detect(file.head, { detectEncodings: ENCODINGS }).encoding ?? 'UTF-8';
+  const encoding = encodingOf(file.head);
   const delimiter = delimiterOf(iconv.decode(file.head, encoding), headerScore);
   const decoder = iconv.getDecoder(encoding);
   const parser = parse({ ...LENIENT, delimiter, max_record_size: MAX_ROW_BYTES });
