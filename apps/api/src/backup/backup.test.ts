@@ -1,5 +1,7 @@
 import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { gunzip, gunzipSync } from 'node:zlib';
 import { seededRandom } from '@salon/domain/random';
 import { sql } from 'drizzle-orm';
 import { afterAll, expect, test } from 'vitest';
@@ -72,7 +74,9 @@ test('a damaged backup is refused before the database is even opened', async () 
   for (let count = 0; count < 10; count++) {
     const flipped = Buffer.from(bytes);
     flipped[10 + Math.floor(random() * (bytes.length - 10))] ^= 0x10;
-    damaged.push(flipped);
+    // In repetitive rows, a changed back-reference can point at the same bytes, and then nothing is lost.
+    const unpacked = await promisify(gunzip)(flipped).catch(() => undefined);
+    if (!unpacked?.equals(gunzipSync(bytes))) damaged.push(flipped);
   }
   const path = join(folder.path, 'damaged');
   const attempt = (from) => restore(() => expect.unreachable(), { file: from, mediaDir: restoredMedia });
