@@ -39,7 +39,7 @@ function Comb({ share }: { share: number }): ReactNode {
 
 function Countdown({ leftMs }: { leftMs: number }): ReactNode {
   const t = useStrings(ticketStrings);
-  const seconds = Math.ceil(Math.min(leftMs, SURVEY_DELAY_MS) / SECOND_MS);
+  const seconds = Math.ceil(leftMs / SECOND_MS);
   const clock = [Math.floor(seconds / 60), seconds % 60]
     .map((part) => String(part).padStart(2, '0'))
     .join(':');
@@ -73,7 +73,9 @@ export function TicketCard({ ticket }: { ticket: Ticket }): ReactNode {
   const { nowMs, times } = context;
 
   function tear(): ReactNode {
-    if (state === 'waiting') return <Countdown leftMs={opensAtMs(times.scannedAtMs) - nowMs} />;
+    // The app's clock may lag the server's by a moment.
+    const leftMs = Math.min(SURVEY_DELAY_MS, opensAtMs(times.scannedAtMs) - nowMs);
+    if (state === 'waiting') return <Countdown leftMs={leftMs} />;
     if (answerKept || state !== 'open')
       return <Text variant="small">{t(answerKept ? 'answerKept' : state)}</Text>;
     return (
