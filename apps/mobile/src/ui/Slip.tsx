@@ -33,6 +33,26 @@ export function Rows({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+/** One row of a slip that a long list draws piece by piece. */
+export function SlipPiece({
+  first,
+  last,
+  children,
+}: {
+  first: boolean;
+  last: boolean;
+  children: ReactNode;
+}): ReactNode {
+  const colors = useColors();
+  const paper = { backgroundColor: colors.paper, borderColor: colors.rule };
+  return (
+    <View style={[styles.piece, paper, first && styles.first, last && styles.last]}>
+      {!first && <Perforation />}
+      {children}
+    </View>
+  );
+}
+
 /** Something that a person holds: a slip with a tear line between its children and its `tear`. */
 export function Stub({ children, tear, ...rest }: ViewProps & { tear: ReactNode }): ReactNode {
   const colors = useColors();
@@ -60,6 +80,9 @@ const NOTCH = 10;
 
 const styles = StyleSheet.create({
   slip: { borderWidth: 1, borderRadius: RADIUS },
+  piece: { borderLeftWidth: 1, borderRightWidth: 1 },
+  first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
+  last: { borderBottomWidth: 1, borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS },
   padded: { padding: SPACE.l, gap: SPACE.m },
   perforation: { height: 1, overflow: 'hidden', alignSelf: 'stretch' },
   dashes: { height: 4, borderWidth: 1, borderStyle: 'dashed' },

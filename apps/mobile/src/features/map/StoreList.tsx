@@ -4,7 +4,7 @@ import { MINUTE_MS } from '@salon/domain/duration';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Star from 'lucide-react-native/icons/star';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { mapStrings } from '../../strings/map';
 import { storeStrings } from '../../strings/stores';
 import { useStrings } from '../../strings/translate';
@@ -12,12 +12,12 @@ import { Chip } from '../../ui/Chip';
 import { Link } from '../../ui/Link';
 import { Column, Inline } from '../../ui/layout';
 import { Select } from '../../ui/Select';
-import { Perforation, Slip } from '../../ui/Slip';
+import { Slip, SlipPiece } from '../../ui/Slip';
 import { search } from '../../ui/search';
 import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
-import { RADIUS, SPACE, useColors } from '../../ui/theme';
+import { SPACE } from '../../ui/theme';
 import { useFavourites } from '../stores/favourites';
 import { useOrigin } from '../stores/use-origin';
 import { useGoodForYou } from '../stores/use-ratings';
@@ -39,7 +39,6 @@ interface Props {
 export function StoreList({ stores, layer, selected, notice }: Props): ReactNode {
   const t = useStrings(mapStrings);
   const words = useStrings(storeStrings);
-  const colors = useColors();
   const { origin } = useOrigin();
   const favourites = useFavourites();
   const isGoodForYou = useGoodForYou();
@@ -117,17 +116,9 @@ export function StoreList({ stores, layer, selected, notice }: Props): ReactNode
         )
       }
       renderItem={({ item, index }) => (
-        <View
-          style={[
-            styles.row,
-            { backgroundColor: colors.paper, borderColor: colors.rule },
-            index === 0 && styles.first,
-            index === listed.length - 1 && styles.last,
-          ]}
-        >
-          {index > 0 && <Perforation />}
+        <SlipPiece first={index === 0} last={index === listed.length - 1}>
           <StoreRow {...item} layer={layer} origin={origin} goodForYou={isGoodForYou(item.store.code)} />
-        </View>
+        </SlipPiece>
       )}
     />
   );
@@ -137,7 +128,4 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.xl },
   controls: { paddingBottom: SPACE.m },
   order: { flex: 1 },
-  row: { borderLeftWidth: 1, borderRightWidth: 1 },
-  first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
-  last: { borderBottomWidth: 1, borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS },
 });

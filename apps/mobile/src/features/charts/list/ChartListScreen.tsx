@@ -11,10 +11,10 @@ import { Button, IconButton } from '../../../ui/Button';
 import { Chip } from '../../../ui/Chip';
 import { Column, Inline } from '../../../ui/layout';
 import { Screen } from '../../../ui/Screen';
-import { Perforation } from '../../../ui/Slip';
+import { SlipPiece } from '../../../ui/Slip';
 import { EmptyState } from '../../../ui/states';
 import { Text } from '../../../ui/Text';
-import { RADIUS, SPACE, useColors } from '../../../ui/theme';
+import { SPACE } from '../../../ui/theme';
 import { useFamily } from '../../family/family';
 import { charts } from '../chart-store';
 import { HEAD_ASPECT } from '../head/drawing';
@@ -26,27 +26,17 @@ import { DamageNotice, DraftNotices, ErasureNotice } from './ListNotices';
 
 const SAMPLE_CUT = { fringe: 35, sides: 60, top: 25, back: 70, amounts: {}, details: {} };
 
-/** One row of a slip that the list draws piece by piece. */
 const EarlierChart = memo(function EarlierChart(props: {
   chart: Chart;
   first: boolean;
   last: boolean;
 }): ReactNode {
-  const { paper, rule } = useColors();
   return (
-    <View
-      style={[
-        styles.piece,
-        props.first && styles.first,
-        props.last && styles.last,
-        { backgroundColor: paper, borderColor: rule },
-      ]}
-    >
-      {!props.first && <Perforation />}
+    <SlipPiece first={props.first} last={props.last}>
       <View style={styles.row}>
         <ChartRow chart={props.chart} />
       </View>
-    </View>
+    </SlipPiece>
   );
 });
 
@@ -136,8 +126,5 @@ const styles = StyleSheet.create({
   head: { height: 160, aspectRatio: HEAD_ASPECT },
   firstChart: { minWidth: 200, marginTop: SPACE.s },
   earlier: { marginBottom: SPACE.s },
-  piece: { borderLeftWidth: 1, borderRightWidth: 1 },
-  first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
-  last: { borderBottomWidth: 1, borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS },
   row: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
 });
