@@ -78,13 +78,16 @@ describe('stores', () => {
     expect((await sendStores(file, 'true')).changes.map(({ name }) => name)).toEqual(['Ginza', '渋谷 Café']);
   });
 
-  test('a few letters that fit two encodings are refused, never stored garbled', async () => {
+  test('a few letters that fit two encodings are read right or refused, never stored garbled', async () => {
     const sheet = (name, encoding) => iconv.encode(`${HEADER}\nE1,${name},1 Road,35,139`, encoding);
-    for (const name of ['東京', '横浜店', '駅前店']) {
-      const { message } = await refusalOf(sendStores(sheet(name, 'sjis'), 'true'));
-      expect(message).toMatch(/^Row 2, column "Business name": .* Save the file as "CSV UTF-8"/);
+    for (const name of '東京 池袋 京都 横浜 中野 梅田 本店 札幌 福岡 大宮 駅前店 横浜店 渋谷'.split(' ')) {
+      const outcome = await sendStores(sheet(name, 'sjis'), 'true').then(
+        ({ changes }) => changes[0].name,
+        ({ message }) => message,
+      );
+      expect(outcome).toMatch(new RegExp(`^${name}$|^Row 2, column "Business name": .* as "CSV UTF-8"`));
     }
-    for (const name of ['Coiffure Élégance', 'Joe’s', 'Montréal Bélanger'])
+    for (const name of ['Coiffure Élégance', 'Joe’s', 'Cut – “Go”', 'Montréal Bélanger'])
       expect((await sendStores(sheet(name, 'win1252'), 'true')).changes).toMatchObject([{ name }]);
   });
 

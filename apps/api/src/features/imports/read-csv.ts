@@ -20,18 +20,16 @@ const LENIENT: Options = {
 };
 
 /**
- * A few kanji (whose first bytes are 0x81 to 0x9F) also pass for Western punctuation. Such a file is read as ASCII,
- * so that a cell which holds them is refused rather than stored garbled.
+ * A few kanji, whose first bytes are 0x81 to 0x9F, also pass for Western punctuation (0x92 is the common apostrophe).
+ * A file that fits both is read as UTF-8, so that a cell which holds them is refused rather than stored garbled.
  */
 function encodingOf(head: Buffer): string {
-  const [best = 'UTF-8', ...others] = jschardet
-    .detectAll(head, { detectEncodings: ENCODINGS })
-    .map(({ encoding }) => encoding?.toUpperCase());
+  const encoding = jschardet.detect(head, { detectEncodings: ENCODINGS }).encoding ?? 'UTF-8';
   const ambiguous =
-    best === 'WINDOWS-1252' &&
-    others.includes('SHIFT_JIS') &&
-    head.some((byte) => byte > 0x80 && byte < 0xa0);
-  return ambiguous ? 'ASCII' : best;
+    encoding.toLowerCase() === 'windows-1252' &&
+    head.some((byte) => byte > 0x80 && byte < 0xa0 && byte !== 0x92) &&
+    !iconv.getDecoder('SHIFT_JIS').write(head).includes('\uFFFD');
+  return ambiguous ? 'UTF-8' : encoding;
 }
 
 /** The separator under which some row looks most like the header. */
