@@ -5,8 +5,8 @@ import { openDatabaseSync } from 'expo-sqlite';
 import * as v from 'valibot';
 import { serverNow } from '../src/data/clock';
 import { deviceValue } from '../src/data/device-value';
-import { forgetAccountReplies, setReply } from '../src/data/queries';
-import { keptReply } from '../src/data/reply-cache';
+import { forgetAccountReplies } from '../src/data/queries';
+import { keepReply, keptReply } from '../src/data/reply-cache';
 import { changeSettings } from '../src/data/settings';
 import { errorText } from '../src/strings/errors';
 import { FORMATS } from '../src/strings/format';
@@ -47,8 +47,8 @@ test("signing out forgets the account's replies and keeps the public ones", asyn
   const route = (access) =>
     endpoint({ method: 'GET', path: `/${access}`, summary: '', access, reply: Names });
   const kept = async (access) => (await keptReply(route(access), `/api/v1/${access}`))?.data;
-  setReply(route('public'), ['stores']);
-  setReply(route('customer'), ['stamps']);
+  await keepReply(route('public'), '/api/v1/public', { data: ['stores'], atMs: 0 });
+  await keepReply(route('customer'), '/api/v1/customer', { data: ['stamps'], atMs: 0 });
   await waitFor(async () => expect(await kept('customer')).toEqual(['stamps']));
   await forgetAccountReplies();
   expect([await kept('public'), await kept('customer')]).toEqual([['stores'], undefined]);

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@salon/domain/duration';
 import * as v from 'valibot';
 import { endpoint } from './endpoint.ts';
 import { Id, text } from './fields.ts';
@@ -9,6 +10,9 @@ export type ModelLength = (typeof MODEL_LENGTHS)[number];
 
 export const MODEL_MAX_MEGABYTES = 20;
 export const MODEL_MAX_MEGAPIXELS = 52;
+
+/** A listed link has at least half an hour left. */
+export const RENEW_LINKS_MS = 20 * MINUTE_MS;
 
 /** `details.cause` of a refused upload; `details.name` is the file's name. */
 export type ModelRefusalCause = 'not_an_image' | 'too_many_pixels' | 'too_many_bytes';

@@ -1,4 +1,4 @@
-import { countCharacters } from '@salon/domain/characters';
+import { countCharacters, MAX_UNITS_PER_CHARACTER } from '@salon/domain/characters';
 import { isIsoDate } from '@salon/domain/dates';
 import * as v from 'valibot';
 
@@ -30,12 +30,13 @@ export const Instant = v.pipe(
 
 export const Email = v.pipe(v.string(), v.trim(), v.toLowerCase(), v.maxLength(254), v.rfcEmail());
 
+export const Latitude = v.pipe(v.number(), v.minValue(-90), v.maxValue(90));
+
+export const Longitude = v.pipe(v.number(), v.minValue(-180), v.maxValue(180));
+
 export function wholeNumber(min: number, max: number): v.GenericSchema<number> {
   return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 }
-
-/** The longest real emoji has 15 UTF-16 units; without a bound, one "character" could be any size. */
-const MAX_UNITS_PER_CHARACTER = 16;
 
 /** Trimmed text whose length is counted as people count it. */
 export function text(maxCharacters: number, minCharacters = 0): v.GenericSchema<string> {

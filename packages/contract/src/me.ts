@@ -2,15 +2,11 @@ import { AGE_BANDS, GENDERS, LANGUAGES, STYLES } from '@salon/domain/profile';
 import { CUT_INTERVAL_DAYS } from '@salon/domain/reminder';
 import * as v from 'valibot';
 import { endpoint } from './endpoint.ts';
-import { Day, Id, Instant, text, wholeNumber } from './fields.ts';
+import { Day, Id, Instant, Latitude, Longitude, text, wholeNumber } from './fields.ts';
 
 export const NICKNAME_MAX_CHARACTERS = 40;
 
 export const PushToken = v.pipe(v.string(), v.regex(/^[!-~]{1,255}$/, 'This is not a push token'));
-
-function degrees(max: number): v.GenericSchema<number> {
-  return v.pipe(v.number(), v.minValue(-max), v.maxValue(max));
-}
 
 /** What a customer sets in Me. The app keeps the same fields on the device while signed out. */
 export const Settings = v.object({
@@ -19,8 +15,8 @@ export const Settings = v.object({
   ageBand: v.nullable(v.picklist(AGE_BANDS)),
   preferredStyle: v.nullable(v.picklist(STYLES)),
   stationName: v.nullable(text(300)),
-  stationLat: v.nullable(degrees(90)),
-  stationLon: v.nullable(degrees(180)),
+  stationLat: v.nullable(Latitude),
+  stationLon: v.nullable(Longitude),
   cutIntervalDays: wholeNumber(CUT_INTERVAL_DAYS.min, CUT_INTERVAL_DAYS.max),
   reminderOn: v.boolean(),
   lastCutAt: v.nullable(Instant),

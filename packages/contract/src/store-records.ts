@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { endpoint } from './endpoint.ts';
-import { StoreCode, StoreParams, text, wholeNumber } from './fields.ts';
+import { Latitude, Longitude, StoreCode, StoreParams, text, wholeNumber } from './fields.ts';
 import { OpeningHours } from './stores.ts';
 
 export const MAX_SEATS = 99;
@@ -16,10 +16,6 @@ function line(minCharacters: number): v.GenericSchema<string> {
   );
 }
 
-function degrees(limit: number): v.GenericSchema<number> {
-  return v.pipe(v.number(), v.minValue(-limit), v.maxValue(limit));
-}
-
 /** What an operator may set, by form or by import. */
 export const StoreFields = v.object({
   name: line(1),
@@ -28,8 +24,8 @@ export const StoreFields = v.object({
   locality: line(0),
   area: line(0),
   postalCode: line(0),
-  lat: degrees(90),
-  lon: degrees(180),
+  lat: Latitude,
+  lon: Longitude,
   timeZone: v.pipe(v.string(), v.maxLength(64)),
   seats: v.nullable(wholeNumber(1, MAX_SEATS)),
   hours: OpeningHours,

@@ -1,5 +1,8 @@
 import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 
+/** The longest real emoji has 15 UTF-16 units; without a bound, one "character" could be any size. */
+export const MAX_UNITS_PER_CHARACTER = 16;
+
 /** The length of a text as people count it: a family emoji is one character. */
 export function countCharacters(text: string): number {
   return countGraphemes(text);

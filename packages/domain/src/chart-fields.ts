@@ -1,11 +1,9 @@
 import * as v from 'valibot';
-import { countCharacters, firstCharacters } from './characters.ts';
+import { countCharacters, firstCharacters, MAX_UNITS_PER_CHARACTER } from './characters.ts';
 
 /** The version of every chart, draft and family member that a device stores or exports. */
 export const CHART_FORMAT_VERSION = 1;
 
-/** The longest real emoji has 15 UTF-16 units; without a bound, one "character" could be any size. */
-const MAX_UNITS_PER_CHARACTER = 16;
 const YEAR_9999_MS = 253_370_764_800_000;
 
 export const RecordId = v.pipe(v.string(), v.uuid());

@@ -18,6 +18,9 @@ export function daysBetween(from: IsoDate, to: IsoDate): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
+/** In English, as sheets' headers have them. */
+export const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
+
 /** Monday is 0 and Sunday 6. */
 export function weekdayOf(date: IsoDate): number {
   return (new Date(date).getUTCDay() + 6) % 7;

@@ -9,3 +9,9 @@ export type AgeBand = (typeof AGE_BANDS)[number];
 export type ChildAgeBand = (typeof CHILD_AGE_BANDS)[number];
 export type Style = (typeof STYLES)[number];
 export type Language = (typeof LANGUAGES)[number];
+
+/** Each in its own words, so that it can be found from the other. */
+export const LANGUAGE_OPTIONS: readonly { value: Language; label: string }[] = [
+  { value: 'en', label: 'English' },
+  { value: 'ja', label: '日本語' },
+];

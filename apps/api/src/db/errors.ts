@@ -8,11 +8,6 @@ export function driverError(error: unknown): DriverError {
   return inner instanceof Error ? inner : new Error(String(inner));
 }
 
-export function isUniqueViolation(error: unknown, constraint?: string): boolean {
-  const { code, constraint: violated } = driverError(error);
-  return code === '23505' && (constraint === undefined || violated === constraint);
-}
-
 /** SQLSTATE classes for a lost connection, a deadlock's victim, exhausted resources and a server that is stopping. */
 const TEMPORARY_STATE = /^(08|40|53|57)...$/;
 const SOCKET_ERROR = /^E(CONN\w+|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|HOSTUNREACH|NETUNREACH)$/;

@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
 import { Refusal } from '@salon/contract/errors';
 import { sql } from 'drizzle-orm';
+import { sha256 } from '../runtime/sha256.ts';
 import { iso } from './columns.ts';
 import type { Tx } from './database.ts';
 import { prepared } from './raw.ts';
@@ -47,7 +47,7 @@ export async function idempotent<T>(
 ): Promise<T> {
   if (key === undefined) return work();
   const [callerId, userId] = 'userId' in caller ? [caller.userId, caller.userId] : [caller.deviceId, null];
-  const requestHash = createHash('sha256').update(JSON.stringify(request)).digest('base64url');
+  const requestHash = sha256(JSON.stringify(request));
 
   const reserved = await reserve(tx, { callerId, key, userId, requestHash, now: iso(nowMs) });
   if (reserved.length > 0) {

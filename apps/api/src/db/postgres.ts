@@ -1,9 +1,9 @@
 import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
+import { oneAtATime } from '@salon/domain/one-at-a-time';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import copyStreams from 'pg-copy-streams';
-import { oneAtATime } from '../runtime/one-at-a-time.ts';
 import type { Chunks, Database, Db, Tx } from './database.ts';
 import { type Listener, listenOnPostgres } from './postgres-listener.ts';
 

@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
 import { Refusal } from '@salon/contract/errors';
 import { sql } from 'drizzle-orm';
+import { sha256 } from '../runtime/sha256.ts';
 import { iso } from './columns.ts';
 import type { Db } from './database.ts';
 import { prepared } from './raw.ts';
@@ -33,7 +33,7 @@ const readWindow = prepared<{ keyHash: string; now: string }, Window>(
 
 /** Subjects are addresses and account ids, which should not outlive an account here. */
 export function rateLimitKey(limit: RateLimit, subject: string): string {
-  return createHash('sha256').update(`${limit.name}\n${subject}`).digest('base64url');
+  return sha256(`${limit.name}\n${subject}`);
 }
 
 function refusal(window: Window, nowMs: number): Refusal {

@@ -1,8 +1,13 @@
 import type { Access } from '@salon/contract/endpoint';
 import { Refusal } from '@salon/contract/errors';
 import type { Context } from 'hono';
-import { DEVICE_KEY_PREFIX } from '../features/queue/device-keys.ts';
-import { type Customer, type Device, type Operator, requireStore } from '../runtime/actors.ts';
+import {
+  type Customer,
+  DEVICE_KEY_PREFIX,
+  type Device,
+  type Operator,
+  requireStore,
+} from '../runtime/actors.ts';
 import type { Deps } from '../runtime/deps.ts';
 import type { Authenticators, Feature } from '../runtime/feature.ts';
 import type { HttpEnv } from './route.ts';

@@ -1,7 +1,7 @@
-import { createHash } from 'node:crypto';
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
+import { sha256 } from '../runtime/sha256.ts';
 import { API_HEADERS, JSON_TYPE } from './headers.ts';
 
 const MIN_COMPRESSED_BYTES = 1_024;
@@ -22,7 +22,7 @@ export interface PrebuiltReply {
 
 export async function prebuild(value: unknown, sharedMaxAgeSeconds: number): Promise<PrebuiltReply> {
   const body = Buffer.from(JSON.stringify(value));
-  const etag = `"${createHash('sha256').update(body).digest('base64url').slice(0, 22)}"`;
+  const etag = `"${sha256(body).slice(0, 22)}"`;
   const notModified = Object.entries({
     // Weak, because the plain and the compressed bytes share it.
     etag: `W/${etag}`,

@@ -12,6 +12,9 @@ export interface Operator {
   storeCodes: readonly string[];
 }
 
+/** Tells a device's key from a person's token. */
+export const DEVICE_KEY_PREFIX = 'dev_';
+
 export interface Device {
   deviceId: string;
   name: string;

@@ -1,11 +1,11 @@
 import { refreshSession } from '@salon/contract/auth';
 import { type Call, createClient } from '@salon/contract/client';
 import { isRefusal } from '@salon/contract/errors';
+import { sharedRun } from '@salon/domain/one-at-a-time';
 import { setServerTime } from './clock.ts';
 
 // The access token lives only in memory. The refresh token is in an HttpOnly cookie.
 let accessToken: string | null = null;
-let renewal: Promise<string | null> | undefined;
 let sessionEnded = (): void => {};
 
 export function setAccessToken(token: string | null): void {
@@ -30,12 +30,7 @@ async function renew(): Promise<string | null> {
   return accessToken;
 }
 
-function renewOnce(): Promise<string | null> {
-  renewal ??= renew().finally(() => {
-    renewal = undefined;
-  });
-  return renewal;
-}
+const renewOnce = sharedRun(renew);
 
 export const api: Call = createClient({
   baseUrl: '',

@@ -4,9 +4,9 @@ import { useMemo } from 'react';
 import { useRead } from './queries.ts';
 import { useOperator } from './session.ts';
 
-export interface StoreName {
-  code: string;
-  name: string;
+/** What a list shows of a store, and what a search looks in. */
+export function storeLabel({ code, name }: Pick<Store, 'code' | 'name'>): string {
+  return `${code} ${name}`;
 }
 
 interface MyStores {

@@ -1,9 +1,10 @@
+import { createListeners } from '@salon/domain/listeners';
 import { LANGUAGES, type Language } from '@salon/domain/profile';
 import { useMemo, useSyncExternalStore } from 'react';
 import { type Strings, type StringTable, stringsIn } from './define.ts';
 
 const STORAGE_KEY = 'salon-console-language';
-const listeners = new Set<() => void>();
+const { subscribe, notify } = createListeners();
 
 let language: Language =
   [localStorage.getItem(STORAGE_KEY), ...navigator.languages]
@@ -19,12 +20,7 @@ export function setLanguage(chosen: Language): void {
   language = chosen;
   document.documentElement.lang = chosen;
   localStorage.setItem(STORAGE_KEY, chosen);
-  for (const listener of listeners) listener();
-}
-
-function subscribe(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
+  notify();
 }
 
 export function useLanguage(): Language {

@@ -1,6 +1,7 @@
 import { type ComboboxItem, MultiSelect, type OptionsFilter, Select } from '@mantine/core';
+import { matching } from '@salon/domain/search';
 import { type ReactNode, useMemo } from 'react';
-import { useMyStores } from '../data/stores.ts';
+import { storeLabel, useMyStores } from '../data/stores.ts';
 import { commonStrings } from '../strings/common.ts';
 import { useLanguage, useStrings } from '../strings/language.ts';
 import { describeError } from '../strings/refusals.ts';
@@ -8,16 +9,8 @@ import { describeError } from '../strings/refusals.ts';
 /** Drawing every store of a large chain would make the list slow to open; typing finds the rest. */
 const SHOWN_OPTIONS = 30;
 
-function folded(text: string): string {
-  return text.normalize('NFKC').toLowerCase();
-}
-
-const filter: OptionsFilter = ({ options, search }) => {
-  const words = folded(search).split(/\s+/);
-  return (options as ComboboxItem[])
-    .filter(({ label }) => words.every((word) => folded(label).includes(word)))
-    .slice(0, SHOWN_OPTIONS);
-};
+const filter: OptionsFilter = ({ options, search }) =>
+  matching(options as ComboboxItem[], search, ({ label }) => label).slice(0, SHOWN_OPTIONS);
 
 interface SharedProps {
   label: string;
@@ -45,7 +38,7 @@ function useSharedProps({ label, error }: { label?: string; error?: ReactNode })
     placeholder: t.storeSearchHint,
     nothingFoundMessage: stores ? t.noStoreFound : t.loading,
     data: useMemo(
-      () => stores?.map(({ code, name }) => ({ value: code, label: `${code} ${name}` })) ?? [],
+      () => stores?.map(({ code, name }) => ({ value: code, label: storeLabel({ code, name }) })) ?? [],
       [stores],
     ),
     error: failure ? describeError(failure, language) : error,

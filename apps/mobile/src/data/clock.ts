@@ -1,4 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '@salon/domain/duration';
+import { createListeners } from '@salon/domain/listeners';
 import { useEffect, useReducer } from 'react';
 import * as v from 'valibot';
 import { deviceValue } from './device-value';
@@ -9,7 +10,7 @@ import { queryClient } from './query-client';
 const TOLERANCE_MS = 2 * SECOND_MS;
 
 const savedOffset = deviceValue('clock-offset', v.number(), 0);
-const listeners = new Set<() => void>();
+const jumps = createListeners();
 let measuredOffsetMs: number | undefined;
 
 export const clockLoaded = savedOffset.loaded;
@@ -34,14 +35,13 @@ export function noteServerTime(nowMs: number): void {
   const offsetMs = nowMs - Date.now();
   measuredOffsetMs = offsetMs;
   savedOffset.update(() => offsetMs).catch(console.warn);
-  for (const listener of listeners) listener();
+  jumps.notify();
   if (driftMs > MINUTE_MS) void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
 }
 
 /** Called when the server's clock turns out to stand elsewhere than the app thought. */
 export function onClockJump(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => void listeners.delete(listener);
+  return jumps.subscribe(listener);
 }
 
 /** The server's time. Renders again every `stepMs`, on return to the app, and when the clock jumps. */

@@ -1,3 +1,4 @@
+import { oneAtATime } from '@salon/domain/one-at-a-time';
 import { type Content, createStore, type Store } from 'tinybase/store';
 import * as v from 'valibot';
 import { openStorage } from '../device/storage';
@@ -33,15 +34,10 @@ export function deviceStore(name: string): DeviceStore {
     return stored;
   }
 
-  let queue = Promise.resolve();
-  function inTurn(work: () => Promise<void>): Promise<void> {
-    const done = queue.then(work);
-    queue = done.catch(() => {});
-    return done;
-  }
+  const inTurn = oneAtATime();
 
   function reload(): Promise<void> {
-    return inTurn(async () => void (await load())).catch(console.warn);
+    return inTurn(name, async () => void (await load())).catch(console.warn);
   }
 
   async function editAndSave(edit: (store: Store) => unknown): Promise<void> {
@@ -67,6 +63,6 @@ export function deviceStore(name: string): DeviceStore {
     store,
     loaded: reload(),
     isDamaged: () => !readable || store.hasValue('setAsideAs'),
-    change: (edit) => inTurn(() => storage.exclusively(() => editAndSave(edit))),
+    change: (edit) => inTurn(name, () => storage.exclusively(() => editAndSave(edit))),
   };
 }

@@ -1,3 +1,4 @@
+import { createListeners } from '@salon/domain/listeners';
 import { useSyncExternalStore } from 'react';
 import * as v from 'valibot';
 import { deviceStore } from './device-store';
@@ -22,13 +23,9 @@ export function deviceValue<T>(
 ): DeviceValue<T> {
   const kept = deviceStore(name);
   const stored = v.pipe(v.string(), v.parseJson(), schema);
-  const listeners = new Set<() => void>();
+  const { subscribe, notify } = createListeners();
   let current = initial;
   let isLoaded = false;
-
-  function notify(): void {
-    for (const listener of listeners) listener();
-  }
 
   kept.store.addValueListener('json', (_store, _id, json) => {
     const parsed = v.safeParse(stored, json);
@@ -52,10 +49,7 @@ export function deviceValue<T>(
         v.parse(stored, json);
         store.setPartialValues({ version: FORMAT_VERSION, json });
       }),
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribe,
   };
 }
 

@@ -24,10 +24,6 @@ async function restore(endpoint: Endpoint, key: Key): Promise<void> {
     queryClient.setQueryData(key, kept.data, { updatedAt: kept.atMs });
 }
 
-function keepOnDevice(endpoint: Endpoint, key: Key, data: unknown): void {
-  keepReply(endpoint, key[2], { data, atMs: Date.now() }).catch(console.warn);
-}
-
 /** Reads a route. Its last reply is kept on the device, and shown until a newer one arrives. */
 export function useApiQuery<E extends Endpoint>(
   endpoint: E,
@@ -47,7 +43,7 @@ export function useApiQuery<E extends Endpoint>(
     queryFn: async ({ signal }) => {
       const data = (await api<Endpoint>(endpoint, input)) as Reply<E>;
       // Signing out cancels the query, and its late reply must not be kept.
-      if (keep && !signal.aborted) keepOnDevice(endpoint, key, data);
+      if (keep && !signal.aborted) keepReply(endpoint, path, { data, atMs: Date.now() }).catch(console.warn);
       return data;
     },
   });
@@ -58,13 +54,6 @@ export async function refresh(...endpoints: Endpoint[]): Promise<void> {
   await Promise.all(
     endpoints.map((endpoint) => queryClient.invalidateQueries({ queryKey: keyOf(endpoint).slice(0, 2) })),
   );
-}
-
-/** Takes a route's reply from elsewhere: a write's result, or an event. */
-export function setReply<E extends Endpoint>(endpoint: E, data: Reply<E>, input?: CallInput<E>): void {
-  const key = keyOf(endpoint, input);
-  queryClient.setQueryData<unknown>(key, data);
-  keepOnDevice(endpoint, key, data);
 }
 
 /** At sign-out: forgets every reply that needed the account, in memory and on the device. */

@@ -1,15 +1,16 @@
+import { createListeners } from '@salon/domain/listeners';
 import { useEffect, useSyncExternalStore } from 'react';
 import type { InstallOffer } from './install';
 
 const OPEN_TABS = 'salon-open-tabs';
 
 const installed = matchMedia('(display-mode: standalone)').matches;
-const listeners = new Set<() => void>();
+const { subscribe, notify } = createListeners();
 let offer: InstallOffer = { installed, install: null, byHand: !installed && 'standalone' in navigator };
 
 function changeOffer(changes: Partial<InstallOffer>): void {
   offer = { ...offer, ...changes };
-  for (const listener of listeners) listener();
+  notify();
 }
 
 addEventListener('beforeinstallprompt', (event) => {
@@ -23,11 +24,6 @@ addEventListener('beforeinstallprompt', (event) => {
   });
 });
 addEventListener('appinstalled', () => changeOffer({ installed: true, install: null }));
-
-function subscribe(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => void listeners.delete(listener);
-}
 
 export function useInstallOffer(): InstallOffer {
   return useSyncExternalStore(subscribe, () => offer);

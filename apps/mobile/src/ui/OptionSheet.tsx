@@ -1,3 +1,4 @@
+import { matching } from '@salon/domain/search';
 import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
@@ -8,7 +9,6 @@ import { Icon } from './Icon';
 import { Row } from './Row';
 import { Sheet } from './Sheet';
 import { Perforation } from './Slip';
-import { search } from './search';
 import { Text } from './Text';
 import { TextField } from './TextField';
 import { SPACE } from './theme';
@@ -40,7 +40,7 @@ export function OptionSheet<T extends OptionValue>(props: Props<T>): ReactNode {
   const t = useStrings(commonStrings);
   const [query, setQuery] = useState('');
   const matches = useMemo(
-    () => search(options, query, (option) => `${option.label} ${option.detail ?? ''}`),
+    () => matching(options, query, (option) => `${option.label} ${option.detail ?? ''}`),
     [options, query],
   );
   return (

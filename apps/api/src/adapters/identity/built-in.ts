@@ -1,10 +1,11 @@
-import { createHash, randomBytes, randomInt } from 'node:crypto';
+import { randomBytes, randomInt } from 'node:crypto';
 import { CODE_DIGITS } from '@salon/contract/auth';
 import { DAY_MS } from '@salon/domain/duration';
 import type { Language } from '@salon/domain/profile';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
 import { identityAccounts, identitySessions } from '../../features/accounts/schema.ts';
+import { sha256 } from '../../runtime/sha256.ts';
 import type { Mailer } from '../mail/mail.ts';
 import { CODE_LIFETIME_MINUTES, type Identity } from './identity.ts';
 import { loadSigningKey, type SigningKey } from './signing-key.ts';
@@ -23,10 +24,6 @@ const CODE_MAIL: Record<Language, (code: string) => { subject: string; text: str
     text: `ログインコードは ${code} です。\n\n${CODE_LIFETIME_MINUTES}分以内に1回だけ使えます。お心当たりがない場合は、このメールを破棄してください。`,
   }),
 };
-
-function sha256(text: string): string {
-  return createHash('sha256').update(text).digest('base64url');
-}
 
 /** Email codes for a chain with no FusionAuth. A refresh token is reusable, so a lost reply ends no session. */
 export function builtInIdentity(db: Db, mailer: Mailer, now: () => number): Identity {

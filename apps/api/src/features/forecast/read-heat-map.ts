@@ -3,12 +3,11 @@ import { localDate } from '@salon/domain/calendar';
 import { addDays } from '@salon/domain/dates';
 import { hourlyMeans, WINDOW_DAYS } from '@salon/domain/forecast';
 import type { CoreDeps } from '../../runtime/deps.ts';
-import { findStore, noSuchStore } from '../stores/find-store.ts';
+import { requireKnownStore } from '../stores/find-store.ts';
 import { readWindow } from './history.ts';
 
 export async function readHeatMap({ db, clock }: CoreDeps, code: string): Promise<WaitHeatMap> {
-  const store = await findStore(db, code);
-  if (!store) throw noSuchStore(code);
+  const store = await requireKnownStore(db, code);
   const today = localDate(clock.now(), store.timeZone);
   return {
     from: addDays(today, -WINDOW_DAYS),

@@ -11,6 +11,7 @@ import {
   type TextField,
   withinLimits,
 } from '@salon/contract/typed-values';
+import { WEEKDAY_NAMES } from '@salon/domain/dates';
 import { formatDayHours, formatSpecialHours, parseSpecialHours } from '@salon/domain/hours-text';
 import { Unreadable } from '@salon/domain/unreadable';
 import { type CsvCell, unguardFormula } from '../../http/csv.ts';
@@ -24,7 +25,6 @@ export interface StoreColumn extends Column {
   cell(store: StoreFields): CsvCell;
 }
 
-const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 const YES = /^(yes|y|true|1)$/i;
 const NO = /^(no|n|false|0)$/i;
 
@@ -85,7 +85,7 @@ export const STORE_COLUMNS: readonly StoreColumn[] = [
     apply: (text) => ({ lon: readLongitude(text) }),
     cell: ({ lon }) => lon,
   },
-  ...WEEKDAYS.map(weekdayColumn),
+  ...WEEKDAY_NAMES.map(weekdayColumn),
   {
     names: ['Special hours'],
     apply: (text, { hours }) => ({

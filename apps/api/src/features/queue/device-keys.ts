@@ -1,13 +1,12 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { Refusal } from '@salon/contract/errors';
 import { MINUTE_MS } from '@salon/domain/duration';
 import { sql } from 'drizzle-orm';
 import { iso } from '../../db/columns.ts';
 import { prepared } from '../../db/raw.ts';
-import type { Device } from '../../runtime/actors.ts';
+import { DEVICE_KEY_PREFIX, type Device } from '../../runtime/actors.ts';
 import type { Deps } from '../../runtime/deps.ts';
-
-export const DEVICE_KEY_PREFIX = 'dev_';
+import { sha256 } from '../../runtime/sha256.ts';
 
 export function newDeviceKey(): string {
   return DEVICE_KEY_PREFIX + randomBytes(24).toString('base64url');
@@ -15,7 +14,7 @@ export function newDeviceKey(): string {
 
 /** Only this is stored. A key is random enough to need no salt or slow hash. */
 export function hashDeviceKey(key: string): string {
-  return createHash('sha256').update(key).digest('base64url');
+  return sha256(key);
 }
 
 const value = sql.placeholder;

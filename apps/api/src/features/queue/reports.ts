@@ -8,29 +8,22 @@ import {
 import type { DeviceKind, Reply } from '@salon/contract/endpoint';
 import { localDate } from '@salon/domain/calendar';
 import { addDays } from '@salon/domain/dates';
-import { and, eq, gt, inArray, type SQL, sql, sum } from 'drizzle-orm';
+import { and, eq, gt, sql, sum } from 'drizzle-orm';
 import { iso } from '../../db/columns.ts';
 import type { Db } from '../../db/database.ts';
 import type { Device, Operator } from '../../runtime/actors.ts';
 import type { Deps } from '../../runtime/deps.ts';
-import { findStore, noSuchStore } from '../stores/find-store.ts';
+import { activeStoresOf, requireKnownStore } from '../stores/find-store.ts';
 import { stores } from '../stores/schema.ts';
 import { devices, promiseTallies } from './schema.ts';
 
-function storesOf(operator: Operator): SQL | undefined {
-  const own = operator.role === 'admin' ? undefined : inArray(stores.code, [...operator.storeCodes]);
-  return and(eq(stores.active, true), own);
-}
-
 export async function describeDevice(db: Db, { kind, storeCode }: Device): Promise<OwnDevice> {
-  const store = await findStore(db, storeCode);
-  if (!store) throw noSuchStore(storeCode);
+  const store = await requireKnownStore(db, storeCode);
   return { kind, storeCode, storeName: store.name, timeZone: store.timeZone };
 }
 
 export async function devicesAt(db: Db, storeCode: string): Promise<Reply<typeof listDevices>> {
-  const store = await findStore(db, storeCode);
-  if (!store) throw noSuchStore(storeCode);
+  const store = await requireKnownStore(db, storeCode);
   const paired = await db
     .select()
     .from(devices)
@@ -55,7 +48,7 @@ export async function equipmentOf(db: Db, operator: Operator): Promise<Reply<typ
       .select({ code: stores.code, name: stores.name, kinds })
       .from(stores)
       .leftJoin(devices, eq(devices.storeId, stores.id))
-      .where(storesOf(operator))
+      .where(activeStoresOf(operator))
       .groupBy(stores.id)
       .orderBy(stores.code),
   };
@@ -78,7 +71,7 @@ export async function promiseAccuracy(
       })
       .from(promiseTallies)
       .innerJoin(stores, eq(stores.id, promiseTallies.storeId))
-      .where(and(storesOf(operator), gt(promiseTallies.date, before)))
+      .where(and(activeStoresOf(operator), gt(promiseTallies.date, before)))
       .groupBy(stores.id)
       .having(sql`sum(${early} + ${kept} + ${late}) > 0`)
       .orderBy(stores.code),

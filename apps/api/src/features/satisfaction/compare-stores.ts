@@ -9,9 +9,10 @@ import {
 } from '@salon/contract/survey-reports';
 import type { Drop } from '@salon/domain/score-drop';
 import { QUESTIONS } from '@salon/domain/survey';
-import { and, count, eq, inArray, isNotNull, type SQL, sql } from 'drizzle-orm';
+import { and, count, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
 import type { Operator } from '../../runtime/actors.ts';
+import { activeStoresOf } from '../stores/find-store.ts';
 import { stores } from '../stores/schema.ts';
 import { surveyStandings } from './schema.ts';
 import { rounded, scoresOf } from './scores.ts';
@@ -20,10 +21,9 @@ const { answers, totals, drop } = surveyStandings;
 const ofStore = eq(surveyStandings.storeId, stores.id);
 const questionTotals = QUESTIONS.map((_, index) => sql`${totals}[${sql.raw(String(index + 1))}]`);
 
-function storesOf({ role, storeCodes }: Operator, search = ''): SQL | undefined {
+function storesOf(operator: Operator, search = ''): SQL | undefined {
   return and(
-    eq(stores.active, true),
-    role === 'admin' ? undefined : inArray(stores.code, [...storeCodes]),
+    activeStoresOf(operator),
     search ? sql`strpos(lower(${stores.code} || ' ' || ${stores.name}), lower(${search})) > 0` : undefined,
   );
 }

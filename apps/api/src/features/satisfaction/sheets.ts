@@ -1,5 +1,6 @@
 import type { WaitHeatMap } from '@salon/contract/forecast';
 import type { ComparedStore, DroppedStore, ScoredPeriod, Scores } from '@salon/contract/survey-reports';
+import { WEEKDAY_NAMES } from '@salon/domain/dates';
 import { QUESTIONS, type Question } from '@salon/domain/survey';
 import type { CsvCell } from '../../http/csv.ts';
 
@@ -11,7 +12,6 @@ const QUESTION_NAMES: Record<Question, string> = {
   return: 'Would return',
 };
 const SCORE_HEADERS = ['Answers', 'Overall', ...QUESTIONS.map((question) => QUESTION_NAMES[question])];
-const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 
 function scoreCells(scores: Scores | null): CsvCell[] {
   return scores ? [scores.answers, scores.overall, ...scores.means] : SCORE_HEADERS.map(() => null);
@@ -52,6 +52,6 @@ export function commentsSheet(comments: string[]): CsvCell[][] {
 export function heatMapSheet({ weekdays }: WaitHeatMap): CsvCell[][] {
   return [
     ['Weekday', ...Array.from({ length: 24 }, (_, hour) => `${hour}:00`)],
-    ...WEEKDAYS.map((name, weekday) => [name, ...(weekdays[weekday] ?? [])]),
+    ...WEEKDAY_NAMES.map((name, weekday) => [name, ...(weekdays[weekday] ?? [])]),
   ];
 }

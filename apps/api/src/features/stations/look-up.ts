@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Refusal } from '@salon/contract/errors';
 import type { Station } from '@salon/contract/stations';
@@ -7,6 +6,7 @@ import type { Language } from '@salon/domain/profile';
 import { eq, lt } from 'drizzle-orm';
 import { type Geocoder, GeocoderBlocked } from '../../adapters/geocoder/geocoder.ts';
 import { type Deps, perServer } from '../../runtime/deps.ts';
+import { sha256 } from '../../runtime/sha256.ts';
 import { endTurn, takeTurn } from './geocoder-turn.ts';
 import { stationSearches } from './schema.ts';
 
@@ -57,9 +57,7 @@ async function ask(
 
 /** From the cache, or else from the geocoder when this request's turn comes. Waiting holds no database connection. */
 export async function lookUp(deps: Deps, geocoder: Geocoder, search: Search): Promise<Station[]> {
-  const queryHash = createHash('sha256')
-    .update(`${search.language}\n${search.query.toLowerCase()}`)
-    .digest('base64url');
+  const queryHash = sha256(`${search.language}\n${search.query.toLowerCase()}`);
   const room = waitingRoom(deps);
   while (true) {
     // Read again each time round: whoever had the turn may have asked the same.

@@ -1,8 +1,9 @@
 import { Refusal } from '@salon/contract/errors';
 import type { StoreTimes } from '@salon/domain/opening-hours';
 import { zoneClockAt } from '@salon/domain/zone-offsets';
-import { eq } from 'drizzle-orm';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
+import type { Operator } from '../../runtime/actors.ts';
 import { type StoreRow, stores } from './schema.ts';
 
 /** Announced with a store's code when its record changes. */
@@ -18,10 +19,21 @@ export async function findStore(db: Db, code: string): Promise<StoreRow | undefi
   return store;
 }
 
+export async function requireKnownStore(db: Db, code: string): Promise<StoreRow> {
+  const store = await findStore(db, code);
+  if (!store) throw noSuchStore(code);
+  return store;
+}
+
 export async function requireActiveStore(db: Db, code: string): Promise<StoreRow> {
   const store = await findStore(db, code);
   if (!store?.active) throw noSuchStore(code);
   return store;
+}
+
+/** A condition on `stores`. */
+export function activeStoresOf({ role, storeCodes }: Operator): SQL | undefined {
+  return and(eq(stores.active, true), role === 'admin' ? undefined : inArray(stores.code, [...storeCodes]));
 }
 
 /** What the rules about opening hours take. */

@@ -1,6 +1,5 @@
 import { SimpleGrid, Stack, Tabs } from '@mantine/core';
-import { getManagedCutModels, type ManagedCutModel } from '@salon/contract/cut-models';
-import { MINUTE_MS } from '@salon/domain/duration';
+import { getManagedCutModels, type ManagedCutModel, RENEW_LINKS_MS } from '@salon/contract/cut-models';
 import { type ReactNode, useState } from 'react';
 import { useRead } from '../../data/queries.ts';
 import { cutModelsStrings } from '../../strings/cut-models.ts';
@@ -13,8 +12,6 @@ import { ModelSlip } from './ModelSlip.tsx';
 import { UploadModels } from './UploadModels.tsx';
 
 const PAGE_SIZE = 24;
-/** A listed link has at least half an hour left. */
-const RENEW_LINKS_MS = 20 * MINUTE_MS;
 
 function Models({ models, empty }: { models: ManagedCutModel[]; empty: ReactNode }): ReactNode {
   const [chosenPage, setPage] = useState(1);

@@ -1,9 +1,11 @@
 import { Anchor, Badge, Checkbox, Group } from '@mantine/core';
 import { ISSUING_KINDS, listEquipment } from '@salon/contract/devices';
 import type { Reply } from '@salon/contract/endpoint';
+import { matching } from '@salon/domain/search';
 import { type ReactNode, useState } from 'react';
 import { Link } from 'react-router';
 import { useRead } from '../../data/queries.ts';
+import { storeLabel } from '../../data/stores.ts';
 import { commonStrings } from '../../strings/common.ts';
 import { devicesStrings } from '../../strings/devices.ts';
 import { deviceKindStrings } from '../../strings/in-store.ts';
@@ -57,10 +59,7 @@ export default function DevicesPage(): ReactNode {
           {({ stores }) => (
             <>
               <Group justify="space-between">
-                <SearchField
-                  hint={common.storeSearchHint}
-                  onSearch={(text) => setSearch(text.toLowerCase())}
-                />
+                <SearchField hint={common.storeSearchHint} onSearch={setSearch} />
                 <Checkbox
                   label={t.onlyPatternOnly(stores.filter(isPatternOnly).length)}
                   checked={patternOnly}
@@ -71,10 +70,8 @@ export default function DevicesPage(): ReactNode {
                 key={`${search} ${patternOnly}`}
                 label={title}
                 columns={columns}
-                rows={stores.filter(
-                  (store) =>
-                    `${store.code} ${store.name}`.toLowerCase().includes(search) &&
-                    (!patternOnly || isPatternOnly(store)),
+                rows={matching(stores, search, storeLabel).filter(
+                  (store) => !patternOnly || isPatternOnly(store),
                 )}
                 rowKey={({ code }) => code}
                 empty={<Empty title={common.noStoreFound} />}

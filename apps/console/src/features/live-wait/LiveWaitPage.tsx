@@ -3,10 +3,11 @@ import type { Store } from '@salon/contract/stores';
 import { type LiveWait, listWaits } from '@salon/contract/waits';
 import { DAY_MS, SECOND_MS } from '@salon/domain/duration';
 import { type WaitDisplay, waitDisplay } from '@salon/domain/live-wait';
+import { matching } from '@salon/domain/search';
 import { type ReactNode, useState } from 'react';
 import { useServerNow } from '../../data/clock.ts';
 import { useRead } from '../../data/queries.ts';
-import { useMyStores } from '../../data/stores.ts';
+import { storeLabel, useMyStores } from '../../data/stores.ts';
 import { commonStrings } from '../../strings/common.ts';
 import { useFormat } from '../../strings/format.ts';
 import { useStrings } from '../../strings/language.ts';
@@ -36,10 +37,6 @@ function rowsOf(stores: Store[], waits: LiveWait[], nowMs: number): Row[] {
     const isStale = display.state === 'no_count' || (display.state === 'count' && !display.fresh);
     return { store, display, isStale, hasCounter: wait?.checkIn !== undefined };
   });
-}
-
-function matches({ store }: Row, search: string): boolean {
-  return `${store.code} ${store.name}`.normalize('NFKC').toLowerCase().includes(search.toLowerCase());
 }
 
 function StoreCell({
@@ -118,7 +115,7 @@ function Counts({ stores, waits }: { stores: Store[]; waits: LiveWait[] }): Reac
             key={`${tab} ${search}`}
             label={t.waitingNow}
             columns={columns}
-            rows={rows[tab].filter((row) => matches(row, search))}
+            rows={matching(rows[tab], search, ({ store }) => storeLabel(store))}
             rowKey={({ store }) => store.code}
             empty={
               search ? (

@@ -1,9 +1,11 @@
 import { Group, Progress, Text } from '@mantine/core';
 import { getPromiseAccuracy, PROMISE_REPORT_DAYS } from '@salon/contract/devices';
 import type { Reply } from '@salon/contract/endpoint';
+import { matching } from '@salon/domain/search';
 import { PROMISE_OUTCOMES, type PromiseOutcome } from '@salon/domain/wait-estimate';
 import { type ReactNode, useState } from 'react';
 import { useRead } from '../../data/queries.ts';
+import { storeLabel } from '../../data/stores.ts';
 import { commonStrings } from '../../strings/common.ts';
 import { promisesStrings } from '../../strings/devices.ts';
 import { useFormat } from '../../strings/format.ts';
@@ -67,15 +69,15 @@ function Accuracy({ stores }: { stores: Tally[] }): ReactNode {
           </Text>
           <Text c="dimmed">{t.overall(turns)}</Text>
         </Group>
-        <SearchField hint={common.storeSearchHint} onSearch={(text) => setSearch(text.toLowerCase())} />
+        <SearchField hint={common.storeSearchHint} onSearch={setSearch} />
       </Group>
       <PagedTable
         key={`${search} ${worst}`}
         label={title}
         columns={columns}
-        rows={stores
-          .filter(({ code, name }) => `${code} ${name}`.toLowerCase().includes(search))
-          .sort((a, b) => sign * (percent(a, worst) - percent(b, worst)))}
+        rows={matching(stores, search, storeLabel).toSorted(
+          (a, b) => sign * (percent(a, worst) - percent(b, worst)),
+        )}
         rowKey={({ code }) => code}
         empty={<Empty title={common.noStoreFound} />}
       />

@@ -7,6 +7,8 @@ import {
 } from '@salon/contract/auth';
 import { isRefusal, isTemporary } from '@salon/contract/errors';
 import { MINUTE_MS, SECOND_MS } from '@salon/domain/duration';
+import { createListeners } from '@salon/domain/listeners';
+import { sharedRun } from '@salon/domain/one-at-a-time';
 import { useSyncExternalStore } from 'react';
 import * as v from 'valibot';
 import { api, provideCredentials } from '../../data/api';
@@ -34,11 +36,10 @@ export interface Session {
 
 const stored = deviceValue('session', Stored, { user: null });
 const cleanUps = new Set<() => unknown>();
-const listeners = new Set<() => void>();
+const { subscribe, notify } = createListeners();
 let savesUnderWay = 0;
 let session: Session = { status: 'loading' };
 let access: { token: string; expiresAtMs: number } | undefined;
-let renewal: Promise<string | null> | undefined;
 let farewell: Promise<void> = Promise.resolve();
 
 function follow(): void {
@@ -50,7 +51,7 @@ function follow(): void {
     forgetAccountReplies().catch(console.warn);
   }
   session = user ? { status: 'signed-in', user } : { status: 'signed-out' };
-  for (const listener of listeners) listener();
+  notify();
 }
 
 // This also hears of a sign-in or sign-out in another browser tab.
@@ -65,11 +66,6 @@ async function save(next: Parameters<typeof stored.update>[0]): Promise<void> {
     savesUnderWay--;
     follow();
   }
-}
-
-function subscribe(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => void listeners.delete(listener);
 }
 
 export function getSession(): Session {
@@ -104,7 +100,7 @@ async function keep({ accessToken, expiresIn, refreshToken }: Tokens): Promise<s
 }
 
 /** Only the server's own "no" ends a session. An outage throws, and the customer stays signed in. */
-async function renewOnce(): Promise<string | null> {
+async function renew(): Promise<string | null> {
   const { user } = session;
   if (!user) return null;
   const body = { cookie: tokenVault.cookie, refreshToken: await tokenVault.read() };
@@ -118,12 +114,7 @@ async function renewOnce(): Promise<string | null> {
   return null;
 }
 
-function renewToken(): Promise<string | null> {
-  renewal ??= renewOnce().finally(() => {
-    renewal = undefined;
-  });
-  return renewal;
-}
+const renewToken = sharedRun(renew);
 
 provideCredentials({
   renewToken,

@@ -1,5 +1,6 @@
 import { getService } from '@salon/contract/service';
 import { MINUTE_MS, SECOND_MS } from '@salon/domain/duration';
+import { createListeners } from '@salon/domain/listeners';
 import { useSyncExternalStore } from 'react';
 import { serverNow, useNow } from '../../data/clock';
 import { useOnline } from '../../data/online';
@@ -8,17 +9,12 @@ import { useApiQuery } from '../../data/queries';
 /** Nothing tells the app that sign-in is back, so after this a failure is no longer worth a warning. */
 const FAILURE_STANDS_MS = 2 * MINUTE_MS;
 
-const listeners = new Set<() => void>();
+const { subscribe, notify } = createListeners();
 let failedAtMs = 0;
 
 export function noteSignInOutage(failed: boolean): void {
   failedAtMs = failed ? serverNow() : 0;
-  for (const listener of listeners) listener();
-}
-
-function subscribe(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => void listeners.delete(listener);
+  notify();
 }
 
 /** Whether our server is out of reach, or answers but has no working sign-in. */

@@ -1,4 +1,5 @@
 import { CHART_FORMAT_VERSION } from '@salon/domain/chart-fields';
+import { createListeners } from '@salon/domain/listeners';
 import { useSyncExternalStore } from 'react';
 import type { Store } from 'tinybase/store';
 import * as v from 'valibot';
@@ -30,7 +31,7 @@ export function recordTable<T extends { id: string }>(
   order: (a: T, b: T) => number,
 ): RecordTable<T> {
   const stored = v.pipe(v.string(), v.parseJson(), schema);
-  const listeners = new Set<() => void>();
+  const { subscribe, notify } = createListeners();
   let byJson = new Map<unknown, T>();
   let contents: TableContents<T> = { loaded: false, records: [], unreadable: 0 };
 
@@ -52,7 +53,7 @@ export function recordTable<T extends { id: string }>(
       records: [...byJson.values()].sort(order),
       unreadable: rows.length - byJson.size,
     };
-    for (const listener of listeners) listener();
+    notify();
   }
 
   void kept.loaded.then(() => {
@@ -63,10 +64,7 @@ export function recordTable<T extends { id: string }>(
   return {
     contents: () => contents,
     find: (id) => byJson.get(kept.store.getCell(table, id, 'json')),
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribe,
     put(store, record) {
       const json = JSON.stringify(v.parse(schema, record));
       store.setRow(table, record.id, { version: CHART_FORMAT_VERSION, json });

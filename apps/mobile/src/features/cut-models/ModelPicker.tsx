@@ -1,6 +1,5 @@
-import { getCutModels } from '@salon/contract/cut-models';
+import { getCutModels, RENEW_LINKS_MS } from '@salon/contract/cut-models';
 import { Unreachable } from '@salon/contract/errors';
-import { MINUTE_MS } from '@salon/domain/duration';
 import Scissors from 'lucide-react-native/icons/scissors';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
@@ -14,9 +13,6 @@ import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import { EmptyState, failureOf, Pending } from '../../ui/states';
 import { ModelGrid } from './ModelGrid';
-
-/** A listed link has at least half an hour left. */
-const RENEW_LINKS_MS = 20 * MINUTE_MS;
 
 interface Props {
   /** `imageUrl` can be fetched at once, on the web too. It expires, so copy the image and never keep the link. */

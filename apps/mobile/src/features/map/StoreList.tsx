@@ -1,6 +1,7 @@
 import type { Store } from '@salon/contract/stores';
 import { nearestFirst } from '@salon/domain/distance';
 import { MINUTE_MS } from '@salon/domain/duration';
+import { matching } from '@salon/domain/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Star from 'lucide-react-native/icons/star';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
@@ -13,7 +14,6 @@ import { Link } from '../../ui/Link';
 import { Column, Inline } from '../../ui/layout';
 import { Select } from '../../ui/Select';
 import { Slip, SlipPiece } from '../../ui/Slip';
-import { search } from '../../ui/search';
 import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
@@ -58,7 +58,7 @@ export function StoreList({ stores, layer, selected, notice }: Props): ReactNode
   );
   const listed = useMemo(() => {
     const kept = onlyFavourites ? ordered.filter(({ store }) => favourites.includes(store.code)) : ordered;
-    return search(kept, query, ({ store }) => `${store.name} ${store.address}`);
+    return matching(kept, query, ({ store }) => `${store.name} ${store.address}`);
   }, [ordered, onlyFavourites, favourites, query]);
 
   const controls = (

@@ -1,4 +1,4 @@
-import type { Language } from '@salon/domain/profile';
+import { LANGUAGE_OPTIONS } from '@salon/domain/profile';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import SquarePlus from 'lucide-react-native/icons/square-plus';
 import Users from 'lucide-react-native/icons/users';
@@ -8,17 +8,10 @@ import { useInstallOffer } from '../../device/install';
 import { meStrings } from '../../strings/me';
 import { useStrings } from '../../strings/translate';
 import { Section } from '../../ui/layout';
-import type { Option } from '../../ui/OptionSheet';
 import { Row } from '../../ui/Row';
 import { Select } from '../../ui/Select';
 import { Rows } from '../../ui/Slip';
 import { SPACE } from '../../ui/theme';
-
-/** Each in its own words, so that it can be found from the other. */
-const LANGUAGE_OPTIONS: Option<Language>[] = [
-  { value: 'en', label: 'English' },
-  { value: 'ja', label: '日本語' },
-];
 
 export function DeviceSection({ onChange }: { onChange: (changes: Partial<Settings>) => void }): ReactNode {
   const t = useStrings(meStrings);

@@ -1,6 +1,7 @@
 import type { IsoDate } from '@salon/domain/calendar';
 import { daysBetween } from '@salon/domain/dates';
 import { MINUTE_MS } from '@salon/domain/duration';
+import { oneAtATime } from '@salon/domain/one-at-a-time';
 import { type CutHabit, dueDate, nextReminder } from '@salon/domain/reminder';
 import * as v from 'valibot';
 import { serverNow } from '../../data/clock';
@@ -29,12 +30,10 @@ type Entry = v.InferOutput<typeof Entry>;
 /** By notice id. It is what keeps a reminder that has come from coming again each morning. */
 const ledger = deviceValue('reminders', v.record(v.string(), Entry), {});
 
-let turn: Promise<unknown> = Promise.resolve();
+const turns = oneAtATime();
 
 function inTurn<T>(work: () => Promise<T>): Promise<T> {
-  const done = turn.then(() => ledger.loaded).then(work);
-  turn = done.catch(() => {});
-  return done;
+  return turns('ledger', () => ledger.loaded.then(work));
 }
 
 export function ownHabit({ reminderOn, cutIntervalDays, lastCutAt }: Settings): CutHabit {

@@ -2,6 +2,7 @@ import type { Call } from '@salon/contract/client';
 import { type CounterQueue, takeCounterStep, undoCounterStep } from '@salon/contract/counter';
 import { isRefusal, isTemporary } from '@salon/contract/errors';
 import type { CounterStep } from '@salon/domain/line-ticket';
+import { sharedRun } from '@salon/domain/one-at-a-time';
 
 export interface Tap {
   key: string;
@@ -27,7 +28,6 @@ export interface Outbox {
 /** A counter's taps are saved before they are sent, so that neither a dropped connection nor a reload loses one. */
 export function createOutbox(api: Call, storeCode: string, events: OutboxEvents): Outbox {
   const storageKey = `salon-counter-taps-v1-${storeCode}`;
-  let flushing: Promise<void> | undefined;
 
   function unsent(): Tap[] {
     return JSON.parse(localStorage.getItem(storageKey) ?? '[]') as Tap[];
@@ -60,11 +60,6 @@ export function createOutbox(api: Call, storeCode: string, events: OutboxEvents)
   return {
     unsent,
     add: (tap) => save([...unsent(), tap]),
-    flush() {
-      flushing ??= sendAll().finally(() => {
-        flushing = undefined;
-      });
-      return flushing;
-    },
+    flush: sharedRun(sendAll),
   };
 }

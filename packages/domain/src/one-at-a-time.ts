@@ -13,3 +13,14 @@ export function oneAtATime(): InTurn {
     }
   };
 }
+
+/** Calls made while `work` is under way get that run's result, and start no other. */
+export function sharedRun<T>(work: () => Promise<T>): () => Promise<T> {
+  let running: Promise<T> | undefined;
+  return () => {
+    running ??= work().finally(() => {
+      running = undefined;
+    });
+    return running;
+  };
+}

@@ -7,7 +7,7 @@ function searchable(text: string): string {
 }
 
 /** The items whose text holds every word of the query. */
-export function search<T>(items: readonly T[], query: string, textOf: (item: T) => string): readonly T[] {
+export function matching<T>(items: readonly T[], query: string, textOf: (item: T) => string): readonly T[] {
   const words = searchable(query).split(/\s+/).filter(Boolean);
   if (words.length === 0) return items;
   return items.filter((item) => {
