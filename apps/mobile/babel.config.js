@@ -1,3 +1,4 @@
+/** @type {(api: { env: (name: string) => boolean }) => object} */
 module.exports = (api) => ({
   presets: ['babel-preset-expo'],
   // Jest has no import() of its own.

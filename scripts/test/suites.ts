@@ -58,6 +58,14 @@ export const SUITES: Suite[] = [
     cwd: MOBILE,
   },
   vitest('rules'),
-  { name: 'types', commands: ['.', 'apps/mobile', 'apps/console'].map((path) => ['npx', 'tsc', '-p', path]) },
+  {
+    name: 'types',
+    commands: ['.', 'apps/mobile', 'apps/console', 'tsconfig.tools.json'].map((path) => [
+      'npx',
+      'tsc',
+      '-p',
+      path,
+    ]),
+  },
   { name: 'lint', commands: [['npx', 'biome', 'check', '.']] },
 ];

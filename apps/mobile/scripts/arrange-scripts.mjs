@@ -6,8 +6,14 @@ import { splitCommon } from './split-common.mjs';
 const FOLDER = '/_expo/static/js/web';
 const SCRIPT_PATH = new RegExp(`${FOLDER}/[^"]+\\.js`, 'g');
 
-/** Runs in the page. Wraps Expo's script loader so that `shared` comes first, and loads `screens` at the first touch or key. */
+/**
+ * Runs in the page. Wraps Expo's script loader so that `shared` comes first, and loads `screens` at the first touch or key.
+ * @param {string} shared
+ * @param {string[]} screens
+ * @returns {void}
+ */
 function loadLater(shared, screens) {
+  /** @type {(path: string) => Promise<void>} */
   let load;
   Object.defineProperty(window, '__loadBundleAsync', {
     get: () => load,
@@ -22,9 +28,13 @@ function loadLater(shared, screens) {
 /**
  * The page gets the first screen's scripts and nothing else. The other screens' follow before they are opened,
  * since React holds a screen back for 300 ms if its script was missing when it first rendered.
+ * @param {string} dist
+ * @returns {void}
  */
 export function arrangeScripts(dist) {
+  /** @type {(path: string) => string} */
   const read = (path) => readFileSync(join(dist, path), 'utf8');
+  /** @type {(name: string, script: string) => string} */
   function write(name, script) {
     const path = `${FOLDER}/${name}-${createHash('sha256').update(script).digest('hex').slice(0, 32)}.js`;
     writeFileSync(join(dist, path), script);
@@ -32,8 +42,8 @@ export function arrangeScripts(dist) {
   }
 
   const html = read('index.html');
-  const [, common, entry] = html.match(SCRIPT_PATH);
-  if (!common.includes('__common') || !entry) throw new Error("Expo's page has other scripts than expected");
+  const [, common, entry] = html.match(SCRIPT_PATH) ?? [];
+  if (!common?.includes('__common') || !entry) throw new Error("Expo's page has other scripts than expected");
   const screens = [...new Set(read(entry).match(SCRIPT_PATH))];
   const first = screens.filter((path) => /^(_layout|index)-/.test(basename(path)));
   const others = screens.filter((path) => !first.includes(path));
@@ -41,6 +51,7 @@ export function arrangeScripts(dist) {
   rmSync(join(dist, common));
 
   const loader = `<script>(${loadLater})(...${JSON.stringify([write('shared', later), others])})</script>`;
+  /** @type {(path: string) => string} */
   const tag = (path) => `<script src="${path}" defer></script>`;
   const scripts = loader + [write('start', now), ...first].map(tag).join('');
   writeFileSync(

@@ -5,7 +5,12 @@ import { fileURLToPath } from 'node:url';
 export const APP_DIR = fileURLToPath(new URL('..', import.meta.url));
 export const resolve = createRequire(import.meta.url).resolve;
 
-/** Runs `expo export`, with no call to Expo's servers. */
+/**
+ * Runs `expo export`, with no call to Expo's servers.
+ * @param {string[]} args
+ * @param {NodeJS.ProcessEnv} env
+ * @returns {void}
+ */
 export function expoExport(args, env = {}) {
   execFileSync(process.execPath, [resolve('expo/bin/cli'), 'export', ...args], {
     cwd: APP_DIR,

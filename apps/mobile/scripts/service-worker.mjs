@@ -3,7 +3,10 @@ import { join } from 'node:path';
 import { generateSW } from 'workbox-build';
 import { APP_DIR } from './expo.mjs';
 
-/** The app's own addresses. The API, the console and every other page of the server go to the network. */
+/**
+ * The app's own addresses. The API, the console and every other page of the server go to the network.
+ * @returns {RegExp}
+ */
 function appAddresses() {
   const routes = join(APP_DIR, 'src/app');
   const firstSegments = [...readdirSync(routes), ...readdirSync(join(routes, '(tabs)'))]
@@ -12,6 +15,10 @@ function appAddresses() {
   return new RegExp(`^/((${[...new Set(firstSegments)].join('|')})(/[^?]*)?)?(\\?|$)`);
 }
 
+/**
+ * @param {string} dist
+ * @returns {Promise<void>}
+ */
 export async function writeServiceWorker(dist) {
   const { warnings } = await generateSW({
     swDest: join(dist, 'sw.js'),

@@ -9,6 +9,12 @@ import {
   startServiceDouble,
 } from './service-double.ts';
 
+interface Start {
+  code: string;
+  oneTimeCode?: string;
+  expiresAtMs: number;
+}
+
 interface User {
   id: string;
   email: string;
@@ -37,13 +43,14 @@ export async function startFusionAuthDouble(now: () => number): Promise<FusionAu
   const { publicKey, privateKey } = await generateKeyPair('RS256');
   const jwks = { keys: [{ ...(await exportJWK(publicKey)), kid: 'k1', use: 'sig' }] };
   const users = new Map<string, User>();
-  const pending = new Map<string, { code: string; oneTimeCode?: string; expiresAtMs: number }>();
+  const pending = new Map<string, Start>();
   const sessions = new Map<string, string>();
   const mailed = new Map<string, string>();
 
   const byEmail = (email: unknown): User | undefined =>
     [...users.values()].find((user) => user.email === String(email).toLowerCase());
-  const startOf = (code: string) => [...pending].find(([, start]) => start.code === code);
+  const startOf = (code: string): [string, Start] | undefined =>
+    [...pending].find(([, start]) => start.code === code);
 
   function sign(claims: JWTPayload): Promise<string> {
     const iat = Math.floor(now() / 1000);
