@@ -37,7 +37,7 @@ export function prizePlaces(prizes: readonly Prize[]): { name: string; first: nu
   });
 }
 
-/** A result opens once its month is drawn and the customer has a stamp in a later month, whichever came first. */
+/** Opening a result takes both the draw and a later month's stamp, in either order. */
 export function revealedAtMs(drawnAtMs: number | null, laterStampAtMs: number | null): number | null {
   return drawnAtMs === null || laterStampAtMs === null ? null : Math.max(drawnAtMs, laterStampAtMs);
 }

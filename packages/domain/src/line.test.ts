@@ -68,7 +68,7 @@ describe('the line', () => {
     );
   });
 
-  test('someone absent is held for 10 minutes while the line moves on, and goes next on arriving', () => {
+  test('others pass an absent customer, who goes next on arriving within 10 minutes', () => {
     const held = step(step(step(lineOf(4), 1, 'call', 0), 1, 'absent', 1), 2, 'start', 2);
     expect(order(held)).toEqual([3, 4]);
     expect(liveCount(held)).toBe(3);

@@ -12,7 +12,7 @@ const habit = (lastCutAt: string) => ({
   cutIntervalDays: 30,
 });
 
-test('a cut on 20 February in New York reminds on 22 March at 10:00, across the clock change', () => {
+test('an interval counts calendar days, so a clock change within it does not move the hour', () => {
   const cut = habit('2027-02-20T23:30:00-05:00');
   expect(nextReminder(cut, null, cut.lastCutAtMs, calendarOf('America/New_York'))).toEqual({
     dueOn: '2027-03-22',

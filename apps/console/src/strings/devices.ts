@@ -24,7 +24,7 @@ export const devicesStrings = defineStrings({
   needsName: { en: 'Give it a name', ja: '名前を入力してください' },
   kind: { en: 'Job', ja: '用途' },
   counterJob: {
-    en: 'Runs the line, turns check-in on and redeems vouchers.',
+    en: 'For staff to call numbers and redeem vouchers. Pairing one opens check-in.',
     ja: '順番の管理、アプリ受付、引換券の処理を行います。',
   },
   kioskJob: {

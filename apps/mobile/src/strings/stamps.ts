@@ -37,7 +37,7 @@ export const stampStrings = defineStrings('stamps', {
     ja: '今月の賞品はまだ発表されていません。',
   },
   rules: {
-    en: 'Everyone with a stamp in the month has one entry, and can win one prize. Your scores have no effect on the draw, so say what you think.',
+    en: 'Your first stamp of the month enters you once, and you can win one prize. Your scores have no effect on the draw, so say what you think.',
     ja: 'その月にスタンプがある方は全員1口で参加し、当選は1人1つまでです。評価は抽選に影響しません。率直にお答えください。',
   },
 });

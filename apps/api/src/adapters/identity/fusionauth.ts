@@ -169,7 +169,7 @@ export function fusionAuthIdentity(settings: FusionAuthSettings, now: () => numb
 
     revoke: (refreshToken) => remove(`/api/jwt/refresh?token=${encodeURIComponent(refreshToken)}`),
 
-    // Without hardDelete the user is only deactivated, and their data stays.
+    // A plain delete would leave the address on FusionAuth, in a disabled user.
     deleteAccount: (authId) => remove(`/api/user/${encodeURIComponent(authId)}?hardDelete=true`),
 
     async check() {

@@ -313,7 +313,7 @@ describe('devices', () => {
 });
 
 describe('check-in', () => {
-  test('needs an account and a party of 1 to 3, and allows one at a time', async () => {
+  test('takes a signed-in customer with up to three people, and refuses a second check-in', async () => {
     const [store, other] = [await openStore(), await openStore()];
     const [person, stranger] = [await customer(), await customer()];
     expect(codeOf(await store.checkIn({}))).toBe('401 unauthenticated');

@@ -42,7 +42,7 @@ test("the reminder comes once, at 10:00, in the customer's language", async () =
   expect(await pushesAt('2027-01-06T10:00:00+09:00', english, japanese)).toEqual([1, 1]);
 });
 
-test('one that is already overdue comes at the next 10:00, which an edit just after does not put off', async () => {
+test('an overdue reminder waits for 10:00, which an edit just after does not put off', async () => {
   salon.clock.set('2027-01-06T15:00:00+09:00');
   const late = await customer({ lastCutAt: daysAgo(90) });
   expect(await pushesAt('2027-01-07T09:59:00+09:00', late)).toEqual([0]);
@@ -71,7 +71,7 @@ test('a new cut moves the reminder', async () => {
   expect(await pushesAt('2027-02-07T10:00:00+09:00', regular)).toEqual([1]);
 });
 
-test('a cut on 20 February in New York with a 30-day interval reminds on 22 March at 10:00', async () => {
+test('a reminder keeps to 10:00 local time across the change to summer time in New York', async () => {
   salon.clock.set('2027-02-20T18:00:00-05:00');
   const traveller = await customer({ lastCutAt: daysAgo(0) });
   await traveller.call(updateMe, { body: { timeZone: 'America/New_York' } });
