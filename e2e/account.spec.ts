@@ -2,16 +2,14 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { getMe, updateMe } from '@salon/contract/me';
 import { DAY_MS } from '@salon/domain/duration';
+import { button, select } from './support/controls.ts';
 import { expect, expectAccessible, screenshot, test } from './support/fixtures.ts';
 import { signInApp } from './support/sign-in.ts';
 
 const EMAIL = 'customer@example.com';
 
-const select = (page: Page, name: string) => page.getByRole('combobox', { name, exact: true });
 const chosen = (page: Page, name: string) => select(page, name).locator('option:checked');
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-const dialogButton = (page: Page, name: string) =>
-  page.getByRole('dialog').getByRole('button', { name, exact: true });
+const dialogButton = (page: Page, name: string) => button(page.getByRole('dialog'), name);
 
 test.describe('early in the morning', () => {
   test.use({ now: '2027-03-10T08:00:00+09:00' });

@@ -1,13 +1,6 @@
 import sharp from 'sharp';
-import {
-  button,
-  chooseFile,
-  importCharts,
-  madeUpChart,
-  madeUpPhoto,
-  portrait,
-  storedIn,
-} from './support/charts.ts';
+import { chooseFile, importCharts, madeUpChart, madeUpPhoto, portrait, storedIn } from './support/charts.ts';
+import { button } from './support/controls.ts';
 import { expect, expectAccessible, screenshot, test } from './support/fixtures.ts';
 
 test.use({ empty: true });

@@ -3,16 +3,11 @@ import type { Locator, Page } from '@playwright/test';
 import { HOUR_MS } from '@salon/domain/duration';
 import { DESKTOP } from './support/chromium.ts';
 import { signInConsole } from './support/console.ts';
-import { ADMIN_EMAIL, expect, expectAccessible, screenshot, test } from './support/fixtures.ts';
+import { button } from './support/controls.ts';
+import { ADMIN_EMAIL, expect, inspect, test } from './support/fixtures.ts';
 
-const button = (scope: Page | Locator, name: string) => scope.getByRole('button', { name, exact: true });
 const goTo = (page: Page, name: string) =>
   page.getByRole('navigation').getByRole('link', { name, exact: true }).click();
-
-async function look(page: Page, name: string) {
-  await expectAccessible(page);
-  await screenshot(page, `console-${name}`);
-}
 
 async function download(page: Page, control: Locator) {
   const [file] = await Promise.all([page.waitForEvent('download'), control.click()]);
@@ -37,7 +32,7 @@ test('an admin signs in, invites staff, narrows their role and removes them, all
   await page.getByLabel('Code').fill(code === '000000' ? '000001' : '000000');
   await page.keyboard.press('Enter');
   await expect(page.getByText('That code is wrong')).toBeVisible();
-  await look(page, 'sign-in');
+  await inspect(page, 'console-sign-in');
   await page.getByLabel('Code').fill(code);
   await button(page, 'Sign in').click();
   await expect(page.getByRole('heading', { name: 'Operators' })).toBeVisible();
@@ -60,10 +55,10 @@ test('an admin signs in, invites staff, narrows their role and removes them, all
   await dialog.getByPlaceholder('Name or code').fill('ｄ03');
   await page.getByRole('option', { name: /^D03/ }).click();
   await page.keyboard.press('Tab');
-  await look(page, 'operator');
+  await inspect(page, 'console-operator');
   await button(dialog, 'Save').click();
   await expect(page.getByRole('row', { name: email })).toContainText('D03');
-  await look(page, 'operators');
+  await inspect(page, 'console-operators');
 
   const tablet = await openPhone({
     ...DESKTOP,
@@ -77,7 +72,7 @@ test('an admin signs in, invites staff, narrows their role and removes them, all
   await expect(tablet.getByRole('link', { name: '運営メンバー' })).toHaveCount(0);
   await goTo(tablet, 'アンケート');
   await expect(tablet.getByRole('table', { name: '店舗の比較' }).locator('tbody tr')).toHaveText([/^D03/]);
-  await look(tablet, 'staff-tablet');
+  await inspect(tablet, 'console-staff-tablet');
 
   await button(page, `Remove ${ADMIN_EMAIL}`).click();
   await button(dialog, 'Remove').click();
@@ -99,7 +94,7 @@ test('an admin signs in, invites staff, narrows their role and removes them, all
   ]);
   await page.getByRole('row', { name: 'Changed an operator' }).getByText('Show').click();
   await expect(page.getByRole('row', { name: 'Changed an operator' })).toContainText('D03');
-  await look(page, 'audit');
+  await inspect(page, 'console-audit');
 
   await button(page, 'Sign out').click();
   await expect(page.getByLabel('Email')).toBeVisible();
@@ -116,7 +111,7 @@ test('an admin finds the store whose score has dropped, reads its trend and comm
   const dropped = page.getByRole('table', { name: 'Scores that have dropped' }).locator('tbody tr').first();
   await expect(compared).toHaveCount(20);
   const name = await dropped.getByRole('link').innerText();
-  await look(page, 'surveys');
+  await inspect(page, 'console-surveys');
 
   await button(page, 'Store').click();
   await expect(compared.first()).toContainText('D01');
@@ -133,7 +128,7 @@ test('an admin finds the store whose score has dropped, reads its trend and comm
   await expect(page.getByRole('img', { name: 'over time' }).locator('.recharts-line-curve')).toHaveCount(6);
   const comment = await page.getByRole('table', { name: 'Comments' }).getByRole('cell').first().innerText();
   expect(await download(page, button(page, 'Export CSV').first())).toContain(comment);
-  await look(page, 'store-surveys');
+  await inspect(page, 'console-store-surveys');
 
   await page.getByRole('main').getByRole('link', { name: 'Busy hours' }).click();
   await page.getByPlaceholder('Name or code').fill('D02');
@@ -141,13 +136,13 @@ test('an admin finds the store whose score has dropped, reads its trend and comm
   await expect(page.getByRole('rowheader')).toHaveText(['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun']);
   await expect(page.getByText(/^Busiest: /)).toBeVisible();
   expect(await download(page, button(page, 'Export CSV'))).toMatch(/\r\nSaturday,.*\d\.\d/);
-  await look(page, 'busy-hours');
+  await inspect(page, 'console-busy-hours');
 
   await page.getByLabel('Language').selectOption('日本語');
   await page.getByLabel('表示').selectOption('ダーク');
   await page.reload();
   await expect(page.getByText(/^最も混むのは/)).toBeVisible();
-  await look(page, 'busy-hours-ja');
+  await inspect(page, 'console-busy-hours-ja');
 
   await page.route('**/operator/surveys/drops', (route) => route.abort());
   await goTo(page, 'アンケート');

@@ -1,6 +1,7 @@
 import { say } from '@salon/domain/card-phrases';
 import { CARD_LANGUAGES, COMFORTS } from '@salon/domain/cut-request';
-import { button, chooseFile, importCharts, madeUpChart, madeUpPhoto, portrait } from './support/charts.ts';
+import { chooseFile, importCharts, madeUpChart, madeUpPhoto, portrait } from './support/charts.ts';
+import { button } from './support/controls.ts';
 import { expect, expectAccessible, screenshot, test } from './support/fixtures.ts';
 
 test.use({ empty: true });

@@ -5,7 +5,8 @@ import type { DeviceKind } from '@salon/contract/endpoint';
 import { getLine } from '@salon/contract/queue';
 import { HOUR_MS, MINUTE_MS } from '@salon/domain/duration';
 import { signInConsole } from './support/console.ts';
-import { ADMIN_EMAIL, type Demo, expect, expectAccessible, screenshot, test } from './support/fixtures.ts';
+import { button } from './support/controls.ts';
+import { ADMIN_EMAIL, type Demo, expect, inspect, screenshot, test } from './support/fixtures.ts';
 
 const TABLET = { viewport: { width: 1024, height: 768 }, isMobile: false };
 
@@ -20,15 +21,10 @@ async function openDevice(demo: Demo, open: OpenPage, kind: DeviceKind, locale =
 
 /** By keyboard, because two quick clicks on one spot are a double tap. */
 function press(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).press('Enter');
+  return button(page, name).press('Enter');
 }
 
 const numbersIn = (board: Page, name: string) => board.getByRole('region', { name }).getByRole('listitem');
-
-async function inspect(page: Page, name: string): Promise<void> {
-  await expectAccessible(page);
-  await screenshot(page, `queue-${name}`);
-}
 
 test('a kiosk, a counter, a board and a phone go from check-in to stamp together', async ({
   page,
@@ -45,23 +41,23 @@ test('a kiosk, a counter, a board and a phone go from check-in to stamp together
   await press(kiosk, 'Done');
   await press(kiosk, 'Take a ticket');
   const barcode = await kiosk.getByRole('dialog', { name: 'Your number 2' }).getByRole('code').innerText();
-  await inspect(kiosk, 'kiosk-ticket');
+  await inspect(kiosk, 'queue-kiosk-ticket');
   await kiosk.emulateMedia({ media: 'print' });
   await expect(kiosk.getByRole('button')).toHaveCount(0);
   await expect(kiosk.getByRole('img', { name: 'Barcode of this ticket' })).toBeVisible();
   await screenshot(kiosk, 'queue-kiosk-print');
   await kiosk.emulateMedia({ media: null });
   await press(kiosk, 'Done');
-  await inspect(kiosk, 'kiosk');
+  await inspect(kiosk, 'queue-kiosk');
 
   const walkIn = await openPhone();
   await walkIn.goto(`/t/${barcode}`);
   await expect(walkIn.getByRole('group', { name: 'Ahead of you: 1' })).toBeVisible();
-  await inspect(walkIn, 'ticket-page');
+  await inspect(walkIn, 'queue-ticket-page');
 
   await page.goto('/store/D01');
   await expect(page.getByText(/^\d+–\d+ min$/)).toBeVisible();
-  await inspect(page, 'store-detail');
+  await inspect(page, 'queue-store-detail');
   await press(page, 'Check in');
   await press(page, 'Sign in');
   await page.getByLabel('Email').fill('queue@example.com');
@@ -71,12 +67,12 @@ test('a kiosk, a counter, a board and a phone go from check-in to stamp together
   await page.keyboard.press('Enter');
   await page.getByLabel('Travel time').selectOption({ label: '5 min' });
   await page.getByLabel('People').selectOption({ label: '2 people' });
-  await inspect(page, 'check-in');
+  await inspect(page, 'queue-check-in');
   await press(page, 'Join the line');
   await expect(page.getByRole('group', { name: 'Ahead of you: 2' })).toBeVisible();
   await expect(page.getByText(/^Leave at about/)).toBeVisible();
   await expect(numbersIn(board, 'Next')).toHaveText(['1', '2', '3', '4']);
-  await inspect(page, 'place');
+  await inspect(page, 'queue-place');
 
   await press(counter, 'Call 1');
   await press(counter, 'Absent 1');
@@ -84,14 +80,14 @@ test('a kiosk, a counter, a board and a phone go from check-in to stamp together
   await expect(walkIn.getByText("It's your turn")).toBeVisible();
   await expect(numbersIn(board, 'Now calling')).toHaveText(['2']);
   await expect(numbersIn(board, 'On hold')).toHaveText(['1']);
-  await inspect(board, 'board');
+  await inspect(board, 'queue-board');
   await press(counter, 'Start 2');
   await expect(page.getByRole('group', { name: 'Ahead of you: 0' })).toBeVisible();
   await expect
     .poll(async () => (await demo.inbox('queue@example.com')).map(({ text }) => text).join())
     .toContain("You're next");
-  await inspect(counter, 'counter');
-  await inspect(page, 'next');
+  await inspect(counter, 'queue-counter');
+  await inspect(page, 'queue-next');
 
   await press(counter, 'Finish 2');
   await expect(walkIn.getByText('Thank you for coming')).toBeVisible();
@@ -101,7 +97,7 @@ test('a kiosk, a counter, a board and a phone go from check-in to stamp together
   await press(counter, 'Start 4');
   await expect(numbersIn(board, 'Now serving')).toHaveText(['3', '4']);
   await expect(page.getByRole('img', { name: 'Ticket for number 4' })).toBeVisible();
-  await inspect(page, 'in-chair');
+  await inspect(page, 'queue-in-chair');
   await press(counter, 'Finish 3');
 
   await demo.advanceClock(HOUR_MS + MINUTE_MS);
@@ -137,14 +133,14 @@ test('a counter loses and doubles nothing through a double tap, a lost reply and
   await expect(kiosk.getByRole('alert')).toContainText('発券できませんでした');
   await press(kiosk, '番号札を取る');
   await expect(kiosk.getByRole('dialog', { name: '受付番号 4' })).toBeVisible();
-  await inspect(kiosk, 'kiosk-ja');
+  await inspect(kiosk, 'queue-kiosk-ja');
 
   await counter.route('**/api/**/counter/tickets/**', (route) => route.abort());
   await counter.context().setOffline(true);
   for (const name of ['Start 1', 'Finish 1', 'Start 2', 'Undo: Start 2', 'Start 3'])
     await press(counter, name);
   await expect(counter.getByText(/5 taps will be sent/)).toBeVisible();
-  await inspect(counter, 'counter-offline');
+  await inspect(counter, 'queue-counter-offline');
   await counter.context().setOffline(false);
   await counter.reload();
   expect(await stepsOf()).toEqual(['call', '', '', '']);
@@ -168,7 +164,7 @@ test('a counter loses and doubles nothing through a double tap, a lost reply and
   await counter.getByLabel('Voucher code').fill('NO-SUCH-CODE');
   await press(counter, 'Redeem');
   await expect(counter.getByRole('alert')).toHaveText('That was not found.');
-  await inspect(counter, 'voucher');
+  await inspect(counter, 'queue-voucher');
 });
 
 test('an operator pairs and revokes a device, and sees how simulated stores kept their promises', async ({
@@ -179,24 +175,24 @@ test('an operator pairs and revokes a device, and sees how simulated stores kept
   await signInConsole(page, demo, ADMIN_EMAIL);
   await page.goto('/console/devices');
   await page.getByLabel('Only pattern-only stores (10)').check();
-  await inspect(page, 'devices');
+  await inspect(page, 'queue-devices');
   await page.getByRole('link', { name: /^D31/ }).click();
   await press(page, 'Pair a device');
   await page.getByLabel('Name').fill('Front desk');
   await press(page, 'Pair');
   const key = await page.getByLabel('Device key').inputValue();
-  await inspect(page, 'pairing');
+  await inspect(page, 'queue-pairing');
   await press(page, 'Done');
 
   const tablet = await openPhone({ viewport: { width: 768, height: 1024 }, isMobile: false });
   await tablet.goto('/console/counter/');
-  await inspect(tablet, 'not-paired');
+  await inspect(tablet, 'queue-not-paired');
   await tablet.getByLabel('Device key').fill(key);
   await press(tablet, 'Pair');
   await press(tablet, 'New ticket');
   await press(tablet, 'Done');
   await press(tablet, '日本語');
-  await inspect(tablet, 'counter-ja');
+  await inspect(tablet, 'queue-counter-ja');
   await press(page, 'Revoke Front desk');
   await press(page, 'Revoke');
   await expect(page.getByText('No device is paired')).toBeVisible();
@@ -210,5 +206,5 @@ test('an operator pairs and revokes a device, and sees how simulated stores kept
   expect(lines.flatMap(({ cutting }) => cutting).length).toBeGreaterThan(0);
   await page.goto('/console/promises');
   await expect(page.getByText(/within the range, over [\d,]+ turns/)).toBeVisible();
-  await inspect(page, 'promises');
+  await inspect(page, 'queue-promises');
 });

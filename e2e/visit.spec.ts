@@ -5,19 +5,13 @@ import { getStamps } from '@salon/contract/stamps';
 import { listTickets } from '@salon/contract/tickets';
 import { HOUR_MS, MINUTE_MS } from '@salon/domain/duration';
 import { signIn } from '../apps/api/src/testing/sign-in.ts';
-import { expect, expectAccessible, screenshot, test } from './support/fixtures.ts';
+import { button } from './support/controls.ts';
+import { expect, expectAccessible, inspect, screenshot, test } from './support/fixtures.ts';
 import { signInApp } from './support/sign-in.ts';
 import { earnStamps, openStore, scanAtS01 } from './support/visits.ts';
 
 const EMAIL = 'customer@example.com';
 const BARCODE = 'S01-20270310-7';
-
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-
-async function look(page: Page, name: string) {
-  await screenshot(page, name);
-  await expectAccessible(page);
-}
 
 async function answerAll(page: Page) {
   await button(page, 'Start survey').click();
@@ -50,14 +44,14 @@ test.describe('in a chain of one store', () => {
     await expect(page.getByText('Your scores have no effect on the draw')).toBeVisible();
     await button(page, 'Scan ticket').click();
     await expect(page.getByText(BARCODE)).toBeVisible();
-    await look(page, 'scan-who');
+    await inspect(page, 'scan-who');
     await button(page, 'For me').click();
 
     // The browser's own clock is months away from the server's.
     const card = page.getByRole('group', { name: BARCODE });
     await expect(card).toContainText('Waiting');
     await expect(card.getByRole('timer')).toContainText(/(60:00|59:\d\d)/);
-    await look(page, 'survey-home-waiting');
+    await inspect(page, 'survey-home-waiting');
 
     const customer = await signIn(demo, EMAIL);
     const [ticket] = (await customer.call(listTickets)).tickets;
@@ -70,7 +64,7 @@ test.describe('in a chain of one store', () => {
     await demo.moveClockTo(Date.parse(String(ticket?.scannedAt)) + HOUR_MS);
     await page.reload();
     await expect(card.getByRole('button', { name: 'Start survey' })).toBeVisible();
-    await look(page, 'survey-home-open');
+    await inspect(page, 'survey-home-open');
     await notice.click();
     await expect(page.getByRole('heading', { name: 'How did the cut turn out?' })).toBeVisible();
   });
@@ -87,7 +81,7 @@ test.describe('in a chain of one store', () => {
     await button(page, 'Scan ticket').click();
     await button(page, 'For me').click();
     await expect(page.getByRole('alert')).toHaveText('Ticket already used');
-    await look(page, 'scan-refused');
+    await inspect(page, 'scan-refused');
   });
 
   test('acceptance 8: five answers make the ticket answered and put a stamp on this month', async ({
@@ -102,7 +96,7 @@ test.describe('in a chain of one store', () => {
     await page.getByRole('tab', { name: 'Survey' }).click();
     await button(page, 'Scan ticket').click();
     await expect(page.locator('video')).toBeAttached();
-    await look(page, 'scan-camera');
+    await inspect(page, 'scan-camera');
     await button(page, 'Back').click();
     await button(page, 'Start survey').click();
 
@@ -116,14 +110,14 @@ test.describe('in a chain of one store', () => {
       await button(page, face).click();
     }
     await page.getByLabel('Comment (optional)').fill('Quick and tidy');
-    await look(page, 'survey-comment');
+    await inspect(page, 'survey-comment');
     await page.reload();
     await expect(page.getByLabel('Comment (optional)')).toHaveValue('Quick and tidy');
     await button(page, 'Submit').click();
 
     await expect(page.getByRole('heading', { name: 'March 2027' })).toBeVisible();
     await expect(page.getByRole('img', { name: /^Stamp from Kanda West Exit/ })).toHaveCount(1);
-    await look(page, 'stamp-sheet');
+    await inspect(page, 'stamp-sheet');
     await button(page, 'Back').click();
     await expect(page.getByText('Answered', { exact: true })).toBeVisible();
     expect(await customer.call(exportMe)).toMatchObject({
@@ -196,7 +190,7 @@ test.describe('in a chain of one store', () => {
     await button(page, 'Scan ticket').click();
     await button(page, 'For a child').click();
     await button(page, 'Haruki').click();
-    await look(page, 'scan-child');
+    await inspect(page, 'scan-child');
     await page.context().setOffline(true);
     await button(page, 'Add ticket').click();
     await expect(page.getByText(`${BARCODE} is saved`)).toBeVisible();
@@ -230,12 +224,12 @@ test("the demo's panel leads a Japanese visitor from sign-in to a won voucher", 
   const page = await openPhone({ locale: 'ja-JP', permissions: [] });
   await page.goto('/survey');
   await expect(page.getByText('Hair wax')).toBeVisible();
-  await look(page, 'ja-survey-home-signed-out');
+  await inspect(page, 'ja-survey-home-signed-out');
   await button(page, 'ログイン').click();
   await page.getByLabel('メールアドレス').fill(EMAIL);
   await page.keyboard.press('Enter');
   await button(page, '入力する').click();
-  await look(page, 'ja-demo-code');
+  await inspect(page, 'ja-demo-code');
   await button(page, 'ログイン').click();
 
   await button(page, 'チケットを読み取る').click();
@@ -243,7 +237,7 @@ test("the demo's panel leads a Japanese visitor from sign-in to a won voucher", 
   await page.getByLabel('バーコード', { exact: true }).fill('D31-20270230-1');
   await button(page, '次へ').click();
   await expect(page.getByText('来店チケットのバーコードではありません')).toBeVisible();
-  await look(page, 'ja-scan-denied');
+  await inspect(page, 'ja-scan-denied');
   await button(page, '戻る').click();
 
   await button(page, 'デモ用チケットを受け取る').click();
@@ -261,7 +255,7 @@ test("the demo's panel leads a Japanese visitor from sign-in to a won voucher", 
   await page.reload();
   await expect(page.getByRole('img', { name: '引換券のQRコード' })).toBeVisible();
   await expect(page.getByText('結果を開いています…')).toBeHidden();
-  await look(page, 'ja-voucher');
+  await inspect(page, 'ja-voucher');
 
   await button(page, '戻る').click();
   await button(page, '1か月後へ').click();

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { blankChart, type Chart, photoFiles, thumbnailOf } from '@salon/domain/chart';
 import { writeExport } from '@salon/domain/chart-export';
 import sharp from 'sharp';
+import { button } from './controls.ts';
 
 const PORTRAIT = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 300 400">
   <rect width="300" height="400" fill="#9fb6c4"/><rect width="60" height="60" fill="#f00"/>
@@ -23,7 +24,7 @@ export function madeUpPhoto(mark: 'likeThis' | 'lastTime' | 'now' = 'likeThis'):
 }
 
 /** An export of these charts, with the portrait for each of their photos. */
-export async function exportOf(charts: Chart[]): Promise<Buffer> {
+async function exportOf(charts: Chart[]): Promise<Buffer> {
   const [full, small] = await Promise.all([
     portrait(1280).jpeg().toBuffer(),
     portrait(320).jpeg().toBuffer(),
@@ -31,10 +32,6 @@ export async function exportOf(charts: Chart[]): Promise<Buffer> {
   const photos = new Map<string, Uint8Array>();
   for (const file of charts.flatMap(photoFiles)) photos.set(file, full).set(thumbnailOf(file), small);
   return Buffer.from(writeExport({ charts, family: [], photos }));
-}
-
-export function button(page: Page | Locator, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
 }
 
 /** Presses a button that opens the file dialog, and chooses a file with these bytes. */

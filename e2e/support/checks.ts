@@ -44,3 +44,8 @@ export async function screenshot(page: Page, name: string): Promise<void> {
   await save('-small');
   await page.setViewportSize(viewport);
 }
+
+export async function inspect(page: Page, name: string): Promise<void> {
+  await expectAccessible(page);
+  await screenshot(page, name);
+}

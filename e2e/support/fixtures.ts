@@ -5,8 +5,8 @@ import { DESKTOP, launchOptions, PHONE } from './chromium.ts';
 import { DEMO_NOW, type Demo, type DemoOptions, startDemo } from './demo.ts';
 import { watchPages } from './watch-pages.ts';
 
-export { expectAccessible, screenshot } from './checks.ts';
-export { ADMIN_EMAIL, DEMO_NOW, type Demo } from './demo.ts';
+export { expectAccessible, inspect, screenshot } from './checks.ts';
+export { ADMIN_EMAIL, type Demo } from './demo.ts';
 export { expect };
 
 type OpenPage = (options?: BrowserContextOptions) => Promise<Page>;

@@ -45,7 +45,7 @@ export function isTarget(name: string): name is TargetName {
 }
 
 /** Changes whenever the target would be built differently. */
-export function versionOf(name: TargetName): string {
+function versionOf(name: TargetName): string {
   return fingerprint([TARGETS[name].sources, 'packages', 'scripts/build', 'package-lock.json']);
 }
 

@@ -2,7 +2,7 @@ import type * as v from 'valibot';
 import { API_PREFIX, type Endpoint, type Reply, SERVER_TIME_HEADER } from './endpoint.ts';
 import { type ErrorCode, type ErrorDetails, Refusal, Unreachable } from './errors.ts';
 
-export const REQUEST_TIMEOUT_MS = 8_000;
+const REQUEST_TIMEOUT_MS = 8_000;
 
 type Part<E, K extends string> =
   E extends Record<K, infer S extends v.GenericSchema> ? Record<K, v.InferInput<S>> : unknown;

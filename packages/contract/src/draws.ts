@@ -3,7 +3,7 @@ import { endpoint } from './endpoint.ts';
 import { Instant, Month, text, wholeNumber } from './fields.ts';
 
 export const MAX_PRIZE_KINDS = 50;
-export const MAX_PRIZE_COUNT = 1_000_000;
+const MAX_PRIZE_COUNT = 1_000_000;
 /** How long a client waits for a draw, which reads every entry of its month. */
 export const DRAW_TIMEOUT_MS = 120_000;
 

@@ -4,7 +4,7 @@ import { Latitude, Longitude, StoreCode, StoreParams, text, wholeNumber } from '
 import { OpeningHours } from './stores.ts';
 
 export const MAX_SEATS = 99;
-export const MAX_LINE_CHARACTERS = 200;
+const MAX_LINE_CHARACTERS = 200;
 export const STORES_A_PAGE = 20;
 
 /** One line of text. Line breaks and other control characters become a space. */

@@ -5,7 +5,7 @@ import { Day, QueryNumber, StoreParams, text } from './fields.ts';
 
 const CSV = 'text/csv';
 export const COMPARISON_PAGE_SIZE = 20;
-export const COMPARISON_ORDERS = ['code', 'answers', 'overall', ...QUESTIONS] as const;
+const COMPARISON_ORDERS = ['code', 'answers', 'overall', ...QUESTIONS] as const;
 export type ComparisonOrder = (typeof COMPARISON_ORDERS)[number];
 
 const Scores = v.object({

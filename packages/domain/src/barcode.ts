@@ -10,7 +10,7 @@ export interface Barcode {
 }
 
 /** Room for a ticket's URL. Anything longer is no ticket. */
-export const MAX_SCAN_LENGTH = 512;
+const MAX_SCAN_LENGTH = 512;
 
 const PATTERN = /^([A-Z0-9]{1,32})-(\d{4})(\d\d)(\d\d)-(\d{1,32})$/;
 const TICKET_URL = /^HTTPS?:\/\/[^?#\s]+\/T\/([^/?#]+)\/?(?:[?#].*)?$/;

@@ -3,7 +3,7 @@ import type { WaitRange } from './wait-estimate.ts';
 
 export const MAX_PARTY = 3;
 export const MAX_TRAVEL_MINUTES = 120;
-export const CONTACT_LOST_MS = 15 * MINUTE_MS;
+const CONTACT_LOST_MS = 15 * MINUTE_MS;
 
 export const PLACE_KINDS = ['own', 'child', 'guest'] as const;
 export type PlaceKind = (typeof PLACE_KINDS)[number];

@@ -10,8 +10,12 @@ export function isIsoDate(text: string): boolean {
   );
 }
 
+export function utcDate(atMs: number): IsoDate {
+  return new Date(atMs).toISOString().slice(0, 10);
+}
+
 export function addDays(date: IsoDate, days: number): IsoDate {
-  return new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
+  return utcDate(Date.parse(date) + days * DAY_MS);
 }
 
 export function daysBetween(from: IsoDate, to: IsoDate): number {

@@ -4,10 +4,10 @@ import { DAY_MINUTES, type OpeningHours, openPeriodsOn } from './opening-hours.t
 import { formatMinuteOfDay } from './zone-clock.ts';
 
 export const WINDOW_DAYS = 56;
-export const FORECAST_DAYS = 14;
-export const SLOT_MINUTES = 30;
-export const SLOTS_PER_DAY = DAY_MINUTES / SLOT_MINUTES;
-export const SLOTS_PER_WEEK = 7 * SLOTS_PER_DAY;
+const FORECAST_DAYS = 14;
+const SLOT_MINUTES = 30;
+const SLOTS_PER_DAY = DAY_MINUTES / SLOT_MINUTES;
+const SLOTS_PER_WEEK = 7 * SLOTS_PER_DAY;
 const MIN_SAMPLES = 3;
 const MIN_DAYS = 3;
 

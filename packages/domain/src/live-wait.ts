@@ -4,7 +4,7 @@ import { isOpenAt, type StoreTimes } from './opening-hours.ts';
 export const MAX_WAITING = 999;
 
 /** A count is fresh at 15:00 minutes, and out of date from 15:01. */
-export const STALE_AFTER_MS = 15 * MINUTE_MS + SECOND_MS;
+const STALE_AFTER_MS = 15 * MINUTE_MS + SECOND_MS;
 
 export function isFresh(updatedAtMs: number, nowMs: number): boolean {
   return nowMs - updatedAtMs < STALE_AFTER_MS;

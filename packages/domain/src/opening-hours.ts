@@ -36,7 +36,7 @@ export type OpenState =
 const LOOK_AHEAD_DAYS = 14;
 
 /** The hours listed for a date. */
-export function hoursOn(hours: OpeningHours, date: IsoDate): DayHours {
+function hoursOn(hours: OpeningHours, date: IsoDate): DayHours {
   return hours.special[date] ?? hours.weekly[weekdayOf(date)] ?? null;
 }
 

@@ -24,7 +24,7 @@ export function dueDate(habit: CutHabit, calendar: LocalCalendar): IsoDate | nul
 }
 
 /** 10:00 on the due date or, once that has passed, the next 10:00. */
-export function reminderTime(dueOn: IsoDate, nowMs: number, calendar: LocalCalendar): number {
+function reminderTime(dueOn: IsoDate, nowMs: number, calendar: LocalCalendar): number {
   const today = calendar.dateAt(nowMs);
   const day = dueOn > today ? dueOn : today;
   const atMs = calendar.instantAt(day, REMINDER_MINUTE_OF_DAY);

@@ -1,5 +1,5 @@
 /** Why a typed value cannot be read, each with its English explanation. The console words them in other languages. */
-export const UNREADABLE_CAUSES = {
+const UNREADABLE_CAUSES = {
   empty: 'needs a value',
   too_long: 'is too long',
   text_damaged: 'holds characters that cannot be read. Save the file as "CSV UTF-8" or xlsx',

@@ -1,4 +1,5 @@
 import type { IsoDate, WallClock } from './calendar.ts';
+import { utcDate } from './dates.ts';
 import { DAY_MS, MINUTE_MS } from './duration.ts';
 
 /** A zone's offset now and after its next clock change: enough for a phone to read a store's clock with no zone data. */
@@ -15,7 +16,7 @@ function offsetMsOn({ offsetMinutes, nextChange }: ZoneClock, atMs: number): num
 export function readClock(clock: ZoneClock, atMs: number): WallClock {
   const wallMs = atMs + offsetMsOn(clock, atMs);
   return {
-    date: new Date(wallMs).toISOString().slice(0, 10),
+    date: utcDate(wallMs),
     minuteOfDay: Math.floor((wallMs % DAY_MS) / MINUTE_MS),
   };
 }

@@ -35,7 +35,7 @@ export function zoneClockAt(atMs: number, timeZone: string): ZoneClock {
 const dailyOffsets = new Map<string, Map<number, number | null>>();
 
 /** How far a zone's clocks are ahead of UTC, quick enough to ask for each of millions of samples. */
-export function offsetMsAt(atMs: number, timeZone: string): number {
+function offsetMsAt(atMs: number, timeZone: string): number {
   let days = dailyOffsets.get(timeZone);
   if (!days) {
     days = new Map();

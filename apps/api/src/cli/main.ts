@@ -23,7 +23,7 @@ withAddress(program.command('demo'))
   .addOption(dataOption('./salon-demo'))
   .option('--empty', 'no made-up stores, customers or activity')
   .option('--now <instant>', "where the demo's clock starts", parseInstant)
-  .option('--database <url>', 'a Postgres database that is empty or that a demo made')
+  .option('--database <url>', 'run on Postgres, in an empty database or that of an earlier demo')
   .action(async (options: DemoOptions) => (await import('./demo.ts')).demo(options));
 
 withAddress(program.command('serve'))

@@ -3,7 +3,7 @@ import { Refusal } from '@salon/contract/errors';
 import * as v from 'valibot';
 
 export const MAX_JSON_BYTES = 256 * 1024;
-export const MAX_JSON_DEPTH = 16;
+const MAX_JSON_DEPTH = 16;
 
 const IdempotencyKey = v.optional(
   v.pipe(v.string(), v.regex(/^[ -~]{1,255}$/, '1 to 255 printable ASCII characters')),

@@ -4,7 +4,7 @@ import { defineStrings } from './define.ts';
 
 type Reason = ErrorCode | 'unreachable';
 
-export const refusalStrings: Partial<Record<Reason, Record<Language, string>>> = defineStrings({
+const refusalStrings: Partial<Record<Reason, Record<Language, string>>> = defineStrings({
   unreachable: {
     en: 'The server could not be reached. Check the connection and try again.',
     ja: 'サーバーに接続できません。接続を確認して、もう一度お試しください。',

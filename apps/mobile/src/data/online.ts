@@ -10,7 +10,7 @@ focusManager.setEventListener((setFocused) => {
 });
 
 /** Whether the device has a network. The server may still be out of reach. */
-export function isOnline(): boolean {
+function isOnline(): boolean {
   return onlineManager.isOnline();
 }
 

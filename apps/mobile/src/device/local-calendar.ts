@@ -1,11 +1,11 @@
 import type { LocalCalendar } from '@salon/domain/calendar';
+import { utcDate } from '@salon/domain/dates';
 import { MINUTE_MS } from '@salon/domain/duration';
 import { getCalendars } from 'expo-localization';
 
 /** The device's own wall clock. `Date` knows it with no help from Intl, which differs from phone to phone. */
 export const deviceCalendar: LocalCalendar = {
-  dateAt: (atMs) =>
-    new Date(atMs - new Date(atMs).getTimezoneOffset() * MINUTE_MS).toISOString().slice(0, 10),
+  dateAt: (atMs) => utcDate(atMs - new Date(atMs).getTimezoneOffset() * MINUTE_MS),
   instantAt(date, minuteOfDay) {
     const day = new Date(date);
     return new Date(day.getUTCFullYear(), day.getUTCMonth(), day.getUTCDate(), 0, minuteOfDay).getTime();

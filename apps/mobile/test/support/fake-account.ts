@@ -4,7 +4,7 @@ import { ACCOUNT_FIELDS, EMPTY_SETTINGS } from '../../src/data/settings';
 import { signIn } from '../../src/features/account/session';
 import { fakeApi } from './fake-api';
 
-export const CHALLENGE_ID = '0b0e7d0c-5a4b-4a57-9d6e-6f1f4c1a2b3c';
+const CHALLENGE_ID = '0b0e7d0c-5a4b-4a57-9d6e-6f1f4c1a2b3c';
 export const USER = { id: '7c9e6679-7425-40de-944b-e07fc1f90ae7', email: 'customer@example.com' };
 
 /** Gives the fake server an account. The result is its profile, which follows the app's edits. */

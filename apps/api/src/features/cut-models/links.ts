@@ -5,7 +5,7 @@ import { HOUR_MS, MINUTE_MS } from '@salon/domain/duration';
 import type { Deps } from '../../runtime/deps.ts';
 import type { CutModelRow } from './schema.ts';
 
-export const LINK_LIFETIME_MS = HOUR_MS;
+const LINK_LIFETIME_MS = HOUR_MS;
 
 /** Caches key on the link, so all links made within one step are signed as of its start, and are the same. */
 export const LINK_STEP_MS = 30 * MINUTE_MS;

@@ -1,5 +1,6 @@
 import { lastChangedAtMs, photoFiles } from '@salon/domain/chart';
 import type { ExportProblem } from '@salon/domain/chart-export';
+import { utcDate } from '@salon/domain/dates';
 import { serverNow } from '../../../data/clock';
 import { offerFile, type PickedFile } from '../../../device/files';
 import { readPhoto, writePhoto } from '../../../device/photo-files';
@@ -19,11 +20,7 @@ export async function exportCharts(): Promise<boolean> {
   }
   const archive = writeExport({ ...everything, photos });
   if (archive.length > MAX_EXPORT_BYTES) return false;
-  await offerFile(
-    `salon-charts-${new Date(serverNow()).toISOString().slice(0, 10)}.zip`,
-    'application/zip',
-    archive,
-  );
+  await offerFile(`salon-charts-${utcDate(serverNow())}.zip`, 'application/zip', archive);
   return true;
 }
 
