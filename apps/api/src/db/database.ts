@@ -17,7 +17,10 @@ export type Tx = Db & {
 export interface Database {
   readonly kind: 'embedded' | 'postgres';
   readonly db: Db;
-  /** Inside `work`, use `tx` alone: the embedded database has one connection, and `db` would wait for ever. */
+  /**
+   * Inside `work`, use `tx` alone: the embedded database has one connection, and `db` would wait for ever.
+   * `work` runs again if Postgres rolls it back to break a deadlock.
+   */
   transaction<T>(work: (tx: Tx) => Promise<T>): Promise<T>;
   /** Runs `work` while no other caller, in any process, runs work under this name. Holds no transaction. */
   exclusive<T>(name: string, work: () => Promise<T>): Promise<T>;

@@ -8,6 +8,16 @@ export function driverError(error: unknown): DriverError {
   return inner instanceof Error ? inner : new Error(String(inner));
 }
 
+export function isDeadlock(error: unknown): boolean {
+  return driverError(error).code === '40P01';
+}
+
+/** A row was written for an account that was deleted a moment before. */
+export function isForDeletedUser(error: unknown): boolean {
+  const { code, constraint = '' } = driverError(error);
+  return code === '23503' && constraint.endsWith('_users_id_fk');
+}
+
 /** SQLSTATE classes for a lost connection, a deadlock's victim, exhausted resources and a server that is stopping. */
 const TEMPORARY_STATE = /^(08|40|53|57)...$/;
 const SOCKET_ERROR = /^E(CONN\w+|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|HOSTUNREACH|NETUNREACH)$/;

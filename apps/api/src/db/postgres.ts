@@ -5,10 +5,12 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import copyStreams from 'pg-copy-streams';
 import type { Chunks, Database, Db, Tx } from './database.ts';
+import { isDeadlock } from './errors.ts';
 import { type Listener, listenOnPostgres } from './postgres-listener.ts';
 
 const POOL_SIZE = 10;
 const CONNECT_TIMEOUT_MS = 5_000;
+const DEADLOCK_TRIES = 3;
 
 /** A dropped connection also fails the query that was using it, which is where it is reported. */
 function ignore(): void {}
@@ -41,27 +43,38 @@ export function openPostgres(url: string): Database {
     return tx;
   }
 
+  async function attempt<T>(work: (tx: Tx) => Promise<T>): Promise<T> {
+    const client = await pool.connect();
+    let broken = false;
+    try {
+      await client.query('begin');
+      const result = await work(txOf(client));
+      // After a failed statement whose error was caught, COMMIT rolls back and reports no error.
+      const { command } = await client.query('commit');
+      if (command !== 'COMMIT') throw new Error('The transaction was rolled back');
+      return result;
+    } catch (error) {
+      await client.query('rollback').catch(() => {
+        broken = true;
+      });
+      throw error;
+    } finally {
+      client.release(broken);
+    }
+  }
+
   return {
     kind: 'postgres',
     db: drizzle(pool, { casing: 'snake_case' }) as Db,
 
+    // Deleting an account locks it and then its line or draw, and those lock the other way round.
     async transaction<T>(work: (tx: Tx) => Promise<T>): Promise<T> {
-      const client = await pool.connect();
-      let broken = false;
-      try {
-        await client.query('begin');
-        const result = await work(txOf(client));
-        // After a failed statement whose error was caught, COMMIT rolls back and reports no error.
-        const { command } = await client.query('commit');
-        if (command !== 'COMMIT') throw new Error('The transaction was rolled back');
-        return result;
-      } catch (error) {
-        await client.query('rollback').catch(() => {
-          broken = true;
-        });
-        throw error;
-      } finally {
-        client.release(broken);
+      for (let tries = 1; ; tries++) {
+        try {
+          return await attempt(work);
+        } catch (error) {
+          if (!isDeadlock(error) || tries === DEADLOCK_TRIES) throw error;
+        }
       }
     },
 

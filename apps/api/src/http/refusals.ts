@@ -1,12 +1,13 @@
 import { ERROR_STATUS, Refusal } from '@salon/contract/errors';
 import type { Context } from 'hono';
-import { isOutage } from '../db/errors.ts';
+import { isForDeletedUser, isOutage } from '../db/errors.ts';
 import type { Deps } from '../runtime/deps.ts';
 import type { HttpEnv } from './route.ts';
 import { sendJson } from './send-json.ts';
 
 function asRefusal({ log }: Deps, err: unknown, requestId: string): Refusal {
   if (err instanceof Refusal) return err;
+  if (isForDeletedUser(err)) return new Refusal('unauthenticated', 'This account no longer exists');
   if (isOutage(err)) {
     log.warn({ err, requestId }, 'request met an outage');
     return new Refusal('unavailable', 'The service is unavailable. Try again shortly');

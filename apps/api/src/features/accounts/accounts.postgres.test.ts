@@ -1,11 +1,17 @@
 import { requestCode } from '@salon/contract/auth';
+import { takeCounterStep } from '@salon/contract/counter';
 import { getInbox } from '@salon/contract/demo';
+import { pairDevice } from '@salon/contract/devices';
 import { deleteMe } from '@salon/contract/me';
-import { eq } from 'drizzle-orm';
+import { createCheckIn } from '@salon/contract/queue';
+import { eq, sql } from 'drizzle-orm';
 import { afterAll, expect, test } from 'vitest';
+import { rows } from '../../db/raw.ts';
 import { demoInbox } from '../../demo/schema.ts';
 import { salonForFile, startSalon } from '../../testing/salon.ts';
 import { signIn, signInAdmin } from '../../testing/sign-in.ts';
+import { makeStore } from '../../testing/stores.ts';
+import { outcomeOf } from '../../testing/visits.ts';
 import { makeAdmin, removeRole } from '../operators/roles.ts';
 import { operators } from '../operators/schema.ts';
 import { sendDuePushes } from '../push/sender.ts';
@@ -86,4 +92,44 @@ test('two processes that send at once deliver each reminder once', async () => {
     await Promise.all([one, two, one, two].map(({ deps }) => send(deps)));
   const pushed = await db.select().from(demoInbox).where(eq(demoInbox.channel, 'push'));
   expect([pushed.length, new Set(pushed.map(({ recipient }) => recipient)).size]).toEqual([400, 400]);
+});
+
+/** Holds a store's line until each request in turn is waiting behind a lock, and then lets them all go. */
+async function behindLine(code: string, ...requests: (() => Promise<unknown>)[]) {
+  const { database, db } = one.deps;
+  const waiting = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+  const outcomes: Promise<string>[] = [];
+  await database.transaction(async (tx) => {
+    await tx.execute(
+      sql`select from lines join stores on id = store_id where code = ${code} for update of lines`,
+    );
+    for (const request of requests) {
+      let answered = false;
+      outcomes.push(outcomeOf(request()).finally(() => (answered = true)));
+      const isHeld = async () => answered || (await rows(db, waiting)).length === outcomes.length;
+      await expect.poll(isHeld, { timeout: 20_000 }).toBe(true);
+    }
+  });
+  return Promise.all(outcomes);
+}
+
+test('a deletion that crosses the start of its cut, or its own check-in, fails nothing', async () => {
+  await makeStore(one.deps, 'S01');
+  const admin = await signInAdmin(one);
+  const { deviceKey } = await admin.call(pairDevice, { params: { code: 'S01' }, body: { name: 'Front' } });
+  const join = { params: { code: 'S01' }, body: { partySize: 1 } };
+  const [inLine, joining] = [await signIn(one), await signIn(one)];
+  await inLine.call(createCheckIn, join);
+
+  const start = () => two.as(deviceKey)(takeCounterStep, { params: { number: '1', step: 'start' } });
+  const [started, deleted] = await behindLine('S01', start, () => inLine.call(deleteMe));
+  // A conflict says that the deletion came first, and gave the place up.
+  expect([started, deleted]).toEqual([expect.stringMatching(/^(ok|conflict)$/), 'ok']);
+  expect(
+    await behindLine(
+      'S01',
+      () => joining.call(createCheckIn, join),
+      () => joining.call(deleteMe),
+    ),
+  ).toEqual(['unauthenticated', 'ok']);
 });
