@@ -21,6 +21,8 @@ export const Month = v.pipe(
 
 export const Instant = v.pipe(
   v.string(),
+  // ISO 8601 lets the seconds be left out.
+  v.transform((text) => text.replace(/^(.{10}T\d\d:\d\d)(?=[Z+-])/, '$1:00')),
   v.isoTimestamp('An instant is written like 2027-01-05T10:30:00Z'),
   v.check(
     (text) => isIsoDate(text.slice(0, 10)) && !Number.isNaN(Date.parse(text)),

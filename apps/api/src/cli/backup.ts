@@ -2,10 +2,9 @@ import { existsSync } from 'node:fs';
 import { dirname, join, resolve } from 'node:path';
 import { backUp, type Totals, type Transfer } from '../backup/back-up.ts';
 import { restore as restoreBackup } from '../backup/restore.ts';
-import { connect } from '../db/open.ts';
+import { connect, locate } from '../db/open.ts';
 import { UserError } from '../runtime/user-error.ts';
 import type { DataOptions } from './options.ts';
-import { locationOf } from './with-data.ts';
 
 const PROGRESS_EVERY_MS = 2_000;
 
@@ -27,7 +26,7 @@ function describe({ rows, mediaFiles }: Totals): string {
 }
 
 export async function backup(file: string, options: DataOptions): Promise<void> {
-  const location = locationOf(options);
+  const location = locate(options.data, process.env.DATABASE_URL);
   if (existsSync(file)) throw new UserError(`${file} already exists. Give the backup a new name.`);
   if (!existsSync(dirname(file))) throw new UserError(`There is no folder ${dirname(file)}.`);
   if (!location.url && !existsSync(join(options.data, 'database')))
@@ -46,7 +45,7 @@ export async function backup(file: string, options: DataOptions): Promise<void> 
 
 export async function restore(file: string, options: DataOptions): Promise<void> {
   const totals = await restoreBackup(
-    () => connect(locationOf(options)),
+    () => connect({ dataDir: options.data, url: process.env.DATABASE_URL || undefined }),
     transfer('Restoring', file, options),
   );
   console.log(`Restored ${describe(totals)} from ${file}`);

@@ -1,3 +1,4 @@
+import { locate } from '../db/open.ts';
 import { examineDatabase } from '../doctor/database.ts';
 import type { Finding } from '../doctor/finding.ts';
 import { examineServices } from '../doctor/services.ts';
@@ -10,7 +11,7 @@ export async function doctor({ data }: DataOptions): Promise<void> {
   const settings = usableSettings(process.env);
   const database = wrong.some(({ name }) => name === 'DATABASE_URL')
     ? undefined
-    : await examineDatabase({ dataDir: data, url: settings.DATABASE_URL });
+    : await examineDatabase(locate(data, settings.DATABASE_URL));
 
   const findings: Finding[] = database ? [database] : [];
   // A demo uses no setting and no outside service.

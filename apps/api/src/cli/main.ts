@@ -12,8 +12,9 @@ import { type DataOptions, dataOption, type ServerOptions, withAddress } from '.
 // Each command loads its own code, so that a short one starts quickly.
 
 function parseInstant(text: string): number {
-  if (!v.is(Instant, text)) throw new InvalidArgumentError('Write it like 2027-01-05T10:30:00+09:00.');
-  return Date.parse(text);
+  const parsed = v.safeParse(Instant, text);
+  if (!parsed.success) throw new InvalidArgumentError('Write it like 2027-01-05T10:30:00+09:00.');
+  return Date.parse(parsed.output);
 }
 
 program.name('salon').description('Runs a cut-only, walk-in haircut chain');

@@ -1,5 +1,5 @@
 import { createAdapters } from '../adapters/index.ts';
-import { claim } from '../db/open.ts';
+import { claim, locate } from '../db/open.ts';
 import { features } from '../features/index.ts';
 import { startCore } from '../runtime/core.ts';
 import { createLog } from '../runtime/log.ts';
@@ -10,7 +10,8 @@ import { runServer } from './run-server.ts';
 
 export async function serve(options: ServerOptions): Promise<void> {
   const settings = readSettings(process.env);
-  await runServer(options, settings.DATABASE_URL, async (database, listeningUrl) => {
+  const { url } = locate(options.data, settings.DATABASE_URL);
+  await runServer(options, url, async (database, listeningUrl) => {
     const config = realConfig(settings, options.data, listeningUrl);
     await claim(database, config);
     const core = await startCore(database, createLog(settings.LOG_LEVEL));

@@ -1,14 +1,18 @@
 import { isTimeZone } from '@salon/domain/calendar';
-import { claim, connect, type DatabaseLocation, type Installation } from '../db/open.ts';
+import type { Database } from '../db/database.ts';
+import { claim, connect, type Installation, locate } from '../db/open.ts';
+import { installation } from '../db/schema.ts';
 import { openDemoClock } from '../demo/clock.ts';
+import { auditLog } from '../features/audit/schema.ts';
 import { startCore } from '../runtime/core.ts';
 import type { CoreDeps } from '../runtime/deps.ts';
 import { createLog } from '../runtime/log.ts';
 import { UserError } from '../runtime/user-error.ts';
 import type { DataOptions } from './options.ts';
 
-export function locationOf({ data }: DataOptions): DatabaseLocation {
-  return { dataDir: data, url: process.env.DATABASE_URL || undefined };
+/** Every change that a command makes is audited. After a dry run or a refusal, a new folder still suits a demo. */
+async function unclaimIfUnchanged({ db }: Database): Promise<void> {
+  if ((await db.$count(auditLog)) === 0) await db.delete(installation);
 }
 
 /** Runs a command on a demo's data (by the demo's clock) or on real data. The chain's zone is null if none is known. */
@@ -19,14 +23,15 @@ export async function withData<T>(
   const timeZone = process.env.SALON_TIME_ZONE || undefined;
   if (timeZone && !isTimeZone(timeZone))
     throw new UserError('SALON_TIME_ZONE must be an IANA time zone, such as Asia/Tokyo.');
-  const database = await connect(locationOf(options));
+  const database = await connect(locate(options.data, process.env.DATABASE_URL));
   try {
-    const installation = await claim(database, { timeZone });
+    const { isNew, ...claimed } = await claim(database, { timeZone });
     const core = await startCore(database, createLog('warn', process.stderr));
-    return await work(
-      installation.kind === 'demo' ? { ...core, clock: await openDemoClock(core) } : core,
-      installation,
-    );
+    const deps = claimed.kind === 'demo' ? { ...core, clock: await openDemoClock(core) } : core;
+    return await work(deps, claimed).finally(async () => {
+      // On Postgres, a server may have started on it meanwhile.
+      if (isNew && database.kind === 'embedded') await unclaimIfUnchanged(database);
+    });
   } finally {
     await database.close();
   }

@@ -1,3 +1,5 @@
+import { existsSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
 import { UserError } from '../runtime/user-error.ts';
 import type { Database } from './database.ts';
@@ -12,6 +14,18 @@ export interface DatabaseLocation {
 }
 
 export type Installation = Pick<typeof installation.$inferSelect, 'kind' | 'timeZone'>;
+
+const DEMO_MARK = 'database/DEMO';
+
+/** Lets a demo's embedded database be told without opening it. */
+export function markAsDemo(dataDir: string): void {
+  writeFileSync(join(dataDir, DEMO_MARK), '');
+}
+
+/** What a command works on. One that names a demo's folder never reaches the real database in DATABASE_URL. */
+export function locate(dataDir: string, url: string | undefined): DatabaseLocation {
+  return { dataDir, url: url && !existsSync(join(dataDir, DEMO_MARK)) ? url : undefined };
+}
 
 /** Connects and changes nothing. Each driver loads only when it is used. */
 export async function connect({ dataDir, url }: DatabaseLocation): Promise<Database> {
@@ -29,7 +43,10 @@ const WRONG_KIND = {
  * Brings the tables up to date, and marks a new database as a demo's or as real, so that the two never mix.
  * With no `kind`, either will do, and a new database is real. A refusal changes nothing.
  */
-export function claim(database: Database, wanted: Partial<Installation>): Promise<Installation> {
+export function claim(
+  database: Database,
+  wanted: Partial<Installation>,
+): Promise<Installation & { isNew: boolean }> {
   return database.transaction(async (tx) => {
     await lockUntilCommit(tx, 'migrate');
     const names = (await publicRelations(tx)).map(({ name }) => name);
@@ -47,6 +64,6 @@ export function claim(database: Database, wanted: Partial<Installation>): Promis
       .insert(installation)
       .values({ kind, timeZone })
       .onConflictDoUpdate({ target: installation.only, set: { timeZone: sql`excluded.time_zone` } });
-    return { kind, timeZone };
+    return { kind, timeZone, isNew: !stored };
   });
 }
