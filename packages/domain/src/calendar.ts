@@ -1,5 +1,6 @@
 // This file loads Temporal, which is too large for the app's first screen: the app takes calendar days from the API.
 import { Temporal } from 'temporal-polyfill';
+import { SECOND_MS } from './duration.ts';
 
 /** A calendar day, `YYYY-MM-DD`. */
 export type IsoDate = string;
@@ -11,9 +12,17 @@ export interface WallClock {
   minuteOfDay: number;
 }
 
-export function wallClock(atMs: number, timeZone: string): WallClock {
+// A busy server asks for the same second in the same zone many times over, and Temporal is slow.
+const latest = new Map<string, { second: number; clock: WallClock }>();
+
+export function wallClock(atMs: number, timeZone: string): Readonly<WallClock> {
+  const second = Math.floor(atMs / SECOND_MS);
+  const known = latest.get(timeZone);
+  if (known?.second === second) return known.clock;
   const local = Temporal.Instant.fromEpochMilliseconds(atMs).toZonedDateTimeISO(timeZone);
-  return { date: local.toPlainDate().toString(), minuteOfDay: local.hour * 60 + local.minute };
+  const clock = { date: local.toPlainDate().toString(), minuteOfDay: local.hour * 60 + local.minute };
+  latest.set(timeZone, { second, clock });
+  return clock;
 }
 
 export function localDate(atMs: number, timeZone: string): IsoDate {
@@ -46,7 +55,9 @@ export function calendarOf(timeZone: string): LocalCalendar {
 }
 
 export function addMonths(month: IsoMonth, months: number): IsoMonth {
-  return Temporal.PlainYearMonth.from(month).add({ months }).toString();
+  const first = new Date(`${month}-01`);
+  first.setUTCMonth(first.getUTCMonth() + months);
+  return first.toISOString().slice(0, -'-01T00:00:00.000Z'.length);
 }
 
 /** Whether this is an IANA zone's name. A bare offset is not: it would ignore clock changes. */

@@ -20,8 +20,10 @@ export function prepared<Values extends object, Row = never>(
 ): (db: Db, values: Values) => Promise<Row[]> {
   const built = dialect.sqlToQuery(query);
   const name = `salon_${statementCount++}`;
+  const statements = new WeakMap<Db, { execute(values: Record<string, unknown>): Promise<unknown> }>();
   return async (db, values) => {
-    const statement = db._.session.prepareQuery(built, undefined, name, false);
+    const statement = statements.get(db) ?? db._.session.prepareQuery(built, undefined, name, false);
+    statements.set(db, statement);
     return ((await statement.execute(values as Record<string, unknown>)) as { rows: Row[] }).rows;
   };
 }

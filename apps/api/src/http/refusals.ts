@@ -1,3 +1,4 @@
+import { RESPONSE_ALREADY_SENT } from '@hono/node-server/utils/response';
 import { ERROR_STATUS, Refusal } from '@salon/contract/errors';
 import type { Context } from 'hono';
 import { isForDeletedUser, isOutage } from '../db/errors.ts';
@@ -19,7 +20,9 @@ function asRefusal({ log }: Deps, err: unknown, requestId: string): Refusal {
 /** The one place where an error becomes a reply. */
 export function sendRefusal(deps: Deps, c: Context<HttpEnv>, error: unknown): Response {
   const { code, message, details } = asRefusal(deps, error, c.get('requestId'));
-  if (details?.retryAfterSeconds) c.header('retry-after', String(details.retryAfterSeconds));
-  if (code === 'unauthenticated') c.header('www-authenticate', 'Bearer');
+  const { outgoing } = c.env;
+  if (outgoing.headersSent) return RESPONSE_ALREADY_SENT;
+  if (details?.retryAfterSeconds) outgoing.setHeader('retry-after', String(details.retryAfterSeconds));
+  if (code === 'unauthenticated') outgoing.setHeader('www-authenticate', 'Bearer');
   return sendJson(deps, c, ERROR_STATUS[code], { error: { code, message, details } });
 }

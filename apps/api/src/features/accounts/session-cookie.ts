@@ -3,7 +3,7 @@ import { API_PREFIX } from '@salon/contract/endpoint';
 import { Refusal } from '@salon/contract/errors';
 import { DAY_MS, SECOND_MS } from '@salon/domain/duration';
 import type { Context } from 'hono';
-import { getCookie, setCookie } from 'hono/cookie';
+import { generateCookie, getCookie } from 'hono/cookie';
 import type { HttpEnv } from '../../http/route.ts';
 
 /** Counted from the last use. 400 days is the most that a browser allows. */
@@ -39,14 +39,16 @@ export function tokenKeeper(
   requireOwnPage(c, publicUrl);
 
   const name = `salon_${cookie}`;
-  const write = (value: string, days: number): void =>
-    setCookie(c, name, value, {
+  const write = (value: string, days: number): void => {
+    const header = generateCookie(name, value, {
       httpOnly: true,
       sameSite: 'Strict',
       secure: publicUrl.startsWith('https:'),
       path: `${API_PREFIX}/auth`,
       maxAge: (days * DAY_MS) / SECOND_MS,
     });
+    c.env.outgoing.setHeader('set-cookie', header);
+  };
   return {
     refreshToken: getCookie(c, name),
     handOver({ refreshToken: kept = '', ...tokens }) {
