@@ -67,7 +67,6 @@ export function openPostgres(url: string): Database {
     kind: 'postgres',
     db: drizzle(pool, { casing: 'snake_case' }) as Db,
 
-    // Deleting an account locks it and then its line or draw, and those lock the other way round.
     async transaction<T>(work: (tx: Tx) => Promise<T>): Promise<T> {
       for (let tries = 1; ; tries++) {
         try {

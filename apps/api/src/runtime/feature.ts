@@ -15,6 +15,8 @@ export interface Authenticators {
 /** A feature's share of "download my data" and of account deletion. */
 export interface PersonalData {
   export(db: Db, userId: string, nowMs: number): Promise<Record<string, unknown>>;
+  /** Takes the locks that the feature's writes hold when they reach for the user's row. Taken after it, they would deadlock. */
+  lockFirst?(tx: Tx, userId: string, nowMs: number): Promise<void>;
   /** Runs in the deletion's transaction, before the user's row goes and takes its dependants with it. */
   erase?(tx: Tx, userId: string, announce: Announce, deps: Deps): Promise<void>;
 }

@@ -31,6 +31,7 @@ export async function deleteAccount(
   userId: string,
 ): Promise<void> {
   const outside = await transact(deps, async (tx, announce) => {
+    for (const share of shares) await share.lockFirst?.(tx, userId, deps.clock.now());
     const [user] = await tx.select().from(users).where(eq(users.id, userId)).for('update');
     if (!user) throw notSignedIn();
     for (const share of shares) await share.erase?.(tx, userId, announce, deps);

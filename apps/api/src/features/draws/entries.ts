@@ -47,11 +47,18 @@ export function laterStampAt(userId: SQLWrapper, month: SQLWrapper): SQL<string 
     where later.user_id = ${userId} and later.month > ${month})`;
 }
 
+const undrawnOf = (userId: string): SQL =>
+  sql`user_id = ${userId} and month not in (select month from draws)`;
+
+export async function holdOffDrawsOf(tx: Db, userId: string): Promise<void> {
+  await tx.execute(sql`select ${holdOffDraw(sql`month`)} from draw_entries where ${undrawnOf(userId)}`);
+}
+
 /** A deleted account leaves the draws still to come. In past ones its entry stays, under its random key alone. */
 export async function withdrawEntries(tx: Db, userId: string): Promise<void> {
-  const undrawn = sql`user_id = ${userId} and month not in (select month from draws)`;
-  await tx.execute(sql`select ${holdOffDraw(sql`month`)} from draw_entries where ${undrawn}`);
-  await tx.execute(sql`delete from draw_entries where ${undrawn}`);
+  // Again, for a first stamp that came before the user's row was locked.
+  await holdOffDrawsOf(tx, userId);
+  await tx.execute(sql`delete from draw_entries where ${undrawnOf(userId)}`);
   await tx.execute(
     sql`update draw_entries set user_id = null, first_stamp_at = null where user_id = ${userId}`,
   );

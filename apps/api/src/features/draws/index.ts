@@ -6,7 +6,7 @@ import { monthEndsAtMs, winnerCount } from '@salon/domain/draw';
 import { iso } from '../../db/columns.ts';
 import { publicRead, route } from '../../http/route.ts';
 import type { Feature } from '../../runtime/feature.ts';
-import { withdrawEntries } from './entries.ts';
+import { holdOffDrawsOf, withdrawEntries } from './entries.ts';
 import { listDraws } from './list-draws.ts';
 import { recomputeDraw } from './recompute-draw.ts';
 import { redeemVoucher } from './redeem-voucher.ts';
@@ -47,6 +47,7 @@ export const drawsFeature: Feature = {
   jobs: [{ name: 'draws', cron: '5 0 * * *', run: runDueDraws }],
   personalData: {
     export: async (db, userId, nowMs) => ({ stamps: await stampMonthsOf(db, userId, nowMs) }),
+    lockFirst: holdOffDrawsOf,
     erase: withdrawEntries,
   },
 };

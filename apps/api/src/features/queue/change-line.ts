@@ -16,7 +16,7 @@ export interface Writing {
   announce: Announce;
 }
 
-const lockLine = prepared<{ code: string }>(sql`
+export const lockLine = prepared<{ code: string }>(sql`
   select from lines where store_id = (select id from stores where code = ${sql.placeholder('code')})
   for no key update`);
 

@@ -7,6 +7,7 @@ import { DAY_MS } from '@salon/domain/duration';
 import { changeTickets } from '@salon/domain/line';
 import { takeStep } from '@salon/domain/line-ticket';
 import { iso } from '../../db/columns.ts';
+import type { Tx } from '../../db/database.ts';
 import { idempotent } from '../../db/idempotent.ts';
 import { lockUntilCommit } from '../../db/raw.ts';
 import { transact } from '../../db/transact.ts';
@@ -67,6 +68,10 @@ function placesOf(userId: string, { partySize, places, travelMinutes }: CheckInR
   });
 }
 
+export function lockCheckIns(tx: Tx, userId: string): Promise<unknown> {
+  return lockUntilCommit(tx, `check-in ${userId}`);
+}
+
 export function checkIn(
   deps: Deps,
   userId: string,
@@ -80,9 +85,9 @@ export function checkIn(
     request: ['check in', storeCode, request],
     nowMs: deps.clock.now(),
   };
-  return transact(deps, (tx, announce) =>
-    idempotent(tx, attempt, async () => {
-      await lockUntilCommit(tx, `check-in ${userId}`);
+  return transact(deps, async (tx, announce) => {
+    await lockCheckIns(tx, userId);
+    return idempotent(tx, attempt, async () => {
       requireGoodStanding(await partiesOf(tx, userId, attempt.nowMs), attempt.nowMs);
       const { store, tickets } = await changeLine({ deps, tx, announce }, storeCode, (line, nowMs) => {
         const reason = whyClosed(line, request.partySize, nowMs);
@@ -91,8 +96,8 @@ export function checkIn(
       });
       const joined = tickets.slice(-request.partySize) as Party['tickets'];
       return presentParty({ storeCode, storeName: store.name, tickets: joined });
-    }),
-  );
+    });
+  });
 }
 
 export async function readLatestCheckIn(deps: Deps, userId: string): Promise<Reply<typeof getLatestCheckIn>> {

@@ -2,7 +2,8 @@ import { stateOf } from '@salon/domain/line-ticket';
 import { eq } from 'drizzle-orm';
 import { iso } from '../../db/columns.ts';
 import type { PersonalData } from '../../runtime/feature.ts';
-import { leaveLine } from './check-in.ts';
+import { lockLine } from './change-line.ts';
+import { leaveLine, lockCheckIns } from './check-in.ts';
 import { partiesOf } from './check-in-history.ts';
 import { lineTickets } from './schema.ts';
 
@@ -22,6 +23,13 @@ export const checkInData: PersonalData = {
         })),
       })),
     };
+  },
+
+  async lockFirst(tx, userId, nowMs) {
+    await lockCheckIns(tx, userId);
+    // Ended places too, since a counter can undo their last step.
+    const codes = new Set((await partiesOf(tx, userId, nowMs)).map(({ storeCode }) => storeCode));
+    for (const code of [...codes].sort()) await lockLine(tx, { code });
   },
 
   /** Places still in line are given up, and what remains looks like tickets taken in the store. */
