@@ -20,8 +20,10 @@ async function openDevice(demo: Demo, open: OpenPage, kind: DeviceKind, locale =
 }
 
 /** By keyboard, because two quick clicks on one spot are a double tap. */
-function press(page: Page, name: string): Promise<void> {
-  return button(page, name).press('Enter');
+async function press(page: Page, name: string): Promise<void> {
+  // Unlike a click, a key does not wait for its button to be enabled.
+  await expect(button(page, name)).toBeEnabled();
+  await button(page, name).press('Enter');
 }
 
 const numbersIn = (board: Page, name: string) => board.getByRole('region', { name }).getByRole('listitem');
