@@ -57,7 +57,7 @@ test('a kiosk, a counter, a board and a phone go from check-in to stamp together
   await expect(walkIn.getByRole('group', { name: 'Ahead of you: 1' })).toBeVisible();
   await inspect(walkIn, 'queue-ticket-page');
 
-  await page.goto('/store/D01');
+  await page.goto('/store/D10');
   await expect(page.getByText(/^\d+–\d+ min$/)).toBeVisible();
   await inspect(page, 'queue-store-detail');
   await press(page, 'Check in');
@@ -110,7 +110,7 @@ test('a kiosk, a counter, a board and a phone go from check-in to stamp together
     await page.getByRole('button', { name: /, 5 of 5$/ }).click();
   }
   await press(page, 'Submit');
-  await expect(page.getByRole('img', { name: /^Stamp from Shibuya/ })).toBeVisible();
+  await expect(page.getByRole('img', { name: /^Stamp from Meguro/ })).toBeVisible();
 });
 
 test('a counter loses and doubles nothing through a double tap, a lost reply and a dropped connection', async ({
