@@ -8,7 +8,7 @@ export const devicesStrings = defineStrings({
   paired: { en: 'Paired', ja: '登録済み' },
   none: { en: 'None', ja: 'なし' },
   barcodes: { en: 'Barcodes accepted', ja: '有効なバーコード' },
-  issuedOnly: { en: 'Issued only', ja: '発行済みのみ' },
+  issuedOnly: { en: 'Issued only', ja: '発券済みのみ' },
   patternOnly: { en: 'Pattern only', ja: '形式のみ確認' },
   onlyPatternOnly: {
     en: (count: number) => `Only pattern-only stores (${count})`,

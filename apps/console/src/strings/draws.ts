@@ -6,7 +6,6 @@ export const drawsStrings = defineStrings({
     ja: 'その月にスタンプを獲得したアカウントが1口ずつ参加します。抽選は月末の直後に自動で行われます。',
   },
   month: { en: 'Month', ja: '月' },
-  status: { en: 'Status', ja: '状況' },
   upcoming: { en: 'Upcoming', ja: '開始前' },
   open: { en: 'Under way', ja: '受付中' },
   due: { en: 'Not drawn', ja: '未抽選' },

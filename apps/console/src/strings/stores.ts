@@ -10,7 +10,7 @@ export const storesStrings = defineStrings({
   active: { en: 'Active', ja: '公開中' },
   inactive: { en: 'Deactivated', ja: '停止中' },
   pattern_only: { en: 'Pattern only', ja: '形式のみ確認' },
-  issuedOnly: { en: 'Issued tickets', ja: '発券済みのみ' },
+  issuedOnly: { en: 'Issued only', ja: '発券済みのみ' },
   barcodeCheck: { en: 'Barcode check', ja: 'バーコード確認' },
   patternOnlyNote: {
     en: '“Pattern only” stores have no counter or kiosk paired, so a made-up barcode of the right form is accepted there.',

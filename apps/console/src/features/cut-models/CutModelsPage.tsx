@@ -19,7 +19,7 @@ function Models({ models, empty }: { models: ManagedCutModel[]; empty: ReactNode
   if (models.length === 0) return empty;
   return (
     <Stack mt="md">
-      <SimpleGrid cols={{ base: 1, xs: 2, sm: 3, xl: 4 }}>
+      <SimpleGrid type="container" cols={{ base: 1, '620px': 2, '940px': 3, '1260px': 4 }}>
         {models.slice((page - 1) * PAGE_SIZE, page * PAGE_SIZE).map((model) => (
           <ModelSlip key={model.id} model={model} />
         ))}

@@ -1,9 +1,8 @@
-import { Anchor, Badge, Checkbox, Group } from '@mantine/core';
+import { Badge, Checkbox, Group } from '@mantine/core';
 import { ISSUING_KINDS, listEquipment } from '@salon/contract/devices';
 import type { Reply } from '@salon/contract/endpoint';
 import { matching } from '@salon/domain/search';
 import { type ReactNode, useState } from 'react';
-import { Link } from 'react-router';
 import { useRead } from '../../data/queries.ts';
 import { storeLabel } from '../../data/stores.ts';
 import { commonStrings } from '../../strings/common.ts';
@@ -14,6 +13,7 @@ import { menuStrings } from '../../strings/menu.ts';
 import { Page, Slip } from '../../ui/Page.tsx';
 import { type Column, PagedTable } from '../../ui/PagedTable.tsx';
 import { SearchField } from '../../ui/SearchField.tsx';
+import { StoreName } from '../../ui/StoreName.tsx';
 import { Empty, Loaded } from '../../ui/states.tsx';
 
 type Equipped = Reply<typeof listEquipment>['stores'][number];
@@ -34,11 +34,7 @@ export default function DevicesPage(): ReactNode {
   const columns: Column<Equipped>[] = [
     {
       header: common.store,
-      cell: ({ code, name }) => (
-        <Anchor component={Link} to={code}>
-          {code} {name}
-        </Anchor>
-      ),
+      cell: ({ code, name }) => <StoreName code={code} name={name} to={code} />,
     },
     { header: t.paired, cell: ({ kinds }) => kinds.map((kind) => kindNames[kind]).join(' · ') || t.none },
     {

@@ -1,6 +1,6 @@
 import { Button, Text } from '@mantine/core';
 import { listDevices, listEquipment, type PairedDevice, revokeDevice } from '@salon/contract/devices';
-import { Plus } from 'lucide-react';
+import { ArrowLeft, Plus } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { Link, useParams } from 'react-router';
 import { useRead, useWrite } from '../../data/queries.ts';
@@ -56,7 +56,7 @@ export default function StoreDevicesPage(): ReactNode {
       description={t.storeIntro}
       actions={
         <>
-          <Button variant="default" component={Link} to="/devices">
+          <Button variant="default" component={Link} to="/devices" leftSection={<ArrowLeft size={16} />}>
             {t.allStores}
           </Button>
           <Button leftSection={<Plus size={16} />} onClick={() => setPairing(true)}>

@@ -1,4 +1,4 @@
-import { Alert, Badge, Button, Stack, Text } from '@mantine/core';
+import { Alert, Badge, Box, Button, Stack, Text } from '@mantine/core';
 import { type DrawSummary, listDraws } from '@salon/contract/draws';
 import { TriangleAlert } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
@@ -28,31 +28,24 @@ export default function DrawsPage(): ReactNode {
   const columns: Column<DrawSummary>[] = [
     {
       header: t.month,
-      cell: ({ month }) => (
-        <Text fw={700} w="max-content">
-          {format.month(month)}
-        </Text>
-      ),
-    },
-    {
-      header: t.status,
-      cell: ({ status }) => (
-        <Badge color={STATUS_COLORS[status]} miw="max-content">
-          {t[status]}
-        </Badge>
+      cell: ({ month, status }) => (
+        <Stack gap={4} w="max-content">
+          <Text fw={700}>{format.month(month)}</Text>
+          <Badge color={STATUS_COLORS[status]}>{t[status]}</Badge>
+        </Stack>
       ),
     },
     {
       header: t.prizes,
       cell: ({ prizes, month, termsFrom, result }) => (
-        <>
+        <Box miw={180}>
           <PrizeList prizes={prizes} />
           {!result && termsFrom && termsFrom !== month && (
             <Text size="xs" c="dimmed">
               {t.inherited(format.month(termsFrom))}
             </Text>
           )}
-        </>
+        </Box>
       ),
     },
     { header: t.entries, numeric: true, cell: ({ entries }) => format.number(entries) },

@@ -14,6 +14,7 @@ import { menuStrings } from '../../strings/menu.ts';
 import { Page, Slip } from '../../ui/Page.tsx';
 import { type Column, PagedTable } from '../../ui/PagedTable.tsx';
 import { SearchField } from '../../ui/SearchField.tsx';
+import { StoreName } from '../../ui/StoreName.tsx';
 import { Empty, Loaded } from '../../ui/states.tsx';
 
 type Tally = Reply<typeof getPromiseAccuracy>['stores'][number];
@@ -35,7 +36,7 @@ function Accuracy({ stores }: { stores: Tally[] }): ReactNode {
   const sign = worst === 'kept' ? 1 : -1;
 
   const columns: Column<Tally>[] = [
-    { header: common.store, cell: ({ code, name }) => `${code} ${name}` },
+    { header: common.store, cell: ({ code, name }) => <StoreName code={code} name={name} /> },
     { header: t.turns, numeric: true, cell: (store) => format.number(turnsOf(store)) },
     ...PROMISE_OUTCOMES.map(
       (outcome): Column<Tally> => ({

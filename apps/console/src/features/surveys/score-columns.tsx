@@ -1,12 +1,11 @@
-import { Anchor, Text } from '@mantine/core';
 import type { Scores } from '@salon/contract/survey-reports';
 import { QUESTIONS } from '@salon/domain/survey';
 import type { ReactNode } from 'react';
-import { Link } from 'react-router';
 import { useFormat } from '../../strings/format.ts';
 import { useStrings } from '../../strings/language.ts';
 import { questionStrings, surveysStrings } from '../../strings/surveys.ts';
 import type { Column } from '../../ui/PagedTable.tsx';
+import { StoreName } from '../../ui/StoreName.tsx';
 
 export const MEASURES = ['overall', ...QUESTIONS] as const;
 export type Measure = (typeof MEASURES)[number];
@@ -16,16 +15,7 @@ export function meanOf(scores: Scores, measure: Measure): number {
 }
 
 export function StoreLink({ storeCode, name }: { storeCode: string; name: string }): ReactNode {
-  return (
-    <>
-      <Text span ff="monospace" c="dimmed">
-        {storeCode}
-      </Text>{' '}
-      <Anchor component={Link} to={`/surveys/${storeCode}`}>
-        {name}
-      </Anchor>
-    </>
-  );
+  return <StoreName code={storeCode} name={name} to={`/surveys/${storeCode}`} />;
 }
 
 export function useScoreColumns<Row>(
