@@ -2,6 +2,7 @@ import { endpoint } from '@salon/contract/endpoint';
 import { Refusal, Unreachable } from '@salon/contract/errors';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { openDatabaseSync } from 'expo-sqlite';
+import { FlatList } from 'react-native';
 import * as v from 'valibot';
 import { serverNow } from '../src/data/clock';
 import { deviceValue } from '../src/data/device-value';
@@ -74,4 +75,16 @@ test("the app follows the server's clock and the chosen language, and its tabs l
   await act(() => changeSettings({ language: 'ja' }));
   fireEvent.press(screen.getByRole('tab', { name: '混雑予報' }));
   expect(screen).toHavePathname('/forecast');
+});
+
+test('a long select box opens at its chosen option', async () => {
+  await changeSettings({ cutIntervalDays: 90, language: 'en' });
+  await openApp('/me');
+  fireEvent.press(await screen.findByRole('combobox', { name: 'Cut interval' }));
+  expect(screen.getByRole('button', { name: '90 days' })).toBeOnTheScreen();
+
+  // 90 is the 77th option. 92 rows of 50 points are drawn, and three stay above it.
+  const scroll = jest.spyOn(FlatList.prototype, 'scrollToOffset');
+  fireEvent(screen.UNSAFE_getByType(FlatList), 'contentSizeChange', 360, 92 * 50);
+  expect(scroll).toHaveBeenCalledWith({ offset: 73 * 50, animated: false });
 });

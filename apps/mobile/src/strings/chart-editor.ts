@@ -6,7 +6,10 @@ export const editorStrings = defineStrings('chartEditor', {
   show: { en: 'Show to stylist', ja: 'スタイリストに見せる' },
   title: { en: 'Title', ja: 'タイトル' },
   note: { en: 'Note', ja: 'メモ' },
-  noteHint: { en: 'Shown to the stylist as you type it.', ja: '入力したままスタイリストに表示されます。' },
+  noteHint: {
+    en: 'The stylist sees it as written, with no translation.',
+    ja: '翻訳されず、そのままスタイリストに表示されます。',
+  },
   stylistLanguage: { en: "Stylist's language", ja: 'スタイリストの言語' },
   person: { en: 'Whose cut', ja: '誰のカット' },
   deleteTitle: { en: 'Delete this chart?', ja: 'このカルテを削除しますか？' },
@@ -80,6 +83,6 @@ export const editorStrings = defineStrings('chartEditor', {
   cutDay: { en: 'Day of the cut', ja: 'カットした日' },
   resultPhotos: { en: 'The result', ja: '仕上がりの写真' },
   tooShort: { en: 'Too short', ja: '短すぎた' },
-  right: { en: 'Right', ja: 'ちょうど' },
+  right: { en: 'Just right', ja: 'ちょうど' },
   tooLong: { en: 'Too long', ja: '長すぎた' },
 });

@@ -16,7 +16,7 @@ export const chartStrings = defineStrings('charts', {
   showCard: { en: 'Show card', ja: 'カードを見せる' },
   useAgain: { en: 'Use again', ja: 'もう一度使う' },
   afterCut: { en: 'How was the cut?', ja: '仕上がりを記録' },
-  thisWeek: { en: 'Less than a week ago', ja: '1週間以内' },
+  thisWeek: { en: 'Within a week', ja: '1週間以内' },
   weeksAgo: { en: { one: '{{count}} week ago', other: '{{count}} weeks ago' }, ja: '{{count}}週間前' },
   unfinished: { en: 'You left a chart unfinished.', ja: '編集途中のカルテがあります。' },
   continue: { en: 'Continue', ja: '続ける' },

@@ -39,6 +39,7 @@ export const queueStrings = defineStrings('queue', {
   },
   partySize: { en: 'People', ja: '人数' },
   people: { en: { one: '{{count}} person', other: '{{count}} people' }, ja: '{{count}}名' },
+  onlyPerson: { en: 'Who is the cut for?', ja: 'カットする方' },
   person: { en: 'Person {{place}}', ja: '{{place}}人目' },
   own: { en: 'Me', ja: '自分' },
   child: { en: 'A child', ja: 'お子さま' },

@@ -7,7 +7,7 @@ export const ticketStrings = defineStrings('tickets', {
   },
   scan: { en: 'Scan ticket', ja: 'チケットを読み取る' },
   stepScan: { en: 'Scan your ticket', ja: '読み取る' },
-  stepRate: { en: 'Rate it in five taps', ja: '5タップで回答' },
+  stepRate: { en: 'Rate it in five taps', ja: '5問に回答' },
   stepStamp: { en: 'Get a stamp', ja: 'スタンプ獲得' },
   earlier: { en: 'Earlier visits', ja: 'これまでの来店' },
   forMe: { en: 'For me', ja: '自分のカット' },

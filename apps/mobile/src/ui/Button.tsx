@@ -38,6 +38,11 @@ export function Button({
 }: Props): ReactNode {
   const colors = useColors();
   const { fill, line, text } = KINDS[kind];
+  // With no icon to replace, the spinner lies over the label, so that the button keeps its size.
+  const covered = busy && !icon;
+  const spinner = (
+    <ActivityIndicator aria-hidden color={colors[text]} style={covered && StyleSheet.absoluteFill} />
+  );
   return (
     <Touchable
       role="button"
@@ -55,14 +60,17 @@ export function Button({
         style,
       ]}
     >
-      {busy ? (
-        <ActivityIndicator aria-hidden color={colors[text]} />
-      ) : (
-        icon && <Icon icon={icon} color={text} />
-      )}
-      <Text variant={compact ? 'small' : 'body'} bold center color={text} style={styles.label}>
+      {icon && (busy ? spinner : <Icon icon={icon} color={text} />)}
+      <Text
+        variant={compact ? 'small' : 'body'}
+        bold
+        center
+        color={text}
+        style={[styles.label, covered && styles.unseen]}
+      >
         {label}
       </Text>
+      {covered && spinner}
     </Touchable>
   );
 }
@@ -120,6 +128,7 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: TOUCH, paddingHorizontal: SPACE.m },
   label: { flexShrink: 1 },
+  unseen: { opacity: 0 },
   icon: {
     minWidth: TOUCH,
     minHeight: TOUCH,

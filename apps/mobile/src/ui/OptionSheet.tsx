@@ -1,6 +1,6 @@
 import { matching } from '@salon/domain/search';
 import Check from 'lucide-react-native/icons/check';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { FlatList } from 'react-native';
 import { commonStrings } from '../strings/common';
 import { useStrings } from '../strings/translate';
@@ -33,6 +33,9 @@ export interface SelectProps<T extends OptionValue> extends FieldProps {
   disabled?: boolean;
 }
 
+const SCREENFUL_ROWS = 16;
+const ROWS_ABOVE_CHOSEN = 3;
+
 type Props<T extends OptionValue> = SelectProps<T> & { onClose: () => void };
 
 export function OptionSheet<T extends OptionValue>(props: Props<T>): ReactNode {
@@ -43,6 +46,19 @@ export function OptionSheet<T extends OptionValue>(props: Props<T>): ReactNode {
     () => matching(options, query, (option) => `${option.label} ${option.detail ?? ''}`),
     [options, query],
   );
+  // A list with no search opens at its chosen option.
+  const chosenIndex = searchLabel ? 0 : options.findIndex((option) => option.value === value);
+  const firstRows = Math.min(options.length, chosenIndex + SCREENFUL_ROWS);
+  const list = useRef<FlatList<Option<T>>>(null);
+  const placed = useRef(chosenIndex <= ROWS_ABOVE_CHOSEN);
+
+  function showChosen(_width: number, height: number): void {
+    if (placed.current || height === 0) return;
+    placed.current = true;
+    const offset = (height / firstRows) * (chosenIndex - ROWS_ABOVE_CHOSEN);
+    list.current?.scrollToOffset({ offset, animated: false });
+  }
+
   return (
     <Sheet title={label} onClose={onClose} list tall={Boolean(searchLabel)}>
       {searchLabel && (
@@ -56,10 +72,12 @@ export function OptionSheet<T extends OptionValue>(props: Props<T>): ReactNode {
         />
       )}
       <FlatList
+        ref={list}
         data={matches}
         keyExtractor={(option) => String(option.value)}
         keyboardShouldPersistTaps="handled"
-        initialNumToRender={16}
+        initialNumToRender={firstRows}
+        onContentSizeChange={showChosen}
         windowSize={5}
         ItemSeparatorComponent={Perforation}
         ListEmptyComponent={

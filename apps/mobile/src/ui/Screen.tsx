@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStrings } from '../strings/common';
 import { useStrings } from '../strings/translate';
 import { IconButton } from './Button';
-import { Inline } from './layout';
+import { Inline, useIsCramped } from './layout';
 import { Text } from './Text';
 import { COLUMN_WIDTH, SPACE, useColors } from './theme';
 
@@ -35,6 +35,8 @@ export function Screen({ title, back, actions, footer, scroll = true, children }
   const insets = useSafeAreaInsets();
   const focused = useIsFocused();
   const onWeb = Platform.OS === 'web';
+  // A tab's actions go under its title rather than squeeze it.
+  const stacked = useIsCramped() && !back;
   // On a tab, the tab bar keeps clear of the home bar.
   const bottom = back ? insets.bottom : 0;
 
@@ -52,12 +54,20 @@ export function Screen({ title, back, actions, footer, scroll = true, children }
         onWeb && !focused && LEFT_BEHIND,
       ]}
     >
-      <Inline gap="xs" style={[styles.column, styles.header, back ? styles.headerWithBack : null]}>
+      <Inline
+        gap="xs"
+        wrap={stacked}
+        style={[styles.column, styles.header, back ? styles.headerWithBack : null]}
+      >
         {back && <IconButton label={t('back')} icon={ArrowLeft} onPress={back === true ? goBack : back} />}
-        <Text variant={back ? 'heading' : 'title'} level={1} style={styles.fill}>
+        <Text
+          variant={back ? 'heading' : 'title'}
+          level={1}
+          style={stacked ? styles.wholeTitle : styles.fill}
+        >
           {title}
         </Text>
-        {actions}
+        {actions ? <Inline gap="xs">{actions}</Inline> : null}
       </Inline>
       {scroll ? (
         <ScrollView
@@ -96,6 +106,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
   header: { minHeight: 60, paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
+  wholeTitle: { flexGrow: 1 },
   headerWithBack: { paddingLeft: SPACE.xs },
   content: { flexGrow: 1, paddingHorizontal: SPACE.l, paddingTop: SPACE.xs, gap: SPACE.l },
   footer: { borderTopWidth: 1 },

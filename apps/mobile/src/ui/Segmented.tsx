@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsCramped } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { RADIUS, SPACE, TOUCH, useColors } from './theme';
@@ -14,6 +15,7 @@ interface Props<T extends string> {
 /** Tabs within a screen. */
 export function Segmented<T extends string>({ label, value, options, onChange }: Props<T>): ReactNode {
   const colors = useColors();
+  const cramped = useIsCramped();
   return (
     <View
       role="tablist"
@@ -29,7 +31,11 @@ export function Segmented<T extends string>({ label, value, options, onChange }:
             aria-label={option.label}
             aria-selected={selected}
             onPress={() => onChange(option.value)}
-            style={[styles.tab, selected && { backgroundColor: colors.ink }]}
+            style={[
+              styles.tab,
+              cramped ? styles.fitted : styles.even,
+              selected && { backgroundColor: colors.ink },
+            ]}
           >
             <Text variant="small" bold center color={selected ? 'paper' : 'ink'}>
               {option.label}
@@ -43,8 +49,9 @@ export function Segmented<T extends string>({ label, value, options, onChange }:
 
 const styles = StyleSheet.create({
   tabs: { flexDirection: 'row', borderWidth: 1, borderRadius: RADIUS },
+  even: { flex: 1 },
+  fitted: { flexGrow: 1, flexShrink: 1 },
   tab: {
-    flex: 1,
     minHeight: TOUCH,
     justifyContent: 'center',
     paddingHorizontal: SPACE.s,

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { type FlexStyle, View, type ViewProps } from 'react-native';
+import { Children, type ReactNode } from 'react';
+import { type FlexStyle, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { Text } from './Text';
 import { SPACE, type Space } from './theme';
 
@@ -32,6 +32,28 @@ export function Inline({
       align={align}
       style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
     />
+  );
+}
+
+/** The screen's width, in points of unscaled text, below which controls side by side break their words. */
+const CRAMPED_WIDTH = 260;
+
+/** True with large text, or in a zoomed browser. */
+export function useIsCramped(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < CRAMPED_WIDTH;
+}
+
+/** Children side by side, each as wide as its share says, or one above the other when cramped. */
+export function Split({ shares, children, ...rest }: Props & { shares?: readonly number[] }): ReactNode {
+  const cramped = useIsCramped();
+  const align = cramped ? 'stretch' : rest.align;
+  return (
+    <Inline {...rest} align={align} style={cramped && { flexDirection: 'column' }}>
+      {Children.map(children, (child, index) => (
+        <View style={!cramped && { flex: shares?.[index] ?? 1 }}>{child}</View>
+      ))}
+    </Inline>
   );
 }
 

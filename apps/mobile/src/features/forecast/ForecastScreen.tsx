@@ -15,7 +15,7 @@ import { useFormats } from '../../strings/format';
 import { storeStrings } from '../../strings/stores';
 import { useStrings } from '../../strings/translate';
 import { IconButton } from '../../ui/Button';
-import { Column, Inline } from '../../ui/layout';
+import { Column, Split } from '../../ui/layout';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Select } from '../../ui/Select';
@@ -60,13 +60,12 @@ function StoreForecast({
     <>
       <Column gap="s">
         {storeSelect}
-        <Inline align="flex-end">
+        <Split align="flex-end" shares={[2, 1]}>
           <Select
             label={t('date')}
             value={date}
             options={dateOptions}
             onChange={(value) => router.setParams({ date: value })}
-            style={{ flex: 2 }}
           />
           <Select
             label={t('time')}
@@ -75,9 +74,8 @@ function StoreForecast({
             onChange={chooseTime}
             placeholder="–"
             disabled={!chosen}
-            style={{ flex: 1 }}
           />
-        </Inline>
+        </Split>
       </Column>
       <QueryState query={query}>
         {(forecast) => (

@@ -108,7 +108,7 @@ export function CheckInScreen(): ReactNode {
         {PARTY_SIZES.slice(0, chosen.length).map((place) => (
           <Select
             key={place}
-            label={t('person', { place })}
+            label={chosen.length === 1 ? t('onlyPerson') : t('person', { place })}
             hint={party[place - 1]?.memberId ? t('namesStay') : undefined}
             value={chosen[place - 1] ?? 'guest'}
             onChange={(value) => setChosen(chosen.map((other, at) => (at === place - 1 ? value : other)))}

@@ -5,7 +5,7 @@ import { ticketStrings } from '../../strings/tickets';
 import { useStrings } from '../../strings/translate';
 import { Face } from '../../ui/Face';
 import { Icon } from '../../ui/Icon';
-import { Column, Inline } from '../../ui/layout';
+import { Column, Split } from '../../ui/layout';
 import { Slip } from '../../ui/Slip';
 import { Text } from '../../ui/Text';
 import { StampMark } from '../stamps/StampMark';
@@ -21,16 +21,16 @@ export function HowItWorks(): ReactNode {
   ] as const;
   return (
     <Slip>
-      <Inline align="flex-start">
+      <Split align="flex-start">
         {steps.map(([words, picture]) => (
-          <Column key={words} grow gap="s" align="center">
+          <Column key={words} gap="s" align="center">
             <View style={{ height: SIZE, justifyContent: 'center' }}>{picture}</View>
             <Text variant="small" bold center>
               {words}
             </Text>
           </Column>
         ))}
-      </Inline>
+      </Split>
     </Slip>
   );
 }

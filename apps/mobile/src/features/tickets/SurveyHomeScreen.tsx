@@ -23,6 +23,7 @@ import { QueryState } from '../../ui/states';
 import { SignInGate } from '../account/SignInGate';
 import { useSession } from '../account/session';
 import { DemoPanel } from '../demo/DemoPanel';
+import { CheckInBanner } from '../queue/CheckInBanner';
 import { DrawDetails } from '../stamps/DrawDetails';
 import { StampSheetLink } from '../stamps/StampSheetLink';
 import { HowItWorks } from './HowItWorks';
@@ -79,18 +80,17 @@ export function SurveyHomeScreen(): ReactNode {
     <Screen
       title={useStrings(commonStrings)('tabSurvey')}
       footer={
-        signedIn && (
-          <Button
-            kind={inState('open').length > 0 ? 'secondary' : 'primary'}
-            icon={ScanLine}
-            label={t('scan')}
-            onPress={() => goTo('/survey/scan')}
-          />
-        )
+        <Button
+          kind={signedIn && inState('open').length === 0 ? 'primary' : 'secondary'}
+          icon={ScanLine}
+          label={t('scan')}
+          onPress={() => goTo('/survey/scan')}
+        />
       }
     >
       {active.length === 0 && <HowItWorks />}
       <SignInGate reason={t('signInReason')}>
+        <CheckInBanner />
         <UnsentNotices />
         <QueryState query={query}>
           {() => active.map((ticket) => <TicketCard key={ticket.id} ticket={ticket} />)}

@@ -25,10 +25,22 @@ interface Props {
   onDragging: (dragging: boolean) => void;
 }
 
-function Reading({ name, words, accent }: { name: string; words: string; accent?: boolean }): ReactNode {
+interface ReadingProps {
+  name: string;
+  words: string;
+  level?: number;
+  accent?: boolean;
+}
+
+function Reading({ name, words, level, accent }: ReadingProps): ReactNode {
   return (
     <Inline justify="space-between" align="baseline" aria-hidden>
       <Text variant="strong">{name}</Text>
+      {level !== undefined && (
+        <Text variant="code" color="inkSoft" style={styles.level}>
+          {level}
+        </Text>
+      )}
       <Text color={accent ? 'accent' : 'ink'} style={styles.words}>
         {words}
       </Text>
@@ -87,7 +99,7 @@ export function ZonesSlip({ request, change, onDragging }: Props): ReactNode {
           const kept = isKept(request, zone);
           return (
             <View key={zone}>
-              <Reading name={name} words={instruction} accent={kept} />
+              <Reading name={name} words={instruction} level={request[zone]} accent={kept} />
               <Slider
                 label={name}
                 level={request[zone]}
@@ -127,6 +139,7 @@ export function Contradictions({ request }: { request: CutRequest }): ReactNode 
 }
 
 const styles = StyleSheet.create({
+  level: { flexGrow: 1 },
   words: { flexShrink: 1, textAlign: 'right' },
   dial: { alignItems: 'center' },
   dialEnds: { width: '100%', maxWidth: 240, marginTop: -SPACE.l, pointerEvents: 'none' },

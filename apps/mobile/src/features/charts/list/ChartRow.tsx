@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../../strings/format';
 import { useLanguage } from '../../../strings/language';
 import { Icon } from '../../../ui/Icon';
+import { useIsCramped } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';
 import { RADIUS, SPACE, useColors } from '../../../ui/theme';
@@ -27,7 +28,8 @@ export function ChartRow({ chart, large, children }: Props): ReactNode {
   const colors = useColors();
   const date = useFormats().date(chart.createdAtMs);
   const [photo] = [...listPhotos(chart.result?.photos ?? {}), ...listPhotos(chart.photos)];
-  const size = large ? styles.large : styles.small;
+  const cramped = useIsCramped();
+  const size = large && !cramped ? styles.large : styles.small;
   return (
     <Touchable role="button" onPress={() => router.navigate(`/chart/${chart.id}`)} style={styles.row}>
       {photo ? (

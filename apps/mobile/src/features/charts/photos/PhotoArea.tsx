@@ -113,7 +113,7 @@ export const PhotoArea = memo(function PhotoArea({
 });
 
 const styles = StyleSheet.create({
-  picture: { flex: 1, minHeight: 148 },
+  picture: { flexGrow: 1, minHeight: 148 },
   blank: { borderWidth: 1, borderStyle: 'dashed', borderRadius: RADIUS },
   remove: { position: 'absolute', right: -SPACE.xs, top: -SPACE.xs },
   thumbnail: { width: 36, height: 36 },

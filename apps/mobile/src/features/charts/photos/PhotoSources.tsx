@@ -9,7 +9,7 @@ import { pickLibraryPhoto, useLibraryPermission } from '../../../device/photo-in
 import { editorStrings } from '../../../strings/chart-editor';
 import { useStrings } from '../../../strings/translate';
 import { Button } from '../../../ui/Button';
-import { Column, Inline } from '../../../ui/layout';
+import { Column, Split } from '../../../ui/layout';
 import { Notice } from '../../../ui/Notice';
 import { SettingsLink } from '../../../ui/SettingsLink';
 import { ModelPicker } from '../../cut-models/ModelPicker';
@@ -62,9 +62,9 @@ export function PhotoSources({ children, withModels, onLeaving, onPhoto }: Props
 
   return (
     <>
-      <Inline gap="m" align="stretch">
+      <Split gap="m" align="stretch">
         {children}
-        <Column gap="s" grow>
+        <Column gap="s" style={styles.sources}>
           <Button
             {...source('camera')}
             label={t('camera')}
@@ -88,7 +88,7 @@ export function PhotoSources({ children, withModels, onLeaving, onPhoto }: Props
             onPress={openLibrary}
           />
         </Column>
-      </Inline>
+      </Split>
       {(camera.denied || library.denied) && (
         <Notice tone="warn" text={t(camera.denied ? 'cameraDenied' : 'libraryDenied')}>
           <SettingsLink />
@@ -111,5 +111,6 @@ export function PhotoSources({ children, withModels, onLeaving, onPhoto }: Props
 }
 
 const styles = StyleSheet.create({
+  sources: { flexGrow: 1 },
   source: { flexGrow: 1, justifyContent: 'flex-start' },
 });
