@@ -9,7 +9,10 @@ import { ROOT } from '../paths.ts';
 export async function bundleServer(folder: string): Promise<void> {
   await build({
     absWorkingDir: ROOT,
-    entryPoints: { salon: 'apps/api/src/cli/main.ts' },
+    entryPoints: {
+      salon: 'apps/api/src/cli/main.ts',
+      'embedded-thread': 'apps/api/src/db/embedded-thread.ts',
+    },
     outdir: folder,
     bundle: true,
     splitting: true,

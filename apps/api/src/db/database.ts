@@ -2,7 +2,7 @@ import type { PgPool, PgPoolConfig } from 'bullmq';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 
 /** The pool or a transaction: what a query takes when either will do. */
-export type Db = PgDatabase<PgQueryResultHKT>;
+export type Db = Omit<PgDatabase<PgQueryResultHKT>, 'transaction'>;
 
 export type Chunks = AsyncIterable<string | Uint8Array> | Iterable<string | Uint8Array>;
 

@@ -1,9 +1,8 @@
 import { fstatSync, fsyncSync, readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
-import { sql } from 'drizzle-orm';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { testLocation } from '../testing/location.ts';
-import { connect } from './open.ts';
+import { startEngine } from './embedded-engine.ts';
 
 vi.mock('node:fs', async (original) => {
   const fs = await original();
@@ -12,9 +11,10 @@ vi.mock('node:fs', async (original) => {
 
 test('a commit syncs the write-ahead log before it is acknowledged', async () => {
   const location = await testLocation();
-  const database = await connect(location);
-  onTestFinished(() => database.close().then(location.remove));
-  await database.db.execute(sql`create table notes (n int)`);
+  // In this thread, where the spy is.
+  const engine = await startEngine(join(location.dataDir, 'database'));
+  onTestFinished(() => engine.close().then(location.remove));
+  await engine.exec('create table notes (n int)');
 
   const synced = [];
   const realSync = fsyncSync.getMockImplementation();
@@ -26,10 +26,9 @@ test('a commit syncs the write-ahead log before it is acknowledged', async () =>
   const logFiles = readdirSync(log).map((name) => statSync(join(log, name)).ino);
 
   for (let n = 0; n < 20; n++) {
-    await database.transaction(async (tx) => {
-      await tx.execute(sql`insert into notes values (${n})`);
-      synced.length = 0;
-    });
+    await engine.exec(`begin; insert into notes values (${n})`);
+    synced.length = 0;
+    await engine.exec('commit');
     expect(synced.filter((file) => logFiles.includes(file))).not.toEqual([]);
   }
 });

@@ -161,3 +161,18 @@ test('COPY loads rows inside a transaction', async () => {
   await transact(salon.deps, (tx) => tx.copyIn('tallies (name)', ['i\ni\n', 'i\n']));
   expect(await count('i')).toBe(3);
 });
+
+test('a transaction that swallowed a failed statement is not reported as committed', async () => {
+  await expect(transact(salon.deps, (tx) => tx.execute(sql`select 1 / 0`).catch(() => {}))).rejects.toThrow(
+    'rolled back',
+  );
+});
+
+test('a cached read is answered while a statement runs', async () => {
+  await count('j');
+  const finished = [];
+  const slow = salon.deps.db.execute(sql`select pg_sleep(1)`).then(() => finished.push('statement'));
+  await count('j').then(() => finished.push('read'));
+  await slow;
+  expect(finished).toEqual(['read', 'statement']);
+});

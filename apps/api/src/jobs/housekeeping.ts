@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { DAY_MS } from '@salon/domain/duration';
 import { lt, sql } from 'drizzle-orm';
 import { rows } from '../db/raw.ts';
@@ -14,7 +13,7 @@ async function forgetExpired({ db, clock }: Deps): Promise<void> {
   await db.delete(idempotencyKeys).where(lt(idempotencyKeys.createdAt, clock.now() - KEY_LIFETIME_MS));
 }
 
-/** The embedded database has no autovacuum. Table by table, because a statement blocks the event loop. */
+/** The embedded database has no autovacuum. Table by table, so that requests get their turn. */
 async function vacuum({ db, database }: Deps): Promise<void> {
   if (database.kind !== 'embedded') return;
   const tables = await rows<{ name: string }>(
@@ -23,7 +22,6 @@ async function vacuum({ db, database }: Deps): Promise<void> {
   );
   for (const { name } of tables) {
     await db.execute(sql.raw(`vacuum analyze ${name}`));
-    await setImmediate();
   }
 }
 

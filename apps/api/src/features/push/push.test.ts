@@ -98,7 +98,8 @@ test.each(FAULTS)(
   async (fault) => {
     courier.fault = fault;
     await enqueue();
-    const [, me] = await Promise.all([sendHourly(1), call(updateMe, { body: { nickname: fault } })]);
+    const [, me] = await Promise.all([salon.runJob('push'), call(updateMe, { body: { nickname: fault } })]);
+    salon.clock.advance(HOUR_MS);
     expect([me.nickname, courier.delivered]).toEqual([fault, []]);
     courier.fault = null;
     await sendHourly(1);

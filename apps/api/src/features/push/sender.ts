@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { SECOND_MS } from '@salon/domain/duration';
 import { isOutage } from '../../db/errors.ts';
 import { type Deps, perServer } from '../../runtime/deps.ts';
@@ -18,8 +17,7 @@ const senderOf = perServer(() => ({ stopping: false, urgentRounds: new Set<Promi
 
 async function drain(deps: Deps, lane: 'urgent' | 'ordinary'): Promise<void> {
   const endsAtMs = performance.now() + RUN_BUDGET_MS;
-  while ((await deliverBatch(deps, lane)) && !senderOf(deps).stopping && performance.now() < endsAtMs)
-    await setImmediate();
+  while (await deliverBatch(deps, lane)) if (senderOf(deps).stopping || performance.now() >= endsAtMs) return;
 }
 
 export async function sendDuePushes(deps: Deps): Promise<void> {

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { DAY_MS } from '@salon/domain/duration';
 import { lineEndsAt } from '@salon/domain/line-day';
 import { and, eq, isNotNull, lt, sql } from 'drizzle-orm';
@@ -30,7 +29,6 @@ async function settleLines(deps: Deps): Promise<void> {
   for (const store of running) {
     if (!store.holding && nowMs < lineEndsAt(lineTimes(store, nowMs), store.startedAtMs ?? nowMs)) continue;
     await transact(deps, (tx, announce) => changeLine({ deps, tx, announce }, store.code, (line) => line));
-    await setImmediate();
   }
 }
 
@@ -39,7 +37,6 @@ async function forgetOldTickets({ db, clock }: Deps): Promise<void> {
     await db
       .delete(lineTickets)
       .where(and(eq(lineTickets.storeId, storeId), lt(lineTickets.endedAt, clock.now() - TICKETS_KEPT_MS)));
-    await setImmediate();
   }
 }
 

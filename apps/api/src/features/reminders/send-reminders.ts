@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import { iso } from '../../db/columns.ts';
 import { rows } from '../../db/raw.ts';
@@ -21,7 +20,7 @@ const WORDING: Wording = {
 /** Settles every reminder whose time has come, and pushes those that no phone has scheduled for itself. */
 export async function sendDueReminders({ database, clock }: Deps): Promise<void> {
   const nowMs = clock.now();
-  for (let settled = BATCH; settled === BATCH; await setImmediate()) {
+  for (let settled = BATCH; settled === BATCH; ) {
     settled = await database.transaction(async (tx) => {
       const due = await rows<{ userId: string; onPhone: boolean | null }>(
         tx,

@@ -174,7 +174,7 @@ test('among 600 stores, the one whose scores were made to fall tops the list', a
     );
   // Each store has its own level, each customer a mood, and each score some noise. Most stores have few answers,
   // and so swing by chance. M377 loses one point from 10 May.
-  await db.transaction(async (tx) => {
+  await salon.deps.database.transaction(async (tx) => {
     await tx.execute(sql`select setseed(0.5)`);
     await tx.execute(sql`
       with visits as materialized (

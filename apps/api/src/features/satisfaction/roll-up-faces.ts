@@ -5,7 +5,7 @@ import { sql } from 'drizzle-orm';
 import { prepared, rows } from '../../db/raw.ts';
 import { transact } from '../../db/transact.ts';
 import type { Deps } from '../../runtime/deps.ts';
-import { eachAnsweredStore } from './each-store.ts';
+import { answeredStoreIds } from './answered-stores.ts';
 import { type Group, toLetters } from './rating-letters.ts';
 
 export const RATINGS_TOPIC = 'ratings';
@@ -27,7 +27,7 @@ const tallyGroups = prepared<{ storeId: string; afterDay: string }, Group & Tall
 export async function rollUpFaces(deps: Deps): Promise<void> {
   const afterDay = addDays(localDate(deps.clock.now(), deps.config.timeZone), -SATISFACTION_WINDOW_DAYS);
   const lettersByStore: Record<string, string> = {};
-  for await (const storeId of eachAnsweredStore(deps.database)) {
+  for (const storeId of await answeredStoreIds(deps.db)) {
     const groups = await tallyGroups(deps.db, { storeId, afterDay });
     lettersByStore[storeId] = toLetters(groups.map((group) => Object.assign(group, rate(group))));
   }

@@ -7,7 +7,7 @@ import { desc, eq, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
 import { prepared } from '../../db/raw.ts';
 import type { Deps } from '../../runtime/deps.ts';
-import { eachAnsweredStore } from './each-store.ts';
+import { answeredStoreIds } from './answered-stores.ts';
 import { surveyPeriods } from './schema.ts';
 
 const storeId = sql.placeholder('storeId');
@@ -39,7 +39,7 @@ export async function rollUpPeriods({ db, database, clock, config }: Deps): Prom
   const thisMonday = addDays(today, -weekdayOf(today));
   const recentFrom = addDays(thisMonday, -7 * RECENT_WEEKS);
   const standings: object[] = [];
-  for await (const storeId of eachAnsweredStore(database)) {
+  for (const storeId of await answeredStoreIds(database.db)) {
     const closed = closePeriods(await openWeeks(db, { storeId, thisMonday }));
     if (closed.length > 0)
       await db.insert(surveyPeriods).values(closed.map((period) => ({ storeId, ...period })));
