@@ -81,6 +81,14 @@ test('acceptance 12: Store detail says that a count from 20 minutes ago may be o
   await expect(page.getByRole('button', { name: 'Shibuya, 4 waiting, may be out of date' })).toBeVisible();
 });
 
+test('a map with little height still opens on the stores', async ({ page, demo }) => {
+  await importStores(demo);
+  await page.setViewportSize({ width: 640, height: 270 });
+  await page.goto('/map');
+  await expect(page.getByRole('button', { name: /^(Shibuya|\d stores)/ }).first()).toBeInViewport();
+  await expect(page.locator('.maplibregl-ctrl-scale')).toHaveText(/^\d{1,2}\skm$/);
+});
+
 test('every store is reachable, the position is never sent, and the list stands in for a failed map', async ({
   demo,
   openPhone,

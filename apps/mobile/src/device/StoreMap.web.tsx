@@ -15,6 +15,11 @@ interface Opened {
   map: MapLibre.Map;
 }
 
+/** MapLibre shows the whole world when the padding leaves no room, as on a phone held sideways. */
+function paddingIn({ clientWidth, clientHeight }: HTMLElement): number {
+  return Math.min(FRAME_PADDING, clientWidth / 4, clientHeight / 4);
+}
+
 const Pin = memo(function Pin({ opened, marker }: { opened: Opened; marker: MapMarker }): ReactNode {
   const { lat, lon, label, drawing, onPress } = marker;
   const [element] = useState(() => document.createElement('div'));
@@ -59,7 +64,7 @@ export function StoreMap({ frame, markers, onView, onFail }: StoreMapProps): Rea
         container: container.current,
         style: styleUrl ?? coastlineStyle(PALETTE[scheme]),
         bounds: shown.current,
-        fitBoundsOptions: { padding: FRAME_PADDING },
+        fitBoundsOptions: { padding: paddingIn(container.current) },
         maxZoom: 18,
         maxPitch: 0,
         dragRotate: false,
@@ -97,7 +102,11 @@ export function StoreMap({ frame, markers, onView, onFail }: StoreMapProps): Rea
   useEffect(() => {
     if (!opened || shown.current === frame) return;
     shown.current = frame;
-    opened.map.fitBounds(frame, { padding: FRAME_PADDING, duration: 240, linear: true });
+    opened.map.fitBounds(frame, {
+      padding: paddingIn(opened.map.getContainer()),
+      duration: 240,
+      linear: true,
+    });
   }, [opened, frame]);
 
   return (

@@ -10,7 +10,7 @@ import { meStrings } from '../../strings/me';
 import { ageBandStrings, genderStrings, styleStrings } from '../../strings/profile';
 import { useStrings } from '../../strings/translate';
 import { IconButton } from '../../ui/Button';
-import { Column, Inline, Section } from '../../ui/layout';
+import { Column, Inline, Section, Split } from '../../ui/layout';
 import { Row } from '../../ui/Row';
 import { Select } from '../../ui/Select';
 import { Rows } from '../../ui/Slip';
@@ -62,22 +62,20 @@ export function ProfileSection({ onChange }: Props): ReactNode {
             options={GENDERS.map((value) => ({ value, label: genders(value) }))}
             onChange={(gender) => onChange({ gender })}
           />
-          <Inline align="flex-end">
+          <Split align="flex-end">
             <Select
               label={ageBands('label')}
               value={settings.ageBand}
               options={[notSet, ...AGE_BANDS.map((value) => ({ value, label: ageBands(value) }))]}
               onChange={(ageBand) => onChange({ ageBand })}
-              style={{ flex: 1 }}
             />
             <Select
               label={t('preferredStyle')}
               value={settings.preferredStyle}
               options={[notSet, ...STYLES.map((value) => ({ value, label: styles(value) }))]}
               onChange={(preferredStyle) => onChange({ preferredStyle })}
-              style={{ flex: 1 }}
             />
-          </Inline>
+          </Split>
           <Text variant="caption" color="inkSoft">
             {t('profileUse')}
           </Text>
