@@ -47,6 +47,11 @@ test('the quietest times skip the past and slots with no value, and prefer firm 
   expect(quietestSlots(slots, '11:00', 2).map(({ time }) => time)).toEqual(['14:00', '15:00']);
 });
 
+test('a store that never closes is not said to be quietest at night when the day is as quiet', () => {
+  const slots = ['00:00', '06:30', '07:00', '22:00'].map((time) => ({ time, waiting: 1, thin: false }));
+  expect(quietestSlots(slots, '00:00', 1)).toMatchObject([{ time: '07:00' }]);
+});
+
 test("an hour's mean joins its two slots", () => {
   const means = hourlyMeans([
     ...weekly([1, 2]),

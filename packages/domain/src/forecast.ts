@@ -110,11 +110,16 @@ export function slotTimeAt(minuteOfDay: number): string {
   return formatMinuteOfDay(minuteOfDay - (minuteOfDay % SLOT_MINUTES));
 }
 
-/** The slots with the fewest people from a time on, in the day's order. Ties go to firm values, then to earlier ones. */
+/** Of two equally quiet slots, the one that is less use: at night, or else with a thin value. */
+function drawback({ time, thin }: ForecastSlot): number {
+  return 2 * Number(time < '07:00' || time >= '22:00') + Number(thin);
+}
+
+/** The slots with the fewest people from a time on, in the day's order. */
 export function quietestSlots(slots: readonly ForecastSlot[], fromTime = '00:00', count = 3): ForecastSlot[] {
   const candidates = slots.filter(({ time, waiting }) => waiting !== null && time >= fromTime);
   const quietest = [...candidates]
-    .sort((a, b) => Number(a.waiting) - Number(b.waiting) || Number(a.thin) - Number(b.thin))
+    .sort((a, b) => Number(a.waiting) - Number(b.waiting) || drawback(a) - drawback(b))
     .slice(0, count);
   return candidates.filter((slot) => quietest.includes(slot));
 }

@@ -1,8 +1,8 @@
 import { lastChangedAtMs, photoFiles } from '@salon/domain/chart';
 import type { ExportProblem } from '@salon/domain/chart-export';
-import { utcDate } from '@salon/domain/dates';
 import { serverNow } from '../../../data/clock';
 import { offerFile, type PickedFile } from '../../../device/files';
+import { deviceCalendar } from '../../../device/local-calendar';
 import { readPhoto, writePhoto } from '../../../device/photo-files';
 import { chartStore, charts, family } from '../chart-store';
 import { requestLastingCharts } from '../erasure-risk';
@@ -20,7 +20,7 @@ export async function exportCharts(): Promise<boolean> {
   }
   const archive = writeExport({ ...everything, photos });
   if (archive.length > MAX_EXPORT_BYTES) return false;
-  await offerFile(`salon-charts-${utcDate(serverNow())}.zip`, 'application/zip', archive);
+  await offerFile(`salon-charts-${deviceCalendar.dateAt(serverNow())}.zip`, 'application/zip', archive);
   return true;
 }
 
