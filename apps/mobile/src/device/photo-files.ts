@@ -6,9 +6,13 @@ function photoFile(name: string): File {
   return new File(Paths.document, 'photos', name);
 }
 
-export async function writePhoto(name: string, bytes: Uint8Array): Promise<void> {
+/** Takes bytes by file name. A file that is there already stays as it is. */
+export async function addPhotos(photos: ReadonlyMap<string, Uint8Array>): Promise<void> {
   new Directory(Paths.document, 'photos').create({ idempotent: true });
-  photoFile(name).write(bytes);
+  for (const [name, bytes] of photos) {
+    const file = photoFile(name);
+    if (!file.exists) file.write(bytes);
+  }
 }
 
 export async function readPhoto(name: string): Promise<Uint8Array | undefined> {

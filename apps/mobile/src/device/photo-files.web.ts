@@ -5,8 +5,12 @@ const PHOTOS = 'photos';
 const database = openDB('salon-photos', 1, { upgrade: (db) => db.createObjectStore(PHOTOS) });
 
 // Bytes rather than Blobs, which Safari cannot store in private browsing.
-export async function writePhoto(name: string, bytes: Uint8Array): Promise<void> {
-  await (await database).put(PHOTOS, bytes, name);
+export async function addPhotos(photos: ReadonlyMap<string, Uint8Array>): Promise<void> {
+  const { store, done } = (await database).transaction(PHOTOS, 'readwrite');
+  const adding = [...photos].map(
+    async ([name, bytes]) => (await store.getKey(name)) ?? store.put(bytes, name),
+  );
+  await Promise.all([...adding, done]);
 }
 
 export async function readPhoto(name: string): Promise<Uint8Array<ArrayBuffer> | undefined> {

@@ -1,6 +1,6 @@
 import { thumbnailOf } from '@salon/domain/chart';
 import { v4 as uuid } from 'uuid';
-import { writePhoto } from '../../../device/photo-files';
+import { addPhotos } from '../../../device/photo-files';
 import { shrinkPhoto } from '../../../device/photo-intake';
 import { PHOTO_LONG_SIDE_PX, THUMBNAIL_LONG_SIDE_PX } from '../../../device/photo-size';
 
@@ -8,6 +8,6 @@ import { PHOTO_LONG_SIDE_PX, THUMBNAIL_LONG_SIDE_PX } from '../../../device/phot
 export async function keepPhoto(uri: string): Promise<string> {
   const file = `${uuid()}.jpg`;
   const copies = await shrinkPhoto(uri, [PHOTO_LONG_SIDE_PX, THUMBNAIL_LONG_SIDE_PX]);
-  await Promise.all(copies.map((bytes, index) => writePhoto(index === 0 ? file : thumbnailOf(file), bytes)));
+  await addPhotos(new Map(copies.map((bytes, index) => [index === 0 ? file : thumbnailOf(file), bytes])));
   return file;
 }

@@ -3,7 +3,7 @@ import type { ExportProblem } from '@salon/domain/chart-export';
 import { serverNow } from '../../../data/clock';
 import { offerFile, type PickedFile } from '../../../device/files';
 import { deviceCalendar } from '../../../device/local-calendar';
-import { readPhoto, writePhoto } from '../../../device/photo-files';
+import { addPhotos, readPhoto } from '../../../device/photo-files';
 import { chartStore, charts, family } from '../chart-store';
 import { requestLastingCharts } from '../erasure-risk';
 import { releasePhotos } from '../photos/release-photos';
@@ -37,9 +37,7 @@ export async function importCharts(
   let count = 0;
   try {
     // Photos go first, so that an interrupted import leaves no chart without them.
-    for (const [name, bytes] of read.photos) {
-      if (!(await readPhoto(name))) await writePhoto(name, bytes);
-    }
+    await addPhotos(read.photos);
     await chartStore.change((store) => {
       const laterCharts = read.charts.filter((chart) => {
         const own = charts.find(chart.id);
