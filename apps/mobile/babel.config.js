@@ -1,6 +1,8 @@
-/** @type {(api: { env: (name: string) => boolean }) => object} */
 module.exports = (api) => ({
   presets: ['babel-preset-expo'],
-  // Jest has no import() of its own.
-  plugins: api.env('test') ? ['@babel/plugin-transform-dynamic-import'] : [],
+  plugins: [
+    // Jest has no import() of its own.
+    api.env('test') && '@babel/plugin-transform-dynamic-import',
+    api.caller((caller) => caller?.platform === 'web') && './scripts/babel-web-parts.js',
+  ].filter(Boolean),
 });

@@ -7,7 +7,8 @@ const FOLDER = '/_expo/static/js/web';
 const SCRIPT_PATH = new RegExp(`${FOLDER}/[^"]+\\.js`, 'g');
 
 /**
- * Runs in the page. Wraps Expo's script loader so that `shared` comes first, and loads `screens` at the first touch or key.
+ * Runs in the page. Wraps Expo's script loader so that `shared` comes first, and loads `screens` at the first touch
+ * or key, or soon after the start once they are on the device.
  * @param {string} shared
  * @param {string[]} screens
  * @returns {void}
@@ -19,14 +20,16 @@ function loadLater(shared, screens) {
     get: () => load,
     set(loadScript) {
       load = (path) => loadScript(shared).then(() => loadScript(path));
+      const loadScreens = () => Promise.allSettled(screens.map(load));
       for (const type of ['pointerdown', 'keydown'])
-        addEventListener(type, () => Promise.allSettled(screens.map(load)), { capture: true, once: true });
+        addEventListener(type, loadScreens, { capture: true, once: true });
+      if (navigator.serviceWorker?.controller) setTimeout(loadScreens, 1500);
     },
   });
 }
 
 /**
- * The page gets the first screen's scripts and nothing else. The other screens' follow before they are opened,
+ * The page gets one script, with the first screen and nothing else. The other screens' follow before they are opened,
  * since React holds a screen back for 300 ms if its script was missing when it first rendered.
  * @param {string} dist
  * @returns {void}
@@ -42,20 +45,19 @@ export function arrangeScripts(dist) {
   }
 
   const html = read('index.html');
-  const [, common, entry] = html.match(SCRIPT_PATH) ?? [];
+  const [runtime, common, entry] = html.match(SCRIPT_PATH) ?? [];
   if (!common?.includes('__common') || !entry) throw new Error("Expo's page has other scripts than expected");
   const screens = [...new Set(read(entry).match(SCRIPT_PATH))];
   const first = screens.filter((path) => /^(_layout|index)-/.test(basename(path)));
   const others = screens.filter((path) => !first.includes(path));
   const { now, later } = splitCommon(read(common), [entry, ...first].map(read));
-  rmSync(join(dist, common));
+  const start = [read(runtime), now, ...first.map(read), read(entry)].join('\n');
+  for (const path of [runtime, common, entry, ...first]) rmSync(join(dist, path));
 
   const loader = `<script>(${loadLater})(...${JSON.stringify([write('shared', later), others])})</script>`;
-  /** @type {(path: string) => string} */
-  const tag = (path) => `<script src="${path}" defer></script>`;
-  const scripts = loader + [write('start', now), ...first].map(tag).join('');
+  const scripts = `${loader}<script src="${write('start', start)}" defer></script>`;
   writeFileSync(
     join(dist, 'index.html'),
-    html.replace(tag(common), () => scripts),
+    html.replace(/(<script src=[^>]+><\/script>\s*)+/, () => scripts),
   );
 }

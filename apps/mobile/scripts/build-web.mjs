@@ -8,9 +8,11 @@ import { writeServiceWorker } from './service-worker.mjs';
 
 const dist = join(APP_DIR, 'dist');
 
-// The web app always talks to the server that serves it.
 expoExport(['--platform', 'web', '--output-dir', dist, ...process.argv.slice(2)], {
+  // The web app always talks to the server that serves it.
   EXPO_PUBLIC_API_URL: '',
+  EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
+  EXPO_UNSTABLE_TREE_SHAKING: '1',
 });
 
 // These libraries fetch a file of their own at run time, by default from a CDN.

@@ -1,3 +1,4 @@
+import { queueNoticeStrings } from './queue-notice';
 import { defineStrings } from './translate';
 
 export const queueStrings = defineStrings('queue', {
@@ -65,8 +66,7 @@ export const queueStrings = defineStrings('queue', {
   waitLabel: { en: 'Wait', ja: '待ち時間' },
   nowServing: { en: 'Now serving {{numbers}}', ja: 'ご案内中 {{numbers}}' },
   ahead: { en: '{{count}} ahead of you', ja: 'あと{{count}}人' },
-  next: { en: "You're next", ja: '次の番です' },
-  nextBody: { en: 'Number {{number}} at {{store}}.', ja: '{{store}}、受付番号{{number}}番です。' },
+  next: queueNoticeStrings.table.next,
   waiting: { en: 'In line', ja: '順番待ち中' },
   called: { en: "It's your turn", ja: 'お呼びしています' },
   held: { en: 'We called you', ja: 'お呼び出し済みです' },
@@ -78,11 +78,7 @@ export const queueStrings = defineStrings('queue', {
   done: { en: 'Thank you for coming', ja: 'ご来店ありがとうございました' },
   missed: { en: 'Your turn was missed', ja: 'ご不在のため受付を取り消しました' },
   cancelled: { en: 'Cancelled', ja: '取り消し済み' },
-  leaveNow: { en: 'Leave now', ja: '出発の時間です' },
-  leaveBody: {
-    en: 'Your turn at {{store}} is coming up. Your number is {{number}}.',
-    ja: '{{store}}の順番が近づいています。受付番号は{{number}}番です。',
-  },
+  leaveNow: queueNoticeStrings.table.leaveNow,
   leaveAt: { en: 'Leave at about {{time}}', ja: '{{time}}ごろに出発してください' },
   keepOpen: {
     en: 'Keep the app open: no notification can reach this device. If you miss your turn, it will not count against you.',

@@ -11,10 +11,8 @@ import { errorText } from '../strings/errors';
 import { useFormats } from '../strings/format';
 import { useStrings } from '../strings/translate';
 import { Button } from './Button';
-import { type Glyph, Icon } from './Icon';
-import { Column } from './layout';
+import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
-import { Text } from './Text';
 import { SPACE, useColors } from './theme';
 
 export function Loading(): ReactNode {
@@ -26,34 +24,6 @@ export function Loading(): ReactNode {
       color={useColors().inkSoft}
       style={styles.state}
     />
-  );
-}
-
-interface EmptyProps {
-  title: string;
-  /** What to do next. */
-  message?: string;
-  icon?: Glyph;
-  /** A drawing, in place of the icon. */
-  picture?: ReactNode;
-  /** The button that does it. */
-  children?: ReactNode;
-}
-
-export function EmptyState({ title, message, icon, picture, children }: EmptyProps): ReactNode {
-  return (
-    <Column align="center" style={styles.state}>
-      {picture ?? (icon && <Icon icon={icon} size={40} color="inkSoft" />)}
-      <Text variant="heading" center level={2}>
-        {title}
-      </Text>
-      {message ? (
-        <Text variant="small" color="inkSoft" center>
-          {message}
-        </Text>
-      ) : null}
-      {children}
-    </Column>
   );
 }
 

@@ -3,9 +3,9 @@ import { chartStrings } from '../../strings/charts';
 import { commonStrings } from '../../strings/common';
 import { useStrings } from '../../strings/translate';
 import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
 import { goTo } from '../../ui/link-props';
 import { Screen } from '../../ui/Screen';
-import { EmptyState } from '../../ui/states';
 
 /** For an address whose chart was deleted, or lives on another device. */
 export function ChartGone(): ReactNode {

@@ -12,10 +12,10 @@ import { cutModelStrings } from '../../strings/cut-models';
 import { genderStrings, styleStrings } from '../../strings/profile';
 import { useStrings } from '../../strings/translate';
 import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
 import { Column, Inline } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Select } from '../../ui/Select';
-import { EmptyState } from '../../ui/states';
 import { SPACE } from '../../ui/theme';
 import { ModelTile } from './ModelTile';
 

@@ -10,8 +10,9 @@ import { commonStrings } from '../../strings/common';
 import { cutModelStrings } from '../../strings/cut-models';
 import { useStrings } from '../../strings/translate';
 import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
 import { Sheet } from '../../ui/Sheet';
-import { EmptyState, failureOf, Pending } from '../../ui/states';
+import { failureOf, Pending } from '../../ui/states';
 import { ModelGrid } from './ModelGrid';
 
 interface Props {

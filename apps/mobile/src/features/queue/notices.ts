@@ -4,7 +4,7 @@ import { MINUTE_MS } from '@salon/domain/duration';
 import type { WaitRange } from '@salon/domain/wait-estimate';
 import { serverNow } from '../../data/clock';
 import { cancelNotices, scheduleNotice } from '../../device/notifications';
-import { queueStrings } from '../../strings/queue';
+import { queueNoticeStrings } from '../../strings/queue-notice';
 import { translator } from '../../strings/translate';
 import { partyNotes } from './party-notes';
 
@@ -17,7 +17,7 @@ export function leaveTime(checkIn: CheckIn, wait: WaitRange, asOfMs: number): nu
 }
 
 async function scheduleLeaving(checkIn: CheckIn, atMs: number): Promise<void> {
-  const t = translator(queueStrings);
+  const t = translator(queueNoticeStrings);
   const body = t('leaveBody', { store: checkIn.storeName, number: checkIn.numbers.join(', ') });
   await scheduleNotice({ id: LEAVE_NOTICE, atMs, title: t('leaveNow'), body, route: '/line' });
 }
@@ -49,7 +49,7 @@ export async function tellNext(checkIn: CheckIn, number: number): Promise<void> 
   const notes = partyNotes.get();
   if (notes?.checkInId !== checkIn.id || notes.toldNext) return;
   await partyNotes.update((current) => current && { ...current, toldNext: true });
-  const t = translator(queueStrings);
+  const t = translator(queueNoticeStrings);
   const body = t('nextBody', { store: checkIn.storeName, number });
   await scheduleNotice({ id: NEXT_NOTICE, atMs: serverNow(), title: t('next'), body, route: '/line' });
 }

@@ -5,10 +5,10 @@ import { Platform } from 'react-native';
 import { commonStrings } from '../../strings/common';
 import { useStrings } from '../../strings/translate';
 import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
 import { Column } from '../../ui/layout';
 import { goTo } from '../../ui/link-props';
 import { Screen } from '../../ui/Screen';
-import { EmptyState } from '../../ui/states';
 import { useColors } from '../../ui/theme';
 
 export function NotFoundScreen(): ReactNode {

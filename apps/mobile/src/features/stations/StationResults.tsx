@@ -8,10 +8,11 @@ import TrainFront from 'lucide-react-native/icons/train-front';
 import type { ReactNode } from 'react';
 import { stationStrings } from '../../strings/stations';
 import { useStrings } from '../../strings/translate';
+import { EmptyState } from '../../ui/EmptyState';
 import { Column } from '../../ui/layout';
 import { Row } from '../../ui/Row';
 import { Rows } from '../../ui/Slip';
-import { EmptyState, ErrorState } from '../../ui/states';
+import { ErrorState } from '../../ui/states';
 import { Text } from '../../ui/Text';
 
 interface Props {

@@ -2,7 +2,7 @@ import StoreIcon from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { storeStrings } from '../../strings/stores';
 import { useStrings } from '../../strings/translate';
-import { EmptyState } from '../../ui/states';
+import { EmptyState } from '../../ui/EmptyState';
 
 export function NoStores(): ReactNode {
   const t = useStrings(storeStrings);

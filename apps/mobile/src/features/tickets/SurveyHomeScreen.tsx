@@ -64,8 +64,8 @@ export function SurveyHomeScreen(): ReactNode {
   useFocusEffect(
     useCallback(() => {
       void refresh(listTickets, getStamps);
-      loadMotion().catch(console.warn);
-    }, []),
+      if (signedIn) loadMotion().catch(console.warn);
+    }, [signedIn]),
   );
 
   const tickets = (signedIn ? (query.data?.tickets ?? []) : []).map((ticket) => ({
