@@ -8,7 +8,7 @@ const SCRIPT_PATH = new RegExp(`${FOLDER}/[^"]+\\.js`, 'g');
 
 /**
  * Runs in the page. Wraps Expo's script loader so that `shared` comes first, and loads `screens` at the first touch
- * or key, or soon after the start once they are on the device.
+ * or key, or 5 seconds after the start once they are on the device.
  * @param {string} shared
  * @param {string[]} screens
  * @returns {void}
@@ -23,7 +23,7 @@ function loadLater(shared, screens) {
       const loadScreens = () => Promise.allSettled(screens.map(load));
       for (const type of ['pointerdown', 'keydown'])
         addEventListener(type, loadScreens, { capture: true, once: true });
-      if (navigator.serviceWorker?.controller) setTimeout(loadScreens, 1500);
+      if (navigator.serviceWorker?.controller) setTimeout(loadScreens, 5000);
     },
   });
 }
