@@ -1,7 +1,7 @@
 import { mkdirSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { delimiter, dirname } from 'node:path';
-import { build, TARGET_NAMES } from './build/targets.ts';
+import { build, type TargetName } from './build/targets.ts';
 import { findProgram } from './find-program.ts';
 import { startPostgres } from './local-postgres.ts';
 import { type ProgramName, provide } from './programs.ts';
@@ -36,14 +36,17 @@ if (wanted.has('PostgreSQL') && !missing.has('PostgreSQL') && !process.env.TEST_
   // Tests of durability start a server of their own.
   env.TEST_DATABASE_URL = (await startPostgres({ fsync: 'off' })).url;
 
-let built: Promise<void> | undefined;
+const builds = new Map<TargetName, Promise<void>>();
+
+function buildOnce(name: TargetName): Promise<void> {
+  const building = builds.get(name) ?? build([name]);
+  builds.set(name, building);
+  return building;
+}
 
 async function buildAndRun(suite: Suite): Promise<SuiteResult> {
   try {
-    if (suite.needsBuild) {
-      built ??= build(TARGET_NAMES);
-      await built;
-    }
+    await Promise.all((suite.builds ?? []).map(buildOnce));
     console.log(`Running ${suite.name}`);
     return await runSuite(suite, env, filters);
   } catch (error) {

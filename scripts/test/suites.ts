@@ -1,6 +1,7 @@
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
-import { ROOT, TOOLS } from '../paths.ts';
+import { TARGET_NAMES, type TargetName } from '../build/targets.ts';
+import { PROGRAM, ROOT, TOOLS } from '../paths.ts';
 import type { ProgramName } from '../programs.ts';
 
 export const REPORTS = join(TOOLS, 'reports');
@@ -14,7 +15,7 @@ export interface Suite {
   needs?: ProgramName[];
   /** It skips some tests without these. */
   uses?: ProgramName[];
-  needsBuild?: boolean;
+  builds?: readonly TargetName[];
 }
 
 /** Where a suite's runner writes its counts. A suite that writes none counts each command as one check. */
@@ -35,6 +36,9 @@ function vitest(name: string, more: Partial<Suite> = {}): Suite {
   };
 }
 
+/** For tests that start `salon`: the bundle starts in a fraction of the source's time. */
+const ON_BUILT_PROGRAM: Partial<Suite> = { builds: ['server'], env: { SALON_PROGRAM: PROGRAM } };
+
 /** Longest first, so that the cores finish together. */
 export const SUITES: Suite[] = [
   {
@@ -42,16 +46,16 @@ export const SUITES: Suite[] = [
     commands: [['npx', 'playwright', 'test', `--workers=${Math.max(2, WORKERS)}`, '--reporter=list,json']],
     env: { PLAYWRIGHT_JSON_OUTPUT_NAME: reportOf('browser') },
     needs: ['Chromium', 'Japanese fonts'],
-    needsBuild: true,
+    builds: TARGET_NAMES,
   },
   {
     name: 'native',
     commands: [['npx', 'jest', `--maxWorkers=${WORKERS}`, '--json', `--outputFile=${reportOf('native')}`]],
     cwd: MOBILE,
   },
-  vitest('pglite'),
-  vitest('postgres', { needs: ['PostgreSQL'], uses: ['SeaweedFS'] }),
-  vitest('system', { needs: ['PostgreSQL'], needsBuild: true }),
+  vitest('pglite', ON_BUILT_PROGRAM),
+  vitest('postgres', { ...ON_BUILT_PROGRAM, needs: ['PostgreSQL'], uses: ['SeaweedFS'] }),
+  vitest('system', { needs: ['PostgreSQL'], builds: TARGET_NAMES }),
   {
     name: 'exports',
     commands: [['npm', 'run', 'export:native', '--', '--max-workers', String(WORKERS)]],
