@@ -10,8 +10,18 @@ export function isIsoDate(text: string): boolean {
   );
 }
 
+// Opening hours ask for the same few days many times in each request, and formatting a Date is slow.
+const recentDates = new Map<number, IsoDate>();
+const MAX_RECENT_DATES = 64;
+
 export function utcDate(atMs: number): IsoDate {
-  return new Date(atMs).toISOString().slice(0, 10);
+  const day = Math.floor(atMs / DAY_MS);
+  const known = recentDates.get(day);
+  if (known) return known;
+  if (recentDates.size === MAX_RECENT_DATES) recentDates.clear();
+  const date = new Date(atMs).toISOString().slice(0, 10);
+  recentDates.set(day, date);
+  return date;
 }
 
 export function addDays(date: IsoDate, days: number): IsoDate {

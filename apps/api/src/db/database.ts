@@ -2,7 +2,13 @@ import type { PgPool, PgPoolConfig } from 'bullmq';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 
 /** The pool or a transaction: what a query takes when either will do. */
-export type Db = Omit<PgDatabase<PgQueryResultHKT>, 'transaction'>;
+export type Db = Omit<PgDatabase<PgQueryResultHKT>, 'transaction'> & {
+  /** Straight to the driver, for `prepared`. */
+  runNamed(name: string, text: string, values: unknown[]): Promise<{ rows: unknown[] }>;
+};
+
+/** date, timestamp, timestamptz and interval. Drivers would read some of them in the machine's zone. */
+export const TYPES_KEPT_AS_TEXT = [1082, 1114, 1184, 1186];
 
 export type Chunks = AsyncIterable<string | Uint8Array> | Iterable<string | Uint8Array>;
 

@@ -4,7 +4,7 @@ import { oneAtATime } from '@salon/domain/one-at-a-time';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import copyStreams from 'pg-copy-streams';
-import type { Chunks, Database, Db, Tx } from './database.ts';
+import { type Chunks, type Database, type Db, type Tx, TYPES_KEPT_AS_TEXT } from './database.ts';
 import { isDeadlock } from './errors.ts';
 import { type Listener, listenOnPostgres } from './postgres-listener.ts';
 
@@ -15,15 +15,27 @@ const DEADLOCK_TRIES = 3;
 /** A dropped connection also fails the query that was using it, which is where it is reported. */
 function ignore(): void {}
 
+/** Given a config object, node-postgres would first copy it, property descriptors and all. */
+function runNamedOn(client: pg.PoolClient): Db['runNamed'] {
+  return (name, text, values) =>
+    new Promise((resolve, reject) => {
+      const query = new pg.Query(text, values, (error, result) => (error ? reject(error) : resolve(result)));
+      client.query(Object.assign(query, { name }));
+    });
+}
+
 export function openPostgres(url: string): Database {
   const config: pg.ClientConfig = {
     connectionString: url,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
   };
+  const types = new pg.TypeOverrides();
+  for (const type of TYPES_KEPT_AS_TEXT) types.setTypeParser(type, String);
   const pool = new pg.Pool({
     ...config,
     max: POOL_SIZE,
+    types,
     onConnect: (client) =>
       client.on('error', ignore).query("set timezone = 'UTC'; set datestyle = 'ISO'; set jit = off"),
   }).on('error', ignore);
@@ -34,7 +46,8 @@ export function openPostgres(url: string): Database {
   function txOf(client: pg.PoolClient): Tx {
     const tx =
       transactions.get(client) ??
-      Object.assign(drizzle(client, { casing: 'snake_case' }) as Db, {
+      Object.assign(drizzle(client, { casing: 'snake_case' }), {
+        runNamed: runNamedOn(client),
         copyIn: (target: string, chunks: Chunks) =>
           pipeline(chunks, client.query(copyStreams.from(`copy ${target} from stdin`))),
         copyOut: (query: string) => buffer(client.query(copyStreams.to(`copy (${query}) to stdout`))),
@@ -65,7 +78,9 @@ export function openPostgres(url: string): Database {
 
   return {
     kind: 'postgres',
-    db: drizzle(pool, { casing: 'snake_case' }) as Db,
+    db: Object.assign(drizzle(pool, { casing: 'snake_case' }), {
+      runNamed: (name: string, text: string, values: unknown[]) => pool.query({ name, text }, values),
+    }),
 
     async transaction<T>(work: (tx: Tx) => Promise<T>): Promise<T> {
       for (let tries = 1; ; tries++) {

@@ -1,4 +1,4 @@
-import { type SQL, sql } from 'drizzle-orm';
+import { Placeholder, type SQL, sql } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
 import type { Db } from './database.ts';
 
@@ -18,13 +18,14 @@ let statementCount = 0;
 export function prepared<Values extends object, Row = never>(
   query: SQL,
 ): (db: Db, values: Values) => Promise<Row[]> {
-  const built = dialect.sqlToQuery(query);
+  const { sql: text, params } = dialect.sqlToQuery(query);
   const name = `salon_${statementCount++}`;
-  const statements = new WeakMap<Db, { execute(values: Record<string, unknown>): Promise<unknown> }>();
+  const keys = params.map((param) =>
+    param instanceof Placeholder ? (param.name as keyof Values) : undefined,
+  );
   return async (db, values) => {
-    const statement = statements.get(db) ?? db._.session.prepareQuery(built, undefined, name, false);
-    statements.set(db, statement);
-    return ((await statement.execute(values as Record<string, unknown>)) as { rows: Row[] }).rows;
+    const bound = keys.map((key, index) => (key === undefined ? params[index] : values[key]));
+    return (await db.runNamed(name, text, bound)).rows as Row[];
   };
 }
 

@@ -55,7 +55,11 @@ export async function* bodyBytes(incoming: IncomingMessage, maxBytes: number): A
 /** No body at all reads as `{}`, for routes whose every field is optional. */
 export async function readJson(incoming: IncomingMessage): Promise<unknown> {
   const chunks: Buffer[] = [];
-  for await (const chunk of bodyBytes(incoming, MAX_JSON_BYTES)) chunks.push(chunk);
+  // A small body has usually arrived with its headers, and then needs no stream machinery.
+  const length = incoming.readableLength;
+  if (length > 0 && length <= MAX_JSON_BYTES && length === Number(incoming.headers['content-length']))
+    chunks.push(incoming.read());
+  else for await (const chunk of bodyBytes(incoming, MAX_JSON_BYTES)) chunks.push(chunk);
   let body: unknown;
   try {
     body = JSON.parse(Buffer.concat(chunks).toString() || '{}');
