@@ -38,12 +38,10 @@ test('streams share one read, are limited, fall back to polling, and end at shut
   expect((await salon.request('GET', '/stores/NOWHERE/line/events')).status).toBe(404);
   const phones = Array.from({ length: 20 }, () => follow());
   await allSee(phones, 0);
-  const reads = vi.spyOn(salon.deps.db.$client, 'query');
+  const reads = vi.spyOn(salon.deps.db, 'runNamed');
   await issue();
   await allSee(phones, 1);
-  expect(reads.mock.calls.filter(([query]) => (query.text ?? query).includes('from lines l'))).toHaveLength(
-    1,
-  );
+  expect(reads.mock.calls.filter(([, text]) => text.includes('from lines l'))).toHaveLength(1);
   await Promise.all([issue(), issue(), issue()]);
   await allSee(phones, 4);
 
