@@ -1,8 +1,10 @@
+/** @param {import('@babel/core').ConfigAPI} api */
 module.exports = (api) => ({
   presets: ['babel-preset-expo'],
   plugins: [
     // Jest has no import() of its own.
     api.env('test') && '@babel/plugin-transform-dynamic-import',
-    api.caller((caller) => caller?.platform === 'web') && './scripts/babel-web-parts.js',
+    api.caller((caller) => caller && 'platform' in caller && caller.platform === 'web') &&
+      './scripts/babel-web-parts.js',
   ].filter(Boolean),
 });

@@ -46,7 +46,8 @@ export function arrangeScripts(dist) {
 
   const html = read('index.html');
   const [runtime, common, entry] = html.match(SCRIPT_PATH) ?? [];
-  if (!common?.includes('__common') || !entry) throw new Error("Expo's page has other scripts than expected");
+  if (!runtime || !common?.includes('__common') || !entry)
+    throw new Error("Expo's page has other scripts than expected");
   const screens = [...new Set(read(entry).match(SCRIPT_PATH))];
   const first = screens.filter((path) => /^(_layout|index)-/.test(basename(path)));
   const others = screens.filter((path) => !first.includes(path));
