@@ -2,10 +2,10 @@ import { Refusal } from '@salon/contract/errors';
 import { sql } from 'drizzle-orm';
 import { sha256 } from '../runtime/sha256.ts';
 import { iso } from './columns.ts';
-import type { Db } from './database.ts';
-import { prepared } from './raw.ts';
+import type { Db, Tx } from './database.ts';
+import { lockUntilCommit, prepared } from './raw.ts';
 
-/** At most `hits` in a window that opens at the first. Counted in the database, by the server's own clock. */
+/** At most `hits` in a window. Counted in the database, by the server's own clock. */
 export interface RateLimit {
   name: string;
   hits: number;
@@ -27,9 +27,18 @@ const addHit = prepared<{ keyHash: string; now: string; resetsAt: string }, Wind
     resets_at = case when old.resets_at <= ${now} then excluded.resets_at else old.resets_at end
   returning hits, resets_at as "resetsAt"`);
 
-const readWindow = prepared<{ keyHash: string; now: string }, Window>(
-  sql`select hits, resets_at as "resetsAt" from rate_limits where key_hash = ${keyHash} and resets_at > ${now}`,
-);
+// A limit on failures has one row for each failure that it allows, which lives for one window. So its window slides.
+const slots = sql`(select ${keyHash}::text || n as key_hash from generate_series(1, ${sql.placeholder('hits')}::int) n)`;
+
+const readFailures = prepared<{ keyHash: string; hits: number; now: string }, Window>(sql`
+  select count(*)::int as hits, min(resets_at) as "resetsAt" from rate_limits
+  where key_hash = any(array${slots}) and resets_at > ${now}`);
+
+const replaceOldestFailure = prepared<{ keyHash: string; hits: number; resetsAt: string }>(sql`
+  insert into rate_limits (key_hash, hits, resets_at)
+  select slot.key_hash, 1, ${sql.placeholder('resetsAt')}::timestamptz from ${slots} slot
+  order by (select resets_at from rate_limits old where old.key_hash = slot.key_hash) nulls first limit 1
+  on conflict (key_hash) do update set resets_at = excluded.resets_at`);
 
 /** Subjects are addresses and account ids, which should not outlive an account here. */
 export function rateLimitKey(limit: RateLimit, subject: string): string {
@@ -43,7 +52,7 @@ function refusal(window: Window, nowMs: number): Refusal {
   });
 }
 
-/** Counts one hit, and refuses it if it is over the limit. Call it outside a transaction that may roll back. */
+/** Counts one hit in a window that opens at the first, and refuses one over the limit. Call it outside a transaction that may roll back. */
 export async function spend(db: Db, limit: RateLimit, subject: string, nowMs: number): Promise<void> {
   const values = {
     keyHash: rateLimitKey(limit, subject),
@@ -54,13 +63,25 @@ export async function spend(db: Db, limit: RateLimit, subject: string, nowMs: nu
   if (window && window.hits > limit.hits) throw refusal(window, nowMs);
 }
 
-/** Refuses if the limit is used up, and counts nothing: for limits on failures. */
-export async function requireUnspent(
+/** Refuses a failure that is over the limit. Call it in a transaction of its own, after the one that failed. */
+export async function countFailure(tx: Tx, limit: RateLimit, subject: string, nowMs: number): Promise<void> {
+  const keyHash = rateLimitKey(limit, subject);
+  await lockUntilCommit(tx, keyHash);
+  await requireFewFailures(tx, limit, subject, nowMs);
+  await replaceOldestFailure(tx, { keyHash, hits: limit.hits, resetsAt: iso(nowMs + limit.windowMs) });
+}
+
+/** Refuses while `limit.hits` failures lie within the window that ends now, and counts nothing. */
+export async function requireFewFailures(
   db: Db,
   limit: RateLimit,
   subject: string,
   nowMs: number,
 ): Promise<void> {
-  const [window] = await readWindow(db, { keyHash: rateLimitKey(limit, subject), now: iso(nowMs) });
+  const [window] = await readFailures(db, {
+    keyHash: rateLimitKey(limit, subject),
+    hits: limit.hits,
+    now: iso(nowMs),
+  });
   if (window && window.hits >= limit.hits) throw refusal(window, nowMs);
 }

@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import * as v from 'valibot';
 import { describe, expect, test } from 'vitest';
 import { idempotent } from '../db/idempotent.ts';
-import { requireUnspent, spend } from '../db/rate-limit.ts';
+import { countFailure, requireFewFailures, spend } from '../db/rate-limit.ts';
 import { rows } from '../db/raw.ts';
 import { transact } from '../db/transact.ts';
 import { salonForFile } from '../testing/salon.ts';
@@ -153,8 +153,17 @@ test('a rate limit counts simultaneous hits, and opens again by the clock', asyn
   const args = [salon.deps.db, { name: 'test', hits: 3, windowMs: 60_000 }, 'someone'];
   const results = await Promise.allSettled(Array.from({ length: 10 }, () => spend(...args, 0)));
   expect(results.filter(({ status }) => status === 'fulfilled')).toHaveLength(3);
-  await expect(requireUnspent(...args, 59_000)).rejects.toMatchObject({ details: { retryAfterSeconds: 1 } });
+  await expect(spend(...args, 59_000)).rejects.toMatchObject({ details: { retryAfterSeconds: 1 } });
   await expect(spend(...args, 60_000)).resolves.toBeUndefined();
+});
+
+test('a limit on failures counts simultaneous ones', async () => {
+  const args = [{ name: 'failures', hits: 8, windowMs: 60_000 }, 'someone'];
+  const fail = () => salon.deps.database.transaction((tx) => countFailure(tx, ...args, 0));
+  await Promise.all(Array.from({ length: 8 }, fail));
+  const check = (atMs) => requireFewFailures(salon.deps.db, ...args, atMs);
+  await expect(check(59_000)).rejects.toMatchObject({ details: { retryAfterSeconds: 1 } });
+  await expect(check(60_000)).resolves.toBeUndefined();
 });
 
 test('COPY loads rows inside a transaction', async () => {

@@ -6,7 +6,7 @@ import { MINUTE_MS } from '@salon/domain/duration';
 import { DAILY_TICKET_CAP } from '@salon/domain/ticket';
 import type { Tx } from '../../db/database.ts';
 import { idempotent } from '../../db/idempotent.ts';
-import { type RateLimit, requireUnspent, spend } from '../../db/rate-limit.ts';
+import { countFailure, type RateLimit, requireFewFailures } from '../../db/rate-limit.ts';
 import type { Deps } from '../../runtime/deps.ts';
 import { presentTicket } from './present.ts';
 import { findIssuingStore } from './queries.ts';
@@ -29,7 +29,7 @@ function refuse(code: keyof typeof MESSAGES): never {
 }
 
 async function accept(tx: Tx, deps: Deps, userId: string, scan: Scan, nowMs: number): Promise<Ticket> {
-  await requireUnspent(tx, REFUSED_SCANS, userId, nowMs);
+  await requireFewFailures(tx, REFUSED_SCANS, userId, nowMs);
   const { text: barcode, storeCode, date } = parseBarcode(scan.barcode) ?? refuse('barcode_invalid');
   const [store = refuse('store_unknown')] = await findIssuingStore(tx, { storeCode, barcode });
   if (date !== localDate(nowMs, store.timeZone)) refuse('ticket_wrong_day');
@@ -72,7 +72,7 @@ export async function scanTicket(
     );
   } catch (error) {
     if (error instanceof Refusal && [400, 409].includes(ERROR_STATUS[error.code]))
-      await spend(deps.db, REFUSED_SCANS, userId, nowMs);
+      await deps.database.transaction((tx) => countFailure(tx, REFUSED_SCANS, userId, nowMs));
     throw error;
   }
 }

@@ -92,6 +92,22 @@ describe('a scan', () => {
     expect(await outcomeOf(scan(customer, barcode))).toBe('ok');
   });
 
+  test('counts refusals in any 10 minutes, not only in those after the first', async () => {
+    const customer = await signIn(salon);
+    for (const [refusals, thenMinutes] of [
+      [1, 9],
+      [5, 2],
+      [5, 0],
+    ]) {
+      for (let guess = 0; guess < refusals; guess++)
+        expect(await outcomeOf(scan(customer, 'guess'))).toBe('barcode_invalid');
+      clock.advance(thenMinutes * MINUTE_MS);
+    }
+    expect(await outcomeOf(scan(customer, freshBarcode(salon)))).toBe('rate_limited');
+    clock.advance(8 * MINUTE_MS);
+    expect(await outcomeOf(scan(customer, freshBarcode(salon)))).toBe('ok');
+  });
+
   test('at a store with a ticket machine takes only what the machine issued', async () => {
     await makeStore(deps, 'K01');
     const [admin, customer] = [await signInAdmin(salon), await signIn(salon)];
