@@ -1,31 +1,54 @@
 import type { IsoDate } from './calendar.ts';
-import { DAY_MS } from './duration.ts';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from './duration.ts';
 
 export function isIsoDate(text: string): boolean {
-  const atMs = Date.parse(text);
-  return (
-    /^[1-9]\d{3}-\d\d-\d\d$/.test(text) &&
-    !Number.isNaN(atMs) &&
-    new Date(atMs).toISOString().startsWith(text)
-  );
+  if (!/^[1-9]\d{3}-\d\d-\d\d$/.test(text)) return false;
+  const atMs = utcMidnightMs(text);
+  return !Number.isNaN(atMs) && utcDate(atMs) === text;
 }
 
-// Opening hours ask for the same few days many times in each request, and formatting a Date is slow.
-const recentDates = new Map<number, IsoDate>();
-const MAX_RECENT_DATES = 64;
+const MAX_REMEMBERED = 1_024;
+
+/** Requests and imports meet the same few days again and again, and a Date is slow to format and to parse. */
+function remembered<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+  const known = new Map<Key, Value>();
+  return (key) => {
+    let value = known.get(key);
+    if (value === undefined) {
+      if (known.size === MAX_REMEMBERED) known.clear();
+      value = compute(key);
+      known.set(key, value);
+    }
+    return value;
+  };
+}
+
+const dateOfDay = remembered(
+  (day: number): IsoDate => new Date(day * DAY_MS).toISOString().slice(0, -'T00:00:00.000Z'.length),
+);
+
+/** The instant at which a date begins in UTC. */
+export const utcMidnightMs = remembered((date: IsoDate): number => Date.parse(date));
 
 export function utcDate(atMs: number): IsoDate {
-  const day = Math.floor(atMs / DAY_MS);
-  const known = recentDates.get(day);
-  if (known) return known;
-  if (recentDates.size === MAX_RECENT_DATES) recentDates.clear();
-  const date = new Date(atMs).toISOString().slice(0, 10);
-  recentDates.set(day, date);
-  return date;
+  return dateOfDay(Math.floor(atMs / DAY_MS));
+}
+
+const TWO_DIGITS = Array.from({ length: 100 }, (_, number) => String(number).padStart(2, '0'));
+
+/** What `toISOString` gives, several times sooner. */
+export function iso(atMs: number): string {
+  const wholeMs = Math.trunc(atMs);
+  const day = Math.floor(wholeMs / DAY_MS);
+  const ms = wholeMs - day * DAY_MS;
+  const digits = (unitMs: number, per: number): string | undefined =>
+    TWO_DIGITS[Math.floor(ms / unitMs) % per];
+  const time = `${digits(HOUR_MS, 24)}:${digits(MINUTE_MS, 60)}:${digits(SECOND_MS, 60)}.${digits(10, 100)}${ms % 10}`;
+  return `${dateOfDay(day)}T${time}Z`;
 }
 
 export function addDays(date: IsoDate, days: number): IsoDate {
-  return utcDate(Date.parse(date) + days * DAY_MS);
+  return utcDate(utcMidnightMs(date) + days * DAY_MS);
 }
 
 export function daysBetween(from: IsoDate, to: IsoDate): number {
@@ -37,5 +60,5 @@ export const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Fri
 
 /** Monday is 0 and Sunday 6. */
 export function weekdayOf(date: IsoDate): number {
-  return (new Date(date).getUTCDay() + 6) % 7;
+  return (new Date(utcMidnightMs(date)).getUTCDay() + 6) % 7;
 }

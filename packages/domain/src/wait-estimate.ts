@@ -66,23 +66,30 @@ export interface Floor {
   cuttingForMs: readonly number[];
 }
 
+function rangeAround(expected: number, ahead: number, stylists: number, pace: Pace): WaitEstimate {
+  if (expected === 0) return { expected, low: 0, high: 1 };
+  const fromCuts = (pace.deviation ** 2 * (ahead + stylists)) / stylists ** 2;
+  const deviation = Math.sqrt(fromCuts + (DRIFT * expected) ** 2);
+  const low = Math.max(0, Math.round(expected - pace.reachBelow * deviation));
+  return { expected, low, high: Math.max(low + 2, Math.round(expected + pace.reachAbove * deviation)) };
+}
+
 /** The waits of the first `count` places in a line, found by handing each to the chair that comes free first. */
 export function estimateWaits(count: number, floor: Floor, pace: Pace): WaitEstimate[] {
-  const busy = floor.cuttingForMs
+  const freeIn = floor.cuttingForMs
     .map((elapsedMs) => minutesLeft(elapsedMs / MINUTE_MS, pace))
-    .sort((a, b) => b - a);
-  const freeIn = Array.from({ length: floor.stylists }, (_, chair) => busy[chair] ?? 0);
+    .sort((a, b) => b - a)
+    .slice(0, floor.stylists);
+  while (freeIn.length < floor.stylists) freeIn.push(0);
   const turn = (pace.mean + CHANGEOVER_MINUTES) * SHOW_RATE;
 
-  return Array.from({ length: count }, (_, ahead) => {
-    const expected = Math.min(...freeIn);
+  const waits: WaitEstimate[] = [];
+  for (let ahead = 0; ahead < count; ahead++) {
+    const expected = freeIn.reduce((soonest, minutes) => Math.min(soonest, minutes), Infinity);
     freeIn[freeIn.indexOf(expected)] = expected + turn;
-    if (expected === 0) return { expected, low: 0, high: 1 };
-    const fromCuts = (pace.deviation ** 2 * (ahead + floor.stylists)) / floor.stylists ** 2;
-    const deviation = Math.sqrt(fromCuts + (DRIFT * expected) ** 2);
-    const low = Math.max(0, Math.round(expected - pace.reachBelow * deviation));
-    return { expected, low, high: Math.max(low + 2, Math.round(expected + pace.reachAbove * deviation)) };
-  });
+    waits.push(rangeAround(expected, ahead, floor.stylists, pace));
+  }
+  return waits;
 }
 
 /** A range that promises a free chair, rather than a wait. */

@@ -1,5 +1,5 @@
 import type { IsoDate, WallClock } from './calendar.ts';
-import { utcDate } from './dates.ts';
+import { utcDate, utcMidnightMs } from './dates.ts';
 import { DAY_MS, MINUTE_MS } from './duration.ts';
 
 /** A zone's offset now and after its next clock change: enough for a phone to read a store's clock with no zone data. */
@@ -23,7 +23,7 @@ export function readClock(clock: ZoneClock, atMs: number): WallClock {
 
 /** The instant at which the clock shows this time. Minutes past 1,440 run into the next day. */
 export function instantOnClock(clock: ZoneClock, date: IsoDate, minuteOfDay: number): number {
-  const wallMs = Date.parse(date) + minuteOfDay * MINUTE_MS;
+  const wallMs = utcMidnightMs(date) + minuteOfDay * MINUTE_MS;
   const beforeChangeMs = wallMs - clock.offsetMinutes * MINUTE_MS;
   const atMs = wallMs - offsetMsOn(clock, beforeChangeMs);
   // A time that the change skips is reached at the change.

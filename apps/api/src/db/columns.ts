@@ -1,3 +1,4 @@
+import { iso } from '@salon/domain/dates';
 import { customType } from 'drizzle-orm/pg-core';
 
 /** A `timestamptz` that code reads and writes as milliseconds since 1970. In raw SQL, pass `iso(ms)`. */
@@ -9,8 +10,4 @@ export const instant = customType<{ data: number; driverData: string }>({
 
 export function parseInstant(text: string | null): number | null {
   return text === null ? null : Date.parse(text);
-}
-
-export function iso(atMs: number): string {
-  return new Date(atMs).toISOString();
 }

@@ -1,3 +1,4 @@
+import { iso } from '@salon/domain/dates';
 import { type DestinationStream, type Logger, pino } from 'pino';
 import { driverError } from '../db/errors.ts';
 
@@ -30,7 +31,7 @@ function standardOutput(): DestinationStream {
 /** JSON lines. Log an error as `{err}`, and never a token, code, address or comment. */
 export function createLog(level: string, destination: DestinationStream = standardOutput()): Logger {
   return pino(
-    { level, serializers: { err: describeError }, timestamp: pino.stdTimeFunctions.isoTime },
+    { level, serializers: { err: describeError }, timestamp: () => `,"time":"${iso(Date.now())}"` },
     destination,
   );
 }

@@ -1,7 +1,7 @@
 import type { Reply } from '@salon/contract/endpoint';
 import type { exportMe } from '@salon/contract/me';
+import { iso } from '@salon/domain/dates';
 import { eq } from 'drizzle-orm';
-import { iso } from '../../db/columns.ts';
 import { transact } from '../../db/transact.ts';
 import type { Deps } from '../../runtime/deps.ts';
 import type { PersonalData } from '../../runtime/feature.ts';

@@ -1,9 +1,9 @@
 import { Refusal } from '@salon/contract/errors';
 import type { Me, MeChanges } from '@salon/contract/me';
 import { isTimeZone } from '@salon/domain/calendar';
+import { iso } from '@salon/domain/dates';
 import { DAY_MS } from '@salon/domain/duration';
 import { and, eq, ne } from 'drizzle-orm';
-import { iso } from '../../db/columns.ts';
 import type { Db } from '../../db/database.ts';
 import { lockUntilCommit } from '../../db/raw.ts';
 import type { Deps } from '../../runtime/deps.ts';

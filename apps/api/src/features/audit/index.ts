@@ -1,6 +1,6 @@
 import { readAuditLog } from '@salon/contract/audit';
+import { iso } from '@salon/domain/dates';
 import { and, desc, lt, sql } from 'drizzle-orm';
-import { iso } from '../../db/columns.ts';
 import { route } from '../../http/route.ts';
 import type { Feature } from '../../runtime/feature.ts';
 import { auditLog } from './schema.ts';

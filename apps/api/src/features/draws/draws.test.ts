@@ -6,11 +6,11 @@ import { getCurrentDraw, listDraws, recomputeDraw, runDraw, setDrawTerms } from 
 import { deleteMe, exportMe } from '@salon/contract/me';
 import { getStamps } from '@salon/contract/stamps';
 import { redeemVoucher } from '@salon/contract/vouchers';
+import { iso } from '@salon/domain/dates';
 import { DAY_MS, HOUR_MS } from '@salon/domain/duration';
 import { formatVoucherCode } from '@salon/domain/voucher';
 import { eq, like, sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
-import { iso } from '../../db/columns.ts';
 import { salonForFile } from '../../testing/salon.ts';
 import { type SignedIn, signIn, signInAdmin, signInStaff } from '../../testing/sign-in.ts';
 import { makeStore } from '../../testing/stores.ts';

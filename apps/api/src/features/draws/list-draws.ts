@@ -1,8 +1,8 @@
 import type { DrawSummary } from '@salon/contract/draws';
 import { addMonths, type IsoMonth, localMonth } from '@salon/domain/calendar';
+import { iso } from '@salon/domain/dates';
 import { winnerCount } from '@salon/domain/draw';
 import { and, eq, isNotNull } from 'drizzle-orm';
-import { iso } from '../../db/columns.ts';
 import type { Deps } from '../../runtime/deps.ts';
 import { countEntries, undrawnMonths } from './entries.ts';
 import { draws, drawTerms, vouchers } from './schema.ts';

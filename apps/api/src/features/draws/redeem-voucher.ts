@@ -1,9 +1,10 @@
 import { Refusal } from '@salon/contract/errors';
 import type { Redemption } from '@salon/contract/vouchers';
+import { iso } from '@salon/domain/dates';
 import { revealedAtMs } from '@salon/domain/draw';
 import { voucherExpiresAtMs, voucherState } from '@salon/domain/voucher';
 import { eq } from 'drizzle-orm';
-import { iso, parseInstant } from '../../db/columns.ts';
+import { parseInstant } from '../../db/columns.ts';
 import type { Tx } from '../../db/database.ts';
 import { idempotent } from '../../db/idempotent.ts';
 import type { Device, Operator } from '../../runtime/actors.ts';

@@ -1,8 +1,9 @@
 import type { StampMonth } from '@salon/contract/stamps';
+import { iso } from '@salon/domain/dates';
 import { revealedAtMs } from '@salon/domain/draw';
 import { voucherExpiresAtMs, voucherState } from '@salon/domain/voucher';
 import { sql } from 'drizzle-orm';
-import { iso, parseInstant } from '../../db/columns.ts';
+import { parseInstant } from '../../db/columns.ts';
 import type { Db } from '../../db/database.ts';
 import { prepared } from '../../db/raw.ts';
 import { laterStampAt } from './entries.ts';

@@ -1,11 +1,10 @@
 import { type IsoDate, instantAt, localDate } from '@salon/domain/calendar';
-import { addDays } from '@salon/domain/dates';
+import { addDays, iso } from '@salon/domain/dates';
 import { SECOND_MS } from '@salon/domain/duration';
 import { type WallSample, WINDOW_DAYS } from '@salon/domain/forecast';
 import { wallMinuteAt } from '@salon/domain/zone-offsets';
 import { sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
-import { iso } from '../../db/columns.ts';
 import type { Db } from '../../db/database.ts';
 import { prepared } from '../../db/raw.ts';
 import { type Dependency, watchChanges } from '../../runtime/change-watch.ts';

@@ -1,5 +1,5 @@
 import type { WaitImportReport } from '@salon/contract/imports';
-import { iso } from '../../db/columns.ts';
+import { iso } from '@salon/domain/dates';
 import type { Db, Tx } from '../../db/database.ts';
 import { transact } from '../../db/transact.ts';
 import type { CoreDeps } from '../../runtime/deps.ts';

@@ -1,6 +1,5 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@salon/domain/duration';
+import { iso } from '@salon/domain/dates';
 import { sql } from 'drizzle-orm';
-import { iso } from '../../db/columns.ts';
 import type { Db, Tx } from '../../db/database.ts';
 import { rows } from '../../db/raw.ts';
 
@@ -27,20 +26,8 @@ export interface Outcome {
 /** Some thousands of samples, by store id, in the file's order. */
 export type SampleBatch = Map<string, Entry[]>;
 
-const dayTexts = new Map<number, string>();
-
-/** An instant as Postgres reads it. `toISOString` on each row would be a fifth of an import's work. */
-function instantText(atMs: number): string {
-  const day = Math.floor(atMs / DAY_MS);
-  const dayText = dayTexts.get(day) ?? iso(atMs).slice(0, 10);
-  dayTexts.set(day, dayText);
-  const msOfDay = atMs - day * DAY_MS;
-  const [hour, minute] = [Math.floor(msOfDay / HOUR_MS), Math.floor(msOfDay / MINUTE_MS) % 60];
-  return `${dayText} ${hour}:${minute}:${(msOfDay % MINUTE_MS) / SECOND_MS}+00`;
-}
-
 export function addToBatch(batch: SampleBatch, storeId: string, atMs: number, waiting: number): void {
-  const entry = { atMs, waiting, at: instantText(atMs) };
+  const entry = { atMs, waiting, at: iso(atMs) };
   const entries = batch.get(storeId);
   if (entries) entries.push(entry);
   else batch.set(storeId, [entry]);

@@ -1,6 +1,6 @@
 import type { Operator } from '@salon/contract/operators';
+import { iso } from '@salon/domain/dates';
 import { sql } from 'drizzle-orm';
-import { iso } from '../../db/columns.ts';
 import type { Db } from '../../db/database.ts';
 import { prepared, rows } from '../../db/raw.ts';
 

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '@salon/contract/errors';
 import type { Operator } from '@salon/contract/operators';
+import { iso } from '@salon/domain/dates';
 import { eq, inArray } from 'drizzle-orm';
-import { iso } from '../../db/columns.ts';
 import type { Tx } from '../../db/database.ts';
 import { lockUntilCommit } from '../../db/raw.ts';
 import type { CoreDeps } from '../../runtime/deps.ts';

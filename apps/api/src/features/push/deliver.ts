@@ -1,7 +1,7 @@
+import { iso } from '@salon/domain/dates';
 import { MINUTE_MS, SECOND_MS } from '@salon/domain/duration';
 import { eq, inArray, sql } from 'drizzle-orm';
 import type { PushOutcome, Recipient } from '../../adapters/push/push.ts';
-import { iso } from '../../db/columns.ts';
 import { prepared } from '../../db/raw.ts';
 import type { Deps } from '../../runtime/deps.ts';
 import { pushOutbox } from './schema.ts';

@@ -1,5 +1,5 @@
+import { iso } from '@salon/domain/dates';
 import { and, eq, isNotNull, lte, type SQL, sql } from 'drizzle-orm';
-import { iso } from '../../db/columns.ts';
 import type { Db } from '../../db/database.ts';
 import type { Deps } from '../../runtime/deps.ts';
 import { users } from '../accounts/schema.ts';

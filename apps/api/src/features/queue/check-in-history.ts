@@ -1,8 +1,8 @@
 import type { CheckIn } from '@salon/contract/queue';
 import { MISS_MEMORY_MS, suspendedUntil } from '@salon/domain/check-in';
+import { iso } from '@salon/domain/dates';
 import { changedAt, expireHold, isInLine, stateOf, wasCut } from '@salon/domain/line-ticket';
 import { sql } from 'drizzle-orm';
-import { iso } from '../../db/columns.ts';
 import type { Db } from '../../db/database.ts';
 import { prepared } from '../../db/raw.ts';
 import { TICKET_JSON } from './load-line.ts';

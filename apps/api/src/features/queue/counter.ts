@@ -1,9 +1,9 @@
 import type { CounterQueue } from '@salon/contract/counter';
 import { Refusal } from '@salon/contract/errors';
+import { iso } from '@salon/domain/dates';
 import { MINUTE_MS, SECOND_MS } from '@salon/domain/duration';
 import { changeTickets } from '@salon/domain/line';
 import { type CounterStep, servingOrder, stateOf, takeStep, undoStep } from '@salon/domain/line-ticket';
-import { iso } from '../../db/columns.ts';
 import { idempotent } from '../../db/idempotent.ts';
 import { transact } from '../../db/transact.ts';
 import type { Device } from '../../runtime/actors.ts';

@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import { Refusal } from '@salon/contract/errors';
+import { iso } from '@salon/domain/dates';
 import { MINUTE_MS } from '@salon/domain/duration';
 import { sql } from 'drizzle-orm';
-import { iso } from '../../db/columns.ts';
 import { prepared } from '../../db/raw.ts';
 import { DEVICE_KEY_PREFIX, type Device } from '../../runtime/actors.ts';
 import type { Deps } from '../../runtime/deps.ts';

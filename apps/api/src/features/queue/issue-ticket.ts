@@ -1,9 +1,9 @@
 import type { PrintedTicket } from '@salon/contract/counter';
 import { Refusal } from '@salon/contract/errors';
 import { ticketUrl } from '@salon/domain/barcode';
+import { iso } from '@salon/domain/dates';
 import { liveCount, MAX_IN_LINE } from '@salon/domain/line';
 import { servingOrder } from '@salon/domain/line-ticket';
-import { iso } from '../../db/columns.ts';
 import { idempotent } from '../../db/idempotent.ts';
 import { transact } from '../../db/transact.ts';
 import type { Device } from '../../runtime/actors.ts';

@@ -1,10 +1,10 @@
+import { iso } from '@salon/domain/dates';
 import { DAY_MS, MINUTE_MS } from '@salon/domain/duration';
 import { closeDay, expireHolds } from '@salon/domain/line';
 import { lineEndsAt } from '@salon/domain/line-day';
 import type { StoreTimes } from '@salon/domain/opening-hours';
 import { NO_EXPERIENCE } from '@salon/domain/wait-estimate';
 import { type SQL, sql } from 'drizzle-orm';
-import { iso } from '../../db/columns.ts';
 import type { Db } from '../../db/database.ts';
 import { prepared } from '../../db/raw.ts';
 import { noSuchStore, timesOf } from '../stores/find-store.ts';

@@ -1,6 +1,6 @@
+import { iso } from '@salon/domain/dates';
 import { stateOf } from '@salon/domain/line-ticket';
 import { eq } from 'drizzle-orm';
-import { iso } from '../../db/columns.ts';
 import type { PersonalData } from '../../runtime/feature.ts';
 import { lockLine } from './change-line.ts';
 import { leaveLine, lockCheckIns } from './check-in.ts';

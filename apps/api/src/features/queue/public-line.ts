@@ -1,11 +1,11 @@
 import { Refusal } from '@salon/contract/errors';
 import type { IssuedTicket, PublicLine } from '@salon/contract/queue';
 import { parseBarcode } from '@salon/domain/barcode';
+import { iso } from '@salon/domain/dates';
 import { floorOf } from '@salon/domain/line';
 import { changedAt, HOLD_MS, servingOrder, stateOf } from '@salon/domain/line-ticket';
 import { estimateWaits, paceOf } from '@salon/domain/wait-estimate';
 import { eq } from 'drizzle-orm';
-import { iso } from '../../db/columns.ts';
 import type { Deps } from '../../runtime/deps.ts';
 import { stores } from '../stores/schema.ts';
 import { readLine } from './load-line.ts';

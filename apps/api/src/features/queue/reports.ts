@@ -7,9 +7,8 @@ import {
 } from '@salon/contract/devices';
 import type { DeviceKind, Reply } from '@salon/contract/endpoint';
 import { localDate } from '@salon/domain/calendar';
-import { addDays } from '@salon/domain/dates';
+import { addDays, iso } from '@salon/domain/dates';
 import { and, eq, gt, sql, sum } from 'drizzle-orm';
-import { iso } from '../../db/columns.ts';
 import type { Db } from '../../db/database.ts';
 import type { Device, Operator } from '../../runtime/actors.ts';
 import type { Deps } from '../../runtime/deps.ts';

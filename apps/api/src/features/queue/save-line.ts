@@ -1,8 +1,8 @@
+import { iso } from '@salon/domain/dates';
 import { outcomeOf } from '@salon/domain/line';
 import { changedAt, hasEnded, stateOf } from '@salon/domain/line-ticket';
 import { readClock } from '@salon/domain/zone-clock';
 import { sql } from 'drizzle-orm';
-import { iso } from '../../db/columns.ts';
 import type { Db } from '../../db/database.ts';
 import { prepared } from '../../db/raw.ts';
 import type { StoreLine, StoreTicket } from './store-line.ts';

@@ -1,5 +1,5 @@
+import { iso } from '@salon/domain/dates';
 import { eq, sql } from 'drizzle-orm';
-import { iso } from '../../db/columns.ts';
 import type { Db } from '../../db/database.ts';
 import { prepared } from '../../db/raw.ts';
 import type { Deps } from '../../runtime/deps.ts';

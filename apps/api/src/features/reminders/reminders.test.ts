@@ -1,8 +1,8 @@
 import { getInbox, moveClock } from '@salon/contract/demo';
 import { getMe, type MeChanges, updateMe } from '@salon/contract/me';
+import { iso } from '@salon/domain/dates';
 import { DAY_MS } from '@salon/domain/duration';
 import { expect, test } from 'vitest';
-import { iso } from '../../db/columns.ts';
 import { salonForFile } from '../../testing/salon.ts';
 import { type SignedIn, signIn } from '../../testing/sign-in.ts';
 import { recordCut } from './record-cut.ts';

@@ -1,5 +1,5 @@
+import { iso } from '@salon/domain/dates';
 import { sql } from 'drizzle-orm';
-import { iso } from '../../db/columns.ts';
 import { rows } from '../../db/raw.ts';
 import type { Deps } from '../../runtime/deps.ts';
 import { enqueuePushes, type Wording } from '../push/outbox.ts';

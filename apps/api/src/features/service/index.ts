@@ -1,5 +1,5 @@
 import { getService } from '@salon/contract/service';
-import { iso } from '../../db/columns.ts';
+import { iso } from '@salon/domain/dates';
 import { route } from '../../http/route.ts';
 import { housekeepingJobs } from '../../jobs/housekeeping.ts';
 import type { Feature } from '../../runtime/feature.ts';

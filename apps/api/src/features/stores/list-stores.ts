@@ -1,9 +1,8 @@
 import type { Store } from '@salon/contract/stores';
 import { fullAddress } from '@salon/domain/address';
-import { addDays } from '@salon/domain/dates';
+import { addDays, iso } from '@salon/domain/dates';
 import { zoneClockAt } from '@salon/domain/zone-offsets';
 import { eq } from 'drizzle-orm';
-import { iso } from '../../db/columns.ts';
 import type { CoreDeps } from '../../runtime/deps.ts';
 import { stores } from './schema.ts';
 

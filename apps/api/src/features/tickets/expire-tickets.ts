@@ -1,6 +1,6 @@
+import { iso } from '@salon/domain/dates';
 import { TICKET_LIFETIME_MS } from '@salon/domain/ticket';
 import { sql } from 'drizzle-orm';
-import { iso } from '../../db/columns.ts';
 import type { Deps } from '../../runtime/deps.ts';
 
 /** Records, for reporting, when unanswered tickets ran out. They are expired whether or not this has run. */

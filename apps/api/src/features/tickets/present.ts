@@ -1,7 +1,7 @@
 import type { Ticket } from '@salon/contract/tickets';
+import { iso } from '@salon/domain/dates';
 import type { ChildAgeBand } from '@salon/domain/profile';
 import { expiresAtMs, opensAtMs, type TicketTimes, ticketState } from '@salon/domain/ticket';
-import { iso } from '../../db/columns.ts';
 
 export interface TicketRecord extends TicketTimes {
   id: string;

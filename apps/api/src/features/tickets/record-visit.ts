@@ -1,7 +1,7 @@
 import { localDate } from '@salon/domain/calendar';
+import { iso } from '@salon/domain/dates';
 import type { ChildAgeBand } from '@salon/domain/profile';
 import { and, eq, isNull } from 'drizzle-orm';
-import { iso } from '../../db/columns.ts';
 import type { Db } from '../../db/database.ts';
 import type { Deps } from '../../runtime/deps.ts';
 import { users } from '../accounts/schema.ts';

@@ -1,7 +1,7 @@
 import type { LiveWait } from '@salon/contract/waits';
+import { iso } from '@salon/domain/dates';
 import { SECOND_MS } from '@salon/domain/duration';
 import { and, eq, inArray } from 'drizzle-orm';
-import { iso } from '../../db/columns.ts';
 import type { Db } from '../../db/database.ts';
 import { type CoreDeps, perServer } from '../../runtime/deps.ts';
 import { STORES_TOPIC } from '../stores/find-store.ts';

@@ -1,8 +1,8 @@
+import { iso } from '@salon/domain/dates';
 import { MINUTE_MS } from '@salon/domain/duration';
 import { isFresh } from '@salon/domain/live-wait';
 import { isOpenAt } from '@salon/domain/opening-hours';
 import { eq, sql } from 'drizzle-orm';
-import { iso } from '../../db/columns.ts';
 import type { CoreDeps } from '../../runtime/deps.ts';
 import { timesOf } from '../stores/find-store.ts';
 import { stores } from '../stores/schema.ts';

@@ -1,6 +1,6 @@
+import { iso } from '@salon/domain/dates';
 import { MAX_WAITING } from '@salon/domain/live-wait';
 import { sql } from 'drizzle-orm';
-import { iso } from '../../db/columns.ts';
 import type { Db } from '../../db/database.ts';
 import { prepared } from '../../db/raw.ts';
 import type { Announce } from '../../db/transact.ts';
