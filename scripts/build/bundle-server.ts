@@ -12,6 +12,7 @@ export async function bundleServer(folder: string): Promise<void> {
     entryPoints: {
       salon: 'apps/api/src/cli/main.ts',
       'embedded-thread': 'apps/api/src/db/embedded-thread.ts',
+      'sample-thread': 'apps/api/src/features/imports/sample-thread.ts',
     },
     outdir: folder,
     bundle: true,

@@ -2,8 +2,8 @@ import type { Deps } from '../runtime/deps.ts';
 import type { Change } from '../runtime/events.ts';
 import type { Tx } from './database.ts';
 
-/** Says that something under `topic` changed: the one thing named by `key`, or any of them. */
-export type Announce = (topic: string, key?: string) => void;
+/** Says that something under `topic` changed: the one thing named by `key`, or any of them. `value` is that thing as written. */
+export type Announce = (topic: string, key?: string, value?: unknown) => void;
 
 /**
  * One transaction. What it announces reaches caches and listeners only if it commits: in this process before the
@@ -13,17 +13,22 @@ export async function transact<T>(
   { database, events }: Pick<Deps, 'database' | 'events'>,
   work: (tx: Tx, announce: Announce) => Promise<T>,
 ): Promise<T> {
-  const changes: Change[] = [];
-  let committing = false;
+  let changes: Change[] = [];
+  let bare: Change[] = [];
+  let certain = false;
   try {
-    return await database.transaction(async (tx) => {
-      const result = await work(tx, (topic, key) => changes.push([topic, key ?? null]));
-      await events.tellOthers(tx, changes);
-      committing = true;
+    const result = await database.transaction(async (tx) => {
+      changes = [];
+      const result = await work(tx, (topic, key, value) => changes.push([topic, key ?? null, value]));
+      bare = changes.map(([topic, key]) => [topic, key]);
+      await events.tellOthers(tx, bare);
       return result;
     });
+    // Only with one connection are commits heard in their order, so that the last value heard is the one stored.
+    certain = database.kind === 'embedded';
+    return result;
   } finally {
     // Also when the reply to COMMIT was lost: the write may stand, and a change heard in vain costs one read.
-    if (committing) events.tellSelf(changes);
+    events.tellSelf(certain ? changes : bare);
   }
 }

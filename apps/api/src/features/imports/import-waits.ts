@@ -1,62 +1,63 @@
+import { on } from 'node:events';
+import { Refusal } from '@salon/contract/errors';
 import type { WaitImportReport } from '@salon/contract/imports';
 import { iso } from '@salon/domain/dates';
 import type { Db, Tx } from '../../db/database.ts';
 import { transact } from '../../db/transact.ts';
 import type { CoreDeps } from '../../runtime/deps.ts';
+import { startThread } from '../../runtime/start-thread.ts';
 import { audit } from '../audit/audit.ts';
 import { stores } from '../stores/schema.ts';
 import { SAMPLE_EVERY_MS } from '../waits/sample-waits.ts';
 import { HISTORY_TOPIC } from '../waits/topics.ts';
 import { IMPORT_LOCK, type ImportOptions, subjectOf } from './import-options.ts';
-import { addToBatch, type SampleBatch, storeBatch } from './sample-batch.ts';
-import { readSamples } from './wait-sheet.ts';
-
-const ROWS_A_BATCH = 5_000;
+import type { SampleBatch, SampleSource } from './sample-batches.ts';
+import type { FromThread } from './sample-thread.ts';
+import { storeRuns } from './store-runs.ts';
 
 interface Loaded {
   report: WaitImportReport;
   storeCodes: Set<string>;
 }
 
-/** The database stores one batch while the next is being read. */
+/** The thread reads one batch ahead, while the database stores the one before. */
+async function* readInThread(source: SampleSource): AsyncGenerator<SampleBatch> {
+  const thread = startThread(new URL('sample-thread', import.meta.url), { workerData: source });
+  try {
+    for await (const [message] of on(thread, 'message') as AsyncIterable<[FromThread]>) {
+      if ('refusal' in message)
+        throw new Refusal(message.refusal.code, message.refusal.message, message.refusal.details);
+      if (!message.batch) return;
+      thread.postMessage('received');
+      yield message.batch;
+    }
+  } finally {
+    await thread.terminate();
+  }
+}
+
 async function loadSamples(db: Db, tx: Tx | null, nowMs: number, options: ImportOptions): Promise<Loaded> {
   const known = await db.select({ id: stores.id, code: stores.code, timeZone: stores.timeZone }).from(stores);
   const storeCodes = new Set<string>();
   const counts = { rows: 0, added: 0, replaced: 0, future: 0 };
   let [firstMs, lastMs] = [Infinity, -Infinity];
-  let batch: SampleBatch = new Map();
-  let storing = Promise.resolve();
 
-  async function sendBatch(): Promise<void> {
-    await storing;
-    storing = storeBatch(db, tx, batch, nowMs - 2 * SAMPLE_EVERY_MS).then(({ added, replaced }) => {
-      counts.added += added;
-      counts.replaced += replaced;
-    });
-    // Its failure is met at the next `await storing`.
-    storing.catch(() => {});
-    batch = new Map();
-  }
-
-  try {
-    for await (const { samples, progress } of readSamples(
-      options.path,
-      new Map(known.map((store) => [store.code, store])),
-    )) {
-      for (const { store, atMs, waiting } of samples) {
-        addToBatch(batch, store.id, atMs, waiting);
-        storeCodes.add(store.code);
-        firstMs = Math.min(firstMs, atMs);
-        lastMs = Math.max(lastMs, atMs);
-        if (atMs > nowMs) counts.future++;
-        if (++counts.rows % ROWS_A_BATCH === 0) await sendBatch();
-      }
-      options.onProgress?.(progress);
+  for await (const { runs, rows, future, progress } of readInThread({
+    path: options.path,
+    stores: known,
+    nowMs,
+  })) {
+    const { added, replaced } = await storeRuns(db, tx, runs, nowMs - 2 * SAMPLE_EVERY_MS);
+    counts.rows += rows;
+    counts.future += future;
+    counts.added += added;
+    counts.replaced += replaced;
+    for (const run of runs) {
+      storeCodes.add(run.store.code);
+      firstMs = Math.min(firstMs, run.firstMs);
+      lastMs = Math.max(lastMs, run.lastMs);
     }
-    await sendBatch();
-  } finally {
-    // Also after a bad row: a statement still under way would otherwise run outside the rolled-back transaction.
-    await storing;
+    options.onProgress?.(progress);
   }
 
   const report = {

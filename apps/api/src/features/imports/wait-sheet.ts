@@ -4,6 +4,7 @@ import { Unreadable } from '@salon/domain/unreadable';
 import { type DayOrder, dayOrderOf, parseWrittenTime } from '@salon/domain/written-time';
 import { instantsShowing } from '@salon/domain/zone-offsets';
 import { readTable, type Table } from './read-table.ts';
+import type { Reading } from './sample-run.ts';
 import type { TableRow } from './table-row.ts';
 
 type WaitColumn = 'store' | 'at' | 'waiting';
@@ -25,10 +26,8 @@ export interface KnownStore {
   timeZone: string;
 }
 
-export interface Sample {
+export interface Sample extends Reading {
   store: KnownStore;
-  atMs: number;
-  waiting: number;
 }
 
 /** The one order that the file's dates prove, if they prove one. */

@@ -14,6 +14,8 @@ export const liveWaits = pgTable('live_waits', {
   checkIn: boolean(),
 });
 
+export type LiveWaitRow = typeof liveWaits.$inferSelect;
+
 /** Every read is one store's range of the key, so old samples slow nothing. */
 export const waitSamples = pgTable(
   'wait_samples',

@@ -4,6 +4,7 @@ import { sql } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
 import { prepared } from '../../db/raw.ts';
 import type { Announce } from '../../db/transact.ts';
+import type { LiveWaitRow } from './schema.ts';
 import { WAITS_TOPIC } from './topics.ts';
 
 export interface Count {
@@ -20,21 +21,24 @@ const value = sql.placeholder;
 
 const upsert = prepared<object, { code: string }>(sql`
   insert into live_waits (store_id, waiting, updated_at, low_minutes, high_minutes, check_in)
-  values (${value('storeId')}, ${value('waiting')}, ${value('at')}, ${value('low')}, ${value('high')}, ${value('checkIn')})
+  values (${value('storeId')}, ${value('waiting')}, ${value('updatedAt')}, ${value('lowMinutes')},
+    ${value('highMinutes')}, ${value('checkIn')})
   on conflict (store_id) do update set
     (waiting, updated_at, low_minutes, high_minutes, check_in) =
     (excluded.waiting, excluded.updated_at, excluded.low_minutes, excluded.high_minutes, excluded.check_in)
   returning (select code from stores where id = store_id) as code`);
 
 export async function setLiveWait(tx: Db, announce: Announce, count: Count): Promise<void> {
-  const [low = null, high = null] = count.minutes?.map((minutes) => Math.min(minutes, MAX_SMALLINT)) ?? [];
-  const [store] = await upsert(tx, {
+  const [lowMinutes = null, highMinutes = null] =
+    count.minutes?.map((minutes) => Math.min(minutes, MAX_SMALLINT)) ?? [];
+  const row: LiveWaitRow = {
     storeId: count.storeId,
     waiting: Math.min(count.waiting, MAX_WAITING),
-    at: iso(count.atMs),
-    low,
-    high,
+    updatedAt: count.atMs,
+    lowMinutes,
+    highMinutes,
     checkIn: count.checkIn ?? null,
-  });
-  announce(WAITS_TOPIC, store?.code);
+  };
+  const [store] = await upsert(tx, { ...row, updatedAt: iso(row.updatedAt) });
+  announce(WAITS_TOPIC, store?.code, row);
 }
