@@ -4,7 +4,10 @@ import { iso } from '@salon/domain/dates';
 import { MINUTE_MS, SECOND_MS } from '@salon/domain/duration';
 import { changeTickets } from '@salon/domain/line';
 import { type CounterStep, servingOrder, stateOf, takeStep, undoStep } from '@salon/domain/line-ticket';
+import { sql } from 'drizzle-orm';
+import { parseInstant } from '../../db/columns.ts';
 import { idempotent } from '../../db/idempotent.ts';
+import { prepared } from '../../db/raw.ts';
 import { transact } from '../../db/transact.ts';
 import type { Device } from '../../runtime/actors.ts';
 import type { Deps } from '../../runtime/deps.ts';
@@ -12,10 +15,15 @@ import { changeLine } from './change-line.ts';
 import { readLine } from './load-line.ts';
 import { type StoreLine, withContact } from './store-line.ts';
 
-/** A counter's reads are written down as contact no more often than this. */
+/** A counter reads after each announcement, so its reads may cause one no more often than this. */
 const HEARTBEAT_MS = 50 * SECOND_MS;
 /** How far a counter's reckoning of the server's clock may trail it. */
 const CLOCK_SLACK_MS = MINUTE_MS;
+
+const noteContact = prepared<{ storeId: string; now: string }, { publishedAt: string | null }>(sql`
+  update lines set contact_at = greatest(contact_at, ${sql.placeholder('now')})
+  where store_id = ${sql.placeholder('storeId')} and contact_at is not null
+  returning (select updated_at from live_waits where store_id = lines.store_id and check_in is not null) as "publishedAt"`);
 
 function present({ version, stylists, paused, tickets }: StoreLine): CounterQueue {
   const held = tickets.filter((ticket) => stateOf(ticket) === 'held');
@@ -43,7 +51,9 @@ export async function readCounterQueue(deps: Deps, device: Device): Promise<Coun
   const nowMs = deps.clock.now();
   const line = await readLine(deps.db, device.storeCode, nowMs);
   if (device.kind !== 'counter') return { ...present(line), tickets: [] };
-  return nowMs - (line.contactAtMs ?? 0) < HEARTBEAT_MS ? present(line) : changeSettings(deps, device, {});
+  const [noted] = await noteContact(deps.db, { storeId: device.storeId, now: iso(nowMs) });
+  const publishedAtMs = parseInstant(noted?.publishedAt ?? null) ?? 0;
+  return nowMs - publishedAtMs < HEARTBEAT_MS ? present(line) : changeSettings(deps, device, {});
 }
 
 export function changeSettings(

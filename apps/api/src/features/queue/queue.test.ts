@@ -348,6 +348,23 @@ describe('check-in', () => {
     expect((await other.checkIn(person)).json.numbers).toEqual([1]);
   });
 
+  test("stays open for 15 minutes after a counter's last read, however soon that followed the one before", async () => {
+    const store = await openStore();
+    const { version } = await store.line();
+    pass(0.5);
+    await store.order();
+    expect((await store.line()).version).toBe(version);
+    pass(0.5);
+    await store.order();
+    expect(Date.parse((await store.wait()).updatedAt)).toBe(salon.clock.now());
+    pass(0.5);
+    await store.order();
+    pass(15);
+    expect(codeOf(await store.checkIn(await customer()))).toBe('200');
+    salon.clock.advance(1_000);
+    expect(codeOf(await store.checkIn(await customer()))).toBe('409 check_in_closed counter_offline');
+  });
+
   test('closes, and says why', async () => {
     const store = await openStore({ hours: everyDay('10:00-12:00') });
     const kiosk = await pair(store.code, 'kiosk');
