@@ -1,22 +1,12 @@
-import { addMonths, type IsoMonth, instantAt, wallClock } from './calendar.ts';
-import { addDays } from './dates.ts';
+import { addMonths, type IsoMonth, instantAt } from './calendar.ts';
 
 export interface Prize {
   name: string;
   count: number;
 }
 
-const ANNOUNCEMENT_MINUTE = 10 * 60;
-
 export function monthEndsAtMs(month: IsoMonth, timeZone: string): number {
   return instantAt(`${addMonths(month, 1)}-01`, 0, timeZone);
-}
-
-/** Entrants hear of a draw at the first 10:00 from when it was held. */
-export function announcementAtMs(drawnAtMs: number, timeZone: string): number {
-  const { date } = wallClock(drawnAtMs, timeZone);
-  const todayMs = instantAt(date, ANNOUNCEMENT_MINUTE, timeZone);
-  return todayMs >= drawnAtMs ? todayMs : instantAt(addDays(date, 1), ANNOUNCEMENT_MINUTE, timeZone);
 }
 
 export function prizeCount(prizes: readonly Prize[]): number {

@@ -1,5 +1,6 @@
 import { iso } from '@salon/domain/dates';
 import { MINUTE_MS, SECOND_MS } from '@salon/domain/duration';
+import { isNight, nextMorningMs } from '@salon/domain/push-hours';
 import { eq, inArray, sql } from 'drizzle-orm';
 import type { PushOutcome, Recipient } from '../../adapters/push/push.ts';
 import { prepared } from '../../db/raw.ts';
@@ -23,6 +24,7 @@ interface Claimed extends Recipient {
   expiresAt: string | null;
   attempts: number;
   failures: number;
+  timeZone: string | null;
 }
 
 const value = sql.placeholder;
@@ -34,7 +36,7 @@ const claim = prepared<{ urgent: boolean; now: string; until: string }, Claimed>
   update push_outbox as push set send_at = ${value('until')}, attempts = attempts + 1
   from due, users where push.id = due.id and users.id = push.user_id
   returning push.id, user_id as "userId", email, push_token as "pushToken", wording -> language as words, route,
-    expires_at as "expiresAt", attempts, failures`);
+    expires_at as "expiresAt", attempts, failures, time_zone as "timeZone"`);
 
 /** `pointless` has nowhere to go or comes too late. */
 type Outcome = PushOutcome | 'unknown' | 'pointless';
@@ -60,16 +62,31 @@ async function attempt({ adapters: { push }, clock, log }: Deps, row: Claimed): 
   }
 }
 
+/** A push that an outage or a distant zone has put into its recipient's night waits for their morning. */
+async function keepForMorning({ db, config }: Deps, batch: Claimed[], nowMs: number): Promise<Claimed[]> {
+  const zoneOf = (row: Claimed): string => row.timeZone ?? config.timeZone;
+  const asleep = batch.filter((row) => isNight(nowMs, zoneOf(row)));
+  for (const zone of new Set(asleep.map(zoneOf))) {
+    const ids = asleep.filter((row) => zoneOf(row) === zone).map(({ id }) => id);
+    await db
+      .update(pushOutbox)
+      .set({ sendAt: nextMorningMs(nowMs, zone), attempts: sql`attempts - 1` })
+      .where(inArray(pushOutbox.id, ids));
+  }
+  return batch.filter((row) => !asleep.includes(row));
+}
+
 /** Sends a batch of due pushes, and says whether to go on: not when the outbox is empty, nor when the service is down. */
 export async function deliverBatch(deps: Deps, lane: keyof typeof RETRY_DELAYS_MS): Promise<boolean> {
   const { db, clock, log } = deps;
   const nowMs = clock.now();
   const batch = await claim(db, { urgent: lane === 'urgent', now: iso(nowMs), until: iso(nowMs + CLAIM_MS) });
+  const sendable = lane === 'urgent' ? batch : await keepForMorning(deps, batch, nowMs);
   const finished: string[] = [];
   let troubled = 0;
 
   await Promise.all(
-    batch.map(async (row) => {
+    sendable.map(async (row) => {
       const outcome = await attempt(deps, row);
       if (outcome !== 'failed' && outcome !== 'unknown') return finished.push(row.id);
       troubled++;
@@ -85,5 +102,5 @@ export async function deliverBatch(deps: Deps, lane: keyof typeof RETRY_DELAYS_M
     }),
   );
   if (finished.length > 0) await db.delete(pushOutbox).where(inArray(pushOutbox.id, finished));
-  return batch.length === BATCH && troubled < BATCH;
+  return batch.length === BATCH && (troubled === 0 || troubled < sendable.length);
 }

@@ -1,5 +1,6 @@
 import { deleteMe, updateMe } from '@salon/contract/me';
 import { HOUR_MS, MINUTE_MS } from '@salon/domain/duration';
+import { nextMorningMs } from '@salon/domain/push-hours';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { courierPush } from '../../adapters/push/courier.ts';
@@ -24,6 +25,8 @@ const { userId, call } = await signIn(salon);
 await call(updateMe, { body: { pushToken, language: 'ja' } });
 
 beforeEach(async () => {
+  // Nothing ordinary is sent at night.
+  salon.clock.set(nextMorningMs(salon.clock.now(), 'Asia/Tokyo'));
   Object.assign(courier, { fault: null, script: [], keys: [], delivered: [] });
   await db.delete(pushOutbox);
 });

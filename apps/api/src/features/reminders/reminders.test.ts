@@ -78,3 +78,12 @@ test('a reminder keeps to 10:00 local time across the change to summer time in N
   expect(await pushesAt('2027-03-22T09:59:59-04:00', traveller)).toEqual([0]);
   expect(await pushesAt('2027-03-22T10:00:00-04:00', traveller)).toEqual([1]);
 });
+
+test("a reminder that an outage delays into the customer's night waits for their next 10:00", async () => {
+  salon.clock.set('2027-06-01T09:00:00+09:00');
+  const tokyo = await customer({ lastCutAt: daysAgo(30) });
+  const london = await customer({ lastCutAt: daysAgo(30), timeZone: 'Europe/London' });
+  expect(await pushesAt('2027-06-01T22:00:00+09:00', tokyo, london)).toEqual([0, 1]);
+  expect(await pushesAt('2027-06-02T09:59:00+09:00', tokyo)).toEqual([0]);
+  expect(await pushesAt('2027-06-02T10:00:00+09:00', tokyo, london)).toEqual([1, 1]);
+});
