@@ -11,6 +11,7 @@ import { rows } from '../db/raw.ts';
 import { deliver } from '../demo/inbox.ts';
 import { testLocation } from '../testing/location.ts';
 import { salonForFile } from '../testing/salon.ts';
+import { runSalon } from '../testing/salon-process.ts';
 import { scratchFolder } from '../testing/scratch.ts';
 import { signIn } from '../testing/sign-in.ts';
 import { makeStore } from '../testing/stores.ts';
@@ -133,4 +134,14 @@ test('a backup opens whole in a later version, with its keys, indexes and sequen
 
 test('restore refuses to overwrite data', async () => {
   await expect(restoreFrom(file)).rejects.toThrow('already holds data');
+});
+
+test('the command overwrites no file, unless it is empty', async () => {
+  const path = join(folder.path, 'taken');
+  const attempt = async (content) => {
+    writeFileSync(path, content);
+    return (await runSalon(['backup', path, '--data', folder.path])).output;
+  };
+  expect(await attempt('earlier')).toContain('already exists');
+  expect(await attempt('')).toContain('holds no database');
 });

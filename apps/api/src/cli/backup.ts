@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { dirname, join, resolve } from 'node:path';
 import { backUp, type Totals, type Transfer } from '../backup/back-up.ts';
 import { restore as restoreBackup } from '../backup/restore.ts';
@@ -27,7 +27,10 @@ function describe({ rows, mediaFiles }: Totals): string {
 
 export async function backup(file: string, options: DataOptions): Promise<void> {
   const location = locate(options.data, process.env.DATABASE_URL);
-  if (existsSync(file)) throw new UserError(`${file} already exists. Give the backup a new name.`);
+  // An empty file, such as `mktemp` makes, holds nothing to lose.
+  const existing = statSync(file, { throwIfNoEntry: false });
+  if (existing && !(existing.isFile() && existing.size === 0))
+    throw new UserError(`${file} already exists. Give the backup a new name.`);
   if (!existsSync(dirname(file))) throw new UserError(`There is no folder ${dirname(file)}.`);
   if (!location.url && !existsSync(join(options.data, 'database')))
     throw new UserError(
