@@ -1,7 +1,7 @@
 import type { UnreadableCause } from '@salon/domain/unreadable';
 import * as v from 'valibot';
 import { endpoint } from './endpoint.ts';
-import { Instant } from './fields.ts';
+import { Id, Instant } from './fields.ts';
 
 export const MAX_UPLOAD_BYTES = 100_000_000;
 
@@ -17,7 +17,10 @@ export interface ImportProblem {
   value?: string;
 }
 
-const ImportQuery = v.object({ dryRun: v.optional(v.picklist(['true', 'false'])) });
+const ImportQuery = v.object({
+  dryRun: v.optional(v.picklist(['true', 'false'])),
+  progressId: v.optional(Id),
+});
 
 export const StoreImportReport = v.object({
   dryRun: v.boolean(),
@@ -64,4 +67,15 @@ export const importWaits = endpoint({
   query: ImportQuery,
   upload: { maxBytes: MAX_UPLOAD_BYTES },
   reply: WaitImportReport,
+});
+
+export const getImportProgress = endpoint({
+  method: 'GET',
+  path: '/import-progress/:id',
+  summary: 'How far the import that was given this random progressId has come',
+  // Checking a role takes a query, and the embedded database answers none during an import.
+  access: 'public',
+  params: v.object({ id: Id }),
+  /** From 0 to 1. Null before the file has arrived, after the import, and on another process. */
+  reply: v.object({ share: v.nullable(v.number()) }),
 });

@@ -35,7 +35,7 @@ const PUBLIC = [
   /^POST \/auth\/(code|verify|refresh|sign-out)$/,
   /^GET \/(service|openapi\.json|stores|waits|satisfaction|stations|draw|cut-models)$/,
   /^GET \/stores\/\{code\}\/(forecast|outlook|line|line\/events)$/,
-  /^GET \/(cut-models\/\{id\}\/image|line-tickets\/\{barcode\})$/,
+  /^GET \/(cut-models\/\{id\}\/image|line-tickets\/\{barcode\}|import-progress\/\{id\})$/,
   /^(GET|POST) \/demo\/(inbox|clock|devices)$/,
 ];
 const STAFF_WRITES = /\/(wait|devices|devices\/\{id\}|redeem)$/;

@@ -1,6 +1,6 @@
 import { truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { importStores, importWaits } from '@salon/contract/imports';
+import { getImportProgress, importStores, importWaits } from '@salon/contract/imports';
 import { addStore, editStore, exportStoresCsv, exportStoresXlsx } from '@salon/contract/store-records';
 import { listStores } from '@salon/contract/stores';
 import { eq } from 'drizzle-orm';
@@ -247,6 +247,29 @@ describe('wait history', () => {
     expect(await samplesOf('H5')).toEqual([]);
     expect(await sendWaits(history(...rows))).toMatchObject({ added: 11_000, replaced: 1_000 });
     expect((await samplesOf('H5'))[0]).toBe(`2026-01-01T00:00:00 ${11_000 % 999}`);
+  });
+
+  test('its progress can be followed while it runs, and only then', async () => {
+    await makeStore(salon.deps, 'P1');
+    const rows = Array.from(
+      { length: 30_000 },
+      (_, row) => `P1,${new Date(Date.UTC(2025, 0, 1, 0, row)).toJSON()},1`,
+    );
+    const id = crypto.randomUUID();
+    const share = async () => (await salon.call(getImportProgress, { params: { id } })).share;
+    let running = true;
+    const importing = admin(importWaits, { file: history(...rows), query: { progressId: id } }).finally(
+      () => {
+        running = false;
+      },
+    );
+    const seen = new Set();
+    while (running) seen.add(await share());
+    await importing;
+    const shares = [...seen].filter((each) => each !== null);
+    expect(shares.some((each) => each > 0 && each < 1)).toBe(true);
+    expect(shares).toEqual(shares.toSorted((a, b) => a - b));
+    expect(await share()).toBeNull();
   });
 
   test('a file past a limit is refused without being read', async () => {

@@ -1,23 +1,28 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { importStores, importWaits } from '@salon/contract/imports';
+import { getImportProgress, importStores, importWaits } from '@salon/contract/imports';
 import { exportStoresCsv, exportStoresXlsx } from '@salon/contract/store-records';
 import { type RouteInput, route } from '../../http/route.ts';
+import { perServer } from '../../runtime/deps.ts';
 import type { Feature } from '../../runtime/feature.ts';
 import type { ImportOptions } from './import-options.ts';
 
+const sharesDone = perServer(() => new Map<string | undefined, number>());
+
 /** The upload goes to disk first, so that a slow sender holds no transaction open. */
 async function withUpload<T>(
-  { file, actor, query }: RouteInput<typeof importStores | typeof importWaits>,
+  { deps, file, actor, query }: RouteInput<typeof importStores | typeof importWaits>,
   work: (options: ImportOptions) => Promise<T>,
 ): Promise<T> {
   const folder = await mkdtemp(join(tmpdir(), 'salon-import-'));
   try {
     const path = join(folder, 'upload');
     await writeFile(path, file);
-    return await work({ path, actor, dryRun: query.dryRun === 'true' });
+    const onProgress = (share: number): void => void sharesDone(deps).set(query.progressId, share);
+    return await work({ path, actor, dryRun: query.dryRun === 'true', onProgress });
   } finally {
+    sharesDone(deps).delete(query.progressId);
     await rm(folder, { recursive: true, force: true });
   }
 }
@@ -35,6 +40,7 @@ export const importsFeature: Feature = {
         (await import('./import-waits.ts')).importWaits(input.deps, options),
       ),
     ),
+    route(getImportProgress, ({ deps, params }) => ({ share: sharesDone(deps).get(params.id) ?? null })),
     route(exportStoresCsv, async ({ deps }) => (await import('./export-stores.ts')).storesAsCsv(deps.db)),
     route(exportStoresXlsx, async ({ deps }) => (await import('./export-stores.ts')).storesAsXlsx(deps.db)),
   ],
