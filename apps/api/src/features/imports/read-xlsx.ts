@@ -9,9 +9,12 @@ const WORKER_HEAP_MB = 1_024;
 const ROWS_A_BATCH = 250;
 
 // The library reads a workbook whole and at once. A thread keeps that off the server's event loop and bounds its memory.
+// It halves its slices of XML whenever one takes 7 ms, yet copies all rows so far after each: on a long sheet they shrink
+// to nothing, for minutes. With this thread's clock stopped, they double instead.
 const WORKER_SOURCE = `
   const { parentPort, workerData } = require('node:worker_threads');
   const { once } = require('node:events');
+  Date.now = () => 0;
   require(workerData.library)(workerData.path).then(async (sheets) => {
     const total = sheets.reduce((sum, { data }) => sum + data.length, 0);
     let sent = 0;
