@@ -92,6 +92,10 @@ test('an admin adds, edits, imports, exports and deactivates stores', async ({ c
   await test.step('import wait history', async () => {
     await page.getByRole('button', { name: 'Import' }).click();
     await field('The file holds').selectOption('Wait history');
+    await choose(`store,at,waiting\n${'S01,2027/2/17 10:30,1\n'.repeat(1_000_000)}`);
+    const bar = dialog.getByRole('progressbar', { name: /^Checking/ });
+    await expect(bar).toHaveAttribute('aria-valuenow', /^[1-9]\d?$/);
+    await screenshot(page, 'console-import-progress');
     await choose('store,at,waiting\nS01,2027/2/17 10:30,1\nS01,2027/2/24 10:30,2\nS01,2027/3/3 10:30,6');
     await expect(dialog.getByText(/^1 store, from 17 Feb 2027/)).toBeVisible();
     await press('Import');

@@ -1,7 +1,7 @@
 import type { UnreadableCause } from '@salon/domain/unreadable';
 import * as v from 'valibot';
 import { endpoint } from './endpoint.ts';
-import { Id, Instant } from './fields.ts';
+import { Instant } from './fields.ts';
 
 export const MAX_UPLOAD_BYTES = 100_000_000;
 
@@ -17,9 +17,10 @@ export interface ImportProblem {
   value?: string;
 }
 
+const ProgressId = v.pipe(v.string(), v.regex(/^[\w-]{8,64}$/, '8 to 64 letters, digits and hyphens'));
 const ImportQuery = v.object({
   dryRun: v.optional(v.picklist(['true', 'false'])),
-  progressId: v.optional(Id),
+  progressId: v.optional(ProgressId),
 });
 
 export const StoreImportReport = v.object({
@@ -75,7 +76,7 @@ export const getImportProgress = endpoint({
   summary: 'How far the import that was given this random progressId has come',
   // Checking a role takes a query, and the embedded database answers none during an import.
   access: 'public',
-  params: v.object({ id: Id }),
+  params: v.object({ id: ProgressId }),
   /** From 0 to 1. Null before the file has arrived, after the import, and on another process. */
   reply: v.object({ share: v.nullable(v.number()) }),
 });

@@ -30,8 +30,3 @@ export function deviceApi(key: string, onRevoked: () => void): Call {
     },
   });
 }
-
-/** `crypto.randomUUID` is missing on a tablet that reaches the server over plain HTTP. */
-export function newRequestKey(): string {
-  return crypto.getRandomValues(new Uint32Array(4)).join('-');
-}

@@ -3,7 +3,7 @@ import { issueTicket, type PrintedTicket } from '@salon/contract/counter';
 import { isTemporary } from '@salon/contract/errors';
 import { MINUTE_MS } from '@salon/domain/duration';
 import { useCallback, useRef, useState } from 'react';
-import { newRequestKey } from './connection.ts';
+import { newRequestKey } from '../../data/request-key.ts';
 
 /** After this, a ticket whose reply was lost may have been called already, and is not worth handing over. */
 const RETRY_WINDOW_MS = 2 * MINUTE_MS;

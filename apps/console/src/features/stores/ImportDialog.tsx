@@ -1,19 +1,20 @@
-import { Button, FileInput, Group, Loader, NativeSelect, Stack, Text } from '@mantine/core';
+import { Button, FileInput, Group, NativeSelect, Stack } from '@mantine/core';
 import { Refusal } from '@salon/contract/errors';
 import { importStores, importWaits, MAX_UPLOAD_BYTES } from '@salon/contract/imports';
-import { MINUTE_MS, SECOND_MS } from '@salon/domain/duration';
+import { MINUTE_MS } from '@salon/domain/duration';
 import { useMutation } from '@tanstack/react-query';
 import { FileSpreadsheet } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { api } from '../../data/api.ts';
-import { useServerNow } from '../../data/clock.ts';
 import { refresh } from '../../data/queries.ts';
+import { newRequestKey } from '../../data/request-key.ts';
 import { commonStrings } from '../../strings/common.ts';
 import { importStrings } from '../../strings/imports.ts';
 import { useStrings } from '../../strings/language.ts';
 import { Dialog } from '../../ui/Dialog.tsx';
 import { notifyDone } from '../../ui/notify.ts';
 import { changedIn, ImportPreview, ImportRefusal, type ImportReport } from './ImportPreview.tsx';
+import { ImportProgress } from './ImportProgress.tsx';
 import { STORE_READS } from './store-reads.ts';
 
 const ENDPOINTS = { stores: importStores, waits: importWaits };
@@ -22,26 +23,12 @@ const TIMEOUT_MS = 15 * MINUTE_MS;
 interface Upload {
   kind: keyof typeof ENDPOINTS;
   file: File;
+  progressId: string;
 }
 
-async function send({ kind, file }: Upload, dryRun: 'true' | 'false'): Promise<ImportReport> {
+async function send({ kind, file, progressId }: Upload, dryRun: 'true' | 'false'): Promise<ImportReport> {
   if (file.size > MAX_UPLOAD_BYTES) throw new Refusal('too_large', 'The file is over the limit');
-  return api(ENDPOINTS[kind], { file, query: { dryRun }, timeoutMs: TIMEOUT_MS });
-}
-
-function Working({ label }: { label: string }): ReactNode {
-  const t = useStrings(importStrings);
-  const nowMs = useServerNow(SECOND_MS);
-  const [startMs] = useState(nowMs);
-  return (
-    <Group gap="xs">
-      <Loader color="ink" size="xs" />
-      <Text role="status">{label}</Text>
-      <Text c="dimmed" ff="monospace">
-        {t.elapsed(Math.round((nowMs - startMs) / SECOND_MS))}
-      </Text>
-    </Group>
-  );
+  return api(ENDPOINTS[kind], { file, query: { dryRun, progressId }, timeoutMs: TIMEOUT_MS });
 }
 
 /** Choosing a file runs a dry run. Nothing is stored until the operator has seen it. */
@@ -64,7 +51,7 @@ export function ImportDialog({ onClose }: { onClose: () => void }): ReactNode {
     setKind(nextKind);
     setFile(nextFile);
     store.reset();
-    if (nextFile) preview.mutate({ kind: nextKind, file: nextFile });
+    if (nextFile) preview.mutate({ kind: nextKind, file: nextFile, progressId: newRequestKey() });
     else preview.reset();
   }
 
@@ -95,9 +82,15 @@ export function ImportDialog({ onClose }: { onClose: () => void }): ReactNode {
           disabled={store.isPending}
           onChange={(chosen) => choose(kind, chosen)}
         />
-        {preview.isPending && <Working label={t.checking} />}
+        {preview.isPending && (
+          <ImportProgress
+            key={preview.variables.progressId}
+            id={preview.variables.progressId}
+            label={t.checking}
+          />
+        )}
         {preview.data && <ImportPreview report={preview.data} />}
-        {store.isPending && <Working label={t.importing} />}
+        {store.isPending && <ImportProgress id={store.variables.progressId} label={t.importing} />}
         {error && <ImportRefusal error={error} />}
         <Group justify="end" gap="xs">
           <Button variant="default" onClick={onClose} disabled={store.isPending}>
@@ -106,7 +99,7 @@ export function ImportDialog({ onClose }: { onClose: () => void }): ReactNode {
           <Button
             disabled={!changesSomething}
             loading={store.isPending}
-            onClick={() => file && store.mutate({ kind, file })}
+            onClick={() => file && store.mutate({ kind, file, progressId: newRequestKey() })}
           >
             {t.confirm}
           </Button>

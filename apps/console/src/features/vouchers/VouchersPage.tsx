@@ -5,6 +5,7 @@ import { normaliseVoucherCode, VOUCHER_CODE_LENGTH } from '@salon/domain/voucher
 import { CircleAlert } from 'lucide-react';
 import { type ReactNode, useRef, useState } from 'react';
 import { useWrite } from '../../data/queries.ts';
+import { newRequestKey } from '../../data/request-key.ts';
 import { voucherStrings } from '../../strings/draws.ts';
 import { useFormat } from '../../strings/format.ts';
 import { useLanguage, useStrings } from '../../strings/language.ts';
@@ -12,7 +13,6 @@ import { menuStrings } from '../../strings/menu.ts';
 import { describeError } from '../../strings/refusals.ts';
 import { Form } from '../../ui/Form.tsx';
 import { Page, Slip } from '../../ui/Page.tsx';
-import { newRequestKey } from '../in-store/connection.ts';
 
 function Refused({ error }: { error: Error }): ReactNode {
   const t = useStrings(voucherStrings);

@@ -2,11 +2,11 @@ import type { Call } from '@salon/contract/client';
 import { isTemporary } from '@salon/contract/errors';
 import { redeemVoucher } from '@salon/contract/vouchers';
 import { type ReactNode, useRef, useState } from 'react';
+import { newRequestKey } from '../../../data/request-key.ts';
 import { commonStrings } from '../../../strings/common.ts';
 import { counterStrings } from '../../../strings/in-store.ts';
 import { useLanguage, useStrings } from '../../../strings/language.ts';
 import { describeError } from '../../../strings/refusals.ts';
-import { newRequestKey } from '../connection.ts';
 import { Dialog } from '../Dialog.tsx';
 
 /** A hand scanner types the code and presses Enter, so it works here too. */

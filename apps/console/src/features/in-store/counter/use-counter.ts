@@ -4,7 +4,7 @@ import { SECOND_MS } from '@salon/domain/duration';
 import { type CounterStep, type LineTicket, takeStep, undoStep } from '@salon/domain/line-ticket';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { serverNowMs } from '../../../data/clock.ts';
-import { newRequestKey } from '../connection.ts';
+import { newRequestKey } from '../../../data/request-key.ts';
 import { createOutbox, type Tap } from './outbox.ts';
 
 const HEARTBEAT_MS = 30 * SECOND_MS;
