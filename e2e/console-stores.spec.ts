@@ -96,6 +96,7 @@ test('an admin adds, edits, imports, exports and deactivates stores', async ({ c
     const bar = dialog.getByRole('progressbar', { name: /^Checking/ });
     await expect(bar).toHaveAttribute('aria-valuenow', /^[1-9]\d?$/);
     await screenshot(page, 'console-import-progress');
+    await expect(bar).toBeHidden({ timeout: 60_000 });
     await choose('store,at,waiting\nS01,2027/2/17 10:30,1\nS01,2027/2/24 10:30,2\nS01,2027/3/3 10:30,6');
     await expect(dialog.getByText(/^1 store, from 17 Feb 2027/)).toBeVisible();
     await press('Import');
