@@ -15,6 +15,9 @@ import type { SampleBatch, SampleSource } from './sample-batches.ts';
 import type { FromThread } from './sample-thread.ts';
 import { storeRuns } from './store-runs.ts';
 
+/** Far above the few megabytes that are alive at once. Without limits, V8 lets garbage pile up first. */
+const THREAD_LIMITS = { maxYoungGenerationSizeMb: 24, maxOldGenerationSizeMb: 256 };
+
 interface Loaded {
   report: WaitImportReport;
   storeCodes: Set<string>;
@@ -22,7 +25,10 @@ interface Loaded {
 
 /** The thread reads one batch ahead, while the database stores the one before. */
 async function* readInThread(source: SampleSource): AsyncGenerator<SampleBatch> {
-  const thread = startThread(new URL('sample-thread', import.meta.url), { workerData: source });
+  const thread = startThread(new URL('sample-thread', import.meta.url), {
+    workerData: source,
+    resourceLimits: THREAD_LIMITS,
+  });
   try {
     for await (const [message] of on(thread, 'message') as AsyncIterable<[FromThread]>) {
       if ('refusal' in message)
