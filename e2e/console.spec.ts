@@ -52,6 +52,9 @@ test('an admin signs in, invites staff, narrows their role and removes them, all
   await dialog.getByLabel('Role').selectOption('Staff');
   await button(dialog, 'Save').click();
   await expect(dialog.getByText('Choose at least one store')).toBeVisible();
+  await dialog.getByPlaceholder('Name or code').click();
+  await page.getByRole('option', { name: /^D01/ }).waitFor();
+  await inspect(page, 'console-store-picker');
   await dialog.getByPlaceholder('Name or code').fill('ｄ03');
   await page.getByRole('option', { name: /^D03/ }).click();
   await page.keyboard.press('Tab');

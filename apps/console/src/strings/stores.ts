@@ -78,7 +78,4 @@ export const storesStrings = defineStrings({
     en: (value: string) => `They set this to “${value}”. Saving replaces it.`,
     ja: (value: string) => `相手は「${value}」に変更しました。保存すると上書きされます。`,
   },
-  discardTitle: { en: 'Discard your changes?', ja: '変更を破棄しますか？' },
-  discardBody: { en: 'What you typed has not been saved.', ja: '入力した内容はまだ保存されていません。' },
-  discard: { en: 'Discard', ja: '破棄する' },
 });

@@ -1,5 +1,5 @@
 import { Button, Group, Modal, type ModalProps, Stack } from '@mantine/core';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { commonStrings } from '../strings/common.ts';
 import { useStrings } from '../strings/language.ts';
 
@@ -52,5 +52,38 @@ export function Confirm({
         </Group>
       </Stack>
     </Dialog>
+  );
+}
+
+interface FormDialogProps extends Pick<ModalProps, 'size' | 'onClose'> {
+  title: string;
+  /** Something has been typed and not saved. */
+  dirty: boolean;
+  /** `leave` is for the form's Cancel button. */
+  children: (leave: () => void) => ReactNode;
+}
+
+/** A dialog that asks before it drops what was typed. */
+export function FormDialog({ dirty, onClose, children, ...dialog }: FormDialogProps): ReactNode {
+  const t = useStrings(commonStrings);
+  const [leaving, setLeaving] = useState(false);
+  const leave = (): void => (dirty ? setLeaving(true) : onClose());
+  return (
+    <>
+      <Dialog {...dialog} closeOnEscape={!leaving} onClose={leave}>
+        {children(leave)}
+      </Dialog>
+      {leaving && (
+        <Confirm
+          title={t.discardTitle}
+          action={t.discard}
+          danger
+          onConfirm={onClose}
+          onClose={() => setLeaving(false)}
+        >
+          {t.discardBody}
+        </Confirm>
+      )}
+    </>
   );
 }

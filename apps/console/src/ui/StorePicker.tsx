@@ -1,6 +1,6 @@
 import { type ComboboxItem, MultiSelect, type OptionsFilter, Select } from '@mantine/core';
 import { matching } from '@salon/domain/search';
-import { type ReactNode, useMemo } from 'react';
+import { type CSSProperties, type ReactNode, useMemo } from 'react';
 import { storeLabel, useMyStores } from '../data/stores.ts';
 import { commonStrings } from '../strings/common.ts';
 import { useLanguage, useStrings } from '../strings/language.ts';
@@ -20,6 +20,8 @@ interface SharedProps {
   error: ReactNode;
   filter: OptionsFilter;
   searchable: true;
+  withScrollArea: false;
+  styles: { options: CSSProperties };
 }
 
 interface PickerProps<Value, Chosen> {
@@ -44,6 +46,9 @@ function useSharedProps({ label, error }: { label?: string; error?: ReactNode })
     error: failure ? describeError(failure, language) : error,
     filter,
     searchable: true,
+    // The list itself scrolls, so that the arrow keys in the field count as its keyboard access.
+    withScrollArea: false,
+    styles: { options: { maxHeight: 240, overflowY: 'auto' } },
   };
 }
 

@@ -26,6 +26,11 @@ html:root :is(.mantine-Checkbox-input, .mantine-Radio-radio):not(:checked) {
   border-color: var(--salon-edge);
 }
 
+/* A field that takes the focus scrolls clear of the dialog's fixed header, with its label. */
+html:root .mantine-Modal-content {
+  scroll-padding-top: 7rem;
+}
+
 html:root .mantine-Modal-title {
   font-size: var(--mantine-font-size-lg);
   font-weight: 800;

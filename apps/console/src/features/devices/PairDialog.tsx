@@ -15,7 +15,7 @@ import { devicesStrings } from '../../strings/devices.ts';
 import { deviceKindStrings, inStoreStrings } from '../../strings/in-store.ts';
 import { useStrings } from '../../strings/language.ts';
 import { CodeImage } from '../../ui/CodeImage.tsx';
-import { Dialog } from '../../ui/Dialog.tsx';
+import { FormDialog } from '../../ui/Dialog.tsx';
 import { Form } from '../../ui/Form.tsx';
 
 function NewKey({ paired, onClose }: { paired: Reply<typeof pairDevice>; onClose: () => void }): ReactNode {
@@ -51,34 +51,36 @@ export function PairDialog({ storeCode, onClose }: { storeCode: string; onClose:
   const pair = useWrite(pairDevice, { refresh: [listDevices, listEquipment] });
 
   return (
-    <Dialog title={t.pairTitle} onClose={onClose}>
-      {pair.data ? (
-        <NewKey paired={pair.data} onClose={onClose} />
-      ) : (
-        <Form onSubmit={form.onSubmit((body) => pair.mutate({ params: { code: storeCode }, body }))}>
-          <TextInput
-            label={t.name}
-            description={t.nameHint}
-            maxLength={MAX_DEVICE_NAME}
-            data-autofocus
-            {...form.getInputProps('name')}
-          />
-          <NativeSelect
-            label={t.kind}
-            description={t[`${form.values.kind}Job`]}
-            data={DEVICE_KINDS.map((value) => ({ value, label: kindNames[value] }))}
-            {...form.getInputProps('kind')}
-          />
-          <Group justify="end" gap="xs">
-            <Button variant="default" onClick={onClose}>
-              {common.cancel}
-            </Button>
-            <Button type="submit" loading={pair.isPending}>
-              {t.pair}
-            </Button>
-          </Group>
-        </Form>
-      )}
-    </Dialog>
+    <FormDialog title={t.pairTitle} dirty={!pair.data && form.isDirty('name')} onClose={onClose}>
+      {(leave) =>
+        pair.data ? (
+          <NewKey paired={pair.data} onClose={onClose} />
+        ) : (
+          <Form onSubmit={form.onSubmit((body) => pair.mutate({ params: { code: storeCode }, body }))}>
+            <TextInput
+              label={t.name}
+              description={t.nameHint}
+              maxLength={MAX_DEVICE_NAME}
+              data-autofocus
+              {...form.getInputProps('name')}
+            />
+            <NativeSelect
+              label={t.kind}
+              description={t[`${form.values.kind}Job`]}
+              data={DEVICE_KINDS.map((value) => ({ value, label: kindNames[value] }))}
+              {...form.getInputProps('kind')}
+            />
+            <Group justify="end" gap="xs">
+              <Button variant="default" onClick={leave}>
+                {common.cancel}
+              </Button>
+              <Button type="submit" loading={pair.isPending}>
+                {t.pair}
+              </Button>
+            </Group>
+          </Form>
+        )
+      }
+    </FormDialog>
   );
 }

@@ -16,7 +16,7 @@ import { commonStrings } from '../../strings/common.ts';
 import { drawsStrings } from '../../strings/draws.ts';
 import { useFormat } from '../../strings/format.ts';
 import { useStrings } from '../../strings/language.ts';
-import { Dialog } from '../../ui/Dialog.tsx';
+import { FormDialog } from '../../ui/Dialog.tsx';
 import { Form } from '../../ui/Form.tsx';
 import { notifyDone } from '../../ui/notify.ts';
 
@@ -45,60 +45,67 @@ export function PrizesDialog({ draw, onClose }: { draw: DrawSummary; onClose: ()
   });
 
   return (
-    <Dialog title={t.editTitle(format.month(draw.month))} size="lg" onClose={onClose}>
-      <Form onSubmit={form.onSubmit((body) => save.mutate({ params: { month: draw.month }, body }))}>
-        <Textarea
-          label={t.details}
-          description={t.detailsHint}
-          rows={3}
-          data-autofocus
-          {...form.getInputProps('details')}
-        />
-        {form.values.prizes.map((_, index) => (
-          // biome-ignore lint/suspicious/noArrayIndexKey: the form names a prize's fields by its place
-          <Group key={index} gap="xs" align="start" wrap="nowrap">
-            <TextInput
-              flex={1}
-              label={t.prizeName(index + 1)}
-              {...form.getInputProps(`prizes.${index}.name`)}
-            />
-            <NumberInput
-              w={160}
-              label={t.prizeCount(index + 1)}
-              allowDecimal={false}
-              allowNegative={false}
-              hideControls
-              {...form.getInputProps(`prizes.${index}.count`)}
-            />
-            <ActionIcon
+    <FormDialog
+      title={t.editTitle(format.month(draw.month))}
+      size="lg"
+      dirty={form.isDirty()}
+      onClose={onClose}
+    >
+      {(leave) => (
+        <Form onSubmit={form.onSubmit((body) => save.mutate({ params: { month: draw.month }, body }))}>
+          <Textarea
+            label={t.details}
+            description={t.detailsHint}
+            rows={3}
+            data-autofocus
+            {...form.getInputProps('details')}
+          />
+          {form.values.prizes.map((_, index) => (
+            // biome-ignore lint/suspicious/noArrayIndexKey: the form names a prize's fields by its place
+            <Group key={index} gap="xs" align="start" wrap="nowrap">
+              <TextInput
+                flex={1}
+                label={t.prizeName(index + 1)}
+                {...form.getInputProps(`prizes.${index}.name`)}
+              />
+              <NumberInput
+                w={160}
+                label={t.prizeCount(index + 1)}
+                allowDecimal={false}
+                allowNegative={false}
+                hideControls
+                {...form.getInputProps(`prizes.${index}.count`)}
+              />
+              <ActionIcon
+                variant="default"
+                size="input-sm"
+                mt={23}
+                aria-label={t.removePrize(index + 1)}
+                onClick={() => form.removeListItem('prizes', index)}
+              >
+                <Trash2 size={16} />
+              </ActionIcon>
+            </Group>
+          ))}
+          <Group gap="xs">
+            <Button
               variant="default"
-              size="input-sm"
-              mt={23}
-              aria-label={t.removePrize(index + 1)}
-              onClick={() => form.removeListItem('prizes', index)}
+              mr="auto"
+              leftSection={<Plus size={16} />}
+              disabled={form.values.prizes.length >= MAX_PRIZE_KINDS}
+              onClick={() => form.insertListItem('prizes', { ...BLANK_PRIZE })}
             >
-              <Trash2 size={16} />
-            </ActionIcon>
+              {t.addPrize}
+            </Button>
+            <Button variant="default" onClick={leave}>
+              {common.cancel}
+            </Button>
+            <Button type="submit" loading={save.isPending}>
+              {common.save}
+            </Button>
           </Group>
-        ))}
-        <Group gap="xs">
-          <Button
-            variant="default"
-            mr="auto"
-            leftSection={<Plus size={16} />}
-            disabled={form.values.prizes.length >= MAX_PRIZE_KINDS}
-            onClick={() => form.insertListItem('prizes', { ...BLANK_PRIZE })}
-          >
-            {t.addPrize}
-          </Button>
-          <Button variant="default" onClick={onClose}>
-            {common.cancel}
-          </Button>
-          <Button type="submit" loading={save.isPending}>
-            {common.save}
-          </Button>
-        </Group>
-      </Form>
-    </Dialog>
+        </Form>
+      )}
+    </FormDialog>
   );
 }

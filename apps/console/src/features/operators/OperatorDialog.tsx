@@ -18,7 +18,7 @@ import { frameStrings } from '../../strings/frame.ts';
 import { useLanguage, useStrings } from '../../strings/language.ts';
 import { operatorsStrings } from '../../strings/operators.ts';
 import { signInStrings } from '../../strings/sign-in.ts';
-import { Dialog } from '../../ui/Dialog.tsx';
+import { FormDialog } from '../../ui/Dialog.tsx';
 import { Form } from '../../ui/Form.tsx';
 import { notifyDone, notifyError, notifyWarning } from '../../ui/notify.ts';
 import { StoresPicker } from '../../ui/StorePicker.tsx';
@@ -71,33 +71,39 @@ export function OperatorDialog({
   });
 
   return (
-    <Dialog title={operator ? t.editOne(operator.email) : t.inviteTitle} onClose={onClose}>
-      <Form onSubmit={submit}>
-        {!operator && (
-          <TextInput label={signIn.email} type="email" data-autofocus {...form.getInputProps('email')} />
-        )}
-        <NativeSelect
-          label={t.role}
-          data={ROLES.map((value) => ({ value, label: roles[value] }))}
-          {...form.getInputProps('role')}
-        />
-        {form.values.role === 'staff' && (
-          <StoresPicker
-            label={t.stores}
-            value={form.values.storeCodes}
-            onChange={(codes) => form.setFieldValue('storeCodes', codes)}
-            error={form.errors.storeCodes}
+    <FormDialog
+      title={operator ? t.editOne(operator.email) : t.inviteTitle}
+      dirty={form.isDirty()}
+      onClose={onClose}
+    >
+      {(leave) => (
+        <Form onSubmit={submit}>
+          {!operator && (
+            <TextInput label={signIn.email} type="email" data-autofocus {...form.getInputProps('email')} />
+          )}
+          <NativeSelect
+            label={t.role}
+            data={ROLES.map((value) => ({ value, label: roles[value] }))}
+            {...form.getInputProps('role')}
           />
-        )}
-        <Group justify="end" gap="xs">
-          <Button variant="default" onClick={onClose}>
-            {common.cancel}
-          </Button>
-          <Button type="submit" loading={invite.isPending || update.isPending}>
-            {operator ? common.save : t.invite}
-          </Button>
-        </Group>
-      </Form>
-    </Dialog>
+          {form.values.role === 'staff' && (
+            <StoresPicker
+              label={t.stores}
+              value={form.values.storeCodes}
+              onChange={(codes) => form.setFieldValue('storeCodes', codes)}
+              error={form.errors.storeCodes}
+            />
+          )}
+          <Group justify="end" gap="xs">
+            <Button variant="default" onClick={leave}>
+              {common.cancel}
+            </Button>
+            <Button type="submit" loading={invite.isPending || update.isPending}>
+              {operator ? common.save : t.invite}
+            </Button>
+          </Group>
+        </Form>
+      )}
+    </FormDialog>
   );
 }

@@ -11,7 +11,7 @@ import { causeStrings } from '../../strings/causes.ts';
 import { commonStrings } from '../../strings/common.ts';
 import { useStrings } from '../../strings/language.ts';
 import { storesStrings } from '../../strings/stores.ts';
-import { Confirm, Dialog } from '../../ui/Dialog.tsx';
+import { FormDialog } from '../../ui/Dialog.tsx';
 import { Form } from '../../ui/Form.tsx';
 import { notifyDone, notifyError } from '../../ui/notify.ts';
 import { DetailFields, SpecialHoursFields, WeeklyHoursFields } from './StoreFormFields.tsx';
@@ -52,7 +52,6 @@ export function StoreDialog({ store, chainTimeZone, onClose }: StoreDialogProps)
   const problems = { ...useStrings(causeStrings), dateInvalid: t.dateInvalid, dateRepeated: t.dateRepeated };
   const [base, setBase] = useState(store);
   const [clashes, setClashes] = useState<Merged['clashes']>();
-  const [leaving, setLeaving] = useState(false);
   const form = useForm<StoreDraft>({
     initialValues: store ? draftOf(store) : blankDraft(chainTimeZone),
     validate: (draft) =>
@@ -95,17 +94,16 @@ export function StoreDialog({ store, chainTimeZone, onClose }: StoreDialogProps)
     },
     (errors) => form.getInputNode(Object.keys(errors)[0] ?? '')?.focus(),
   );
-  const leave = (): void => (form.isDirty() ? setLeaving(true) : onClose());
   const fields = { form, clashes: clashes ?? {} };
 
   return (
-    <>
-      <Dialog
-        title={store ? t.editOne(store.name) : t.add}
-        size="xl"
-        closeOnEscape={!leaving}
-        onClose={leave}
-      >
+    <FormDialog
+      title={store ? t.editOne(store.name) : t.add}
+      size="xl"
+      dirty={form.isDirty()}
+      onClose={onClose}
+    >
+      {(leave) => (
         <Form onSubmit={submit}>
           {clashes && <ConflictNotice key={base?.version} />}
           <DetailFields {...fields} isNew={!store} />
@@ -120,18 +118,7 @@ export function StoreDialog({ store, chainTimeZone, onClose }: StoreDialogProps)
             </Button>
           </Group>
         </Form>
-      </Dialog>
-      {leaving && (
-        <Confirm
-          title={t.discardTitle}
-          action={t.discard}
-          danger
-          onConfirm={onClose}
-          onClose={() => setLeaving(false)}
-        >
-          {t.discardBody}
-        </Confirm>
       )}
-    </>
+    </FormDialog>
   );
 }
