@@ -32,6 +32,23 @@ describe('a value on the device', () => {
     expect(names.get()).toEqual(['kept']);
   });
 
+  test('tells its listeners of a change only once a restart would find it', async () => {
+    const names = deviceValue('told', Names, []);
+    await names.loaded;
+    const database = openDatabaseSync('device.db');
+    const events = [];
+    jest.spyOn(database, 'runAsync').mockImplementationOnce(async (...statement) => {
+      await database.getAllAsync(...statement);
+      events.push(['saved', names.get()]);
+    });
+    names.subscribe(() => events.push(['told', names.get()]));
+    await names.update(() => ['new']);
+    expect(events).toEqual([
+      ['saved', []],
+      ['told', ['new']],
+    ]);
+  });
+
   test('sets aside what it cannot read', async () => {
     await deviceValue('other', v.number(), 0).update(() => 4242);
     const names = deviceValue('other', Names, []);

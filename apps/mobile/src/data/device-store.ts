@@ -13,7 +13,10 @@ export interface DeviceStore {
   readonly loaded: Promise<void>;
   /** Whether the stored content cannot be loaded, or once could not and was set aside. */
   isDamaged: () => boolean;
-  /** Edits what is stored now, whichever tab wrote it. A failed save rejects, and the edit is undone. */
+  /**
+   * Edits a copy of what is stored now, whichever tab wrote it. The edit shows in `store` only once it is saved, so a
+   * reload cannot undo what was on the screen. A failed save rejects.
+   */
   change: (edit: (store: Store) => unknown) => Promise<void>;
 }
 
@@ -42,20 +45,17 @@ export function deviceStore(name: string): DeviceStore {
 
   async function editAndSave(edit: (store: Store) => unknown): Promise<void> {
     const stored = await load();
+    const edited = createStore().setContent(store.getContent());
     // TinyBase drops what it cannot read, and this save would overwrite it.
     if (!readable) {
       const setAsideAs = `${name}:damaged:${Date.now()}`;
       await openStorage(setAsideAs).write(stored);
-      store.setValue('setAsideAs', setAsideAs);
+      edited.setValue('setAsideAs', setAsideAs);
     }
-    const before = store.getContent();
-    try {
-      edit(store);
-      await storage.write(store.getContent());
-    } catch (error) {
-      replaceContent(before);
-      throw error;
-    }
+    edit(edited);
+    const content = edited.getContent();
+    await storage.write(content);
+    replaceContent(content);
   }
 
   storage.onChangeElsewhere(reload);

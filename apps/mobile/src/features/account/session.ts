@@ -37,7 +37,6 @@ export interface Session {
 const stored = deviceValue('session', Stored, { user: null });
 const cleanUps = new Set<() => unknown>();
 const { subscribe, notify } = createListeners();
-let savesUnderWay = 0;
 let session: Session = { status: 'loading' };
 let access: { token: string; expiresAtMs: number } | undefined;
 let farewell: Promise<void> = Promise.resolve();
@@ -45,7 +44,7 @@ let farewell: Promise<void> = Promise.resolve();
 function follow(): void {
   const { user } = stored.get();
   const unchanged = session.status !== 'loading' && user?.id === session.user?.id;
-  if (!stored.isLoaded() || savesUnderWay > 0 || unchanged) return;
+  if (!stored.isLoaded() || unchanged) return;
   if (session.user) {
     access = undefined;
     forgetAccountReplies().catch(console.warn);
@@ -56,17 +55,6 @@ function follow(): void {
 
 // This also hears of a sign-in or sign-out in another browser tab.
 stored.subscribe(follow);
-
-/** A sign-in or sign-out shows only once it is on disk, so that a reload at that moment cannot undo it. */
-async function save(next: Parameters<typeof stored.update>[0]): Promise<void> {
-  savesUnderWay++;
-  try {
-    await stored.update(next);
-  } finally {
-    savesUnderWay--;
-    follow();
-  }
-}
 
 export function getSession(): Session {
   return session;
@@ -135,7 +123,7 @@ export async function signIn(challengeId: string, code: string): Promise<void> {
   const body = { challengeId, code, cookie: tokenVault.cookie };
   const tokens = await askSignInService(api(verifyCode, { body }));
   await keep(tokens);
-  await save(() => ({ user: tokens.user }));
+  await stored.update(() => ({ user: tokens.user }));
 }
 
 export function rememberPushToken(pushToken: string): Promise<void> {
@@ -144,7 +132,7 @@ export function rememberPushToken(pushToken: string): Promise<void> {
 
 /** Takes effect at once, also offline. Charts, family and the language stay. */
 export async function signOut(): Promise<void> {
-  await save((current) => ({ ...current, user: null, leaving: true }));
+  await stored.update((current) => ({ ...current, user: null, leaving: true }));
   await Promise.allSettled([
     cancelNotices('account.'),
     settings.update(({ language }) => ({ ...EMPTY_SETTINGS, language })),
