@@ -20,9 +20,6 @@ export const chartStrings = defineStrings('charts', {
   weeksAgo: { en: { one: '{{count}} week ago', other: '{{count}} weeks ago' }, ja: '{{count}}週間前' },
   unfinished: { en: 'You left a chart unfinished.', ja: '編集途中のカルテがあります。' },
   continue: { en: 'Continue', ja: '続ける' },
-  discard: { en: 'Discard', ja: '破棄' },
-  discardTitle: { en: 'Discard your changes?', ja: '変更を破棄しますか？' },
-  keepEditing: { en: 'Keep editing', ja: '編集を続ける' },
   damagedStore: {
     en: 'Charts stored on this device could not be read. The damaged data has been kept, not erased. If you have an export, import it.',
     ja: '端末内のカルテを読み込めませんでした。破損したデータは消さずに残しています。書き出したファイルがあれば読み込んでください。',

@@ -102,7 +102,7 @@ export const queueStrings = defineStrings('queue', {
     en: 'Your guest can scan this today for a stamp of their own.',
     ja: 'お連れさまが本日中に読み取ると、ご自身のスタンプがもらえます。',
   },
-  notInLine: { en: 'You are not in a line', ja: '受付中の店舗はありません' },
+  notInLine: { en: 'You are not in a line', ja: '順番待ちはしていません' },
   notInLineAdvice: {
     en: 'Choose a store on the map, and check in.',
     ja: 'マップで店舗を選んで受付してください。',

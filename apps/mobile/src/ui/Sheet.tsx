@@ -1,11 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStrings } from '../strings/common';
 import { useStrings } from '../strings/translate';
 import { IconButton } from './Button';
 import { Inline } from './layout';
+import { Modal } from './Modal';
 import { Perforation } from './Slip';
 import { Text } from './Text';
 import { COLUMN_WIDTH, RADIUS, SCRIM, SPACE, useColors } from './theme';
@@ -25,16 +26,15 @@ export function Sheet({ title, onClose, list, tall, children }: Props): ReactNod
   const t = useStrings(commonStrings);
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  // A Pressable here would be the first thing in the dialog, and take the focus from its controls.
+  const closesOnTap =
+    Platform.OS === 'web'
+      ? { onClick: onClose }
+      : { onStartShouldSetResponder: () => true, onResponderRelease: onClose };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Modal transparent label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + SPACE.xxl }]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View {...closesOnTap} style={StyleSheet.absoluteFill} />
         <View
           onAccessibilityEscape={onClose}
           style={[

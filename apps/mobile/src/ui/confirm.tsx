@@ -5,7 +5,7 @@ import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
-interface Question {
+export interface Question {
   title: string;
   message?: string;
   /** Names the action: "Delete", never "OK". */
@@ -18,13 +18,24 @@ type Asked = Question & { resolve: (agreed: boolean) => void };
 
 let show: ((asked: Asked) => void) | undefined;
 
-/** Asks before an action. React Native's own Alert does nothing on the web. */
+/** Asks before an action. React Native's own Alert does nothing on the web. In a sheet, render `ConfirmSheet`. */
 export function confirm(question: Question): Promise<boolean> {
   return new Promise((resolve) => (show ? show({ ...question, resolve }) : resolve(false)));
 }
 
-export function ConfirmHost(): ReactNode {
+export function ConfirmSheet(props: Question & { onAnswer: (agreed: boolean) => void }): ReactNode {
+  const { title, message, confirmLabel, cancelLabel, destructive, onAnswer } = props;
   const t = useStrings(commonStrings);
+  return (
+    <Sheet title={title} onClose={() => onAnswer(false)}>
+      {message ? <Text>{message}</Text> : null}
+      <Button label={confirmLabel} kind={destructive ? 'danger' : 'primary'} onPress={() => onAnswer(true)} />
+      <Button label={cancelLabel ?? t('cancel')} onPress={() => onAnswer(false)} />
+    </Sheet>
+  );
+}
+
+export function ConfirmHost(): ReactNode {
   const [asked, setAsked] = useState<Asked>();
   useEffect(() => {
     show = setAsked;
@@ -39,15 +50,5 @@ export function ConfirmHost(): ReactNode {
     asked?.resolve(agreed);
   }
 
-  return (
-    <Sheet title={asked.title} onClose={() => answer(false)}>
-      {asked.message ? <Text>{asked.message}</Text> : null}
-      <Button
-        label={asked.confirmLabel}
-        kind={asked.destructive ? 'danger' : 'primary'}
-        onPress={() => answer(true)}
-      />
-      <Button label={asked.cancelLabel ?? t('cancel')} onPress={() => answer(false)} />
-    </Sheet>
-  );
+  return <ConfirmSheet {...asked} onAnswer={answer} />;
 }

@@ -1,3 +1,4 @@
+import Scissors from 'lucide-react-native/icons/scissors';
 import type { ReactNode } from 'react';
 import { chartStrings } from '../../strings/charts';
 import { commonStrings } from '../../strings/common';
@@ -13,8 +14,8 @@ export function ChartGone(): ReactNode {
   const common = useStrings(commonStrings);
   return (
     <Screen title={t('title')} back>
-      <EmptyState title={t('gone')}>
-        <Button label={common('toStart')} onPress={() => goTo('/')} />
+      <EmptyState icon={Scissors} title={t('gone')}>
+        <Button kind="primary" label={common('toStart')} onPress={() => goTo('/')} />
       </EmptyState>
     </Screen>
   );

@@ -9,6 +9,7 @@ import { familyStrings } from '../../strings/family';
 import { ageBandStrings } from '../../strings/profile';
 import { useStrings } from '../../strings/translate';
 import { Button } from '../../ui/Button';
+import { DiscardSheet } from '../../ui/confirm-discard';
 import { Notice } from '../../ui/Notice';
 import { Select } from '../../ui/Select';
 import { Sheet } from '../../ui/Sheet';
@@ -22,10 +23,13 @@ export function MemberSheet({ member, onClose }: { member?: FamilyMember; onClos
   const common = useStrings(commonStrings);
   const ages = useStrings(ageBandStrings);
   const writing = useAttempt();
-  const [name, setName] = useState(member?.name ?? '');
-  const [ageBand, setAgeBand] = useState<ChildAgeBand | null>(member ? member.ageBand : 'child');
+  const opened = member ?? { name: '', ageBand: 'child' as const };
+  const [name, setName] = useState(opened.name);
+  const [ageBand, setAgeBand] = useState<ChildAgeBand | null>(opened.ageBand);
   const [submitted, setSubmitted] = useState(false);
+  const [leaving, setLeaving] = useState(false);
   const fields = { name: name.trim(), ageBand };
+  const changed = fields.name !== opened.name || ageBand !== opened.ageBand;
 
   function write(): Promise<void> {
     if (member) return updateFamilyMember(member.id, () => fields);
@@ -39,7 +43,10 @@ export function MemberSheet({ member, onClose }: { member?: FamilyMember; onClos
   }
 
   return (
-    <Sheet title={member ? t('edit', { name: member.name }) : t('add')} onClose={onClose}>
+    <Sheet
+      title={member ? t('edit', { name: member.name }) : t('add')}
+      onClose={changed ? () => setLeaving(true) : onClose}
+    >
       <TextField
         label={t('name')}
         hint={t('nameHint')}
@@ -60,6 +67,7 @@ export function MemberSheet({ member, onClose }: { member?: FamilyMember; onClos
       />
       {writing.failed && <Notice tone="danger" text={common('notSaved')} />}
       <Button label={common('save')} kind="primary" busy={writing.busy} onPress={save} />
+      {leaving && <DiscardSheet onAnswer={(agreed) => (agreed ? onClose() : setLeaving(false))} />}
     </Sheet>
   );
 }

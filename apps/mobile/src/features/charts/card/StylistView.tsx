@@ -2,11 +2,12 @@ import { type Chart, listPhotos } from '@salon/domain/chart';
 import Images from 'lucide-react-native/icons/images';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { lazy, type ReactNode, Suspense, useState } from 'react';
-import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { chartStrings } from '../../../strings/charts';
 import { cardStrings } from '../../../strings/cut-card';
 import { useStrings } from '../../../strings/translate';
 import { IconButton } from '../../../ui/Button';
+import { Modal } from '../../../ui/Modal';
 import { Sheet } from '../../../ui/Sheet';
 import { SPACE } from '../../../ui/theme';
 import { photoCaption } from '../photos/photo-caption';
@@ -28,14 +29,7 @@ export function StylistView({ chart, onClose }: { chart: Chart; onClose: () => v
   const photos = listPhotos(chart.photos);
   const closeSheet = (): void => setSheet(undefined);
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={t('title')}
-      // In a browser a sheet is a dialog beside this one. On a phone it is inside it.
-      aria-hidden={Platform.OS === 'web' && sheet !== undefined}
-      onRequestClose={onClose}
-    >
+    <Modal label={t('title')} onClose={onClose}>
       <CardFrame
         stylist={chart.stylistLanguage}
         customer={customerLanguage}

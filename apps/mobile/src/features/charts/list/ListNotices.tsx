@@ -3,14 +3,15 @@ import type { ReactNode } from 'react';
 import { useDeviceValue } from '../../../data/device-value';
 import { useInstallOffer } from '../../../device/install';
 import { chartStrings } from '../../../strings/charts';
+import { commonStrings } from '../../../strings/common';
 import { useStrings } from '../../../strings/translate';
+import { confirmDiscard } from '../../../ui/confirm-discard';
 import { Link } from '../../../ui/Link';
 import { Inline } from '../../../ui/layout';
 import { Notice } from '../../../ui/Notice';
 import { Text } from '../../../ui/Text';
 import { discardDraft } from '../chart-changes';
 import { chartStore, charts, type Draft, drafts, family } from '../chart-store';
-import { confirmDiscard } from '../confirm-discard';
 import { erasureRisk } from '../erasure-risk';
 import { useTable } from '../record-table';
 
@@ -23,6 +24,7 @@ export function DamageNotice(): ReactNode {
 
 export function DraftNotices(): ReactNode {
   const t = useStrings(chartStrings);
+  const common = useStrings(commonStrings);
   const { records } = useTable(drafts);
   if (!useIsFocused()) return null;
 
@@ -39,7 +41,7 @@ export function DraftNotices(): ReactNode {
             router.navigate(`/chart/${draft.basedOnMs === null ? 'new' : draft.chart.id}?draft=${draft.id}`)
           }
         />
-        <Link label={t('discard')} onPress={() => discard(draft)} />
+        <Link label={common('discard')} onPress={() => discard(draft)} />
       </Inline>
     </Notice>
   ));

@@ -1,7 +1,7 @@
 import Camera from 'lucide-react-native/icons/camera';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import { type ReactNode, useRef, useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type Shutter, Viewfinder } from '../../../device/Viewfinder';
 import { editorStrings } from '../../../strings/chart-editor';
@@ -9,6 +9,7 @@ import { commonStrings } from '../../../strings/common';
 import { useStrings } from '../../../strings/translate';
 import { Button, IconButton } from '../../../ui/Button';
 import { Inline } from '../../../ui/layout';
+import { Modal } from '../../../ui/Modal';
 import { Notice } from '../../../ui/Notice';
 import { SPACE, useColors } from '../../../ui/theme';
 import { useAttempt } from '../use-attempt';
@@ -33,7 +34,7 @@ export function CameraScreen({ onPhoto, onClose }: Props): ReactNode {
   }
 
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label={t('camera')} onRequestClose={onClose}>
+    <Modal label={t('camera')} onClose={onClose}>
       <View style={styles.picture}>
         <Viewfinder
           ref={shutter}

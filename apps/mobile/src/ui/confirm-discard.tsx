@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { commonStrings } from '../strings/common';
+import { translator } from '../strings/translate';
+import { ConfirmSheet, confirm, type Question } from './confirm';
+
+function question(): Question {
+  const t = translator(commonStrings);
+  return {
+    title: t('discardTitle'),
+    confirmLabel: t('discard'),
+    cancelLabel: t('keepEditing'),
+    destructive: true,
+  };
+}
+
+export function confirmDiscard(): Promise<boolean> {
+  return confirm(question());
+}
+
+/** The same question, to render inside the sheet that it is about. */
+export function DiscardSheet({ onAnswer }: { onAnswer: (agreed: boolean) => void }): ReactNode {
+  return <ConfirmSheet {...question()} onAnswer={onAnswer} />;
+}
