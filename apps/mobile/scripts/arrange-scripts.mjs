@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
+import { readAhead } from './read-ahead.mjs';
 import { splitCommon } from './split-common.mjs';
 
 const FOLDER = '/_expo/static/js/web';
@@ -55,7 +56,7 @@ export function arrangeScripts(dist) {
   const start = [read(runtime), now, ...first.map(read), read(entry)].join('\n');
   for (const path of [runtime, common, entry, ...first]) rmSync(join(dist, path));
 
-  const loader = `<script>(${loadLater})(...${JSON.stringify([write('shared', later), others])})</script>`;
+  const loader = `<script>(${loadLater})(...${JSON.stringify([write('shared', later), others])});(${readAhead})()</script>`;
   const scripts = `${loader}<script src="${write('start', start)}" defer></script>`;
   writeFileSync(
     join(dist, 'index.html'),

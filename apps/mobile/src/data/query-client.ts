@@ -1,6 +1,7 @@
 import { isTemporary } from '@salon/contract/errors';
 import { SECOND_MS } from '@salon/domain/duration';
 import { QueryClient } from '@tanstack/react-query';
+import './online';
 
 const MAX_RETRIES = 4;
 

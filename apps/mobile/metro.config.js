@@ -1,0 +1,23 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+module.exports = {
+  ...config,
+  resolver: {
+    ...config.resolver,
+    /** @type {NonNullable<typeof config.resolver.resolveRequest>} */
+    resolveRequest: (context, name, platform) =>
+      platform === 'web' && name === '../createLucideIcon.mjs'
+        ? { type: 'sourceFile', filePath: `${__dirname}/src/ui/web-icon.tsx` }
+        : context.resolveRequest(context, name, platform),
+  },
+  transformer: {
+    ...config.transformer,
+    /** @type {NonNullable<typeof config.transformer.getTransformOptions>} */
+    getTransformOptions: async (_entries, { platform }) => ({
+      // On the web a module runs when it is first used, so the first screen waits only for what it draws.
+      transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
+    }),
+  },
+};
