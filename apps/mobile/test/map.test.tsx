@@ -3,9 +3,12 @@ import { getSatisfaction } from '@salon/contract/satisfaction';
 import { listStores } from '@salon/contract/stores';
 import { listWaits } from '@salon/contract/waits';
 import Constants from 'expo-constants';
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
+import { queryClient } from '../src/data/query-client';
 import { changeSettings } from '../src/data/settings';
+import { goTo } from '../src/ui/link-props';
 import { choose } from './support/choose';
 import { fakeApi } from './support/fake-api';
 import { everyDay, madeUpStore } from './support/made-up-stores';
@@ -84,6 +87,36 @@ test('pins tell 0, no count and closed apart, go out of date with no fetch, and 
   await wait(25_000);
   expect(fakeApi.callsTo(listWaits)).toHaveLength(2);
 });
+
+test('a server that never answers is given up on after 8 seconds, and the saved counts stay, with their age', async () => {
+  await openMap();
+  await screen.findByLabelText('Store A, 0 waiting');
+  await wait(1_000);
+  screen.unmount();
+  queryClient.clear();
+
+  fakeApi.fallSilent();
+  await openMap();
+  await screen.findByLabelText('Store A, 0 waiting');
+  await wait(7_000);
+  expect(screen.queryByText(/^No connection/)).toBeNull();
+  await wait(1_100);
+  expect(screen.getByText('No connection. Showing what was saved just now.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Store A, 0 waiting')).toBeOnTheScreen();
+});
+
+test.each([[[]], [['/store/B']]])(
+  'a tab replaces a screen opened by its address, and %j above it',
+  async (above) => {
+    await openApp('/store/A');
+    await screen.findByText('Store A');
+    for (const path of above) act(() => router.push(path));
+    act(() => goTo('/forecast?store=A'));
+    expect(screen).toHavePathnameWithParams('/forecast?store=A');
+    expect(router.canDismiss()).toBe(false);
+    expect(screen.queryByText('Directions', { includeHiddenElements: true })).toBeNull();
+  },
+);
 
 test('two stores at one point are both reachable, and Store detail has the old count, outlook and directions', async () => {
   await openMap();

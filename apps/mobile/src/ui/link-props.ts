@@ -1,4 +1,5 @@
 import { type Href, router } from 'expo-router';
+import { useEffect } from 'react';
 import { type GestureResponderEvent, Linking, Platform } from 'react-native';
 
 interface LinkProps {
@@ -8,10 +9,25 @@ interface LinkProps {
 
 const TAB_PATH = /^\/(forecast|survey|map|me)?(\?|$)/;
 
-/** Opens a path of the app. A tab is returned to, so that no second tab bar is stacked on the first. */
+let mountedTabBars = 0;
+
+/** The tabs' layout calls this. A screen that was opened by its address has no tabs beneath it. */
+export function useNoteTabs(): void {
+  useEffect(() => {
+    mountedTabBars++;
+    return () => void mountedTabBars--;
+  }, []);
+}
+
+/** Opens a path of the app. Going to a tab closes every stacked screen, so that nothing stays beneath the tabs. */
 export function goTo(path: string): void {
-  if (TAB_PATH.test(path) && router.canDismiss()) router.dismissTo(path as Href);
-  else router.navigate(path as Href);
+  const href = path as Href;
+  if (!TAB_PATH.test(path)) router.navigate(href);
+  else if (mountedTabBars === 0) {
+    if (router.canDismiss()) router.dismissAll();
+    router.replace(href);
+  } else if (router.canDismiss()) router.dismissTo(href);
+  else router.navigate(href);
 }
 
 /** What makes a Touchable a link to a path of the app or to a web address: on the web, a real anchor. */

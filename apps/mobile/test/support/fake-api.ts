@@ -6,6 +6,7 @@ import * as v from 'valibot';
 let routes = [];
 let calls = [];
 let reachable = true;
+let silent = false;
 
 const respond = (status, body) => ({
   ok: status < 400,
@@ -14,8 +15,13 @@ const respond = (status, body) => ({
   json: async () => JSON.parse(JSON.stringify(body)),
 });
 
-async function fakeFetch(address, { method = 'GET', headers = {}, body = undefined } = {}) {
+async function fakeFetch(
+  address,
+  { method = 'GET', headers = {}, body = undefined, signal = undefined } = {},
+) {
   if (!reachable) throw new TypeError('Network request failed');
+  if (silent)
+    return new Promise((_, reject) => signal?.addEventListener('abort', () => reject(new Error('Aborted'))));
   const [path, search] = address.slice(address.indexOf(API_PREFIX) + API_PREFIX.length).split('?');
   try {
     const route = routes.find((each) => each.endpoint.method === method && each.pattern.test(path));
@@ -48,6 +54,10 @@ export const fakeApi = {
   setReachable(value) {
     reachable = value;
   },
+  /** From now on a request gets no reply, and ends only when the app gives up. */
+  fallSilent() {
+    silent = true;
+  },
   /** Changes fields of `GET /service`. */
   service(fields = {}) {
     fakeApi.on(getService, () => ({
@@ -66,6 +76,7 @@ export const fakeApi = {
     routes = [];
     calls = [];
     reachable = true;
+    silent = false;
     globalThis.fetch = fakeFetch;
     fakeApi.service();
   },

@@ -1,10 +1,12 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
+import { useNoteTabs } from '../../ui/link-props';
 import { useColors } from '../../ui/theme';
 import { TABS, TabBar } from './TabBar';
 
 export function TabsLayout(): ReactNode {
   const colors = useColors();
+  useNoteTabs();
   return (
     <Tabs
       backBehavior="history"

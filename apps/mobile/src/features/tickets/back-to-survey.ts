@@ -1,6 +1,5 @@
-import { router } from 'expo-router';
+import { goTo } from '../../ui/link-props';
 
-/** Leaves a stacked screen for Survey home. One that was opened by its address is replaced, not left beneath. */
 export function backToSurvey(): void {
-  router.dismissTo('/survey');
+  goTo('/survey');
 }
