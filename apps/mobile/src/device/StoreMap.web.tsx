@@ -1,55 +1,26 @@
 import { PALETTE } from '@salon/domain/palette';
 import type * as MapLibre from 'maplibre-gl';
-import { memo, type ReactNode, useEffect, useRef, useState } from 'react';
-import { createPortal } from 'react-dom';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useService } from '../data/service';
 import { mapStrings } from '../strings/map';
 import { useStrings } from '../strings/translate';
-import { Touchable } from '../ui/Touchable';
 import { useScheme } from '../ui/theme';
 import { coastlineStyle, DOTS, dotImage } from './coastline-style';
-import { FRAME_PADDING, MAP_LOAD_TIMEOUT_MS, type MapMarker, type StoreMapProps } from './map-types';
-
-interface Opened {
-  library: typeof MapLibre;
-  map: MapLibre.Map;
-}
+import { FRAME_PADDING, MAP_LOAD_TIMEOUT_MS, type StoreMapProps } from './map-types';
+import { type OpenedMap, WebMapPins } from './WebMapPins';
 
 /** MapLibre shows the whole world when the padding leaves no room, as on a phone held sideways. */
 function paddingIn({ clientWidth, clientHeight }: HTMLElement): number {
   return Math.min(FRAME_PADDING, clientWidth / 4, clientHeight / 4);
 }
 
-const Pin = memo(function Pin({ opened, marker }: { opened: Opened; marker: MapMarker }): ReactNode {
-  const { lat, lon, label, drawing, onPress } = marker;
-  const [element] = useState(() => document.createElement('div'));
-  useEffect(() => {
-    const placed = new opened.library.Marker({ element }).setLngLat([lon, lat]).addTo(opened.map);
-    // MapLibre makes the wrapper a button named "Map marker", which would hide ours.
-    element.removeAttribute('role');
-    element.removeAttribute('aria-label');
-    return () => void placed.remove();
-  }, [opened, element, lat, lon]);
-  return createPortal(
-    <Touchable
-      role={onPress ? 'button' : 'img'}
-      aria-label={label}
-      tabIndex={onPress ? 0 : -1}
-      onPress={onPress}
-    >
-      {drawing}
-    </Touchable>,
-    element,
-  );
-});
-
-export function StoreMap({ frame, markers, onView, onFail }: StoreMapProps): ReactNode {
+export function StoreMap({ frame, markers, controls, onView, onFail }: StoreMapProps): ReactNode {
   const title = useStrings(mapStrings)('mapOfStores');
   const scheme = useScheme();
   const styleUrl = useService()?.mapStyleUrl;
   const container = useRef<HTMLDivElement>(null);
   const shown = useRef(frame);
-  const [opened, setOpened] = useState<Opened>();
+  const [opened, setOpened] = useState<OpenedMap>();
 
   useEffect(() => {
     let map: MapLibre.Map | undefined;
@@ -112,11 +83,8 @@ export function StoreMap({ frame, markers, onView, onFail }: StoreMapProps): Rea
   return (
     <>
       <link rel="stylesheet" href="/maplibre-gl.css" />
-      <div
-        ref={container}
-        style={{ position: 'absolute', inset: 0, overflow: 'hidden', zIndex: 0, color: '#000' }}
-      />
-      {opened && markers.map((marker) => <Pin key={marker.key} opened={opened} marker={marker} />)}
+      <div ref={container} style={{ position: 'absolute', inset: 0, overflow: 'hidden', zIndex: 0 }} />
+      {opened && <WebMapPins opened={opened} markers={markers} controls={controls} />}
     </>
   );
 }

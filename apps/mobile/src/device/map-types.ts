@@ -1,5 +1,6 @@
 import type { Position } from '@salon/domain/distance';
-import type { ReactNode } from 'react';
+import type { ReactNode, RefObject } from 'react';
+import type { View } from 'react-native';
 
 export type Bounds = [west: number, south: number, east: number, north: number];
 
@@ -22,6 +23,8 @@ export interface StoreMapProps {
   /** The map moves to show these whenever they are a new array. */
   frame: Bounds;
   markers: readonly MapMarker[];
+  /** The buttons that lie over the map. On the web, pins keep clear of them. */
+  controls: RefObject<View | null>;
   /** After each move has ended. */
   onView: (view: MapView) => void;
   /** There is no key, or the map did not load. */

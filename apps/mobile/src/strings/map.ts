@@ -5,6 +5,8 @@ export const mapStrings = defineStrings('map', {
   layers: { en: 'What the map shows', ja: '表示する内容' },
   stores: { en: 'Stores', ja: '店舗' },
   satisfaction: { en: 'Satisfaction', ja: '満足度' },
+  filters: { en: 'Filters', ja: '絞り込み' },
+  filtersOn: { en: 'Filters ({{count}})', ja: '絞り込み（{{count}}）' },
   showList: { en: 'List', ja: 'リスト' },
   showMap: { en: 'Show map', ja: '地図を表示' },
   mapFailed: {

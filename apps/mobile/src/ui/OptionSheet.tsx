@@ -30,6 +30,8 @@ export interface SelectProps<T extends OptionValue> extends FieldProps {
   placeholder?: string;
   /** Makes a long list searchable, and names its search: "Search stores". */
   searchLabel?: string;
+  /** Smaller type, for several in a row. */
+  compact?: boolean;
   disabled?: boolean;
 }
 

@@ -50,7 +50,7 @@ export function Segmented<T extends string>({ label, value, options, onChange }:
 const styles = StyleSheet.create({
   tabs: { flexDirection: 'row', borderWidth: 1, borderRadius: RADIUS },
   even: { flex: 1 },
-  fitted: { flexGrow: 1, flexShrink: 1 },
+  fitted: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 2 },
   tab: {
     minHeight: TOUCH,
     justifyContent: 'center',

@@ -28,7 +28,11 @@ export function Select<T extends OptionValue>(props: SelectProps<T>): ReactNode 
         onPress={() => setOpen(true)}
         style={[box, styles.box]}
       >
-        <Text color={chosen ? 'ink' : 'inkSoft'} style={styles.value}>
+        <Text
+          variant={props.compact ? 'small' : 'body'}
+          color={chosen ? 'ink' : 'inkSoft'}
+          style={styles.value}
+        >
           {shown}
         </Text>
         <Icon icon={ChevronDown} size={18} />
@@ -40,5 +44,5 @@ export function Select<T extends OptionValue>(props: SelectProps<T>): ReactNode 
 
 const styles = StyleSheet.create({
   box: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, paddingLeft: SPACE.m, padding: SPACE.s },
-  value: { flex: 1 },
+  value: { flexGrow: 1, flexShrink: 1 },
 });

@@ -15,7 +15,7 @@ const keyOf = (value: OptionValue | undefined): string => String(value ?? '');
 
 /** The browser's own select box, with a search beside it when the list is long. */
 export function Select<T extends OptionValue>(props: SelectProps<T>): ReactNode {
-  const { label, value, options, onChange, searchLabel, disabled } = props;
+  const { label, value, options, onChange, searchLabel, compact, disabled } = props;
   const t = useStrings(commonStrings);
   const colors = useColors();
   const box = useFieldBox(props.error);
@@ -47,9 +47,9 @@ export function Select<T extends OptionValue>(props: SelectProps<T>): ReactNode 
               appearance: 'none',
               width: '100%',
               borderStyle: 'solid',
-              padding: `0 28px 0 ${SPACE.m}px`,
+              padding: `0 28px 0 ${compact ? SPACE.s : SPACE.m}px`,
               fontFamily: 'inherit',
-              fontSize: TYPE.body.fontSize,
+              fontSize: TYPE[compact ? 'small' : 'body'].fontSize,
               textOverflow: 'ellipsis',
               color: isChosen ? colors.ink : colors.inkSoft,
               opacity: disabled ? 0.45 : 1,
@@ -83,6 +83,6 @@ export function Select<T extends OptionValue>(props: SelectProps<T>): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  box: { flex: 1, justifyContent: 'center' },
+  box: { flexGrow: 1, flexShrink: 1, justifyContent: 'center' },
   chevron: { position: 'absolute', right: SPACE.s, pointerEvents: 'none' },
 });

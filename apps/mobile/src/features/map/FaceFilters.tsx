@@ -1,12 +1,15 @@
 import type { SatisfactionFilters } from '@salon/contract/satisfaction';
 import { AGE_BANDS, STYLES } from '@salon/domain/profile';
 import { FILTER_GENDERS } from '@salon/domain/satisfaction';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { commonStrings } from '../../strings/common';
+import { mapStrings } from '../../strings/map';
 import { ageBandStrings, genderStrings, styleStrings } from '../../strings/profile';
 import { useStrings } from '../../strings/translate';
-import { Inline } from '../../ui/layout';
+import { Button } from '../../ui/Button';
+import { Inline, useIsCramped } from '../../ui/layout';
 import { Select } from '../../ui/Select';
+import { Sheet } from '../../ui/Sheet';
 
 interface FilterProps<T extends string> {
   values: readonly T[];
@@ -19,11 +22,12 @@ function Filter<T extends string>({ values, words, value, onChange }: FilterProp
   const any = { value: null, label: useStrings(commonStrings)('any') };
   return (
     <Select<T | null>
+      compact
       label={words('label')}
       value={value ?? null}
       options={[any, ...values.map((each) => ({ value: each, label: words(each) }))]}
       onChange={(chosen) => onChange(chosen ?? undefined)}
-      style={{ flex: 1 }}
+      style={{ flexGrow: 1 }}
     />
   );
 }
@@ -33,9 +37,14 @@ interface Props {
   onChange: (filters: SatisfactionFilters) => void;
 }
 
+/** With large text the three would leave the map no room, so they move into a sheet. */
 export function FaceFilters({ filters, onChange }: Props): ReactNode {
-  return (
-    <Inline align="flex-end">
+  const t = useStrings(mapStrings);
+  const common = useStrings(commonStrings);
+  const cramped = useIsCramped();
+  const [open, setOpen] = useState(false);
+  const selects = (
+    <>
       <Filter
         values={FILTER_GENDERS}
         words={useStrings(genderStrings)}
@@ -54,6 +63,29 @@ export function FaceFilters({ filters, onChange }: Props): ReactNode {
         value={filters.style}
         onChange={(style) => onChange({ ...filters, style })}
       />
-    </Inline>
+    </>
+  );
+  if (!cramped)
+    return (
+      <Inline align="flex-end" wrap>
+        {selects}
+      </Inline>
+    );
+
+  const count = Object.values(filters).filter(Boolean).length;
+  return (
+    <>
+      <Button
+        compact
+        label={count ? t('filtersOn', { count }) : t('filters')}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <Sheet title={t('filters')} onClose={() => setOpen(false)}>
+          {selects}
+          <Button label={common('done')} kind="primary" onPress={() => setOpen(false)} />
+        </Sheet>
+      )}
+    </>
   );
 }

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Maximize from 'lucide-react-native/icons/maximize';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, startTransition, useCallback, useState } from 'react';
+import { type ReactNode, startTransition, useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Bounds, MapView } from '../../device/map-types';
 import { StoreMap } from '../../device/StoreMap';
@@ -43,6 +43,7 @@ export function MapPane({ stores, layer, selected, onFail }: Props): ReactNode {
   const common = useStrings(commonStrings);
   const colors = useColors();
   const { origin } = useOrigin();
+  const controls = useRef<View>(null);
   const [view, setView] = useState<MapView>();
   const [together, setTogether] = useState<Store[]>();
   const [trouble, setTrouble] = useState<'locationDenied' | 'locationUnavailable'>();
@@ -73,8 +74,14 @@ export function MapPane({ stores, layer, selected, onFail }: Props): ReactNode {
   return (
     <View style={[styles.pane, { borderColor: colors.rule, backgroundColor: colors.paper }]}>
       <View style={styles.map}>
-        <StoreMap frame={framed.frame} markers={markers} onView={onView} onFail={onFail} />
-        <Column gap="s" style={styles.buttons}>
+        <StoreMap
+          frame={framed.frame}
+          markers={markers}
+          controls={controls}
+          onView={onView}
+          onFail={onFail}
+        />
+        <View ref={controls} style={styles.buttons}>
           <IconButton outlined label={t('locate')} icon={LocateFixed} onPress={centreOnCustomer} />
           <IconButton
             outlined
@@ -82,7 +89,7 @@ export function MapPane({ stores, layer, selected, onFail }: Props): ReactNode {
             icon={Maximize}
             onPress={() => show(frameOfAll(stores))}
           />
-        </Column>
+        </View>
       </View>
       {selected && (
         <Inline gap="none" style={[styles.selected, { borderColor: colors.rule }]}>
@@ -131,8 +138,9 @@ export function MapPane({ stores, layer, selected, onFail }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  pane: { flex: 1, borderTopWidth: 1 },
-  map: { flex: 1 },
-  buttons: { position: 'absolute', top: SPACE.m, right: SPACE.m },
+  pane: { flexGrow: 1, borderTopWidth: 1 },
+  // Room for its buttons and its credit. With less than that, the screen scrolls.
+  map: { flexGrow: 1, minHeight: 136 },
+  buttons: { position: 'absolute', top: SPACE.m, right: SPACE.m, gap: SPACE.s },
   selected: { borderTopWidth: 1, paddingRight: SPACE.xs },
 });

@@ -4,6 +4,7 @@ import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
+import { ScrollView } from 'react-native';
 import { useNow } from '../../data/clock';
 import { commonStrings } from '../../strings/common';
 import { errorText } from '../../strings/errors';
@@ -73,6 +74,19 @@ export function MapScreen(): ReactNode {
   const layer: Layer = { shows, known, waits: waits.byStore, ratings: ratings.byStore, nowMs };
   const failure = !known && failureOf(query);
   const onMap = pane === 'map';
+  const choices = (
+    <Column gap="s" style={{ paddingHorizontal: SPACE.l, paddingBottom: SPACE.m }}>
+      <CheckInBanner />
+      <Segmented
+        label={t('layers')}
+        value={shows}
+        options={LAYERS.map((value) => ({ value, label: t(value) }))}
+        onChange={setShows}
+      />
+      {shows === 'satisfaction' && <FaceFilters filters={filters} onChange={setFilters} />}
+      {failure ? <Notice tone="warn" text={errorText(failure)} /> : <LastValueNotice query={query} />}
+    </Column>
+  );
   return (
     <Screen
       title={common('tabMap')}
@@ -86,26 +100,21 @@ export function MapScreen(): ReactNode {
         />
       }
     >
-      <Column gap="s" style={{ paddingHorizontal: SPACE.l, paddingBottom: SPACE.m }}>
-        <CheckInBanner />
-        <Segmented
-          label={t('layers')}
-          value={shows}
-          options={LAYERS.map((value) => ({ value, label: t(value) }))}
-          onChange={setShows}
-        />
-        {shows === 'satisfaction' && <FaceFilters filters={filters} onChange={setFilters} />}
-        {failure ? <Notice tone="warn" text={errorText(failure)} /> : <LastValueNotice query={query} />}
-      </Column>
       {onMap ? (
-        <MapPane stores={stores} layer={layer} selected={selected} onFail={onFail} />
+        <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
+          {choices}
+          <MapPane stores={stores} layer={layer} selected={selected} onFail={onFail} />
+        </ScrollView>
       ) : (
-        <StoreList
-          stores={stores}
-          layer={layer}
-          selected={selected}
-          notice={pane === 'failed' && <Notice text={t('mapFailed')} />}
-        />
+        <>
+          {choices}
+          <StoreList
+            stores={stores}
+            layer={layer}
+            selected={selected}
+            notice={pane === 'failed' && <Notice text={t('mapFailed')} />}
+          />
+        </>
       )}
     </Screen>
   );

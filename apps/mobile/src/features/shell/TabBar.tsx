@@ -5,13 +5,13 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import Stamp from 'lucide-react-native/icons/stamp';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { commonStrings } from '../../strings/common';
 import { useStrings } from '../../strings/translate';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
-import { COLUMN_WIDTH, SPACE, useColors } from '../../ui/theme';
+import { COLUMN_WIDTH, SPACE, TOUCH, useColors } from '../../ui/theme';
 
 export const TABS = [
   { route: 'index', label: 'tabChart', icon: Scissors },
@@ -21,11 +21,15 @@ export const TABS = [
   { route: 'me', label: 'tabMe', icon: UserRound },
 ] as const;
 
+/** In a narrower window, as in a zoomed browser, five labels would each be cut to a letter or two. */
+const LABELLED_WIDTH = 300;
+
 type Props = Parameters<NonNullable<ComponentProps<typeof Tabs>['tabBar']>>[0];
 
 export function TabBar({ state, navigation, insets }: Props): ReactNode {
   const t = useStrings(commonStrings);
   const colors = useColors();
+  const labelled = useWindowDimensions().width >= LABELLED_WIDTH;
   return (
     <View
       role="navigation"
@@ -50,17 +54,19 @@ export function TabBar({ state, navigation, insets }: Props): ReactNode {
               style={[styles.tab, { borderColor: selected ? colors.accent : 'transparent' }]}
             >
               <Icon icon={icon} size={22} color={color} />
-              <Text
-                variant="caption"
-                color={color}
-                bold={selected}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                maxFontSizeMultiplier={1.3}
-                style={styles.label}
-              >
-                {t(label)}
-              </Text>
+              {labelled && (
+                <Text
+                  variant="caption"
+                  color={color}
+                  bold={selected}
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
+                  maxFontSizeMultiplier={1.3}
+                  style={styles.label}
+                >
+                  {t(label)}
+                </Text>
+              )}
             </Touchable>
           );
         })}
@@ -73,5 +79,13 @@ const styles = StyleSheet.create({
   bar: { borderTopWidth: 1, alignItems: 'center' },
   tabs: { flexDirection: 'row', width: '100%', maxWidth: COLUMN_WIDTH, marginTop: -1 },
   label: { letterSpacing: -0.4 },
-  tab: { flex: 1, alignItems: 'center', gap: 2, borderTopWidth: 3, paddingTop: 6, paddingBottom: SPACE.s },
+  tab: {
+    flex: 1,
+    minHeight: TOUCH,
+    alignItems: 'center',
+    gap: 2,
+    borderTopWidth: 3,
+    paddingTop: 6,
+    paddingBottom: SPACE.s,
+  },
 });
