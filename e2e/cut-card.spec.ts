@@ -3,6 +3,7 @@ import { CARD_LANGUAGES, COMFORTS } from '@salon/domain/cut-request';
 import { chooseFile, importCharts, madeUpChart, madeUpPhoto, portrait } from './support/charts.ts';
 import { button } from './support/controls.ts';
 import { expect, expectAccessible, screenshot, test } from './support/fixtures.ts';
+import { readQrCodes } from './support/read-qr.ts';
 
 test.use({ empty: true });
 
@@ -117,6 +118,7 @@ test('no request carries any of a card while it is made, shown and handed over',
   const link = await page.getByRole('textbox', { name: 'Link' }).inputValue();
   await expectAccessible(page);
   await screenshot(page, 'card-hand-over');
+  expect(await readQrCodes(page.getByRole('dialog'))).toEqual([link]);
   const [address, fragment] = link.split('#');
   expect(address).toBe(`${demo.url}/card`);
 

@@ -169,6 +169,40 @@ test('a counter loses and doubles nothing through a double tap, a lost reply and
   await inspect(counter, 'queue-voucher');
 });
 
+test('a kiosk opened with ?print prints each ticket once, after its codes are drawn', async ({
+  demo,
+  openPhone,
+}) => {
+  const kiosk = await openDevice(demo, openPhone, 'kiosk');
+  await button(kiosk, 'Take a ticket').waitFor();
+  const printed = [];
+  await kiosk.exposeFunction('notePrint', (ticket) => printed.push(ticket));
+  await kiosk.addInitScript(() => {
+    window.print = () =>
+      window.notePrint({
+        number: document.querySelector('.ticket-number').textContent,
+        codes: [...document.querySelectorAll('dialog img')].filter((image) => image.naturalWidth).length,
+      });
+  });
+  for (const [search, tickets] of [
+    ['', 1],
+    ['?print', 2],
+  ]) {
+    await kiosk.goto(`/console/kiosk/${search}`);
+    for (let taken = 0; taken < tickets; taken++) {
+      await press(kiosk, 'Take a ticket');
+      await kiosk.getByRole('img', { name: 'Barcode of this ticket' }).evaluate((image) => image.decode());
+      await press(kiosk, 'Done');
+    }
+  }
+  await expect
+    .poll(() => printed)
+    .toEqual([
+      { number: '2', codes: 2 },
+      { number: '3', codes: 2 },
+    ]);
+});
+
 test('an operator pairs and revokes a device, and sees how simulated stores kept their promises', async ({
   consolePage: page,
   demo,

@@ -30,6 +30,16 @@ async function loseNextReply(page: Page, url: string) {
   });
 }
 
+/** Collects each element's transforms. One that jumps has a start and an end, and one that moves has more. */
+function watchPoses() {
+  const poses = new Map();
+  new MutationObserver((changes) => {
+    for (const { target } of changes)
+      poses.set(target, (poses.get(target) ?? new Set()).add(target.style.transform));
+  }).observe(document.body, { subtree: true, attributeFilter: ['style'] });
+  return poses;
+}
+
 test.describe('in a chain of one store', () => {
   test.use({ empty: true });
 
@@ -167,6 +177,29 @@ test.describe('in a chain of one store', () => {
       outcomes.push(await badge.textContent());
     }
     expect(outcomes.sort()).toEqual(['Lost', 'Won']);
+  });
+
+  test('the survey and the stamp move, unless the system asks for reduced motion', async ({
+    demo,
+    openPhone,
+  }) => {
+    await openStore(demo);
+    const customers = { 'no-preference': await signIn(demo), reduce: await signIn(demo) };
+    for (const customer of Object.values(customers)) await scanAtS01(demo, customer);
+    await demo.advanceClock(HOUR_MS);
+
+    const moves = {};
+    for (const [reducedMotion, { email }] of Object.entries(customers)) {
+      const page = await openPhone({ reducedMotion });
+      await signInApp(page, demo, email);
+      await page.getByRole('tab', { name: 'Survey' }).click();
+      const poses = await page.evaluateHandle(watchPoses);
+      await answerAll(page);
+      await expect(page.getByRole('img', { name: /^Stamp from/ })).toBeVisible();
+      await page.waitForTimeout(700);
+      moves[reducedMotion] = await poses.evaluate((all) => [...all.values()].some(({ size }) => size > 2));
+    }
+    expect(moves).toEqual({ 'no-preference': true, reduce: false });
   });
 
   test("a child's scan and an answer survive no connection, a lost reply and a restart", async ({
