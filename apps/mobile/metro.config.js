@@ -1,12 +1,13 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
+/** @type {import('expo/metro-config').MetroConfig} */
 const config = getDefaultConfig(__dirname);
 
 module.exports = {
   ...config,
   resolver: {
     ...config.resolver,
-    /** @type {NonNullable<typeof config.resolver.resolveRequest>} */
+    /** @type {NonNullable<typeof config.resolver>['resolveRequest']} */
     resolveRequest: (context, name, platform) =>
       platform === 'web' && name === '../createLucideIcon.mjs'
         ? { type: 'sourceFile', filePath: `${__dirname}/src/ui/web-icon.tsx` }
@@ -14,7 +15,7 @@ module.exports = {
   },
   transformer: {
     ...config.transformer,
-    /** @type {NonNullable<typeof config.transformer.getTransformOptions>} */
+    /** @type {NonNullable<typeof config.transformer>['getTransformOptions']} */
     getTransformOptions: async (_entries, { platform }) => ({
       // On the web a module runs when it is first used, so the first screen waits only for what it draws.
       transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },

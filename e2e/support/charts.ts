@@ -53,6 +53,9 @@ export function storedIn(page: Page, database: string, store: string): Promise<R
     ([databaseName, storeName]) =>
       new Promise<Record<string, unknown>>((resolve) => {
         const opening = indexedDB.open(databaseName);
+        // The app creates a database at its first use, and would find one made here empty.
+        opening.onupgradeneeded = () => opening.transaction?.abort();
+        opening.onerror = () => resolve({});
         opening.onsuccess = () => {
           const objects = opening.result.transaction(storeName).objectStore(storeName);
           const [keys, values] = [objects.getAllKeys(), objects.getAll()];
