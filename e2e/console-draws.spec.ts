@@ -40,6 +40,9 @@ test('an admin sets prizes, runs an undrawn month, recomputes it and redeems its
   await screenshot(page, 'console-draws');
 
   await march.getByRole('button', { name: 'Run draw' }).click();
+  await expect(dialog).toBeVisible();
+  await expectAccessible(page);
+  await screenshot(page, 'console-run-draw');
   await dialog.getByRole('button', { name: 'Run draw' }).click();
   await expect(march.getByRole('cell')).toHaveText([
     /^March 2027Drawn$/,

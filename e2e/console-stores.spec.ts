@@ -148,11 +148,19 @@ test('staff enter a count in one tap, and see which of their stores have gone st
   await demo.advanceClock(20 * MINUTE_MS);
   await page.getByRole('button', { name: 'Other count at Ueno' }).click();
   await page.getByLabel('People waiting').fill('１２');
+  await expectAccessible(page);
+  await screenshot(page, 'console-other-count');
   await page.keyboard.press('Enter');
   await expect(row('Shibuya')).toContainText('May be out of date');
   expect((await demo.call(listWaits)).waits.map(({ waiting }) => waiting)).toEqual([0, 12]);
   await expectAccessible(page);
   await screenshot(page, 'console-live-wait');
+
+  await page.route('**/S01/wait', (route) => route.abort(), { times: 1 });
+  await page.getByRole('button', { name: '1 waiting at Shibuya' }).click();
+  await expect(page.getByRole('alert').filter({ hasText: /reach|connect/i })).toBeVisible();
+  await expectAccessible(page);
+  await screenshot(page, 'console-failed-count');
 
   await page.getByRole('tab', { name: 'Out of date (1)' }).click();
   await expect(row('Ueno')).toBeHidden();

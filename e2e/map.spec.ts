@@ -106,6 +106,8 @@ test('every store is reachable, the position is never sent, and the list stands 
   await screenshot(page, 'map');
   await page.getByRole('button', { name: '2 stores' }).click();
   await expect(page.getByRole('button', { name: /Ueno West.*Closed/ })).toBeVisible();
+  await expectAccessible(page);
+  await screenshot(page, 'map-stores-here');
   await page.getByRole('button', { name: /Ueno East.*No count/ }).click();
   await expect(page.getByText('Hours not listed')).toBeVisible();
   await page.getByRole('button', { name: 'Add to favourites' }).click();

@@ -3,7 +3,9 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { TOOLS } from '../../scripts/paths.ts';
 
-/** Fails on any breach of WCAG 2.2 A or AA that axe can see on the page as it stands. */
+const WCAG = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+/** Fails on any breach of WCAG 2.2 A or AA that axe can see on the page as it stands, and on its other serious faults. */
 export async function expectAccessible(page: Page): Promise<void> {
   // A colour caught half way through a fade has the wrong contrast.
   await page.waitForFunction(() =>
@@ -13,11 +15,16 @@ export async function expectAccessible(page: Page): Promise<void> {
   );
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+    .withTags([...WCAG, 'best-practice'])
     .analyze();
-  const found = violations.flatMap(({ id, nodes }) =>
-    nodes.map((node) => `${id}: ${node.html.slice(0, 200)}\n${node.failureSummary}`),
-  );
+  const found = violations
+    .filter(
+      ({ tags, impact }) =>
+        impact === 'serious' || impact === 'critical' || tags.some((tag) => WCAG.includes(tag)),
+    )
+    .flatMap(({ id, nodes }) =>
+      nodes.map((node) => `${id}: ${node.html.slice(0, 200)}\n${node.failureSummary}`),
+    );
   expect(found).toEqual([]);
 }
 

@@ -18,6 +18,11 @@ export const auditStrings = defineStrings({
   noMatch: { en: 'No change matches', ja: '該当する履歴はありません' },
 });
 
+export const actorStrings = defineStrings({
+  'command line': { en: 'command line', ja: 'コマンドライン' },
+  'scheduled job': { en: 'scheduled job', ja: '定期処理' },
+});
+
 export const actionStrings = defineStrings({
   'cut_model.upload': { en: 'Uploaded a cut model', ja: 'カットモデルを追加' },
   'cut_model.update': { en: 'Changed a cut model', ja: 'カットモデルを変更' },

@@ -2,7 +2,7 @@ import { Button, Code, Group, Text } from '@mantine/core';
 import { type AuditEntry, readAuditLog } from '@salon/contract/audit';
 import { type ReactNode, useState } from 'react';
 import { useRead } from '../../data/queries.ts';
-import { actionStrings, auditStrings } from '../../strings/audit.ts';
+import { actionStrings, actorStrings, auditStrings } from '../../strings/audit.ts';
 import { useFormat } from '../../strings/format.ts';
 import { useStrings } from '../../strings/language.ts';
 import { menuStrings } from '../../strings/menu.ts';
@@ -34,6 +34,7 @@ function Details({ details }: Pick<AuditEntry, 'details'>): ReactNode {
 export default function AuditPage(): ReactNode {
   const t = useStrings(auditStrings);
   const actions: Record<string, string> = useStrings(actionStrings);
+  const actors: Record<string, string> = useStrings(actorStrings);
   const title = useStrings(menuStrings).audit;
   const format = useFormat();
   // `trail` holds where each page after the first began.
@@ -42,7 +43,7 @@ export default function AuditPage(): ReactNode {
   const older = query.isPlaceholderData ? null : query.data?.older;
   const columns: Column<AuditEntry>[] = [
     { header: t.when, cell: ({ at }) => format.dateTime(at) },
-    { header: t.who, cell: ({ actor }) => actor },
+    { header: t.who, cell: ({ actor }) => actors[actor] ?? actor },
     { header: t.what, cell: ({ action }) => <span title={action}>{actions[action] ?? action}</span> },
     { header: t.subject, cell: ({ subject }) => <Text ff="monospace">{subject}</Text> },
     { header: t.details, cell: ({ details }) => <Details details={details} /> },
