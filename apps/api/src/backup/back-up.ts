@@ -96,7 +96,9 @@ export async function backUp(database: Database, transfer: Transfer): Promise<To
   const totals = { rows: 0, mediaFiles: 0 };
   const draft = `${transfer.file}.partial`;
   try {
-    await database.transaction((tx) => writeArchive(draft, entries(tx, migrations, transfer, totals)));
+    await database.transaction((tx) => writeArchive(draft, entries(tx, migrations, transfer, totals)), {
+      copies: true,
+    });
     await rename(draft, transfer.file);
   } finally {
     await rm(draft, { force: true });

@@ -52,7 +52,7 @@ export async function idempotent<T>(
   const reserved = await reserve(tx, { callerId, key, userId, requestHash, now: iso(nowMs) });
   if (reserved.length > 0) {
     const reply = await work();
-    await keepReply(tx, { callerId, key, reply: JSON.stringify(reply ?? null) });
+    tx.unawaited(keepReply(tx, { callerId, key, reply: JSON.stringify(reply ?? null) }));
     return reply;
   }
   const [first] = await readFirst(tx, { callerId, key });

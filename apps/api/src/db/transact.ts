@@ -1,6 +1,6 @@
 import type { Deps } from '../runtime/deps.ts';
 import type { Change } from '../runtime/events.ts';
-import type { Tx } from './database.ts';
+import type { TransactionOptions, Tx } from './database.ts';
 
 /** Says that something under `topic` changed: the one thing named by `key`, or any of them. `value` is that thing as written. */
 export type Announce = (topic: string, key?: string, value?: unknown) => void;
@@ -12,6 +12,7 @@ export type Announce = (topic: string, key?: string, value?: unknown) => void;
 export async function transact<T>(
   { database, events }: Pick<Deps, 'database' | 'events'>,
   work: (tx: Tx, announce: Announce) => Promise<T>,
+  options?: TransactionOptions,
 ): Promise<T> {
   let changes: Change[] = [];
   let bare: Change[] = [];
@@ -21,9 +22,9 @@ export async function transact<T>(
       changes = [];
       const result = await work(tx, (topic, key, value) => changes.push([topic, key ?? null, value]));
       bare = changes.map(([topic, key]) => [topic, key]);
-      await events.tellOthers(tx, bare);
+      tx.unawaited(events.tellOthers(tx, bare));
       return result;
-    });
+    }, options);
     // Only with one connection are commits heard in their order, so that the last value heard is the one stored.
     certain = database.kind === 'embedded';
     return result;

@@ -167,7 +167,7 @@ test('a limit on failures counts simultaneous ones', async () => {
 });
 
 test('COPY loads rows inside a transaction', async () => {
-  await transact(salon.deps, (tx) => tx.copyIn('tallies (name)', ['i\ni\n', 'i\n']));
+  await transact(salon.deps, (tx) => tx.copyIn('tallies (name)', ['i\ni\n', 'i\n']), { copies: true });
   expect(await count('i')).toBe(3);
 });
 

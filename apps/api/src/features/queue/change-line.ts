@@ -44,9 +44,10 @@ export async function changeLine(
   number?: number,
 ): Promise<StoreLine> {
   const { deps, tx, announce } = writing;
-  await lockLine(tx, { code });
+  tx.unawaited(lockLine(tx, { code }));
+  const stored = await loadLine(tx, code, deps.clock.now(), number);
+  // Read again, now that the lock is held, so that a line's changes are in order of time.
   const nowMs = deps.clock.now();
-  const stored = await loadLine(tx, code, nowMs, number);
   const { line: current, retired } = settle(stored, nowMs);
   const line = await tellWhoIsNext(tx, { ...change(current, nowMs), version: stored.version + 1 }, nowMs);
 
@@ -57,7 +58,7 @@ export async function changeLine(
     if (before !== after)
       changes.push({ before, after: await affectAccount(tx, deps, line.store.id, { before, after }) });
   }
-  await saveLine(tx, line, changes, nowMs);
+  tx.unawaited(saveLine(tx, line, changes, nowMs));
   await publishCount(writing, line, nowMs);
   announce(LINES_TOPIC, code);
   return line;

@@ -86,7 +86,7 @@ export function checkIn(
     nowMs: deps.clock.now(),
   };
   return transact(deps, async (tx, announce) => {
-    await lockCheckIns(tx, userId);
+    tx.unawaited(lockCheckIns(tx, userId));
     return idempotent(tx, attempt, async () => {
       requireGoodStanding(await partiesOf(tx, userId, attempt.nowMs), attempt.nowMs);
       const { store, tickets } = await changeLine({ deps, tx, announce }, storeCode, (line, nowMs) => {

@@ -64,12 +64,12 @@ function rowOf(storeId: string, ticket: StoreTicket): object {
 }
 
 /** Writes the line, the tickets that changed, and the promises that those changes settled or reopened. */
-export async function saveLine(
+export function saveLine(
   tx: Db,
   line: StoreLine,
   changes: readonly TicketChange[],
   nowMs: number,
-): Promise<void> {
+): Promise<unknown> {
   const tally = { early: 0, kept: 0, late: 0 };
   for (const { before, after } of changes) {
     const [was, is] = [before && outcomeOf(before), outcomeOf(after)];
@@ -77,7 +77,7 @@ export async function saveLine(
     if (is) tally[is]++;
   }
   const { store, version, day, nextNumber, stylists, paused } = line;
-  await save(tx, {
+  return save(tx, {
     storeId: store.id,
     version,
     day,

@@ -1,0 +1,31 @@
+import type { Tx } from './database.ts';
+
+export interface Committer {
+  unawaited: Tx['unawaited'];
+  /** Runs the work of an open transaction, and commits it. If this throws, the caller rolls back. */
+  commitAfter<T>(work: () => Promise<T>): Promise<T>;
+}
+
+/** One for each connection. */
+export function committer(commit: () => Promise<{ command?: string }>): Committer {
+  let sent: Promise<unknown>[] = [];
+  return {
+    unawaited(statement): void {
+      statement.catch(() => {});
+      sent.push(statement);
+    },
+    async commitAfter(work) {
+      sent = [];
+      try {
+        const result = await work();
+        // After a failed statement, COMMIT rolls back and reports no error.
+        if ((await commit()).command !== 'COMMIT') throw new Error('The transaction was rolled back');
+        return result;
+      } catch (error) {
+        // If one of these failed, it is the cause, and later statements only say that the transaction is aborted.
+        for (const statement of sent) await statement;
+        throw error;
+      }
+    },
+  };
+}
