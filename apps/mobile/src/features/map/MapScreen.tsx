@@ -101,7 +101,7 @@ export function MapScreen(): ReactNode {
       }
     >
       {onMap ? (
-        <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={{ flexGrow: 1 }}>
           {choices}
           <MapPane stores={stores} layer={layer} selected={selected} onFail={onFail} />
         </ScrollView>

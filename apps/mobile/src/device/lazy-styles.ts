@@ -1,0 +1,2 @@
+// A phone's StyleSheet.create does no work.
+export {};

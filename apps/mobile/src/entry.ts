@@ -1,0 +1,2 @@
+import './device/lazy-styles';
+import 'expo-router/entry';
