@@ -34,3 +34,12 @@ test.each([
   expect(error.code).toBe(DUPLICATE);
   expect(await database.transaction((tx) => list(tx, {}))).not.toContainEqual({ mark: 3 });
 });
+
+test('a value that the driver or the database refuses keeps the transaction from committing', async () => {
+  const refused = database.transaction(async (tx) => {
+    await add(tx, { mark: 4 });
+    tx.unawaited(prepared(sql`select ${sql.placeholder('flag')}::boolean`)(tx, { flag: 'perhaps' }));
+  });
+  await expect(refused).rejects.toThrow(/boolean/);
+  expect(await list(db, {})).not.toContainEqual({ mark: 4 });
+});

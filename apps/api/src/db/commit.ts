@@ -6,8 +6,8 @@ export interface Committer {
   commitAfter<T>(work: () => Promise<T>): Promise<T>;
 }
 
-/** One for each connection. */
-export function committer(commit: () => Promise<{ command?: string }>): Committer {
+/** One for each connection. `commit` is given the statements that may still be under way. */
+export function committer(commit: (sent: Promise<unknown>[]) => Promise<{ command?: string }>): Committer {
   let sent: Promise<unknown>[] = [];
   return {
     unawaited(statement): void {
@@ -19,7 +19,7 @@ export function committer(commit: () => Promise<{ command?: string }>): Committe
       try {
         const result = await work();
         // After a failed statement, COMMIT rolls back and reports no error.
-        if ((await commit()).command !== 'COMMIT') throw new Error('The transaction was rolled back');
+        if ((await commit(sent)).command !== 'COMMIT') throw new Error('The transaction was rolled back');
         return result;
       } catch (error) {
         // If one of these failed, it is the cause, and later statements only say that the transaction is aborted.
