@@ -134,6 +134,8 @@ test('an admin finds the store whose score has dropped, reads its trend and comm
   await inspect(page, 'console-store-surveys');
 
   await page.getByRole('main').getByRole('link', { name: 'Busy hours' }).click();
+  // Type only once the picker has its stores and shows the chosen one.
+  await expect(page.getByPlaceholder('Name or code')).toHaveValue(/^D\d\d /);
   await page.getByPlaceholder('Name or code').fill('D02');
   await page.getByRole('option', { name: /^D02/ }).click();
   await expect(page.getByRole('rowheader')).toHaveText(['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun']);
