@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { calendarOf } from './calendar.ts';
 import { monthEndsAtMs, prizeCount, prizePlaces, revealedAtMs } from './draw.ts';
 import { DAY_MS } from './duration.ts';
-import { nextMorningMs } from './push-hours.ts';
+import { nextMorningMs } from './morning.ts';
 import { formatVoucherCode, normaliseVoucherCode, voucherState } from './voucher.ts';
 
 test("a month ends at the chain's midnight", () => {
@@ -15,7 +16,7 @@ test.each([
   ['2027-02-01T23:00:00+09:00', 'Asia/Tokyo', '2027-02-02T10:00:00+09:00'],
   ['2027-03-13T12:00:00-05:00', 'America/New_York', '2027-03-14T10:00:00-04:00'],
 ])('a draw held at %s in %s is announced at %s', (drawnAt, zone, announcedAt) => {
-  expect(nextMorningMs(Date.parse(drawnAt), zone)).toBe(Date.parse(announcedAt));
+  expect(nextMorningMs(Date.parse(drawnAt), calendarOf(zone))).toBe(Date.parse(announcedAt));
 });
 
 test('each place has exactly one prize', () => {

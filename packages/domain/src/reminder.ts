@@ -1,9 +1,8 @@
 import type { IsoDate, LocalCalendar } from './calendar.ts';
 import { addDays } from './dates.ts';
+import { nextMorningMs } from './morning.ts';
 
 export const CUT_INTERVAL_DAYS = { min: 14, max: 120, usual: 30 } as const;
-
-const REMINDER_MINUTE_OF_DAY = 10 * 60;
 
 export interface CutHabit {
   reminderOn: boolean;
@@ -23,14 +22,6 @@ export function dueDate(habit: CutHabit, calendar: LocalCalendar): IsoDate | nul
     : addDays(calendar.dateAt(habit.lastCutAtMs), habit.cutIntervalDays);
 }
 
-/** 10:00 on the due date or, once that has passed, the next 10:00. */
-function reminderTime(dueOn: IsoDate, nowMs: number, calendar: LocalCalendar): number {
-  const today = calendar.dateAt(nowMs);
-  const day = dueOn > today ? dueOn : today;
-  const atMs = calendar.instantAt(day, REMINDER_MINUTE_OF_DAY);
-  return atMs >= nowMs ? atMs : calendar.instantAt(addDays(day, 1), REMINDER_MINUTE_OF_DAY);
-}
-
 /** The reminder still to come. `remindedFor` is the due date of the last one that came. */
 export function nextReminder(
   habit: CutHabit,
@@ -40,5 +31,5 @@ export function nextReminder(
 ): Reminder | null {
   const dueOn = habit.reminderOn ? dueDate(habit, calendar) : null;
   if (dueOn === null || dueOn === remindedFor) return null;
-  return { dueOn, atMs: reminderTime(dueOn, nowMs, calendar) };
+  return { dueOn, atMs: nextMorningMs(nowMs, calendar, dueOn) };
 }

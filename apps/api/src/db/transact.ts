@@ -15,14 +15,12 @@ export async function transact<T>(
   options?: TransactionOptions,
 ): Promise<T> {
   let changes: Change[] = [];
-  let bare: Change[] = [];
   let certain = false;
   try {
     const result = await database.transaction(async (tx) => {
       changes = [];
       const result = await work(tx, (topic, key, value) => changes.push([topic, key ?? null, value]));
-      bare = changes.map(([topic, key]) => [topic, key]);
-      tx.unawaited(events.tellOthers(tx, bare));
+      tx.unawaited(events.tellOthers(tx, withoutValues(changes)));
       return result;
     }, options);
     // Only with one connection are commits heard in their order, so that the last value heard is the one stored.
@@ -30,6 +28,10 @@ export async function transact<T>(
     return result;
   } finally {
     // Also when the reply to COMMIT was lost: the write may stand, and a change heard in vain costs one read.
-    events.tellSelf(certain ? changes : bare);
+    events.tellSelf(certain ? changes : withoutValues(changes));
   }
+}
+
+function withoutValues(changes: readonly Change[]): Change[] {
+  return changes.map(([topic, key]) => [topic, key]);
 }

@@ -1,6 +1,6 @@
 import { isRefusal, Refusal } from '@salon/contract/errors';
-import { type IsoMonth, localMonth } from '@salon/domain/calendar';
-import { nextMorningMs } from '@salon/domain/push-hours';
+import { calendarOf, type IsoMonth, localMonth } from '@salon/domain/calendar';
+import { nextMorningMs } from '@salon/domain/morning';
 import type { Deps } from '../../runtime/deps.ts';
 import { type AuditActor, audit } from '../audit/audit.ts';
 import { enqueueBroadcast, type Wording } from '../push/outbox.ts';
@@ -30,7 +30,7 @@ export async function runDraw(deps: Deps, month: IsoMonth, actor: AuditActor): P
       subject: month,
       wording: announcement(month),
       route: '/stamps',
-      sendAt: nextMorningMs(nowMs, timeZone),
+      sendAt: nextMorningMs(nowMs, calendarOf(timeZone)),
     });
     await audit(tx, { actor, action: 'draw.run', subject: month, details: { entries: draw.entries }, nowMs });
     return draw;

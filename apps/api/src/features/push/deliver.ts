@@ -1,6 +1,8 @@
+import { calendarOf } from '@salon/domain/calendar';
 import { iso } from '@salon/domain/dates';
 import { MINUTE_MS, SECOND_MS } from '@salon/domain/duration';
-import { isNight, nextMorningMs } from '@salon/domain/push-hours';
+import { nextMorningMs } from '@salon/domain/morning';
+import { isNight } from '@salon/domain/push-hours';
 import { eq, inArray, sql } from 'drizzle-orm';
 import type { PushOutcome, Recipient } from '../../adapters/push/push.ts';
 import { prepared } from '../../db/raw.ts';
@@ -70,7 +72,7 @@ async function keepForMorning({ db, config }: Deps, batch: Claimed[], nowMs: num
     const ids = asleep.filter((row) => zoneOf(row) === zone).map(({ id }) => id);
     await db
       .update(pushOutbox)
-      .set({ sendAt: nextMorningMs(nowMs, zone), attempts: sql`attempts - 1` })
+      .set({ sendAt: nextMorningMs(nowMs, calendarOf(zone)), attempts: sql`attempts - 1` })
       .where(inArray(pushOutbox.id, ids));
   }
   return batch.filter((row) => !asleep.includes(row));

@@ -1,6 +1,7 @@
 import { deleteMe, updateMe } from '@salon/contract/me';
+import { calendarOf } from '@salon/domain/calendar';
 import { HOUR_MS, MINUTE_MS } from '@salon/domain/duration';
-import { nextMorningMs } from '@salon/domain/push-hours';
+import { nextMorningMs } from '@salon/domain/morning';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { courierPush } from '../../adapters/push/courier.ts';
@@ -26,7 +27,7 @@ await call(updateMe, { body: { pushToken, language: 'ja' } });
 
 beforeEach(async () => {
   // Nothing ordinary is sent at night.
-  salon.clock.set(nextMorningMs(salon.clock.now(), 'Asia/Tokyo'));
+  salon.clock.set(nextMorningMs(salon.clock.now(), calendarOf('Asia/Tokyo')));
   Object.assign(courier, { fault: null, script: [], keys: [], delivered: [] });
   await db.delete(pushOutbox);
 });
