@@ -134,8 +134,6 @@ test('an admin finds the store whose score has dropped, reads its trend and comm
   await inspect(page, 'console-store-surveys');
 
   await page.getByRole('main').getByRole('link', { name: 'Busy hours' }).click();
-  // Type only once the picker has its stores and shows the chosen one.
-  await expect(page.getByPlaceholder('Name or code')).toHaveValue(/^D\d\d /);
   await page.getByPlaceholder('Name or code').fill('D02');
   await page.getByRole('option', { name: /^D02/ }).click();
   await expect(page.getByRole('rowheader')).toHaveText(['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun']);
@@ -155,4 +153,24 @@ test('an admin finds the store whose score has dropped, reads its trend and comm
   await page.unrouteAll();
   await button(page, '再試行').click();
   await expect(page.getByRole('table', { name: '点数が下がった店舗' })).toContainText(name);
+});
+
+test('a store is typed only once the stores have come, so that their arrival replaces no text', async ({
+  consolePage: page,
+  demo,
+}) => {
+  let release = () => {};
+  const held = new Promise<void>((resolve) => {
+    release = resolve;
+  });
+  await page.route('**/api/v1/stores', (route) => held.then(() => route.continue()));
+  await signInConsole(page, demo, ADMIN_EMAIL, 'busy-hours');
+  const picker = page.getByPlaceholder('Name or code');
+  await expect(picker).toBeVisible();
+  const typing = picker.fill('D02');
+  await page.waitForTimeout(200);
+  release();
+  await typing;
+  await expect(page.getByText(/^Busiest: /)).toBeVisible();
+  await expect(picker).toHaveValue('D02');
 });

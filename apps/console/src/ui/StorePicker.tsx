@@ -54,9 +54,12 @@ function useSharedProps({ label, error }: { label?: string; error?: ReactNode })
 
 /** Chooses one of the operator's stores, by code. */
 export function StorePicker(props: PickerProps<string | null, string>): ReactNode {
+  const shared = useSharedProps(props);
   return (
     <Select
-      {...useSharedProps(props)}
+      {...shared}
+      // When the stores come, the chosen one's name would replace what has been typed.
+      disabled={shared.data.length === 0}
       w={320}
       maw="100%"
       value={props.value}
