@@ -13,6 +13,7 @@ export async function bundleServer(folder: string): Promise<void> {
       salon: 'apps/api/src/cli/main.ts',
       'embedded-thread': 'apps/api/src/db/embedded-thread.ts',
       'sample-thread': 'apps/api/src/features/imports/sample-thread.ts',
+      'workbook-thread': 'apps/api/src/features/imports/workbook-thread.ts',
     },
     outdir: folder,
     bundle: true,

@@ -2,6 +2,8 @@ import { stringify } from 'csv-stringify/sync';
 
 export type CsvCell = string | number | null;
 
+export const CSV_TYPE = 'text/csv; charset=utf-8';
+
 /** What a spreadsheet would run as a formula, behind any apostrophes that already guard it. */
 const FORMULA = /^'*[=+\-@\t\r＝＋－＠]/;
 
@@ -14,15 +16,19 @@ export function unguardFormula(text: string): string {
   return text.startsWith("'") && FORMULA.test(text) ? text.slice(1) : text;
 }
 
-/** CSV that Excel opens as UTF-8, and in which no text runs as a formula. */
-export function toCsv(rows: CsvCell[][]): string {
+/** Lines in which no text runs as a formula. */
+export function csvLines(rows: CsvCell[][]): string {
   return stringify(rows, {
-    bom: true,
     record_delimiter: 'windows',
     // Excel splits on semicolons or tabs in some countries, which would start a new cell inside a text.
     quoted_match: /[;\t\r\n]/,
     cast: { string: guardFormula },
   });
+}
+
+/** With the mark that makes Excel open it as UTF-8. */
+export function toCsv(rows: CsvCell[][]): string {
+  return `\uFEFF${csvLines(rows)}`;
 }
 
 export function download(
@@ -36,5 +42,5 @@ export function download(
 }
 
 export function csvDownload(fileName: string, rows: CsvCell[][]): Response {
-  return download(fileName, 'text/csv; charset=utf-8', toCsv(rows));
+  return download(fileName, CSV_TYPE, toCsv(rows));
 }

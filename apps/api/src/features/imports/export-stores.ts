@@ -1,26 +1,47 @@
+import { once } from 'node:events';
 import { exportStoresXlsx } from '@salon/contract/store-records';
+import { oneAtATime } from '@salon/domain/one-at-a-time';
+import { gt } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
-import { type CsvCell, csvDownload, download, guardFormula } from '../../http/csv.ts';
+import { CSV_TYPE, type CsvCell, csvLines, download, toCsv } from '../../http/csv.ts';
+import { startThread } from '../../runtime/start-thread.ts';
 import { stores } from '../stores/schema.ts';
 import { CODE_COLUMN, STORE_COLUMNS } from './store-sheet.ts';
 
-async function storeRows(db: Db): Promise<CsvCell[][]> {
-  const all = await db.select().from(stores).orderBy(stores.code);
-  return [
-    [CODE_COLUMN, ...STORE_COLUMNS.map(({ names }) => names[0])],
-    ...all.map((store) => [store.code, ...STORE_COLUMNS.map(({ cell }) => cell(store))]),
-  ];
+const HEADER = [CODE_COLUMN, ...STORE_COLUMNS.map(({ names }) => names[0])];
+
+/** Other requests get their turn between batches. */
+export const EXPORT_BATCH = 200;
+
+async function* storeRows(db: Db): AsyncGenerator<CsvCell[][]> {
+  for (let after: string | undefined = ''; after !== undefined; ) {
+    const batch = await db
+      .select()
+      .from(stores)
+      .where(gt(stores.code, after))
+      .orderBy(stores.code)
+      .limit(EXPORT_BATCH);
+    yield batch.map((store) => [store.code, ...STORE_COLUMNS.map(({ cell }) => cell(store))]);
+    after = batch[EXPORT_BATCH - 1]?.code;
+  }
 }
 
 export async function storesAsCsv(db: Db): Promise<Response> {
-  return csvDownload('stores.csv', await storeRows(db));
+  const parts = [Buffer.from(toCsv([HEADER]))];
+  for await (const rows of storeRows(db)) parts.push(Buffer.from(csvLines(rows)));
+  return download('stores.csv', CSV_TYPE, Buffer.concat(parts));
 }
 
+async function writeWorkbook(db: Db): Promise<Uint8Array<ArrayBuffer>> {
+  const sheet: CsvCell[][] = [HEADER];
+  for await (const rows of storeRows(db)) sheet.push(...rows);
+  const thread = startThread(new URL('workbook-thread', import.meta.url), { workerData: sheet });
+  const [bytes] = await once(thread, 'message');
+  return bytes;
+}
+
+const inTurn = oneAtATime();
+
 export async function storesAsXlsx(db: Db): Promise<Response> {
-  const { default: writeXlsx } = await import('write-excel-file/node');
-  // Guarded here too: Excel runs a text as a formula once someone edits its cell.
-  const rows = (await storeRows(db)).map((row) =>
-    row.map((cell) => (typeof cell === 'string' ? guardFormula(cell) : cell)),
-  );
-  return download('stores.xlsx', exportStoresXlsx.produces, new Uint8Array(await writeXlsx(rows).toBuffer()));
+  return download('stores.xlsx', exportStoresXlsx.produces, await inTurn('xlsx', () => writeWorkbook(db)));
 }

@@ -13,6 +13,7 @@ import { signInAdmin } from '../../testing/sign-in.ts';
 import { everyDay, makeStore } from '../../testing/stores.ts';
 import { findStore } from '../stores/find-store.ts';
 import { waitSamples } from '../waits/schema.ts';
+import { EXPORT_BATCH } from './export-stores.ts';
 import { importWaits as importWaitsFrom } from './import-waits.ts';
 import { MAX_UNPACKED_BYTES } from './workbook-size.ts';
 
@@ -146,6 +147,18 @@ describe('stores', () => {
     for (const file of [text, workbook])
       expect(await sendStores(file)).toMatchObject({ added: 0, updated: 0, unchanged: 3 });
   });
+
+  test.each([2 * EXPORT_BATCH, 2 * EXPORT_BATCH + 1])(
+    'an export of %i stores has each once',
+    async (count) => {
+      const more = Array.from({ length: count - 3 }, (_, index) => `M${index},Name,Street,35,139`);
+      await sendStores([HEADER, ...more].join('\n'));
+      for (const format of [exportStoresCsv, exportStoresXlsx]) {
+        const file = await (await admin(format)).arrayBuffer();
+        expect(await sendStores(file)).toMatchObject({ added: 0, updated: 0, unchanged: count });
+      }
+    },
+  );
 });
 
 describe('wait history', () => {
