@@ -1,7 +1,6 @@
 import type { ColorName } from '@salon/domain/palette';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useColors } from './theme';
 
 /** Import each from `lucide-react-native/icons/NAME`: the package's index would bundle them all. */
@@ -16,9 +15,5 @@ interface Props {
 
 export function Icon({ icon: Drawing, size = 20, color = 'ink', filled }: Props): ReactNode {
   const colors = useColors();
-  return (
-    <View aria-hidden>
-      <Drawing size={size} color={colors[color]} fill={filled ? colors[color] : 'none'} strokeWidth={2} />
-    </View>
-  );
+  return <Drawing size={size} color={colors[color]} fill={filled ? colors[color] : 'none'} strokeWidth={2} />;
 }

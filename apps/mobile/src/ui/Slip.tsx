@@ -1,5 +1,5 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { RADIUS, SPACE, useColors } from './theme';
 
 /** A sheet of paper on the ground. `bare` leaves out the padding. */
@@ -9,12 +9,14 @@ export function Slip({ bare, style, ...rest }: ViewProps & { bare?: boolean }): 
   return <View {...rest} style={[styles.slip, paper, !bare && styles.padded, style]} />;
 }
 
-/** A dashed rule. iOS dashes only a whole border, so this shows the top edge of one. */
+/** A dashed rule. A phone dashes only a whole border, so there this shows the top edge of one. */
 export function Perforation({ strong }: { strong?: boolean }): ReactNode {
   const colors = useColors();
+  const ink = { borderColor: strong ? colors.edge : colors.rule };
+  if (Platform.OS === 'web') return <View style={[styles.dashedTop, ink]} />;
   return (
     <View style={styles.perforation}>
-      <View style={[styles.dashes, { borderColor: strong ? colors.edge : colors.rule }]} />
+      <View style={[styles.dashes, ink]} />
     </View>
   );
 }
@@ -84,6 +86,7 @@ const styles = StyleSheet.create({
   first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
   last: { borderBottomWidth: 1, borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS },
   padded: { padding: SPACE.l, gap: SPACE.m },
+  dashedTop: { borderTopWidth: 1, borderStyle: 'dashed', alignSelf: 'stretch' },
   perforation: { height: 1, overflow: 'hidden', alignSelf: 'stretch' },
   dashes: { height: 4, borderWidth: 1, borderStyle: 'dashed' },
   tearLine: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -1, marginVertical: -NOTCH },

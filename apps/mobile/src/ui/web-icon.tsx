@@ -4,6 +4,9 @@ interface IconData {
   node: [tag: string, attributes: object][];
 }
 
+/** It keeps its size beside long text, and is drawn over the views before it. */
+const AS_A_VIEW = { flexShrink: 0, position: 'relative' } as const;
+
 /**
  * Takes the place of Lucide's `createLucideIcon` in the web build (metro.config.js). Lucide draws through
  * react-native-svg, which makes a component of every stroke.
@@ -21,6 +24,7 @@ export default function createIcon({
       stroke="currentColor"
       strokeLinecap="round"
       strokeLinejoin="round"
+      style={AS_A_VIEW}
       {...paint}
     >
       {strokes}

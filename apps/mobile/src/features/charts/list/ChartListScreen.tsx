@@ -4,7 +4,7 @@ import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { memo, type ReactNode, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { chartStrings } from '../../../strings/charts';
 import { useStrings } from '../../../strings/translate';
 import { Button, IconButton } from '../../../ui/Button';
@@ -33,9 +33,7 @@ const EarlierChart = memo(function EarlierChart(props: {
 }): ReactNode {
   return (
     <SlipPiece first={props.first} last={props.last}>
-      <View style={styles.row}>
-        <ChartRow chart={props.chart} />
-      </View>
+      <ChartRow chart={props.chart} />
     </SlipPiece>
   );
 });
@@ -126,5 +124,4 @@ const styles = StyleSheet.create({
   head: { height: 160, aspectRatio: HEAD_ASPECT },
   firstChart: { minWidth: 200, marginTop: SPACE.s },
   earlier: { marginBottom: SPACE.s },
-  row: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
 });

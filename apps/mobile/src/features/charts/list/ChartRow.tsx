@@ -31,7 +31,11 @@ export function ChartRow({ chart, large, children }: Props): ReactNode {
   const cramped = useIsCramped();
   const size = large && !cramped ? styles.large : styles.small;
   return (
-    <Touchable role="button" onPress={() => router.navigate(`/chart/${chart.id}`)} style={styles.row}>
+    <Touchable
+      role="button"
+      onPress={() => router.navigate(`/chart/${chart.id}`)}
+      style={[styles.row, !large && styles.padded]}
+    >
       {photo ? (
         <StoredPhoto file={photo.file} thumbnail style={size} />
       ) : (
@@ -58,6 +62,7 @@ export function ChartRow({ chart, large, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
+  padded: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
   words: { flex: 1, gap: 2 },
   small: { width: 52, height: 60 },
   large: { width: 88, height: 108 },
