@@ -39,19 +39,24 @@ const readFirst = prepared<Identity, { requestHash: string; reply: unknown }>(
 /**
  * Runs `work` once for a key, and gives a repeat the first reply. The key's row is written first, so a repeat that
  * arrives early waits on it. A refusal rolls the row back, and so uses nothing up.
+ * `lookUp` finds what the work needs in the same round trip. It also runs for a repeat, so it may not write or refuse.
  */
-export async function idempotent<T>(
+export async function idempotent<T, Found = undefined>(
   tx: Tx,
   { key, caller, request, nowMs }: Attempt,
-  work: () => Promise<T>,
+  work: (found: Found) => Promise<T>,
+  lookUp: () => Promise<Found> = async () => undefined as Found,
 ): Promise<T> {
-  if (key === undefined) return work();
+  if (key === undefined) return work(await lookUp());
   const [callerId, userId] = 'userId' in caller ? [caller.userId, caller.userId] : [caller.deviceId, null];
   const requestHash = sha256(JSON.stringify(request));
 
-  const reserved = await reserve(tx, { callerId, key, userId, requestHash, now: iso(nowMs) });
+  const [reserved, found] = await Promise.all([
+    reserve(tx, { callerId, key, userId, requestHash, now: iso(nowMs) }),
+    lookUp(),
+  ]);
   if (reserved.length > 0) {
-    const reply = await work();
+    const reply = await work(found);
     tx.unawaited(keepReply(tx, { callerId, key, reply: JSON.stringify(reply ?? null) }));
     return reply;
   }

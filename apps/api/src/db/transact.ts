@@ -15,12 +15,15 @@ export async function transact<T>(
   options?: TransactionOptions,
 ): Promise<T> {
   let changes: Change[] = [];
+  // Stays empty when the work throws, and carries no values.
+  let sentToCommit: Change[] = [];
   let certain = false;
   try {
     const result = await database.transaction(async (tx) => {
       changes = [];
       const result = await work(tx, (topic, key, value) => changes.push([topic, key ?? null, value]));
-      tx.unawaited(events.tellOthers(tx, withoutValues(changes)));
+      sentToCommit = changes.map(([topic, key]) => [topic, key]);
+      tx.unawaited(events.tellOthers(tx, sentToCommit));
       return result;
     }, options);
     // Only with one connection are commits heard in their order, so that the last value heard is the one stored.
@@ -28,10 +31,6 @@ export async function transact<T>(
     return result;
   } finally {
     // Also when the reply to COMMIT was lost: the write may stand, and a change heard in vain costs one read.
-    events.tellSelf(certain ? changes : withoutValues(changes));
+    events.tellSelf(certain ? changes : sentToCommit);
   }
-}
-
-function withoutValues(changes: readonly Change[]): Change[] {
-  return changes.map(([topic, key]) => [topic, key]);
 }

@@ -2,7 +2,7 @@ import type { Reply } from '@salon/contract/endpoint';
 import { Refusal } from '@salon/contract/errors';
 import { Id } from '@salon/contract/fields';
 import type { Answer, answerSurvey as endpoint } from '@salon/contract/tickets';
-import { addMonths, localDate } from '@salon/domain/calendar';
+import { addMonths, type IsoDate, localDate } from '@salon/domain/calendar';
 import { iso } from '@salon/domain/dates';
 import { scoreTotal } from '@salon/domain/survey';
 import { type TicketState, ticketState } from '@salon/domain/ticket';
@@ -11,7 +11,7 @@ import { parseInstant } from '../../db/columns.ts';
 import type { Tx } from '../../db/database.ts';
 import { idempotent } from '../../db/idempotent.ts';
 import type { Deps } from '../../runtime/deps.ts';
-import { lockTicket, saveAnswer } from './queries.ts';
+import { type LockedTicket, lockTicket, saveAnswer, type Target } from './queries.ts';
 
 const REFUSALS = {
   waiting: ['survey_not_open', 'The survey opens 60 minutes after the scan'],
@@ -19,19 +19,18 @@ const REFUSALS = {
   answered: ['already_answered', 'This survey is already answered'],
 } as const satisfies Record<Exclude<TicketState, 'open'>, unknown>;
 
+interface Occasion extends Target {
+  nowMs: number;
+  day: IsoDate;
+}
+
 /** The answer, its stamp and the month's entry are one statement. Reveals follow from the entry, with no write. */
 async function record(
   tx: Tx,
-  { clock, config }: Deps,
-  userId: string,
-  ticketId: string,
+  { userId, ticketId, nowMs, day, month }: Occasion,
+  ticket: LockedTicket | undefined,
   { scores, comment }: Answer,
 ): Promise<Reply<typeof endpoint>> {
-  const nowMs = clock.now();
-  const day = localDate(nowMs, config.timeZone);
-  const month = day.slice(0, 7);
-
-  const [ticket] = v.is(Id, ticketId) ? await lockTicket(tx, { userId, ticketId, month }) : [];
   if (!ticket) throw new Refusal('not_found', 'There is no such ticket');
   const state = ticketState(
     { scannedAtMs: Date.parse(ticket.scannedAt), answeredAtMs: parseInstant(ticket.answeredAt) },
@@ -68,8 +67,15 @@ export function answerSurvey(
   answer: Answer,
   key: string | undefined,
 ): Promise<Reply<typeof endpoint>> {
-  const attempt = { key, caller: { userId }, request: ['answer', ticketId, answer], nowMs: deps.clock.now() };
+  const nowMs = deps.clock.now();
+  const day = localDate(nowMs, deps.config.timeZone);
+  const occasion = { userId, ticketId, nowMs, day, month: day.slice(0, 7) };
   return deps.database.transaction((tx) =>
-    idempotent(tx, attempt, () => record(tx, deps, userId, ticketId, answer)),
+    idempotent(
+      tx,
+      { key, caller: { userId }, request: ['answer', ticketId, answer], nowMs },
+      ([ticket]) => record(tx, occasion, ticket, answer),
+      async () => (v.is(Id, ticketId) ? lockTicket(tx, occasion) : []),
+    ),
   );
 }

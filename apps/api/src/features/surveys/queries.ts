@@ -6,7 +6,7 @@ import { holdOffDraw } from '../draws/entries.ts';
 
 const value = sql.placeholder;
 
-interface Target {
+export interface Target {
   userId: string;
   ticketId: string;
   month: IsoMonth;
@@ -21,7 +21,7 @@ interface Respondent {
   style: Style | null;
 }
 
-interface LockedTicket extends Respondent {
+export interface LockedTicket extends Respondent {
   childAgeBand: ChildAgeBand | null;
   scannedAt: string;
   answeredAt: string | null;

@@ -12,7 +12,7 @@ export const lockCustomer = prepared<{ userId: string }, object>(
   sql`select from users where id = ${value('userId')} for no key update`,
 );
 
-interface IssuingStore {
+export interface IssuingStore {
   id: string;
   name: string;
   timeZone: string;

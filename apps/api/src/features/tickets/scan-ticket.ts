@@ -1,6 +1,6 @@
 import { ERROR_STATUS, Refusal } from '@salon/contract/errors';
 import type { Scan, Ticket } from '@salon/contract/tickets';
-import { parseBarcode } from '@salon/domain/barcode';
+import { type Barcode, parseBarcode } from '@salon/domain/barcode';
 import { localDate } from '@salon/domain/calendar';
 import { MINUTE_MS } from '@salon/domain/duration';
 import { DAILY_TICKET_CAP } from '@salon/domain/ticket';
@@ -9,7 +9,7 @@ import { idempotent } from '../../db/idempotent.ts';
 import { countFailure, type RateLimit, requireFewFailures } from '../../db/rate-limit.ts';
 import type { Deps } from '../../runtime/deps.ts';
 import { presentTicket } from './present.ts';
-import { findIssuingStore } from './queries.ts';
+import { findIssuingStore, type IssuingStore } from './queries.ts';
 import { recordVisit } from './record-visit.ts';
 
 const REFUSED_SCANS: RateLimit = { name: 'refused scans', hits: 10, windowMs: 10 * MINUTE_MS };
@@ -28,10 +28,22 @@ function refuse(code: keyof typeof MESSAGES): never {
   throw new Refusal(code, MESSAGES[code]);
 }
 
-async function accept(tx: Tx, deps: Deps, userId: string, scan: Scan, nowMs: number): Promise<Ticket> {
+interface Scanned {
+  userId: string;
+  scan: Scan;
+  parsed: Barcode | null;
+  nowMs: number;
+}
+
+async function accept(
+  tx: Tx,
+  deps: Deps,
+  { userId, scan, parsed, nowMs }: Scanned,
+  store?: IssuingStore,
+): Promise<Ticket> {
   await requireFewFailures(tx, REFUSED_SCANS, userId, nowMs);
-  const { text: barcode, storeCode, date } = parseBarcode(scan.barcode) ?? refuse('barcode_invalid');
-  const [store = refuse('store_unknown')] = await findIssuingStore(tx, { storeCode, barcode });
+  const { text: barcode, storeCode, date } = parsed ?? refuse('barcode_invalid');
+  if (!store) refuse('store_unknown');
   if (date !== localDate(nowMs, store.timeZone)) refuse('ticket_wrong_day');
   if (store.issuesTickets && !store.issued) refuse('ticket_not_issued');
 
@@ -64,10 +76,15 @@ export async function scanTicket(
   key: string | undefined,
 ): Promise<Ticket> {
   const nowMs = deps.clock.now();
+  const parsed = parseBarcode(scan.barcode);
   try {
     return await deps.database.transaction((tx) =>
-      idempotent(tx, { key, caller: { userId }, request: ['scan', scan], nowMs }, () =>
-        accept(tx, deps, userId, scan, nowMs),
+      idempotent(
+        tx,
+        { key, caller: { userId }, request: ['scan', scan], nowMs },
+        ([store]) => accept(tx, deps, { userId, scan, parsed, nowMs }, store),
+        async () =>
+          parsed ? findIssuingStore(tx, { storeCode: parsed.storeCode, barcode: parsed.text }) : [],
       ),
     );
   } catch (error) {
