@@ -5,19 +5,12 @@ import { TOOLS } from '../../scripts/paths.ts';
 
 const WCAG = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
-/** Fails on any breach of WCAG 2.2 A or AA that axe can see on the page as it stands, and on its other serious faults. */
-export async function expectAccessible(page: Page): Promise<void> {
-  // A colour caught half way through a fade has the wrong contrast.
-  await page.waitForFunction(() =>
-    document
-      .getAnimations()
-      .every((each) => each.playState !== 'running' || each.effect?.getTiming().iterations === Infinity),
-  );
+async function findFaults(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .withTags([...WCAG, 'best-practice'])
     .analyze();
-  const found = violations
+  return violations
     .filter(
       ({ tags, impact }) =>
         impact === 'serious' || impact === 'critical' || tags.some((tag) => WCAG.includes(tag)),
@@ -25,6 +18,21 @@ export async function expectAccessible(page: Page): Promise<void> {
     .flatMap(({ id, nodes }) =>
       nodes.map((node) => `${id}: ${node.html.slice(0, 200)}\n${node.failureSummary}`),
     );
+}
+
+/** Fails on any breach of WCAG 2.2 A or AA that axe can see on the page as it stands, and on its other serious faults. */
+export async function expectAccessible(page: Page): Promise<void> {
+  // A colour caught half way through a fade has the wrong contrast, and a toast may begin to fade while axe runs.
+  const watch = await page.waitForFunction(() => {
+    const running = (each: Animation): boolean =>
+      each.playState === 'running' && each.effect?.getTiming().iterations !== Infinity;
+    if (document.getAnimations().some(running)) return null;
+    const seen = { fade: false };
+    addEventListener('transitionrun', () => Object.assign(seen, { fade: true }), { once: true });
+    return seen;
+  });
+  const found = await findFaults(page);
+  if (found.length > 0 && (await watch.jsonValue())?.fade) return expectAccessible(page);
   expect(found).toEqual([]);
 }
 

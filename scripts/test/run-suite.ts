@@ -33,7 +33,7 @@ export async function runSuite(
   const commands = { passed: 0, failed: 0 };
   let output = '';
   for (const command of suite.commands) {
-    const result = await tryCommand([...command, ...filters], {
+    const result = await tryCommand(suite.unfiltered ? command : [...command, ...filters], {
       cwd: suite.cwd,
       env: { ...env, ...suite.env },
     });

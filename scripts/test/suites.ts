@@ -16,6 +16,8 @@ export interface Suite {
   /** It skips some tests without these. */
   uses?: ProgramName[];
   builds?: readonly TargetName[];
+  /** It has no tests for a filter to choose among. */
+  unfiltered?: true;
 }
 
 /** Where a suite's runner writes its counts. A suite that writes none counts each command as one check. */
@@ -60,6 +62,7 @@ export const SUITES: Suite[] = [
     name: 'exports',
     commands: [['npm', 'run', 'export:native', '--', '--max-workers', String(WORKERS)]],
     cwd: MOBILE,
+    unfiltered: true,
   },
   vitest('rules'),
   {
@@ -70,6 +73,7 @@ export const SUITES: Suite[] = [
       '-p',
       path,
     ]),
+    unfiltered: true,
   },
-  { name: 'lint', commands: [['npx', 'biome', 'check', '.']] },
+  { name: 'lint', commands: [['npx', 'biome', 'check', '.']], unfiltered: true },
 ];
