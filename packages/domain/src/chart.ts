@@ -9,7 +9,6 @@ export const VERDICTS = ['tooShort', 'right', 'tooLong'] as const;
 
 export type PhotoView = (typeof PHOTO_VIEWS)[number];
 export type PhotoMark = (typeof PHOTO_MARKS)[number];
-export type Verdict = (typeof VERDICTS)[number];
 
 const PhotoSchema = v.object({
   /** A name inside the app's own storage, whose path changes when a phone updates the app. */

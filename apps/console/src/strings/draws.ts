@@ -21,7 +21,7 @@ export const drawsStrings = defineStrings({
   unissued: { en: 'Unverified', ja: '未確認' },
   unissuedMeaning: {
     en: 'Unverified entries rest only on tickets that no counter or ticket machine issued. Pair a device in a store to have its tickets checked.',
-    ja: '「未確認」は、カウンターや券売機が発行していないチケットだけによる参加です。店舗に端末を登録すると、チケットが照合されます。',
+    ja: '「未確認」は、カウンターや発券機が発行していないチケットだけによる参加です。店舗に端末を登録すると、チケットが照合されます。',
   },
   winners: { en: 'Winners', ja: '当選数' },
   redeemed: { en: 'Redeemed', ja: '引換済み' },

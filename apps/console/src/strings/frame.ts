@@ -2,7 +2,7 @@ import { defineStrings } from './define.ts';
 
 export const frameStrings = defineStrings({
   menu: { en: 'Menu', ja: 'メニュー' },
-  signOut: { en: 'Sign out', ja: 'サインアウト' },
+  signOut: { en: 'Sign out', ja: 'ログアウト' },
   admin: { en: 'Admin', ja: '管理者' },
   staff: { en: 'Staff', ja: 'スタッフ' },
   appearance: { en: 'Appearance', ja: '表示' },

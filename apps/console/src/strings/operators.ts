@@ -29,7 +29,7 @@ export const operatorsStrings = defineStrings({
   invitedWithoutMail: {
     en: (email: string) => `${email} can now sign in, but no invitation could be mailed. Tell them yourself.`,
     ja: (email: string) =>
-      `${email} はサインインできますが、招待メールを送れませんでした。直接お伝えください。`,
+      `${email} はログインできますが、招待メールを送れませんでした。直接お伝えください。`,
   },
   edit: { en: 'Edit', ja: '編集' },
   editOne: { en: (email: string) => `Edit ${email}`, ja: (email: string) => `${email} を編集` },

@@ -14,7 +14,7 @@ const refusalStrings: Partial<Record<Reason, Record<Language, string>>> = define
     ja: '入力内容に誤りがあります。確認して、もう一度お試しください。',
   },
   import_invalid: { en: 'This file could not be imported.', ja: 'このファイルは取り込めませんでした。' },
-  unauthenticated: { en: 'You are signed out. Sign in again.', ja: 'もう一度サインインしてください。' },
+  unauthenticated: { en: 'You are signed out. Sign in again.', ja: 'もう一度ログインしてください。' },
   forbidden: { en: 'Your role does not allow this.', ja: 'この操作を行う権限がありません。' },
   not_found: { en: 'That was not found.', ja: '見つかりませんでした。' },
   store_unknown: { en: 'There is no such store.', ja: '該当する店舗はありません。' },

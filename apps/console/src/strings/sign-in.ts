@@ -1,14 +1,14 @@
 import { defineStrings } from './define.ts';
 
 export const signInStrings = defineStrings({
-  signIn: { en: 'Sign in', ja: 'サインイン' },
+  signIn: { en: 'Sign in', ja: 'ログイン' },
   intro: { en: 'We will mail you a code.', ja: '確認コードをメールでお送りします。' },
   email: { en: 'Email', ja: 'メールアドレス' },
   badEmail: { en: 'Enter an address like name@example.com', ja: 'name@example.com の形式で入力してください' },
   sendCode: { en: 'Send code', ja: 'コードを送信' },
   unavailable: {
     en: 'Sign-in unavailable, try later',
-    ja: '現在サインインできません。しばらくしてからお試しください',
+    ja: '現在ログインできません。しばらくしてからお試しください',
   },
   codeSent: {
     en: (email: string) => `Enter the code that we mailed to ${email}.`,

@@ -4,6 +4,10 @@ body {
   background: var(--salon-ground);
 }
 
+html:lang(ja) {
+  word-break: auto-phrase;
+}
+
 html:root .mantine-Paper-root {
   --paper-border-color: var(--salon-rule);
 }

@@ -4,7 +4,7 @@ export const familyStrings = defineStrings('family', {
   empty: { en: 'Nobody here yet', ja: 'まだ登録がありません' },
   advice: {
     en: 'Each person has their own charts, last cut and reminder. Names stay on this device.',
-    ja: '一人ずつカルテ・前回のカット・お知らせを持てます。名前はこの端末だけに保存されます。',
+    ja: '一人ずつカルテ・前回のカット・リマインダーを持てます。名前はこの端末だけに保存されます。',
   },
   add: { en: 'Add a person', ja: '家族を追加' },
   edit: { en: 'Edit {{name}}', ja: '{{name}}を編集' },
@@ -17,6 +17,6 @@ export const familyStrings = defineStrings('family', {
   removeTitle: { en: 'Remove {{name}}?', ja: '{{name}}を削除しますか？' },
   removeMessage: {
     en: 'Their reminder stops. Their charts are kept, and listed with yours.',
-    ja: 'お知らせは止まります。カルテは消えず、あなたのカルテとして表示されます。',
+    ja: 'リマインダーは止まります。カルテは消えず、あなたのカルテとして表示されます。',
   },
 });
