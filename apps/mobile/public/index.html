@@ -21,7 +21,7 @@
       }
       #root { display: flex; }
       :focus-visible { outline: 2px solid light-dark(#c2085e, #ff6fae); outline-offset: -2px; }
-      html:lang(ja) { word-break: auto-phrase; }
+      [lang="ja"] { word-break: auto-phrase; }
       #root :is(.maplibregl-ctrl-scale, .maplibregl-ctrl-attrib, .maplibregl-ctrl-attrib a) {
         color: light-dark(#16171b, #f1f2f4);
         border-color: currentcolor;
