@@ -1,4 +1,4 @@
-import { stringify } from 'csv-stringify/sync';
+import { type Options, stringify } from 'csv-stringify/sync';
 
 export type CsvCell = string | number | null;
 
@@ -16,26 +16,30 @@ export function unguardFormula(text: string): string {
   return text.startsWith("'") && FORMULA.test(text) ? text.slice(1) : text;
 }
 
+const OPTIONS: Options = {
+  record_delimiter: 'windows',
+  // Excel splits on semicolons or tabs in some countries, which would start a new cell inside a text.
+  quoted_match: /[;\t\r\n]/,
+  cast: { string: guardFormula },
+};
+
+/** The library holds each line as many small strings, which are costly to collect once they have lived long. */
+const ROWS_AT_ONCE = 100;
+
 /** Lines in which no text runs as a formula. */
-export function csvLines(rows: CsvCell[][]): string {
-  return stringify(rows, {
-    record_delimiter: 'windows',
-    // Excel splits on semicolons or tabs in some countries, which would start a new cell inside a text.
-    quoted_match: /[;\t\r\n]/,
-    cast: { string: guardFormula },
-  });
+export function csvLines(rows: CsvCell[][]): Buffer {
+  const parts: Buffer[] = [];
+  for (let start = 0; start < rows.length; start += ROWS_AT_ONCE)
+    parts.push(Buffer.from(stringify(rows.slice(start, start + ROWS_AT_ONCE), OPTIONS)));
+  return Buffer.concat(parts);
 }
 
 /** With the mark that makes Excel open it as UTF-8. */
-export function toCsv(rows: CsvCell[][]): string {
-  return `\uFEFF${csvLines(rows)}`;
+export function toCsv(rows: CsvCell[][]): Buffer<ArrayBuffer> {
+  return Buffer.concat([Buffer.from('\uFEFF'), csvLines(rows)]);
 }
 
-export function download(
-  fileName: string,
-  mediaType: string,
-  body: string | Uint8Array<ArrayBuffer>,
-): Response {
+export function download(fileName: string, mediaType: string, body: Uint8Array<ArrayBuffer>): Response {
   return new Response(body, {
     headers: { 'content-type': mediaType, 'content-disposition': `attachment; filename="${fileName}"` },
   });

@@ -27,8 +27,8 @@ async function* storeRows(db: Db): AsyncGenerator<CsvCell[][]> {
 }
 
 export async function storesAsCsv(db: Db): Promise<Response> {
-  const parts = [Buffer.from(toCsv([HEADER]))];
-  for await (const rows of storeRows(db)) parts.push(Buffer.from(csvLines(rows)));
+  const parts: Buffer[] = [toCsv([HEADER])];
+  for await (const rows of storeRows(db)) parts.push(csvLines(rows));
   return download('stores.csv', CSV_TYPE, Buffer.concat(parts));
 }
 

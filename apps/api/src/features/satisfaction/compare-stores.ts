@@ -11,6 +11,7 @@ import type { Drop } from '@salon/domain/score-drop';
 import { QUESTIONS } from '@salon/domain/survey';
 import { and, count, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
+import { rows } from '../../db/raw.ts';
 import type { Operator } from '../../runtime/actors.ts';
 import { activeStoresOf } from '../stores/find-store.ts';
 import { stores } from '../stores/schema.ts';
@@ -43,7 +44,7 @@ export async function comparedStores(
   { search, order, direction, page }: ComparisonQuery & { page?: number },
 ): Promise<ComparedStore[]> {
   const query = db
-    .select({ storeCode: stores.code, name: stores.name, sums: { answers, totals } })
+    .select({ code: stores.code, name: stores.name, answers, totals: sql`to_json(${totals})`.as('totals') })
     .from(stores)
     .leftJoin(surveyStandings, ofStore)
     .where(storesOf(operator, search))
@@ -51,10 +52,17 @@ export async function comparedStores(
       sql`${sortKey(order)} ${direction === 'ascending' ? sql`asc` : sql`desc`} nulls last`,
       stores.code,
     );
-  const found = await (page
-    ? query.limit(COMPARISON_PAGE_SIZE).offset((page - 1) * COMPARISON_PAGE_SIZE)
-    : query);
-  return found.map(({ sums, ...store }) => ({ ...store, scores: sums && scoresOf(sums) }));
+  const chosen = page ? query.limit(COMPARISON_PAGE_SIZE).offset((page - 1) * COMPARISON_PAGE_SIZE) : query;
+  // Raw rows and JSON: Drizzle's mapping and the driver's array parser would be a third of a whole chain's export.
+  const found = await rows<{ code: string; name: string; answers: number | null; totals: number[] }>(
+    db,
+    chosen.getSQL(),
+  );
+  return found.map(({ code, name, answers, totals }) => ({
+    storeCode: code,
+    name,
+    scores: answers === null ? null : scoresOf({ answers, totals }),
+  }));
 }
 
 export async function comparisonPage(
