@@ -5,6 +5,8 @@ import { sha256 } from '../runtime/sha256.ts';
 import { API_HEADERS, JSON_TYPE } from './headers.ts';
 
 const MIN_COMPRESSED_BYTES = 1_024;
+/** Readers wait for this after each write. It takes a quarter less time than the defaults, for 4% more bytes. */
+const GZIP = { level: 5, chunkSize: 128 * 1_024 };
 
 interface Variant {
   /** Names and values in turn: the form that Node writes fastest. */
@@ -20,8 +22,9 @@ export interface PrebuiltReply {
   gzipped: Variant | undefined;
 }
 
-export async function prebuild(value: unknown, sharedMaxAgeSeconds: number): Promise<PrebuiltReply> {
-  const body = Buffer.from(JSON.stringify(value));
+export async function prebuild(json: string, sharedMaxAgeSeconds: number): Promise<PrebuiltReply> {
+  const body = Buffer.from(json);
+  const compressing = body.length < MIN_COMPRESSED_BYTES ? undefined : promisify(gzip)(body, GZIP);
   const etag = `"${sha256(body).slice(0, 22)}"`;
   const notModified = Object.entries({
     // Weak, because the plain and the compressed bytes share it.
@@ -41,7 +44,7 @@ export async function prebuild(value: unknown, sharedMaxAgeSeconds: number): Pro
     ],
     body: bytes,
   });
-  const compressed = body.length < MIN_COMPRESSED_BYTES ? undefined : await promisify(gzip)(body);
+  const compressed = await compressing;
   return {
     etag,
     notModified,

@@ -60,7 +60,8 @@ export function createReadCache({ events, clock }: Deps): ReadCache {
           nowMs + MAX_AGE_MS,
           read.validUntilMs?.(value, input, nowMs) ?? Infinity,
         );
-        const built = { reply: await prebuild(value, read.sharedMaxAgeSeconds), validUntilMs, isUnchanged };
+        const json = (read.toJson ?? JSON.stringify)(value);
+        const built = { reply: await prebuild(json, read.sharedMaxAgeSeconds), validUntilMs, isUnchanged };
         entries.set(key, built);
         return built;
       })

@@ -77,3 +77,14 @@ export async function listLiveWaits(deps: CoreDeps): Promise<LiveWait[]> {
     throw error;
   }
 }
+
+const knownJson = new WeakMap<LiveWait, string>();
+
+/** A wait that has not changed is the same object in the next list, and so is written once. */
+export function jsonOf(wait: LiveWait): string {
+  const known = knownJson.get(wait);
+  if (known) return known;
+  const json = JSON.stringify(wait);
+  knownJson.set(wait, json);
+  return json;
+}
