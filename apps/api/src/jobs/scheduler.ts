@@ -45,11 +45,11 @@ export async function startScheduler(deps: Deps, jobs: readonly Job[]): Promise<
     }
   }
 
-  const worker = new Worker(QUEUE, process, { connection, concurrency: 4, maxStalledCount: 10 }).on(
-    'error',
-    report,
-  );
+  // Left to start by itself, a worker whose first connection fails retries in a loop that never yields.
+  const options = { connection, concurrency: 4, maxStalledCount: 10, autorun: false };
+  const worker = new Worker(QUEUE, process, options).on('error', report);
   await worker.waitUntilReady();
+  worker.run().catch(report);
   return async () => {
     await worker.close();
     await queue.close();
