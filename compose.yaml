@@ -1,4 +1,4 @@
-# Settings come from a .env file beside this one: see docs/deployment.md.
+# Settings come from a .env file beside this one: see docs/server/deployment.md.
 name: salon
 
 services:

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { getMe, updateMe } from '@salon/contract/me';
-import { DAY_MS } from '@salon/domain/duration';
+import { DAY_MS } from '@salon/domain/time/duration';
 import { button, select } from './support/controls.ts';
 import { expect, expectAccessible, screenshot, test } from './support/fixtures.ts';
 import { signInApp } from './support/sign-in.ts';

@@ -1,6 +1,6 @@
 import { getCurrentDraw } from '@salon/contract/draws';
 import { getStamps } from '@salon/contract/stamps';
-import { formatVoucherCode } from '@salon/domain/voucher';
+import { formatVoucherCode } from '@salon/domain/visits/voucher';
 import { signIn } from '../apps/api/src/testing/sign-in.ts';
 import { signInConsole } from './support/console.ts';
 import { ADMIN_EMAIL, expect, expectAccessible, screenshot, test } from './support/fixtures.ts';

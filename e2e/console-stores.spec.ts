@@ -4,7 +4,7 @@ import { inviteOperator } from '@salon/contract/operators';
 import { editStore } from '@salon/contract/store-records';
 import { listStores } from '@salon/contract/stores';
 import { listWaits } from '@salon/contract/waits';
-import { MINUTE_MS } from '@salon/domain/duration';
+import { MINUTE_MS } from '@salon/domain/time/duration';
 import { signInConsole } from './support/console.ts';
 import { ADMIN_EMAIL, expect, expectAccessible, screenshot, test } from './support/fixtures.ts';
 import { importSheet } from './support/import-sheet.ts';

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from '@playwright/test';
-import { HOUR_MS } from '@salon/domain/duration';
+import { HOUR_MS } from '@salon/domain/time/duration';
 import { DESKTOP } from './support/chromium.ts';
 import { signInConsole } from './support/console.ts';
 import { button } from './support/controls.ts';

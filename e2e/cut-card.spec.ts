@@ -1,5 +1,5 @@
-import { say } from '@salon/domain/card-phrases';
-import { CARD_LANGUAGES, COMFORTS } from '@salon/domain/cut-request';
+import { say } from '@salon/domain/charts/card-phrases';
+import { CARD_LANGUAGES, COMFORTS } from '@salon/domain/charts/cut-request';
 import { chooseFile, importCharts, madeUpChart, madeUpPhoto, portrait } from './support/charts.ts';
 import { button } from './support/controls.ts';
 import { expect, expectAccessible, screenshot, test } from './support/fixtures.ts';

@@ -1,5 +1,5 @@
 import { enterWait } from '@salon/contract/waits';
-import { addDays } from '@salon/domain/dates';
+import { addDays } from '@salon/domain/time/dates';
 import { ADMIN_EMAIL, expect, expectAccessible, screenshot, test } from './support/fixtures.ts';
 import { importSheet } from './support/import-sheet.ts';
 

@@ -1,5 +1,5 @@
 import { listStores } from '@salon/contract/stores';
-import { seededRandom } from '@salon/domain/random';
+import { seededRandom } from '@salon/toolkit/random';
 import { button, select } from './support/controls.ts';
 import { expect, expectAccessible, inspect, screenshot, test } from './support/fixtures.ts';
 

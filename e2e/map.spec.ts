@@ -1,7 +1,7 @@
 import { updateMe } from '@salon/contract/me';
 import { answerSurvey, scanTicket } from '@salon/contract/tickets';
 import { enterWait } from '@salon/contract/waits';
-import { MINUTE_MS } from '@salon/domain/duration';
+import { MINUTE_MS } from '@salon/domain/time/duration';
 import { ADMIN_EMAIL, expect, expectAccessible, screenshot, test } from './support/fixtures.ts';
 import { importSheet } from './support/import-sheet.ts';
 

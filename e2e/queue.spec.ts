@@ -3,7 +3,7 @@ import { getCounterQueue, issueTicket } from '@salon/contract/counter';
 import { getDemoDevices } from '@salon/contract/demo';
 import type { DeviceKind } from '@salon/contract/endpoint';
 import { getLine } from '@salon/contract/queue';
-import { HOUR_MS, MINUTE_MS } from '@salon/domain/duration';
+import { HOUR_MS, MINUTE_MS } from '@salon/domain/time/duration';
 import { signInConsole } from './support/console.ts';
 import { button } from './support/controls.ts';
 import { ADMIN_EMAIL, type Demo, expect, inspect, screenshot, test } from './support/fixtures.ts';

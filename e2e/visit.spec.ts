@@ -3,7 +3,7 @@ import { setDrawTerms } from '@salon/contract/draws';
 import { exportMe } from '@salon/contract/me';
 import { getStamps } from '@salon/contract/stamps';
 import { listTickets } from '@salon/contract/tickets';
-import { HOUR_MS, MINUTE_MS } from '@salon/domain/duration';
+import { HOUR_MS, MINUTE_MS } from '@salon/domain/time/duration';
 import { signIn } from '../apps/api/src/testing/sign-in.ts';
 import { button } from './support/controls.ts';
 import { expect, expectAccessible, inspect, screenshot, test } from './support/fixtures.ts';

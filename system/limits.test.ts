@@ -9,7 +9,7 @@ import { zipSync } from 'fflate';
 import sharp from 'sharp';
 import { afterAll, afterEach, expect, test } from 'vitest';
 import { MAX_UNPACKED_BYTES } from '../apps/api/src/features/imports/workbook-size.ts';
-import { MAX_OPEN_STREAMS } from '../apps/api/src/features/queue/streams.ts';
+import { MAX_OPEN_STREAMS } from '../apps/api/src/features/line/streams.ts';
 import { MAX_JSON_BYTES } from '../apps/api/src/http/input.ts';
 import { makeStore } from '../apps/api/src/testing/stores.ts';
 import { createChain } from '../bench/harness/chain.ts';

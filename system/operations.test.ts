@@ -4,7 +4,7 @@ import { existsSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
-import { localDate } from '@salon/domain/calendar';
+import { localDate } from '@salon/domain/time/calendar';
 import { sql } from 'drizzle-orm';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { runSalon } from '../apps/api/src/testing/salon-process.ts';

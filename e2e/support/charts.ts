@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { blankChart, type Chart, photoFiles, thumbnailOf } from '@salon/domain/chart';
-import { writeExport } from '@salon/domain/chart-export';
+import { blankChart, type Chart, photoFiles, thumbnailOf } from '@salon/domain/charts/chart';
+import { writeExport } from '@salon/domain/charts/chart-export';
 import sharp from 'sharp';
 import { button } from './controls.ts';
 

@@ -11,7 +11,7 @@ import {
 import { join } from 'node:path';
 import { getInbox, type InboxMessage, moveClock } from '@salon/contract/demo';
 import { getService } from '@salon/contract/service';
-import { HOUR_MS } from '@salon/domain/duration';
+import { HOUR_MS } from '@salon/domain/time/duration';
 import { type SalonProcess, spawnSalon } from '../../apps/api/src/testing/salon-process.ts';
 import { scratchFolder } from '../../apps/api/src/testing/scratch.ts';
 import { signIn } from '../../apps/api/src/testing/sign-in.ts';

@@ -1,7 +1,7 @@
 import { answerSurvey, scanTicket, type Ticket } from '@salon/contract/tickets';
-import { formatBarcode } from '@salon/domain/barcode';
-import { localDate } from '@salon/domain/calendar';
-import { HOUR_MS } from '@salon/domain/duration';
+import { localDate } from '@salon/domain/time/calendar';
+import { HOUR_MS } from '@salon/domain/time/duration';
+import { formatBarcode } from '@salon/domain/visits/barcode';
 import { signIn } from '../../apps/api/src/testing/sign-in.ts';
 import { ADMIN_EMAIL, type Demo } from './demo.ts';
 import { importSheet } from './import-sheet.ts';

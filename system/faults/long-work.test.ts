@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
-import { MINUTE_MS } from '@salon/domain/duration';
-import { seededRandom } from '@salon/domain/random';
+import { MINUTE_MS } from '@salon/domain/time/duration';
+import { seededRandom } from '@salon/toolkit/random';
 import { sql } from 'drizzle-orm';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { rows } from '../../apps/api/src/db/raw.ts';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS } from '@salon/domain/duration';
-import { seededRandom } from '@salon/domain/random';
+import { DAY_MS } from '@salon/domain/time/duration';
+import { seededRandom } from '@salon/toolkit/random';
 import { expect, onTestFinished, test } from 'vitest';
 import { connect } from '../../apps/api/src/db/open.ts';
 import { answers } from '../../apps/api/src/features/surveys/schema.ts';

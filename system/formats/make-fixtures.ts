@@ -3,7 +3,7 @@ import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { brotliCompressSync, constants } from 'node:zlib';
-import { DAY_MS, MINUTE_MS } from '@salon/domain/duration';
+import { DAY_MS, MINUTE_MS } from '@salon/domain/time/duration';
 import sharp from 'sharp';
 import { create } from 'tar';
 import type { RawReply } from '../../apps/api/src/testing/request.ts';

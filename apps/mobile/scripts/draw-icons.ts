@@ -1,7 +1,7 @@
 // Draws the app's icons from the head diagram: npx tsx apps/mobile/scripts/draw-icons.ts
 import { mkdirSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import { PALETTE } from '@salon/domain/palette';
+import { PALETTE } from '@salon/frontend/palette';
 import sharp from 'sharp';
 import type { Paint } from '../src/features/charts/head/drawing';
 import { frontView } from '../src/features/charts/head/front-view';

@@ -7,7 +7,7 @@ import { getItemAsync } from 'expo-secure-store';
 import { api } from '../src/data/api';
 import { noteServerTime, toServerTime } from '../src/data/clock';
 import { changeSettings, settings } from '../src/data/settings';
-import { scheduleNotice } from '../src/device/notifications';
+import { scheduleAlert } from '../src/device/notifications';
 import { finishSignOut, getSession, signOut } from '../src/features/account/session';
 import { refreshSettings } from '../src/features/account/settings';
 import { addFamilyMember, removeFamilyMember } from '../src/features/family/family';
@@ -192,11 +192,11 @@ test('an expired token is renewed once; an outage signs nobody out, and a refusa
   }
 });
 
-test("signing out offline drops the account's notices and settings at once, and tells the server later", async () => {
+test("signing out offline drops the account's alerts and settings at once, and tells the server later", async () => {
   await startSignedIn({ nickname: 'Kei', lastCutAt: iso(march(1, 12)), reminderOn: true });
   await changeSettings({ language: 'ja' });
   await refreshSettings();
-  await scheduleNotice({
+  await scheduleAlert({
     id: 'account.survey',
     atMs: march(10, 9),
     title: 'Survey',

@@ -9,7 +9,7 @@ import { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-lib
 import { shareAsync } from 'expo-sharing';
 import { openDatabaseSync } from 'expo-sqlite';
 import { Linking, Platform } from 'react-native';
-import v1 from '../../../packages/domain/src/fixtures/charts-v1.json';
+import v1 from '../../../packages/domain/src/charts/fixtures/charts-v1.json';
 import { chartStore, charts, family } from '../src/features/charts/chart-store';
 import { readExport } from '../src/features/charts/packing';
 import { recordFamilyCut } from '../src/features/family/family';
@@ -88,7 +88,9 @@ const asRows = (records) =>
 async function importVersion1() {
   const file = new File(Paths.cache, 'picked.zip');
   file.write(
-    new Uint8Array(readFileSync(join(__dirname, '../../../packages/domain/src/fixtures/charts-v1.zip'))),
+    new Uint8Array(
+      readFileSync(join(__dirname, '../../../packages/domain/src/charts/fixtures/charts-v1.zip')),
+    ),
   );
   getDocumentAsync.mockResolvedValue({ assets: [{ uri: file.uri }] });
   await openApp('/');

@@ -1,4 +1,4 @@
-import { seededRandom } from '@salon/domain/random';
+import { seededRandom } from '@salon/toolkit/random';
 import { placePins } from '../src/device/pin-layout';
 
 const MAP = { width: 360, height: 400 };

@@ -6,7 +6,7 @@ import {
   getLatestCheckIn,
   getLine,
 } from '@salon/contract/queue';
-import { MINUTE_MS } from '@salon/domain/duration';
+import { MINUTE_MS } from '@salon/domain/time/duration';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { addFamilyMember } from '../src/features/family/family';
 import { choose } from './support/choose';
@@ -97,9 +97,9 @@ test('checks in with a child without sending the name, and moves "Leave now" wit
   fakeApi.on(cancelCheckIn, () => {
     checkIn = { ...checkIn, places: checkIn.places.map((place) => ({ ...place, state: 'cancelled' })) };
   });
-  const noticeIn = (title) => {
-    const notice = fakeNotifications.scheduled().find((each) => each.title === title);
-    return notice && Math.round(((notice.atMs ?? Date.now()) - Date.now()) / MINUTE_MS);
+  const alertIn = (title) => {
+    const alert = fakeNotifications.scheduled().find((each) => each.title === title);
+    return alert && Math.round(((alert.atMs ?? Date.now()) - Date.now()) / MINUTE_MS);
   };
 
   await openApp('/check-in/S01');
@@ -123,7 +123,7 @@ test('checks in with a child without sending the name, and moves "Leave now" wit
   });
   expect(await screen.findByText('Haru')).toBeTruthy();
   expect(screen.getByText(/^Keep the app open/)).toBeTruthy();
-  await waitFor(() => expect(noticeIn('Leave now')).toBe(23));
+  await waitFor(() => expect(alertIn('Leave now')).toBe(23));
 
   await stream(
     lineWith([
@@ -132,16 +132,16 @@ test('checks in with a child without sending the name, and moves "Leave now" wit
       [8, 30],
     ]),
   );
-  await waitFor(() => expect(noticeIn('Leave now')).toBe(8));
+  await waitFor(() => expect(alertIn('Leave now')).toBe(8));
   expect(screen.getByLabelText('Ahead of you: 1')).toBeTruthy();
-  expect(noticeIn("You're next")).toBeUndefined();
+  expect(alertIn("You're next")).toBeUndefined();
   await stream(
     lineWith([
       [7, 5],
       [8, 15],
     ]),
   );
-  await waitFor(() => expect([noticeIn('Leave now'), noticeIn("You're next")]).toEqual([0, 0]));
+  await waitFor(() => expect([alertIn('Leave now'), alertIn("You're next")]).toEqual([0, 0]));
 
   fireEvent.press(screen.getByRole('button', { name: 'Cancel check-in' }));
   fireEvent.press(await screen.findByRole('button', { name: 'Give up my place' }));

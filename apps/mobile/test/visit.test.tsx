@@ -2,7 +2,7 @@ import { getCurrentDraw } from '@salon/contract/draws';
 import { Refusal } from '@salon/contract/errors';
 import { getStamps } from '@salon/contract/stamps';
 import { answerSurvey, listTickets, scanTicket } from '@salon/contract/tickets';
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@salon/domain/duration';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@salon/domain/time/duration';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { signOut } from '../src/features/account/session';
 import { startSignedIn } from './support/fake-account';
@@ -84,7 +84,7 @@ async function scanWithCamera() {
   fireEvent.press(forMe);
 }
 
-test("thirty camera callbacks make one scan, whose notice is due 60 minutes on by the server's clock and opens the survey", async () => {
+test("thirty camera callbacks make one scan, whose alert is due 60 minutes on by the server's clock and opens the survey", async () => {
   const aheadMs = 3 * DAY_MS;
   const tickets = await startServer({ aheadMs });
   fakeNotifications.setPermission('undetermined', 'granted');
@@ -93,21 +93,21 @@ test("thirty camera callbacks make one scan, whose notice is due 60 minutes on b
   await screen.findByLabelText('Survey opens in 60 min');
   expect(fakeApi.callsTo(scanTicket)).toMatchObject([{ body: { barcode: BARCODE, forChild: false } }]);
 
-  const [notice, ...others] = fakeNotifications.scheduled();
+  const [alert, ...others] = fakeNotifications.scheduled();
   expect(others).toEqual([]);
-  expect(notice).toMatchObject({ title: 'How was your cut?', route: `/survey/${ID}` });
+  expect(alert).toMatchObject({ title: 'How was your cut?', route: `/survey/${ID}` });
   const dueOnPhoneMs = Date.parse(tickets[0].scannedAt) + HOUR_MS - aheadMs;
-  expect(Math.abs(notice.atMs - dueOnPhoneMs)).toBeLessThan(2 * SECOND_MS);
+  expect(Math.abs(alert.atMs - dueOnPhoneMs)).toBeLessThan(2 * SECOND_MS);
 
   await sleep(59.5 * MINUTE_MS);
   expect(screen.getByLabelText('Survey opens in 1 min')).toBeTruthy();
   await sleep(MINUTE_MS);
   expect(screen.getByRole('button', { name: 'Start survey' })).toBeTruthy();
-  act(() => fakeNotifications.tap(notice.id));
+  act(() => fakeNotifications.tap(alert.id));
   await screen.findByText('How did the cut turn out?');
 });
 
-test('a ticket from elsewhere is right at start, has its notice, and expires on the screen', async () => {
+test('a ticket from elsewhere is right at start, has its alert, and expires on the screen', async () => {
   const scannedAtMs = Date.now() - 20 * MINUTE_MS;
   await startServer({ tickets: [ticketScannedAt(scannedAtMs)] });
   await openApp('/survey');

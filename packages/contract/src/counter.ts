@@ -1,6 +1,6 @@
-import { PLACE_KINDS } from '@salon/domain/check-in';
-import { MAX_STYLISTS } from '@salon/domain/line';
-import { COUNTER_STEPS, STEPS } from '@salon/domain/line-ticket';
+import { PLACE_KINDS } from '@salon/domain/line/check-in';
+import { MAX_STYLISTS } from '@salon/domain/line/line';
+import { COUNTER_STEPS, STEPS } from '@salon/domain/line/place';
 import * as v from 'valibot';
 import { endpoint } from './endpoint.ts';
 import { Instant, wholeNumber } from './fields.ts';

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@salon/domain/duration';
+import { MINUTE_MS } from '@salon/domain/time/duration';
 import * as v from 'valibot';
 import { endpoint } from './endpoint.ts';
 import { Id, text } from './fields.ts';

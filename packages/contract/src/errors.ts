@@ -9,6 +9,7 @@ export const ERROR_STATUS = {
   store_unknown: 409,
   ticket_wrong_day: 409,
   ticket_not_issued: 409,
+  ticket_not_served: 409,
   ticket_already_used: 409,
   daily_limit_reached: 409,
   survey_not_open: 409,

@@ -1,5 +1,7 @@
-import { countCharacters, MAX_UNITS_PER_CHARACTER } from '@salon/domain/characters';
-import { isIsoDate } from '@salon/domain/dates';
+import { LANGUAGES } from '@salon/domain/people/profile';
+import { countCharacters, MAX_UNITS_PER_CHARACTER } from '@salon/domain/text/characters';
+import type { Translations } from '@salon/domain/text/translations';
+import { isIsoDate } from '@salon/domain/time/dates';
 import * as v from 'valibot';
 
 export const Id = v.pipe(v.string(), v.uuid());
@@ -49,6 +51,10 @@ export function text(maxCharacters: number, minCharacters = 0): v.GenericSchema<
     v.maxLength(maxCharacters * MAX_UNITS_PER_CHARACTER),
     v.check((value) => countCharacters(value) <= maxCharacters, `At most ${maxCharacters} characters`),
   );
+}
+
+export function translations(maxCharacters: number): v.GenericSchema<Translations> {
+  return v.record(v.picklist(LANGUAGES), text(maxCharacters));
 }
 
 /** A whole number from 1, in a query string. */

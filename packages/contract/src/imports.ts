@@ -1,4 +1,4 @@
-import type { UnreadableCause } from '@salon/domain/unreadable';
+import type { UnreadableCause } from '@salon/domain/text/unreadable';
 import * as v from 'valibot';
 import { endpoint } from './endpoint.ts';
 import { Instant } from './fields.ts';

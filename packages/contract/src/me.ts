@@ -1,5 +1,5 @@
-import { AGE_BANDS, GENDERS, LANGUAGES, STYLES } from '@salon/domain/profile';
-import { CUT_INTERVAL_DAYS } from '@salon/domain/reminder';
+import { AGE_BANDS, GENDERS, LANGUAGES, STYLES } from '@salon/domain/people/profile';
+import { CUT_INTERVAL_DAYS } from '@salon/domain/people/reminder';
 import * as v from 'valibot';
 import { endpoint } from './endpoint.ts';
 import { Day, Id, Instant, Latitude, Longitude, text, wholeNumber } from './fields.ts';

@@ -1,12 +1,12 @@
-import { CLOSED_REASONS, MAX_PARTY, MAX_TRAVEL_MINUTES, PLACE_KINDS } from '@salon/domain/check-in';
-import { TICKET_STATES } from '@salon/domain/line-ticket';
-import { CHILD_AGE_BANDS } from '@salon/domain/profile';
+import { CLOSED_REASONS, MAX_PARTY, MAX_TRAVEL_MINUTES, PLACE_KINDS } from '@salon/domain/line/check-in';
+import { PLACE_STATES } from '@salon/domain/line/place';
+import { CHILD_AGE_BANDS } from '@salon/domain/people/profile';
 import * as v from 'valibot';
 import { endpoint } from './endpoint.ts';
 import { Id, Instant, StoreCode, StoreParams, wholeNumber } from './fields.ts';
 
 export const WaitMinutes = v.object({ low: v.number(), high: v.number() });
-const State = v.picklist(TICKET_STATES);
+const State = v.picklist(PLACE_STATES);
 
 const PublicLine = v.object({
   storeCode: StoreCode,
@@ -68,11 +68,11 @@ export const getIssuedTicket = endpoint({
   reply: IssuedTicket,
 });
 
-const Place = v.variant('kind', [
+const Occupant = v.variant('kind', [
   v.object({ kind: v.picklist(['own', 'guest']) }),
   v.object({ kind: v.literal('child'), childAgeBand: v.picklist(CHILD_AGE_BANDS) }),
 ]);
-export type Place = v.InferOutput<typeof Place>;
+export type Occupant = v.InferOutput<typeof Occupant>;
 
 const CheckIn = v.object({
   id: Id,
@@ -106,7 +106,7 @@ export const createCheckIn = endpoint({
     v.object({
       partySize: wholeNumber(1, MAX_PARTY),
       /** By default the first place is the customer's own, and the rest are guests'. */
-      places: v.optional(v.pipe(v.array(Place), v.maxLength(MAX_PARTY))),
+      places: v.optional(v.pipe(v.array(Occupant), v.maxLength(MAX_PARTY))),
       travelMinutes: v.optional(wholeNumber(0, MAX_TRAVEL_MINUTES), 0),
     }),
     v.check(

@@ -1,5 +1,5 @@
-import { AGE_BANDS, STYLES } from '@salon/domain/profile';
-import { FACES, FILTER_GENDERS } from '@salon/domain/satisfaction';
+import { AGE_BANDS, STYLES } from '@salon/domain/people/profile';
+import { FACES, FILTER_GENDERS } from '@salon/domain/visits/satisfaction';
 import * as v from 'valibot';
 import { endpoint } from './endpoint.ts';
 

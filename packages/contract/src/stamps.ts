@@ -1,4 +1,4 @@
-import { VOUCHER_STATES } from '@salon/domain/voucher';
+import { VOUCHER_STATES } from '@salon/domain/visits/voucher';
 import * as v from 'valibot';
 import { endpoint } from './endpoint.ts';
 import { Day, Instant, Month } from './fields.ts';

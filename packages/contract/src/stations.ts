@@ -1,4 +1,4 @@
-import { LANGUAGES } from '@salon/domain/profile';
+import { LANGUAGES } from '@salon/domain/people/profile';
 import * as v from 'valibot';
 import { endpoint } from './endpoint.ts';
 import { text } from './fields.ts';

@@ -1,4 +1,4 @@
-import { DAY_MINUTES } from '@salon/domain/opening-hours';
+import { DAY_MINUTES } from '@salon/domain/stores/opening-hours';
 import * as v from 'valibot';
 import { endpoint } from './endpoint.ts';
 import { Day, Instant, StoreCode, wholeNumber } from './fields.ts';

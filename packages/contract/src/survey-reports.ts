@@ -1,4 +1,4 @@
-import { QUESTIONS } from '@salon/domain/survey';
+import { QUESTIONS } from '@salon/domain/visits/survey';
 import * as v from 'valibot';
 import { endpoint } from './endpoint.ts';
 import { Day, QueryNumber, StoreParams, text } from './fields.ts';

@@ -1,6 +1,6 @@
-import { CHILD_AGE_BANDS } from '@salon/domain/profile';
-import { MAX_COMMENT_CHARACTERS, QUESTIONS } from '@salon/domain/survey';
-import { TICKET_STATES } from '@salon/domain/ticket';
+import { CHILD_AGE_BANDS } from '@salon/domain/people/profile';
+import { MAX_COMMENT_CHARACTERS, QUESTIONS } from '@salon/domain/visits/survey';
+import { TICKET_STATES } from '@salon/domain/visits/ticket';
 import * as v from 'valibot';
 import { endpoint } from './endpoint.ts';
 import { Id, Instant, Month, text, wholeNumber } from './fields.ts';

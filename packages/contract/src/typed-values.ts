@@ -1,8 +1,9 @@
 // Values as a person types them, in a form or a sheet. Each reader returns the value or throws `Unreadable`.
-import { parseDayHours } from '@salon/domain/hours-text';
-import { MAX_WAITING } from '@salon/domain/live-wait';
-import type { DayHours } from '@salon/domain/opening-hours';
-import { Unreadable, type UnreadableCause } from '@salon/domain/unreadable';
+
+import { MAX_WAITING } from '@salon/domain/forecast/live-wait';
+import { parseDayHours } from '@salon/domain/stores/hours-text';
+import type { DayHours } from '@salon/domain/stores/opening-hours';
+import { Unreadable, type UnreadableCause } from '@salon/domain/text/unreadable';
 import * as v from 'valibot';
 import { StoreCode } from './fields.ts';
 import { MAX_SEATS, StoreFields } from './store-records.ts';

@@ -1,4 +1,4 @@
-import { normaliseVoucherCode } from '@salon/domain/voucher';
+import { normaliseVoucherCode } from '@salon/domain/visits/voucher';
 import * as v from 'valibot';
 import { endpoint } from './endpoint.ts';
 import { Instant, Month } from './fields.ts';

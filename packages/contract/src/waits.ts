@@ -1,4 +1,4 @@
-import { MAX_WAITING } from '@salon/domain/live-wait';
+import { MAX_WAITING } from '@salon/domain/forecast/live-wait';
 import * as v from 'valibot';
 import { endpoint } from './endpoint.ts';
 import { Instant, StoreCode, StoreParams, wholeNumber } from './fields.ts';

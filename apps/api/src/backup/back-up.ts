@@ -96,9 +96,7 @@ export async function backUp(database: Database, transfer: Transfer): Promise<To
   const totals = { rows: 0, mediaFiles: 0 };
   const draft = `${transfer.file}.partial`;
   try {
-    await database.transaction((tx) => writeArchive(draft, entries(tx, migrations, transfer, totals)), {
-      copies: true,
-    });
+    await database.transaction((tx) => writeArchive(draft, entries(tx, migrations, transfer, totals)));
     await rename(draft, transfer.file);
   } finally {
     await rm(draft, { force: true });

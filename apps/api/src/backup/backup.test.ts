@@ -2,7 +2,7 @@ import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSy
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { gunzip, gunzipSync } from 'node:zlib';
-import { seededRandom } from '@salon/domain/random';
+import { seededRandom } from '@salon/toolkit/random';
 import { sql } from 'drizzle-orm';
 import { afterAll, expect, test } from 'vitest';
 import { knownMigrations } from '../db/migrate.ts';

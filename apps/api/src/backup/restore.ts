@@ -99,23 +99,20 @@ export async function restore(
   const database = await connect();
   const added: string[] = [];
   try {
-    return await database.transaction(
-      async (tx) => {
-        try {
-          await tx.execute(sql`set local statement_timeout = 0`);
-          await lockUntilCommit(tx, 'migrate');
-          await requireUnused(tx, known);
-          await migrate(tx, known.slice(0, manifest.migrations.length));
-          const totals = await load(tx, manifest, parts, transfer, added);
-          await migrate(tx, known);
-          return totals;
-        } catch (error) {
-          for (const path of added) await rm(path);
-          throw error;
-        }
-      },
-      { copies: true },
-    );
+    return await database.transaction(async (tx) => {
+      try {
+        await tx.execute(sql`set local statement_timeout = 0`);
+        await lockUntilCommit(tx, 'migrate');
+        await requireUnused(tx, known);
+        await migrate(tx, known.slice(0, manifest.migrations.length));
+        const totals = await load(tx, manifest, parts, transfer, added);
+        await migrate(tx, known);
+        return totals;
+      } catch (error) {
+        for (const path of added) await rm(path);
+        throw error;
+      }
+    });
   } finally {
     await database.close();
   }

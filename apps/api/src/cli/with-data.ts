@@ -1,4 +1,4 @@
-import { isTimeZone } from '@salon/domain/calendar';
+import { isTimeZone } from '@salon/domain/time/calendar';
 import type { Database } from '../db/database.ts';
 import { claim, connect, type Installation, locate } from '../db/open.ts';
 import { installation } from '../db/schema.ts';

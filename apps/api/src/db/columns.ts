@@ -1,4 +1,4 @@
-import { iso } from '@salon/domain/dates';
+import { iso } from '@salon/domain/time/dates';
 import { customType } from 'drizzle-orm/pg-core';
 
 /** A `timestamptz` that code reads and writes as milliseconds since 1970. In raw SQL, pass `iso(ms)`. */

@@ -13,21 +13,11 @@ export const TYPES_KEPT_AS_TEXT = [1082, 1114, 1184, 1186];
 export type Chunks = AsyncIterable<string | Uint8Array> | Iterable<string | Uint8Array>;
 
 export type Tx = Db & {
-  /**
-   * Takes one `prepared` statement whose result is not needed, so that it shares a round trip with the next. They still
-   * run in order, and if it fails the transaction fails with its error.
-   */
-  unawaited(statement: Promise<unknown>): void;
   /** Runs `COPY target FROM STDIN` on rows in COPY's text format. Each chunk must end at the end of a row. */
   copyIn(target: string, chunks: Chunks): Promise<void>;
   /** A query's rows in COPY's text format, all in memory. */
   copyOut(query: string): Promise<Buffer>;
 };
-
-export interface TransactionOptions {
-  /** Needed for `copyIn` and `copyOut`, which Postgres's usual, pipelined connections cannot run. */
-  copies?: boolean;
-}
 
 /** What differs between the embedded database and a Postgres server. */
 export interface Database {
@@ -37,7 +27,7 @@ export interface Database {
    * Inside `work`, use `tx` alone: the embedded database has one connection, and `db` would wait for ever.
    * `work` runs again if Postgres rolls it back to break a deadlock.
    */
-  transaction<T>(work: (tx: Tx) => Promise<T>, options?: TransactionOptions): Promise<T>;
+  transaction<T>(work: (tx: Tx) => Promise<T>): Promise<T>;
   /** Runs `work` while no other caller, in any process, runs work under this name. Holds no transaction. */
   exclusive<T>(name: string, work: () => Promise<T>): Promise<T>;
   /** Hears other processes' notifications. `onGap` says that some may have been missed. */

@@ -28,3 +28,8 @@ export function isOutage(error: unknown): boolean {
   const { code = '', message } = driverError(error);
   return TEMPORARY_STATE.test(code) || SOCKET_ERROR.test(code) || LOST_CLIENT.test(message);
 }
+
+/** After a failed statement whose error was caught, COMMIT rolls back and reports no error. */
+export function requireCommitted(reply: object): void {
+  if (!('command' in reply) || reply.command !== 'COMMIT') throw new Error('The transaction was rolled back');
+}

@@ -1,5 +1,5 @@
 import { Refusal } from '@salon/contract/errors';
-import { iso } from '@salon/domain/dates';
+import { iso } from '@salon/domain/time/dates';
 import { sql } from 'drizzle-orm';
 import { sha256 } from '../runtime/sha256.ts';
 import type { Tx } from './database.ts';
@@ -9,7 +9,7 @@ export interface Attempt {
   /** The `Idempotency-Key`. With none, the work simply runs. */
   key: string | undefined;
   /** Keys are private to their caller. A customer's go when the account does. */
-  caller: { userId: string } | { deviceId: string };
+  caller: { userId: string } | { deviceId: string } | { email: string };
   /** What was asked, route included: a key may not be used again for something else. */
   request: unknown;
   nowMs: number;
@@ -39,25 +39,21 @@ const readFirst = prepared<Identity, { requestHash: string; reply: unknown }>(
 /**
  * Runs `work` once for a key, and gives a repeat the first reply. The key's row is written first, so a repeat that
  * arrives early waits on it. A refusal rolls the row back, and so uses nothing up.
- * `lookUp` finds what the work needs in the same round trip. It also runs for a repeat, so it may not write or refuse.
  */
-export async function idempotent<T, Found = undefined>(
+export async function idempotent<T>(
   tx: Tx,
   { key, caller, request, nowMs }: Attempt,
-  work: (found: Found) => Promise<T>,
-  lookUp: () => Promise<Found> = async () => undefined as Found,
+  work: () => Promise<T>,
 ): Promise<T> {
-  if (key === undefined) return work(await lookUp());
-  const [callerId, userId] = 'userId' in caller ? [caller.userId, caller.userId] : [caller.deviceId, null];
+  if (key === undefined) return work();
+  const userId = 'userId' in caller ? caller.userId : null;
+  const callerId = 'userId' in caller ? caller.userId : 'deviceId' in caller ? caller.deviceId : caller.email;
   const requestHash = sha256(JSON.stringify(request));
 
-  const [reserved, found] = await Promise.all([
-    reserve(tx, { callerId, key, userId, requestHash, now: iso(nowMs) }),
-    lookUp(),
-  ]);
+  const reserved = await reserve(tx, { callerId, key, userId, requestHash, now: iso(nowMs) });
   if (reserved.length > 0) {
-    const reply = await work(found);
-    tx.unawaited(keepReply(tx, { callerId, key, reply: JSON.stringify(reply ?? null) }));
+    const reply = await work();
+    await keepReply(tx, { callerId, key, reply: JSON.stringify(reply ?? null) });
     return reply;
   }
   const [first] = await readFirst(tx, { callerId, key });

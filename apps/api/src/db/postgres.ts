@@ -1,56 +1,27 @@
 import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
-import { oneAtATime } from '@salon/domain/one-at-a-time';
+import { oneAtATime } from '@salon/toolkit/one-at-a-time';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import copyStreams from 'pg-copy-streams';
-import { type Committer, committer } from './commit.ts';
-import {
-  type Chunks,
-  type Database,
-  type Db,
-  type TransactionOptions,
-  type Tx,
-  TYPES_KEPT_AS_TEXT,
-} from './database.ts';
-import { isDeadlock } from './errors.ts';
+import { type Chunks, type Database, type Tx, TYPES_KEPT_AS_TEXT } from './database.ts';
+import { isDeadlock, requireCommitted } from './errors.ts';
 import { type Listener, listenOnPostgres } from './postgres-listener.ts';
 
 const POOL_SIZE = 10;
-const COPYING_POOL_SIZE = 2;
 const CONNECT_TIMEOUT_MS = 5_000;
 const DEADLOCK_TRIES = 3;
 
 /** A dropped connection also fails the query that was using it, which is where it is reported. */
 function ignore(): void {}
 
-/** Given a config object, node-postgres would first copy it, property descriptors and all. */
-function runNamedOn(client: pg.PoolClient): Db['runNamed'] {
-  return (name, text, values) =>
-    new Promise((resolve, reject) => {
-      // Statements sent in one turn go out in one write.
-      const { stream } = client.connection;
-      stream.cork();
-      process.nextTick(() => stream.uncork());
-      const query = new pg.Query(text, values, (error, result) => (error ? reject(error) : resolve(result)));
-      client.query(Object.assign(query, { name }));
-    });
-}
-
-interface Session extends Pick<Committer, 'commitAfter'> {
-  tx: Tx;
-}
-
-function sessionOn(client: pg.PoolClient): Session {
-  const { unawaited, commitAfter } = committer(() => client.query('commit'));
-  const tx = Object.assign(drizzle(client, { casing: 'snake_case' }), {
-    unawaited,
-    runNamed: runNamedOn(client),
+function txOn(client: pg.PoolClient): Tx {
+  return Object.assign(drizzle(client, { casing: 'snake_case' }), {
+    runNamed: (name: string, text: string, values: unknown[]) => client.query({ name, text }, values),
     copyIn: (target: string, chunks: Chunks) =>
       pipeline(chunks, client.query(copyStreams.from(`copy ${target} from stdin`))),
     copyOut: (query: string) => buffer(client.query(copyStreams.to(`copy (${query}) to stdout`))),
   });
-  return { tx, commitAfter };
 }
 
 export function openPostgres(url: string): Database {
@@ -61,28 +32,27 @@ export function openPostgres(url: string): Database {
   };
   const types = new pg.TypeOverrides();
   for (const type of TYPES_KEPT_AS_TEXT) types.setTypeParser(type, String);
-  const openPool = (own: pg.PoolConfig): pg.Pool =>
-    new pg.Pool({
-      ...config,
-      ...own,
-      types,
-      onConnect: (client) =>
-        client.on('error', ignore).query("set timezone = 'UTC'; set datestyle = 'ISO'; set jit = off"),
-    }).on('error', ignore);
-  const pool = openPool({ max: POOL_SIZE, pipeline: true });
-  const copyingPool = openPool({ max: COPYING_POOL_SIZE });
-  const sessions = new WeakMap<pg.PoolClient, Session>();
+  const pool = new pg.Pool({
+    ...config,
+    max: POOL_SIZE,
+    types,
+    onConnect: (client) =>
+      client.on('error', ignore).query("set timezone = 'UTC'; set datestyle = 'ISO'; set jit = off"),
+  }).on('error', ignore);
+  const txOf = new WeakMap<pg.PoolClient, Tx>();
   const listeners: Listener[] = [];
   const inTurn = oneAtATime();
 
-  async function attempt<T>(from: pg.Pool, work: (tx: Tx) => Promise<T>): Promise<T> {
-    const client = await from.connect();
-    const session = sessions.get(client) ?? sessionOn(client);
-    sessions.set(client, session);
+  async function attempt<T>(work: (tx: Tx) => Promise<T>): Promise<T> {
+    const client = await pool.connect();
+    const tx = txOf.get(client) ?? txOn(client);
+    txOf.set(client, tx);
     let broken = false;
     try {
       await client.query('begin');
-      return await session.commitAfter(() => work(session.tx));
+      const result = await work(tx);
+      requireCommitted(await client.query('commit'));
+      return result;
     } catch (error) {
       await client.query('rollback').catch(() => {
         broken = true;
@@ -99,10 +69,10 @@ export function openPostgres(url: string): Database {
       runNamed: (name: string, text: string, values: unknown[]) => pool.query({ name, text }, values),
     }),
 
-    async transaction<T>(work: (tx: Tx) => Promise<T>, { copies }: TransactionOptions = {}): Promise<T> {
+    async transaction<T>(work: (tx: Tx) => Promise<T>): Promise<T> {
       for (let tries = 1; ; tries++) {
         try {
-          return await attempt(copies ? copyingPool : pool, work);
+          return await attempt(work);
         } catch (error) {
           if (!isDeadlock(error) || tries === DEADLOCK_TRIES) throw error;
         }
@@ -129,7 +99,7 @@ export function openPostgres(url: string): Database {
     jobConnection: async () => ({ connectionString: url, migrate: true, max: 2 }),
 
     async close(): Promise<void> {
-      await Promise.all([...listeners.map((listener) => listener.close()), pool.end(), copyingPool.end()]);
+      await Promise.all([...listeners.map((listener) => listener.close()), pool.end()]);
     },
   };
 }

@@ -1,5 +1,5 @@
 import { Refusal } from '@salon/contract/errors';
-import { iso } from '@salon/domain/dates';
+import { iso } from '@salon/domain/time/dates';
 import { sql } from 'drizzle-orm';
 import { sha256 } from '../runtime/sha256.ts';
 import type { Db, Tx } from './database.ts';

@@ -167,7 +167,7 @@ test('a limit on failures counts simultaneous ones', async () => {
 });
 
 test('COPY loads rows inside a transaction', async () => {
-  await transact(salon.deps, (tx) => tx.copyIn('tallies (name)', ['i\ni\n', 'i\n']), { copies: true });
+  await transact(salon.deps, (tx) => tx.copyIn('tallies (name)', ['i\ni\n', 'i\n']));
   expect(await count('i')).toBe(3);
 });
 

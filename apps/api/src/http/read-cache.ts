@@ -1,6 +1,6 @@
 import { pathOf } from '@salon/contract/client';
 import type { Endpoint } from '@salon/contract/endpoint';
-import { MINUTE_MS } from '@salon/domain/duration';
+import { MINUTE_MS } from '@salon/domain/time/duration';
 import { LRUCache } from 'lru-cache';
 import { type ChangeWatch, watchChanges } from '../runtime/change-watch.ts';
 import type { Deps } from '../runtime/deps.ts';
@@ -60,7 +60,7 @@ export function createReadCache({ events, clock }: Deps): ReadCache {
           nowMs + MAX_AGE_MS,
           read.validUntilMs?.(value, input, nowMs) ?? Infinity,
         );
-        const json = (read.toJson ?? JSON.stringify)(value);
+        const json = JSON.stringify(value);
         const built = { reply: await prebuild(json, read.sharedMaxAgeSeconds), validUntilMs, isUnchanged };
         entries.set(key, built);
         return built;

@@ -53,8 +53,6 @@ export interface CachedRead<E extends Endpoint> {
   /** How long a CDN may keep it. Browsers always ask again, with the ETag. */
   sharedMaxAgeSeconds: number;
   read(input: ReadInput<E>): Promise<Reply<E>>;
-  /** A quicker way to the text that `JSON.stringify` would give. */
-  toJson?(reply: Reply<E>): string;
 }
 
 export type Route =

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@salon/domain/duration';
+import { DAY_MS } from '@salon/domain/time/duration';
 import { lt, sql } from 'drizzle-orm';
 import { rows } from '../db/raw.ts';
 import { idempotencyKeys, rateLimits } from '../db/schema.ts';

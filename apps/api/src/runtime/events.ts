@@ -3,13 +3,10 @@ import { sql } from 'drizzle-orm';
 import type { Database, Db } from '../db/database.ts';
 import { prepared } from '../db/raw.ts';
 
-export type Change = readonly [topic: string, key: string | null, value?: unknown];
+export type Change = readonly [topic: string, key: string | null];
 
-/**
- * A null key means that anything under the topic may have changed, as after a lost connection to the database.
- * `value` is what the key now holds, on the occasions when that is certain.
- */
-export type ChangeListener = (key: string | null, value?: unknown) => void;
+/** A null key means that anything under the topic may have changed, as after a lost connection to the database. */
+export type ChangeListener = (key: string | null) => void;
 
 /** News of committed changes, among all the processes on one database. */
 export interface Events {
@@ -31,8 +28,7 @@ export async function startEvents(database: Database): Promise<Events> {
   const listeners = new Map<string, Set<ChangeListener>>();
 
   function tellSelf(changes: readonly Change[]): void {
-    for (const [topic, key, value] of changes)
-      for (const listener of listeners.get(topic) ?? []) listener(key, value);
+    for (const [topic, key] of changes) for (const listener of listeners.get(topic) ?? []) listener(key);
   }
 
   function encode(changes: readonly Change[]): string {

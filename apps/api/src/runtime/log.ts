@@ -1,4 +1,4 @@
-import { iso } from '@salon/domain/dates';
+import { iso } from '@salon/domain/time/dates';
 import { type DestinationStream, type Logger, pino } from 'pino';
 import { driverError } from '../db/errors.ts';
 

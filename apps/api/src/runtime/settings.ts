@@ -1,4 +1,4 @@
-import { isTimeZone } from '@salon/domain/calendar';
+import { isTimeZone } from '@salon/domain/time/calendar';
 import * as v from 'valibot';
 import { addressList } from '../http/client-address.ts';
 import { UserError } from './user-error.ts';

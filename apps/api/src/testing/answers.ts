@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { scoreTotal } from '@salon/domain/survey';
+import { scoreTotal } from '@salon/domain/visits/survey';
 import type { Db } from '../db/database.ts';
 import { answers } from '../features/surveys/schema.ts';
 

@@ -3,7 +3,7 @@ import { pairDevice } from '@salon/contract/devices';
 import type { DeviceKind } from '@salon/contract/endpoint';
 import { createCheckIn } from '@salon/contract/queue';
 import { scanTicket } from '@salon/contract/tickets';
-import { HOUR_MS } from '@salon/domain/duration';
+import { HOUR_MS } from '@salon/domain/time/duration';
 import type { TestSalon } from './salon.ts';
 import { type SignedIn, signIn, signInAdmin, signInStaff } from './sign-in.ts';
 import { makeStore } from './stores.ts';

@@ -1,5 +1,5 @@
-import { parseDayHours, parseSpecialHours } from '@salon/domain/hours-text';
-import type { OpeningHours } from '@salon/domain/opening-hours';
+import { parseDayHours, parseSpecialHours } from '@salon/domain/stores/hours-text';
+import type { OpeningHours } from '@salon/domain/stores/opening-hours';
 import { transact } from '../db/transact.ts';
 import { STORES_TOPIC } from '../features/stores/find-store.ts';
 import { type StoreRow, stores } from '../features/stores/schema.ts';

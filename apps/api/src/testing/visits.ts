@@ -1,7 +1,7 @@
 import { answerSurvey, scanTicket, type Ticket } from '@salon/contract/tickets';
-import { formatBarcode } from '@salon/domain/barcode';
-import { localDate } from '@salon/domain/calendar';
-import { HOUR_MS } from '@salon/domain/duration';
+import { localDate } from '@salon/domain/time/calendar';
+import { HOUR_MS } from '@salon/domain/time/duration';
+import { formatBarcode } from '@salon/domain/visits/barcode';
 import type { TestSalon } from './salon.ts';
 import type { SignedIn } from './sign-in.ts';
 

@@ -1,8 +1,8 @@
 import { refreshSession } from '@salon/contract/auth';
 import { type Call, createClient } from '@salon/contract/client';
 import { isRefusal } from '@salon/contract/errors';
-import { sharedRun } from '@salon/domain/one-at-a-time';
-import { setServerTime } from './clock.ts';
+import { sharedRun } from '@salon/toolkit/one-at-a-time';
+import { noteServerTime } from './clock.ts';
 
 // The access token lives only in memory. The refresh token is in an HttpOnly cookie.
 let accessToken: string | null = null;
@@ -36,5 +36,5 @@ export const api: Call = createClient({
   baseUrl: '',
   token: () => accessToken ?? renewOnce(),
   renewToken: async () => accessToken && renewOnce(),
-  onServerTime: setServerTime,
+  onServerTime: noteServerTime,
 });

@@ -1,20 +1,8 @@
-import { useInterval } from '@mantine/hooks';
-import { useReducer } from 'react';
+import { createServerClock } from '@salon/frontend/server-clock';
 
-let aheadMs = 0;
+const STORAGE_KEY = 'salon-clock-offset';
 
-export function setServerTime(nowMs: number): void {
-  aheadMs = nowMs - Date.now();
-}
-
-/** The server's time, whatever this device's clock says. */
-export function serverNowMs(): number {
-  return Date.now() + aheadMs;
-}
-
-/** The server's time, rendering again as it passes. */
-export function useServerNow(everyMs: number): number {
-  const [, tick] = useReducer((ticks: number) => ticks + 1, 0);
-  useInterval(tick, everyMs, { autoInvoke: true });
-  return serverNowMs();
-}
+export const { serverNow, noteServerTime, useNow } = createServerClock({
+  savedOffsetMs: () => Number(localStorage.getItem(STORAGE_KEY)),
+  onJump: (offsetMs) => localStorage.setItem(STORAGE_KEY, String(offsetMs)),
+});

@@ -1,5 +1,5 @@
 import { listStores, type Store } from '@salon/contract/stores';
-import { MINUTE_MS } from '@salon/domain/duration';
+import { MINUTE_MS } from '@salon/domain/time/duration';
 import { useMemo } from 'react';
 import { useRead } from './queries.ts';
 import { useOperator } from './session.ts';

@@ -1,6 +1,6 @@
 import type { ImportProblem } from '@salon/contract/imports';
-import type { Language } from '@salon/domain/profile';
-import { defineStrings } from './define.ts';
+import type { Language } from '@salon/domain/people/profile';
+import { defineStrings } from '@salon/frontend/strings';
 
 /** What is wrong with a typed or imported value, and how to put it right. */
 export const causeStrings = defineStrings({

@@ -1,4 +1,4 @@
-import { defineStrings } from './define.ts';
+import { defineStrings } from '@salon/frontend/strings';
 
 export const commonStrings = defineStrings({
   console: { en: 'Operator console', ja: '運営コンソール' },

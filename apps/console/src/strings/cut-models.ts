@@ -1,5 +1,5 @@
 import { MODEL_MAX_MEGABYTES, MODEL_MAX_MEGAPIXELS } from '@salon/contract/cut-models';
-import { counted, defineStrings } from './define.ts';
+import { counted, defineStrings } from '@salon/frontend/strings';
 
 export const cutModelsStrings = defineStrings({
   intro: {

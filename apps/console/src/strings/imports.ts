@@ -1,4 +1,4 @@
-import { counted, defineStrings } from './define.ts';
+import { counted, defineStrings } from '@salon/frontend/strings';
 
 export const importStrings = defineStrings({
   title: { en: 'Import from a file', ja: 'ファイルから取り込む' },

@@ -1,5 +1,5 @@
-import type { WaitRange } from '@salon/domain/wait-estimate';
-import { counted, defineStrings } from './define.ts';
+import type { WaitRange } from '@salon/domain/line/wait-estimate';
+import { counted, defineStrings } from '@salon/frontend/strings';
 
 export const deviceKindStrings = defineStrings({
   counter: { en: 'Counter', ja: 'カウンター' },

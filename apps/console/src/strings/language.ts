@@ -1,7 +1,7 @@
-import { createListeners } from '@salon/domain/listeners';
-import { LANGUAGES, type Language } from '@salon/domain/profile';
-import { useMemo, useSyncExternalStore } from 'react';
-import { type Strings, type StringTable, stringsIn } from './define.ts';
+import { LANGUAGES, type Language } from '@salon/domain/people/profile';
+import { type Strings, type StringTable, stringsIn } from '@salon/frontend/strings';
+import { createListeners } from '@salon/toolkit/listeners';
+import { useSyncExternalStore } from 'react';
 
 const STORAGE_KEY = 'salon-console-language';
 const { subscribe, notify } = createListeners();
@@ -28,6 +28,5 @@ export function useLanguage(): Language {
 }
 
 export function useStrings<T extends StringTable>(table: T): Strings<T> {
-  const chosen = useLanguage();
-  return useMemo(() => stringsIn(table, chosen), [table, chosen]);
+  return stringsIn(table, useLanguage());
 }

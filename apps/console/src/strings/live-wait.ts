@@ -1,4 +1,4 @@
-import { defineStrings } from './define.ts';
+import { defineStrings } from '@salon/frontend/strings';
 
 export const liveWaitStrings = defineStrings({
   intro: {

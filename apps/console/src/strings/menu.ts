@@ -1,4 +1,4 @@
-import { defineStrings } from './define.ts';
+import { defineStrings } from '@salon/frontend/strings';
 
 export const menuStrings = defineStrings({
   liveWait: { en: 'Live wait', ja: '現在の待ち人数' },

@@ -1,4 +1,4 @@
-import { counted, defineStrings } from './define.ts';
+import { counted, defineStrings } from '@salon/frontend/strings';
 
 export const operatorsStrings = defineStrings({
   intro: {

@@ -1,6 +1,6 @@
 import { type ErrorCode, Refusal, Unreachable } from '@salon/contract/errors';
-import type { Language } from '@salon/domain/profile';
-import { defineStrings } from './define.ts';
+import type { Language } from '@salon/domain/people/profile';
+import { defineStrings } from '@salon/frontend/strings';
 
 type Reason = ErrorCode | 'unreachable';
 

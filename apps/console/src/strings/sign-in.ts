@@ -1,4 +1,4 @@
-import { defineStrings } from './define.ts';
+import { defineStrings } from '@salon/frontend/strings';
 
 export const signInStrings = defineStrings({
   signIn: { en: 'Sign in', ja: 'ログイン' },

@@ -1,4 +1,4 @@
-import { defineStrings } from './define.ts';
+import { defineStrings } from '@salon/frontend/strings';
 
 export const storesStrings = defineStrings({
   add: { en: 'Add store', ja: '店舗を追加' },

@@ -1,5 +1,5 @@
 import { NativeSelect } from '@mantine/core';
-import { LANGUAGE_OPTIONS, type Language } from '@salon/domain/profile';
+import { LANGUAGE_OPTIONS, type Language } from '@salon/domain/people/profile';
 import type { ReactNode } from 'react';
 import { commonStrings } from '../strings/common.ts';
 import { setLanguage, useLanguage, useStrings } from '../strings/language.ts';

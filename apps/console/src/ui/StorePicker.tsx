@@ -1,5 +1,5 @@
 import { type ComboboxItem, MultiSelect, type OptionsFilter, Select } from '@mantine/core';
-import { matching } from '@salon/domain/search';
+import { matching } from '@salon/domain/text/search';
 import { type CSSProperties, type ReactNode, useMemo } from 'react';
 import { storeLabel, useMyStores } from '../data/stores.ts';
 import { commonStrings } from '../strings/common.ts';

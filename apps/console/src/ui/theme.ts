@@ -4,7 +4,7 @@ import {
   createTheme,
   defaultVariantColorsResolver,
 } from '@mantine/core';
-import { type Colors, PALETTE } from '@salon/domain/palette';
+import { type Colors, PALETTE } from '@salon/frontend/palette';
 
 /** The names that a Mantine `color` or `c` takes here. */
 const TONES = ['accent', 'ink', 'good', 'warn', 'danger'] as const;

@@ -1,1 +1,1 @@
-export { PlaceInLineScreen as default } from '../features/queue/PlaceInLineScreen';
+export { PlaceInLineScreen as default } from '../features/line/PlaceInLineScreen';

@@ -1,4 +1,4 @@
-import { oneAtATime } from '@salon/domain/one-at-a-time';
+import { oneAtATime } from '@salon/toolkit/one-at-a-time';
 import { type Content, createStore, type Store } from 'tinybase/store';
 import * as v from 'valibot';
 import { openStorage } from '../device/storage';

@@ -1,4 +1,4 @@
-import { createListeners } from '@salon/domain/listeners';
+import { createListeners } from '@salon/toolkit/listeners';
 import { useSyncExternalStore } from 'react';
 import * as v from 'valibot';
 import { deviceStore } from './device-store';

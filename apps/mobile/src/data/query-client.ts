@@ -1,5 +1,5 @@
 import { isTemporary } from '@salon/contract/errors';
-import { SECOND_MS } from '@salon/domain/duration';
+import { SECOND_MS } from '@salon/domain/time/duration';
 import { QueryClient } from '@tanstack/react-query';
 import './online';
 

@@ -1,6 +1,6 @@
 import type { Reply } from '@salon/contract/endpoint';
 import { getService } from '@salon/contract/service';
-import { MINUTE_MS } from '@salon/domain/duration';
+import { MINUTE_MS } from '@salon/domain/time/duration';
 import { useEffect } from 'react';
 import { noteServerTime } from './clock';
 import { useApiQuery } from './queries';

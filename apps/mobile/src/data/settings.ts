@@ -1,6 +1,6 @@
 import { Settings as AccountSettings } from '@salon/contract/me';
-import { LANGUAGES } from '@salon/domain/profile';
-import { CUT_INTERVAL_DAYS } from '@salon/domain/reminder';
+import { LANGUAGES } from '@salon/domain/people/profile';
+import { CUT_INTERVAL_DAYS } from '@salon/domain/people/reminder';
 import * as v from 'valibot';
 import { deviceValue, useDeviceValue } from './device-value';
 

@@ -1,9 +1,9 @@
-import { PALETTE } from '@salon/domain/palette';
+import { PALETTE } from '@salon/frontend/palette';
 import type * as MapLibre from 'maplibre-gl';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useService } from '../data/service';
+import { useStrings } from '../strings/language';
 import { mapStrings } from '../strings/map';
-import { useStrings } from '../strings/translate';
 import { useScheme } from '../ui/theme';
 import { coastlineStyle, DOTS, dotImage } from './coastline-style';
 import { FRAME_PADDING, MAP_LOAD_TIMEOUT_MS, type StoreMapProps } from './map-types';
@@ -15,7 +15,7 @@ function paddingIn({ clientWidth, clientHeight }: HTMLElement): number {
 }
 
 export function StoreMap({ frame, markers, controls, onView, onFail }: StoreMapProps): ReactNode {
-  const title = useStrings(mapStrings)('mapOfStores');
+  const title = useStrings(mapStrings).mapOfStores;
   const scheme = useScheme();
   const styleUrl = useService()?.mapStyleUrl;
   const container = useRef<HTMLDivElement>(null);

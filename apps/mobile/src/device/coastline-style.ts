@@ -1,4 +1,4 @@
-import type { Colors } from '@salon/domain/palette';
+import type { Colors } from '@salon/frontend/palette';
 import type { StyleSpecification } from 'maplibre-gl';
 
 export const DOTS = 'dots';

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@salon/domain/duration';
+import { MINUTE_MS } from '@salon/domain/time/duration';
 import { chooseFile } from './choose-file.web';
 import type { PickedFile } from './files';
 

@@ -1,4 +1,4 @@
-import { createListeners } from '@salon/domain/listeners';
+import { createListeners } from '@salon/toolkit/listeners';
 import { useEffect, useSyncExternalStore } from 'react';
 import type { InstallOffer } from './install';
 

@@ -1,6 +1,6 @@
-import type { LocalCalendar } from '@salon/domain/calendar';
-import { utcDate } from '@salon/domain/dates';
-import { MINUTE_MS } from '@salon/domain/duration';
+import type { LocalCalendar } from '@salon/domain/time/calendar';
+import { utcDate } from '@salon/domain/time/dates';
+import { MINUTE_MS } from '@salon/domain/time/duration';
 import { getCalendars } from 'expo-localization';
 
 /** The device's own wall clock. `Date` knows it with no help from Intl, which differs from phone to phone. */

@@ -1,4 +1,4 @@
-import type { Position } from '@salon/domain/distance';
+import type { Position } from '@salon/domain/stores/distance';
 import * as Location from 'expo-location';
 
 export type Located =

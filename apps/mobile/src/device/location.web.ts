@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from '@salon/domain/duration';
+import { MINUTE_MS, SECOND_MS } from '@salon/domain/time/duration';
 import type { Located } from './location';
 
 export async function locate(ask: boolean): Promise<Located> {

@@ -1,4 +1,4 @@
-import type { Position } from '@salon/domain/distance';
+import type { Position } from '@salon/domain/stores/distance';
 import type { ReactNode, RefObject } from 'react';
 import type { View } from 'react-native';
 

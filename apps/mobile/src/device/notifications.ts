@@ -2,11 +2,11 @@ import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import * as v from 'valibot';
 import { onClockJump, serverNow, toDeviceTime } from '../data/clock';
-import { noticeStrings } from '../strings/notices';
-import { translator } from '../strings/translate';
-import { Notice, type NoticePermission } from './notice';
+import { alertStrings } from '../strings/alerts';
+import { stringsNow } from '../strings/language';
+import { Alert, type AlertPermission } from './alert';
 
-/** Whether a notice reaches the customer while the app is closed. */
+/** Whether an alert reaches the customer while the app is closed. */
 export const NOTIFIES_WHEN_CLOSED: boolean = true;
 
 /** Pushes that name no channel use this one too. */
@@ -14,39 +14,33 @@ const CHANNEL = 'default';
 
 const Tapped = v.object({ route: v.pipe(v.string(), v.regex(/^\/(?!\/)/)) });
 
-function permissionOf({
-  granted,
-  canAskAgain,
-}: {
-  granted: boolean;
-  canAskAgain: boolean;
-}): NoticePermission {
+function permissionOf({ granted, canAskAgain }: { granted: boolean; canAskAgain: boolean }): AlertPermission {
   return granted ? 'granted' : canAskAgain ? 'undetermined' : 'denied';
 }
 
-/** Android shows neither a notice nor the permission prompt without one. iOS ignores it. */
+/** Android shows neither an alert nor the permission prompt without one. iOS ignores it. */
 async function openChannel(): Promise<void> {
   await Notifications.setNotificationChannelAsync(CHANNEL, {
-    name: translator(noticeStrings)('channel'),
+    name: stringsNow(alertStrings).channel,
     importance: Notifications.AndroidImportance.HIGH,
   });
 }
 
-export async function noticePermission(): Promise<NoticePermission> {
+export async function alertPermission(): Promise<AlertPermission> {
   return permissionOf(await Notifications.getPermissionsAsync());
 }
 
-export async function askNoticePermission(): Promise<NoticePermission> {
+export async function askAlertPermission(): Promise<AlertPermission> {
   await openChannel();
   return permissionOf(await Notifications.requestPermissionsAsync());
 }
 
-export async function scheduleNotice(notice: Notice): Promise<void> {
-  const { id, title, body, atMs } = notice;
+export async function scheduleAlert(alert: Alert): Promise<void> {
+  const { id, title, body, atMs } = alert;
   await openChannel();
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, data: notice },
+    content: { title, body, data: alert },
     trigger:
       atMs > serverNow()
         ? {
@@ -58,28 +52,28 @@ export async function scheduleNotice(notice: Notice): Promise<void> {
   });
 }
 
-export async function cancelNotice(id: string): Promise<void> {
+export async function cancelAlert(id: string): Promise<void> {
   await Notifications.cancelScheduledNotificationAsync(id);
   await Notifications.dismissNotificationAsync(id);
 }
 
-export async function cancelNotices(idPrefix: string): Promise<void> {
+export async function cancelAlerts(idPrefix: string): Promise<void> {
   const shown = (await Notifications.getPresentedNotificationsAsync()).map(({ request }) => request);
   for (const { identifier } of [...shown, ...(await Notifications.getAllScheduledNotificationsAsync())])
-    if (identifier.startsWith(idPrefix)) await cancelNotice(identifier);
+    if (identifier.startsWith(idPrefix)) await cancelAlert(identifier);
 }
 
-/** The system counts by the phone's clock, so each notice moves when the server's turns out to differ. */
+/** The system counts by the phone's clock, so each alert moves when the server's turns out to differ. */
 async function followServerClock(): Promise<void> {
   for (const { content } of await Notifications.getAllScheduledNotificationsAsync()) {
-    if (!v.is(Notice, content.data)) continue;
+    if (!v.is(Alert, content.data)) continue;
     await Notifications.cancelScheduledNotificationAsync(content.data.id);
-    await scheduleNotice(content.data);
+    await scheduleAlert(content.data);
   }
 }
 
-/** Shows notices while the app is open too, and reports a tap, the one that started the app included. */
-export function watchNotices(onOpen: (route: string) => void): () => void {
+/** Shows alerts while the app is open too, and reports a tap, the one that started the app included. */
+export function watchAlerts(onOpen: (route: string) => void): () => void {
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,
@@ -103,8 +97,8 @@ export function watchNotices(onOpen: (route: string) => void): () => void {
   };
 }
 
-/** The system shows due notices, so the app has none to draw. */
-export function useDueNotices(): Notice[] {
+/** The system shows due alerts, so the app has none to draw. */
+export function useDueAlerts(): Alert[] {
   return [];
 }
 
@@ -112,7 +106,7 @@ let knownToken: string | null = null;
 
 /** Null without permission, a network or a build that is set up for push. The app works without it. */
 export async function pushToken(): Promise<string | null> {
-  if ((await noticePermission()) !== 'granted') return null;
+  if ((await alertPermission()) !== 'granted') return null;
   const projectId: string | undefined = Constants.expoConfig?.extra?.eas?.projectId;
   knownToken ??= await Notifications.getExpoPushTokenAsync({ projectId }).then(
     ({ data }) => data,

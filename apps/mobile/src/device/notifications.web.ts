@@ -1,42 +1,42 @@
-// A browser cannot schedule a notification, so the app keeps the list, and shows each notice once it is due.
-import { DAY_MS, SECOND_MS } from '@salon/domain/duration';
+// A browser cannot schedule a notification, so the app keeps the list, and shows each alert once it is due.
+import { DAY_MS, SECOND_MS } from '@salon/domain/time/duration';
 import * as v from 'valibot';
 import { useNow } from '../data/clock';
 import { deviceValue, useDeviceValue } from '../data/device-value';
-import { Notice, type NoticePermission } from './notice';
+import { Alert, type AlertPermission } from './alert';
 
 export const NOTIFIES_WHEN_CLOSED: boolean = false;
 
 const SHOWN_FOR_MS = 60 * DAY_MS;
 
-const notices = deviceValue('notices', v.array(Notice), []);
+const alerts = deviceValue('notices', v.array(Alert), []);
 
-export async function noticePermission(): Promise<NoticePermission> {
+export async function alertPermission(): Promise<AlertPermission> {
   return 'granted';
 }
 
-export const askNoticePermission = noticePermission;
+export const askAlertPermission = alertPermission;
 
-export function scheduleNotice(notice: Notice): Promise<void> {
-  return notices.update((all) => [...all.filter(({ id }) => id !== notice.id), notice]);
+export function scheduleAlert(alert: Alert): Promise<void> {
+  return alerts.update((all) => [...all.filter(({ id }) => id !== alert.id), alert]);
 }
 
-export function cancelNotice(id: string): Promise<void> {
-  return notices.update((all) => all.filter((notice) => notice.id !== id));
+export function cancelAlert(id: string): Promise<void> {
+  return alerts.update((all) => all.filter((alert) => alert.id !== id));
 }
 
-export function cancelNotices(idPrefix: string): Promise<void> {
-  return notices.update((all) => all.filter(({ id }) => !id.startsWith(idPrefix)));
+export function cancelAlerts(idPrefix: string): Promise<void> {
+  return alerts.update((all) => all.filter(({ id }) => !id.startsWith(idPrefix)));
 }
 
-export function watchNotices(_onOpen: (route: string) => void): () => void {
+export function watchAlerts(_onOpen: (route: string) => void): () => void {
   return () => {};
 }
 
 /** The newest first. */
-export function useDueNotices(): Notice[] {
+export function useDueAlerts(): Alert[] {
   const nowMs = useNow(SECOND_MS);
-  return useDeviceValue(notices)
+  return useDeviceValue(alerts)
     .filter(({ atMs }) => atMs <= nowMs && atMs > nowMs - SHOWN_FOR_MS)
     .sort((a, b) => b.atMs - a.atMs);
 }

@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@salon/domain/duration';
+import { SECOND_MS } from '@salon/domain/time/duration';
 import { type IDBPDatabase, openDB } from 'idb';
 import type { Storage } from './storage';
 

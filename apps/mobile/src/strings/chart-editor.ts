@@ -1,6 +1,6 @@
-import { defineStrings } from './translate';
+import { defineStrings } from '@salon/frontend/strings';
 
-export const editorStrings = defineStrings('chartEditor', {
+export const editorStrings = defineStrings({
   newTitle: { en: 'Today’s cut', ja: '今日のカット' },
   editTitle: { en: 'Edit chart', ja: 'カルテを編集' },
   show: { en: 'Show to stylist', ja: 'スタイリストに見せる' },
@@ -16,7 +16,10 @@ export const editorStrings = defineStrings('chartEditor', {
   deleteMessage: { en: 'Its photos are deleted with it.', ja: '写真も一緒に削除されます。' },
   trim: { en: 'Trim', ja: '整える' },
   short: { en: 'Short', ja: '短く' },
-  fromLast: { en: 'Made from your last cut. {{when}}.', ja: '前回のカット（{{when}}）から作成しました。' },
+  fromLast: {
+    en: (when: string) => `Made from your last cut. ${when}.`,
+    ja: (when: string) => `前回のカット（${when}）から作成しました。`,
+  },
 
   camera: { en: 'Camera', ja: 'カメラ' },
   models: { en: 'Models', ja: 'モデル' },
@@ -44,32 +47,39 @@ export const editorStrings = defineStrings('chartEditor', {
   },
 
   amounts: { en: 'Exact lengths', ja: '長さを指定' },
-  amountOf: { en: '{{zone}} length', ja: '{{zone}}の長さ' },
+  amountOf: { en: (zone: string) => `${zone} length`, ja: (zone: string) => `${zone}の長さ` },
   asSlider: { en: 'As the slider', ja: 'スライダーどおり' },
-  guard: { en: '{{amount}} (guard {{number}})', ja: '{{amount}}（ガード{{number}}番）' },
+  guard: {
+    en: (amount: string, number: string) => `${amount} (guard ${number})`,
+    ja: (amount: string, number: string) => `${amount}（ガード${number}番）`,
+  },
   details: { en: 'Details', ja: '細かい希望' },
   comfort: { en: 'Comfort', ja: '過ごし方' },
-  chosen: { en: '{{count}} chosen', ja: '{{count}}件選択' },
+  chosen: { en: (count: number) => `${count} chosen`, ja: (count: number) => `${count}件選択` },
 
   tidyButShort: {
-    en: '{{zone}}: very short, but the dial says “Just tidy”. Which do you mean?',
-    ja: '{{zone}}：かなり短い指定ですが、全体は「整えるだけ」です。どちらにしますか？',
+    en: (zone: string) => `${zone}: very short, but the dial says “Just tidy”. Which do you mean?`,
+    ja: (zone: string) => `${zone}：かなり短い指定ですが、全体は「整えるだけ」です。どちらにしますか？`,
   },
   keptButShort: {
-    en: '{{zone}}: “Leave as is”, but the slider says short. The card will say to leave it.',
-    ja: '{{zone}}：「そのまま」ですが、スライダーは短めです。カードには「そのまま」と表示されます。',
+    en: (zone: string) => `${zone}: “Leave as is”, but the slider says short. The card will say to leave it.`,
+    ja: (zone: string) =>
+      `${zone}：「そのまま」ですが、スライダーは短めです。カードには「そのまま」と表示されます。`,
   },
   trimButShort: {
-    en: '{{zone}}: the slider says “Ends only”, but the length is a big cut. The card will give the length.',
-    ja: '{{zone}}：スライダーは「毛先だけ」ですが、長さの指定では大きく切ります。カードには長さが表示されます。',
+    en: (zone: string) =>
+      `${zone}: the slider says “Ends only”, but the length is a big cut. The card will give the length.`,
+    ja: (zone: string) =>
+      `${zone}：スライダーは「毛先だけ」ですが、長さの指定では大きく切ります。カードには長さが表示されます。`,
   },
   scissorsButClose: {
-    en: '{{zone}}: a length this short usually needs clippers, but you chose “Scissors only”.',
-    ja: '{{zone}}：この短さには通常バリカンが必要ですが、「ハサミのみ」が選ばれています。',
+    en: (zone: string) =>
+      `${zone}: a length this short usually needs clippers, but you chose “Scissors only”.`,
+    ja: (zone: string) => `${zone}：この短さには通常バリカンが必要ですが、「ハサミのみ」が選ばれています。`,
   },
   keptButReshaped: {
-    en: '{{zone}}: “Leave as is”, but a tapered neckline cuts it.',
-    ja: '{{zone}}：「そのまま」ですが、襟足の刈り上げが選ばれています。',
+    en: (zone: string) => `${zone}: “Leave as is”, but a tapered neckline cuts it.`,
+    ja: (zone: string) => `${zone}：「そのまま」ですが、襟足の刈り上げが選ばれています。`,
   },
   bigChangeButNoCut: {
     en: 'The dial says “Big change”, but hardly anything is cut. Which do you mean?',

@@ -1,12 +1,12 @@
-import { defineStrings } from './translate';
+import { counted, defineStrings } from '@salon/frontend/strings';
 
-export const transferStrings = defineStrings('chartTransfer', {
+export const transferStrings = defineStrings({
   exportTitle: { en: 'Keep a copy', ja: 'コピーを保管する' },
   exportAdvice: {
     en: 'Charts live only on this device. One file holds all of them, with their photos and your family. Keep it somewhere private.',
     ja: 'カルテはこの端末だけにあります。写真と家族の情報も含めて1つのファイルに書き出します。他の人に見られない場所に保管してください。',
   },
-  count: { en: { one: '{{count}} chart', other: '{{count}} charts' }, ja: 'カルテ{{count}}件' },
+  count: { en: (count: number) => counted(count, 'chart'), ja: (count: number) => `カルテ${count}件` },
   exportFailed: {
     en: 'The file could not be made. Free some space and try again.',
     ja: 'ファイルを作成できませんでした。空き容量を確保して、もう一度お試しください。',
@@ -22,8 +22,8 @@ export const transferStrings = defineStrings('chartTransfer', {
   },
   import: { en: 'Import', ja: '読み込む' },
   imported: {
-    en: { one: 'Imported {{count}} chart.', other: 'Imported {{count}} charts.' },
-    ja: 'カルテを{{count}}件読み込みました。',
+    en: (count: number) => (count === 1 ? `Imported ${count} chart.` : `Imported ${count} charts.`),
+    ja: (count: number) => `カルテを${count}件読み込みました。`,
   },
   nothingNew: {
     en: 'Every chart in that file is here already.',

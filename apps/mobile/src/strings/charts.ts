@@ -1,6 +1,6 @@
-import { defineStrings } from './translate';
+import { defineStrings } from '@salon/frontend/strings';
 
-export const chartStrings = defineStrings('charts', {
+export const chartStrings = defineStrings({
   title: { en: 'Charts', ja: 'カルテ' },
   new: { en: 'New', ja: '新規作成' },
   empty: { en: 'No charts yet', ja: 'カルテはまだありません' },
@@ -17,7 +17,10 @@ export const chartStrings = defineStrings('charts', {
   useAgain: { en: 'Use again', ja: 'もう一度使う' },
   afterCut: { en: 'How was the cut?', ja: '仕上がりを記録' },
   thisWeek: { en: 'Within a week', ja: '1週間以内' },
-  weeksAgo: { en: { one: '{{count}} week ago', other: '{{count}} weeks ago' }, ja: '{{count}}週間前' },
+  weeksAgo: {
+    en: (count: number) => (count === 1 ? `${count} week ago` : `${count} weeks ago`),
+    ja: (count: number) => `${count}週間前`,
+  },
   unfinished: { en: 'You left a chart unfinished.', ja: '編集途中のカルテがあります。' },
   continue: { en: 'Continue', ja: '続ける' },
   damagedStore: {
@@ -25,12 +28,12 @@ export const chartStrings = defineStrings('charts', {
     ja: '端末内のカルテを読み込めませんでした。破損したデータは消さずに残しています。書き出したファイルがあれば読み込んでください。',
   },
   damagedRecords: {
-    en: {
-      one: '{{count}} record is damaged or needs a later version of the app. It has been kept, not erased.',
-      other:
-        '{{count}} records are damaged or need a later version of the app. They have been kept, not erased.',
-    },
-    ja: '{{count}}件のデータが破損しているか、新しいバージョンのアプリが必要です。消さずに残しています。',
+    en: (count: number) =>
+      count === 1
+        ? `${count} record is damaged or needs a later version of the app. It has been kept, not erased.`
+        : `${count} records are damaged or need a later version of the app. They have been kept, not erased.`,
+    ja: (count: number) =>
+      `${count}件のデータが破損しているか、新しいバージョンのアプリが必要です。消さずに残しています。`,
   },
   mayErase: {
     en: 'This browser may erase your charts to free space. Install the app, or export a copy.',

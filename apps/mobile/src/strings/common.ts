@@ -1,6 +1,6 @@
-import { defineStrings } from './translate';
+import { defineStrings } from '@salon/frontend/strings';
 
-export const commonStrings = defineStrings('common', {
+export const commonStrings = defineStrings({
   appName: { en: 'Salon', ja: 'サロン' },
   tabChart: { en: 'Chart', ja: 'カルテ' },
   tabForecast: { en: 'Forecast', ja: '混雑予報' },
@@ -27,12 +27,12 @@ export const commonStrings = defineStrings('common', {
   offline: { en: 'No connection', ja: '接続できません' },
   failed: { en: 'This did not load', ja: '読み込めませんでした' },
   lastValueOffline: {
-    en: 'No connection. Showing what was saved {{when}}.',
-    ja: '接続できません。{{when}}に保存した内容です。',
+    en: (when: string) => `No connection. Showing what was saved ${when}.`,
+    ja: (when: string) => `接続できません。${when}に保存した内容です。`,
   },
   lastValueFailed: {
-    en: 'Could not update. Showing what was saved {{when}}.',
-    ja: '更新できませんでした。{{when}}に保存した内容です。',
+    en: (when: string) => `Could not update. Showing what was saved ${when}.`,
+    ja: (when: string) => `更新できませんでした。${when}に保存した内容です。`,
   },
   notSaved: {
     en: 'This device could not save the change. Free some space and try again.',
@@ -42,8 +42,4 @@ export const commonStrings = defineStrings('common', {
   toStart: { en: 'Go to my charts', ja: 'カルテ一覧へ' },
   crashed: { en: 'Something went wrong', ja: '問題が発生しました' },
   crashedAdvice: { en: 'What you saved is still on this device.', ja: '保存した内容は端末に残っています。' },
-  justNow: { en: 'just now', ja: 'たった今' },
-  minutesAgo: { en: '{{count}} min ago', ja: '{{count}}分前' },
-  hoursAgo: { en: { one: '{{count}} hour ago', other: '{{count}} hours ago' }, ja: '{{count}}時間前' },
-  daysAgo: { en: { one: '{{count}} day ago', other: '{{count}} days ago' }, ja: '{{count}}日前' },
 });

@@ -1,6 +1,6 @@
-import { defineStrings } from './translate';
+import { defineStrings } from '@salon/frontend/strings';
 
-export const cardStrings = defineStrings('cutCard', {
+export const cardStrings = defineStrings({
   title: { en: 'Cut card', ja: 'カットカード' },
   handOver: { en: 'Hand over', ja: 'カードを渡す' },
   qrCode: { en: 'QR code of this card', ja: 'このカードのQRコード' },

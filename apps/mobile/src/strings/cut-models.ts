@@ -1,9 +1,12 @@
-import { defineStrings } from './translate';
+import { defineStrings } from '@salon/frontend/strings';
 
-export const cutModelStrings = defineStrings('cutModels', {
+export const cutModelStrings = defineStrings({
   title: { en: 'Model picker', ja: 'カットモデル' },
   length: { en: 'Length', ja: '長さ' },
-  model: { en: 'Model {{number}}: {{gender}}, {{length}}', ja: 'モデル{{number}}：{{gender}}、{{length}}' },
+  model: {
+    en: (number: number, gender: string, length: string) => `Model ${number}: ${gender}, ${length}`,
+    ja: (number: number, gender: string, length: string) => `モデル${number}：${gender}、${length}`,
+  },
   offline: { en: 'Models unavailable offline', ja: 'オフラインではモデルを表示できません' },
   offlineAdvice: {
     en: 'Connect to see them, or use the camera or your library.',

@@ -1,7 +1,8 @@
 import { type ErrorCode, Refusal, Unreachable } from '@salon/contract/errors';
-import { defineStrings, translator } from './translate';
+import { defineStrings } from '@salon/frontend/strings';
+import { stringsNow } from './language';
 
-export const errorStrings = defineStrings('errors', {
+export const errorStrings = defineStrings({
   unreachable: {
     en: 'The server cannot be reached. Check your connection and try again.',
     ja: 'サーバーに接続できません。通信環境を確認して、もう一度お試しください。',
@@ -23,6 +24,10 @@ export const errorStrings = defineStrings('errors', {
   ticket_not_issued: {
     en: 'The store did not issue this ticket',
     ja: '店舗が発行したチケットではありません',
+  },
+  ticket_not_served: {
+    en: 'This ticket had no cut, so it earns no survey',
+    ja: 'このチケットはカットを受けていないため、アンケートの対象外です',
   },
   ticket_already_used: { en: 'Ticket already used', ja: 'このチケットは使用済みです' },
   daily_limit_reached: {
@@ -56,8 +61,8 @@ export const errorStrings = defineStrings('errors', {
 
 /** Any failure, in the customer's words. */
 export function errorText(error: unknown): string {
-  const t = translator(errorStrings);
-  if (error instanceof Unreachable) return t('unreachable');
+  const t = stringsNow(errorStrings);
+  if (error instanceof Unreachable) return t.unreachable;
   // A newer server may send a code that this release does not know.
-  return t(error instanceof Refusal && error.code in errorStrings.table ? error.code : 'internal');
+  return error instanceof Refusal && error.code in errorStrings ? t[error.code] : t.internal;
 }

@@ -1,20 +1,29 @@
-import { defineStrings } from './translate';
+import { defineStrings } from '@salon/frontend/strings';
 
-export const forecastStrings = defineStrings('forecast', {
+export const forecastStrings = defineStrings({
   date: { en: 'Date', ja: '日付' },
   time: { en: 'Time', ja: '時刻' },
-  today: { en: 'Today, {{day}}', ja: '今日 {{day}}' },
-  closedDate: { en: '{{day}} (closed)', ja: '{{day}} 休業' },
+  today: { en: (day: string) => `Today, ${day}`, ja: (day: string) => `今日 ${day}` },
+  closedDate: { en: (day: string) => `${day} (closed)`, ja: (day: string) => `${day} 休業` },
   usually: { en: 'usually waiting', ja: '人待ちの見込み' },
   noValue: { en: 'Not enough data for this time', ja: 'この時間帯はデータが足りません' },
-  chart: { en: 'People usually waiting on a {{weekday}}', ja: '{{weekday}}のふだんの待ち人数' },
-  bar: { en: '{{time}}, {{count}} waiting', ja: '{{time}}、{{count}}人待ち' },
-  thinBar: { en: '{{time}}, {{count}} waiting, thin data', ja: '{{time}}、{{count}}人待ち、データ少なめ' },
-  emptyBar: { en: '{{time}}, no data', ja: '{{time}}、データなし' },
+  chart: {
+    en: (weekday: string) => `People usually waiting on a ${weekday}`,
+    ja: (weekday: string) => `${weekday}のふだんの待ち人数`,
+  },
+  bar: {
+    en: (time: string, count: number) => `${time}, ${count} waiting`,
+    ja: (time: string, count: number) => `${time}、${count}人待ち`,
+  },
+  thinBar: {
+    en: (time: string, count: number) => `${time}, ${count} waiting, thin data`,
+    ja: (time: string, count: number) => `${time}、${count}人待ち、データ少なめ`,
+  },
+  emptyBar: { en: (time: string) => `${time}, no data`, ja: (time: string) => `${time}、データなし` },
   thin: { en: 'Thin data', ja: 'データ少なめ' },
   basis: {
-    en: 'The middle count of the last eight {{weekday}}s.',
-    ja: '過去8週間の{{weekday}}の中央値です。',
+    en: (weekday: string) => `The middle count of the last eight ${weekday}s.`,
+    ja: (weekday: string) => `過去8週間の${weekday}の中央値です。`,
   },
   thinNote: {
     en: 'A hollow bar rests on fewer than 3 days.',

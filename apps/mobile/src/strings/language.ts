@@ -1,4 +1,5 @@
-import { LANGUAGES, type Language } from '@salon/domain/profile';
+import { LANGUAGES, type Language } from '@salon/domain/people/profile';
+import { type Strings, type StringTable, stringsIn } from '@salon/frontend/strings';
 import { getLocales } from 'expo-localization';
 import { useSyncExternalStore } from 'react';
 import { settings } from '../data/settings';
@@ -14,4 +15,13 @@ export function currentLanguage(): Language {
 
 export function useLanguage(): Language {
   return useSyncExternalStore(settings.subscribe, currentLanguage);
+}
+
+/** For text outside a screen, such as a notification. */
+export function stringsNow<T extends StringTable>(table: T): Strings<T> {
+  return stringsIn(table, currentLanguage());
+}
+
+export function useStrings<T extends StringTable>(table: T): Strings<T> {
+  return stringsIn(table, useLanguage());
 }

@@ -1,6 +1,6 @@
-import { defineStrings } from './translate';
+import { defineStrings } from '@salon/frontend/strings';
 
-export const meStrings = defineStrings('me', {
+export const meStrings = defineStrings({
   signInReason: {
     en: 'Sign in to collect stamps, join a line from home and keep these settings on any phone.',
     ja: 'ログインすると、スタンプやオンライン受付が使え、設定も引き継げます。',

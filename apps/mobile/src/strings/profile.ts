@@ -1,6 +1,6 @@
-import { defineStrings } from './translate';
+import { defineStrings } from '@salon/frontend/strings';
 
-export const genderStrings = defineStrings('gender', {
+export const genderStrings = defineStrings({
   label: { en: 'Gender', ja: '性別' },
   female: { en: 'Female', ja: '女性' },
   male: { en: 'Male', ja: '男性' },
@@ -8,7 +8,7 @@ export const genderStrings = defineStrings('gender', {
   unstated: { en: 'Prefer not to say', ja: '回答しない' },
 });
 
-export const ageBandStrings = defineStrings('ageBand', {
+export const ageBandStrings = defineStrings({
   label: { en: 'Age band', ja: '年代' },
   child: { en: 'Under 10', ja: '10歳未満' },
   '10s': { en: '10s', ja: '10代' },
@@ -20,7 +20,7 @@ export const ageBandStrings = defineStrings('ageBand', {
   '70+': { en: '70+', ja: '70歳以上' },
 });
 
-export const styleStrings = defineStrings('style', {
+export const styleStrings = defineStrings({
   label: { en: 'Style', ja: '髪型' },
   short: { en: 'Short', ja: 'ショート' },
   medium: { en: 'Medium', ja: 'ミディアム' },

@@ -1,14 +1,17 @@
-import { queueNoticeStrings } from './queue-notice';
-import { defineStrings } from './translate';
+import { defineStrings } from '@salon/frontend/strings';
+import { queueAlertStrings } from './queue-alert';
 
-export const queueStrings = defineStrings('queue', {
+export const queueStrings = defineStrings({
   checkIn: { en: 'Check in', ja: '順番受付' },
   waitNow: { en: 'Wait if you join now', ja: '今受付した場合の待ち時間' },
-  minutes: { en: '{{low}}–{{high}} min', ja: '{{low}}〜{{high}}分' },
+  minutes: {
+    en: (low: number, high: number) => `${low}–${high} min`,
+    ja: (low: number, high: number) => `${low}〜${high}分`,
+  },
   noWait: { en: 'Right away', ja: 'すぐご案内' },
   stylists: {
-    en: { one: '{{count}} stylist on duty', other: '{{count}} stylists on duty' },
-    ja: 'スタイリスト{{count}}名',
+    en: (count: number) => (count === 1 ? `${count} stylist on duty` : `${count} stylists on duty`),
+    ja: (count: number) => `スタイリスト${count}名`,
   },
   offline: { en: 'Check-in is unavailable offline.', ja: 'オフラインでは順番受付を利用できません。' },
   no_counter: {
@@ -30,8 +33,10 @@ export const queueStrings = defineStrings('queue', {
   },
   line_full: { en: 'The line is full. Try again later.', ja: '満員のため受付を停止しています。' },
   suspended: {
-    en: 'After three missed turns, check-in is paused for you until {{when}}. You can still walk in.',
-    ja: 'ご不在が3回あったため、{{when}}まで順番受付を利用できません。店頭では受付できます。',
+    en: (when: string) =>
+      `After three missed turns, check-in is paused for you until ${when}. You can still walk in.`,
+    ja: (when: string) =>
+      `ご不在が3回あったため、${when}まで順番受付を利用できません。店頭では受付できます。`,
   },
 
   signInReason: {
@@ -39,9 +44,12 @@ export const queueStrings = defineStrings('queue', {
     ja: 'ログインすると、お店に行く前に順番を取れます。',
   },
   partySize: { en: 'People', ja: '人数' },
-  people: { en: { one: '{{count}} person', other: '{{count}} people' }, ja: '{{count}}名' },
+  people: {
+    en: (count: number) => (count === 1 ? `${count} person` : `${count} people`),
+    ja: (count: number) => `${count}名`,
+  },
   onlyPerson: { en: 'Who is the cut for?', ja: 'カットする方' },
-  person: { en: 'Person {{place}}', ja: '{{place}}人目' },
+  person: { en: (place: number) => `Person ${place}`, ja: (place: number) => `${place}人目` },
   own: { en: 'Me', ja: '自分' },
   child: { en: 'A child', ja: 'お子さま' },
   youngChild: { en: 'A child under 10', ja: 'お子さま（10歳未満）' },
@@ -51,7 +59,7 @@ export const queueStrings = defineStrings('queue', {
   travel: { en: 'Travel time', ja: '移動時間' },
   travelHint: { en: 'We tell you when to leave.', ja: '出発の時間をお知らせします。' },
   atStore: { en: 'I am at the store', ja: '店舗にいます' },
-  travelMinutes: { en: '{{count}} min', ja: '{{count}}分' },
+  travelMinutes: { en: (count: number) => `${count} min`, ja: (count: number) => `${count}分` },
   tooFar: {
     en: 'Your turn may come before you arrive. A place is held for 10 minutes, so check in when you are closer.',
     ja: '到着前に順番が来るかもしれません。お取り置きは10分間のため、お店に近づいてからの受付がおすすめです。',
@@ -60,26 +68,40 @@ export const queueStrings = defineStrings('queue', {
 
   place: { en: 'Place in line', ja: '順番待ち' },
   seePlace: { en: 'See my place in line', ja: '順番を確認する' },
-  alreadyAt: { en: 'You are in line at {{store}}.', ja: '{{store}}で受付済みです。' },
-  yourNumber: { en: { one: 'Your number', other: 'Your {{count}} numbers' }, ja: '受付番号（{{count}}名）' },
+  alreadyAt: {
+    en: (store: string) => `You are in line at ${store}.`,
+    ja: (store: string) => `${store}で受付済みです。`,
+  },
+  yourNumber: {
+    en: (count: number) => (count === 1 ? `Your number` : `Your ${count} numbers`),
+    ja: (count: number) => `受付番号（${count}名）`,
+  },
   aheadLabel: { en: 'Ahead of you', ja: '前の人数' },
   waitLabel: { en: 'Wait', ja: '待ち時間' },
-  nowServing: { en: 'Now serving {{numbers}}', ja: 'ご案内中 {{numbers}}' },
-  ahead: { en: '{{count}} ahead of you', ja: 'あと{{count}}人' },
-  next: queueNoticeStrings.table.next,
+  nowServing: {
+    en: (numbers: string) => `Now serving ${numbers}`,
+    ja: (numbers: string) => `ご案内中 ${numbers}`,
+  },
+  ahead: { en: (count: number) => `${count} ahead of you`, ja: (count: number) => `あと${count}人` },
+  next: queueAlertStrings.next,
   waiting: { en: 'In line', ja: '順番待ち中' },
   called: { en: "It's your turn", ja: 'お呼びしています' },
   held: { en: 'We called you', ja: 'お呼び出し済みです' },
   heldUntil: {
-    en: 'Your place is held until {{time}}. Tell the counter when you arrive, and you go next.',
-    ja: '{{time}}までお取り置きします。到着後スタッフにお声がけいただくと、次にご案内します。',
+    en: (time: string) =>
+      `Your place is held until ${time}. Tell the counter when you arrive, and you go next.`,
+    ja: (time: string) =>
+      `${time}までお取り置きします。到着後スタッフにお声がけいただくと、次にご案内します。`,
   },
   cutting: { en: 'In the chair', ja: 'カット中' },
   done: { en: 'Thank you for coming', ja: 'ご来店ありがとうございました' },
   missed: { en: 'Your turn was missed', ja: 'ご不在のため受付を取り消しました' },
   cancelled: { en: 'Cancelled', ja: '取り消し済み' },
-  leaveNow: queueNoticeStrings.table.leaveNow,
-  leaveAt: { en: 'Leave at about {{time}}', ja: '{{time}}ごろに出発してください' },
+  leaveNow: queueAlertStrings.leaveNow,
+  leaveAt: {
+    en: (time: string) => `Leave at about ${time}`,
+    ja: (time: string) => `${time}ごろに出発してください`,
+  },
   keepOpen: {
     en: 'Keep the app open: no notification can reach this device. If you miss your turn, it will not count against you.',
     ja: 'この端末には通知が届かないため、アプリを開いたままお待ちください。ご不在でも利用制限の対象にはなりません。',
@@ -97,7 +119,10 @@ export const queueStrings = defineStrings('queue', {
   giveUp: { en: 'Give up my place', ja: '取り消す' },
   keep: { en: 'Keep my place', ja: 'そのまま待つ' },
   toSurvey: { en: 'Go to my survey', ja: 'アンケートへ' },
-  guestTicket: { en: 'Ticket for number {{number}}', ja: '{{number}}番のチケット' },
+  guestTicket: {
+    en: (number: number) => `Ticket for number ${number}`,
+    ja: (number: number) => `${number}番のチケット`,
+  },
   guestAdvice: {
     en: 'Your guest can scan this today for a stamp of their own.',
     ja: 'お連れさまが本日中に読み取ると、ご自身のスタンプがもらえます。',

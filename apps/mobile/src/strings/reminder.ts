@@ -1,14 +1,15 @@
-import { defineStrings } from './translate';
+import { defineStrings } from '@salon/frontend/strings';
 
-export const reminderStrings = defineStrings('reminder', {
+export const reminderStrings = defineStrings({
   lastCut: { en: 'Last cut', ja: '前回のカット' },
   today: { en: 'Today', ja: '今日' },
   dayAgo: {
-    en: { one: '{{day}} ({{count}} day ago)', other: '{{day}} ({{count}} days ago)' },
-    ja: '{{day}}・{{count}}日前',
+    en: (day: string, count: number) =>
+      count === 1 ? `${day} (${count} day ago)` : `${day} (${count} days ago)`,
+    ja: (day: string, count: number) => `${day}・${count}日前`,
   },
   interval: { en: 'Cut interval', ja: 'カットの周期' },
-  days: { en: '{{count}} days', ja: '{{count}}日' },
+  days: { en: (count: number) => `${count} days`, ja: (count: number) => `${count}日` },
   toggle: { en: 'Reminder', ja: 'リマインダー' },
   atTen: { en: 'At 10:00 on the day that a cut is due', ja: 'カットの予定日の10:00にお知らせします' },
   inApp: {
@@ -19,10 +20,13 @@ export const reminderStrings = defineStrings('reminder', {
   needsPermission: { en: 'Notification permission is needed', ja: '通知の許可が必要です' },
   allow: { en: 'Allow notifications', ja: '通知を許可する' },
   nextCut: { en: 'Next cut', ja: '次のカット' },
-  daysToGo: { en: { one: '{{count}} day to go', other: '{{count}} days to go' }, ja: 'あと{{count}}日' },
+  daysToGo: {
+    en: (count: number) => (count === 1 ? `${count} day to go` : `${count} days to go`),
+    ja: (count: number) => `あと${count}日`,
+  },
   daysOver: {
-    en: { one: '{{count}} day overdue', other: '{{count}} days overdue' },
-    ja: '予定日から{{count}}日',
+    en: (count: number) => (count === 1 ? `${count} day overdue` : `${count} days overdue`),
+    ja: (count: number) => `予定日から${count}日`,
   },
   unknown: {
     en: 'Choose your last cut, or scan a ticket, to see when the next is due.',

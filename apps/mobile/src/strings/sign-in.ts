@@ -1,6 +1,6 @@
-import { defineStrings } from './translate';
+import { defineStrings } from '@salon/frontend/strings';
 
-export const signInStrings = defineStrings('signIn', {
+export const signInStrings = defineStrings({
   signIn: { en: 'Sign in', ja: 'ログイン' },
   unavailable: { en: 'Sign-in unavailable, try later', ja: '現在ログインできません。後ほどお試しください' },
   intro: {
@@ -14,8 +14,8 @@ export const signInStrings = defineStrings('signIn', {
   },
   sendCode: { en: 'Send code', ja: 'コードを送信' },
   tooManyCodes: {
-    en: 'Too many codes for this address. Try again in {{count}} min.',
-    ja: 'コードの送信回数が上限に達しました。{{count}}分後にお試しください。',
+    en: (count: number) => `Too many codes for this address. Try again in ${count} min.`,
+    ja: (count: number) => `コードの送信回数が上限に達しました。${count}分後にお試しください。`,
   },
   sentTo: { en: 'We sent a code to', ja: 'コードの送信先' },
   code: { en: 'Code', ja: 'コード' },

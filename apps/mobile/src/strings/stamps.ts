@@ -1,13 +1,16 @@
-import { defineStrings } from './translate';
+import { counted, defineStrings } from '@salon/frontend/strings';
 
-export const stampStrings = defineStrings('stamps', {
+export const stampStrings = defineStrings({
   sheet: { en: 'Stamp sheet', ja: 'スタンプ台紙' },
   thisMonth: {
-    en: { one: '{{count}} stamp this month', other: '{{count}} stamps this month' },
-    ja: '今月のスタンプ {{count}}個',
+    en: (count: number) => (count === 1 ? `${count} stamp this month` : `${count} stamps this month`),
+    ja: (count: number) => `今月のスタンプ ${count}個`,
   },
-  stamps: { en: { one: '{{count}} stamp', other: '{{count}} stamps' }, ja: 'スタンプ{{count}}個' },
-  stamp: { en: 'Stamp from {{store}}, {{day}}', ja: '{{store}}のスタンプ（{{day}}）' },
+  stamps: { en: (count: number) => counted(count, 'stamp'), ja: (count: number) => `スタンプ${count}個` },
+  stamp: {
+    en: (store: string, day: string) => `Stamp from ${store}, ${day}`,
+    ja: (store: string, day: string) => `${store}のスタンプ（${day}）`,
+  },
   entered: { en: "You are in this month's draw.", ja: '今月の抽選に参加しています。' },
   notEntered: {
     en: "One stamp enters you in this month's draw.",
@@ -21,17 +24,23 @@ export const stampStrings = defineStrings('stamps', {
   notDrawn: { en: 'The draw has not been held yet.', ja: '抽選はまだ行われていません。' },
   resultReady: { en: 'A result is ready to open', ja: '抽選結果が届いています' },
   monthlyDraw: { en: 'Monthly draw', ja: '毎月の抽選' },
-  drawOf: { en: 'Draw of {{month}}', ja: '{{month}}の抽選' },
+  drawOf: { en: (month: string) => `Draw of ${month}`, ja: (month: string) => `${month}の抽選` },
   opening: { en: 'Opening your result…', ja: '結果を開いています…' },
   youWon: { en: 'You won!', ja: '当選しました！' },
   youLost: { en: 'Not this time', ja: '今回ははずれでした' },
   tryAgain: { en: 'Every month is a new draw.', ja: '抽選は毎月あります。' },
-  voucher: { en: 'Voucher · {{month}}', ja: '引換券・{{month}}' },
+  voucher: { en: (month: string) => `Voucher · ${month}`, ja: (month: string) => `引換券・${month}` },
   voucherQr: { en: 'QR code of the voucher', ja: '引換券のQRコード' },
-  showVoucher: { en: 'Show this at the counter before {{at}}.', ja: '{{at}}までに店頭でご提示ください。' },
-  voucherRedeemed: { en: 'Redeemed on {{date}}', ja: '{{date}}に引換済み' },
-  voucherExpired: { en: 'The voucher expired on {{date}}', ja: '引換券は{{date}}に期限切れ' },
-  winners: { en: { one: '{{count}} winner', other: '{{count}} winners' }, ja: '{{count}}名' },
+  showVoucher: {
+    en: (at: string) => `Show this at the counter before ${at}.`,
+    ja: (at: string) => `${at}までに店頭でご提示ください。`,
+  },
+  voucherRedeemed: { en: (date: string) => `Redeemed on ${date}`, ja: (date: string) => `${date}に引換済み` },
+  voucherExpired: {
+    en: (date: string) => `The voucher expired on ${date}`,
+    ja: (date: string) => `引換券は${date}に期限切れ`,
+  },
+  winners: { en: (count: number) => counted(count, 'winner'), ja: (count: number) => `${count}名` },
   noPrizes: {
     en: "This month's prizes have not been announced yet.",
     ja: '今月の賞品はまだ発表されていません。',

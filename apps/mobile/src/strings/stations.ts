@@ -1,6 +1,6 @@
-import { defineStrings } from './translate';
+import { defineStrings } from '@salon/frontend/strings';
 
-export const stationStrings = defineStrings('stations', {
+export const stationStrings = defineStrings({
   title: { en: 'Station search', ja: '最寄り駅を検索' },
   name: { en: 'Station name', ja: '駅名' },
   hint: {

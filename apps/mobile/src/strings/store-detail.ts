@@ -1,23 +1,29 @@
-import { defineStrings } from './translate';
+import { defineStrings } from '@salon/frontend/strings';
 
-export const storeDetailStrings = defineStrings('storeDetail', {
+export const storeDetailStrings = defineStrings({
   gone: { en: 'This store is not listed', ja: 'この店舗は見つかりません' },
   goneAdvice: { en: 'It may have closed for good.', ja: '閉店した可能性があります。' },
   findAnother: { en: 'Find another store', ja: 'ほかの店舗を探す' },
   addFavourite: { en: 'Add to favourites', ja: 'お気に入りに追加' },
   removeFavourite: { en: 'Remove from favourites', ja: 'お気に入りから削除' },
   liveWait: { en: 'Live wait', ja: '現在の待ち人数' },
-  updated: { en: 'Updated {{time}}, {{ago}}', ja: '{{time}} 更新（{{ago}}）' },
+  updated: {
+    en: (time: string, ago: string) => `Updated ${time}, ${ago}`,
+    ja: (time: string, ago: string) => `${time} 更新（${ago}）`,
+  },
   staleCount: { en: 'This count may be out of date', ja: 'この人数は最新でない可能性があります' },
   noCountAdvice: {
     en: 'The forecast shows what is usual.',
     ja: 'ふだんの混み具合は混雑予報で確認できます。',
   },
-  inMinutes: { en: 'In {{count}} min', ja: '{{count}}分後' },
-  about: { en: 'about {{count}}', ja: '約{{count}}人' },
-  openUntil: { en: 'Open until {{time}}', ja: '{{time}}まで営業' },
+  inMinutes: { en: (count: number) => `In ${count} min`, ja: (count: number) => `${count}分後` },
+  about: { en: (count: number) => `about ${count}`, ja: (count: number) => `約${count}人` },
+  openUntil: { en: (time: string) => `Open until ${time}`, ja: (time: string) => `${time}まで営業` },
   open: { en: 'Open', ja: '営業中' },
-  opens: { en: 'Opens {{day}}, {{time}}', ja: '{{day}} {{time}}に開店' },
+  opens: {
+    en: (day: string, time: string) => `Opens ${day}, ${time}`,
+    ja: (day: string, time: string) => `${day} ${time}に開店`,
+  },
   hours: { en: 'Opening hours', ja: '営業時間' },
   hoursNotListed: { en: 'Hours not listed', ja: '営業時間の登録なし' },
   allDay: { en: 'Open 24 hours', ja: '24時間営業' },

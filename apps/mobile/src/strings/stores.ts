@@ -1,6 +1,6 @@
-import { defineStrings } from './translate';
+import { defineStrings } from '@salon/frontend/strings';
 
-export const storeStrings = defineStrings('stores', {
+export const storeStrings = defineStrings({
   store: { en: 'Store', ja: '店舗' },
   searchStores: { en: 'Search stores', ja: '店舗を検索' },
   noStores: { en: 'No stores yet', ja: '店舗はまだありません' },
@@ -8,7 +8,7 @@ export const storeStrings = defineStrings('stores', {
     en: 'They appear here as soon as the chain adds them.',
     ja: '店舗が登録されると、ここに表示されます。',
   },
-  waiting: { en: '{{count}} waiting', ja: '{{count}}人待ち' },
+  waiting: { en: (count: number) => `${count} waiting`, ja: (count: number) => `${count}人待ち` },
   waitingUnit: { en: 'waiting', ja: '人待ち' },
   noCount: { en: 'No count', ja: '人数不明' },
   closed: { en: 'Closed', ja: '営業時間外' },

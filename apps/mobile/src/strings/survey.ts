@@ -1,6 +1,6 @@
-import { defineStrings } from './translate';
+import { defineStrings } from '@salon/frontend/strings';
 
-export const surveyStrings = defineStrings('survey', {
+export const surveyStrings = defineStrings({
   cut: { en: 'How did the cut turn out?', ja: '仕上がりはいかがでしたか？' },
   speed: { en: 'How was the speed?', ja: 'スピードはいかがでしたか？' },
   manner: { en: "How was the staff's manner?", ja: 'スタッフの応対はいかがでしたか？' },
@@ -21,9 +21,18 @@ export const surveyStrings = defineStrings('survey', {
   return3: { en: 'Maybe', ja: '未定' },
   return4: { en: 'Likely', ja: 'たぶん' },
   return5: { en: 'Surely', ja: 'ぜひ' },
-  face: { en: '{{word}}, {{score}} of 5', ja: '{{word}}（5段階中{{score}}）' },
-  progress: { en: 'Question {{number}} of 5', ja: '質問 {{number}} / 5' },
-  change: { en: 'Change {{topic}}: {{word}}', ja: '{{topic}}（{{word}}）を変更' },
+  face: {
+    en: (word: string, score: number) => `${word}, ${score} of 5`,
+    ja: (word: string, score: number) => `${word}（5段階中${score}）`,
+  },
+  progress: {
+    en: (number: number) => `Question ${number} of 5`,
+    ja: (number: number) => `質問 ${number} / 5`,
+  },
+  change: {
+    en: (topic: string, word: string) => `Change ${topic}: ${word}`,
+    ja: (topic: string, word: string) => `${topic}（${word}）を変更`,
+  },
   previous: { en: 'Previous question', ja: '前の質問へ' },
   finished: { en: 'That is all five. Thank you!', ja: '全問回答しました。ありがとうございます！' },
   comment: { en: 'Comment (optional)', ja: 'コメント（任意）' },

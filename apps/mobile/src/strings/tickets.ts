@@ -1,6 +1,6 @@
-import { defineStrings } from './translate';
+import { defineStrings } from '@salon/frontend/strings';
 
-export const ticketStrings = defineStrings('tickets', {
+export const ticketStrings = defineStrings({
   signInReason: {
     en: 'Sign in to rate your visits and collect stamps.',
     ja: 'ログインすると、アンケートに答えてスタンプを集められます。',
@@ -17,14 +17,17 @@ export const ticketStrings = defineStrings('tickets', {
   answered: { en: 'Answered', ja: '回答済み' },
   expired: { en: 'Expired', ja: '期限切れ' },
   opensIn: { en: 'Survey opens in', ja: 'アンケート開始まで' },
-  opensInSpoken: { en: 'Survey opens in {{count}} min', ja: 'アンケート開始まで{{count}}分' },
+  opensInSpoken: {
+    en: (count: number) => `Survey opens in ${count} min`,
+    ja: (count: number) => `アンケート開始まで${count}分`,
+  },
   daysLeft: {
-    en: { one: '{{count}} day left to answer', other: '{{count}} days left to answer' },
-    ja: '回答期限まであと{{count}}日',
+    en: (count: number) => (count === 1 ? `${count} day left to answer` : `${count} days left to answer`),
+    ja: (count: number) => `回答期限まであと${count}日`,
   },
   hoursLeft: {
-    en: { one: '{{count}} hour left to answer', other: '{{count}} hours left to answer' },
-    ja: '回答期限まであと{{count}}時間',
+    en: (count: number) => (count === 1 ? `${count} hour left to answer` : `${count} hours left to answer`),
+    ja: (count: number) => `回答期限まであと${count}時間`,
   },
   lastHour: { en: 'Under an hour left to answer', ja: '回答期限まで1時間を切りました' },
   start: { en: 'Start survey', ja: 'アンケートに答える' },
@@ -33,17 +36,18 @@ export const ticketStrings = defineStrings('tickets', {
     ja: '回答は端末に保存されています。送信でき次第、スタンプが押されます。',
   },
   scanKept: {
-    en: '{{barcode}} is saved, and will be sent when there is a connection. It must arrive today.',
-    ja: '{{barcode}} を保存しました。接続でき次第送信します。本日中の送信が必要です。',
+    en: (barcode: string) =>
+      `${barcode} is saved, and will be sent when there is a connection. It must arrive today.`,
+    ja: (barcode: string) => `${barcode} を保存しました。接続でき次第送信します。本日中の送信が必要です。`,
   },
   sendNow: { en: 'Send now', ja: '今すぐ送信' },
   scanRefused: {
-    en: '{{barcode}} was not accepted. {{reason}}',
-    ja: '{{barcode}} は受け付けられませんでした。{{reason}}',
+    en: (barcode: string, reason: string) => `${barcode} was not accepted. ${reason}`,
+    ja: (barcode: string, reason: string) => `${barcode} は受け付けられませんでした。${reason}`,
   },
   answerRefused: {
-    en: 'Your answer was not accepted. {{reason}}',
-    ja: '回答は受け付けられませんでした。{{reason}}',
+    en: (reason: string) => `Your answer was not accepted. ${reason}`,
+    ja: (reason: string) => `回答は受け付けられませんでした。${reason}`,
   },
   aim: {
     en: 'Point the camera at the barcode or QR on your ticket.',

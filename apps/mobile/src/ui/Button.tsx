@@ -1,4 +1,4 @@
-import type { ColorName } from '@salon/domain/palette';
+import type { ColorName } from '@salon/frontend/palette';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { type Glyph, Icon } from './Icon';

@@ -1,4 +1,4 @@
-import type { ColorName } from '@salon/domain/palette';
+import type { ColorName } from '@salon/frontend/palette';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useColors } from './theme';

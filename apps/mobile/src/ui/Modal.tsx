@@ -1,4 +1,4 @@
-import { createListeners } from '@salon/domain/listeners';
+import { createListeners } from '@salon/toolkit/listeners';
 import { type ReactNode, useEffect, useId, useSyncExternalStore } from 'react';
 import { Modal as NativeModal, Platform } from 'react-native';
 

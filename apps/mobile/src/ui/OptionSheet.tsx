@@ -1,9 +1,9 @@
-import { matching } from '@salon/domain/search';
+import { matching } from '@salon/domain/text/search';
 import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { FlatList } from 'react-native';
 import { commonStrings } from '../strings/common';
-import { useStrings } from '../strings/translate';
+import { useStrings } from '../strings/language';
 import type { FieldProps } from './Field';
 import { Icon } from './Icon';
 import { Row } from './Row';
@@ -84,7 +84,7 @@ export function OptionSheet<T extends OptionValue>(props: Props<T>): ReactNode {
         ItemSeparatorComponent={Perforation}
         ListEmptyComponent={
           <Text color="inkSoft" center style={{ padding: SPACE.xl }}>
-            {t('noMatches')}
+            {t.noMatches}
           </Text>
         }
         renderItem={({ item }) => (

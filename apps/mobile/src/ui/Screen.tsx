@@ -4,7 +4,7 @@ import { type ReactNode, useEffect } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStrings } from '../strings/common';
-import { useStrings } from '../strings/translate';
+import { useStrings } from '../strings/language';
 import { IconButton } from './Button';
 import { Inline, useIsCramped } from './layout';
 import { Text } from './Text';
@@ -41,7 +41,7 @@ export function Screen({ title, back, actions, footer, scroll = true, children }
   const bottom = back ? insets.bottom : 0;
 
   useEffect(() => {
-    if (onWeb && focused) document.title = `${title} · ${t('appName')}`;
+    if (onWeb && focused) document.title = `${title} · ${t.appName}`;
   }, [onWeb, focused, title, t]);
 
   return (
@@ -59,7 +59,7 @@ export function Screen({ title, back, actions, footer, scroll = true, children }
         wrap={stacked}
         style={[styles.column, styles.header, back ? styles.headerWithBack : null]}
       >
-        {back && <IconButton label={t('back')} icon={ArrowLeft} onPress={back === true ? goBack : back} />}
+        {back && <IconButton label={t.back} icon={ArrowLeft} onPress={back === true ? goBack : back} />}
         <Text
           variant={back ? 'heading' : 'title'}
           level={1}

@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { commonStrings } from '../strings/common';
-import { useStrings } from '../strings/translate';
+import { useStrings } from '../strings/language';
 import { Field, useFieldBox } from './Field';
 import { Icon } from './Icon';
 import { OptionSheet, type OptionValue, type SelectProps } from './OptionSheet';
@@ -16,7 +16,7 @@ export function Select<T extends OptionValue>(props: SelectProps<T>): ReactNode 
   const box = useFieldBox(props.error);
   const [open, setOpen] = useState(false);
   const chosen = props.options.find((option) => option.value === props.value);
-  const shown = chosen?.label ?? props.placeholder ?? t('choose');
+  const shown = chosen?.label ?? props.placeholder ?? t.choose;
   return (
     <Field {...props}>
       <Touchable

@@ -3,7 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { commonStrings } from '../strings/common';
-import { useStrings } from '../strings/translate';
+import { useStrings } from '../strings/language';
 import { IconButton } from './Button';
 import { Field, useFieldBox } from './Field';
 import { Icon } from './Icon';
@@ -57,7 +57,7 @@ export function Select<T extends OptionValue>(props: SelectProps<T>): ReactNode 
           >
             {!isChosen && (
               <option value="" disabled>
-                {props.placeholder ?? t('choose')}
+                {props.placeholder ?? t.choose}
               </option>
             )}
             {items}

@@ -2,8 +2,8 @@ import Settings from 'lucide-react-native/icons/settings';
 import { type ReactNode, useState } from 'react';
 import { Linking, Platform } from 'react-native';
 import { commonStrings } from '../strings/common';
+import { useStrings } from '../strings/language';
 import { settingsLinkStrings } from '../strings/settings-link';
-import { useStrings } from '../strings/translate';
 import { Link } from './Link';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
@@ -16,13 +16,13 @@ export function SettingsLink(): ReactNode {
   return (
     <>
       <Link
-        label={common('settings')}
+        label={common.settings}
         icon={Settings}
         onPress={() => (Platform.OS === 'web' ? setExplaining(true) : void Linking.openSettings())}
       />
       {explaining && (
-        <Sheet title={t('title')} onClose={() => setExplaining(false)}>
-          <Text>{t('steps')}</Text>
+        <Sheet title={t.title} onClose={() => setExplaining(false)}>
+          <Text>{t.steps}</Text>
         </Sheet>
       )}
     </>

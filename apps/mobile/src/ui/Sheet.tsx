@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStrings } from '../strings/common';
-import { useStrings } from '../strings/translate';
+import { useStrings } from '../strings/language';
 import { IconButton } from './Button';
 import { Inline } from './layout';
 import { Modal } from './Modal';
@@ -47,7 +47,7 @@ export function Sheet({ title, onClose, list, tall, children }: Props): ReactNod
             <Text variant="heading" level={2} style={styles.title}>
               {title}
             </Text>
-            <IconButton label={t('close')} icon={X} onPress={onClose} />
+            <IconButton label={t.close} icon={X} onPress={onClose} />
           </Inline>
           <Perforation strong />
           {list ? (

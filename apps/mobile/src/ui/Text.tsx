@@ -1,4 +1,4 @@
-import type { ColorName } from '@salon/domain/palette';
+import type { ColorName } from '@salon/frontend/palette';
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import { TYPE, useColors } from './theme';

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { commonStrings } from '../strings/common';
-import { translator } from '../strings/translate';
+import { stringsNow } from '../strings/language';
 import { ConfirmSheet, confirm, type Question } from './confirm';
 
 function question(): Question {
-  const t = translator(commonStrings);
+  const t = stringsNow(commonStrings);
   return {
-    title: t('discardTitle'),
-    confirmLabel: t('discard'),
-    cancelLabel: t('keepEditing'),
+    title: t.discardTitle,
+    confirmLabel: t.discard,
+    cancelLabel: t.keepEditing,
     destructive: true,
   };
 }

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { commonStrings } from '../strings/common';
-import { useStrings } from '../strings/translate';
+import { useStrings } from '../strings/language';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
@@ -30,7 +30,7 @@ export function ConfirmSheet(props: Question & { onAnswer: (agreed: boolean) => 
     <Sheet title={title} onClose={() => onAnswer(false)}>
       {message ? <Text>{message}</Text> : null}
       <Button label={confirmLabel} kind={destructive ? 'danger' : 'primary'} onPress={() => onAnswer(true)} />
-      <Button label={cancelLabel ?? t('cancel')} onPress={() => onAnswer(false)} />
+      <Button label={cancelLabel ?? t.cancel} onPress={() => onAnswer(false)} />
     </Sheet>
   );
 }

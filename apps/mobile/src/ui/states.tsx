@@ -1,5 +1,5 @@
 import { Unreachable } from '@salon/contract/errors';
-import { MINUTE_MS } from '@salon/domain/duration';
+import { MINUTE_MS } from '@salon/domain/time/duration';
 import type { UseQueryResult } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -9,21 +9,16 @@ import { toServerTime, useNow } from '../data/clock';
 import { commonStrings } from '../strings/common';
 import { errorText } from '../strings/errors';
 import { useFormats } from '../strings/format';
-import { useStrings } from '../strings/translate';
+import { useStrings } from '../strings/language';
 import { Button } from './Button';
+import { Callout } from './Callout';
 import { EmptyState } from './EmptyState';
-import { Notice } from './Notice';
 import { SPACE, useColors } from './theme';
 
 export function Loading(): ReactNode {
   const t = useStrings(commonStrings);
   return (
-    <ActivityIndicator
-      aria-label={t('loading')}
-      size="large"
-      color={useColors().inkSoft}
-      style={styles.state}
-    />
+    <ActivityIndicator aria-label={t.loading} size="large" color={useColors().inkSoft} style={styles.state} />
   );
 }
 
@@ -34,10 +29,10 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
   return (
     <EmptyState
       icon={offline ? WifiOff : CircleAlert}
-      title={t(offline ? 'offline' : 'failed')}
+      title={offline ? t.offline : t.failed}
       message={errorText(error)}
     >
-      <Button label={t('retry')} onPress={onRetry} />
+      <Button label={t.retry} onPress={onRetry} />
     </EmptyState>
   );
 }
@@ -48,7 +43,7 @@ export function failureOf(query: UseQueryResult<unknown>): Error | null {
 }
 
 /** Says how old the shown value is, when a newer one could not be had. */
-export function LastValueNotice({ query }: { query: UseQueryResult<unknown> }): ReactNode {
+export function LastValueCallout({ query }: { query: UseQueryResult<unknown> }): ReactNode {
   const t = useStrings(commonStrings);
   const formats = useFormats();
   const nowMs = useNow(MINUTE_MS);
@@ -56,8 +51,8 @@ export function LastValueNotice({ query }: { query: UseQueryResult<unknown> }): 
   if (!failure || query.data === undefined) return null;
   const when = formats.ago(toServerTime(query.dataUpdatedAt), nowMs);
   if (failure instanceof Unreachable)
-    return <Notice tone="warn" icon={WifiOff} text={t('lastValueOffline', { when })} />;
-  return <Notice tone="warn" text={t('lastValueFailed', { when })} />;
+    return <Callout tone="warn" icon={WifiOff} text={t.lastValueOffline(when)} />;
+  return <Callout tone="warn" text={t.lastValueFailed(when)} />;
 }
 
 /** What stands in for a query that has no value yet. */
@@ -77,7 +72,7 @@ export function QueryState<T>({
   if (query.data === undefined) return <Pending query={query} />;
   return (
     <>
-      <LastValueNotice query={query} />
+      <LastValueCallout query={query} />
       {children(query.data)}
     </>
   );

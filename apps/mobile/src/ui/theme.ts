@@ -1,4 +1,4 @@
-import { type Colors, PALETTE } from '@salon/domain/palette';
+import { type Colors, PALETTE } from '@salon/frontend/palette';
 import { Platform, type TextStyle, useColorScheme } from 'react-native';
 
 export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 } as const;

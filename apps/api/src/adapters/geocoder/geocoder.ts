@@ -1,5 +1,5 @@
 import type { Station } from '@salon/contract/stations';
-import type { Language } from '@salon/domain/profile';
+import type { Language } from '@salon/domain/people/profile';
 
 export interface Geocoder {
   attribution: string;

@@ -1,6 +1,6 @@
 import type { Station } from '@salon/contract/stations';
-import { firstCharacters } from '@salon/domain/characters';
-import { distanceMetres } from '@salon/domain/distance';
+import { distanceMetres } from '@salon/domain/stores/distance';
+import { firstCharacters } from '@salon/domain/text/characters';
 import * as v from 'valibot';
 import { readBody } from '../read-body.ts';
 import { GEOCODER_TIMEOUT_MS, type Geocoder, GeocoderBlocked } from './geocoder.ts';

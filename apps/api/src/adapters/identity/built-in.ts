@@ -1,7 +1,7 @@
 import { randomBytes, randomInt } from 'node:crypto';
 import { CODE_DIGITS } from '@salon/contract/auth';
-import { DAY_MS } from '@salon/domain/duration';
-import type { Language } from '@salon/domain/profile';
+import type { Language } from '@salon/domain/people/profile';
+import { DAY_MS } from '@salon/domain/time/duration';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
 import { identityAccounts, identitySessions } from '../../features/accounts/schema.ts';

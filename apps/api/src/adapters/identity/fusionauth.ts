@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { MINUTE_MS, SECOND_MS } from '@salon/domain/duration';
-import type { Language } from '@salon/domain/profile';
+import type { Language } from '@salon/domain/people/profile';
+import { MINUTE_MS, SECOND_MS } from '@salon/domain/time/duration';
 import { createRemoteJWKSet, type JWTVerifyGetKey } from 'jose';
 import * as v from 'valibot';
 import type { Claims, Identity, ProviderTokens } from './identity.ts';

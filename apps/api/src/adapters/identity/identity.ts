@@ -1,4 +1,4 @@
-import type { Language } from '@salon/domain/profile';
+import type { Language } from '@salon/domain/people/profile';
 
 export const CODE_LIFETIME_MINUTES = 10;
 

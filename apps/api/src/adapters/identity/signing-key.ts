@@ -1,4 +1,4 @@
-import { HOUR_MS, SECOND_MS } from '@salon/domain/duration';
+import { HOUR_MS, SECOND_MS } from '@salon/domain/time/duration';
 import { eq } from 'drizzle-orm';
 import { createLocalJWKSet, exportJWK, generateKeyPair, importJWK, SignJWT } from 'jose';
 import type { Db } from '../../db/database.ts';

@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@salon/domain/duration';
+import { SECOND_MS } from '@salon/domain/time/duration';
 import { errors, type JWTPayload, type JWTVerifyGetKey, jwtVerify } from 'jose';
 import type { Claims } from './identity.ts';
 

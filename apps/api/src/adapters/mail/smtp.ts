@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@salon/domain/duration';
+import { SECOND_MS } from '@salon/domain/time/duration';
 import { createTransport } from 'nodemailer';
 import type { Mailer } from './mail.ts';
 

@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@salon/domain/duration';
+import { SECOND_MS } from '@salon/domain/time/duration';
 import { AwsClient } from 'aws4fetch';
 import { readBody } from '../read-body.ts';
 import type { Media } from './media.ts';

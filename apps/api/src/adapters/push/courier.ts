@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@salon/domain/duration';
+import { SECOND_MS } from '@salon/domain/time/duration';
 import * as v from 'valibot';
 import type { Push } from './push.ts';
 

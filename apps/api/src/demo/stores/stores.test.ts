@@ -1,8 +1,8 @@
 import { getForecast } from '@salon/contract/forecast';
 import { listStores } from '@salon/contract/stores';
 import { listWaits } from '@salon/contract/waits';
-import { DAY_MS } from '@salon/domain/duration';
-import { waitDisplay } from '@salon/domain/live-wait';
+import { waitDisplay } from '@salon/domain/forecast/live-wait';
+import { DAY_MS } from '@salon/domain/time/duration';
 import { expect, test } from 'vitest';
 import { salonForFile } from '../../testing/salon.ts';
 import { NEW_STORE_CODE } from './chain.ts';

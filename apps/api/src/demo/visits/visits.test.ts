@@ -3,7 +3,7 @@ import { listDraws, recomputeDraw } from '@salon/contract/draws';
 import { getSatisfaction } from '@salon/contract/satisfaction';
 import { getStamps } from '@salon/contract/stamps';
 import { listScoreDrops } from '@salon/contract/survey-reports';
-import { DAY_MS, HOUR_MS } from '@salon/domain/duration';
+import { DAY_MS, HOUR_MS } from '@salon/domain/time/duration';
 import { expect, test } from 'vitest';
 import { salonForFile } from '../../testing/salon.ts';
 import { signIn, signInAdmin } from '../../testing/sign-in.ts';

@@ -14,10 +14,10 @@ import { signIn, signInAdmin } from '../../testing/sign-in.ts';
 import { makeStore } from '../../testing/stores.ts';
 import { earnStamps, outcomeOf } from '../../testing/visits.ts';
 import { freezeEntries } from '../draws/entries.ts';
+import { lockLine } from '../line/change-line.ts';
 import { makeAdmin, removeRole } from '../operators/roles.ts';
 import { operators } from '../operators/schema.ts';
 import { sendDuePushes } from '../push/sender.ts';
-import { lockLine } from '../queue/change-line.ts';
 import { sendDueReminders } from '../reminders/send-reminders.ts';
 import { challenges, users } from './schema.ts';
 

@@ -1,8 +1,8 @@
 import { requestCode } from '@salon/contract/auth';
 import { getInbox } from '@salon/contract/demo';
 import { getMe, updateMe } from '@salon/contract/me';
-import { iso } from '@salon/domain/dates';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@salon/domain/duration';
+import { iso } from '@salon/domain/time/dates';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@salon/domain/time/duration';
 import { describe, expect, test } from 'vitest';
 import { rateLimitKey } from '../../db/rate-limit.ts';
 import { rateLimits } from '../../db/schema.ts';

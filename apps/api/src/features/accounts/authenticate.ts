@@ -1,5 +1,5 @@
 import { Refusal } from '@salon/contract/errors';
-import { MINUTE_MS } from '@salon/domain/duration';
+import { MINUTE_MS } from '@salon/domain/time/duration';
 import { sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { prepared } from '../../db/raw.ts';

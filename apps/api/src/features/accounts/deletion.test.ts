@@ -1,5 +1,5 @@
 import { exportMe } from '@salon/contract/me';
-import { DAY_MS, HOUR_MS } from '@salon/domain/duration';
+import { DAY_MS, HOUR_MS } from '@salon/domain/time/duration';
 import { eq, sql } from 'drizzle-orm';
 import { beforeAll, expect, test } from 'vitest';
 import { rows } from '../../db/raw.ts';

@@ -1,6 +1,6 @@
 import type { Reply } from '@salon/contract/endpoint';
 import type { exportMe } from '@salon/contract/me';
-import { iso } from '@salon/domain/dates';
+import { iso } from '@salon/domain/time/dates';
 import { eq } from 'drizzle-orm';
 import { transact } from '../../db/transact.ts';
 import type { Deps } from '../../runtime/deps.ts';

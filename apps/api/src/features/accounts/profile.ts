@@ -1,8 +1,8 @@
 import { Refusal } from '@salon/contract/errors';
 import type { Me, MeChanges } from '@salon/contract/me';
-import { isTimeZone } from '@salon/domain/calendar';
-import { iso } from '@salon/domain/dates';
-import { DAY_MS } from '@salon/domain/duration';
+import { isTimeZone } from '@salon/domain/time/calendar';
+import { iso } from '@salon/domain/time/dates';
+import { DAY_MS } from '@salon/domain/time/duration';
 import { and, eq, ne } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
 import { lockUntilCommit } from '../../db/raw.ts';

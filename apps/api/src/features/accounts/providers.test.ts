@@ -1,6 +1,6 @@
 import { refreshSession, requestCode, signOut, verifyCode } from '@salon/contract/auth';
 import { deleteMe, getMe } from '@salon/contract/me';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@salon/domain/duration';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@salon/domain/time/duration';
 import {
   decodeJwt,
   decodeProtectedHeader,

@@ -1,6 +1,6 @@
 import type { Tokens } from '@salon/contract/auth';
 import { Refusal } from '@salon/contract/errors';
-import { MINUTE_MS } from '@salon/domain/duration';
+import { MINUTE_MS } from '@salon/domain/time/duration';
 import { and, eq, gt, isNotNull, lt, sql } from 'drizzle-orm';
 import { CODE_LIFETIME_MINUTES } from '../../adapters/identity/identity.ts';
 import { lockUntilCommit } from '../../db/raw.ts';

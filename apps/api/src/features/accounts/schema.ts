@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { AGE_BANDS, GENDERS, LANGUAGES, STYLES } from '@salon/domain/profile';
-import { CUT_INTERVAL_DAYS } from '@salon/domain/reminder';
+import { AGE_BANDS, GENDERS, LANGUAGES, STYLES } from '@salon/domain/people/profile';
+import { CUT_INTERVAL_DAYS } from '@salon/domain/people/reminder';
 import { isNotNull } from 'drizzle-orm';
 import {
   boolean,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '@salon/contract/errors';
-import { HOUR_MS, SECOND_MS } from '@salon/domain/duration';
-import type { Language } from '@salon/domain/profile';
+import type { Language } from '@salon/domain/people/profile';
+import { HOUR_MS, SECOND_MS } from '@salon/domain/time/duration';
 import { and, eq, gt, lt } from 'drizzle-orm';
 import { type RateLimit, spend } from '../../db/rate-limit.ts';
 import { lockUntilCommit } from '../../db/raw.ts';

@@ -1,7 +1,7 @@
 import type { SessionCookie, Tokens } from '@salon/contract/auth';
 import { API_PREFIX } from '@salon/contract/endpoint';
 import { Refusal } from '@salon/contract/errors';
-import { DAY_MS, SECOND_MS } from '@salon/domain/duration';
+import { DAY_MS, SECOND_MS } from '@salon/domain/time/duration';
 import type { Context } from 'hono';
 import { generateCookie, getCookie } from 'hono/cookie';
 import type { HttpEnv } from '../../http/route.ts';

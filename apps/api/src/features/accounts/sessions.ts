@@ -1,5 +1,5 @@
 import type { Tokens } from '@salon/contract/auth';
-import { SECOND_MS } from '@salon/domain/duration';
+import { SECOND_MS } from '@salon/domain/time/duration';
 import { eq } from 'drizzle-orm';
 import type { ProviderTokens } from '../../adapters/identity/identity.ts';
 import type { Deps } from '../../runtime/deps.ts';

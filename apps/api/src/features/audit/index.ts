@@ -1,5 +1,5 @@
 import { readAuditLog } from '@salon/contract/audit';
-import { iso } from '@salon/domain/dates';
+import { iso } from '@salon/domain/time/dates';
 import { and, desc, lt, sql } from 'drizzle-orm';
 import { route } from '../../http/route.ts';
 import type { Feature } from '../../runtime/feature.ts';

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { readAuditLog } from '@salon/contract/audit';
 import { getCutModels, getManagedCutModels, updateCutModel } from '@salon/contract/cut-models';
-import { MINUTE_MS } from '@salon/domain/duration';
+import { MINUTE_MS } from '@salon/domain/time/duration';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { cutModelsPart } from '../../demo/cut-models/part.ts';

@@ -1,5 +1,5 @@
 import { Refusal } from '@salon/contract/errors';
-import { SECOND_MS } from '@salon/domain/duration';
+import { SECOND_MS } from '@salon/domain/time/duration';
 import { eq } from 'drizzle-orm';
 import type { Deps } from '../../runtime/deps.ts';
 import { isValidLink } from './links.ts';

@@ -1,7 +1,7 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import { pathOf } from '@salon/contract/client';
 import { getCutModelImage } from '@salon/contract/cut-models';
-import { HOUR_MS, MINUTE_MS } from '@salon/domain/duration';
+import { HOUR_MS, MINUTE_MS } from '@salon/domain/time/duration';
 import type { Deps } from '../../runtime/deps.ts';
 import type { CutModelRow } from './schema.ts';
 

@@ -1,6 +1,6 @@
 import { MODEL_MAX_MEGAPIXELS, type ModelRefusalCause } from '@salon/contract/cut-models';
 import { Refusal } from '@salon/contract/errors';
-import { oneAtATime } from '@salon/domain/one-at-a-time';
+import { oneAtATime } from '@salon/toolkit/one-at-a-time';
 
 const MAX_PIXELS = MODEL_MAX_MEGAPIXELS * 1_000_000;
 const LONG_SIDE = 1_200;

@@ -6,7 +6,7 @@ import { pipeline } from 'node:stream';
 import { setTimeout } from 'node:timers/promises';
 import { getManagedCutModels } from '@salon/contract/cut-models';
 import { listStores } from '@salon/contract/stores';
-import { HOUR_MS, MINUTE_MS } from '@salon/domain/duration';
+import { HOUR_MS, MINUTE_MS } from '@salon/domain/time/duration';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { checkMedia } from '../../adapters/media/media.ts';
 import { s3Media } from '../../adapters/media/s3.ts';

@@ -6,9 +6,9 @@ import { getCurrentDraw, listDraws, recomputeDraw, runDraw, setDrawTerms } from 
 import { deleteMe, exportMe } from '@salon/contract/me';
 import { getStamps } from '@salon/contract/stamps';
 import { redeemVoucher } from '@salon/contract/vouchers';
-import { iso } from '@salon/domain/dates';
-import { DAY_MS, HOUR_MS } from '@salon/domain/duration';
-import { formatVoucherCode } from '@salon/domain/voucher';
+import { iso } from '@salon/domain/time/dates';
+import { DAY_MS, HOUR_MS } from '@salon/domain/time/duration';
+import { formatVoucherCode } from '@salon/domain/visits/voucher';
 import { eq, like, sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { salonForFile } from '../../testing/salon.ts';

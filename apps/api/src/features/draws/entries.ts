@@ -1,4 +1,4 @@
-import type { IsoMonth } from '@salon/domain/calendar';
+import type { IsoMonth } from '@salon/domain/time/calendar';
 import { count, eq, type SQL, type SQLWrapper, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
 import { rows } from '../../db/raw.ts';

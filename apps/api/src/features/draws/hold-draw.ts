@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { Refusal } from '@salon/contract/errors';
-import type { IsoMonth } from '@salon/domain/calendar';
-import { VOUCHER_CODE_LENGTH } from '@salon/domain/voucher';
+import type { IsoMonth } from '@salon/domain/time/calendar';
+import { VOUCHER_CODE_LENGTH } from '@salon/domain/visits/voucher';
 import { eq, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
 import { countEntries, freezeEntries } from './entries.ts';

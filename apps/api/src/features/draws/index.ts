@@ -1,9 +1,9 @@
 import * as contract from '@salon/contract/draws';
 import { getStamps } from '@salon/contract/stamps';
 import * as vouchers from '@salon/contract/vouchers';
-import { localMonth } from '@salon/domain/calendar';
-import { iso } from '@salon/domain/dates';
-import { monthEndsAtMs, winnerCount } from '@salon/domain/draw';
+import { localMonth } from '@salon/domain/time/calendar';
+import { iso } from '@salon/domain/time/dates';
+import { monthEndsAtMs, winnerCount } from '@salon/domain/visits/draw';
 import { publicRead, route } from '../../http/route.ts';
 import type { Feature } from '../../runtime/feature.ts';
 import { holdOffDrawsOf, withdrawEntries } from './entries.ts';

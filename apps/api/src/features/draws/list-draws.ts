@@ -1,7 +1,7 @@
 import type { DrawSummary } from '@salon/contract/draws';
-import { addMonths, type IsoMonth, localMonth } from '@salon/domain/calendar';
-import { iso } from '@salon/domain/dates';
-import { winnerCount } from '@salon/domain/draw';
+import { addMonths, type IsoMonth, localMonth } from '@salon/domain/time/calendar';
+import { iso } from '@salon/domain/time/dates';
+import { winnerCount } from '@salon/domain/visits/draw';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import type { Deps } from '../../runtime/deps.ts';
 import { countEntries, undrawnMonths } from './entries.ts';

@@ -1,5 +1,5 @@
-import type { IsoMonth } from '@salon/domain/calendar';
-import { type Prize, prizeCount, prizePlaces } from '@salon/domain/draw';
+import type { IsoMonth } from '@salon/domain/time/calendar';
+import { type Prize, prizeCount, prizePlaces } from '@salon/domain/visits/draw';
 import { type SQL, sql } from 'drizzle-orm';
 
 /**

@@ -1,7 +1,7 @@
 import type { recomputeDraw as endpoint } from '@salon/contract/draws';
 import type { Reply } from '@salon/contract/endpoint';
 import { Refusal } from '@salon/contract/errors';
-import type { IsoMonth } from '@salon/domain/calendar';
+import type { IsoMonth } from '@salon/domain/time/calendar';
 import { eq, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
 import { rows } from '../../db/raw.ts';

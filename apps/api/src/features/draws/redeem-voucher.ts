@@ -1,8 +1,8 @@
 import { Refusal } from '@salon/contract/errors';
 import type { Redemption } from '@salon/contract/vouchers';
-import { iso } from '@salon/domain/dates';
-import { revealedAtMs } from '@salon/domain/draw';
-import { voucherExpiresAtMs, voucherState } from '@salon/domain/voucher';
+import { iso } from '@salon/domain/time/dates';
+import { revealedAtMs } from '@salon/domain/visits/draw';
+import { voucherExpiresAtMs, voucherState } from '@salon/domain/visits/voucher';
 import { eq } from 'drizzle-orm';
 import { parseInstant } from '../../db/columns.ts';
 import type { Tx } from '../../db/database.ts';

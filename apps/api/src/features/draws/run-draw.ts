@@ -1,6 +1,6 @@
 import { isRefusal, Refusal } from '@salon/contract/errors';
-import { calendarOf, type IsoMonth, localMonth } from '@salon/domain/calendar';
-import { nextMorningMs } from '@salon/domain/morning';
+import { nextMorningMs } from '@salon/domain/people/morning';
+import { calendarOf, type IsoMonth, localMonth } from '@salon/domain/time/calendar';
 import type { Deps } from '../../runtime/deps.ts';
 import { type AuditActor, audit } from '../audit/audit.ts';
 import { enqueueBroadcast, type Wording } from '../push/outbox.ts';

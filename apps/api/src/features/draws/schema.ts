@@ -1,4 +1,4 @@
-import type { Prize } from '@salon/domain/draw';
+import type { Prize } from '@salon/domain/visits/draw';
 import {
   boolean,
   index,

@@ -1,7 +1,7 @@
 import type { StampMonth } from '@salon/contract/stamps';
-import { iso } from '@salon/domain/dates';
-import { revealedAtMs } from '@salon/domain/draw';
-import { voucherExpiresAtMs, voucherState } from '@salon/domain/voucher';
+import { iso } from '@salon/domain/time/dates';
+import { revealedAtMs } from '@salon/domain/visits/draw';
+import { voucherExpiresAtMs, voucherState } from '@salon/domain/visits/voucher';
 import { sql } from 'drizzle-orm';
 import { parseInstant } from '../../db/columns.ts';
 import type { Db } from '../../db/database.ts';

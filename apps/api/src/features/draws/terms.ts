@@ -1,5 +1,5 @@
 import type { DrawTerms } from '@salon/contract/draws';
-import type { IsoMonth } from '@salon/domain/calendar';
+import type { IsoMonth } from '@salon/domain/time/calendar';
 import { desc, lte } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
 import { transact } from '../../db/transact.ts';

@@ -1,8 +1,8 @@
-import { type IsoDate, instantAt, localDate } from '@salon/domain/calendar';
-import { addDays, iso } from '@salon/domain/dates';
-import { SECOND_MS } from '@salon/domain/duration';
-import { type WallSample, WINDOW_DAYS } from '@salon/domain/forecast';
-import { wallMinuteAt } from '@salon/domain/zone-offsets';
+import { type WallSample, WINDOW_DAYS } from '@salon/domain/forecast/forecast';
+import { type IsoDate, instantAt, localDate } from '@salon/domain/time/calendar';
+import { addDays, iso } from '@salon/domain/time/dates';
+import { SECOND_MS } from '@salon/domain/time/duration';
+import { wallMinuteAt } from '@salon/domain/time/zone-offsets';
 import { sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import type { Db } from '../../db/database.ts';

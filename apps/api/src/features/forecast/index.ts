@@ -1,5 +1,5 @@
 import { getForecast, getOutlook, getWaitHeatMap } from '@salon/contract/forecast';
-import { MINUTE_MS } from '@salon/domain/duration';
+import { MINUTE_MS } from '@salon/domain/time/duration';
 import { publicRead, route } from '../../http/route.ts';
 import type { Feature } from '../../runtime/feature.ts';
 import { WAITS_TOPIC } from '../waits/topics.ts';

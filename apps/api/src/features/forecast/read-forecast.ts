@@ -1,8 +1,8 @@
 import { Refusal } from '@salon/contract/errors';
 import type { Forecast } from '@salon/contract/forecast';
-import { type IsoDate, localDate } from '@salon/domain/calendar';
-import { forecastDates, forecastDay, usualWeek } from '@salon/domain/forecast';
-import { openPeriodsOn } from '@salon/domain/opening-hours';
+import { forecastDates, forecastDay, usualWeek } from '@salon/domain/forecast/forecast';
+import { openPeriodsOn } from '@salon/domain/stores/opening-hours';
+import { type IsoDate, localDate } from '@salon/domain/time/calendar';
 import type { CoreDeps } from '../../runtime/deps.ts';
 import { requireActiveStore } from '../stores/find-store.ts';
 import { fromHistory } from './history.ts';

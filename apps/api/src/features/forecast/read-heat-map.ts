@@ -1,7 +1,7 @@
 import type { WaitHeatMap } from '@salon/contract/forecast';
-import { localDate } from '@salon/domain/calendar';
-import { addDays } from '@salon/domain/dates';
-import { hourlyMeans, WINDOW_DAYS } from '@salon/domain/forecast';
+import { hourlyMeans, WINDOW_DAYS } from '@salon/domain/forecast/forecast';
+import { localDate } from '@salon/domain/time/calendar';
+import { addDays } from '@salon/domain/time/dates';
 import type { CoreDeps } from '../../runtime/deps.ts';
 import { requireKnownStore } from '../stores/find-store.ts';
 import { readWindow } from './history.ts';

@@ -1,10 +1,10 @@
 import type { Outlook } from '@salon/contract/forecast';
-import { MINUTE_MS } from '@salon/domain/duration';
-import { usualWeek } from '@salon/domain/forecast';
-import { isFresh } from '@salon/domain/live-wait';
-import { isOpenAt } from '@salon/domain/opening-hours';
-import { learnBlend, OUTLOOK_MINUTES, outlookAt } from '@salon/domain/outlook';
-import { wallMinuteAt } from '@salon/domain/zone-offsets';
+import { usualWeek } from '@salon/domain/forecast/forecast';
+import { isFresh } from '@salon/domain/forecast/live-wait';
+import { learnBlend, OUTLOOK_MINUTES, outlookAt } from '@salon/domain/forecast/outlook';
+import { isOpenAt } from '@salon/domain/stores/opening-hours';
+import { MINUTE_MS } from '@salon/domain/time/duration';
+import { wallMinuteAt } from '@salon/domain/time/zone-offsets';
 import type { CoreDeps } from '../../runtime/deps.ts';
 import { requireActiveStore, timesOf } from '../stores/find-store.ts';
 import { selectWaits } from '../waits/list-waits.ts';

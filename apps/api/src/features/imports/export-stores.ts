@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { exportStoresXlsx } from '@salon/contract/store-records';
-import { oneAtATime } from '@salon/domain/one-at-a-time';
+import { oneAtATime } from '@salon/toolkit/one-at-a-time';
 import { gt } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
 import { CSV_TYPE, type CsvCell, csvLines, download, toCsv } from '../../http/csv.ts';

@@ -1,7 +1,7 @@
 import type { StoreImportReport } from '@salon/contract/imports';
 import type { StoreFields } from '@salon/contract/store-records';
 import { readCode } from '@salon/contract/typed-values';
-import { Unreadable } from '@salon/domain/unreadable';
+import { Unreadable } from '@salon/domain/text/unreadable';
 import { getTableColumns, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { Tx } from '../../db/database.ts';

@@ -1,7 +1,7 @@
 import { on } from 'node:events';
 import { Refusal } from '@salon/contract/errors';
 import type { WaitImportReport } from '@salon/contract/imports';
-import { iso } from '@salon/domain/dates';
+import { iso } from '@salon/domain/time/dates';
 import type { Db, Tx } from '../../db/database.ts';
 import { transact } from '../../db/transact.ts';
 import type { CoreDeps } from '../../runtime/deps.ts';
@@ -81,23 +81,19 @@ export function importWaits(deps: CoreDeps, options: ImportOptions): Promise<Wai
   return deps.database.exclusive(IMPORT_LOCK, async () => {
     const nowMs = deps.clock.now();
     if (options.dryRun) return (await loadSamples(deps.db, null, nowMs, options)).report;
-    return transact(
-      deps,
-      async (tx, announce) => {
-        const { report, storeCodes } = await loadSamples(tx, tx, nowMs, options);
-        const { added, replaced, unchanged } = report;
-        if (added + replaced === 0) return report;
-        await audit(tx, {
-          actor: options.actor,
-          action: 'waits.import',
-          subject: subjectOf([...storeCodes]),
-          details: { added, replaced, unchanged },
-          nowMs,
-        });
-        for (const code of storeCodes) announce(HISTORY_TOPIC, code);
-        return report;
-      },
-      { copies: true },
-    );
+    return transact(deps, async (tx, announce) => {
+      const { report, storeCodes } = await loadSamples(tx, tx, nowMs, options);
+      const { added, replaced, unchanged } = report;
+      if (added + replaced === 0) return report;
+      await audit(tx, {
+        actor: options.actor,
+        action: 'waits.import',
+        subject: subjectOf([...storeCodes]),
+        details: { added, replaced, unchanged },
+        nowMs,
+      });
+      for (const code of storeCodes) announce(HISTORY_TOPIC, code);
+      return report;
+    });
   });
 }

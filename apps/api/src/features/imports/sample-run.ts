@@ -1,4 +1,4 @@
-import { iso } from '@salon/domain/dates';
+import { iso } from '@salon/domain/time/dates';
 
 export interface Reading {
   atMs: number;

@@ -11,9 +11,9 @@ import {
   type TextField,
   withinLimits,
 } from '@salon/contract/typed-values';
-import { WEEKDAY_NAMES } from '@salon/domain/dates';
-import { formatDayHours, formatSpecialHours, parseSpecialHours } from '@salon/domain/hours-text';
-import { Unreadable } from '@salon/domain/unreadable';
+import { formatDayHours, formatSpecialHours, parseSpecialHours } from '@salon/domain/stores/hours-text';
+import { Unreadable } from '@salon/domain/text/unreadable';
+import { WEEKDAY_NAMES } from '@salon/domain/time/dates';
 import { type CsvCell, unguardFormula } from '../../http/csv.ts';
 import { zoneNamed } from '../stores/store-fields.ts';
 import type { Column } from './header.ts';

@@ -1,5 +1,5 @@
 import { Refusal } from '@salon/contract/errors';
-import { Unreadable } from '@salon/domain/unreadable';
+import { Unreadable } from '@salon/domain/text/unreadable';
 import type { Header } from './header.ts';
 import { fileRefusal } from './sheet.ts';
 

@@ -1,8 +1,8 @@
 import { Refusal } from '@salon/contract/errors';
 import { plain, readCode, readCount } from '@salon/contract/typed-values';
-import { Unreadable } from '@salon/domain/unreadable';
-import { type DayOrder, dayOrderOf, parseWrittenTime } from '@salon/domain/written-time';
-import { instantsShowing } from '@salon/domain/zone-offsets';
+import { Unreadable } from '@salon/domain/text/unreadable';
+import { type DayOrder, dayOrderOf, parseWrittenTime } from '@salon/domain/text/written-time';
+import { instantsShowing } from '@salon/domain/time/zone-offsets';
 import { readTable, type Table } from './read-table.ts';
 import type { Reading } from './sample-run.ts';
 import type { TableRow } from './table-row.ts';

@@ -1,4 +1,4 @@
-import type { Language } from '@salon/domain/profile';
+import type { Language } from '@salon/domain/people/profile';
 import type { Mail } from '../../adapters/mail/mail.ts';
 import type { Deps } from '../../runtime/deps.ts';
 

@@ -1,5 +1,5 @@
 import type { Operator } from '@salon/contract/operators';
-import { iso } from '@salon/domain/dates';
+import { iso } from '@salon/domain/time/dates';
 import { sql } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
 import { prepared, rows } from '../../db/raw.ts';

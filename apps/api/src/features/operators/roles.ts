@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '@salon/contract/errors';
 import type { Operator } from '@salon/contract/operators';
-import { iso } from '@salon/domain/dates';
+import { iso } from '@salon/domain/time/dates';
 import { eq, inArray } from 'drizzle-orm';
 import type { Tx } from '../../db/database.ts';
 import { lockUntilCommit } from '../../db/raw.ts';

@@ -1,8 +1,8 @@
-import { calendarOf } from '@salon/domain/calendar';
-import { iso } from '@salon/domain/dates';
-import { MINUTE_MS, SECOND_MS } from '@salon/domain/duration';
-import { nextMorningMs } from '@salon/domain/morning';
-import { isNight } from '@salon/domain/push-hours';
+import { nextMorningMs } from '@salon/domain/people/morning';
+import { isNight } from '@salon/domain/people/push-hours';
+import { calendarOf } from '@salon/domain/time/calendar';
+import { iso } from '@salon/domain/time/dates';
+import { MINUTE_MS, SECOND_MS } from '@salon/domain/time/duration';
 import { eq, inArray, sql } from 'drizzle-orm';
 import type { PushOutcome, Recipient } from '../../adapters/push/push.ts';
 import { prepared } from '../../db/raw.ts';

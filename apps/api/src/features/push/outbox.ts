@@ -1,4 +1,4 @@
-import { iso } from '@salon/domain/dates';
+import { iso } from '@salon/domain/time/dates';
 import { and, eq, isNotNull, lte, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
 import type { Deps } from '../../runtime/deps.ts';

@@ -1,7 +1,7 @@
 import { deleteMe, updateMe } from '@salon/contract/me';
-import { calendarOf } from '@salon/domain/calendar';
-import { HOUR_MS, MINUTE_MS } from '@salon/domain/duration';
-import { nextMorningMs } from '@salon/domain/morning';
+import { nextMorningMs } from '@salon/domain/people/morning';
+import { calendarOf } from '@salon/domain/time/calendar';
+import { HOUR_MS, MINUTE_MS } from '@salon/domain/time/duration';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { courierPush } from '../../adapters/push/courier.ts';

@@ -1,4 +1,4 @@
-import type { Language } from '@salon/domain/profile';
+import type { Language } from '@salon/domain/people/profile';
 import { boolean, index, jsonb, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns.ts';
 import { users } from '../accounts/schema.ts';

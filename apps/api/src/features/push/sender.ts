@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@salon/domain/duration';
+import { SECOND_MS } from '@salon/domain/time/duration';
 import { isOutage } from '../../db/errors.ts';
 import { type Deps, perServer } from '../../runtime/deps.ts';
 import type { Stop } from '../../runtime/feature.ts';

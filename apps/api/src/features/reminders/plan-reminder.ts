@@ -1,5 +1,5 @@
-import { calendarOf } from '@salon/domain/calendar';
-import { nextReminder } from '@salon/domain/reminder';
+import { nextReminder } from '@salon/domain/people/reminder';
+import { calendarOf } from '@salon/domain/time/calendar';
 import type { Deps } from '../../runtime/deps.ts';
 import type { User } from '../accounts/schema.ts';
 

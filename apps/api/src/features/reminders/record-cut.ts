@@ -1,4 +1,4 @@
-import { iso } from '@salon/domain/dates';
+import { iso } from '@salon/domain/time/dates';
 import { eq, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
 import { prepared } from '../../db/raw.ts';

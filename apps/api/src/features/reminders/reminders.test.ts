@@ -1,7 +1,7 @@
 import { getInbox, moveClock } from '@salon/contract/demo';
 import { getMe, type MeChanges, updateMe } from '@salon/contract/me';
-import { iso } from '@salon/domain/dates';
-import { DAY_MS } from '@salon/domain/duration';
+import { iso } from '@salon/domain/time/dates';
+import { DAY_MS } from '@salon/domain/time/duration';
 import { expect, test } from 'vitest';
 import { salonForFile } from '../../testing/salon.ts';
 import { type SignedIn, signIn } from '../../testing/sign-in.ts';

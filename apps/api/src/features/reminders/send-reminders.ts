@@ -1,4 +1,4 @@
-import { iso } from '@salon/domain/dates';
+import { iso } from '@salon/domain/time/dates';
 import { sql } from 'drizzle-orm';
 import { rows } from '../../db/raw.ts';
 import type { Deps } from '../../runtime/deps.ts';

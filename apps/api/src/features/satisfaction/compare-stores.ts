@@ -7,8 +7,8 @@ import {
   type compareStores,
   type DroppedStore,
 } from '@salon/contract/survey-reports';
-import type { Drop } from '@salon/domain/score-drop';
-import { QUESTIONS } from '@salon/domain/survey';
+import type { Drop } from '@salon/domain/visits/score-drop';
+import { QUESTIONS } from '@salon/domain/visits/survey';
 import { and, count, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
 import { rows } from '../../db/raw.ts';

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { deleteMe, updateMe } from '@salon/contract/me';
 import { getSatisfaction } from '@salon/contract/satisfaction';
-import { addDays } from '@salon/domain/dates';
-import { DAY_MS, HOUR_MS } from '@salon/domain/duration';
-import { AGE_BANDS, GENDERS, STYLES } from '@salon/domain/profile';
-import { seededRandom } from '@salon/domain/random';
-import { FILTER_GENDERS } from '@salon/domain/satisfaction';
+import { AGE_BANDS, GENDERS, STYLES } from '@salon/domain/people/profile';
+import { addDays } from '@salon/domain/time/dates';
+import { DAY_MS, HOUR_MS } from '@salon/domain/time/duration';
+import { FILTER_GENDERS } from '@salon/domain/visits/satisfaction';
+import { seededRandom } from '@salon/toolkit/random';
 import { expect, test } from 'vitest';
 import { addAnswers } from '../../testing/answers.ts';
 import { salonForFile } from '../../testing/salon.ts';

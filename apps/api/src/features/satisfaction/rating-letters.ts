@@ -1,8 +1,8 @@
 // A store's ratings under all 216 combinations of filters are one short string, so that the hourly rollup writes
 // a row for each store and a map reads a letter from each.
 import type { SatisfactionFilters } from '@salon/contract/satisfaction';
-import { AGE_BANDS, STYLES } from '@salon/domain/profile';
-import { FILTER_GENDERS, NO_RATING, type Rating } from '@salon/domain/satisfaction';
+import { AGE_BANDS, STYLES } from '@salon/domain/people/profile';
+import { FILTER_GENDERS, NO_RATING, type Rating } from '@salon/domain/visits/satisfaction';
 
 const RATINGS: Readonly<Record<string, Rating>> = {
   '-': NO_RATING,

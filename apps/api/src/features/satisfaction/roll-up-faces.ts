@@ -1,6 +1,6 @@
-import { localDate } from '@salon/domain/calendar';
-import { addDays } from '@salon/domain/dates';
-import { MIN_ACCOUNTS, rate, SATISFACTION_WINDOW_DAYS, type Tally } from '@salon/domain/satisfaction';
+import { localDate } from '@salon/domain/time/calendar';
+import { addDays } from '@salon/domain/time/dates';
+import { MIN_ACCOUNTS, rate, SATISFACTION_WINDOW_DAYS, type Tally } from '@salon/domain/visits/satisfaction';
 import { sql } from 'drizzle-orm';
 import { prepared, rows } from '../../db/raw.ts';
 import { transact } from '../../db/transact.ts';

@@ -1,8 +1,8 @@
-import { type IsoDate, localDate } from '@salon/domain/calendar';
-import { addDays, weekdayOf } from '@salon/domain/dates';
-import { MIN_ACCOUNTS } from '@salon/domain/satisfaction';
-import { BASELINE_PERIODS, findDrop, RECENT_WEEKS } from '@salon/domain/score-drop';
-import { addUp, closePeriods, type Period, type Week } from '@salon/domain/survey-periods';
+import { type IsoDate, localDate } from '@salon/domain/time/calendar';
+import { addDays, weekdayOf } from '@salon/domain/time/dates';
+import { MIN_ACCOUNTS } from '@salon/domain/visits/satisfaction';
+import { BASELINE_PERIODS, findDrop, RECENT_WEEKS } from '@salon/domain/visits/score-drop';
+import { addUp, closePeriods, type Period, type Week } from '@salon/domain/visits/survey-periods';
 import { desc, eq, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
 import { prepared } from '../../db/raw.ts';

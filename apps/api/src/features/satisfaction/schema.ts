@@ -1,4 +1,4 @@
-import type { Drop } from '@salon/domain/score-drop';
+import type { Drop } from '@salon/domain/visits/score-drop';
 import { bigint, date, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { stores } from '../stores/schema.ts';
 

@@ -1,5 +1,5 @@
 import type { Scores } from '@salon/contract/survey-reports';
-import { overallMean, type ScoreSums } from '@salon/domain/survey-periods';
+import { overallMean, type ScoreSums } from '@salon/domain/visits/survey-periods';
 
 export function rounded(mean: number): number {
   return Math.round(mean * 100) / 100;

@@ -1,7 +1,7 @@
 import type { WaitHeatMap } from '@salon/contract/forecast';
 import type { ComparedStore, DroppedStore, ScoredPeriod, Scores } from '@salon/contract/survey-reports';
-import { WEEKDAY_NAMES } from '@salon/domain/dates';
-import { QUESTIONS, type Question } from '@salon/domain/survey';
+import { WEEKDAY_NAMES } from '@salon/domain/time/dates';
+import { QUESTIONS, type Question } from '@salon/domain/visits/survey';
 import type { CsvCell } from '../../http/csv.ts';
 
 const QUESTION_NAMES: Record<Question, string> = {

@@ -1,6 +1,6 @@
 import { Refusal } from '@salon/contract/errors';
 import type { ScoredPeriod } from '@salon/contract/survey-reports';
-import type { IsoDate } from '@salon/domain/calendar';
+import type { IsoDate } from '@salon/domain/time/calendar';
 import { and, between, eq, ne, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
 import { stores } from '../stores/schema.ts';

@@ -1,5 +1,5 @@
 import { getService } from '@salon/contract/service';
-import { iso } from '@salon/domain/dates';
+import { iso } from '@salon/domain/time/dates';
 import { route } from '../../http/route.ts';
 import { housekeepingJobs } from '../../jobs/housekeeping.ts';
 import type { Feature } from '../../runtime/feature.ts';

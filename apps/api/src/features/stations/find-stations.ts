@@ -1,7 +1,7 @@
 import type { Reply } from '@salon/contract/endpoint';
 import type { Station, searchStations } from '@salon/contract/stations';
-import type { Language } from '@salon/domain/profile';
-import { stationName, tidySearch } from '@salon/domain/station-name';
+import type { Language } from '@salon/domain/people/profile';
+import { stationName, tidySearch } from '@salon/domain/stores/station-name';
 import type { Deps } from '../../runtime/deps.ts';
 import { lookUp, searchUnavailable } from './look-up.ts';
 

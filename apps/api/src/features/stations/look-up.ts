@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Refusal } from '@salon/contract/errors';
 import type { Station } from '@salon/contract/stations';
-import { DAY_MS } from '@salon/domain/duration';
-import type { Language } from '@salon/domain/profile';
+import type { Language } from '@salon/domain/people/profile';
+import { DAY_MS } from '@salon/domain/time/duration';
 import { eq, lt } from 'drizzle-orm';
 import { type Geocoder, GeocoderBlocked } from '../../adapters/geocoder/geocoder.ts';
 import { type Deps, perServer } from '../../runtime/deps.ts';

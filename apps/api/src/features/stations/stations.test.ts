@@ -1,6 +1,6 @@
 import { searchStations } from '@salon/contract/stations';
 import { listStores } from '@salon/contract/stores';
-import { DAY_MS } from '@salon/domain/duration';
+import { DAY_MS } from '@salon/domain/time/duration';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { nominatim } from '../../adapters/geocoder/nominatim.ts';

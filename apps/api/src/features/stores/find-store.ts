@@ -1,6 +1,6 @@
 import { Refusal } from '@salon/contract/errors';
-import type { StoreTimes } from '@salon/domain/opening-hours';
-import { zoneClockAt } from '@salon/domain/zone-offsets';
+import type { StoreTimes } from '@salon/domain/stores/opening-hours';
+import { zoneClockAt } from '@salon/domain/time/zone-offsets';
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
 import type { Operator } from '../../runtime/actors.ts';

@@ -1,7 +1,7 @@
 import type { Store } from '@salon/contract/stores';
-import { fullAddress } from '@salon/domain/address';
-import { addDays, iso } from '@salon/domain/dates';
-import { zoneClockAt } from '@salon/domain/zone-offsets';
+import { fullAddress } from '@salon/domain/stores/address';
+import { addDays, iso } from '@salon/domain/time/dates';
+import { zoneClockAt } from '@salon/domain/time/zone-offsets';
 import { eq } from 'drizzle-orm';
 import type { CoreDeps } from '../../runtime/deps.ts';
 import { stores } from './schema.ts';

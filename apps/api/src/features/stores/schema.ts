@@ -1,4 +1,4 @@
-import { type OpeningHours, UNLISTED_HOURS } from '@salon/domain/opening-hours';
+import { type OpeningHours, UNLISTED_HOURS } from '@salon/domain/stores/opening-hours';
 import { boolean, doublePrecision, integer, jsonb, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
 
 /** A store is deactivated, never deleted, so that its code is never reused. */

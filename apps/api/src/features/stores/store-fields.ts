@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { StoreFields } from '@salon/contract/store-records';
-import { isTimeZone } from '@salon/domain/calendar';
-import { UNLISTED_HOURS } from '@salon/domain/opening-hours';
-import { properZoneName } from '@salon/domain/zone-offsets';
+import { UNLISTED_HOURS } from '@salon/domain/stores/opening-hours';
+import { isTimeZone } from '@salon/domain/time/calendar';
+import { properZoneName } from '@salon/domain/time/zone-offsets';
 
 /** A new store's values for all that is not required. */
 export function defaultFields(chainTimeZone: string): Omit<StoreFields, 'name' | 'address' | 'lat' | 'lon'> {

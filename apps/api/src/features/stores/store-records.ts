@@ -1,7 +1,7 @@
 import { STORES_A_PAGE, type StoreFilter, type StoreRecord } from '@salon/contract/store-records';
 import { and, count, eq, not, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
-import { issuesTickets } from '../queue/issued-barcodes.ts';
+import { issuesTickets } from '../line/issued-barcodes.ts';
 import { noSuchStore } from './find-store.ts';
 import { stores } from './schema.ts';
 

@@ -2,16 +2,16 @@ import type { Reply } from '@salon/contract/endpoint';
 import { Refusal } from '@salon/contract/errors';
 import { Id } from '@salon/contract/fields';
 import type { Answer, answerSurvey as endpoint } from '@salon/contract/tickets';
-import { addMonths, type IsoDate, localDate } from '@salon/domain/calendar';
-import { iso } from '@salon/domain/dates';
-import { scoreTotal } from '@salon/domain/survey';
-import { type TicketState, ticketState } from '@salon/domain/ticket';
+import { addMonths, type IsoDate, localDate } from '@salon/domain/time/calendar';
+import { iso } from '@salon/domain/time/dates';
+import { scoreTotal } from '@salon/domain/visits/survey';
+import { type TicketState, ticketState } from '@salon/domain/visits/ticket';
 import * as v from 'valibot';
 import { parseInstant } from '../../db/columns.ts';
 import type { Tx } from '../../db/database.ts';
 import { idempotent } from '../../db/idempotent.ts';
 import type { Deps } from '../../runtime/deps.ts';
-import { type LockedTicket, lockTicket, saveAnswer, type Target } from './queries.ts';
+import { lockTicket, saveAnswer, type Target } from './queries.ts';
 
 const REFUSALS = {
   waiting: ['survey_not_open', 'The survey opens 60 minutes after the scan'],
@@ -28,9 +28,9 @@ interface Occasion extends Target {
 async function record(
   tx: Tx,
   { userId, ticketId, nowMs, day, month }: Occasion,
-  ticket: LockedTicket | undefined,
   { scores, comment }: Answer,
 ): Promise<Reply<typeof endpoint>> {
+  const [ticket] = v.is(Id, ticketId) ? await lockTicket(tx, { userId, ticketId, month }) : [];
   if (!ticket) throw new Refusal('not_found', 'There is no such ticket');
   const state = ticketState(
     { scannedAtMs: Date.parse(ticket.scannedAt), answeredAtMs: parseInstant(ticket.answeredAt) },
@@ -71,11 +71,8 @@ export function answerSurvey(
   const day = localDate(nowMs, deps.config.timeZone);
   const occasion = { userId, ticketId, nowMs, day, month: day.slice(0, 7) };
   return deps.database.transaction((tx) =>
-    idempotent(
-      tx,
-      { key, caller: { userId }, request: ['answer', ticketId, answer], nowMs },
-      ([ticket]) => record(tx, occasion, ticket, answer),
-      async () => (v.is(Id, ticketId) ? lockTicket(tx, occasion) : []),
+    idempotent(tx, { key, caller: { userId }, request: ['answer', ticketId, answer], nowMs }, () =>
+      record(tx, occasion, answer),
     ),
   );
 }

@@ -1,5 +1,5 @@
-import type { IsoDate, IsoMonth } from '@salon/domain/calendar';
-import type { AgeBand, ChildAgeBand, Gender, Style } from '@salon/domain/profile';
+import type { AgeBand, ChildAgeBand, Gender, Style } from '@salon/domain/people/profile';
+import type { IsoDate, IsoMonth } from '@salon/domain/time/calendar';
 import { sql } from 'drizzle-orm';
 import { prepared } from '../../db/raw.ts';
 import { holdOffDraw } from '../draws/entries.ts';

@@ -1,4 +1,4 @@
-import type { AgeBand, Gender, Style } from '@salon/domain/profile';
+import type { AgeBand, Gender, Style } from '@salon/domain/people/profile';
 import { date, index, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { stores } from '../stores/schema.ts';
 

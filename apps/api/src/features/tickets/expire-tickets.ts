@@ -1,5 +1,5 @@
-import { iso } from '@salon/domain/dates';
-import { TICKET_LIFETIME_MS } from '@salon/domain/ticket';
+import { iso } from '@salon/domain/time/dates';
+import { TICKET_LIFETIME_MS } from '@salon/domain/visits/ticket';
 import { sql } from 'drizzle-orm';
 import type { Deps } from '../../runtime/deps.ts';
 

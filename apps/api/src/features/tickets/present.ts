@@ -1,7 +1,7 @@
 import type { Ticket } from '@salon/contract/tickets';
-import { iso } from '@salon/domain/dates';
-import type { ChildAgeBand } from '@salon/domain/profile';
-import { expiresAtMs, opensAtMs, type TicketTimes, ticketState } from '@salon/domain/ticket';
+import type { ChildAgeBand } from '@salon/domain/people/profile';
+import { iso } from '@salon/domain/time/dates';
+import { expiresAtMs, opensAtMs, type TicketTimes, ticketState } from '@salon/domain/visits/ticket';
 
 export interface TicketRecord extends TicketTimes {
   id: string;

@@ -1,9 +1,9 @@
-import type { IsoDate } from '@salon/domain/calendar';
-import type { ChildAgeBand } from '@salon/domain/profile';
-import { DAILY_TICKET_CAP } from '@salon/domain/ticket';
+import type { ChildAgeBand } from '@salon/domain/people/profile';
+import type { IsoDate } from '@salon/domain/time/calendar';
+import { DAILY_TICKET_CAP } from '@salon/domain/visits/ticket';
 import { sql } from 'drizzle-orm';
 import { prepared } from '../../db/raw.ts';
-import { issuesTickets, wasIssued } from '../queue/issued-barcodes.ts';
+import { issuesTickets, wasIssued } from '../line/issued-barcodes.ts';
 
 const value = sql.placeholder;
 

@@ -2,7 +2,7 @@ import { runDraw, setDrawTerms } from '@salon/contract/draws';
 import { getStamps } from '@salon/contract/stamps';
 import { listTickets, scanTicket } from '@salon/contract/tickets';
 import { redeemVoucher } from '@salon/contract/vouchers';
-import { HOUR_MS } from '@salon/domain/duration';
+import { HOUR_MS } from '@salon/domain/time/duration';
 import { eq, sql } from 'drizzle-orm';
 import { expect, test, vi } from 'vitest';
 import { rows } from '../../db/raw.ts';

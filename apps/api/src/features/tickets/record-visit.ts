@@ -1,6 +1,6 @@
-import { localDate } from '@salon/domain/calendar';
-import { iso } from '@salon/domain/dates';
-import type { ChildAgeBand } from '@salon/domain/profile';
+import type { ChildAgeBand } from '@salon/domain/people/profile';
+import { localDate } from '@salon/domain/time/calendar';
+import { iso } from '@salon/domain/time/dates';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
 import type { Deps } from '../../runtime/deps.ts';

@@ -1,15 +1,15 @@
 import { ERROR_STATUS, Refusal } from '@salon/contract/errors';
 import type { Scan, Ticket } from '@salon/contract/tickets';
-import { type Barcode, parseBarcode } from '@salon/domain/barcode';
-import { localDate } from '@salon/domain/calendar';
-import { MINUTE_MS } from '@salon/domain/duration';
-import { DAILY_TICKET_CAP } from '@salon/domain/ticket';
+import { localDate } from '@salon/domain/time/calendar';
+import { MINUTE_MS } from '@salon/domain/time/duration';
+import { type Barcode, parseBarcode } from '@salon/domain/visits/barcode';
+import { DAILY_TICKET_CAP } from '@salon/domain/visits/ticket';
 import type { Tx } from '../../db/database.ts';
 import { idempotent } from '../../db/idempotent.ts';
 import { countFailure, type RateLimit, requireFewFailures } from '../../db/rate-limit.ts';
 import type { Deps } from '../../runtime/deps.ts';
 import { presentTicket } from './present.ts';
-import { findIssuingStore, type IssuingStore } from './queries.ts';
+import { findIssuingStore } from './queries.ts';
 import { recordVisit } from './record-visit.ts';
 
 const REFUSED_SCANS: RateLimit = { name: 'refused scans', hits: 10, windowMs: 10 * MINUTE_MS };
@@ -35,14 +35,10 @@ interface Scanned {
   nowMs: number;
 }
 
-async function accept(
-  tx: Tx,
-  deps: Deps,
-  { userId, scan, parsed, nowMs }: Scanned,
-  store?: IssuingStore,
-): Promise<Ticket> {
+async function accept(tx: Tx, deps: Deps, { userId, scan, parsed, nowMs }: Scanned): Promise<Ticket> {
   await requireFewFailures(tx, REFUSED_SCANS, userId, nowMs);
   const { text: barcode, storeCode, date } = parsed ?? refuse('barcode_invalid');
+  const [store] = await findIssuingStore(tx, { storeCode, barcode });
   if (!store) refuse('store_unknown');
   if (date !== localDate(nowMs, store.timeZone)) refuse('ticket_wrong_day');
   if (store.issuesTickets && !store.issued) refuse('ticket_not_issued');
@@ -79,12 +75,8 @@ export async function scanTicket(
   const parsed = parseBarcode(scan.barcode);
   try {
     return await deps.database.transaction((tx) =>
-      idempotent(
-        tx,
-        { key, caller: { userId }, request: ['scan', scan], nowMs },
-        ([store]) => accept(tx, deps, { userId, scan, parsed, nowMs }, store),
-        async () =>
-          parsed ? findIssuingStore(tx, { storeCode: parsed.storeCode, barcode: parsed.text }) : [],
+      idempotent(tx, { key, caller: { userId }, request: ['scan', scan], nowMs }, () =>
+        accept(tx, deps, { userId, scan, parsed, nowMs }),
       ),
     );
   } catch (error) {

@@ -1,4 +1,4 @@
-import type { ChildAgeBand } from '@salon/domain/profile';
+import type { ChildAgeBand } from '@salon/domain/people/profile';
 import { sql } from 'drizzle-orm';
 import { boolean, date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns.ts';

@@ -1,5 +1,5 @@
 import type { LiveWait } from '@salon/contract/waits';
-import { iso } from '@salon/domain/dates';
+import { iso } from '@salon/domain/time/dates';
 import { transact } from '../../db/transact.ts';
 import type { Operator } from '../../runtime/actors.ts';
 import type { CoreDeps } from '../../runtime/deps.ts';

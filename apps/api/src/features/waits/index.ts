@@ -3,7 +3,7 @@ import { publicRead, route } from '../../http/route.ts';
 import type { Feature } from '../../runtime/feature.ts';
 import { STORES_TOPIC } from '../stores/find-store.ts';
 import { enterCount } from './enter-wait.ts';
-import { jsonOf, listLiveWaits } from './list-waits.ts';
+import { selectWaits } from './list-waits.ts';
 import { sampleWaits } from './sample-waits.ts';
 import { WAITS_TOPIC } from './topics.ts';
 
@@ -12,8 +12,7 @@ export const waitsFeature: Feature = {
     publicRead(listWaits, {
       dependsOn: () => [STORES_TOPIC, WAITS_TOPIC],
       sharedMaxAgeSeconds: 5,
-      read: async ({ deps }) => ({ waits: await listLiveWaits(deps) }),
-      toJson: ({ waits }) => `{"waits":[${waits.map(jsonOf).join()}]}`,
+      read: async ({ deps }) => ({ waits: await selectWaits(deps.db) }),
     }),
     route(enterWait, ({ deps, actor, params, body }) => enterCount(deps, actor, params.code, body.waiting)),
   ],

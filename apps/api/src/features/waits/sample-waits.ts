@@ -1,7 +1,7 @@
-import { iso } from '@salon/domain/dates';
-import { MINUTE_MS } from '@salon/domain/duration';
-import { isFresh } from '@salon/domain/live-wait';
-import { isOpenAt } from '@salon/domain/opening-hours';
+import { isFresh } from '@salon/domain/forecast/live-wait';
+import { isOpenAt } from '@salon/domain/stores/opening-hours';
+import { iso } from '@salon/domain/time/dates';
+import { MINUTE_MS } from '@salon/domain/time/duration';
 import { eq, sql } from 'drizzle-orm';
 import type { CoreDeps } from '../../runtime/deps.ts';
 import { timesOf } from '../stores/find-store.ts';

@@ -1,5 +1,5 @@
-import { iso } from '@salon/domain/dates';
-import { MAX_WAITING } from '@salon/domain/live-wait';
+import { MAX_WAITING } from '@salon/domain/forecast/live-wait';
+import { iso } from '@salon/domain/time/dates';
 import { sql } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
 import { prepared } from '../../db/raw.ts';
@@ -40,5 +40,5 @@ export async function setLiveWait(tx: Db, announce: Announce, count: Count): Pro
     checkIn: count.checkIn ?? null,
   };
   const [store] = await upsert(tx, { ...row, updatedAt: iso(row.updatedAt) });
-  announce(WAITS_TOPIC, store?.code, row);
+  announce(WAITS_TOPIC, store?.code);
 }

@@ -42,7 +42,7 @@ export default function AuditPage(): ReactNode {
   const query = useRead(readAuditLog, { query: { search, before: trail.at(-1) } }, { keepPrevious: true });
   const older = query.isPlaceholderData ? null : query.data?.older;
   const columns: Column<AuditEntry>[] = [
-    { header: t.when, cell: ({ at }) => format.dateTime(at) },
+    { header: t.when, cell: ({ at }) => format.fullDateTime(at) },
     { header: t.who, cell: ({ actor }) => actors[actor] ?? actor },
     { header: t.what, cell: ({ action }) => <span title={action}>{actions[action] ?? action}</span> },
     { header: t.subject, cell: ({ subject }) => <Text ff="monospace">{subject}</Text> },

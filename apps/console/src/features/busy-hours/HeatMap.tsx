@@ -24,7 +24,7 @@ export function HeatMap({ from, to, weekdays }: WaitHeatMap): ReactNode {
   return (
     <>
       <Text fw={700}>
-        {t.busiest(format.weekday(busiest.weekday), busiest.hour, format.number(busiest.waiting, 1))}
+        {t.busiest(format.shortWeekday(busiest.weekday), busiest.hour, format.number(busiest.waiting, 1))}
       </Text>
       <Box component="section" aria-label={format.days(from, to)} tabIndex={0} style={{ overflowX: 'auto' }}>
         <Table
@@ -49,7 +49,7 @@ export function HeatMap({ from, to, weekdays }: WaitHeatMap): ReactNode {
           <Table.Tbody>
             {[...weekdays.entries()].map(([weekday, row]) => (
               <Table.Tr key={weekday}>
-                <Table.Th scope="row">{format.weekday(weekday)}</Table.Th>
+                <Table.Th scope="row">{format.shortWeekday(weekday)}</Table.Th>
                 {hours.map((hour) => {
                   const waiting = row[hour] ?? null;
                   return (

@@ -1,7 +1,7 @@
 import { Alert, Box, Button, FileButton, Group, List, Text } from '@mantine/core';
 import { getManagedCutModels, type ModelRefusalCause, uploadCutModel } from '@salon/contract/cut-models';
 import { Refusal } from '@salon/contract/errors';
-import { MINUTE_MS } from '@salon/domain/duration';
+import { MINUTE_MS } from '@salon/domain/time/duration';
 import { CircleAlert, Upload } from 'lucide-react';
 import { type ReactNode, useRef, useState } from 'react';
 import { api } from '../../data/api.ts';

@@ -1,7 +1,7 @@
 import { Badge, Checkbox, Group } from '@mantine/core';
 import { ISSUING_KINDS, listEquipment } from '@salon/contract/devices';
 import type { Reply } from '@salon/contract/endpoint';
-import { matching } from '@salon/domain/search';
+import { matching } from '@salon/domain/text/search';
 import { type ReactNode, useState } from 'react';
 import { useRead } from '../../data/queries.ts';
 import { storeLabel } from '../../data/stores.ts';

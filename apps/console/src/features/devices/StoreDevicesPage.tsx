@@ -32,8 +32,8 @@ export default function StoreDevicesPage(): ReactNode {
   const columns: Column<PairedDevice>[] = [
     { header: t.name, cell: ({ name }) => name },
     { header: t.kind, cell: ({ kind }) => kindNames[kind] },
-    { header: t.pairedAt, cell: ({ pairedAt }) => format.dateTime(pairedAt) },
-    { header: t.seenAt, cell: ({ seenAt }) => (seenAt ? format.dateTime(seenAt) : t.never) },
+    { header: t.pairedAt, cell: ({ pairedAt }) => format.fullDateTime(pairedAt) },
+    { header: t.seenAt, cell: ({ seenAt }) => (seenAt ? format.fullDateTime(seenAt) : t.never) },
     {
       header: t.actions,
       cell: (device) => (

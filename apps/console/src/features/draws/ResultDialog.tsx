@@ -27,7 +27,7 @@ export function ResultDialog({ draw, onClose }: { draw: DrawSummary; onClose: ()
   return (
     <Dialog title={t.resultTitle(format.month(month))} onClose={onClose}>
       <Stack>
-        <Fact label={t.drawnAt}>{format.dateTime(result.drawnAt)}</Fact>
+        <Fact label={t.drawnAt}>{format.fullDateTime(result.drawnAt)}</Fact>
         <Fact label={t.prizes}>
           <PrizeList prizes={draw.prizes} />
         </Fact>

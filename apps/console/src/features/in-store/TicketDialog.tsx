@@ -1,6 +1,6 @@
 import type { PrintedTicket } from '@salon/contract/counter';
 import type { OwnDevice } from '@salon/contract/devices';
-import { SECOND_MS } from '@salon/domain/duration';
+import { SECOND_MS } from '@salon/domain/time/duration';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { inStoreStrings } from '../../strings/in-store.ts';
 import { useLanguage, useStrings } from '../../strings/language.ts';

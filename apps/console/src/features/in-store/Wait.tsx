@@ -1,4 +1,4 @@
-import { isNoWait, type WaitRange } from '@salon/domain/wait-estimate';
+import { isNoWait, type WaitRange } from '@salon/domain/line/wait-estimate';
 import type { ReactNode } from 'react';
 import { inStoreStrings } from '../../strings/in-store.ts';
 import { useStrings } from '../../strings/language.ts';

@@ -1,6 +1,6 @@
 import { type Call, createClient } from '@salon/contract/client';
 import type { DeviceKind } from '@salon/contract/endpoint';
-import { setServerTime } from '../../data/clock.ts';
+import { noteServerTime } from '../../data/clock.ts';
 
 const storageKey = (kind: DeviceKind): string => `salon-${kind}-key-v1`;
 
@@ -23,7 +23,7 @@ export function deviceApi(key: string, onRevoked: () => void): Call {
   return createClient({
     baseUrl: '',
     token: () => key,
-    onServerTime: setServerTime,
+    onServerTime: noteServerTime,
     async renewToken() {
       onRevoked();
       return null;

@@ -2,7 +2,7 @@ import './in-store.css';
 import type { Call } from '@salon/contract/client';
 import { getOwnDevice, type OwnDevice } from '@salon/contract/devices';
 import type { DeviceKind } from '@salon/contract/endpoint';
-import { MINUTE_MS, SECOND_MS } from '@salon/domain/duration';
+import { MINUTE_MS, SECOND_MS } from '@salon/domain/time/duration';
 import { type ComponentType, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { createRoot } from 'react-dom/client';
 import { deviceKindStrings, inStoreStrings } from '../../strings/in-store.ts';

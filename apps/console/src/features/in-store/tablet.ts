@@ -1,4 +1,4 @@
-import { type Colors, PALETTE } from '@salon/domain/palette';
+import { type Colors, PALETTE } from '@salon/frontend/palette';
 
 const DOUBLE_TAP = { ms: 500, pixels: 40 };
 

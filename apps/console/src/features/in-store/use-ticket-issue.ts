@@ -1,7 +1,7 @@
 import type { Call } from '@salon/contract/client';
 import { issueTicket, type PrintedTicket } from '@salon/contract/counter';
 import { isTemporary } from '@salon/contract/errors';
-import { MINUTE_MS } from '@salon/domain/duration';
+import { MINUTE_MS } from '@salon/domain/time/duration';
 import { useCallback, useRef, useState } from 'react';
 import { newRequestKey } from '../../data/request-key.ts';
 

@@ -3,7 +3,7 @@ import { useField } from '@mantine/form';
 import type { Store } from '@salon/contract/stores';
 import { readCount } from '@salon/contract/typed-values';
 import { enterWait, listWaits } from '@salon/contract/waits';
-import { causeOf } from '@salon/domain/unreadable';
+import { causeOf } from '@salon/domain/text/unreadable';
 import { type ReactNode, useState } from 'react';
 import { useWrite } from '../../data/queries.ts';
 import { causeStrings } from '../../strings/causes.ts';

@@ -1,11 +1,11 @@
 import { Group, Stack, Tabs, Text } from '@mantine/core';
 import type { Store } from '@salon/contract/stores';
 import { type LiveWait, listWaits } from '@salon/contract/waits';
-import { DAY_MS, SECOND_MS } from '@salon/domain/duration';
-import { type WaitDisplay, waitDisplay } from '@salon/domain/live-wait';
-import { matching } from '@salon/domain/search';
+import { type WaitDisplay, waitDisplay } from '@salon/domain/forecast/live-wait';
+import { matching } from '@salon/domain/text/search';
+import { DAY_MS, SECOND_MS } from '@salon/domain/time/duration';
 import { type ReactNode, useState } from 'react';
-import { useServerNow } from '../../data/clock.ts';
+import { useNow } from '../../data/clock.ts';
 import { useRead } from '../../data/queries.ts';
 import { storeLabel, useMyStores } from '../../data/stores.ts';
 import { commonStrings } from '../../strings/common.ts';
@@ -49,7 +49,7 @@ function StoreCell({
   const t = useStrings(liveWaitStrings);
   const format = useFormat();
   const updatedAtMs = display.state === 'count' ? display.updatedAtMs : undefined;
-  const formatAt = updatedAtMs && nowMs - updatedAtMs > DAY_MS / 2 ? format.dateTime : format.time;
+  const formatAt = updatedAtMs && nowMs - updatedAtMs > DAY_MS / 2 ? format.fullDateTime : format.time;
   const staleNote = display.state === 'no_count' ? t.noCount : hasCounter ? t.counterSilent : t.outOfDate;
   return (
     <>
@@ -71,7 +71,7 @@ function StoreCell({
 function Counts({ stores, waits }: { stores: Store[]; waits: LiveWait[] }): ReactNode {
   const t = useStrings(liveWaitStrings);
   const common = useStrings(commonStrings);
-  const nowMs = useServerNow(REFRESH_MS);
+  const nowMs = useNow(REFRESH_MS);
   const [search, setSearch] = useState('');
   const [tab, setTab] = useState<'all' | 'stale'>('all');
   if (stores.length === 0) return <Empty title={t.noStores} hint={t.noStoresHint} />;

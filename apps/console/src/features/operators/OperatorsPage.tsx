@@ -59,7 +59,7 @@ export default function OperatorsPage(): ReactNode {
           </>
         ),
     },
-    { header: t.invitedAt, cell: ({ invitedAt }) => format.dateTime(invitedAt) },
+    { header: t.invitedAt, cell: ({ invitedAt }) => format.fullDateTime(invitedAt) },
     {
       header: t.actions,
       cell: (operator) => (

@@ -1,8 +1,8 @@
 import { Group, Progress, Text } from '@mantine/core';
 import { getPromiseAccuracy, PROMISE_REPORT_DAYS } from '@salon/contract/devices';
 import type { Reply } from '@salon/contract/endpoint';
-import { matching } from '@salon/domain/search';
-import { PROMISE_OUTCOMES, type PromiseOutcome } from '@salon/domain/wait-estimate';
+import { PROMISE_OUTCOMES, type PromiseOutcome } from '@salon/domain/line/wait-estimate';
+import { matching } from '@salon/domain/text/search';
 import { type ReactNode, useState } from 'react';
 import { useRead } from '../../data/queries.ts';
 import { storeLabel } from '../../data/stores.ts';

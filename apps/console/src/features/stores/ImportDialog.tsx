@@ -1,7 +1,7 @@
 import { Button, FileInput, Group, NativeSelect, Stack } from '@mantine/core';
 import { Refusal } from '@salon/contract/errors';
 import { importStores, importWaits, MAX_UPLOAD_BYTES } from '@salon/contract/imports';
-import { MINUTE_MS } from '@salon/domain/duration';
+import { MINUTE_MS } from '@salon/domain/time/duration';
 import { useMutation } from '@tanstack/react-query';
 import { FileSpreadsheet } from 'lucide-react';
 import { type ReactNode, useState } from 'react';

@@ -43,7 +43,9 @@ function WaitSpan({ report: { stores, firstAt, lastAt, future } }: { report: Wai
   const format = useFormat();
   return (
     <>
-      {firstAt && lastAt && <Text>{t.span(stores, format.dateTime(firstAt), format.dateTime(lastAt))}</Text>}
+      {firstAt && lastAt && (
+        <Text>{t.span(stores, format.fullDateTime(firstAt), format.fullDateTime(lastAt))}</Text>
+      )}
       {future > 0 && <Text c="warn">{t.future(future)}</Text>}
     </>
   );

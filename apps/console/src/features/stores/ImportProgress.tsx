@@ -1,8 +1,8 @@
 import { Group, Loader, Progress, Stack, Text } from '@mantine/core';
 import { getImportProgress } from '@salon/contract/imports';
-import { SECOND_MS } from '@salon/domain/duration';
+import { SECOND_MS } from '@salon/domain/time/duration';
 import { type ReactNode, useState } from 'react';
-import { useServerNow } from '../../data/clock.ts';
+import { useNow } from '../../data/clock.ts';
 import { useRead } from '../../data/queries.ts';
 import { importStrings } from '../../strings/imports.ts';
 import { useStrings } from '../../strings/language.ts';
@@ -11,7 +11,7 @@ const POLL_MS = 500;
 
 export function ImportProgress({ label, id }: { label: string; id: string }): ReactNode {
   const t = useStrings(importStrings);
-  const nowMs = useServerNow(SECOND_MS);
+  const nowMs = useNow(SECOND_MS);
   const [startMs] = useState(nowMs);
   const share = useRead(getImportProgress, { params: { id } }, { refetchInterval: POLL_MS }).data?.share ?? 0;
   // A poll that reaches another server process learns nothing.

@@ -99,7 +99,7 @@ export function WeeklyHoursFields(props: FieldsProps): ReactNode {
     <Section title={t.weeklyHours} hint={t.hoursHint}>
       <SimpleGrid cols={{ base: 2, sm: 4 }} verticalSpacing="xs">
         {DAYS.map((day, weekday) => (
-          <TextInput key={day} label={format.weekday(weekday)} {...bind(props, day)} />
+          <TextInput key={day} label={format.shortWeekday(weekday)} {...bind(props, day)} />
         ))}
       </SimpleGrid>
       <Group>

@@ -8,7 +8,7 @@ import {
   type StoreRecord,
   searchStoreRecords,
 } from '@salon/contract/store-records';
-import { fullAddress } from '@salon/domain/address';
+import { fullAddress } from '@salon/domain/stores/address';
 import { Plus, Upload } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { api } from '../../data/api.ts';

@@ -7,9 +7,9 @@ import {
   readLongitude,
   readSeats,
 } from '@salon/contract/typed-values';
-import { isIsoDate } from '@salon/domain/dates';
-import { formatDayHours } from '@salon/domain/hours-text';
-import { causeOf, type UnreadableCause } from '@salon/domain/unreadable';
+import { formatDayHours } from '@salon/domain/stores/hours-text';
+import { causeOf, type UnreadableCause } from '@salon/domain/text/unreadable';
+import { isIsoDate } from '@salon/domain/time/dates';
 
 const LINES = ['name', 'address', 'addressLine2', 'locality', 'area', 'postalCode'] as const;
 export const DAYS = ['day0', 'day1', 'day2', 'day3', 'day4', 'day5', 'day6'] as const;

@@ -2,7 +2,7 @@ import '@mantine/charts/styles.css';
 import { LineChart } from '@mantine/charts';
 import { Group, SimpleGrid, Stack, Text, Title } from '@mantine/core';
 import type { ScoredPeriod } from '@salon/contract/survey-reports';
-import { SCORES } from '@salon/domain/survey';
+import { SCORES } from '@salon/domain/visits/survey';
 import type { ReactNode } from 'react';
 import { useFormat } from '../../strings/format.ts';
 import { useStrings } from '../../strings/language.ts';

@@ -1,5 +1,5 @@
 import type { Scores } from '@salon/contract/survey-reports';
-import { QUESTIONS } from '@salon/domain/survey';
+import { QUESTIONS } from '@salon/domain/visits/survey';
 import type { ReactNode } from 'react';
 import { useFormat } from '../../strings/format.ts';
 import { useStrings } from '../../strings/language.ts';

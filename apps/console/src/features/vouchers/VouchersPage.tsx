@@ -1,7 +1,7 @@
 import { Alert, Box, Button, Stack, Text, TextInput } from '@mantine/core';
 import { isRefusal, isTemporary } from '@salon/contract/errors';
 import { redeemVoucher } from '@salon/contract/vouchers';
-import { normaliseVoucherCode, VOUCHER_CODE_LENGTH } from '@salon/domain/voucher';
+import { normaliseVoucherCode, VOUCHER_CODE_LENGTH } from '@salon/domain/visits/voucher';
 import { CircleAlert } from 'lucide-react';
 import { type ReactNode, useRef, useState } from 'react';
 import { useWrite } from '../../data/queries.ts';
@@ -22,8 +22,8 @@ function Refused({ error }: { error: Error }): ReactNode {
     <Alert color="danger" icon={<CircleAlert />}>
       <Text fw={700}>{isRefusal(error, 'not_found') ? t.unknown : describeError(error, language)}</Text>
       {isRefusal(error, 'voucher_already_redeemed') &&
-        t.redeemedAt(format.dateTime(String(error.details?.at)))}
-      {isRefusal(error, 'voucher_expired') && t.expiredAt(format.dateTime(String(error.details?.at)))}
+        t.redeemedAt(format.fullDateTime(String(error.details?.at)))}
+      {isRefusal(error, 'voucher_expired') && t.expiredAt(format.fullDateTime(String(error.details?.at)))}
     </Alert>
   );
 }

@@ -1,1 +1,1 @@
-export { CheckInScreen as default } from '../../features/queue/CheckInScreen';
+export { CheckInScreen as default } from '../../features/line/CheckInScreen';

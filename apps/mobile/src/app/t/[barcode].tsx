@@ -1,1 +1,1 @@
-export { IssuedTicketScreen as default } from '../../features/queue/IssuedTicketScreen';
+export { IssuedTicketScreen as default } from '../../features/line/IssuedTicketScreen';

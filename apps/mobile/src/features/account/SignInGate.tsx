@@ -1,10 +1,10 @@
 import LogIn from 'lucide-react-native/icons/log-in';
 import type { ReactNode } from 'react';
+import { useStrings } from '../../strings/language';
 import { signInStrings } from '../../strings/sign-in';
-import { useStrings } from '../../strings/translate';
 import { Button } from '../../ui/Button';
+import { Callout } from '../../ui/Callout';
 import { goTo } from '../../ui/link-props';
-import { Notice } from '../../ui/Notice';
 import { Slip } from '../../ui/Slip';
 import { Loading } from '../../ui/states';
 import { Text } from '../../ui/Text';
@@ -29,13 +29,13 @@ export function SignInGate({ reason, children }: Props): ReactNode {
   const unavailable = outage === 'provider' || (outage === 'server' && !signedIn);
   return (
     <>
-      {unavailable && <Notice tone="warn" text={t('unavailable')} />}
+      {unavailable && <Callout tone="warn" text={t.unavailable} />}
       {signedIn ? (
         children
       ) : (
         <Slip>
           <Text>{reason}</Text>
-          <Button kind="primary" icon={LogIn} label={t('signIn')} onPress={() => goTo('/sign-in')} />
+          <Button kind="primary" icon={LogIn} label={t.signIn} onPress={() => goTo('/sign-in')} />
         </Slip>
       )}
     </>

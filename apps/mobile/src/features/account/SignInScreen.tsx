@@ -1,18 +1,19 @@
 import { CODE_DIGITS } from '@salon/contract/auth';
 import { isRefusal, isTemporary } from '@salon/contract/errors';
 import { Email } from '@salon/contract/fields';
+import type { Strings } from '@salon/frontend/strings';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import * as v from 'valibot';
 import { useService } from '../../data/service';
 import { errorText } from '../../strings/errors';
+import { useStrings } from '../../strings/language';
 import { signInStrings } from '../../strings/sign-in';
-import { type Translate, useStrings } from '../../strings/translate';
 import { Button } from '../../ui/Button';
+import { Callout } from '../../ui/Callout';
 import { Link } from '../../ui/Link';
 import { Column, Inline } from '../../ui/layout';
-import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Stub } from '../../ui/Slip';
 import { Text } from '../../ui/Text';
@@ -25,10 +26,10 @@ interface Challenge {
   email: string;
 }
 
-function failureText(t: Translate<typeof signInStrings>, error: unknown): string {
-  if (isTemporary(error)) return t('unavailable');
+function failureText(t: Strings<typeof signInStrings>, error: unknown): string {
+  if (isTemporary(error)) return t.unavailable;
   if (isRefusal(error, 'rate_limited'))
-    return t('tooManyCodes', { count: Math.ceil(Number(error.details?.retryAfterSeconds ?? 3600) / 60) });
+    return t.tooManyCodes(Math.ceil(Number(error.details?.retryAfterSeconds ?? 3600) / 60));
   return errorText(error);
 }
 
@@ -55,17 +56,17 @@ function EmailStep({
   return (
     <Screen
       back
-      title={t('signIn')}
-      footer={<Button kind="primary" label={t('sendCode')} busy={sending.isPending} onPress={submit} />}
+      title={t.signIn}
+      footer={<Button kind="primary" label={t.sendCode} busy={sending.isPending} onPress={submit} />}
     >
       <Stub
         tear={
           <TextField
-            label={t('email')}
+            label={t.email}
             value={typed}
             onChangeText={setTyped}
             onSubmitEditing={submit}
-            error={invalid ? t('emailInvalid') : undefined}
+            error={invalid ? t.emailInvalid : undefined}
             inputMode="email"
             autoComplete="email"
             autoCapitalize="none"
@@ -75,15 +76,15 @@ function EmailStep({
           />
         }
       >
-        <Text>{t('intro')}</Text>
+        <Text>{t.intro}</Text>
       </Stub>
       {sending.error ? (
-        <Notice tone="danger" text={failureText(t, sending.error)} />
+        <Callout tone="danger" text={failureText(t, sending.error)} />
       ) : (
-        !offered && <Notice tone="warn" text={t('unavailable')} />
+        !offered && <Callout tone="warn" text={t.unavailable} />
       )}
       <Text variant="small" color="inkSoft">
-        {t('chartsStay')}
+        {t.chartsStay}
       </Text>
     </Screen>
   );
@@ -121,20 +122,20 @@ function CodeStep({ first, onBack }: { first: Challenge; onBack: () => void }): 
   return (
     <Screen
       back={onBack}
-      title={t('signIn')}
-      footer={<Button kind="primary" label={t('signIn')} busy={verifying.isPending} onPress={submit} />}
+      title={t.signIn}
+      footer={<Button kind="primary" label={t.signIn} busy={verifying.isPending} onPress={submit} />}
     >
       <Stub
         tear={
           <TextField
             mono
             large
-            label={t('code')}
+            label={t.code}
             value={code}
             onChangeText={type}
             onSubmitEditing={submit}
-            hint={t('codeHint')}
-            error={short ? t('codeShort') : wrong ? t('codeWrong') : undefined}
+            hint={t.codeHint}
+            error={short ? t.codeShort : wrong ? t.codeWrong : undefined}
             inputMode="numeric"
             autoComplete="one-time-code"
             enterKeyHint="done"
@@ -144,17 +145,17 @@ function CodeStep({ first, onBack }: { first: Challenge; onBack: () => void }): 
       >
         <Column gap="xs">
           <Text variant="small" color="inkSoft">
-            {t('sentTo')}
+            {t.sentTo}
           </Text>
           <Text variant="strong">{email}</Text>
         </Column>
       </Stub>
-      {failure && <Notice tone="danger" text={failureText(t, failure)} />}
-      {resending.isSuccess && <Notice tone="good" text={t('resent')} />}
+      {failure && <Callout tone="danger" text={failureText(t, failure)} />}
+      {resending.isSuccess && <Callout tone="good" text={t.resent} />}
       <DemoCode key={challengeId} email={email} onUse={type} />
       <Inline wrap justify="space-between">
-        <Link label={t('resend')} onPress={() => resending.isPending || resending.mutate()} />
-        <Link label={t('otherAddress')} onPress={onBack} />
+        <Link label={t.resend} onPress={() => resending.isPending || resending.mutate()} />
+        <Link label={t.otherAddress} onPress={onBack} />
       </Inline>
     </Screen>
   );

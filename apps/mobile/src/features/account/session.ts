@@ -6,9 +6,9 @@ import {
   verifyCode,
 } from '@salon/contract/auth';
 import { isRefusal, isTemporary } from '@salon/contract/errors';
-import { MINUTE_MS, SECOND_MS } from '@salon/domain/duration';
-import { createListeners } from '@salon/domain/listeners';
-import { sharedRun } from '@salon/domain/one-at-a-time';
+import { MINUTE_MS, SECOND_MS } from '@salon/domain/time/duration';
+import { createListeners } from '@salon/toolkit/listeners';
+import { sharedRun } from '@salon/toolkit/one-at-a-time';
 import { useSyncExternalStore } from 'react';
 import * as v from 'valibot';
 import { api, provideCredentials } from '../../data/api';
@@ -16,7 +16,7 @@ import { serverNow } from '../../data/clock';
 import { deviceValue } from '../../data/device-value';
 import { forgetAccountReplies } from '../../data/queries';
 import { EMPTY_SETTINGS, settings } from '../../data/settings';
-import { cancelNotices } from '../../device/notifications';
+import { cancelAlerts } from '../../device/notifications';
 import { tokenVault } from '../../device/secure-storage';
 import { currentLanguage } from '../../strings/language';
 import { noteSignInOutage } from './sign-in-outage';
@@ -134,7 +134,7 @@ export function rememberPushToken(pushToken: string): Promise<void> {
 export async function signOut(): Promise<void> {
   await stored.update((current) => ({ ...current, user: null, leaving: true }));
   await Promise.allSettled([
-    cancelNotices('account.'),
+    cancelAlerts('account.'),
     settings.update(({ language }) => ({ ...EMPTY_SETTINGS, language })),
     ...[...cleanUps].map(async (cleanUp) => cleanUp()),
   ]);

@@ -1,6 +1,6 @@
 import { getService } from '@salon/contract/service';
-import { MINUTE_MS, SECOND_MS } from '@salon/domain/duration';
-import { createListeners } from '@salon/domain/listeners';
+import { MINUTE_MS, SECOND_MS } from '@salon/domain/time/duration';
+import { createListeners } from '@salon/toolkit/listeners';
 import { useSyncExternalStore } from 'react';
 import { serverNow, useNow } from '../../data/clock';
 import { useOnline } from '../../data/online';

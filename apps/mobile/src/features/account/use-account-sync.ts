@@ -1,10 +1,10 @@
-import { SECOND_MS } from '@salon/domain/duration';
+import { SECOND_MS } from '@salon/domain/time/duration';
 import { useEffect } from 'react';
 import { onClockJump } from '../../data/clock';
 import { onForeground, onReconnect } from '../../data/online';
 import { useSettings } from '../../data/settings';
 import { useLanguage } from '../../strings/language';
-import { useNoticePermission } from '../reminders/permission';
+import { useAlertPermission } from '../reminders/permission';
 import { finishSignOut, useSession } from './session';
 import { refreshSettings } from './settings';
 
@@ -18,7 +18,7 @@ export function useAccountSync(): void {
   const settings = useSettings();
   const unsent = JSON.stringify(settings.unsent.map((field) => [field, settings[field]]));
   const language = useLanguage();
-  const permission = useNoticePermission();
+  const permission = useAlertPermission();
 
   // biome-ignore lint/correctness/useExhaustiveDependencies: each of them is news for the account
   useEffect(() => {

@@ -1,9 +1,9 @@
-import { say } from '@salon/domain/card-phrases';
-import { sayZone } from '@salon/domain/card-wording';
-import { type Chart, type CutResult, VERDICTS } from '@salon/domain/chart';
-import { cutAtMs } from '@salon/domain/chart-repeat';
-import { ZONES } from '@salon/domain/cut-request';
-import { DAY_MS } from '@salon/domain/duration';
+import { say } from '@salon/domain/charts/card-phrases';
+import { sayZone } from '@salon/domain/charts/card-wording';
+import { type Chart, type CutResult, VERDICTS } from '@salon/domain/charts/chart';
+import { cutAtMs } from '@salon/domain/charts/chart-repeat';
+import { ZONES } from '@salon/domain/charts/cut-request';
+import { DAY_MS } from '@salon/domain/time/duration';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { serverNow } from '../../data/clock';
@@ -11,11 +11,10 @@ import { editorStrings } from '../../strings/chart-editor';
 import { chartStrings } from '../../strings/charts';
 import { commonStrings } from '../../strings/common';
 import { useFormats } from '../../strings/format';
-import { useLanguage } from '../../strings/language';
-import { useStrings } from '../../strings/translate';
+import { useLanguage, useStrings } from '../../strings/language';
 import { Button } from '../../ui/Button';
+import { Callout } from '../../ui/Callout';
 import { Column, Inline, Section } from '../../ui/layout';
-import { Notice } from '../../ui/Notice';
 import { goBack, Screen } from '../../ui/Screen';
 import { Select } from '../../ui/Select';
 import { Slip } from '../../ui/Slip';
@@ -41,7 +40,7 @@ function CutDay({ atMs, onChange }: { atMs: number; onChange: (atMs: number) => 
   const recent = Array.from({ length: DAYS_OFFERED }, (_, daysAgo) => nowMs - daysAgo * DAY_MS);
   const byDay = new Map([...recent, atMs].map((value) => [date(value), value]));
   const options = [...byDay].map(([label, value]) => ({ label, value }));
-  return <Select label={t('cutDay')} value={atMs} options={options} onChange={onChange} />;
+  return <Select label={t.cutDay} value={atMs} options={options} onChange={onChange} />;
 }
 
 /** Each answer is stored as it is given. */
@@ -65,17 +64,17 @@ export function AfterCutScreen(): ReactNode {
 
   return (
     <Screen
-      title={shared('afterCut')}
+      title={shared.afterCut}
       back
       footer={
         <>
-          {writing.failed && <Notice tone="danger" text={common('notSaved')} />}
-          <Button label={common('done')} kind="primary" onPress={goBack} />
+          {writing.failed && <Callout tone="danger" text={common.notSaved} />}
+          <Button label={common.done} kind="primary" onPress={goBack} />
         </>
       }
     >
       <Text variant="small" color="inkSoft">
-        {t('afterCutAdvice')}
+        {t.afterCutAdvice}
       </Text>
       <Slip>
         {ZONES.map((zone) => (
@@ -93,7 +92,7 @@ export function AfterCutScreen(): ReactNode {
                 return (
                   <Tile
                     key={verdict}
-                    label={t(verdict)}
+                    label={t[verdict]}
                     selected={selected}
                     onPress={() => record((result) => ({ verdicts: { ...result.verdicts, [zone]: next } }))}
                   />
@@ -103,7 +102,7 @@ export function AfterCutScreen(): ReactNode {
           </Column>
         ))}
       </Slip>
-      <Section title={t('resultPhotos')}>
+      <Section title={t.resultPhotos}>
         <PhotoArea
           ofResult
           photos={photos}

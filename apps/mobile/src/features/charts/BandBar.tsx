@@ -1,4 +1,4 @@
-import type { ColorName } from '@salon/domain/palette';
+import type { ColorName } from '@salon/frontend/palette';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../ui/theme';

@@ -2,7 +2,7 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import type { ReactNode } from 'react';
 import { chartStrings } from '../../strings/charts';
 import { commonStrings } from '../../strings/common';
-import { useStrings } from '../../strings/translate';
+import { useStrings } from '../../strings/language';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { goTo } from '../../ui/link-props';
@@ -13,9 +13,9 @@ export function ChartGone(): ReactNode {
   const t = useStrings(chartStrings);
   const common = useStrings(commonStrings);
   return (
-    <Screen title={t('title')} back>
-      <EmptyState icon={Scissors} title={t('gone')}>
-        <Button kind="primary" label={common('toStart')} onPress={() => goTo('/')} />
+    <Screen title={t.title} back>
+      <EmptyState icon={Scissors} title={t.gone}>
+        <Button kind="primary" label={common.toStart} onPress={() => goTo('/')} />
       </EmptyState>
     </Screen>
   );

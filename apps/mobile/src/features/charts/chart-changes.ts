@@ -1,4 +1,4 @@
-import { type Chart, type CutResult, photoFiles } from '@salon/domain/chart';
+import { type Chart, type CutResult, photoFiles } from '@salon/domain/charts/chart';
 import { v4 as uuid } from 'uuid';
 import { serverNow } from '../../data/clock';
 import type { DeviceStore } from '../../data/device-store';

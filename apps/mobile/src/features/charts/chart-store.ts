@@ -1,6 +1,6 @@
-import { type Chart, ChartSchema } from '@salon/domain/chart';
-import { InstantMs, RecordId } from '@salon/domain/chart-fields';
-import { FamilyMemberSchema } from '@salon/domain/family';
+import { type Chart, ChartSchema } from '@salon/domain/charts/chart';
+import { InstantMs, RecordId } from '@salon/domain/charts/chart-fields';
+import { FamilyMemberSchema } from '@salon/domain/charts/family';
 import * as v from 'valibot';
 import { deviceStore } from '../../data/device-store';
 import { recordTable } from './record-table';

@@ -1,3 +1,3 @@
 // Reached only through import(), so that the web app's first screen does without the compression library.
-export * from '@salon/domain/card-link';
-export * from '@salon/domain/chart-export';
+export * from '@salon/domain/charts/card-link';
+export * from '@salon/domain/charts/chart-export';

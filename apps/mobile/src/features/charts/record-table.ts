@@ -1,5 +1,5 @@
-import { CHART_FORMAT_VERSION } from '@salon/domain/chart-fields';
-import { createListeners } from '@salon/domain/listeners';
+import { CHART_FORMAT_VERSION } from '@salon/domain/charts/chart-fields';
+import { createListeners } from '@salon/toolkit/listeners';
 import { useSyncExternalStore } from 'react';
 import type { Store } from 'tinybase/store';
 import * as v from 'valibot';

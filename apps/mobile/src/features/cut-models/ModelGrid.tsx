@@ -9,12 +9,12 @@ import { type ReactNode, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { commonStrings } from '../../strings/common';
 import { cutModelStrings } from '../../strings/cut-models';
+import { useStrings } from '../../strings/language';
 import { genderStrings, styleStrings } from '../../strings/profile';
-import { useStrings } from '../../strings/translate';
 import { Button } from '../../ui/Button';
+import { Callout } from '../../ui/Callout';
 import { EmptyState } from '../../ui/EmptyState';
 import { Column, Inline } from '../../ui/layout';
-import { Notice } from '../../ui/Notice';
 import { Select } from '../../ui/Select';
 import { SPACE } from '../../ui/theme';
 import { ModelTile } from './ModelTile';
@@ -32,7 +32,7 @@ export function ModelGrid({ models, onPick }: Props): ReactNode {
   const [gender, setGender] = useState<ModelGender | null>(null);
   const [length, setLength] = useState<ModelLength | null>(null);
   const [failedUrls, setFailedUrls] = useState<readonly string[]>([]);
-  const any = { value: null, label: common('any') };
+  const any = { value: null, label: common.any };
   const shown = models.filter(
     (model) => (!gender || model.gender === gender) && (!length || model.length === length),
   );
@@ -54,31 +54,31 @@ export function ModelGrid({ models, onPick }: Props): ReactNode {
           <Inline gap="s" align="flex-start">
             <View style={styles.filter}>
               <Select
-                label={genders('label')}
+                label={genders.label}
                 value={gender}
                 onChange={setGender}
-                options={[any, ...MODEL_GENDERS.map((value) => ({ value, label: genders(value) }))]}
+                options={[any, ...MODEL_GENDERS.map((value) => ({ value, label: genders[value] }))]}
               />
             </View>
             <View style={styles.filter}>
               <Select
-                label={t('length')}
+                label={t.length}
                 value={length}
                 onChange={setLength}
-                options={[any, ...MODEL_LENGTHS.map((value) => ({ value, label: lengths(value) }))]}
+                options={[any, ...MODEL_LENGTHS.map((value) => ({ value, label: lengths[value] }))]}
               />
             </View>
           </Inline>
           {shown.some(({ imageUrl }) => failedUrls.includes(imageUrl)) && (
-            <Notice tone="warn" text={t('picturesFailed')}>
-              <Button compact label={common('retry')} onPress={() => setFailedUrls([])} />
-            </Notice>
+            <Callout tone="warn" text={t.picturesFailed}>
+              <Button compact label={common.retry} onPress={() => setFailedUrls([])} />
+            </Callout>
           )}
         </Column>
       }
       ListEmptyComponent={
-        <EmptyState title={t('noMatch')}>
-          <Button label={t('showAll')} onPress={showAll} />
+        <EmptyState title={t.noMatch}>
+          <Button label={t.showAll} onPress={showAll} />
         </EmptyState>
       }
       renderItem={({ item, index }) => (

@@ -8,7 +8,7 @@ import { useOnline } from '../../data/online';
 import { useApiQuery } from '../../data/queries';
 import { commonStrings } from '../../strings/common';
 import { cutModelStrings } from '../../strings/cut-models';
-import { useStrings } from '../../strings/translate';
+import { useStrings } from '../../strings/language';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Sheet } from '../../ui/Sheet';
@@ -33,13 +33,13 @@ function Models({ onPick }: Pick<Props, 'onPick'>): ReactNode {
 
   if (!online || failureOf(query) instanceof Unreachable)
     return (
-      <EmptyState icon={WifiOff} title={t('offline')} message={t('offlineAdvice')}>
-        {online && <Button label={common('retry')} onPress={() => void query.refetch()} />}
+      <EmptyState icon={WifiOff} title={t.offline} message={t.offlineAdvice}>
+        {online && <Button label={common.retry} onPress={() => void query.refetch()} />}
       </EmptyState>
     );
   if (!query.data) return <Pending query={query} />;
   if (query.data.models.length === 0)
-    return <EmptyState icon={Scissors} title={t('none')} message={t('noneAdvice')} />;
+    return <EmptyState icon={Scissors} title={t.none} message={t.noneAdvice} />;
   return (
     <ModelGrid
       models={query.data.models}
@@ -52,7 +52,7 @@ function Models({ onPick }: Pick<Props, 'onPick'>): ReactNode {
 export function ModelPicker({ onPick, onClose }: Props): ReactNode {
   const t = useStrings(cutModelStrings);
   return (
-    <Sheet title={t('title')} onClose={onClose} list tall>
+    <Sheet title={t.title} onClose={onClose} list tall>
       <Models onPick={onPick} />
     </Sheet>
   );

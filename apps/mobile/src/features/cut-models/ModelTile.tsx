@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { API_URL } from '../../data/api';
 import { cutModelStrings } from '../../strings/cut-models';
+import { useStrings } from '../../strings/language';
 import { genderStrings, styleStrings } from '../../strings/profile';
-import { useStrings } from '../../strings/translate';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
@@ -22,15 +22,15 @@ interface Props {
 
 export function ModelTile({ model, number, failed, onFail, onPress }: Props): ReactNode {
   const t = useStrings(cutModelStrings);
-  const gender = useStrings(genderStrings)(model.gender);
-  const length = useStrings(styleStrings)(model.length);
+  const gender = useStrings(genderStrings)[model.gender];
+  const length = useStrings(styleStrings)[model.length];
   const colors = useColors();
   const uri = model.imageUrl.startsWith('/') ? API_URL + model.imageUrl : model.imageUrl;
   return (
     <View style={styles.cell}>
       <Touchable
         role="button"
-        aria-label={t('model', { number, gender, length })}
+        aria-label={t.model(number, gender, length)}
         disabled={failed}
         onPress={onPress}
         style={[styles.tile, { borderColor: colors.rule }]}
@@ -39,7 +39,7 @@ export function ModelTile({ model, number, failed, onFail, onPress }: Props): Re
           {failed ? (
             <>
               <Icon icon={ImageOff} size={32} color="inkSoft" />
-              <Text variant="caption">{t('noPicture')}</Text>
+              <Text variant="caption">{t.noPicture}</Text>
             </>
           ) : (
             <Image testID="model-picture" source={{ uri }} onError={onFail} style={StyleSheet.absoluteFill} />

@@ -1,4 +1,4 @@
-import type { FamilyMember } from '@salon/domain/family';
+import type { FamilyMember } from '@salon/domain/charts/family';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -7,14 +7,14 @@ import { type ReactNode, useState } from 'react';
 import { chartStrings } from '../../strings/charts';
 import { commonStrings } from '../../strings/common';
 import { familyStrings } from '../../strings/family';
+import { useStrings } from '../../strings/language';
 import { ageBandStrings } from '../../strings/profile';
-import { useStrings } from '../../strings/translate';
 import { Button, IconButton } from '../../ui/Button';
+import { Callout } from '../../ui/Callout';
 import { confirm } from '../../ui/confirm';
 import { EmptyState } from '../../ui/EmptyState';
 import { Link } from '../../ui/Link';
 import { Column, Inline } from '../../ui/layout';
-import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Perforation, Slip } from '../../ui/Slip';
 import { Text } from '../../ui/Text';
@@ -33,9 +33,9 @@ function MemberSlip({ member }: { member: FamilyMember }): ReactNode {
 
   async function remove(): Promise<void> {
     const question = {
-      title: t('removeTitle', { name }),
-      message: t('removeMessage'),
-      confirmLabel: t('remove'),
+      title: t.removeTitle(name),
+      message: t.removeMessage,
+      confirmLabel: t.remove,
       destructive: true,
     };
     if (await confirm(question)) await writing.run(() => removeFamilyMember(id));
@@ -49,19 +49,19 @@ function MemberSlip({ member }: { member: FamilyMember }): ReactNode {
             {name}
           </Text>
           <Text variant="small" color="inkSoft">
-            {ageBand ? ages(ageBand) : t('adult')}
+            {ageBand ? ages[ageBand] : t.adult}
           </Text>
         </Column>
-        <IconButton label={t('edit', { name })} icon={Pencil} onPress={() => setEditing(true)} />
-        <IconButton label={t('remove')} icon={Trash2} onPress={remove} />
+        <IconButton label={t.edit(name)} icon={Pencil} onPress={() => setEditing(true)} />
+        <IconButton label={t.remove} icon={Trash2} onPress={remove} />
       </Inline>
       <Perforation />
       <ReminderFields
         habit={member}
         onChange={(changes) => writing.run(() => updateFamilyMember(id, () => changes))}
       />
-      {writing.failed && <Notice tone="danger" text={common('notSaved')} />}
-      <Link label={t('newChart', { name })} icon={Plus} href={`/chart/new?person=${id}`} />
+      {writing.failed && <Callout tone="danger" text={common.notSaved} />}
+      <Link label={t.newChart(name)} icon={Plus} href={`/chart/new?person=${id}`} />
       {editing && <MemberSheet member={member} onClose={() => setEditing(false)} />}
     </Slip>
   );
@@ -69,7 +69,7 @@ function MemberSlip({ member }: { member: FamilyMember }): ReactNode {
 
 export function FamilyScreen(): ReactNode {
   const t = useStrings(familyStrings);
-  const title = useStrings(chartStrings)('family');
+  const title = useStrings(chartStrings).family;
   const family = useFamily();
   const loaded = useFamilyLoaded();
   const [adding, setAdding] = useState(false);
@@ -77,13 +77,13 @@ export function FamilyScreen(): ReactNode {
     <Screen
       title={title}
       back
-      footer={<Button label={t('add')} kind="primary" icon={Plus} onPress={() => setAdding(true)} />}
+      footer={<Button label={t.add} kind="primary" icon={Plus} onPress={() => setAdding(true)} />}
     >
       {loaded && family.length === 0 ? (
-        <EmptyState icon={Users} title={t('empty')} message={t('advice')} />
+        <EmptyState icon={Users} title={t.empty} message={t.advice} />
       ) : (
         <Text variant="small" color="inkSoft">
-          {t('advice')}
+          {t.advice}
         </Text>
       )}
       {family.map((member) => (

@@ -1,16 +1,16 @@
-import { fitText } from '@salon/domain/chart-fields';
-import { type FamilyMember, NAME_CHARACTERS } from '@salon/domain/family';
-import { CHILD_AGE_BANDS, type ChildAgeBand } from '@salon/domain/profile';
-import { CUT_INTERVAL_DAYS } from '@salon/domain/reminder';
+import { fitText } from '@salon/domain/charts/chart-fields';
+import { type FamilyMember, NAME_CHARACTERS } from '@salon/domain/charts/family';
+import { CHILD_AGE_BANDS, type ChildAgeBand } from '@salon/domain/people/profile';
+import { CUT_INTERVAL_DAYS } from '@salon/domain/people/reminder';
 import { type ReactNode, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import { commonStrings } from '../../strings/common';
 import { familyStrings } from '../../strings/family';
+import { useStrings } from '../../strings/language';
 import { ageBandStrings } from '../../strings/profile';
-import { useStrings } from '../../strings/translate';
 import { Button } from '../../ui/Button';
+import { Callout } from '../../ui/Callout';
 import { DiscardSheet } from '../../ui/confirm-discard';
-import { Notice } from '../../ui/Notice';
 import { Select } from '../../ui/Select';
 import { Sheet } from '../../ui/Sheet';
 import { TextField } from '../../ui/TextField';
@@ -43,30 +43,27 @@ export function MemberSheet({ member, onClose }: { member?: FamilyMember; onClos
   }
 
   return (
-    <Sheet
-      title={member ? t('edit', { name: member.name }) : t('add')}
-      onClose={changed ? () => setLeaving(true) : onClose}
-    >
+    <Sheet title={member ? t.edit(member.name) : t.add} onClose={changed ? () => setLeaving(true) : onClose}>
       <TextField
-        label={t('name')}
-        hint={t('nameHint')}
-        error={submitted && !fields.name ? t('nameMissing') : undefined}
+        label={t.name}
+        hint={t.nameHint}
+        error={submitted && !fields.name ? t.nameMissing : undefined}
         value={name}
         autoComplete="off"
         onChangeText={(text) => setName(fitText(text, NAME_CHARACTERS))}
         onSubmitEditing={save}
       />
       <Select
-        label={ages('label')}
+        label={ages.label}
         value={ageBand}
         options={[
-          ...CHILD_AGE_BANDS.map((value) => ({ value, label: ages(value) })),
-          { value: null, label: t('adult') },
+          ...CHILD_AGE_BANDS.map((value) => ({ value, label: ages[value] })),
+          { value: null, label: t.adult },
         ]}
         onChange={setAgeBand}
       />
-      {writing.failed && <Notice tone="danger" text={common('notSaved')} />}
-      <Button label={common('save')} kind="primary" busy={writing.busy} onPress={save} />
+      {writing.failed && <Callout tone="danger" text={common.notSaved} />}
+      <Button label={common.save} kind="primary" busy={writing.busy} onPress={save} />
       {leaving && <DiscardSheet onAnswer={(agreed) => (agreed ? onClose() : setLeaving(false))} />}
     </Sheet>
   );

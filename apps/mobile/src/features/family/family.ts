@@ -1,4 +1,4 @@
-import type { FamilyMember } from '@salon/domain/family';
+import type { FamilyMember } from '@salon/domain/charts/family';
 import { serverNow } from '../../data/clock';
 import { chartStore, family } from '../charts/chart-store';
 import { useTable } from '../charts/record-table';

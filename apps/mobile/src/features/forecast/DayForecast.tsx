@@ -1,14 +1,14 @@
 import type { Forecast } from '@salon/contract/forecast';
-import { weekdayOf } from '@salon/domain/dates';
-import type { ForecastSlot } from '@salon/domain/forecast';
+import type { ForecastSlot } from '@salon/domain/forecast/forecast';
+import { weekdayOf } from '@salon/domain/time/dates';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { forecastStrings } from '../../strings/forecast';
 import { useFormats } from '../../strings/format';
+import { useStrings } from '../../strings/language';
 import { storeStrings } from '../../strings/stores';
-import { useStrings } from '../../strings/translate';
 import { Badge } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
 import { Column, Inline, Section } from '../../ui/layout';
@@ -33,7 +33,7 @@ function QuietTimes({ forecast, chosen, fromTime, onChoose }: Props): ReactNode 
   const quietest = quietTimes(forecast.slots, fromTime);
   if (quietest.length === 0) return null;
   return (
-    <Section title={t('quietest')}>
+    <Section title={t.quietest}>
       <Inline align="stretch" wrap>
         {quietest.map((slot) => {
           const selected = slot === chosen;
@@ -53,7 +53,7 @@ function QuietTimes({ forecast, chosen, fromTime, onChoose }: Props): ReactNode 
                 {slot.time}
               </Text>
               <Text variant="caption" color="inkSoft">
-                {words('waiting', { count: slot.waiting ?? 0 })}
+                {words.waiting(slot.waiting ?? 0)}
               </Text>
             </Touchable>
           );
@@ -69,9 +69,9 @@ export function DayForecast(props: Props): ReactNode {
   const words = useStrings(storeStrings);
   const formats = useFormats();
   if (forecast.state === 'closed' || !chosen)
-    return <EmptyState icon={CalendarOff} title={words('closedDay')} message={t('closedAdvice')} />;
+    return <EmptyState icon={CalendarOff} title={words.closedDay} message={t.closedAdvice} />;
   if (forecast.state === 'not_enough_data')
-    return <EmptyState icon={Hourglass} title={t('notEnough')} message={t('notEnoughAdvice')} />;
+    return <EmptyState icon={Hourglass} title={t.notEnough} message={t.notEnoughAdvice} />;
 
   const weekday = formats.weekday(weekdayOf(forecast.date));
   return (
@@ -80,23 +80,18 @@ export function DayForecast(props: Props): ReactNode {
         <Inline gap="m" wrap accessible aria-live="polite">
           <Text variant="display">{chosen.waiting ?? '–'}</Text>
           <Column gap="none" grow style={styles.summary}>
-            <Text variant="strong">{t(chosen.waiting === null ? 'noValue' : 'usually')}</Text>
+            <Text variant="strong">{chosen.waiting === null ? t.noValue : t.usually}</Text>
             <Text variant="small" color="inkSoft">
               {`${formats.day(forecast.date)} · ${chosen.time}`}
             </Text>
           </Column>
-          {chosen.thin && <Badge color="warn" label={t('thin')} />}
+          {chosen.thin && <Badge color="warn" label={t.thin} />}
         </Inline>
         <Perforation />
-        <WaitBars
-          label={t('chart', { weekday })}
-          slots={forecast.slots}
-          chosen={chosen}
-          onChoose={onChoose}
-        />
+        <WaitBars label={t.chart(weekday)} slots={forecast.slots} chosen={chosen} onChoose={onChoose} />
         <Text variant="caption" color="inkSoft">
-          {t('basis', { weekday })}
-          {forecast.slots.some(({ thin }) => thin) && `\n${t('thinNote')}`}
+          {t.basis(weekday)}
+          {forecast.slots.some(({ thin }) => thin) && `\n${t.thinNote}`}
         </Text>
       </Slip>
       <QuietTimes {...props} />

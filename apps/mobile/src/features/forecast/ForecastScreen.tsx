@@ -1,7 +1,7 @@
 import { getForecast } from '@salon/contract/forecast';
 import type { Store } from '@salon/contract/stores';
-import { nearestFirst } from '@salon/domain/distance';
-import { MINUTE_MS } from '@salon/domain/duration';
+import { nearestFirst } from '@salon/domain/stores/distance';
+import { MINUTE_MS } from '@salon/domain/time/duration';
 import { router, useLocalSearchParams } from 'expo-router';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -12,8 +12,8 @@ import { useSettings } from '../../data/settings';
 import { commonStrings } from '../../strings/common';
 import { forecastStrings } from '../../strings/forecast';
 import { useFormats } from '../../strings/format';
+import { useStrings } from '../../strings/language';
 import { storeStrings } from '../../strings/stores';
-import { useStrings } from '../../strings/translate';
 import { IconButton } from '../../ui/Button';
 import { Column, Split } from '../../ui/layout';
 import { Row } from '../../ui/Row';
@@ -52,7 +52,7 @@ function StoreForecast({
     const day = formats.day(each.date);
     return {
       value: each.date,
-      label: each.closed ? t('closedDate', { day }) : index === 0 ? t('today', { day }) : day,
+      label: each.closed ? t.closedDate(day) : index === 0 ? t.today(day) : day,
     };
   });
 
@@ -62,13 +62,13 @@ function StoreForecast({
         {storeSelect}
         <Split align="flex-end" shares={[2, 1]}>
           <Select
-            label={t('date')}
+            label={t.date}
             value={date}
             options={dateOptions}
             onChange={(value) => router.setParams({ date: value })}
           />
           <Select
-            label={t('time')}
+            label={t.time}
             value={chosen?.time}
             options={slots.map(({ time }) => ({ value: time, label: time }))}
             onChange={chooseTime}
@@ -83,7 +83,7 @@ function StoreForecast({
         )}
       </QueryState>
       <Rows>
-        <Row icon={MapPin} title={t('liveCount')} href={`/map?store=${store.code}`} />
+        <Row icon={MapPin} title={t.liveCount} href={`/map?store=${store.code}`} />
       </Rows>
     </>
   );
@@ -114,10 +114,10 @@ export function ForecastScreen(): ReactNode {
 
   return (
     <Screen
-      title={common('tabForecast')}
+      title={common.tabForecast}
       actions={
         location === 'unasked' && (
-          <IconButton label={words('useLocation')} icon={LocateFixed} onPress={askPosition} />
+          <IconButton label={words.useLocation} icon={LocateFixed} onPress={askPosition} />
         )
       }
     >
@@ -127,8 +127,8 @@ export function ForecastScreen(): ReactNode {
           wanted={wanted}
           storeSelect={
             <Select
-              label={words('store')}
-              searchLabel={words('searchStores')}
+              label={words.store}
+              searchLabel={words.searchStores}
               value={store.code}
               options={options}
               onChange={(code) => router.setParams({ store: code })}

@@ -1,10 +1,10 @@
-import type { ForecastSlot } from '@salon/domain/forecast';
+import type { ForecastSlot } from '@salon/domain/forecast/forecast';
 import { type ReactNode, useState } from 'react';
 import { Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 // The package's index would bundle its seven other charts.
 import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
 import { forecastStrings } from '../../strings/forecast';
-import { useStrings } from '../../strings/translate';
+import { useStrings } from '../../strings/language';
 import { Text } from '../../ui/Text';
 import { COLUMN_WIDTH, MONO, useColors } from '../../ui/theme';
 
@@ -98,9 +98,7 @@ export function WaitBars({ label, slots, chosen, onChoose }: Props): ReactNode {
               key={time}
               role="img"
               aria-label={
-                waiting === null
-                  ? t('emptyBar', { time })
-                  : t(thin ? 'thinBar' : 'bar', { time, count: waiting })
+                waiting === null ? t.emptyBar(time) : thin ? t.thinBar(time, waiting) : t.bar(time, waiting)
               }
               aria-current={isChosen}
               accessibilityState={{ selected: isChosen }}

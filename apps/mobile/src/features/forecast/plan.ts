@@ -1,7 +1,7 @@
 import type { Store } from '@salon/contract/stores';
-import { type ForecastSlot, forecastDates, quietestSlots, slotTimeAt } from '@salon/domain/forecast';
-import { openPeriodsOn } from '@salon/domain/opening-hours';
-import { readClock } from '@salon/domain/zone-clock';
+import { type ForecastSlot, forecastDates, quietestSlots, slotTimeAt } from '@salon/domain/forecast/forecast';
+import { openPeriodsOn } from '@salon/domain/stores/opening-hours';
+import { readClock } from '@salon/domain/time/zone-clock';
 
 export interface PlannedDay {
   /** The store's today and the 13 days after it. */

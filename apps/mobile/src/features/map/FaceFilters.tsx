@@ -1,11 +1,11 @@
 import type { SatisfactionFilters } from '@salon/contract/satisfaction';
-import { AGE_BANDS, STYLES } from '@salon/domain/profile';
-import { FILTER_GENDERS } from '@salon/domain/satisfaction';
+import { AGE_BANDS, STYLES } from '@salon/domain/people/profile';
+import { FILTER_GENDERS } from '@salon/domain/visits/satisfaction';
 import { type ReactNode, useState } from 'react';
 import { commonStrings } from '../../strings/common';
+import { useStrings } from '../../strings/language';
 import { mapStrings } from '../../strings/map';
 import { ageBandStrings, genderStrings, styleStrings } from '../../strings/profile';
-import { useStrings } from '../../strings/translate';
 import { Button } from '../../ui/Button';
 import { Inline, useIsCramped } from '../../ui/layout';
 import { Select } from '../../ui/Select';
@@ -13,19 +13,19 @@ import { Sheet } from '../../ui/Sheet';
 
 interface FilterProps<T extends string> {
   values: readonly T[];
-  words: (key: NoInfer<T> | 'label') => string;
+  words: Record<NoInfer<T> | 'label', string>;
   value: T | undefined;
   onChange: (value: T | undefined) => void;
 }
 
 function Filter<T extends string>({ values, words, value, onChange }: FilterProps<T>): ReactNode {
-  const any = { value: null, label: useStrings(commonStrings)('any') };
+  const any = { value: null, label: useStrings(commonStrings).any };
   return (
     <Select<T | null>
       compact
-      label={words('label')}
+      label={words.label}
       value={value ?? null}
-      options={[any, ...values.map((each) => ({ value: each, label: words(each) }))]}
+      options={[any, ...values.map((each) => ({ value: each, label: words[each] }))]}
       onChange={(chosen) => onChange(chosen ?? undefined)}
       style={{ flexGrow: 1 }}
     />
@@ -75,15 +75,11 @@ export function FaceFilters({ filters, onChange }: Props): ReactNode {
   const count = Object.values(filters).filter(Boolean).length;
   return (
     <>
-      <Button
-        compact
-        label={count ? t('filtersOn', { count }) : t('filters')}
-        onPress={() => setOpen(true)}
-      />
+      <Button compact label={count ? t.filtersOn(count) : t.filters} onPress={() => setOpen(true)} />
       {open && (
-        <Sheet title={t('filters')} onClose={() => setOpen(false)}>
+        <Sheet title={t.filters} onClose={() => setOpen(false)}>
           {selects}
-          <Button label={common('done')} kind="primary" onPress={() => setOpen(false)} />
+          <Button label={common.done} kind="primary" onPress={() => setOpen(false)} />
         </Sheet>
       )}
     </>

@@ -8,8 +8,8 @@ import { StyleSheet, View } from 'react-native';
 import type { Bounds, MapView } from '../../device/map-types';
 import { StoreMap } from '../../device/StoreMap';
 import { commonStrings } from '../../strings/common';
+import { useStrings } from '../../strings/language';
 import { mapStrings } from '../../strings/map';
-import { useStrings } from '../../strings/translate';
 import { IconButton } from '../../ui/Button';
 import { Link } from '../../ui/Link';
 import { Column, Inline } from '../../ui/layout';
@@ -82,13 +82,8 @@ export function MapPane({ stores, layer, selected, onFail }: Props): ReactNode {
           onFail={onFail}
         />
         <View ref={controls} style={styles.buttons}>
-          <IconButton outlined label={t('locate')} icon={LocateFixed} onPress={centreOnCustomer} />
-          <IconButton
-            outlined
-            label={t('showAll')}
-            icon={Maximize}
-            onPress={() => show(frameOfAll(stores))}
-          />
+          <IconButton outlined label={t.locate} icon={LocateFixed} onPress={centreOnCustomer} />
+          <IconButton outlined label={t.showAll} icon={Maximize} onPress={() => show(frameOfAll(stores))} />
         </View>
       </View>
       {selected && (
@@ -96,15 +91,11 @@ export function MapPane({ stores, layer, selected, onFail }: Props): ReactNode {
           <Column grow>
             <StoreRow store={selected} layer={layer} origin={origin} />
           </Column>
-          <IconButton
-            label={common('close')}
-            icon={X}
-            onPress={() => router.setParams({ store: undefined })}
-          />
+          <IconButton label={common.close} icon={X} onPress={() => router.setParams({ store: undefined })} />
         </Inline>
       )}
       {together && (
-        <Sheet title={t('storesHere')} onClose={() => setTogether(undefined)}>
+        <Sheet title={t.storesHere} onClose={() => setTogether(undefined)}>
           <Rows>
             {together.map((store) => (
               <StoreRow
@@ -122,10 +113,10 @@ export function MapPane({ stores, layer, selected, onFail }: Props): ReactNode {
         </Sheet>
       )}
       {trouble && !origin && (
-        <Sheet title={t('locate')} onClose={() => setTrouble(undefined)}>
-          <Text>{t(trouble)}</Text>
+        <Sheet title={t.locate} onClose={() => setTrouble(undefined)}>
+          <Text>{t[trouble]}</Text>
           <Link
-            label={t('saveStation')}
+            label={t.saveStation}
             onPress={() => {
               setTrouble(undefined);
               goTo('/station');

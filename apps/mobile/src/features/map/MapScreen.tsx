@@ -1,5 +1,5 @@
 import type { SatisfactionFilters } from '@salon/contract/satisfaction';
-import { MINUTE_MS, SECOND_MS } from '@salon/domain/duration';
+import { MINUTE_MS, SECOND_MS } from '@salon/domain/time/duration';
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -8,16 +8,16 @@ import { ScrollView } from 'react-native';
 import { useNow } from '../../data/clock';
 import { commonStrings } from '../../strings/common';
 import { errorText } from '../../strings/errors';
+import { useStrings } from '../../strings/language';
 import { mapStrings } from '../../strings/map';
-import { useStrings } from '../../strings/translate';
 import { Button } from '../../ui/Button';
+import { Callout } from '../../ui/Callout';
 import { Column } from '../../ui/layout';
-import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Segmented } from '../../ui/Segmented';
-import { failureOf, LastValueNotice, Pending } from '../../ui/states';
+import { failureOf, LastValueCallout, Pending } from '../../ui/states';
 import { SPACE } from '../../ui/theme';
-import { CheckInBanner } from '../queue/CheckInBanner';
+import { CheckInBanner } from '../line/CheckInBanner';
 import { NoStores } from '../stores/NoStores';
 import { askPosition, useOrigin } from '../stores/use-origin';
 import { useRatings } from '../stores/use-ratings';
@@ -65,9 +65,7 @@ export function MapScreen(): ReactNode {
 
   const stores = storesQuery.data?.stores;
   if (!stores?.length)
-    return (
-      <Screen title={common('tabMap')}>{stores ? <NoStores /> : <Pending query={storesQuery} />}</Screen>
-    );
+    return <Screen title={common.tabMap}>{stores ? <NoStores /> : <Pending query={storesQuery} />}</Screen>;
 
   const { query } = shows === 'stores' ? waits : ratings;
   const known = query.data !== undefined;
@@ -78,23 +76,23 @@ export function MapScreen(): ReactNode {
     <Column gap="s" style={{ paddingHorizontal: SPACE.l, paddingBottom: SPACE.m }}>
       <CheckInBanner />
       <Segmented
-        label={t('layers')}
+        label={t.layers}
         value={shows}
-        options={LAYERS.map((value) => ({ value, label: t(value) }))}
+        options={LAYERS.map((value) => ({ value, label: t[value] }))}
         onChange={setShows}
       />
       {shows === 'satisfaction' && <FaceFilters filters={filters} onChange={setFilters} />}
-      {failure ? <Notice tone="warn" text={errorText(failure)} /> : <LastValueNotice query={query} />}
+      {failure ? <Callout tone="warn" text={errorText(failure)} /> : <LastValueCallout query={query} />}
     </Column>
   );
   return (
     <Screen
-      title={common('tabMap')}
+      title={common.tabMap}
       scroll={false}
       actions={
         <Button
           compact
-          label={t(onMap ? 'showList' : 'showMap')}
+          label={onMap ? t.showList : t.showMap}
           icon={onMap ? List : MapIcon}
           onPress={() => setPane(onMap ? 'list' : 'map')}
         />
@@ -112,7 +110,7 @@ export function MapScreen(): ReactNode {
             stores={stores}
             layer={layer}
             selected={selected}
-            notice={pane === 'failed' && <Notice text={t('mapFailed')} />}
+            alert={pane === 'failed' && <Callout text={t.mapFailed} />}
           />
         </>
       )}

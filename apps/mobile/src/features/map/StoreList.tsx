@@ -1,14 +1,14 @@
 import type { Store } from '@salon/contract/stores';
-import { nearestFirst } from '@salon/domain/distance';
-import { MINUTE_MS } from '@salon/domain/duration';
-import { matching } from '@salon/domain/search';
+import { nearestFirst } from '@salon/domain/stores/distance';
+import { matching } from '@salon/domain/text/search';
+import { MINUTE_MS } from '@salon/domain/time/duration';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Star from 'lucide-react-native/icons/star';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { useStrings } from '../../strings/language';
 import { mapStrings } from '../../strings/map';
 import { storeStrings } from '../../strings/stores';
-import { useStrings } from '../../strings/translate';
 import { Chip } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
 import { Link } from '../../ui/Link';
@@ -33,10 +33,10 @@ interface Props {
   /** The store that a link asked for, which stands above the rest. */
   selected: Store | undefined;
   /** Scrolls away with the list's own controls. */
-  notice?: ReactNode;
+  alert?: ReactNode;
 }
 
-export function StoreList({ stores, layer, selected, notice }: Props): ReactNode {
+export function StoreList({ stores, layer, selected, alert }: Props): ReactNode {
   const t = useStrings(mapStrings);
   const words = useStrings(storeStrings);
   const { origin } = useOrigin();
@@ -63,14 +63,14 @@ export function StoreList({ stores, layer, selected, notice }: Props): ReactNode
 
   const controls = (
     <Column gap="s" style={styles.controls}>
-      {notice}
+      {alert}
       {selected && (
         <Slip bare>
           <StoreRow store={selected} layer={layer} origin={origin} />
         </Slip>
       )}
       <TextField
-        label={words('searchStores')}
+        label={words.searchStores}
         value={typed}
         onChangeText={setTyped}
         inputMode="search"
@@ -78,14 +78,14 @@ export function StoreList({ stores, layer, selected, notice }: Props): ReactNode
       />
       <Inline align="flex-end">
         <Select
-          label={t('sortBy')}
+          label={t.sortBy}
           value={order}
-          options={ORDERS.map((value) => ({ value, label: t(value) }))}
+          options={ORDERS.map((value) => ({ value, label: t[value] }))}
           onChange={setOrder}
           style={styles.order}
         />
         <Chip
-          label={t('favourites')}
+          label={t.favourites}
           icon={Star}
           selected={onlyFavourites}
           onPress={() => setOnlyFavourites(!onlyFavourites)}
@@ -93,10 +93,10 @@ export function StoreList({ stores, layer, selected, notice }: Props): ReactNode
       </Inline>
       {origin?.station !== null && (
         <Text variant="caption" color="inkSoft">
-          {origin ? t('fromStation', { station: origin.station }) : t('noOrigin')}
+          {origin ? t.fromStation(origin.station) : t.noOrigin}
         </Text>
       )}
-      {!origin && <Link label={t('saveStation')} href="/station" />}
+      {!origin && <Link label={t.saveStation} href="/station" />}
     </Column>
   );
 
@@ -110,9 +110,9 @@ export function StoreList({ stores, layer, selected, notice }: Props): ReactNode
       ListHeaderComponent={controls}
       ListEmptyComponent={
         onlyFavourites && !query ? (
-          <EmptyState icon={Star} title={t('noFavourites')} message={t('noFavouritesAdvice')} />
+          <EmptyState icon={Star} title={t.noFavourites} message={t.noFavouritesAdvice} />
         ) : (
-          <EmptyState icon={SearchX} title={t('noMatch')} message={t('noMatchAdvice')} />
+          <EmptyState icon={SearchX} title={t.noMatch} message={t.noMatchAdvice} />
         )
       }
       renderItem={({ item, index }) => (

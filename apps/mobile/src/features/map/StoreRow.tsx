@@ -1,13 +1,13 @@
 import type { Store } from '@salon/contract/stores';
-import type { Position } from '@salon/domain/distance';
-import { waitDisplay } from '@salon/domain/live-wait';
+import { waitDisplay } from '@salon/domain/forecast/live-wait';
+import type { Position } from '@salon/domain/stores/distance';
 import Clock from 'lucide-react-native/icons/clock';
 import Star from 'lucide-react-native/icons/star';
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 import type { ReactNode } from 'react';
+import { useStrings } from '../../strings/language';
 import { mapStrings } from '../../strings/map';
 import { storeStrings } from '../../strings/stores';
-import { useStrings } from '../../strings/translate';
 import { Badge } from '../../ui/Chip';
 import { Face } from '../../ui/Face';
 import { Column, Inline } from '../../ui/layout';
@@ -38,14 +38,14 @@ export function StoreRow({ store, layer, origin, goodForYou, minutes, onPress }:
   const stale = !showsFace && wait.state === 'count' && !wait.fresh;
 
   const figure = showsFace ? (
-    <Face level={faceLevel(face)} size={44} label={words(face ?? 'noFace')} />
+    <Face level={faceLevel(face)} size={44} label={words[face ?? 'noFace']} />
   ) : wait.state === 'count' ? (
     <Column gap="none" align="center">
       <Text variant="figure" color={stale ? 'warn' : 'ink'}>
         {wait.waiting}
       </Text>
       <Text variant="caption" color="inkSoft">
-        {words('waitingUnit')}
+        {words.waitingUnit}
       </Text>
     </Column>
   ) : (
@@ -63,14 +63,14 @@ export function StoreRow({ store, layer, origin, goodForYou, minutes, onPress }:
     >
       {typeof minutes === 'number' && (
         <Text variant="small" bold>
-          {t(origin ? 'inChair' : 'waitOnly', { count: minutes })}
+          {origin ? t.inChair(minutes) : t.waitOnly(minutes)}
         </Text>
       )}
       {(goodForYou || favourite || stale) && (
         <Inline gap="xs" wrap style={{ marginTop: 2 }}>
-          {goodForYou && <Badge color="good" icon={ThumbsUp} label={words('goodForYou')} />}
-          {favourite && <Badge icon={Star} label={words('favourite')} />}
-          {stale && <Badge color="warn" icon={Clock} label={words('stale')} />}
+          {goodForYou && <Badge color="good" icon={ThumbsUp} label={words.goodForYou} />}
+          {favourite && <Badge icon={Star} label={words.favourite} />}
+          {stale && <Badge color="warn" icon={Clock} label={words.stale} />}
         </Inline>
       )}
     </Row>

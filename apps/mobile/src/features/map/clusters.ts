@@ -1,5 +1,5 @@
 import type { Store } from '@salon/contract/stores';
-import type { Position } from '@salon/domain/distance';
+import type { Position } from '@salon/domain/stores/distance';
 import Supercluster from 'supercluster';
 import type { MapView } from '../../device/map-types';
 

@@ -1,4 +1,4 @@
-import { distanceMetres, nearestFirst, type Position } from '@salon/domain/distance';
+import { distanceMetres, nearestFirst, type Position } from '@salon/domain/stores/distance';
 import type { Bounds } from '../../device/map-types';
 
 const METRES_PER_DEGREE = 111_195;

@@ -1,8 +1,8 @@
 import type { Store } from '@salon/contract/stores';
 import type { LiveWait } from '@salon/contract/waits';
-import { distanceMetres, type Position } from '@salon/domain/distance';
-import { waitDisplay } from '@salon/domain/live-wait';
-import { minutesToChair } from '@salon/domain/soonest-chair';
+import { waitDisplay } from '@salon/domain/forecast/live-wait';
+import { minutesToChair } from '@salon/domain/line/soonest-chair';
+import { distanceMetres, type Position } from '@salon/domain/stores/distance';
 
 export interface Listed {
   store: Store;

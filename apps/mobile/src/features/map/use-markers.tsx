@@ -1,10 +1,10 @@
 import type { Store } from '@salon/contract/stores';
-import { waitDisplay } from '@salon/domain/live-wait';
+import { waitDisplay } from '@salon/domain/forecast/live-wait';
 import { useMemo } from 'react';
 import type { MapMarker, MapView } from '../../device/map-types';
+import { useStrings } from '../../strings/language';
 import { mapStrings } from '../../strings/map';
 import { storeStrings } from '../../strings/stores';
-import { useStrings } from '../../strings/translate';
 import { goTo } from '../../ui/link-props';
 import { faceLevel, waitText } from '../stores/store-words';
 import type { Origin } from '../stores/use-origin';
@@ -35,7 +35,7 @@ export function useMarkers({ stores, view, layer, origin, selected, onCluster }:
     if (layer.shows === 'satisfaction') {
       const face = layer.ratings.get(store.code)?.face ?? null;
       return {
-        label: `${store.name}, ${words(face ?? 'noFace')}`,
+        label: `${store.name}, ${words[face ?? 'noFace']}`,
         drawing: <FacePin name={name} level={faceLevel(face)} />,
       };
     }
@@ -64,15 +64,15 @@ export function useMarkers({ stores, view, layer, origin, selected, onCluster }:
       key: `${place.count} at ${lat} ${lon}`,
       lat,
       lon,
-      label: t('cluster', { count: place.count }),
-      drawing: <ClusterPin count={place.count} unit={t('clusterUnit')} />,
+      label: t.cluster(place.count),
+      drawing: <ClusterPin count={place.count} unit={t.clusterUnit} />,
       onPress: () => onCluster(place),
     };
   });
   if (!origin) return markers;
   const drawing = <OriginPin isStation={origin.station !== null} />;
   return [
-    { key: 'origin', lat: origin.lat, lon: origin.lon, label: origin.station || t('youAreHere'), drawing },
+    { key: 'origin', lat: origin.lat, lon: origin.lon, label: origin.station || t.youAreHere, drawing },
     ...markers,
   ];
 }

@@ -9,11 +9,11 @@ import { ActivityIndicator } from 'react-native';
 import { api } from '../../data/api';
 import { offerFile } from '../../device/files';
 import { errorText } from '../../strings/errors';
+import { useStrings } from '../../strings/language';
 import { meStrings } from '../../strings/me';
-import { useStrings } from '../../strings/translate';
+import { Callout } from '../../ui/Callout';
 import { confirm } from '../../ui/confirm';
 import { Section } from '../../ui/layout';
-import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { Rows } from '../../ui/Slip';
 import { useColors } from '../../ui/theme';
@@ -46,36 +46,36 @@ export function AccountSection(): ReactNode {
     isPending && running === action && <ActivityIndicator aria-hidden color={colors.inkSoft} />;
 
   async function askToSignOut(): Promise<void> {
-    const question = { title: t('signOutTitle'), message: t('signOutMessage'), confirmLabel: t('signOut') };
+    const question = { title: t.signOutTitle, message: t.signOutMessage, confirmLabel: t.signOut };
     if (await confirm(question)) mutate(signOut);
   }
 
   async function askToDelete(): Promise<void> {
     const question = {
-      title: t('deleteTitle'),
-      message: t('deleteMessage'),
-      confirmLabel: t('deleteAccount'),
+      title: t.deleteTitle,
+      message: t.deleteMessage,
+      confirmLabel: t.deleteAccount,
     };
     if (await confirm({ ...question, destructive: true })) mutate(deleteAccount);
   }
 
-  if (!user) return isSuccess && running === deleteAccount && <Notice tone="good" text={t('deleted')} />;
+  if (!user) return isSuccess && running === deleteAccount && <Callout tone="good" text={t.deleted} />;
   return (
-    <Section title={t('account')}>
-      {error && <Notice tone="danger" text={errorText(error)} />}
+    <Section title={t.account}>
+      {error && <Callout tone="danger" text={errorText(error)} />}
       <Rows>
-        <Row icon={UserRound} title={t('signedInAs')} detail={user.email} />
+        <Row icon={UserRound} title={t.signedInAs} detail={user.email} />
         <Row
           icon={Download}
-          title={t('download')}
+          title={t.download}
           trailing={spinnerFor(download)}
           onPress={() => isPending || mutate(download)}
         />
-        <Row icon={LogOut} title={t('signOut')} trailing={false} onPress={askToSignOut} />
+        <Row icon={LogOut} title={t.signOut} trailing={false} onPress={askToSignOut} />
         <Row
           icon={Trash}
           color="danger"
-          title={t('deleteAccount')}
+          title={t.deleteAccount}
           trailing={spinnerFor(deleteAccount)}
           onPress={askToDelete}
         />

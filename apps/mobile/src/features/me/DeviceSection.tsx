@@ -1,12 +1,12 @@
-import { LANGUAGE_OPTIONS } from '@salon/domain/profile';
+import { LANGUAGE_OPTIONS } from '@salon/domain/people/profile';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import SquarePlus from 'lucide-react-native/icons/square-plus';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { type Settings, useSettings } from '../../data/settings';
 import { useInstallOffer } from '../../device/install';
+import { useStrings } from '../../strings/language';
 import { meStrings } from '../../strings/me';
-import { useStrings } from '../../strings/translate';
 import { Section } from '../../ui/layout';
 import { Row } from '../../ui/Row';
 import { Select } from '../../ui/Select';
@@ -18,17 +18,15 @@ export function DeviceSection({ onChange }: { onChange: (changes: Partial<Settin
   const { language } = useSettings();
   const { install } = useInstallOffer();
   return (
-    <Section title={t('device')}>
+    <Section title={t.device}>
       <Rows>
-        <Row icon={Users} title={t('family')} detail={t('familyDetail')} href="/family" />
-        <Row icon={ArrowLeftRight} title={t('transfer')} detail={t('transferDetail')} href="/transfer" />
-        {install && (
-          <Row icon={SquarePlus} title={t('install')} detail={t('installDetail')} onPress={install} />
-        )}
+        <Row icon={Users} title={t.family} detail={t.familyDetail} href="/family" />
+        <Row icon={ArrowLeftRight} title={t.transfer} detail={t.transferDetail} href="/transfer" />
+        {install && <Row icon={SquarePlus} title={t.install} detail={t.installDetail} onPress={install} />}
         <Select
-          label={t('language')}
+          label={t.language}
           value={language}
-          options={[{ value: null, label: t('deviceLanguage') }, ...LANGUAGE_OPTIONS]}
+          options={[{ value: null, label: t.deviceLanguage }, ...LANGUAGE_OPTIONS]}
           onChange={(chosen) => onChange({ language: chosen })}
           style={{ padding: SPACE.l }}
         />

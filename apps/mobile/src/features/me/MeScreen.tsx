@@ -2,9 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { changeSettings } from '../../data/settings';
 import { commonStrings } from '../../strings/common';
+import { useStrings } from '../../strings/language';
 import { meStrings } from '../../strings/me';
-import { useStrings } from '../../strings/translate';
-import { Notice } from '../../ui/Notice';
+import { Callout } from '../../ui/Callout';
 import { Screen } from '../../ui/Screen';
 import { SignInGate } from '../account/SignInGate';
 import { AccountSection } from './AccountSection';
@@ -18,8 +18,8 @@ export function MeScreen(): ReactNode {
   const me = useStrings(meStrings);
   const { mutate: change, isError } = useMutation({ mutationFn: changeSettings });
   return (
-    <Screen title={t('tabMe')} footer={isError && <Notice tone="danger" text={t('notSaved')} />}>
-      <SignInGate reason={me('signInReason')} />
+    <Screen title={t.tabMe} footer={isError && <Callout tone="danger" text={t.notSaved} />}>
+      <SignInGate reason={me.signInReason} />
       <NextCutStub onChange={change} />
       <ProfileSection onChange={change} />
       <DeviceSection onChange={change} />

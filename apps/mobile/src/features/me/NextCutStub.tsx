@@ -1,13 +1,13 @@
-import { daysBetween } from '@salon/domain/dates';
-import { MINUTE_MS } from '@salon/domain/duration';
-import { type CutHabit, dueDate } from '@salon/domain/reminder';
+import { type CutHabit, dueDate } from '@salon/domain/people/reminder';
+import { daysBetween } from '@salon/domain/time/dates';
+import { MINUTE_MS } from '@salon/domain/time/duration';
 import type { ReactNode } from 'react';
 import { useNow } from '../../data/clock';
 import { type Settings, useSettings } from '../../data/settings';
 import { deviceCalendar } from '../../device/local-calendar';
 import { useFormats } from '../../strings/format';
+import { useStrings } from '../../strings/language';
 import { reminderStrings } from '../../strings/reminder';
-import { useStrings } from '../../strings/translate';
 import { Link } from '../../ui/Link';
 import { Column, Inline } from '../../ui/layout';
 import { Stub } from '../../ui/Slip';
@@ -37,20 +37,20 @@ function Countdown({ habit }: { habit: CutHabit }): ReactNode {
     <Column gap="xs">
       <Inline justify="space-between" wrap>
         <Text variant="label" color="inkSoft" level={2}>
-          {t('nextCut')}
+          {t.nextCut}
         </Text>
         {dueOn && <Text variant="label">{formats.day(dueOn)}</Text>}
       </Inline>
       {days === null ? (
         <Text variant="small" color="inkSoft">
-          {t('unknown')}
+          {t.unknown}
         </Text>
       ) : (
         <Figure
-          words={days === 0 ? t('today') : t(days > 0 ? 'daysToGo' : 'daysOver', { count: Math.abs(days) })}
+          words={days === 0 ? t.today : days > 0 ? t.daysToGo(Math.abs(days)) : t.daysOver(Math.abs(days))}
         />
       )}
-      {days !== null && days <= 0 && <Link label={t('findQuietTime')} href="/forecast" />}
+      {days !== null && days <= 0 && <Link label={t.findQuietTime} href="/forecast" />}
     </Column>
   );
 }

@@ -1,14 +1,14 @@
 import { NICKNAME_MAX_CHARACTERS } from '@salon/contract/me';
-import { firstCharacters } from '@salon/domain/characters';
-import { AGE_BANDS, GENDERS, STYLES } from '@salon/domain/profile';
+import { AGE_BANDS, GENDERS, STYLES } from '@salon/domain/people/profile';
+import { firstCharacters } from '@salon/domain/text/characters';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { type Settings, useSettings } from '../../data/settings';
 import { commonStrings } from '../../strings/common';
+import { useStrings } from '../../strings/language';
 import { meStrings } from '../../strings/me';
 import { ageBandStrings, genderStrings, styleStrings } from '../../strings/profile';
-import { useStrings } from '../../strings/translate';
 import { IconButton } from '../../ui/Button';
 import { Column, Inline, Section, Split } from '../../ui/layout';
 import { Row } from '../../ui/Row';
@@ -29,7 +29,7 @@ function NicknameField({ onChange }: Props): ReactNode {
   const [typed, setTyped] = useState<string>();
   return (
     <TextField
-      label={t('nickname')}
+      label={t.nickname}
       value={typed ?? nickname ?? ''}
       onChangeText={(text) => {
         const kept = firstCharacters(text, NICKNAME_MAX_CHARACTERS);
@@ -50,48 +50,48 @@ export function ProfileSection({ onChange }: Props): ReactNode {
   const ageBands = useStrings(ageBandStrings);
   const styles = useStrings(styleStrings);
   const settings = useSettings();
-  const notSet = { value: null, label: common('notSet') };
+  const notSet = { value: null, label: common.notSet };
   return (
-    <Section title={t('profile')}>
+    <Section title={t.profile}>
       <Rows>
         <Column style={{ padding: SPACE.l }}>
           <NicknameField onChange={onChange} />
           <Select
-            label={genders('label')}
+            label={genders.label}
             value={settings.gender}
-            options={GENDERS.map((value) => ({ value, label: genders(value) }))}
+            options={GENDERS.map((value) => ({ value, label: genders[value] }))}
             onChange={(gender) => onChange({ gender })}
           />
           <Split align="flex-end">
             <Select
-              label={ageBands('label')}
+              label={ageBands.label}
               value={settings.ageBand}
-              options={[notSet, ...AGE_BANDS.map((value) => ({ value, label: ageBands(value) }))]}
+              options={[notSet, ...AGE_BANDS.map((value) => ({ value, label: ageBands[value] }))]}
               onChange={(ageBand) => onChange({ ageBand })}
             />
             <Select
-              label={t('preferredStyle')}
+              label={t.preferredStyle}
               value={settings.preferredStyle}
-              options={[notSet, ...STYLES.map((value) => ({ value, label: styles(value) }))]}
+              options={[notSet, ...STYLES.map((value) => ({ value, label: styles[value] }))]}
               onChange={(preferredStyle) => onChange({ preferredStyle })}
             />
           </Split>
           <Text variant="caption" color="inkSoft">
-            {t('profileUse')}
+            {t.profileUse}
           </Text>
         </Column>
         <Inline gap="none">
           <Column grow>
             <Row
               icon={TrainFront}
-              title={t('station')}
-              detail={settings.stationName ?? common('notSet')}
+              title={t.station}
+              detail={settings.stationName ?? common.notSet}
               href="/station"
             />
           </Column>
           {settings.stationName !== null && (
             <IconButton
-              label={t('clearStation')}
+              label={t.clearStation}
               icon={X}
               onPress={() => onChange({ stationName: null, stationLat: null, stationLon: null })}
               style={{ marginRight: SPACE.xs }}

@@ -1,22 +1,22 @@
-import type { IsoDate } from '@salon/domain/calendar';
-import { addDays, daysBetween } from '@salon/domain/dates';
-import { MINUTE_MS } from '@salon/domain/duration';
-import { CUT_INTERVAL_DAYS, type CutHabit } from '@salon/domain/reminder';
+import { CUT_INTERVAL_DAYS, type CutHabit } from '@salon/domain/people/reminder';
+import type { IsoDate } from '@salon/domain/time/calendar';
+import { addDays, daysBetween } from '@salon/domain/time/dates';
+import { MINUTE_MS } from '@salon/domain/time/duration';
 import { type ReactNode, useMemo } from 'react';
 import { serverNow, useNow } from '../../data/clock';
 import { deviceCalendar } from '../../device/local-calendar';
 import { NOTIFIES_WHEN_CLOSED } from '../../device/notifications';
 import { commonStrings } from '../../strings/common';
 import { useFormats } from '../../strings/format';
+import { useStrings } from '../../strings/language';
 import { reminderStrings } from '../../strings/reminder';
-import { useStrings } from '../../strings/translate';
 import { Link } from '../../ui/Link';
 import { Column } from '../../ui/layout';
 import type { Option } from '../../ui/OptionSheet';
 import { Select } from '../../ui/Select';
 import { SettingsLink } from '../../ui/SettingsLink';
 import { Toggle } from '../../ui/Toggle';
-import { requestNoticePermission, useNoticePermission } from './permission';
+import { requestAlertPermission, useAlertPermission } from './permission';
 
 const DAYS_OFFERED = 180;
 const NOON = 12 * 60;
@@ -39,10 +39,9 @@ function LastCutSelect({ habit, onChange }: Props): ReactNode {
     if (chosen && !dates.includes(chosen)) dates.push(chosen);
     const labelled = dates.map((date) => ({
       value: date,
-      label:
-        date >= today ? t('today') : t('dayAgo', { day: formats.day(date), count: daysBetween(date, today) }),
+      label: date >= today ? t.today : t.dayAgo(formats.day(date), daysBetween(date, today)),
     }));
-    return [{ value: null, label: common('notSet') }, ...labelled];
+    return [{ value: null, label: common.notSet }, ...labelled];
   }, [today, chosen, t, common, formats]);
 
   function choose(date: IsoDate | null): void {
@@ -51,21 +50,21 @@ function LastCutSelect({ habit, onChange }: Props): ReactNode {
     });
   }
 
-  return <Select label={t('lastCut')} value={chosen} options={options} onChange={choose} />;
+  return <Select label={t.lastCut} value={chosen} options={options} onChange={choose} />;
 }
 
 function ReminderToggle({ habit, onChange }: Props): ReactNode {
   const t = useStrings(reminderStrings);
-  const permission = useNoticePermission();
-  const ask = (): void => void requestNoticePermission().catch(console.warn);
+  const permission = useAlertPermission();
+  const ask = (): void => void requestAlertPermission().catch(console.warn);
   const needsPermission = permission === 'denied' || (permission === 'undetermined' && habit.reminderOn);
   const idle = habit.reminderOn && habit.lastCutAtMs === null;
   const usual = NOTIFIES_WHEN_CLOSED ? 'atTen' : 'inApp';
   return (
     <Column gap="none">
       <Toggle
-        label={t('toggle')}
-        detail={t(needsPermission ? 'needsPermission' : idle ? 'needsLastCut' : usual)}
+        label={t.toggle}
+        detail={needsPermission ? t.needsPermission : idle ? t.needsLastCut : t[usual]}
         value={habit.reminderOn}
         onChange={(reminderOn) => {
           onChange({ reminderOn });
@@ -73,7 +72,7 @@ function ReminderToggle({ habit, onChange }: Props): ReactNode {
         }}
       />
       {needsPermission &&
-        (permission === 'denied' ? <SettingsLink /> : <Link label={t('allow')} onPress={ask} />)}
+        (permission === 'denied' ? <SettingsLink /> : <Link label={t.allow} onPress={ask} />)}
     </Column>
   );
 }
@@ -85,7 +84,7 @@ export function ReminderFields(props: Props): ReactNode {
     () =>
       Array.from({ length: max - min + 1 }, (_, at) => ({
         value: min + at,
-        label: t('days', { count: min + at }),
+        label: t.days(min + at),
       })),
     [t],
   );
@@ -93,7 +92,7 @@ export function ReminderFields(props: Props): ReactNode {
     <Column>
       <LastCutSelect {...props} />
       <Select
-        label={t('interval')}
+        label={t.interval}
         value={props.habit.cutIntervalDays}
         options={intervals}
         onChange={(cutIntervalDays) => props.onChange({ cutIntervalDays })}

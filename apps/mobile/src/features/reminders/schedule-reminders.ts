@@ -1,21 +1,21 @@
-import type { IsoDate } from '@salon/domain/calendar';
-import { daysBetween } from '@salon/domain/dates';
-import { MINUTE_MS } from '@salon/domain/duration';
-import { oneAtATime } from '@salon/domain/one-at-a-time';
-import { type CutHabit, dueDate, nextReminder } from '@salon/domain/reminder';
+import { type CutHabit, dueDate, nextReminder } from '@salon/domain/people/reminder';
+import type { IsoDate } from '@salon/domain/time/calendar';
+import { daysBetween } from '@salon/domain/time/dates';
+import { MINUTE_MS } from '@salon/domain/time/duration';
+import { oneAtATime } from '@salon/toolkit/one-at-a-time';
 import * as v from 'valibot';
 import { serverNow } from '../../data/clock';
 import { deviceValue } from '../../data/device-value';
 import { type Settings, settings } from '../../data/settings';
 import { deviceCalendar } from '../../device/local-calendar';
 import {
-  cancelNotice,
+  alertPermission,
+  cancelAlert,
   NOTIFIES_WHEN_CLOSED,
-  noticePermission,
-  scheduleNotice,
+  scheduleAlert,
 } from '../../device/notifications';
-import { noticeStrings } from '../../strings/notices';
-import { translator } from '../../strings/translate';
+import { alertStrings } from '../../strings/alerts';
+import { stringsNow } from '../../strings/language';
 
 const OWN_ID = 'account.reminder';
 const FAMILY_PREFIX = 'family.reminder.';
@@ -27,7 +27,7 @@ const Entry = v.object({
 
 type Entry = v.InferOutput<typeof Entry>;
 
-/** By notice id. It is what keeps a reminder that has come from coming again each morning. */
+/** By alert id. It is what keeps a reminder that has come from coming again each morning. */
 const ledger = deviceValue('reminders', v.record(v.string(), Entry), {});
 
 const turns = oneAtATime();
@@ -54,15 +54,15 @@ async function settle(
   // The server may settle a reminder a moment before this device's own comes, which must then still come.
   const imminent = before.planned !== null && before.planned.atMs - nowMs < MINUTE_MS;
   const remindedFor = dueOn !== null && accountRemindedFor === dueOn && !imminent ? dueOn : came;
-  const allowed = habit.reminderOn && (await noticePermission()) === 'granted';
+  const allowed = habit.reminderOn && (await alertPermission()) === 'granted';
   const planned = allowed ? nextReminder(habit, remindedFor, nowMs, deviceCalendar) : null;
 
   if (planned) {
     const count = habit.cutIntervalDays + daysBetween(planned.dueOn, deviceCalendar.dateAt(planned.atMs));
-    const body = translator(noticeStrings)('daysSinceCut', { count });
-    await scheduleNotice({ id, atMs: planned.atMs, title, body, route: '/forecast' });
+    const body = stringsNow(alertStrings).daysSinceCut(count);
+    await scheduleAlert({ id, atMs: planned.atMs, title, body, route: '/forecast' });
   } else if (id in ledger.get() && !(allowed && dueOn !== null && remindedFor === dueOn))
-    await cancelNotice(id);
+    await cancelAlert(id);
 
   const after: Entry = { planned, remindedFor };
   if (JSON.stringify(after) !== JSON.stringify(before))
@@ -73,7 +73,7 @@ async function settle(
 /** Returns the due date that needs no push from the server. */
 export function scheduleOwnReminder(): Promise<IsoDate | null> {
   return inTurn(async () => {
-    const title = translator(noticeStrings)('timeForCut');
+    const title = stringsNow(alertStrings).timeForCut;
     const dueOn = await settle(OWN_ID, ownHabit(settings.get()), title, settings.get().remindedFor);
     return NOTIFIES_WHEN_CLOSED ? dueOn : null;
   });
@@ -83,12 +83,12 @@ export function scheduleFamilyReminders(
   members: readonly (CutHabit & { id: string; name: string })[],
 ): Promise<void> {
   return inTurn(async () => {
-    const t = translator(noticeStrings);
+    const t = stringsNow(alertStrings);
     for (const member of members)
-      await settle(FAMILY_PREFIX + member.id, member, t('timeForCutOf', { name: member.name }), null);
+      await settle(FAMILY_PREFIX + member.id, member, t.timeForCutOf(member.name), null);
     for (const id of Object.keys(ledger.get())) {
       if (id === OWN_ID || members.some((member) => FAMILY_PREFIX + member.id === id)) continue;
-      await cancelNotice(id);
+      await cancelAlert(id);
       await ledger.update(({ [id]: _removed, ...rest }) => rest);
     }
   });

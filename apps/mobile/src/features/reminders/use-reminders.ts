@@ -3,7 +3,7 @@ import { onForeground } from '../../data/online';
 import { useSettings } from '../../data/settings';
 import { useLanguage } from '../../strings/language';
 import { useFamily, useFamilyLoaded } from '../family/family';
-import { useNoticePermission } from './permission';
+import { useAlertPermission } from './permission';
 import { scheduleFamilyReminders, scheduleOwnReminder } from './schedule-reminders';
 
 /** Keeps everyone's reminder scheduled. It looks again on return to the app, since the phone's zone may have changed. */
@@ -12,7 +12,7 @@ export function useReminders(): void {
   const family = useFamily();
   const familyLoaded = useFamilyLoaded();
   const language = useLanguage();
-  const permission = useNoticePermission();
+  const permission = useAlertPermission();
 
   // biome-ignore lint/correctness/useExhaustiveDependencies: each of them moves or rewords a reminder
   useEffect(() => {

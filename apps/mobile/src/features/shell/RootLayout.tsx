@@ -13,7 +13,7 @@ import { ConfirmHost } from '../../ui/confirm';
 import { useColors } from '../../ui/theme';
 import { useReducedMotion } from '../../ui/use-reduced-motion';
 import { chartStore } from '../charts/chart-store';
-import { Notices } from '../reminders/Notices';
+import { Alerts } from '../reminders/Alerts';
 
 /** Required here rather than imported, so that its modules do not run before the first screen is drawn. */
 function LateStartUp(): ReactNode {
@@ -42,7 +42,7 @@ export function RootLayout(): ReactNode {
     <QueryClientProvider client={queryClient}>
       <View testID="app" style={{ flex: 1, backgroundColor: colors.ground }}>
         <StatusBar style="auto" />
-        <Notices />
+        <Alerts />
         <Stack
           screenOptions={{
             headerShown: false,

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useClockSync } from '../../data/service';
 import { useOfflineCopy } from '../../device/install';
 import { useAccountSync } from '../account/use-account-sync';
-import { useCheckInWatch } from '../queue/use-check-in-watch';
+import { useCheckInWatch } from '../line/use-check-in-watch';
 import { useReminders } from '../reminders/use-reminders';
 import { useTicketUpkeep } from '../tickets/use-ticket-upkeep';
 

@@ -7,7 +7,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { commonStrings } from '../../strings/common';
-import { useStrings } from '../../strings/translate';
+import { useStrings } from '../../strings/language';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
@@ -46,7 +46,7 @@ export function TabBar({ state, navigation, insets }: Props): ReactNode {
             <Touchable
               key={route}
               role="tab"
-              aria-label={t(label)}
+              aria-label={t[label]}
               aria-selected={selected}
               onPress={() =>
                 navigation.navigate(route, state.routes.find(({ name }) => name === route)?.params)
@@ -64,7 +64,7 @@ export function TabBar({ state, navigation, insets }: Props): ReactNode {
                   maxFontSizeMultiplier={1.3}
                   style={styles.label}
                 >
-                  {t(label)}
+                  {t[label]}
                 </Text>
               )}
             </Touchable>

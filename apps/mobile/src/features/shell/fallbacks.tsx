@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { commonStrings } from '../../strings/common';
-import { useStrings } from '../../strings/translate';
+import { useStrings } from '../../strings/language';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Column } from '../../ui/layout';
@@ -14,9 +14,9 @@ import { useColors } from '../../ui/theme';
 export function NotFoundScreen(): ReactNode {
   const t = useStrings(commonStrings);
   return (
-    <Screen title={t('appName')} back>
-      <EmptyState icon={CircleAlert} title={t('notFound')}>
-        <Button kind="primary" label={t('toStart')} onPress={() => goTo('/')} />
+    <Screen title={t.appName} back>
+      <EmptyState icon={CircleAlert} title={t.notFound}>
+        <Button kind="primary" label={t.toStart} onPress={() => goTo('/')} />
       </EmptyState>
     </Screen>
   );
@@ -28,8 +28,8 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   const again = Platform.OS === 'web' ? () => location.reload() : retry;
   return (
     <Column grow justify="center" style={{ backgroundColor: useColors().ground }}>
-      <EmptyState icon={CircleAlert} title={t('crashed')} message={t('crashedAdvice')}>
-        <Button kind="primary" label={t('retry')} onPress={again} />
+      <EmptyState icon={CircleAlert} title={t.crashed} message={t.crashedAdvice}>
+        <Button kind="primary" label={t.retry} onPress={again} />
       </EmptyState>
     </Column>
   );

@@ -3,8 +3,8 @@ import Gift from 'lucide-react-native/icons/gift';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '../../data/queries';
 import { useFormats } from '../../strings/format';
+import { useStrings } from '../../strings/language';
 import { stampStrings } from '../../strings/stamps';
-import { useStrings } from '../../strings/translate';
 import { Icon } from '../../ui/Icon';
 import { Inline, Section } from '../../ui/layout';
 import { Perforation, Slip } from '../../ui/Slip';
@@ -16,10 +16,10 @@ export function DrawDetails(): ReactNode {
   const formats = useFormats();
   const draw = useApiQuery(getCurrentDraw).data;
   return (
-    <Section title={draw ? t('drawOf', { month: formats.month(draw.month) }) : t('monthlyDraw')}>
+    <Section title={draw ? t.drawOf(formats.month(draw.month)) : t.monthlyDraw}>
       <Slip>
         {draw?.details ? <Text variant="small">{draw.details}</Text> : null}
-        {draw?.prizes.length === 0 && <Text variant="small">{t('noPrizes')}</Text>}
+        {draw?.prizes.length === 0 && <Text variant="small">{t.noPrizes}</Text>}
         {draw?.prizes.map(({ name, count }, place) => (
           // biome-ignore lint/suspicious/noArrayIndexKey: a prize is known by its place, and names may repeat
           <Inline key={place}>
@@ -28,13 +28,13 @@ export function DrawDetails(): ReactNode {
               {name}
             </Text>
             <Text variant="label" color="inkSoft">
-              {t('winners', { count })}
+              {t.winners(count)}
             </Text>
           </Inline>
         ))}
         {draw && <Perforation />}
         <Text variant="small" color="inkSoft">
-          {t('rules')}
+          {t.rules}
         </Text>
       </Slip>
     </Section>

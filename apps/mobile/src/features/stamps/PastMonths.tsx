@@ -1,8 +1,8 @@
 import type { StampMonth } from '@salon/contract/stamps';
 import type { ReactNode } from 'react';
 import { useFormats } from '../../strings/format';
+import { useStrings } from '../../strings/language';
 import { stampStrings } from '../../strings/stamps';
-import { useStrings } from '../../strings/translate';
 import { Badge } from '../../ui/Chip';
 import { Section } from '../../ui/layout';
 import { Row } from '../../ui/Row';
@@ -17,17 +17,17 @@ function MonthRow({ month, stamps, outcome, drawn, prize, voucher }: StampMonth)
   const formats = useFormats();
 
   function note(): string | undefined {
-    if (outcome === 'pending') return t(drawn ? 'sealed' : 'notDrawn');
+    if (outcome === 'pending') return drawn ? t.sealed : t.notDrawn;
     if (!voucher) return undefined;
     const date = formats.date(Date.parse(voucher.redeemedAt ?? voucher.expiresAt));
-    return `${prize} · ${t(voucher.redeemedAt ? 'voucherRedeemed' : 'voucherExpired', { date })}`;
+    return `${prize} · ${voucher.redeemedAt ? t.voucherRedeemed(date) : t.voucherExpired(date)}`;
   }
 
   return (
     <Row
       title={formats.month(month)}
-      detail={t('stamps', { count: stamps })}
-      trailing={<Badge label={t(outcome)} color={BADGE_COLORS[outcome]} />}
+      detail={t.stamps(stamps)}
+      trailing={<Badge label={t[outcome]} color={BADGE_COLORS[outcome]} />}
     >
       {note() && <Text variant="small">{note()}</Text>}
     </Row>
@@ -45,7 +45,7 @@ export function PastMonths({ months }: { months: StampMonth[] }): ReactNode {
           voucher?.state === 'valid' && <VoucherStub key={month} {...{ month, prize, voucher }} />,
       )}
       {others.length > 0 && (
-        <Section title={t('pastMonths')}>
+        <Section title={t.pastMonths}>
           <Rows>
             {others.map((month) => (
               <MonthRow key={month.month} {...month} />

@@ -3,8 +3,8 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { feel } from '../../device/haptics';
 import { useFormats } from '../../strings/format';
+import { useStrings } from '../../strings/language';
 import { stampStrings } from '../../strings/stamps';
-import { useStrings } from '../../strings/translate';
 import { Motion } from '../../ui/Motion';
 import { Slip } from '../../ui/Slip';
 import { Text } from '../../ui/Text';
@@ -46,7 +46,7 @@ export function Reveal({ result, delayMs, opened, onOpened }: Props): ReactNode 
   return (
     <Slip style={styles.slip}>
       <Text variant="label" color="inkSoft" center level={2}>
-        {t('drawOf', { month: formats.month(result.month) })}
+        {t.drawOf(formats.month(result.month))}
       </Text>
       <View>
         {opened && won && <Burst pieces={36} radius={170} delayMs={0} durationMs={1_400} />}
@@ -60,15 +60,15 @@ export function Reveal({ result, delayMs, opened, onOpened }: Props): ReactNode 
             transition={{ type: 'spring', duration: 450, dampingRatio: 0.5 }}
           >
             <Text variant="title" center color={won ? 'accent' : 'ink'}>
-              {t(won ? 'youWon' : 'youLost')}
+              {won ? t.youWon : t.youLost}
             </Text>
             <Text center bold={won}>
-              {result.prize ?? t('tryAgain')}
+              {result.prize ?? t.tryAgain}
             </Text>
           </Motion>
         ) : (
           <Text center color="inkSoft">
-            {t('opening')}
+            {t.opening}
           </Text>
         )}
       </View>

@@ -3,8 +3,8 @@ import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { feel } from '../../device/haptics';
 import { useFormats } from '../../strings/format';
+import { useStrings } from '../../strings/language';
 import { stampStrings } from '../../strings/stamps';
-import { useStrings } from '../../strings/translate';
 import { Column, Inline } from '../../ui/layout';
 import { Motion } from '../../ui/Motion';
 import { Stub } from '../../ui/Slip';
@@ -88,7 +88,7 @@ export function StampGrid({ month, visits, lands }: Props): ReactNode {
         key={slot}
         role="img"
         accessible
-        aria-label={t('stamp', { store: visit.storeName, day: formats.day(visit.day) })}
+        aria-label={t.stamp(visit.storeName, formats.day(visit.day))}
         style={[styles.cell, isNew && styles.above]}
       >
         {isNew ? <Landing>{mark}</Landing> : mark}
@@ -111,10 +111,10 @@ export function StampGrid({ month, visits, lands }: Props): ReactNode {
               {formats.month(month)}
             </Text>
             <Text variant="small" color="inkSoft">
-              {t(visits.length > 0 ? 'entered' : 'notEntered')}
+              {visits.length > 0 ? t.entered : t.notEntered}
             </Text>
           </Column>
-          <View role="img" accessible aria-label={t('stamps', { count: visits.length })}>
+          <View role="img" accessible aria-label={t.stamps(visits.length)}>
             <Text variant="number">{visits.length}</Text>
           </View>
         </Inline>

@@ -2,8 +2,8 @@ import { getStamps } from '@salon/contract/stamps';
 import type { ReactNode } from 'react';
 import { useDeviceValue } from '../../data/device-value';
 import { useApiQuery } from '../../data/queries';
+import { useStrings } from '../../strings/language';
 import { stampStrings } from '../../strings/stamps';
-import { useStrings } from '../../strings/translate';
 import { Badge } from '../../ui/Chip';
 import { Row } from '../../ui/Row';
 import { Rows } from '../../ui/Slip';
@@ -21,10 +21,10 @@ export function StampSheetLink(): ReactNode {
       <Row
         href="/stamps"
         leading={<StampMark size={44} tilt={-12} />}
-        title={t('sheet')}
-        detail={data && t('thisMonth', { count })}
+        title={t.sheet}
+        detail={data && t.thisMonth(count)}
       >
-        {data && unopenedResult(data.months, lastOpened) && <Badge color="accent" label={t('resultReady')} />}
+        {data && unopenedResult(data.months, lastOpened) && <Badge color="accent" label={t.resultReady} />}
       </Row>
     </Rows>
   );

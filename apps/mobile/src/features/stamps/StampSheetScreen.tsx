@@ -1,13 +1,13 @@
 import type { Reply } from '@salon/contract/endpoint';
 import { getStamps } from '@salon/contract/stamps';
-import { SECOND_MS } from '@salon/domain/duration';
+import { SECOND_MS } from '@salon/domain/time/duration';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, Suspense, useCallback, useState } from 'react';
 import { useDeviceValue, useIsLoaded } from '../../data/device-value';
 import { useApiQuery } from '../../data/queries';
+import { useStrings } from '../../strings/language';
 import { stampStrings } from '../../strings/stamps';
 import { ticketStrings } from '../../strings/tickets';
-import { useStrings } from '../../strings/translate';
 import { Screen } from '../../ui/Screen';
 import { Loading, QueryState } from '../../ui/states';
 import { SignInGate } from '../account/SignInGate';
@@ -74,8 +74,8 @@ function SignedInSheet(): ReactNode {
 
 export function StampSheetScreen(): ReactNode {
   return (
-    <Screen back={backToSurvey} title={useStrings(stampStrings)('sheet')}>
-      <SignInGate reason={useStrings(ticketStrings)('signInReason')}>
+    <Screen back={backToSurvey} title={useStrings(stampStrings).sheet}>
+      <SignInGate reason={useStrings(ticketStrings).signInReason}>
         <SignedInSheet />
       </SignInGate>
     </Screen>

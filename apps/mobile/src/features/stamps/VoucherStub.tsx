@@ -1,9 +1,9 @@
 import type { Voucher } from '@salon/contract/stamps';
-import { formatVoucherCode } from '@salon/domain/voucher';
+import { formatVoucherCode } from '@salon/domain/visits/voucher';
 import type { ReactNode } from 'react';
 import { useFormats } from '../../strings/format';
+import { useStrings } from '../../strings/language';
 import { stampStrings } from '../../strings/stamps';
-import { useStrings } from '../../strings/translate';
 import { Badge } from '../../ui/Chip';
 import { Column, Inline } from '../../ui/layout';
 import { QrCode } from '../../ui/QrCode';
@@ -23,12 +23,12 @@ export function VoucherStub({ month, prize, voucher }: Props): ReactNode {
     <Stub
       tear={
         <Column gap="s">
-          <QrCode value={voucher.code} label={t('voucherQr')} size={174} />
+          <QrCode value={voucher.code} label={t.voucherQr} size={174} />
           <Text variant="figure" center selectable>
             {formatVoucherCode(voucher.code)}
           </Text>
           <Text variant="small" color="inkSoft" center>
-            {t('showVoucher', { at: formats.dateTime(Date.parse(voucher.expiresAt)) })}
+            {t.showVoucher(formats.dateTime(Date.parse(voucher.expiresAt)))}
           </Text>
         </Column>
       }
@@ -36,9 +36,9 @@ export function VoucherStub({ month, prize, voucher }: Props): ReactNode {
       <Column gap="xs">
         <Inline justify="space-between" wrap>
           <Text variant="label" color="inkSoft" level={2}>
-            {t('voucher', { month: formats.month(month) })}
+            {t.voucher(formats.month(month))}
           </Text>
-          <Badge label={t('won')} color="accent" />
+          <Badge label={t.won} color="accent" />
         </Inline>
         <Text variant="heading">{prize}</Text>
       </Column>

@@ -6,8 +6,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import SearchX from 'lucide-react-native/icons/search-x';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import type { ReactNode } from 'react';
+import { useStrings } from '../../strings/language';
 import { stationStrings } from '../../strings/stations';
-import { useStrings } from '../../strings/translate';
 import { EmptyState } from '../../ui/EmptyState';
 import { Column } from '../../ui/layout';
 import { Row } from '../../ui/Row';
@@ -22,19 +22,19 @@ interface Props {
 
 export function SearchUnavailable(): ReactNode {
   const t = useStrings(stationStrings);
-  return <EmptyState icon={CircleAlert} title={t('unavailable')} message={t('unavailableAdvice')} />;
+  return <EmptyState icon={CircleAlert} title={t.unavailable} message={t.unavailableAdvice} />;
 }
 
 export function StationResults({ search, onChoose }: Props): ReactNode {
   const t = useStrings(stationStrings);
   if (isRefusal(search.error, 'unavailable')) return <SearchUnavailable />;
   if (isRefusal(search.error, 'rate_limited'))
-    return <EmptyState icon={CircleAlert} title={t('busy')} message={t('busyAdvice')} />;
+    return <EmptyState icon={CircleAlert} title={t.busy} message={t.busyAdvice} />;
   if (search.isError)
     return <ErrorState error={search.error} onRetry={() => search.mutate(search.variables)} />;
   if (!search.data) return null;
   const { stations, attribution } = search.data;
-  if (stations.length === 0) return <EmptyState icon={SearchX} title={t('none')} message={t('noneAdvice')} />;
+  if (stations.length === 0) return <EmptyState icon={SearchX} title={t.none} message={t.noneAdvice} />;
   return (
     <Column gap="s">
       <Rows>

@@ -7,11 +7,10 @@ import { api } from '../../data/api';
 import { useService } from '../../data/service';
 import { changeSettings, useSettings } from '../../data/settings';
 import { commonStrings } from '../../strings/common';
-import { useLanguage } from '../../strings/language';
+import { useLanguage, useStrings } from '../../strings/language';
 import { stationStrings } from '../../strings/stations';
-import { useStrings } from '../../strings/translate';
 import { Button } from '../../ui/Button';
-import { Notice } from '../../ui/Notice';
+import { Callout } from '../../ui/Callout';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Rows, Slip } from '../../ui/Slip';
@@ -48,13 +47,13 @@ export function StationScreen(): ReactNode {
   }
 
   return (
-    <Screen title={t('title')} back={backToMe}>
+    <Screen title={t.title} back={backToMe}>
       {stationName ? (
         <Rows>
           <Row
             title={stationName}
-            detail={t('saved')}
-            trailing={<Button compact label={t('remove')} onPress={() => save.mutate(null)} />}
+            detail={t.saved}
+            trailing={<Button compact label={t.remove} onPress={() => save.mutate(null)} />}
           />
         </Rows>
       ) : null}
@@ -63,9 +62,9 @@ export function StationScreen(): ReactNode {
       ) : (
         <Slip>
           <TextField
-            label={t('name')}
-            hint={t('hint')}
-            error={blank ? t('nameNeeded') : undefined}
+            label={t.name}
+            hint={t.hint}
+            error={blank ? t.nameNeeded : undefined}
             value={text}
             onChangeText={setText}
             onSubmitEditing={submit}
@@ -77,13 +76,13 @@ export function StationScreen(): ReactNode {
           <Button
             kind="primary"
             icon={Search}
-            label={common('search')}
+            label={common.search}
             busy={search.isPending}
             onPress={submit}
           />
         </Slip>
       )}
-      {save.isError && <Notice tone="danger" text={common('notSaved')} />}
+      {save.isError && <Callout tone="danger" text={common.notSaved} />}
       <StationResults search={search} onChoose={(station) => save.mutate(station, { onSuccess: backToMe })} />
     </Screen>
   );

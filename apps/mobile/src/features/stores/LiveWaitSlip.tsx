@@ -1,21 +1,21 @@
 import { getOutlook } from '@salon/contract/forecast';
 import type { Store } from '@salon/contract/stores';
-import { DAY_MS } from '@salon/domain/duration';
-import { waitDisplay } from '@salon/domain/live-wait';
-import { openStateAt } from '@salon/domain/opening-hours';
-import { formatMinuteOfDay, readClock } from '@salon/domain/zone-clock';
+import { waitDisplay } from '@salon/domain/forecast/live-wait';
+import { openStateAt } from '@salon/domain/stores/opening-hours';
+import { DAY_MS } from '@salon/domain/time/duration';
+import { formatMinuteOfDay, readClock } from '@salon/domain/time/zone-clock';
 import { useIsFocused } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '../../data/queries';
 import { useFormats } from '../../strings/format';
+import { useStrings } from '../../strings/language';
 import { storeDetailStrings } from '../../strings/store-detail';
 import { storeStrings } from '../../strings/stores';
-import { useStrings } from '../../strings/translate';
 import { Badge } from '../../ui/Chip';
 import { Column, Inline } from '../../ui/layout';
 import { Perforation, Slip } from '../../ui/Slip';
-import { LastValueNotice, Pending } from '../../ui/states';
+import { LastValueCallout, Pending } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { waitText } from './store-words';
 import { POLL_MS, useWaits } from './use-waits';
@@ -37,13 +37,11 @@ function Doors({ store, nowMs }: Props): ReactNode {
   if (doors.state === 'open') {
     const { closesAtMs } = doors;
     const soon = closesAtMs !== null && closesAtMs - nowMs < DAY_MS;
-    return (
-      <Badge color="good" label={soon ? t('openUntil', { time: timeAt(store, closesAtMs) }) : t('open')} />
-    );
+    return <Badge color="good" label={soon ? t.openUntil(timeAt(store, closesAtMs)) : t.open} />;
   }
   if (doors.opensAtMs === null) return null;
   const day = formats.day(readClock(store.clock, doors.opensAtMs).date);
-  return <Badge label={t('opens', { day, time: timeAt(store, doors.opensAtMs) })} />;
+  return <Badge label={t.opens(day, timeAt(store, doors.opensAtMs))} />;
 }
 
 function Outlook({ store }: { store: Store }): ReactNode {
@@ -63,10 +61,10 @@ function Outlook({ store }: { store: Store }): ReactNode {
         {data.outlook.map(({ minutes, waiting, closed }) => (
           <Column key={minutes} gap="none" grow accessible>
             <Text variant="label" color="inkSoft">
-              {t('inMinutes', { count: minutes })}
+              {t.inMinutes(minutes)}
             </Text>
             <Text variant="figure">
-              {waiting === null ? words(closed ? 'closed' : 'noCount') : t('about', { count: waiting })}
+              {waiting === null ? (closed ? words.closed : words.noCount) : t.about(waiting)}
             </Text>
           </Column>
         ))}
@@ -84,11 +82,11 @@ export function LiveWaitSlip({ store, nowMs }: Props): ReactNode {
   const wait = waitDisplay(store, byStore.get(store.code), nowMs);
   return (
     <>
-      <LastValueNotice query={query} />
+      <LastValueCallout query={query} />
       <Slip>
         <Inline justify="space-between" wrap>
           <Text variant="label" color="inkSoft" level={2}>
-            {t('liveWait')}
+            {t.liveWait}
           </Text>
           <Doors store={store} nowMs={nowMs} />
         </Inline>
@@ -96,15 +94,12 @@ export function LiveWaitSlip({ store, nowMs }: Props): ReactNode {
           <Column gap="xs">
             <Text variant="display" color={wait.fresh ? 'ink' : 'inkSoft'}>
               {wait.waiting}
-              <Text variant="strong"> {words('waitingUnit')}</Text>
+              <Text variant="strong"> {words.waitingUnit}</Text>
             </Text>
             <Text variant="small" color="inkSoft">
-              {t('updated', {
-                time: timeAt(store, wait.updatedAtMs),
-                ago: formats.ago(wait.updatedAtMs, nowMs),
-              })}
+              {t.updated(timeAt(store, wait.updatedAtMs), formats.ago(wait.updatedAtMs, nowMs))}
             </Text>
-            {!wait.fresh && <Badge color="warn" icon={Clock} label={t('staleCount')} />}
+            {!wait.fresh && <Badge color="warn" icon={Clock} label={t.staleCount} />}
           </Column>
         ) : wait.state === 'no_count' && query.data === undefined ? (
           <Pending query={query} />
@@ -112,7 +107,7 @@ export function LiveWaitSlip({ store, nowMs }: Props): ReactNode {
           <Column gap="xs">
             <Text variant="title">{waitText(wait, words)}</Text>
             <Text variant="small" color="inkSoft">
-              {t('noCountAdvice')}
+              {t.noCountAdvice}
             </Text>
           </Column>
         )}

@@ -1,13 +1,13 @@
 import type { Store } from '@salon/contract/stores';
-import { weekdayOf } from '@salon/domain/dates';
-import { formatPeriod } from '@salon/domain/hours-text';
-import { DAY_MINUTES, type DayHours } from '@salon/domain/opening-hours';
-import { readClock } from '@salon/domain/zone-clock';
+import { formatPeriod } from '@salon/domain/stores/hours-text';
+import { DAY_MINUTES, type DayHours } from '@salon/domain/stores/opening-hours';
+import { weekdayOf } from '@salon/domain/time/dates';
+import { readClock } from '@salon/domain/time/zone-clock';
 import type { ReactNode } from 'react';
 import { useFormats } from '../../strings/format';
+import { useStrings } from '../../strings/language';
 import { storeDetailStrings } from '../../strings/store-detail';
 import { storeStrings } from '../../strings/stores';
-import { useStrings } from '../../strings/translate';
 import { Inline, Section } from '../../ui/layout';
 import { Perforation, Slip } from '../../ui/Slip';
 import { Text } from '../../ui/Text';
@@ -20,12 +20,12 @@ function HoursLine({ name, hours, isToday }: { name: string; hours: DayHours; is
   const words = useStrings(storeStrings);
   const [first] = hours ?? [];
   const allDay = first?.opens === 0 && first.closes === DAY_MINUTES;
-  const inWords = !hours ? t('hoursNotListed') : !first ? words('closedDay') : allDay ? t('allDay') : null;
+  const inWords = !hours ? t.hoursNotListed : !first ? words.closedDay : allDay ? t.allDay : null;
   const color = isToday ? 'ink' : 'inkSoft';
   return (
     <Inline justify="space-between" align="flex-start" wrap>
       <Text variant="small" color={color} bold={isToday}>
-        {isToday ? `${name} · ${t('today')}` : name}
+        {isToday ? `${name} · ${t.today}` : name}
       </Text>
       <Text variant="small" color={color} bold={isToday} style={!inWords && { fontFamily: MONO }}>
         {inWords ?? hours?.map(formatPeriod).join('\n')}
@@ -45,10 +45,10 @@ export function OpeningHours({ store, nowMs }: { store: Store; nowMs: number }):
     .sort()
     .slice(0, SPECIAL_DATES_SHOWN);
   return (
-    <Section title={t('hours')}>
+    <Section title={t.hours}>
       <Slip style={{ gap: SPACE.s }}>
         {weekly.every((hours) => hours === null) ? (
-          <Text color="inkSoft">{t('hoursNotListed')}</Text>
+          <Text color="inkSoft">{t.hoursNotListed}</Text>
         ) : (
           weekly.map((hours, weekday) => {
             const name = formats.weekday(weekday);
@@ -59,7 +59,7 @@ export function OpeningHours({ store, nowMs }: { store: Store; nowMs: number }):
           <>
             <Perforation />
             <Text variant="label" color="warn" level={3}>
-              {t('special')}
+              {t.special}
             </Text>
           </>
         )}

@@ -1,5 +1,5 @@
 import type { Store } from '@salon/contract/stores';
-import { distanceMetres } from '@salon/domain/distance';
+import { distanceMetres } from '@salon/domain/stores/distance';
 import { useLocalSearchParams } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Navigation from 'lucide-react-native/icons/navigation';
@@ -9,21 +9,21 @@ import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 import { type ReactNode, useState } from 'react';
 import { useNow } from '../../data/clock';
 import { commonStrings } from '../../strings/common';
+import { useStrings } from '../../strings/language';
 import { storeDetailStrings } from '../../strings/store-detail';
 import { storeStrings } from '../../strings/stores';
-import { useStrings } from '../../strings/translate';
 import { Button, IconButton } from '../../ui/Button';
+import { Callout } from '../../ui/Callout';
 import { Badge } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
 import { Face } from '../../ui/Face';
 import { goTo } from '../../ui/link-props';
-import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Rows } from '../../ui/Slip';
 import { Pending } from '../../ui/states';
 import { Text } from '../../ui/Text';
-import { CheckInPanel } from '../queue/CheckInPanel';
+import { CheckInPanel } from '../line/CheckInPanel';
 import { setFavourite, useFavourites } from './favourites';
 import { LiveWaitSlip } from './LiveWaitSlip';
 import { OpeningHours } from './OpeningHours';
@@ -59,7 +59,7 @@ function StoreDetail({ store }: { store: Store }): ReactNode {
       back
       actions={
         <IconButton
-          label={t(favourite ? 'removeFavourite' : 'addFavourite')}
+          label={favourite ? t.removeFavourite : t.addFavourite}
           icon={Star}
           color={favourite ? 'accent' : 'ink'}
           filled={favourite}
@@ -67,7 +67,7 @@ function StoreDetail({ store }: { store: Store }): ReactNode {
         />
       }
     >
-      {saveFailed && <Notice tone="danger" text={common('notSaved')} />}
+      {saveFailed && <Callout tone="danger" text={common.notSaved} />}
       <Text variant="small" color="inkSoft" selectable>
         {store.address}
       </Text>
@@ -76,22 +76,22 @@ function StoreDetail({ store }: { store: Store }): ReactNode {
       <Rows>
         {rating && (
           <Row
-            title={words(rating.face ?? 'noFace')}
-            detail={t('satisfactionNote')}
+            title={words[rating.face ?? 'noFace']}
+            detail={t.satisfactionNote}
             trailing={<Face level={faceLevel(rating.face)} size={44} />}
           >
-            {goodForYou && <Badge color="good" icon={ThumbsUp} label={words('goodForYou')} />}
+            {goodForYou && <Badge color="good" icon={ThumbsUp} label={words.goodForYou} />}
           </Row>
         )}
         <Row
           icon={ChartColumn}
-          title={t('forecast')}
-          detail={t('forecastNote')}
+          title={t.forecast}
+          detail={t.forecastNote}
           href={`/forecast?store=${store.code}`}
         />
         <Row
           icon={Navigation}
-          title={t('directions')}
+          title={t.directions}
           detail={origin ? distanceText(origin, store) : undefined}
           href={directionsUrl(store)}
         />
@@ -108,10 +108,10 @@ export function StoreDetailScreen(): ReactNode {
   const store = useStore(useLocalSearchParams<{ code: string }>().code);
   if (store) return <StoreDetail store={store} />;
   return (
-    <Screen title={words('store')} back>
+    <Screen title={words.store} back>
       {stores.data && !stores.isFetching ? (
-        <EmptyState icon={StoreIcon} title={t('gone')} message={t('goneAdvice')}>
-          <Button kind="primary" label={t('findAnother')} onPress={() => goTo('/map')} />
+        <EmptyState icon={StoreIcon} title={t.gone} message={t.goneAdvice}>
+          <Button kind="primary" label={t.findAnother} onPress={() => goTo('/map')} />
         </EmptyState>
       ) : (
         <Pending query={stores} />

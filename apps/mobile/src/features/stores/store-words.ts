@@ -1,9 +1,9 @@
 import type { Store } from '@salon/contract/stores';
-import { distanceMetres, type Position } from '@salon/domain/distance';
-import type { WaitDisplay } from '@salon/domain/live-wait';
-import type { Face } from '@salon/domain/satisfaction';
+import type { WaitDisplay } from '@salon/domain/forecast/live-wait';
+import { distanceMetres, type Position } from '@salon/domain/stores/distance';
+import type { Face } from '@salon/domain/visits/satisfaction';
+import type { Strings } from '@salon/frontend/strings';
 import type { storeStrings } from '../../strings/stores';
-import type { Translate } from '../../strings/translate';
 import type { FaceLevel } from '../../ui/face-shapes';
 
 const FACE_LEVELS: Readonly<Record<Face, FaceLevel>> = { big_smile: 5, smile: 4, neutral: 3, frown: 2 };
@@ -12,10 +12,10 @@ export function faceLevel(face: Face | null): FaceLevel | null {
   return face && FACE_LEVELS[face];
 }
 
-export function waitText(wait: WaitDisplay, t: Translate<typeof storeStrings>): string {
-  if (wait.state !== 'count') return t(wait.state === 'closed' ? 'closed' : 'noCount');
-  const count = t('waiting', { count: wait.waiting });
-  return wait.fresh ? count : `${count}, ${t('stale')}`;
+export function waitText(wait: WaitDisplay, t: Strings<typeof storeStrings>): string {
+  if (wait.state !== 'count') return wait.state === 'closed' ? t.closed : t.noCount;
+  const count = t.waiting(wait.waiting);
+  return wait.fresh ? count : `${count}, ${t.stale}`;
 }
 
 export function distanceText(from: Position, to: Position): string {

@@ -1,5 +1,5 @@
-import type { Position } from '@salon/domain/distance';
-import { MINUTE_MS } from '@salon/domain/duration';
+import type { Position } from '@salon/domain/stores/distance';
+import { MINUTE_MS } from '@salon/domain/time/duration';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { queryClient } from '../../data/query-client';

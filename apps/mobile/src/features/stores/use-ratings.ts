@@ -1,5 +1,5 @@
 import { getSatisfaction, type SatisfactionFilters, type StoreRating } from '@salon/contract/satisfaction';
-import { MINUTE_MS } from '@salon/domain/duration';
+import { MINUTE_MS } from '@salon/domain/time/duration';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useApiQuery } from '../../data/queries';

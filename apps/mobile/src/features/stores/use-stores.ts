@@ -1,6 +1,6 @@
 import type { Reply } from '@salon/contract/endpoint';
 import { listStores, type Store } from '@salon/contract/stores';
-import { MINUTE_MS } from '@salon/domain/duration';
+import { MINUTE_MS } from '@salon/domain/time/duration';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useApiQuery } from '../../data/queries';
 

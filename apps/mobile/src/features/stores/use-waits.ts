@@ -1,5 +1,5 @@
 import { type LiveWait, listWaits } from '@salon/contract/waits';
-import { MINUTE_MS } from '@salon/domain/duration';
+import { MINUTE_MS } from '@salon/domain/time/duration';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';

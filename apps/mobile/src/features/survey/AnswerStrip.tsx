@@ -1,8 +1,8 @@
-import { QUESTIONS, type Score } from '@salon/domain/survey';
+import { QUESTIONS, type Score } from '@salon/domain/visits/survey';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStrings } from '../../strings/language';
 import { surveyStrings } from '../../strings/survey';
-import { useStrings } from '../../strings/translate';
 import { Face } from '../../ui/Face';
 import { Inline } from '../../ui/layout';
 import { Motion } from '../../ui/Motion';
@@ -47,7 +47,7 @@ export function AnswerStrip({ scores, step, onRevisit }: Props): ReactNode {
           <Touchable
             key={question}
             role="button"
-            aria-label={t('change', { topic: t(`${question}Topic`), word: scoreWord(t, question, score) })}
+            aria-label={t.change(t[`${question}Topic`], scoreWord(t, question, score))}
             onPress={() => onRevisit(index)}
             style={styles.slot}
           >

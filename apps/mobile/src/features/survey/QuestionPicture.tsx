@@ -1,4 +1,4 @@
-import type { Question } from '@salon/domain/survey';
+import type { Question } from '@salon/domain/visits/survey';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';

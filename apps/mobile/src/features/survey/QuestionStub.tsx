@@ -1,9 +1,9 @@
-import { QUESTIONS, type Question, SCORES, type Score } from '@salon/domain/survey';
+import { QUESTIONS, type Question, SCORES, type Score } from '@salon/domain/visits/survey';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { feel } from '../../device/haptics';
+import { useStrings } from '../../strings/language';
 import { surveyStrings } from '../../strings/survey';
-import { useStrings } from '../../strings/translate';
 import { Inline } from '../../ui/layout';
 import { Motion } from '../../ui/Motion';
 import { Stub } from '../../ui/Slip';
@@ -34,14 +34,14 @@ export function QuestionStub({ question, chosen, onChoose }: Props): ReactNode {
   return (
     <Stub
       tear={
-        <Inline role="group" aria-label={t(question)} gap="none" align="flex-start" style={styles.faces}>
+        <Inline role="group" aria-label={t[question]} gap="none" align="flex-start" style={styles.faces}>
           {SCORES.map((score) => {
             const word = scoreWord(t, question, score);
             return (
               <ScoreFace
                 key={score}
                 {...{ score, word }}
-                label={t('face', { word, score })}
+                label={t.face(word, score)}
                 chosen={score === chosen}
                 reaction={score === lastTap.score ? lastTap.count : undefined}
                 onPress={() => choose(score)}
@@ -52,7 +52,7 @@ export function QuestionStub({ question, chosen, onChoose }: Props): ReactNode {
       }
     >
       <Text variant="label" color="inkSoft" center>
-        {t('progress', { number: QUESTIONS.indexOf(question) + 1 })}
+        {t.progress(QUESTIONS.indexOf(question) + 1)}
       </Text>
       <Motion
         key={question}
@@ -65,7 +65,7 @@ export function QuestionStub({ question, chosen, onChoose }: Props): ReactNode {
       </Motion>
       <View aria-live="polite" style={styles.question}>
         <Text variant="heading" level={2} center>
-          {t(question)}
+          {t[question]}
         </Text>
       </View>
     </Stub>

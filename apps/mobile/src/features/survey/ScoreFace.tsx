@@ -1,4 +1,4 @@
-import type { Score } from '@salon/domain/survey';
+import type { Score } from '@salon/domain/visits/survey';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Face } from '../../ui/Face';

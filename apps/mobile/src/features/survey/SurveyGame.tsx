@@ -1,20 +1,20 @@
 import { getStamps } from '@salon/contract/stamps';
 import { Answer, type Ticket } from '@salon/contract/tickets';
-import { countCharacters } from '@salon/domain/characters';
-import { MAX_COMMENT_CHARACTERS, QUESTIONS, type Score, scoreTotal } from '@salon/domain/survey';
+import { countCharacters } from '@salon/domain/text/characters';
+import { MAX_COMMENT_CHARACTERS, QUESTIONS, type Score, scoreTotal } from '@salon/domain/visits/survey';
 import { router } from 'expo-router';
 import Stamp from 'lucide-react-native/icons/stamp';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, Suspense, useEffect, useState } from 'react';
 import * as v from 'valibot';
 import { useApiQuery } from '../../data/queries';
+import { useStrings } from '../../strings/language';
 import { surveyStrings } from '../../strings/survey';
-import { useStrings } from '../../strings/translate';
 import { Button } from '../../ui/Button';
+import { Callout } from '../../ui/Callout';
 import { Face } from '../../ui/Face';
 import { Inline } from '../../ui/layout';
 import { Motion } from '../../ui/Motion';
-import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Stub } from '../../ui/Slip';
 import { Loading } from '../../ui/states';
@@ -22,7 +22,7 @@ import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { visitsThisMonth } from '../stamps/this-month';
 import { backToSurvey } from '../tickets/back-to-survey';
-import { cancelSurveyNotice } from '../tickets/survey-notice';
+import { cancelSurveyAlert } from '../tickets/survey-alert';
 import { useSubmit } from '../tickets/use-submit';
 import { AnswerStrip } from './AnswerStrip';
 import { dropSurveyDraft, surveyDraft } from './draft';
@@ -40,7 +40,7 @@ function Thanks({ scores }: { scores: Score[] }): ReactNode {
         <Face level={Math.round(scoreTotal(scores) / scores.length) as Score} size={72} fill="accent" />
       </Motion>
       <Text variant="heading" level={2} style={{ flex: 1 }}>
-        {t('finished')}
+        {t.finished}
       </Text>
     </Inline>
   );
@@ -61,7 +61,7 @@ export function SurveyGame({ ticket }: { ticket: Ticket }): ReactNode {
   const question = QUESTIONS[step];
   const commentFits = v.is(Answer.entries.comment, comment);
 
-  useEffect(() => cancelSurveyNotice(ticket.id), [ticket.id]);
+  useEffect(() => cancelSurveyAlert(ticket.id), [ticket.id]);
 
   useEffect(() => {
     if (scores.length > 0)
@@ -84,7 +84,7 @@ export function SurveyGame({ ticket }: { ticket: Ticket }): ReactNode {
           <Button
             kind="primary"
             icon={Stamp}
-            label={t('submit')}
+            label={t.submit}
             busy={busy}
             disabled={!commentFits}
             onPress={() => send({ kind: 'answer', ticketId: ticket.id, body: { scores, comment } })}
@@ -92,7 +92,7 @@ export function SurveyGame({ ticket }: { ticket: Ticket }): ReactNode {
         )
       }
     >
-      {failure && <Notice tone="danger" text={failure} />}
+      {failure && <Callout tone="danger" text={failure} />}
       <Suspense fallback={<Loading />}>
         <AnswerStrip scores={scores} step={step} onRevisit={setStep} />
         {question ? (
@@ -102,10 +102,10 @@ export function SurveyGame({ ticket }: { ticket: Ticket }): ReactNode {
             tear={
               <TextField
                 multiline
-                label={t('comment')}
-                hint={t('commentHint')}
+                label={t.comment}
+                hint={t.commentHint}
                 aside={`${countCharacters(comment)} / ${MAX_COMMENT_CHARACTERS}`}
-                error={commentFits ? undefined : t('commentTooLong')}
+                error={commentFits ? undefined : t.commentTooLong}
                 value={comment}
                 onChangeText={setComment}
               />
@@ -115,7 +115,7 @@ export function SurveyGame({ ticket }: { ticket: Ticket }): ReactNode {
           </Stub>
         )}
         {step > 0 && (
-          <Button kind="plain" compact icon={Undo} label={t('previous')} onPress={() => setStep(step - 1)} />
+          <Button kind="plain" compact icon={Undo} label={t.previous} onPress={() => setStep(step - 1)} />
         )}
       </Suspense>
     </Screen>

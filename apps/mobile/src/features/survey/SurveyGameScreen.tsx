@@ -1,5 +1,5 @@
 import type { Ticket } from '@salon/contract/tickets';
-import { ticketState } from '@salon/domain/ticket';
+import { ticketState } from '@salon/domain/visits/ticket';
 import { useLocalSearchParams } from 'expo-router';
 import TicketIcon from 'lucide-react-native/icons/ticket';
 import { type ReactNode, useState } from 'react';
@@ -7,9 +7,9 @@ import { useNow } from '../../data/clock';
 import { useIsLoaded } from '../../data/device-value';
 import { commonStrings } from '../../strings/common';
 import { errorStrings } from '../../strings/errors';
+import { useStrings } from '../../strings/language';
 import { surveyStrings } from '../../strings/survey';
 import { ticketStrings } from '../../strings/tickets';
-import { useStrings } from '../../strings/translate';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
@@ -51,8 +51,8 @@ export function SurveyGameScreen(): ReactNode {
   if (signedIn && playing && playing.id === id) return <SurveyGame key={id} ticket={playing} />;
 
   return (
-    <Screen back={backToSurvey} title={common('tabSurvey')}>
-      <SignInGate reason={tickets('signInReason')}>
+    <Screen back={backToSurvey} title={common.tabSurvey}>
+      <SignInGate reason={tickets.signInReason}>
         {!query.data ? (
           <Pending query={query} />
         ) : !draftLoaded || (!ticket && query.isFetching) ? (
@@ -60,10 +60,10 @@ export function SurveyGameScreen(): ReactNode {
         ) : (
           <EmptyState
             icon={TicketIcon}
-            title={errors(state ? WHY_CLOSED[state] : 'not_found')}
-            message={kept ? tickets('answerKept') : undefined}
+            title={state ? errors[WHY_CLOSED[state]] : errors.not_found}
+            message={kept ? tickets.answerKept : undefined}
           >
-            <Button label={t('toTickets')} onPress={backToSurvey} />
+            <Button label={t.toTickets} onPress={backToSurvey} />
           </EmptyState>
         )}
       </SignInGate>

@@ -1,4 +1,4 @@
-import { SCORES } from '@salon/domain/survey';
+import { SCORES } from '@salon/domain/visits/survey';
 import * as v from 'valibot';
 import { deviceValue } from '../../data/device-value';
 

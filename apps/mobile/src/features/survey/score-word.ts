@@ -1,7 +1,7 @@
-import type { Question, Score } from '@salon/domain/survey';
+import type { Question, Score } from '@salon/domain/visits/survey';
+import type { Strings } from '@salon/frontend/strings';
 import type { surveyStrings } from '../../strings/survey';
-import type { Translate } from '../../strings/translate';
 
-export function scoreWord(t: Translate<typeof surveyStrings>, question: Question, score: Score): string {
-  return t(question === 'return' ? `return${score}` : `score${score}`);
+export function scoreWord(t: Strings<typeof surveyStrings>, question: Question, score: Score): string {
+  return question === 'return' ? t[`return${score}`] : t[`score${score}`];
 }

@@ -1,22 +1,22 @@
-import type { Barcode } from '@salon/domain/barcode';
-import { CHILD_AGE_BANDS, type ChildAgeBand } from '@salon/domain/profile';
+import { CHILD_AGE_BANDS, type ChildAgeBand } from '@salon/domain/people/profile';
+import type { Barcode } from '@salon/domain/visits/barcode';
 import Baby from 'lucide-react-native/icons/baby';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import User from 'lucide-react-native/icons/user';
 import { type ReactNode, useState } from 'react';
 import { useFormats } from '../../strings/format';
+import { useStrings } from '../../strings/language';
 import { ageBandStrings } from '../../strings/profile';
 import { ticketStrings } from '../../strings/tickets';
-import { useStrings } from '../../strings/translate';
 import { Button } from '../../ui/Button';
+import { Callout } from '../../ui/Callout';
 import { Chip } from '../../ui/Chip';
 import { Column, Inline } from '../../ui/layout';
-import { Notice } from '../../ui/Notice';
 import { Select } from '../../ui/Select';
 import { Stub } from '../../ui/Slip';
 import { Text } from '../../ui/Text';
 import { useFamily } from '../family/family';
-import { requestNoticePermission } from '../reminders/permission';
+import { requestAlertPermission } from '../reminders/permission';
 import { backToSurvey } from './back-to-survey';
 import { useSubmit } from './use-submit';
 
@@ -47,10 +47,10 @@ function ChildFields({ child, onChange }: { child: Child; onChange: (child: Chil
         </Inline>
       )}
       <Select
-        label={t('childAge')}
-        hint={children.length > 0 ? t('namesStay') : undefined}
+        label={t.childAge}
+        hint={children.length > 0 ? t.namesStay : undefined}
         value={child.ageBand}
-        options={CHILD_AGE_BANDS.map((value) => ({ value, label: bands(value) }))}
+        options={CHILD_AGE_BANDS.map((value) => ({ value, label: bands[value] }))}
         onChange={(ageBand) => onChange({ ...child, ageBand })}
       />
     </>
@@ -64,7 +64,7 @@ export function ClaimTicket({ barcode, onAnother }: { barcode: Barcode; onAnothe
   const [child, setChild] = useState<Child>();
   const { send, busy, failure, refused } = useSubmit(() => {
     backToSurvey();
-    requestNoticePermission().catch(console.warn);
+    requestAlertPermission().catch(console.warn);
   });
 
   function claim(forChild?: Child): void {
@@ -76,33 +76,27 @@ export function ClaimTicket({ barcode, onAnother }: { barcode: Barcode; onAnothe
   const question = (
     <>
       <Text variant="heading" level={2}>
-        {t('whoFor')}
+        {t.whoFor}
       </Text>
       <Button
         kind={child ? 'secondary' : 'primary'}
         icon={User}
-        label={t('forMe')}
+        label={t.forMe}
         busy={busy && !child}
         onPress={() => claim()}
       />
       {child ? (
         <>
           <Text variant="label" color="inkSoft" level={3}>
-            {t('forChild')}
+            {t.forChild}
           </Text>
           <ChildFields child={child} onChange={setChild} />
-          <Button
-            kind="primary"
-            icon={Baby}
-            label={t('addTicket')}
-            busy={busy}
-            onPress={() => claim(child)}
-          />
+          <Button kind="primary" icon={Baby} label={t.addTicket} busy={busy} onPress={() => claim(child)} />
         </>
       ) : (
         <Button
           icon={Baby}
-          label={t('forChild')}
+          label={t.forChild}
           disabled={busy}
           onPress={() => setChild({ ageBand: 'child' })}
         />
@@ -115,7 +109,7 @@ export function ClaimTicket({ barcode, onAnother }: { barcode: Barcode; onAnothe
       <Stub
         tear={
           <>
-            {failure && <Notice tone="danger" text={failure} />}
+            {failure && <Callout tone="danger" text={failure} />}
             {!refused && question}
           </>
         }
@@ -123,7 +117,7 @@ export function ClaimTicket({ barcode, onAnother }: { barcode: Barcode; onAnothe
         <Column gap="xs">
           <Inline justify="space-between" wrap>
             <Text variant="label" color="inkSoft">
-              {t('ticketRead')}
+              {t.ticketRead}
             </Text>
             <Text variant="label" color="inkSoft">
               {formats.day(barcode.date)}
@@ -132,7 +126,7 @@ export function ClaimTicket({ barcode, onAnother }: { barcode: Barcode; onAnothe
           <Text variant="figure">{barcode.text}</Text>
         </Column>
       </Stub>
-      <Button kind={refused ? 'primary' : 'plain'} icon={ScanLine} label={t('another')} onPress={onAnother} />
+      <Button kind={refused ? 'primary' : 'plain'} icon={ScanLine} label={t.another} onPress={onAnother} />
     </>
   );
 }

@@ -1,8 +1,8 @@
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useStrings } from '../../strings/language';
 import { ticketStrings } from '../../strings/tickets';
-import { useStrings } from '../../strings/translate';
 import { Face } from '../../ui/Face';
 import { Icon } from '../../ui/Icon';
 import { Column, Split } from '../../ui/layout';
@@ -15,9 +15,9 @@ const SIZE = 56;
 export function HowItWorks(): ReactNode {
   const t = useStrings(ticketStrings);
   const steps = [
-    [t('stepScan'), <Icon key="scan" icon={ScanBarcode} size={SIZE - 8} />],
-    [t('stepRate'), <Face key="rate" level={5} size={SIZE - 8} />],
-    [t('stepStamp'), <StampMark key="stamp" size={SIZE} tilt={-12} />],
+    [t.stepScan, <Icon key="scan" icon={ScanBarcode} size={SIZE - 8} />],
+    [t.stepRate, <Face key="rate" level={5} size={SIZE - 8} />],
+    [t.stepStamp, <StampMark key="stamp" size={SIZE} tilt={-12} />],
   ] as const;
   return (
     <Slip>

@@ -1,4 +1,4 @@
-import { type Barcode, parseBarcode } from '@salon/domain/barcode';
+import { type Barcode, parseBarcode } from '@salon/domain/visits/barcode';
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,10 +6,10 @@ import Svg, { Path } from 'react-native-svg';
 import { BarcodeCamera } from '../../device/BarcodeCamera';
 import { useCameraPermission } from '../../device/camera-permission';
 import { errorStrings } from '../../strings/errors';
+import { useStrings } from '../../strings/language';
 import { ticketStrings } from '../../strings/tickets';
-import { useStrings } from '../../strings/translate';
 import { Button } from '../../ui/Button';
-import { Notice } from '../../ui/Notice';
+import { Callout } from '../../ui/Callout';
 import { SettingsLink } from '../../ui/SettingsLink';
 import { Slip } from '../../ui/Slip';
 import { Text } from '../../ui/Text';
@@ -41,11 +41,11 @@ function Camera({ onRead }: Props): ReactNode {
 
   if (denied)
     return (
-      <Notice tone="warn" text={t('cameraDenied')}>
+      <Callout tone="warn" text={t.cameraDenied}>
         <SettingsLink />
-      </Notice>
+      </Callout>
     );
-  if (camera === 'failed') return <Notice tone="warn" text={t('cameraFailed')} />;
+  if (camera === 'failed') return <Callout tone="warn" text={t.cameraFailed} />;
   return (
     <>
       <View aria-hidden style={styles.window}>
@@ -56,7 +56,7 @@ function Camera({ onRead }: Props): ReactNode {
         </Svg>
       </View>
       <Text variant="small" center aria-live="polite" color={sawOther ? 'danger' : 'inkSoft'}>
-        {sawOther ? errors('barcode_invalid') : t('aim')}
+        {sawOther ? errors.barcode_invalid : t.aim}
       </Text>
     </>
   );
@@ -81,9 +81,9 @@ export function ReadTicket({ onRead }: Props): ReactNode {
       <Slip>
         <TextField
           mono
-          label={t('barcode')}
-          hint={t('barcodeHint')}
-          error={invalid ? errors('barcode_invalid') : undefined}
+          label={t.barcode}
+          hint={t.barcodeHint}
+          error={invalid ? errors.barcode_invalid : undefined}
           value={typed}
           onChangeText={(text) => {
             setTyped(text);
@@ -95,7 +95,7 @@ export function ReadTicket({ onRead }: Props): ReactNode {
           autoCorrect={false}
           enterKeyHint="next"
         />
-        <Button label={t('next')} onPress={submit} />
+        <Button label={t.next} onPress={submit} />
       </Slip>
     </>
   );

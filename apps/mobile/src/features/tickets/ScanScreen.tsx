@@ -1,9 +1,9 @@
-import { type Barcode, parseBarcode } from '@salon/domain/barcode';
+import { type Barcode, parseBarcode } from '@salon/domain/visits/barcode';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { feel } from '../../device/haptics';
+import { useStrings } from '../../strings/language';
 import { ticketStrings } from '../../strings/tickets';
-import { useStrings } from '../../strings/translate';
 import { Screen } from '../../ui/Screen';
 import { SignInGate } from '../account/SignInGate';
 import { backToSurvey } from './back-to-survey';
@@ -21,8 +21,8 @@ export function ScanScreen(): ReactNode {
   }, [barcode]);
 
   return (
-    <Screen back={backToSurvey} title={t('scan')}>
-      <SignInGate reason={t('signInReason')}>
+    <Screen back={backToSurvey} title={t.scan}>
+      <SignInGate reason={t.signInReason}>
         {barcode ? (
           <ClaimTicket barcode={barcode} onAnother={() => setBarcode(null)} />
         ) : (

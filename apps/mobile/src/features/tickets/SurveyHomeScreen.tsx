@@ -1,7 +1,7 @@
 import { getStamps } from '@salon/contract/stamps';
 import { listTickets, type Ticket } from '@salon/contract/tickets';
-import { SECOND_MS } from '@salon/domain/duration';
-import { type TicketState, ticketState } from '@salon/domain/ticket';
+import { SECOND_MS } from '@salon/domain/time/duration';
+import { type TicketState, ticketState } from '@salon/domain/visits/ticket';
 import { useFocusEffect } from 'expo-router';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { type ReactNode, useCallback } from 'react';
@@ -9,8 +9,8 @@ import { useNow } from '../../data/clock';
 import { refresh } from '../../data/queries';
 import { commonStrings } from '../../strings/common';
 import { useFormats } from '../../strings/format';
+import { useStrings } from '../../strings/language';
 import { ticketStrings } from '../../strings/tickets';
-import { useStrings } from '../../strings/translate';
 import { Button } from '../../ui/Button';
 import { Badge } from '../../ui/Chip';
 import { Section } from '../../ui/layout';
@@ -23,13 +23,13 @@ import { QueryState } from '../../ui/states';
 import { SignInGate } from '../account/SignInGate';
 import { useSession } from '../account/session';
 import { DemoPanel } from '../demo/DemoPanel';
-import { CheckInBanner } from '../queue/CheckInBanner';
+import { CheckInBanner } from '../line/CheckInBanner';
 import { DrawDetails } from '../stamps/DrawDetails';
 import { StampSheetLink } from '../stamps/StampSheetLink';
 import { HowItWorks } from './HowItWorks';
 import { TicketCard } from './TicketCard';
 import { timesOf } from './ticket-times';
-import { UnsentNotices } from './UnsentNotices';
+import { UnsentCallouts } from './UnsentCallouts';
 import { useTickets } from './use-tickets';
 
 const EARLIER_SHOWN = 5;
@@ -39,14 +39,14 @@ function EarlierVisits({ tickets }: { tickets: Ticket[] }): ReactNode {
   const formats = useFormats();
   if (tickets.length === 0) return null;
   return (
-    <Section title={t('earlier')}>
+    <Section title={t.earlier}>
       <Rows>
         {tickets.slice(0, EARLIER_SHOWN).map(({ id, storeName, scannedAt, state }) => (
           <Row
             key={id}
             title={storeName}
             detail={formats.date(Date.parse(scannedAt))}
-            trailing={<Badge label={t(state)} color={state === 'answered' ? 'good' : 'inkSoft'} />}
+            trailing={<Badge label={t[state]} color={state === 'answered' ? 'good' : 'inkSoft'} />}
           />
         ))}
       </Rows>
@@ -78,20 +78,20 @@ export function SurveyHomeScreen(): ReactNode {
 
   return (
     <Screen
-      title={useStrings(commonStrings)('tabSurvey')}
+      title={useStrings(commonStrings).tabSurvey}
       footer={
         <Button
           kind={signedIn && inState('open').length === 0 ? 'primary' : 'secondary'}
           icon={ScanLine}
-          label={t('scan')}
+          label={t.scan}
           onPress={() => goTo('/survey/scan')}
         />
       }
     >
       {active.length === 0 && <HowItWorks />}
-      <SignInGate reason={t('signInReason')}>
+      <SignInGate reason={t.signInReason}>
         <CheckInBanner />
-        <UnsentNotices />
+        <UnsentCallouts />
         <QueryState query={query}>
           {() => active.map((ticket) => <TicketCard key={ticket.id} ticket={ticket} />)}
         </QueryState>

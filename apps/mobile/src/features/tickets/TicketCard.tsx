@@ -1,11 +1,12 @@
 import type { Ticket } from '@salon/contract/tickets';
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@salon/domain/duration';
-import { expiresAtMs, opensAtMs, SURVEY_DELAY_MS } from '@salon/domain/ticket';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@salon/domain/time/duration';
+import { expiresAtMs, opensAtMs, SURVEY_DELAY_MS } from '@salon/domain/visits/ticket';
+import type { Strings } from '@salon/frontend/strings';
 import { useMachine } from '@xstate/react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStrings } from '../../strings/language';
 import { ticketStrings } from '../../strings/tickets';
-import { type Translate, useStrings } from '../../strings/translate';
 import { Button } from '../../ui/Button';
 import { Badge } from '../../ui/Chip';
 import { Column, Inline } from '../../ui/layout';
@@ -44,15 +45,10 @@ function Countdown({ leftMs }: { leftMs: number }): ReactNode {
     .map((part) => String(part).padStart(2, '0'))
     .join(':');
   return (
-    <Column
-      gap="s"
-      role="timer"
-      accessible
-      aria-label={t('opensInSpoken', { count: Math.ceil(leftMs / MINUTE_MS) })}
-    >
+    <Column gap="s" role="timer" accessible aria-label={t.opensInSpoken(Math.ceil(leftMs / MINUTE_MS))}>
       <Inline justify="space-between" wrap>
         <Text variant="label" color="inkSoft">
-          {t('opensIn')}
+          {t.opensIn}
         </Text>
         <Text variant="number">{clock}</Text>
       </Inline>
@@ -61,9 +57,9 @@ function Countdown({ leftMs }: { leftMs: number }): ReactNode {
   );
 }
 
-function timeLeft(t: Translate<typeof ticketStrings>, leftMs: number): string {
-  if (leftMs >= DAY_MS) return t('daysLeft', { count: Math.floor(leftMs / DAY_MS) });
-  return leftMs >= HOUR_MS ? t('hoursLeft', { count: Math.floor(leftMs / HOUR_MS) }) : t('lastHour');
+function timeLeft(t: Strings<typeof ticketStrings>, leftMs: number): string {
+  if (leftMs >= DAY_MS) return t.daysLeft(Math.floor(leftMs / DAY_MS));
+  return leftMs >= HOUR_MS ? t.hoursLeft(Math.floor(leftMs / HOUR_MS)) : t.lastHour;
 }
 
 export function TicketCard({ ticket }: { ticket: Ticket }): ReactNode {
@@ -77,10 +73,10 @@ export function TicketCard({ ticket }: { ticket: Ticket }): ReactNode {
     const leftMs = Math.min(SURVEY_DELAY_MS, opensAtMs(times.scannedAtMs) - nowMs);
     if (state === 'waiting') return <Countdown leftMs={leftMs} />;
     if (answerKept || state !== 'open')
-      return <Text variant="small">{t(answerKept ? 'answerKept' : state)}</Text>;
+      return <Text variant="small">{answerKept ? t.answerKept : t[state]}</Text>;
     return (
       <>
-        <Button kind="primary" label={t('start')} onPress={() => goTo(`/survey/${ticket.id}`)} />
+        <Button kind="primary" label={t.start} onPress={() => goTo(`/survey/${ticket.id}`)} />
         <Text variant="caption" color="inkSoft" center>
           {timeLeft(t, expiresAtMs(times.scannedAtMs) - nowMs)}
         </Text>
@@ -93,9 +89,9 @@ export function TicketCard({ ticket }: { ticket: Ticket }): ReactNode {
       <Column gap="xs">
         <Inline justify="space-between" wrap>
           <Text variant="label" color="inkSoft">
-            {t(ticket.forChild ? 'forChild' : 'forMe')}
+            {ticket.forChild ? t.forChild : t.forMe}
           </Text>
-          <Badge label={t(state)} color={state === 'open' ? 'good' : 'inkSoft'} />
+          <Badge label={t[state]} color={state === 'open' ? 'good' : 'inkSoft'} />
         </Inline>
         <Text variant="heading">{ticket.storeName}</Text>
         <Text variant="label" color="inkSoft">

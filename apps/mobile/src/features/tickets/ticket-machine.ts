@@ -1,5 +1,5 @@
-import { SECOND_MS } from '@salon/domain/duration';
-import { TICKET_STATES, type TicketState, type TicketTimes, ticketState } from '@salon/domain/ticket';
+import { SECOND_MS } from '@salon/domain/time/duration';
+import { TICKET_STATES, type TicketState, type TicketTimes, ticketState } from '@salon/domain/visits/ticket';
 import { assign, fromCallback, setup } from 'xstate';
 import { onClockJump, serverNow } from '../../data/clock';
 import { onForeground } from '../../data/online';

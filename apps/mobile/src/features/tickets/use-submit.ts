@@ -2,7 +2,7 @@ import { Refusal } from '@salon/contract/errors';
 import { useMutation } from '@tanstack/react-query';
 import { commonStrings } from '../../strings/common';
 import { errorText } from '../../strings/errors';
-import { useStrings } from '../../strings/translate';
+import { useStrings } from '../../strings/language';
 import { submit, type Write } from './unsent';
 
 interface Submission {
@@ -22,6 +22,6 @@ export function useSubmit(onDone: (outcome: 'sent' | 'kept') => void): Submissio
     send: (write) => mutate(write, { onSuccess: (outcome) => outcome instanceof Refusal || onDone(outcome) }),
     busy: isPending,
     refused: data instanceof Refusal,
-    failure: isError ? common('notSaved') : data instanceof Refusal ? errorText(data) : undefined,
+    failure: isError ? common.notSaved : data instanceof Refusal ? errorText(data) : undefined,
   };
 }

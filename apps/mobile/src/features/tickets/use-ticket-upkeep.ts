@@ -1,10 +1,10 @@
-import { SECOND_MS } from '@salon/domain/duration';
+import { SECOND_MS } from '@salon/domain/time/duration';
 import { useEffect, useRef } from 'react';
 import { onForeground, onReconnect } from '../../data/online';
 import { onSignOut, useSession } from '../account/session';
 import { forgetOpenedResults } from '../stamps/opened-results';
 import { dropSurveyDraft } from '../survey/draft';
-import { cancelSurveyNotice, scheduleSurveyNotice } from './survey-notice';
+import { cancelSurveyAlert, scheduleSurveyAlert } from './survey-alert';
 import { dropUnsent, sendUnsent, useUnsent } from './unsent';
 import { useTickets } from './use-tickets';
 
@@ -33,20 +33,20 @@ function useResending(): void {
 }
 
 /** A ticket may also come from a check-in or another device, and be answered there or undone at the counter. */
-function useSurveyNotices(): void {
+function useSurveyAlerts(): void {
   const tickets = useTickets().data?.tickets;
   const unanswered = useRef<string[]>([]);
   useEffect(() => {
     if (!tickets) return;
     const live = tickets.filter(({ state }) => state === 'waiting' || state === 'open');
-    for (const id of unanswered.current) if (!live.some((ticket) => ticket.id === id)) cancelSurveyNotice(id);
-    for (const ticket of live) scheduleSurveyNotice(ticket).catch(console.warn);
+    for (const id of unanswered.current) if (!live.some((ticket) => ticket.id === id)) cancelSurveyAlert(id);
+    for (const ticket of live) scheduleSurveyAlert(ticket).catch(console.warn);
     unanswered.current = live.map(({ id }) => id);
   }, [tickets]);
 }
 
-/** Whatever screen is open: sends what is waiting on the device, and keeps a notice scheduled for each survey. */
+/** Whatever screen is open: sends what is waiting on the device, and keeps an alert scheduled for each survey. */
 export function useTicketUpkeep(): void {
   useResending();
-  useSurveyNotices();
+  useSurveyAlerts();
 }

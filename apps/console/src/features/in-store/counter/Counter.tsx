@@ -1,9 +1,9 @@
 import { updateCounter } from '@salon/contract/counter';
-import { SECOND_MS } from '@salon/domain/duration';
-import { MAX_STYLISTS } from '@salon/domain/line';
-import { changedAt, hasEnded, servingOrder, stateOf } from '@salon/domain/line-ticket';
+import { MAX_STYLISTS } from '@salon/domain/line/line';
+import { changedAt, hasEnded, servingOrder, stateOf } from '@salon/domain/line/place';
+import { SECOND_MS } from '@salon/domain/time/duration';
 import { type ReactNode, useState } from 'react';
-import { useServerNow } from '../../../data/clock.ts';
+import { useNow } from '../../../data/clock.ts';
 import { counterStrings, inStoreStrings } from '../../../strings/in-store.ts';
 import { useLanguage, useStrings } from '../../../strings/language.ts';
 import { describeError } from '../../../strings/refusals.ts';
@@ -24,7 +24,7 @@ export function Counter({ api, device }: DeviceProps): ReactNode {
   const t = useStrings(counterStrings);
   const shared = useStrings(inStoreStrings);
   const language = useLanguage();
-  const nowMs = useServerNow(10 * SECOND_MS);
+  const nowMs = useNow(10 * SECOND_MS);
   const { line } = useLine(api, device.storeCode);
   const counter = useCounter(api, device.storeCode, line?.version);
   const issuing = useTicketIssue(api);

@@ -1,12 +1,12 @@
-import { MINUTE_MS } from '@salon/domain/duration';
 import {
   type CounterStep,
   changedAt,
   HOLD_MS,
+  type PlaceState,
   stateOf,
-  type TicketState,
   undoableStep,
-} from '@salon/domain/line-ticket';
+} from '@salon/domain/line/place';
+import { MINUTE_MS } from '@salon/domain/time/duration';
 import { Undo2, X } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { counterStrings } from '../../../strings/in-store.ts';
@@ -14,7 +14,7 @@ import { useStrings } from '../../../strings/language.ts';
 import type { RunningCounter, ShownTicket } from './use-counter.ts';
 
 /** The usual next step comes last, at the row's end. */
-const OFFERED: Partial<Record<TicketState, CounterStep[]>> = {
+const OFFERED: Partial<Record<PlaceState, CounterStep[]>> = {
   waiting: ['start', 'call'],
   called: ['absent', 'start'],
   held: ['arrive'],

@@ -1,8 +1,8 @@
 import type { Call } from '@salon/contract/client';
 import { type CounterQueue, takeCounterStep, undoCounterStep } from '@salon/contract/counter';
 import { isRefusal, isTemporary } from '@salon/contract/errors';
-import type { CounterStep } from '@salon/domain/line-ticket';
-import { sharedRun } from '@salon/domain/one-at-a-time';
+import type { CounterStep } from '@salon/domain/line/place';
+import { sharedRun } from '@salon/toolkit/one-at-a-time';
 
 export interface Tap {
   key: string;

@@ -1,16 +1,16 @@
 import type { Call } from '@salon/contract/client';
 import { type CounterQueue, type CounterTicket, getCounterQueue } from '@salon/contract/counter';
-import { SECOND_MS } from '@salon/domain/duration';
-import { type CounterStep, type LineTicket, takeStep, undoStep } from '@salon/domain/line-ticket';
+import { type CounterStep, type Place, takeStep, undoStep } from '@salon/domain/line/place';
+import { SECOND_MS } from '@salon/domain/time/duration';
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { serverNowMs } from '../../../data/clock.ts';
+import { serverNow } from '../../../data/clock.ts';
 import { newRequestKey } from '../../../data/request-key.ts';
 import { createOutbox, type Tap } from './outbox.ts';
 
 const HEARTBEAT_MS = 30 * SECOND_MS;
 const RETRY_MS = 2 * SECOND_MS;
 
-export type ShownTicket = LineTicket & Pick<CounterTicket, 'checkIn'>;
+export type ShownTicket = Place & Pick<CounterTicket, 'checkIn'>;
 
 export interface RunningCounter {
   queue: CounterQueue | undefined;
@@ -90,7 +90,7 @@ export function useCounter(api: Call, storeCode: string, liveVersion = 0): Runni
     showQueue,
     tap(number, step, undo) {
       setRefusedNumber(undefined);
-      outbox.add({ key: newRequestKey(), number, step, undo, atMs: serverNowMs() });
+      outbox.add({ key: newRequestKey(), number, step, undo, atMs: serverNow() });
       outbox.flush().catch(() => setOffline(true));
     },
   };

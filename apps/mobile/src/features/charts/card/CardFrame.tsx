@@ -1,5 +1,5 @@
-import { say } from '@salon/domain/card-phrases';
-import type { CardLanguage } from '@salon/domain/cut-request';
+import { say } from '@salon/domain/charts/card-phrases';
+import type { CardLanguage } from '@salon/domain/charts/cut-request';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScreenAwake } from '../../../device/keep-awake';
 import { commonStrings } from '../../../strings/common';
-import { useStrings } from '../../../strings/translate';
+import { useStrings } from '../../../strings/language';
 import { Button, IconButton } from '../../../ui/Button';
 import { Inline } from '../../../ui/layout';
 import { SPACE, useColors } from '../../../ui/theme';
@@ -44,7 +44,7 @@ export function CardFrame({ stylist, customer, actions, onAsk, onClose, children
             />
             <View style={styles.screen} />
             {actions}
-            <IconButton label={common('close')} icon={X} onPress={onClose} />
+            <IconButton label={common.close} icon={X} onPress={onClose} />
           </Inline>
         </View>
       </View>

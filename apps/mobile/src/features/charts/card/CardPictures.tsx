@@ -1,10 +1,10 @@
-import { say } from '@salon/domain/card-phrases';
-import { listPhotos, type Photos } from '@salon/domain/chart';
-import type { CutRequest } from '@salon/domain/cut-request';
+import { say } from '@salon/domain/charts/card-phrases';
+import { listPhotos, type Photos } from '@salon/domain/charts/chart';
+import type { CutRequest } from '@salon/domain/charts/cut-request';
 import { type ReactNode, use, useState } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { chartStrings } from '../../../strings/charts';
-import { useStrings } from '../../../strings/translate';
+import { useStrings } from '../../../strings/language';
 import { Head } from '../head/Head';
 import { photoCaption } from '../photos/photo-caption';
 import { StoredPhoto } from '../photos/StoredPhoto';
@@ -38,7 +38,7 @@ export function CardPictures({ request, photos }: { request: CutRequest; photos:
             <View key={photo.view} style={styles.place}>
               <StoredPhoto
                 file={photo.file}
-                label={`${t('photo')}: ${photoCaption(photo, customer)}`}
+                label={`${t.photo}: ${photoCaption(photo, customer)}`}
                 style={styles.photo}
               />
               <Words size="small" language={stylist} style={styles.mark}>

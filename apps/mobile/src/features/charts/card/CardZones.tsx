@@ -1,5 +1,5 @@
-import { say } from '@salon/domain/card-phrases';
-import { sayZone } from '@salon/domain/card-wording';
+import { say } from '@salon/domain/charts/card-phrases';
+import { sayZone } from '@salon/domain/charts/card-wording';
 import {
   bandOf,
   type CardLanguage,
@@ -7,7 +7,7 @@ import {
   isKept,
   ZONES,
   type Zone,
-} from '@salon/domain/cut-request';
+} from '@salon/domain/charts/cut-request';
 import { type ReactNode, use } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { BandBar } from '../BandBar';

@@ -1,7 +1,7 @@
-import { say } from '@salon/domain/card-phrases';
-import { finishingDetails, sayWarnings } from '@salon/domain/card-wording';
-import type { Photos } from '@salon/domain/chart';
-import type { CutRequest } from '@salon/domain/cut-request';
+import { say } from '@salon/domain/charts/card-phrases';
+import { finishingDetails, sayWarnings } from '@salon/domain/charts/card-wording';
+import type { Photos } from '@salon/domain/charts/chart';
+import type { CutRequest } from '@salon/domain/charts/cut-request';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, use } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';

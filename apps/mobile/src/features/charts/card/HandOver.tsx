@@ -1,4 +1,4 @@
-import type { Card } from '@salon/domain/card-link';
+import type { Card } from '@salon/domain/charts/card-link';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { type ReactNode, useState } from 'react';
 import { Platform, useWindowDimensions } from 'react-native';
@@ -6,9 +6,9 @@ import { API_URL } from '../../../data/api';
 import { useService } from '../../../data/service';
 import { shareLink } from '../../../device/share-link';
 import { cardStrings } from '../../../strings/cut-card';
-import { useStrings } from '../../../strings/translate';
+import { useStrings } from '../../../strings/language';
 import { Button } from '../../../ui/Button';
-import { Notice } from '../../../ui/Notice';
+import { Callout } from '../../../ui/Callout';
 import { QrCode } from '../../../ui/QrCode';
 import { Sheet } from '../../../ui/Sheet';
 import { Loading } from '../../../ui/states';
@@ -28,27 +28,27 @@ export default function HandOver({ card, onClose }: { card: Card; onClose: () =>
   const [outcome, setOutcome] = useState<'shared' | 'copied' | 'copyByHand'>();
   const url = packing && `${origin.replace(/\/$/, '')}/card#${packing.encodeCard(card)}`;
   return (
-    <Sheet title={t('handOver')} onClose={onClose}>
+    <Sheet title={t.handOver} onClose={onClose}>
       {url ? (
         <>
           {url.length <= QR_CAPACITY_BYTES ? (
-            <QrCode value={url} label={t('qrCode')} size={Math.min(320, width - 2 * SPACE.l)} />
+            <QrCode value={url} label={t.qrCode} size={Math.min(320, width - 2 * SPACE.l)} />
           ) : (
-            <Notice tone="warn" text={t('tooLongForQr')} />
+            <Callout tone="warn" text={t.tooLongForQr} />
           )}
           <Text variant="small" color="inkSoft">
-            {t('handOverAdvice')}
+            {t.handOverAdvice}
           </Text>
           <Button
-            label={t('shareLink')}
+            label={t.shareLink}
             icon={Share2}
             kind="primary"
             onPress={() => shareLink(url).then(setOutcome, () => setOutcome('copyByHand'))}
           />
           {outcome && outcome !== 'shared' && (
-            <Notice tone={outcome === 'copied' ? 'good' : 'info'} text={t(outcome)} />
+            <Callout tone={outcome === 'copied' ? 'good' : 'info'} text={t[outcome]} />
           )}
-          <TextField label={t('link')} value={url} readOnly selectTextOnFocus mono />
+          <TextField label={t.link} value={url} readOnly selectTextOnFocus mono />
         </>
       ) : (
         <Loading />

@@ -3,7 +3,7 @@ import Link2Off from 'lucide-react-native/icons/link-2-off';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { cardStrings } from '../../../strings/cut-card';
-import { useStrings } from '../../../strings/translate';
+import { useStrings } from '../../../strings/language';
 import { EmptyState } from '../../../ui/EmptyState';
 import { goBack, Screen } from '../../../ui/Screen';
 import { Loading } from '../../../ui/states';
@@ -22,7 +22,7 @@ export function LinkedCardScreen(): ReactNode {
   if (opened && 'card' in opened) {
     const { card } = opened;
     return (
-      <View role="main" aria-label={t('title')} style={{ flex: 1 }}>
+      <View role="main" aria-label={t.title} style={{ flex: 1 }}>
         <CardFrame
           key={fragment}
           stylist={card.stylistLanguage}
@@ -37,12 +37,12 @@ export function LinkedCardScreen(): ReactNode {
     );
   }
   return (
-    <Screen title={t('title')} back>
+    <Screen title={t.title} back>
       {opened ? (
         <EmptyState
           icon={Link2Off}
-          title={t(opened.problem)}
-          message={t(opened.problem === 'newerVersion' ? 'versionAdvice' : 'linkAdvice')}
+          title={t[opened.problem]}
+          message={opened.problem === 'newerVersion' ? t.versionAdvice : t.linkAdvice}
         />
       ) : (
         <Loading />

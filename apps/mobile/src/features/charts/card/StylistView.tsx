@@ -1,11 +1,11 @@
-import { type Chart, listPhotos } from '@salon/domain/chart';
+import { type Chart, listPhotos } from '@salon/domain/charts/chart';
 import Images from 'lucide-react-native/icons/images';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { lazy, type ReactNode, Suspense, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { chartStrings } from '../../../strings/charts';
 import { cardStrings } from '../../../strings/cut-card';
-import { useStrings } from '../../../strings/translate';
+import { useStrings } from '../../../strings/language';
 import { IconButton } from '../../../ui/Button';
 import { Modal } from '../../../ui/Modal';
 import { Sheet } from '../../../ui/Sheet';
@@ -29,7 +29,7 @@ export function StylistView({ chart, onClose }: { chart: Chart; onClose: () => v
   const photos = listPhotos(chart.photos);
   const closeSheet = (): void => setSheet(undefined);
   return (
-    <Modal label={t('title')} onClose={onClose}>
+    <Modal label={t.title} onClose={onClose}>
       <CardFrame
         stylist={chart.stylistLanguage}
         customer={customerLanguage}
@@ -38,16 +38,16 @@ export function StylistView({ chart, onClose }: { chart: Chart; onClose: () => v
         actions={
           <>
             {photos.length > 0 && (
-              <IconButton label={shared('photos')} icon={Images} onPress={() => setSheet('photos')} />
+              <IconButton label={shared.photos} icon={Images} onPress={() => setSheet('photos')} />
             )}
-            <IconButton label={t('handOver')} icon={QrCode} onPress={() => setSheet('handOver')} />
+            <IconButton label={t.handOver} icon={QrCode} onPress={() => setSheet('handOver')} />
           </>
         }
       >
         <CutCard request={chart} photos={chart.photos} onTap={onClose} />
         {sheet === 'ask' && <AskBack onClose={closeSheet} />}
         {sheet === 'photos' && (
-          <Sheet title={shared('photos')} onClose={closeSheet}>
+          <Sheet title={shared.photos} onClose={closeSheet}>
             {photos.map((photo) => (
               <View key={photo.view} style={styles.enlarged}>
                 <Pair size="medium" words={(language) => photoCaption(photo, language)} />

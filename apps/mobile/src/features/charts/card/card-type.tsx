@@ -1,5 +1,5 @@
-import type { CardLanguage } from '@salon/domain/cut-request';
-import type { ColorName } from '@salon/domain/palette';
+import type { CardLanguage } from '@salon/domain/charts/cut-request';
+import type { ColorName } from '@salon/frontend/palette';
 import { createContext, type ReactNode, use } from 'react';
 import { type StyleProp, type TextStyle, View, type ViewStyle } from 'react-native';
 import { Text } from '../../../ui/Text';

@@ -1,4 +1,4 @@
-import { CARD_LANGUAGES, type CardLanguage } from '@salon/domain/cut-request';
+import { CARD_LANGUAGES, type CardLanguage } from '@salon/domain/charts/cut-request';
 import { getLocales } from 'expo-localization';
 import { useSettings } from '../../../data/settings';
 

@@ -1,11 +1,10 @@
-import { say } from '@salon/domain/card-phrases';
-import { sayAmount } from '@salon/domain/card-wording';
-import { GUARD_NUMBER_BY_MM, LEAVE_MM, TAKE_OFF_MM } from '@salon/domain/cut-amounts';
-import { type Amount, type CutRequest, ZONES } from '@salon/domain/cut-request';
+import { say } from '@salon/domain/charts/card-phrases';
+import { sayAmount } from '@salon/domain/charts/card-wording';
+import { GUARD_NUMBER_BY_MM, LEAVE_MM, TAKE_OFF_MM } from '@salon/domain/charts/cut-amounts';
+import { type Amount, type CutRequest, ZONES } from '@salon/domain/charts/cut-request';
 import { memo, type ReactNode } from 'react';
 import { editorStrings } from '../../../strings/chart-editor';
-import { useLanguage } from '../../../strings/language';
-import { useStrings } from '../../../strings/translate';
+import { useLanguage, useStrings } from '../../../strings/language';
 import { Select } from '../../../ui/Select';
 import { Disclosure } from './Disclosure';
 import type { ChangeChart } from './use-draft';
@@ -28,19 +27,19 @@ export const AmountFields = memo(function AmountFields({
   const t = useStrings(editorStrings);
   const language = useLanguage();
   return (
-    <Disclosure title={t('amounts')} count={ZONES.filter((zone) => amounts[zone]).length}>
+    <Disclosure title={t.amounts} count={ZONES.filter((zone) => amounts[zone]).length}>
       {ZONES.map((zone) => {
         const options = AMOUNTS.map((amount) => {
           const words = sayAmount(amount, zone, language);
           const number = amount.kind === 'leave' && GUARD_NUMBER_BY_MM[amount.mm];
-          return { value: keyOf(amount), label: number ? t('guard', { amount: words, number }) : words };
+          return { value: keyOf(amount), label: number ? t.guard(words, number) : words };
         });
         return (
           <Select<string | null>
             key={zone}
-            label={t('amountOf', { zone: say(zone, language) })}
+            label={t.amountOf(say(zone, language))}
             value={amounts[zone] ? keyOf(amounts[zone]) : null}
-            options={[{ value: null, label: t('asSlider') }, ...options]}
+            options={[{ value: null, label: t.asSlider }, ...options]}
             onChange={(key) =>
               change((chart) => ({
                 amounts: { ...chart.amounts, [zone]: AMOUNTS.find((amount) => keyOf(amount) === key) },

@@ -1,4 +1,4 @@
-import type { Photo, PhotoView } from '@salon/domain/chart';
+import type { Photo, PhotoView } from '@salon/domain/charts/chart';
 import { router } from 'expo-router';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Smile from 'lucide-react-native/icons/smile';
@@ -8,12 +8,12 @@ import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { editorStrings } from '../../../strings/chart-editor';
 import { chartStrings } from '../../../strings/charts';
 import { commonStrings } from '../../../strings/common';
-import { useStrings } from '../../../strings/translate';
+import { useStrings } from '../../../strings/language';
 import { Button } from '../../../ui/Button';
+import { Callout } from '../../../ui/Callout';
 import { confirm } from '../../../ui/confirm';
 import { confirmDiscard } from '../../../ui/confirm-discard';
 import { Inline } from '../../../ui/layout';
-import { Notice } from '../../../ui/Notice';
 import { Row } from '../../../ui/Row';
 import { goBack, Screen } from '../../../ui/Screen';
 import { Rows } from '../../../ui/Slip';
@@ -31,7 +31,7 @@ import { useDraft } from './use-draft';
 
 function MadeFromLast({ cutAtMs }: { cutAtMs: number }): ReactNode {
   const t = useStrings(editorStrings);
-  return <Notice icon={Repeat} text={t('fromLast', { when: useTimeSince(cutAtMs) })} />;
+  return <Callout icon={Repeat} text={t.fromLast(useTimeSince(cutAtMs))} />;
 }
 
 export function ChartEditor({ opened }: { opened: Draft }): ReactNode {
@@ -64,9 +64,9 @@ export function ChartEditor({ opened }: { opened: Draft }): ReactNode {
 
   async function remove(): Promise<void> {
     const question = {
-      title: t('deleteTitle'),
-      message: t('deleteMessage'),
-      confirmLabel: common('delete'),
+      title: t.deleteTitle,
+      message: t.deleteMessage,
+      confirmLabel: common.delete,
       destructive: true,
     };
     if (await confirm(question)) await finish(() => keep().then(() => deleteChart(chart.id)));
@@ -79,20 +79,20 @@ export function ChartEditor({ opened }: { opened: Draft }): ReactNode {
 
   return (
     <Screen
-      title={t(isSaved ? 'editTitle' : 'newTitle')}
+      title={isSaved ? t.editTitle : t.newTitle}
       back={leave}
       scroll={false}
       footer={
         <>
-          {writing.failed && <Notice tone="danger" text={common('notSaved')} />}
+          {writing.failed && <Callout tone="danger" text={common.notSaved} />}
           <Inline align="stretch">
             <Button
-              label={common('save')}
+              label={common.save}
               busy={writing.busy}
               onPress={() => finish(save)}
               style={styles.save}
             />
-            <Button label={t('show')} kind="primary" onPress={() => setShowing(true)} style={styles.show} />
+            <Button label={t.show} kind="primary" onPress={() => setShowing(true)} style={styles.show} />
           </Inline>
         </>
       }
@@ -120,17 +120,17 @@ export function ChartEditor({ opened }: { opened: Draft }): ReactNode {
           <>
             <Rows>
               <Row
-                title={shared('afterCut')}
+                title={shared.afterCut}
                 icon={Smile}
                 onPress={() => goOnTo(`/chart/${chart.id}?step=after-cut`)}
               />
               <Row
-                title={shared('useAgain')}
+                title={shared.useAgain}
                 icon={Repeat}
                 onPress={() => goOnTo(`/chart/new?from=${chart.id}`)}
               />
             </Rows>
-            <Button label={common('delete')} kind="danger" icon={Trash2} onPress={remove} />
+            <Button label={common.delete} kind="danger" icon={Trash2} onPress={remove} />
           </>
         )}
       </ScrollView>

@@ -1,6 +1,6 @@
-import { blankChart } from '@salon/domain/chart';
-import { RecordId } from '@salon/domain/chart-fields';
-import { repeatChart } from '@salon/domain/chart-repeat';
+import { blankChart } from '@salon/domain/charts/chart';
+import { RecordId } from '@salon/domain/charts/chart-fields';
+import { repeatChart } from '@salon/domain/charts/chart-repeat';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { v4 as uuid } from 'uuid';

@@ -1,13 +1,13 @@
-import { LANGUAGE_NAMES } from '@salon/domain/card-phrases';
-import { countCharacters } from '@salon/domain/characters';
-import { type Chart, TITLE_CHARACTERS } from '@salon/domain/chart';
-import { fitText } from '@salon/domain/chart-fields';
-import { CARD_LANGUAGES, NOTE_CHARACTERS } from '@salon/domain/cut-request';
+import { LANGUAGE_NAMES } from '@salon/domain/charts/card-phrases';
+import { type Chart, TITLE_CHARACTERS } from '@salon/domain/charts/chart';
+import { fitText } from '@salon/domain/charts/chart-fields';
+import { CARD_LANGUAGES, NOTE_CHARACTERS } from '@salon/domain/charts/cut-request';
+import { countCharacters } from '@salon/domain/text/characters';
 import { memo, type ReactNode } from 'react';
 import { editorStrings } from '../../../strings/chart-editor';
 import { chartStrings } from '../../../strings/charts';
 import { useFormats } from '../../../strings/format';
-import { useStrings } from '../../../strings/translate';
+import { useStrings } from '../../../strings/language';
 import { Select } from '../../../ui/Select';
 import { TextField } from '../../../ui/TextField';
 import { useFamily } from '../../family/family';
@@ -28,31 +28,31 @@ export const ChartFields = memo(function ChartFields(props: Props): ReactNode {
   return (
     <>
       <TextField
-        label={t('title')}
+        label={t.title}
         value={title}
         placeholder={formats.date(createdAtMs)}
         onChangeText={(text) => change(() => ({ title: fitText(text, TITLE_CHARACTERS) }))}
       />
       <TextField
-        label={t('note')}
-        hint={t('noteHint')}
+        label={t.note}
+        hint={t.noteHint}
         aside={`${countCharacters(note)}/${NOTE_CHARACTERS}`}
         multiline
         value={note}
         onChangeText={(text) => change(() => ({ note: fitText(text, NOTE_CHARACTERS) }))}
       />
       <Select
-        label={t('stylistLanguage')}
+        label={t.stylistLanguage}
         value={stylistLanguage}
         options={LANGUAGE_OPTIONS}
         onChange={(language) => change(() => ({ stylistLanguage: language }))}
       />
       {family.length > 0 && (
         <Select<string | null>
-          label={t('person')}
+          label={t.person}
           value={family.find(({ id }) => id === personId)?.id ?? null}
           options={[
-            { value: null, label: shared('me') },
+            { value: null, label: shared.me },
             ...family.map(({ id, name }) => ({ value: id, label: name })),
           ]}
           onChange={(id) => change(() => ({ personId: id }))}

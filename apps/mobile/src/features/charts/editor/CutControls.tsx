@@ -1,14 +1,13 @@
-import { say } from '@salon/domain/card-phrases';
-import { sayZone } from '@salon/domain/card-wording';
-import { findContradictions } from '@salon/domain/cut-contradictions';
-import { bandOf, type CutRequest, isKept, ZONES } from '@salon/domain/cut-request';
+import { say } from '@salon/domain/charts/card-phrases';
+import { sayZone } from '@salon/domain/charts/card-wording';
+import { findContradictions } from '@salon/domain/charts/cut-contradictions';
+import { bandOf, type CutRequest, isKept, ZONES } from '@salon/domain/charts/cut-request';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { editorStrings } from '../../../strings/chart-editor';
-import { useLanguage } from '../../../strings/language';
-import { useStrings } from '../../../strings/translate';
+import { useLanguage, useStrings } from '../../../strings/language';
+import { Callout } from '../../../ui/Callout';
 import { Column, Inline } from '../../../ui/layout';
-import { Notice } from '../../../ui/Notice';
 import { Perforation, Slip } from '../../../ui/Slip';
 import { Text } from '../../../ui/Text';
 import { SPACE } from '../../../ui/theme';
@@ -121,7 +120,7 @@ export function ZonesSlip({ request, change, onDragging }: Props): ReactNode {
             </View>
           );
         })}
-        <Ends low={t('trim')} high={t('short')} />
+        <Ends low={t.trim} high={t.short} />
       </Column>
       <Perforation />
       <AmountFields amounts={request.amounts} change={change} />
@@ -133,8 +132,8 @@ export function Contradictions({ request }: { request: CutRequest }): ReactNode 
   const t = useStrings(editorStrings);
   const language = useLanguage();
   return findContradictions(request).map((found) => {
-    const text = 'zone' in found ? t(found.kind, { zone: say(found.zone, language) }) : t(found.kind);
-    return <Notice key={text} tone="warn" text={text} />;
+    const text = 'zone' in found ? t[found.kind](say(found.zone, language)) : t[found.kind];
+    return <Callout key={text} tone="warn" text={text} />;
   });
 }
 

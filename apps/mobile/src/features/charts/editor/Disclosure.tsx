@@ -3,7 +3,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { editorStrings } from '../../../strings/chart-editor';
-import { useStrings } from '../../../strings/translate';
+import { useStrings } from '../../../strings/language';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';
@@ -27,7 +27,7 @@ export function Disclosure({ title, count, children }: Props): ReactNode {
         </Text>
         {count > 0 && (
           <Text variant="caption" color="accent" bold>
-            {t('chosen', { count })}
+            {t.chosen(count)}
           </Text>
         )}
         <Icon icon={open ? ChevronUp : ChevronDown} color="inkSoft" />

@@ -1,11 +1,16 @@
-import { say } from '@salon/domain/card-phrases';
-import { COMFORTS, type CutRequest, DETAIL_KINDS, DETAILS, type Detail } from '@salon/domain/cut-request';
+import { say } from '@salon/domain/charts/card-phrases';
+import {
+  COMFORTS,
+  type CutRequest,
+  DETAIL_KINDS,
+  DETAILS,
+  type Detail,
+} from '@salon/domain/charts/cut-request';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { editorStrings } from '../../../strings/chart-editor';
-import { useLanguage } from '../../../strings/language';
-import { useStrings } from '../../../strings/translate';
+import { useLanguage, useStrings } from '../../../strings/language';
 import { Chip } from '../../../ui/Chip';
 import { Inline, Section } from '../../../ui/layout';
 import { Rows } from '../../../ui/Slip';
@@ -38,7 +43,7 @@ export const Extras = memo(function Extras({ details, comforts, change }: Props)
   const language = useLanguage();
   return (
     <Rows>
-      <Disclosure title={t('details')} count={DETAIL_KINDS.filter((kind) => details[kind]).length}>
+      <Disclosure title={t.details} count={DETAIL_KINDS.filter((kind) => details[kind]).length}>
         {DETAIL_KINDS.map((kind) => (
           <Section key={kind} title={say(kind, language)}>
             <Inline align="stretch">
@@ -61,7 +66,7 @@ export const Extras = memo(function Extras({ details, comforts, change }: Props)
           </Section>
         ))}
       </Disclosure>
-      <Disclosure title={t('comfort')} count={comforts.length}>
+      <Disclosure title={t.comfort} count={comforts.length}>
         <Inline wrap>
           {COMFORTS.map((comfort) => {
             const selected = comforts.includes(comfort);

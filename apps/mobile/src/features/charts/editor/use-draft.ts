@@ -1,4 +1,4 @@
-import type { Chart } from '@salon/domain/chart';
+import type { Chart } from '@salon/domain/charts/chart';
 import { useEffect, useState } from 'react';
 import { discardDraft, saveChart, saveDraft } from '../chart-changes';
 import { type Draft, drafts } from '../chart-store';

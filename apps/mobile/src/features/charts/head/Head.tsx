@@ -1,9 +1,9 @@
-import { isKept, ZONES } from '@salon/domain/cut-request';
+import { isKept, ZONES } from '@salon/domain/charts/cut-request';
 import { Fragment, type ReactNode, useId } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Circle, ClipPath, G, Path, Rect } from 'react-native-svg';
 import { chartStrings } from '../../../strings/charts';
-import { useStrings } from '../../../strings/translate';
+import { useStrings } from '../../../strings/language';
 import { useColors } from '../../../ui/theme';
 import { HEAD_VIEW_BOX, type HeadRequest } from './drawing';
 import { frontView } from './front-view';
@@ -36,7 +36,7 @@ export function Head({ request, view, style, decorative }: Props): ReactNode {
   const id = useId().replace(/\W/g, '');
   const { shapes, areas } = view === 'front' ? frontView(request) : sideView(request);
   const kept = ZONES.filter((zone) => isKept(request, zone));
-  const label = t(view === 'front' ? 'headFront' : 'headSide');
+  const label = view === 'front' ? t.headFront : t.headSide;
   return (
     <View
       style={style}

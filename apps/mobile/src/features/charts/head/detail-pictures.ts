@@ -1,4 +1,4 @@
-import type { CutRequest, Detail } from '@salon/domain/cut-request';
+import type { CutRequest, Detail } from '@salon/domain/charts/cut-request';
 import { type HeadRequest, type Shape, sideburnEndY } from './drawing';
 import { frontView } from './front-view';
 import { sideView } from './side-view';

@@ -1,5 +1,5 @@
-import type { CutRequest, Zone } from '@salon/domain/cut-request';
-import { isKept } from '@salon/domain/cut-request';
+import type { CutRequest, Zone } from '@salon/domain/charts/cut-request';
+import { isKept } from '@salon/domain/charts/cut-request';
 
 export const HEAD_VIEW_BOX = '24 12 152 208';
 export const HEAD_ASPECT = 152 / 208;

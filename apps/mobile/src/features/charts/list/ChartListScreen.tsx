@@ -1,4 +1,4 @@
-import type { Chart } from '@salon/domain/chart';
+import type { Chart } from '@salon/domain/charts/chart';
 import { router } from 'expo-router';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import Plus from 'lucide-react-native/icons/plus';
@@ -6,7 +6,7 @@ import Users from 'lucide-react-native/icons/users';
 import { memo, type ReactNode, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { chartStrings } from '../../../strings/charts';
-import { useStrings } from '../../../strings/translate';
+import { useStrings } from '../../../strings/language';
 import { Button, IconButton } from '../../../ui/Button';
 import { Chip } from '../../../ui/Chip';
 import { EmptyState } from '../../../ui/EmptyState';
@@ -22,7 +22,7 @@ import { Head } from '../head/Head';
 import { useTable } from '../record-table';
 import { ChartRow } from './ChartRow';
 import { LastCard } from './LastCard';
-import { DamageNotice, DraftNotices, ErasureNotice } from './ListNotices';
+import { DamageCallout, DraftCallouts, ErasureCallout } from './ListCallouts';
 
 const SAMPLE_CUT = { fringe: 35, sides: 60, top: 25, back: 70, amounts: {}, details: {} };
 
@@ -55,22 +55,22 @@ export function ChartListScreen(): ReactNode {
     <Column gap="l">
       {family.length > 0 && (
         <Inline wrap>
-          {[{ id: null, name: t('me') }, ...family].map(({ id, name }) => (
+          {[{ id: null, name: t.me }, ...family].map(({ id, name }) => (
             <Chip key={id ?? 'me'} label={name} selected={id === personId} onPress={() => setChosenId(id)} />
           ))}
         </Inline>
       )}
-      <DamageNotice />
-      <DraftNotices />
+      <DamageCallout />
+      <DraftCallouts />
       {latest ? (
         <>
           <LastCard chart={latest} />
-          <ErasureNotice />
+          <ErasureCallout />
         </>
       ) : (
         <EmptyState
-          title={t('empty')}
-          message={t('emptyAdvice')}
+          title={t.empty}
+          message={t.emptyAdvice}
           picture={
             <Inline gap="l">
               <Head request={SAMPLE_CUT} view="front" decorative style={styles.head} />
@@ -78,12 +78,12 @@ export function ChartListScreen(): ReactNode {
             </Inline>
           }
         >
-          <Button label={t('new')} icon={Plus} kind="primary" onPress={newChart} style={styles.firstChart} />
+          <Button label={t.new} icon={Plus} kind="primary" onPress={newChart} style={styles.firstChart} />
         </EmptyState>
       )}
       {earlier.length > 0 && (
         <Text variant="label" color="inkSoft" level={2} style={styles.earlier}>
-          {t('earlier')}
+          {t.earlier}
         </Text>
       )}
     </Column>
@@ -91,13 +91,13 @@ export function ChartListScreen(): ReactNode {
 
   return (
     <Screen
-      title={t('title')}
+      title={t.title}
       scroll={false}
       actions={
         <>
-          <IconButton label={t('family')} icon={Users} onPress={() => router.navigate('/family')} />
-          <IconButton label={t('transfer')} icon={ArrowDownUp} onPress={() => router.navigate('/transfer')} />
-          {latest && <Button label={t('new')} icon={Plus} compact onPress={newChart} />}
+          <IconButton label={t.family} icon={Users} onPress={() => router.navigate('/family')} />
+          <IconButton label={t.transfer} icon={ArrowDownUp} onPress={() => router.navigate('/transfer')} />
+          {latest && <Button label={t.new} icon={Plus} compact onPress={newChart} />}
         </>
       }
     >

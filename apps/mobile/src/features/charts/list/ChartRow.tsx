@@ -1,6 +1,6 @@
-import { say } from '@salon/domain/card-phrases';
-import { type Chart, listPhotos } from '@salon/domain/chart';
-import { bandOf } from '@salon/domain/cut-request';
+import { say } from '@salon/domain/charts/card-phrases';
+import { type Chart, listPhotos } from '@salon/domain/charts/chart';
+import { bandOf } from '@salon/domain/charts/cut-request';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';

@@ -1,12 +1,12 @@
-import type { Chart } from '@salon/domain/chart';
-import { cutAtMs } from '@salon/domain/chart-repeat';
+import type { Chart } from '@salon/domain/charts/chart';
+import { cutAtMs } from '@salon/domain/charts/chart-repeat';
 import { router } from 'expo-router';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Smile from 'lucide-react-native/icons/smile';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { chartStrings } from '../../../strings/charts';
-import { useStrings } from '../../../strings/translate';
+import { useStrings } from '../../../strings/language';
 import { Button } from '../../../ui/Button';
 import { Link } from '../../../ui/Link';
 import { Inline, Section } from '../../../ui/layout';
@@ -23,20 +23,20 @@ export function LastCard({ chart }: { chart: Chart }): ReactNode {
   const since = useTimeSince(cutAtMs(chart));
   const [showing, setShowing] = useState(false);
   return (
-    <Section title={t('latest')}>
+    <Section title={t.latest}>
       <Stub
         tear={
           <>
             <Inline wrap>
               <Button
-                label={t('showCard')}
+                label={t.showCard}
                 kind="primary"
                 compact
                 onPress={() => setShowing(true)}
                 style={styles.action}
               />
               <Button
-                label={t('useAgain')}
+                label={t.useAgain}
                 icon={Repeat}
                 compact
                 onPress={() => router.navigate(`/chart/new?from=${chart.id}`)}
@@ -44,7 +44,7 @@ export function LastCard({ chart }: { chart: Chart }): ReactNode {
               />
             </Inline>
             <Inline justify="center" style={styles.afterCut}>
-              <Link label={t('afterCut')} icon={Smile} href={`/chart/${chart.id}?step=after-cut`} />
+              <Link label={t.afterCut} icon={Smile} href={`/chart/${chart.id}?step=after-cut`} />
             </Inline>
           </>
         }

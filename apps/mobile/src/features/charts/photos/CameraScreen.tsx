@@ -6,11 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type Shutter, Viewfinder } from '../../../device/Viewfinder';
 import { editorStrings } from '../../../strings/chart-editor';
 import { commonStrings } from '../../../strings/common';
-import { useStrings } from '../../../strings/translate';
+import { useStrings } from '../../../strings/language';
 import { Button, IconButton } from '../../../ui/Button';
+import { Callout } from '../../../ui/Callout';
 import { Inline } from '../../../ui/layout';
 import { Modal } from '../../../ui/Modal';
-import { Notice } from '../../../ui/Notice';
 import { SPACE, useColors } from '../../../ui/theme';
 import { useAttempt } from '../use-attempt';
 
@@ -34,7 +34,7 @@ export function CameraScreen({ onPhoto, onClose }: Props): ReactNode {
   }
 
   return (
-    <Modal label={t('camera')} onClose={onClose}>
+    <Modal label={t.camera} onClose={onClose}>
       <View style={styles.picture}>
         <Viewfinder
           ref={shutter}
@@ -44,16 +44,16 @@ export function CameraScreen({ onPhoto, onClose }: Props): ReactNode {
         />
         {(state === 'failed' || shot.failed) && (
           <View style={styles.message}>
-            <Notice tone="danger" text={t('cameraFailed')} />
+            <Callout tone="danger" text={t.cameraFailed} />
           </View>
         )}
       </View>
       <Inline
         style={{ backgroundColor: colors.paper, padding: SPACE.l, paddingBottom: SPACE.l + insets.bottom }}
       >
-        <Button label={common('cancel')} compact kind="plain" onPress={onClose} />
+        <Button label={common.cancel} compact kind="plain" onPress={onClose} />
         <Button
-          label={t('takePhoto')}
+          label={t.takePhoto}
           kind="primary"
           icon={Camera}
           disabled={state !== 'ready'}
@@ -62,7 +62,7 @@ export function CameraScreen({ onPhoto, onClose }: Props): ReactNode {
           style={styles.shutter}
         />
         <IconButton
-          label={t('flip')}
+          label={t.flip}
           icon={SwitchCamera}
           onPress={() => setFacing(facing === 'front' ? 'back' : 'front')}
         />

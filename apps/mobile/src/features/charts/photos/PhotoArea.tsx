@@ -1,4 +1,4 @@
-import { say } from '@salon/domain/card-phrases';
+import { say } from '@salon/domain/charts/card-phrases';
 import {
   listPhotos,
   PHOTO_MARKS,
@@ -6,7 +6,7 @@ import {
   type Photo,
   type Photos,
   type PhotoView,
-} from '@salon/domain/chart';
+} from '@salon/domain/charts/chart';
 import Camera from 'lucide-react-native/icons/camera';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
@@ -14,8 +14,7 @@ import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { editorStrings } from '../../../strings/chart-editor';
 import { chartStrings } from '../../../strings/charts';
-import { useLanguage } from '../../../strings/language';
-import { useStrings } from '../../../strings/translate';
+import { useLanguage, useStrings } from '../../../strings/language';
 import { IconButton } from '../../../ui/Button';
 import { Icon } from '../../../ui/Icon';
 import { Column, Inline } from '../../../ui/layout';
@@ -58,9 +57,9 @@ export const PhotoArea = memo(function PhotoArea({
       <PhotoSources withModels={!ofResult} onLeaving={onLeaving} onPhoto={add}>
         {photo ? (
           <View style={styles.picture}>
-            <StoredPhoto file={photo.file} label={shared('photo')} style={StyleSheet.absoluteFill} />
+            <StoredPhoto file={photo.file} label={shared.photo} style={StyleSheet.absoluteFill} />
             <IconButton
-              label={t('removePhoto')}
+              label={t.removePhoto}
               icon={X}
               outlined
               onPress={() => onChange(view, undefined)}
@@ -76,7 +75,7 @@ export const PhotoArea = memo(function PhotoArea({
           >
             <Icon icon={Camera} size={28} color="inkSoft" />
             <Text variant="caption" color="inkSoft" center>
-              {t('noPhoto')}
+              {t.noPhoto}
             </Text>
           </Column>
         )}
@@ -96,7 +95,7 @@ export const PhotoArea = memo(function PhotoArea({
       {(listPhotos(photos).length > 0 || view !== 'front') && (
         <Inline align="stretch">
           {PHOTO_VIEWS.map((each) => (
-            <Tile key={each} label={t(`${each}Photo`)} selected={each === view} onPress={() => setView(each)}>
+            <Tile key={each} label={t[`${each}Photo`]} selected={each === view} onPress={() => setView(each)}>
               {photos[each] ? (
                 <StoredPhoto file={photos[each].file} thumbnail style={styles.thumbnail} />
               ) : (

@@ -1,4 +1,4 @@
-import type { Photo } from '@salon/domain/chart';
+import type { Photo } from '@salon/domain/charts/chart';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
@@ -7,10 +7,10 @@ import { StyleSheet } from 'react-native';
 import { useCameraPermission } from '../../../device/camera-permission';
 import { pickLibraryPhoto, useLibraryPermission } from '../../../device/photo-intake';
 import { editorStrings } from '../../../strings/chart-editor';
-import { useStrings } from '../../../strings/translate';
+import { useStrings } from '../../../strings/language';
 import { Button } from '../../../ui/Button';
+import { Callout } from '../../../ui/Callout';
 import { Column, Split } from '../../../ui/layout';
-import { Notice } from '../../../ui/Notice';
 import { SettingsLink } from '../../../ui/SettingsLink';
 import { ModelPicker } from '../../cut-models/ModelPicker';
 import { useAttempt } from '../use-attempt';
@@ -67,7 +67,7 @@ export function PhotoSources({ children, withModels, onLeaving, onPhoto }: Props
         <Column gap="s" style={styles.sources}>
           <Button
             {...source('camera')}
-            label={t('camera')}
+            label={t.camera}
             icon={Camera}
             disabled={camera.denied}
             onPress={openCamera}
@@ -75,14 +75,14 @@ export function PhotoSources({ children, withModels, onLeaving, onPhoto }: Props
           {withModels && (
             <Button
               {...source('model')}
-              label={t('models')}
+              label={t.models}
               icon={LayoutGrid}
               onPress={() => setOpen('model')}
             />
           )}
           <Button
             {...source('library')}
-            label={t('library')}
+            label={t.library}
             icon={Images}
             disabled={library.denied}
             onPress={openLibrary}
@@ -90,12 +90,12 @@ export function PhotoSources({ children, withModels, onLeaving, onPhoto }: Props
         </Column>
       </Split>
       {(camera.denied || library.denied) && (
-        <Notice tone="warn" text={t(camera.denied ? 'cameraDenied' : 'libraryDenied')}>
+        <Callout tone="warn" text={camera.denied ? t.cameraDenied : t.libraryDenied}>
           <SettingsLink />
-        </Notice>
+        </Callout>
       )}
       {copying.failed && (
-        <Notice tone="danger" text={t(lastSource === 'model' ? 'modelFailed' : 'photoFailed')} />
+        <Callout tone="danger" text={lastSource === 'model' ? t.modelFailed : t.photoFailed} />
       )}
       {open === 'camera' && (
         <CameraScreen onPhoto={(uri) => add(uri, { source: 'camera' })} onClose={() => setOpen(undefined)} />

@@ -1,10 +1,10 @@
-import { thumbnailOf } from '@salon/domain/chart';
+import { thumbnailOf } from '@salon/domain/charts/chart';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { type ReactNode, useState } from 'react';
 import { Image, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { usePhotoUri } from '../../../device/photo-files';
 import { chartStrings } from '../../../strings/charts';
-import { useStrings } from '../../../strings/translate';
+import { useStrings } from '../../../strings/language';
 import { Icon } from '../../../ui/Icon';
 import { RADIUS, useColors } from '../../../ui/theme';
 
@@ -27,7 +27,7 @@ export function StoredPhoto({ file, label, thumbnail, style }: Props): ReactNode
   return (
     <View style={[styles.frame, { backgroundColor: colors.ground }, style]} aria-hidden={!label}>
       {missing && (
-        <View role="img" accessible aria-label={t('photoMissing')}>
+        <View role="img" accessible aria-label={t.photoMissing}>
           <Icon icon={ImageOff} size={thumbnail ? 20 : 32} color="inkSoft" />
         </View>
       )}

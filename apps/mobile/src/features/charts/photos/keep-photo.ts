@@ -1,4 +1,4 @@
-import { thumbnailOf } from '@salon/domain/chart';
+import { thumbnailOf } from '@salon/domain/charts/chart';
 import { v4 as uuid } from 'uuid';
 import { addPhotos } from '../../../device/photo-files';
 import { shrinkPhoto } from '../../../device/photo-intake';

@@ -1,6 +1,6 @@
-import { say } from '@salon/domain/card-phrases';
-import type { PhotoMark, PhotoView } from '@salon/domain/chart';
-import type { CardLanguage } from '@salon/domain/cut-request';
+import { say } from '@salon/domain/charts/card-phrases';
+import type { PhotoMark, PhotoView } from '@salon/domain/charts/chart';
+import type { CardLanguage } from '@salon/domain/charts/cut-request';
 
 const VIEW_PHRASES = { front: 'viewFront', side: 'viewSide', back: 'viewBack' } as const;
 

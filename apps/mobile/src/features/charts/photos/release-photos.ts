@@ -1,4 +1,4 @@
-import { thumbnailOf } from '@salon/domain/chart';
+import { thumbnailOf } from '@salon/domain/charts/chart';
 import { deletePhoto } from '../../../device/photo-files';
 import { charts, drafts } from '../chart-store';
 

@@ -5,10 +5,10 @@ import { pickFile } from '../../../device/files';
 import { transferStrings } from '../../../strings/chart-transfer';
 import { chartStrings } from '../../../strings/charts';
 import { commonStrings } from '../../../strings/common';
-import { useStrings } from '../../../strings/translate';
+import { useStrings } from '../../../strings/language';
 import { Button } from '../../../ui/Button';
+import { Callout } from '../../../ui/Callout';
 import { Section } from '../../../ui/layout';
-import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { Slip } from '../../../ui/Slip';
 import { Text } from '../../../ui/Text';
@@ -25,14 +25,14 @@ function ExportSection(): ReactNode {
   const exporting = useAttempt();
   const [fits, setFits] = useState(true);
   return (
-    <Section title={t('exportTitle')}>
+    <Section title={t.exportTitle}>
       <Slip>
-        <Text variant="figure">{t('count', { count })}</Text>
+        <Text variant="figure">{t.count(count)}</Text>
         <Text variant="small" color="inkSoft">
-          {t('exportAdvice')}
+          {t.exportAdvice}
         </Text>
         <Button
-          label={shared('export')}
+          label={shared.export}
           icon={Upload}
           kind="primary"
           disabled={count + members === 0}
@@ -41,7 +41,7 @@ function ExportSection(): ReactNode {
         />
       </Slip>
       {(exporting.failed || !fits) && (
-        <Notice tone="danger" text={t(fits ? 'exportFailed' : 'exportTooLarge')} />
+        <Callout tone="danger" text={fits ? t.exportFailed : t.exportTooLarge} />
       )}
     </Section>
   );
@@ -61,17 +61,17 @@ function ImportSection(): ReactNode {
   }
 
   return (
-    <Section title={t('importTitle')}>
+    <Section title={t.importTitle}>
       <Slip>
         <Text variant="small" color="inkSoft">
-          {t('importAdvice')}
+          {t.importAdvice}
         </Text>
-        <Button label={t('import')} icon={Download} busy={importing.busy} onPress={choose} />
+        <Button label={t.import} icon={Download} busy={importing.busy} onPress={choose} />
       </Slip>
-      {importing.failed && <Notice tone="danger" text={common('notSaved')} />}
-      {outcome && 'problem' in outcome && <Notice tone="danger" text={t(outcome.problem)} />}
+      {importing.failed && <Callout tone="danger" text={common.notSaved} />}
+      {outcome && 'problem' in outcome && <Callout tone="danger" text={t[outcome.problem]} />}
       {outcome && 'count' in outcome && (
-        <Notice tone="good" text={outcome.count > 0 ? t('imported', outcome) : t('nothingNew')} />
+        <Callout tone="good" text={outcome.count > 0 ? t.imported(outcome.count) : t.nothingNew} />
       )}
     </Section>
   );
@@ -80,7 +80,7 @@ function ImportSection(): ReactNode {
 export function TransferScreen(): ReactNode {
   const t = useStrings(chartStrings);
   return (
-    <Screen title={t('transfer')} back>
+    <Screen title={t.transfer} back>
       <ExportSection />
       <ImportSection />
     </Screen>

@@ -1,5 +1,5 @@
-import { lastChangedAtMs, photoFiles } from '@salon/domain/chart';
-import type { ExportProblem } from '@salon/domain/chart-export';
+import { lastChangedAtMs, photoFiles } from '@salon/domain/charts/chart';
+import type { ExportProblem } from '@salon/domain/charts/chart-export';
 import { serverNow } from '../../../data/clock';
 import { offerFile, type PickedFile } from '../../../device/files';
 import { deviceCalendar } from '../../../device/local-calendar';

@@ -1,0 +1,3 @@
+import type { Feature } from '../../runtime/feature.ts';
+
+export const chainFeature: Feature = {};

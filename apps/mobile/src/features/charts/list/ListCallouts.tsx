@@ -1,0 +1,68 @@
+import { router, useIsFocused } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useDeviceValue } from '../../../data/device-value';
+import { useInstallOffer } from '../../../device/install';
+import { chartStrings } from '../../../strings/charts';
+import { commonStrings } from '../../../strings/common';
+import { useStrings } from '../../../strings/language';
+import { Callout } from '../../../ui/Callout';
+import { confirmDiscard } from '../../../ui/confirm-discard';
+import { Link } from '../../../ui/Link';
+import { Inline } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import { discardDraft } from '../chart-changes';
+import { chartStore, charts, type Draft, drafts, family } from '../chart-store';
+import { erasureRisk } from '../erasure-risk';
+import { useTable } from '../record-table';
+
+export function DamageCallout(): ReactNode {
+  const t = useStrings(chartStrings);
+  const count = useTable(charts).unreadable + useTable(family).unreadable;
+  if (chartStore.isDamaged()) return <Callout tone="danger" text={t.damagedStore} />;
+  return count > 0 && <Callout tone="danger" text={t.damagedRecords(count)} />;
+}
+
+export function DraftCallouts(): ReactNode {
+  const t = useStrings(chartStrings);
+  const common = useStrings(commonStrings);
+  const { records } = useTable(drafts);
+  if (!useIsFocused()) return null;
+
+  async function discard({ id }: Draft): Promise<void> {
+    if (await confirmDiscard()) await discardDraft(id).catch(console.warn);
+  }
+
+  return records.map((draft) => (
+    <Callout key={draft.id} text={t.unfinished}>
+      <Inline gap="xl" wrap>
+        <Link
+          label={t.continue}
+          onPress={() =>
+            router.navigate(`/chart/${draft.basedOnMs === null ? 'new' : draft.chart.id}?draft=${draft.id}`)
+          }
+        />
+        <Link label={common.discard} onPress={() => discard(draft)} />
+      </Inline>
+    </Callout>
+  ));
+}
+
+export function ErasureCallout(): ReactNode {
+  const t = useStrings(chartStrings);
+  const { installed, install } = useInstallOffer();
+  if (useDeviceValue(erasureRisk) !== 'untold') return null;
+  return (
+    <Callout tone="warn" text={t.mayErase}>
+      {!installed && !install && (
+        <Text variant="caption" color="inkSoft">
+          {t.installByHand}
+        </Text>
+      )}
+      <Inline gap="xl" wrap>
+        {install && <Link label={t.install} onPress={install} />}
+        <Link label={t.export} href="/transfer" />
+        <Link label={t.dismiss} onPress={() => erasureRisk.update(() => 'told').catch(console.warn)} />
+      </Inline>
+    </Callout>
+  );
+}

@@ -1,0 +1,153 @@
+import fc from 'fast-check';
+import * as v from 'valibot';
+import { describe, expect, test } from 'vitest';
+import { DAY_MS } from '../time/duration.ts';
+import { PHRASES, say } from './card-phrases.ts';
+import { finishingDetails, sayAmount, sayWarnings, sayZone } from './card-wording.ts';
+import { blankChart, ChartSchema } from './chart.ts';
+import { fitText } from './chart-fields.ts';
+import { repeatChart, weeksSince } from './chart-repeat.ts';
+import { findContradictions } from './cut-contradictions.ts';
+import { bandOf, CARD_LANGUAGES, COMFORTS, DETAILS, ZONES } from './cut-request.ts';
+import { anyChart, anyRequest } from './fixtures/chart-arbitraries.ts';
+
+const seeded = { seed: 2, numRuns: 200 };
+const ID = '00000000-0000-4000-8000-000000000001';
+const chart = (fields) => ({ ...blankChart(ID, null, 'en', 0), ...fields });
+
+test('a note holds 200 characters as people count them', () => {
+  const family = '👨‍👩‍👧‍👦';
+  expect(v.is(ChartSchema, chart({ note: family.repeat(200) }))).toBe(true);
+  expect(v.is(ChartSchema, chart({ note: family.repeat(201) }))).toBe(false);
+  expect(fitText(family.repeat(201), 200)).toBe(family.repeat(200));
+  expect(v.is(ChartSchema, chart({ note: fitText(`a${'\u0301'.repeat(10_000)}`, 200) }))).toBe(true);
+});
+
+describe('the card’s words', () => {
+  const SCRIPTS = [/[a-z]/i, /[ぁ-ヿ一-鿿]/, /[一-鿿]/, /[一-鿿]/, /[가-힣]/, /[a-z]/i];
+
+  test('every phrase is in all six languages, in their own script, with the same blank', () => {
+    const lacking = Object.keys(PHRASES).flatMap((phrase) =>
+      CARD_LANGUAGES.filter((_, index) => {
+        const words = PHRASES[phrase][index] ?? '';
+        const untranslated = index > 0 && words === PHRASES[phrase][0];
+        return (
+          !SCRIPTS[index].test(words) ||
+          untranslated ||
+          words.includes('{}') !== PHRASES[phrase][0].includes('{}')
+        );
+      }).map((language) => `${phrase} in ${language}`),
+    );
+    expect(lacking).toEqual([]);
+    expect(Object.keys(PHRASES)).toEqual(
+      expect.arrayContaining([...ZONES, ...COMFORTS, ...Object.entries(DETAILS).flat(2)]),
+    );
+  });
+
+  test('a slider reads as one of five bands', () => {
+    expect([0, 19, 20, 39, 40, 59, 60, 79, 80, 100].map(bandOf)).toEqual([0, 0, 1, 1, 2, 2, 3, 3, 4, 4]);
+  });
+
+  test('a length appears only where the customer gave one', () => {
+    fc.assert(
+      fc.property(anyRequest, fc.constantFrom(...ZONES), (request, zone) => {
+        const { instruction } = sayZone(request, zone, request.stylistLanguage);
+        expect(/\d/.test(instruction)).toBe(request.amounts[zone]?.mm !== undefined);
+      }),
+      seeded,
+    );
+  });
+
+  test.each([
+    [{ kind: 'keep' }, 'top', 'en', 'Leave as is'],
+    [{ kind: 'take', mm: 20 }, 'top', 'en', 'Take off 2 cm'],
+    [{ kind: 'take', mm: 5 }, 'top', 'es', 'Quitar 5 mm'],
+    [{ kind: 'leave', mm: 25 }, 'sides', 'en', 'Leave 25 mm'],
+    [{ kind: 'leave', mm: 6 }, 'sides', 'ja', '6 mmで刈り上げ'],
+    [{ kind: 'leave', mm: 6 }, 'top', 'ja', '6 mm残す'],
+  ])('%o on the %s in %s is "%s"', (amount, zone, language, words) => {
+    expect(sayAmount(amount, zone, language).replace('\u00a0', ' ')).toBe(words);
+  });
+
+  test('what cannot be undone is a warning, and each detail is said once', () => {
+    const request = chart({
+      amounts: { fringe: { kind: 'keep' }, top: { kind: 'keep' } },
+      details: { tools: 'scissorsOnly', sideburns: 'burnsShort' },
+      comforts: ['quiet', 'warnClippers'],
+    });
+    expect(sayWarnings(request, 'en')).toEqual([
+      'Do not cut: Fringe, Top',
+      'Scissors only',
+      'Tell me before using clippers',
+      'Quiet, please',
+    ]);
+    expect(finishingDetails(request).map((detail) => say(detail, 'ja'))).toEqual(['もみあげ短め']);
+  });
+});
+
+test.each([
+  [{}, []],
+  [{ dial: 19, sides: 80 }, ['tidyButShort']],
+  [{ dial: 20, sides: 100 }, []],
+  [{ dial: 0, amounts: { top: { kind: 'take', mm: 50 } } }, ['tidyButShort']],
+  [{ dial: 0, sides: 90, amounts: { sides: { kind: 'keep' } } }, ['keptButShort']],
+  [{ sides: 0, amounts: { sides: { kind: 'leave', mm: 3 } } }, ['trimButShort']],
+  [{ details: { tools: 'scissorsOnly' }, amounts: { back: { kind: 'leave', mm: 6 } } }, ['scissorsButClose']],
+  [{ details: { neckline: 'napeTapered' }, amounts: { back: { kind: 'keep' } } }, ['keptButReshaped']],
+  [{ dial: 100, fringe: 0, sides: 0, top: 0, back: 0 }, ['bigChangeButNoCut']],
+])('contradictions in %j', (fields, kinds) => {
+  expect(findContradictions(chart(fields)).map(({ kind }) => kind)).toEqual(kinds);
+});
+
+describe('use again', () => {
+  test('moves each zone by its feedback, and brings the result photos as "last time"', () => {
+    const photo = (file, mark) => ({ file, source: 'camera', mark });
+    const last = chart({
+      sides: 90,
+      top: 95,
+      amounts: { sides: { kind: 'leave', mm: 6 }, top: { kind: 'take', mm: 20 }, fringe: { kind: 'keep' } },
+      photos: { front: photo('before', 'now'), side: photo('wish', 'likeThis') },
+      result: {
+        cutAtMs: 5,
+        verdicts: { sides: 'tooShort', top: 'tooLong', fringe: 'tooLong', back: 'right' },
+        photos: { back: photo('after', 'now') },
+      },
+    });
+    expect(repeatChart(last, 'next', 99)).toEqual({
+      ...last,
+      id: 'next',
+      fringe: 50,
+      sides: 70,
+      top: 100,
+      back: 30,
+      amounts: { sides: { kind: 'leave', mm: 9 }, top: { kind: 'take', mm: 30 } },
+      versusLastTime: { fringe: 'shorter', sides: 'longer', top: 'shorter' },
+      photos: { side: photo('wish', 'likeThis'), back: photo('after', 'lastTime') },
+      previousCutAtMs: 5,
+      result: null,
+      createdAtMs: 99,
+      updatedAtMs: 99,
+    });
+  });
+
+  test('gives a valid chart, never moves against the feedback, and leaves the last one alone', () => {
+    fc.assert(
+      fc.property(anyChart, (last) => {
+        const before = structuredClone(last);
+        const next = repeatChart(last, ID, 1);
+        expect(v.is(ChartSchema, next)).toBe(true);
+        expect(last).toEqual(before);
+        for (const zone of ZONES) {
+          const wanted = { tooShort: -1, tooLong: 1 }[last.result?.verdicts[zone]] ?? 0;
+          expect([0, wanted]).toContain(Math.sign(next[zone] - last[zone]));
+          if (!last.amounts[zone]) expect(next.amounts[zone]).toBeUndefined();
+        }
+      }),
+      seeded,
+    );
+  });
+
+  test('counts whole weeks', () => {
+    expect([-1, 6, 7, 41].map((days) => weeksSince(0, days * DAY_MS))).toEqual([0, 0, 1, 5]);
+  });
+});
