@@ -2,12 +2,12 @@
 import { setFlagsFromString } from 'node:v8';
 import { Refusal } from '@salon/contract/errors';
 import { Instant } from '@salon/contract/fields';
-import { Argument, InvalidArgumentError, program } from 'commander';
+import { InvalidArgumentError, program } from 'commander';
 import * as v from 'valibot';
 import { driverError, isOutage } from '../db/errors.ts';
 import { UserError } from '../runtime/user-error.ts';
 import type { DemoOptions } from './demo.ts';
-import type { ImportCommandOptions } from './import.ts';
+import { addImportCommand } from './import-command.ts';
 import { type DataOptions, dataOption, type ServerOptions, withAddress } from './options.ts';
 
 // On a large machine V8 would let the heap grow to four times what is alive before it collects.
@@ -48,16 +48,7 @@ program
   .addOption(dataOption())
   .action(async (file: string, options: DataOptions) => (await import('./backup.ts')).restore(file, options));
 
-program
-  .command('import')
-  .description('import stores or wait history from a CSV or xlsx file, all or nothing')
-  .addArgument(new Argument('<kind>', 'what the file holds').choices(['stores', 'waits']))
-  .argument('<file>')
-  .addOption(dataOption())
-  .option('--dry-run', 'only report what would change')
-  .action(async (kind: 'stores' | 'waits', file: string, options: ImportCommandOptions) =>
-    (await import('./import.ts')).importFile(kind, file, options),
-  );
+addImportCommand(program);
 
 program
   .command('admin')

@@ -26,6 +26,8 @@ export interface Config {
   timeZone: string;
   /** The origin that customers reach, with no trailing slash. */
   publicUrl: string;
+  /** Whether the operator named it. If not, it is the address listened on, which others may not be able to reach. */
+  publicUrlSet?: boolean;
   dataDir: string;
   mapStyleUrl: string | null;
   /** Other hosts that the map's style loads tiles, fonts or sprites from. */
