@@ -1,10 +1,9 @@
 import * as v from 'valibot';
 import { endpoint } from './endpoint.ts';
-import { Latitude, Longitude, StoreCode, StoreParams, text, wholeNumber } from './fields.ts';
-import { OpeningHours } from './stores.ts';
+import { Latitude, Longitude, StoreCode, StoreParams, text, translations, wholeNumber } from './fields.ts';
+import { MAX_LINE_CHARACTERS, OpeningHours } from './stores.ts';
 
 export const MAX_SEATS = 99;
-const MAX_LINE_CHARACTERS = 200;
 export const STORES_A_PAGE = 20;
 
 /** One line of text. Line breaks and other control characters become a space. */
@@ -19,13 +18,25 @@ function line(minCharacters: number): v.GenericSchema<string> {
 /** What an operator may set, by form or by import. */
 export const StoreFields = v.object({
   name: line(1),
+  nameTranslations: translations(MAX_LINE_CHARACTERS),
   address: line(1),
   addressLine2: line(0),
   locality: line(0),
   area: line(0),
   postalCode: line(0),
-  lat: Latitude,
-  lon: Longitude,
+  phone: v.pipe(
+    v.string(),
+    v.trim(),
+    v.regex(/^([^\p{Cc}]{0,39}\d[^\p{Cc}]{0,39})?$/u, 'A phone number has digits'),
+  ),
+  website: v.pipe(
+    v.string(),
+    v.maxLength(2_000),
+    v.regex(/^(https?:\/\/[^\s/.]+\.\S+)?$/i, 'A website starts with https:// or http://'),
+  ),
+  /** Both or neither. A store with no position is hidden from customers. */
+  lat: v.nullable(Latitude),
+  lon: v.nullable(Longitude),
   timeZone: v.pipe(v.string(), v.maxLength(64)),
   seats: v.nullable(wholeNumber(1, MAX_SEATS)),
   hours: OpeningHours,
@@ -73,10 +84,11 @@ export const addStore = endpoint({
   path: '/operator/stores',
   summary: 'Add a store. A code that was ever used gets 409',
   access: 'admin',
+  idempotent: true,
   body: v.object({
     code: StoreCode,
     ...v.partial(StoreFields).entries,
-    ...v.pick(StoreFields, ['name', 'address', 'lat', 'lon']).entries,
+    ...v.pick(StoreFields, ['name', 'address']).entries,
   }),
   reply: StoreRecord,
 });

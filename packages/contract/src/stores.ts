@@ -1,16 +1,26 @@
 import { DAY_MINUTES } from '@salon/domain/stores/opening-hours';
 import * as v from 'valibot';
 import { endpoint } from './endpoint.ts';
-import { Day, Instant, StoreCode, wholeNumber } from './fields.ts';
+import { Day, Instant, StoreCode, translations, wholeNumber } from './fields.ts';
 
+export const MAX_LINE_CHARACTERS = 200;
 const MAX_PERIODS_A_DAY = 12;
 const MAX_SPECIAL_DATES = 1_000;
 
 const Period = v.pipe(
-  v.object({ opens: wholeNumber(0, DAY_MINUTES - 1), closes: wholeNumber(1, 2 * DAY_MINUTES) }),
+  v.object({
+    opens: wholeNumber(0, DAY_MINUTES - 1),
+    closes: wholeNumber(1, 2 * DAY_MINUTES),
+    lastAdmission: v.optional(wholeNumber(1, 2 * DAY_MINUTES)),
+  }),
   v.check(
     ({ opens, closes }) => closes > opens && closes - opens <= DAY_MINUTES,
     'A period closes within 24 hours after it opens',
+  ),
+  v.check(
+    ({ opens, closes, lastAdmission }) =>
+      lastAdmission === undefined || (opens < lastAdmission && lastAdmission < closes),
+    'The last admission is after opening and before closing',
   ),
   v.description('Minutes after midnight. `closes` is past 1440 for hours that run into the next day'),
 );
@@ -41,7 +51,11 @@ const ZoneClock = v.object({
 export const Store = v.object({
   code: StoreCode,
   name: v.string(),
+  nameTranslations: v.optional(translations(MAX_LINE_CHARACTERS)),
   address: v.string(),
+  phone: v.optional(v.string()),
+  /** Always an http or https address. */
+  website: v.optional(v.string()),
   lat: v.number(),
   lon: v.number(),
   timeZone: v.string(),
@@ -54,7 +68,7 @@ export type Store = v.InferOutput<typeof Store>;
 export const listStores = endpoint({
   method: 'GET',
   path: '/stores',
-  summary: 'Every active store, in the order of their codes',
+  summary: 'Every active store that has a position, in the order of their codes',
   access: 'public',
   reply: v.object({ stores: v.array(Store) }),
 });

@@ -8,6 +8,8 @@ export const DAY_MINUTES = 1_440;
 export interface Period {
   opens: number;
   closes: number;
+  /** The last minute for joining the line, if that is before closing. */
+  lastAdmission?: number;
 }
 
 /** A day's periods, in order. No periods means closed, and null that the hours are not listed. */
@@ -36,17 +38,17 @@ export type OpenState =
 const LOOK_AHEAD_DAYS = 14;
 
 /** The hours listed for a date. */
-function hoursOn(hours: OpeningHours, date: IsoDate): DayHours {
+export function hoursOn(hours: OpeningHours, date: IsoDate): DayHours {
   return hours.special[date] ?? hours.weekly[weekdayOf(date)] ?? null;
 }
 
 /** Sorts periods, and joins those that touch or overlap. */
 export function mergePeriods(periods: readonly Period[]): Period[] {
   const merged: Period[] = [];
-  for (const { opens, closes } of [...periods].sort((a, b) => a.opens - b.opens)) {
+  for (const period of [...periods].sort((a, b) => a.opens - b.opens)) {
     const last = merged.at(-1);
-    if (last && opens <= last.closes) last.closes = Math.max(last.closes, closes);
-    else merged.push({ opens, closes });
+    if (!last || period.opens > last.closes) merged.push(period);
+    else if (period.closes > last.closes) merged[merged.length - 1] = { ...period, opens: last.opens };
   }
   return merged;
 }
@@ -111,6 +113,23 @@ export function openStateAt(
   return current
     ? { state: 'open', closesAtMs: nextClosingMs(store, date, current, closingWithinDays) }
     : { state: 'closed', opensAtMs: nextOpeningMs(store, date, minuteOfDay) };
+}
+
+/**
+ * When admission ends in the hours that are open at `atMs`: at their last admission, which may have passed, or else at
+ * closing. Null when the store is closed, lists no hours, or does not close within `closingWithinDays`.
+ */
+export function admissionEndsAt(store: StoreTimes, atMs: number, closingWithinDays?: number): number | null {
+  const now = openStateAt(store, atMs, closingWithinDays);
+  if (now.state !== 'open' || now.closesAtMs === null) return null;
+  const { date: lastDate } = readClock(store.clock, now.closesAtMs - 1);
+  for (const date of [lastDate, addDays(lastDate, -1)]) {
+    for (const { closes, lastAdmission } of hoursOn(store.hours, date) ?? []) {
+      if (lastAdmission !== undefined && instantOnClock(store.clock, date, closes) === now.closesAtMs)
+        return instantOnClock(store.clock, date, lastAdmission);
+    }
+  }
+  return now.closesAtMs;
 }
 
 /**

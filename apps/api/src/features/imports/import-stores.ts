@@ -56,7 +56,7 @@ async function readStores(options: ImportOptions, startFrom: (code: string) => S
 }
 
 async function writeStores(tx: Tx, changed: Store[]): Promise<void> {
-  const { id: _id, code: _code, version: _version, ...fields } = getTableColumns(stores);
+  const { id: _id, code: _code, version: _version, timesEditedAt: _at, ...fields } = getTableColumns(stores);
   const set = Object.fromEntries(
     Object.keys(fields).map((key) => [key, sql`excluded.${sql.identifier(toSnakeCase(key))}`]),
   );
@@ -75,7 +75,7 @@ export function importStores(
   chainTimeZone: string | null,
 ): Promise<StoreImportReport> {
   const { dryRun, actor } = options;
-  const blank = { name: '', address: '', lat: 0, lon: 0, ...defaultFields(chainTimeZone ?? '') };
+  const blank = { name: '', address: '', ...defaultFields(chainTimeZone ?? '') };
   return deps.database.exclusive(IMPORT_LOCK, () =>
     transact(deps, async (tx, announce) => {
       // Locked, so that an edit made meanwhile waits and then meets a new version.

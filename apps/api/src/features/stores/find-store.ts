@@ -1,7 +1,7 @@
 import { Refusal } from '@salon/contract/errors';
 import type { StoreTimes } from '@salon/domain/stores/opening-hours';
 import { zoneClockAt } from '@salon/domain/time/zone-offsets';
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
 import type { Operator } from '../../runtime/actors.ts';
 import { type StoreRow, stores } from './schema.ts';
@@ -30,6 +30,9 @@ export async function requireActiveStore(db: Db, code: string): Promise<StoreRow
   if (!store?.active) throw noSuchStore(code);
   return store;
 }
+
+/** A condition on `stores`: those that customers see. */
+export const shownToCustomers = and(eq(stores.active, true), isNotNull(stores.lat));
 
 /** A condition on `stores`. */
 export function activeStoresOf({ role, storeCodes }: Operator): SQL | undefined {

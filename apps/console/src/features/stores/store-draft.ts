@@ -68,7 +68,9 @@ export function problemsOf(draft: StoreDraft): [path: string, problem: Problem][
 }
 
 /** For a draft with no problems. */
-export function fieldsOf(draft: StoreDraft): Omit<StoreFields, 'active'> {
+export function fieldsOf(
+  draft: StoreDraft,
+): Omit<StoreFields, 'active' | 'phone' | 'website' | 'nameTranslations'> {
   const { name, address, addressLine2, locality, area, postalCode, timeZone } = draft;
   return {
     ...{ name, address, addressLine2, locality, area, postalCode, timeZone },

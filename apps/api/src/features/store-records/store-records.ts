@@ -2,8 +2,8 @@ import { STORES_A_PAGE, type StoreFilter, type StoreRecord } from '@salon/contra
 import { and, count, eq, not, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
 import { issuesTickets } from '../line/issued-barcodes.ts';
-import { noSuchStore } from './find-store.ts';
-import { stores } from './schema.ts';
+import { noSuchStore } from '../stores/find-store.ts';
+import { stores } from '../stores/schema.ts';
 
 // Written out, because Drizzle drops the table's name in a one-table select, and a subquery would read its own `id`.
 const hasMachine = issuesTickets(sql`stores.id`);
@@ -26,7 +26,10 @@ async function selectRecords(db: Db, condition: SQL | undefined, page = 1): Prom
     .orderBy(stores.code)
     .limit(STORES_A_PAGE)
     .offset((page - 1) * STORES_A_PAGE);
-  return found.map(({ store: { id: _id, ...store }, issuesTickets }) => ({ ...store, issuesTickets }));
+  return found.map(({ store: { id: _id, timesEditedAt: _at, ...store }, issuesTickets }) => ({
+    ...store,
+    issuesTickets,
+  }));
 }
 
 export async function readRecord(db: Db, code: string): Promise<StoreRecord> {

@@ -5,13 +5,12 @@ import { transact } from '../../db/transact.ts';
 import type { Operator } from '../../runtime/actors.ts';
 import type { Deps } from '../../runtime/deps.ts';
 import { audit } from '../audit/audit.ts';
-import { noSuchStore, STORES_TOPIC } from './find-store.ts';
-import { stores } from './schema.ts';
-import { changedFields, defaultFields, zoneNamed } from './store-fields.ts';
+import { noSuchStore, STORES_TOPIC } from '../stores/find-store.ts';
+import { stores } from '../stores/schema.ts';
+import { changedFields, defaultFields, zoneNamed } from '../stores/store-fields.ts';
 import { readRecord } from './store-records.ts';
 
-type NewStore = { code: string } & Pick<StoreFields, 'name' | 'address' | 'lat' | 'lon'> &
-  Partial<StoreFields>;
+type NewStore = { code: string } & Pick<StoreFields, 'name' | 'address'> & Partial<StoreFields>;
 
 function withProperZone<T extends { timeZone?: string }>(fields: T): T {
   if (fields.timeZone === undefined) return fields;
@@ -59,7 +58,13 @@ export function changeStore(
     }
     await tx
       .update(stores)
-      .set({ ...changes, version: version + 1 })
+      .set({
+        ...changes,
+        version: version + 1,
+        ...(['hours', 'timeZone', 'active'].some((field) => field in changes) && {
+          timesEditedAt: deps.clock.now(),
+        }),
+      })
       .where(eq(stores.id, stored.id));
     await audit(tx, {
       actor,

@@ -1,0 +1,15 @@
+import { addStore, editStore, getStoreRecord, searchStoreRecords } from '@salon/contract/store-records';
+import { route } from '../../http/route.ts';
+import type { Feature } from '../../runtime/feature.ts';
+import { changeStore, createStore } from './save-store.ts';
+import { readRecord, searchRecords } from './store-records.ts';
+
+/** The operators' side of stores. It stands apart from `stores`, which the features that it uses build on. */
+export const storeRecordsFeature: Feature = {
+  routes: [
+    route(searchStoreRecords, ({ deps, query }) => searchRecords(deps.db, query)),
+    route(getStoreRecord, ({ deps, params }) => readRecord(deps.db, params.code)),
+    route(addStore, ({ deps, actor, body }) => createStore(deps, actor, body)),
+    route(editStore, ({ deps, actor, params, body }) => changeStore(deps, actor, params.code, body)),
+  ],
+};
