@@ -1,5 +1,6 @@
+import { CARD_LANGUAGES } from '@salon/domain/charts/card-languages';
 import { say } from '@salon/domain/charts/card-phrases';
-import { CARD_LANGUAGES, COMFORTS } from '@salon/domain/charts/cut-request';
+import { COMFORTS } from '@salon/domain/charts/cut-request';
 import { chooseFile, importCharts, madeUpChart, madeUpPhoto, portrait } from './support/charts.ts';
 import { button } from './support/controls.ts';
 import { expect, expectAccessible, screenshot, test } from './support/fixtures.ts';

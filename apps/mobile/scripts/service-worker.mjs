@@ -5,13 +5,14 @@ import { APP_DIR } from './expo.mjs';
 
 /**
  * The app's own addresses. The API, the console and every other page of the server go to the network.
+ * So does a ticket's page, `/t/`, which only a phone build opens in the app.
  * @returns {RegExp}
  */
 function appAddresses() {
   const routes = join(APP_DIR, 'src/app');
   const firstSegments = [...readdirSync(routes), ...readdirSync(join(routes, '(tabs)'))]
     .map((name) => name.replace(/\.tsx$/, ''))
-    .filter((name) => /^[a-z]/.test(name));
+    .filter((name) => /^[a-z]/.test(name) && name !== 't');
   return new RegExp(`^/((${[...new Set(firstSegments)].join('|')})(/[^?]*)?)?(\\?|$)`);
 }
 
@@ -25,6 +26,7 @@ export async function writeServiceWorker(dist) {
     globDirectory: dist,
     globPatterns: ['**/*.{html,js,mjs,css,wasm,png,webmanifest}'],
     dontCacheBustURLsMatching: /^(_expo\/static|assets)\//,
+    importScripts: ['/push-worker.js'],
     navigateFallback: '/index.html',
     navigateFallbackAllowlist: [appAddresses()],
     runtimeCaching: [

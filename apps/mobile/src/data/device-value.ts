@@ -1,9 +1,12 @@
 import { createListeners } from '@salon/toolkit/listeners';
 import { useSyncExternalStore } from 'react';
+import type { Store } from 'tinybase/store';
 import * as v from 'valibot';
 import { deviceStore } from './device-store';
 
-const FORMAT_VERSION = 1;
+/** Takes the JSON of one version of a value to the next. The first takes version 1 to 2. */
+// biome-ignore lint/suspicious/noExplicitAny: each migration states the shape that it takes
+export type Migration = (stored: any) => unknown;
 
 export interface DeviceValue<T> {
   /** The initial value until `loaded` settles. */
@@ -15,21 +18,40 @@ export interface DeviceValue<T> {
   subscribe: (listener: () => void) => () => void;
 }
 
-/** One JSON value that is kept on the device. Call it once for each name, at a module's top level. */
+/**
+ * One JSON value that is kept on the device. Call it once for each name, at a module's top level.
+ * Once it is released, a change to `schema` that would refuse a stored value needs one more migration.
+ */
 export function deviceValue<T>(
   name: string,
   schema: v.GenericSchema<unknown, T>,
   initial: NoInfer<T>,
+  migrations: readonly Migration[] = [],
 ): DeviceValue<T> {
   const kept = deviceStore(name);
-  const stored = v.pipe(v.string(), v.parseJson(), schema);
+  const latestVersion = migrations.length + 1;
   const { subscribe, notify } = createListeners();
   let current = initial;
   let isLoaded = false;
 
-  kept.store.addValueListener('json', (_store, _id, json) => {
-    const parsed = v.safeParse(stored, json);
-    current = parsed.success ? parsed.output : initial;
+  function read(store: Store): { value: T } | undefined {
+    const { version, json } = store.getValues();
+    if (typeof version !== 'number' || version > latestVersion) return undefined;
+    try {
+      const stored: unknown = JSON.parse(String(json));
+      return {
+        value: v.parse(
+          schema,
+          migrations.slice(version - 1).reduce((old, step) => step(old), stored),
+        ),
+      };
+    } catch {
+      return undefined;
+    }
+  }
+
+  kept.store.addValuesListener((store) => {
+    current = (read(store) ?? { value: initial }).value;
     notify();
   });
 
@@ -44,10 +66,10 @@ export function deviceValue<T>(
       kept.change((store) => {
         const before = store.getValue('json');
         // What this release cannot read is set aside, never overwritten.
-        if (before !== undefined && !v.is(stored, before)) store.setValue('unreadable', before);
+        if (before !== undefined && !read(store)) store.setValue('unreadable', before);
         const json = JSON.stringify(next(current));
-        v.parse(stored, json);
-        store.setPartialValues({ version: FORMAT_VERSION, json });
+        v.parse(schema, JSON.parse(json));
+        store.setPartialValues({ version: latestVersion, json });
       }),
     subscribe,
   };

@@ -82,6 +82,8 @@ interface IconButtonProps {
   color?: ColorName;
   filled?: boolean;
   outlined?: boolean;
+  /** For a stepper, where every quick tap counts. */
+  repeatable?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -93,6 +95,7 @@ export function IconButton({
   color,
   filled,
   outlined,
+  repeatable,
   disabled,
   style,
 }: IconButtonProps): ReactNode {
@@ -102,6 +105,7 @@ export function IconButton({
       role="button"
       aria-label={label}
       disabled={disabled}
+      repeatable={repeatable}
       onPress={() => onPress()}
       style={[
         styles.icon,

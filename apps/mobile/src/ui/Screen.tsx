@@ -9,10 +9,11 @@ import { IconButton } from './Button';
 import { Inline, useIsCramped } from './layout';
 import { Text } from './Text';
 import { COLUMN_WIDTH, SPACE, useColors } from './theme';
+import { useOwnBack } from './use-own-back';
 
 interface Props {
   title: string;
-  /** For every screen but the five tabs. A function replaces the usual way back. */
+  /** For every screen but the five tabs. A function replaces the usual way back, the phone's own included. */
   back?: boolean | (() => void);
   /** Controls at the end of the header. */
   actions?: ReactNode;
@@ -40,6 +41,7 @@ export function Screen({ title, back, actions, footer, scroll = true, children }
   // On a tab, the tab bar keeps clear of the home bar.
   const bottom = back ? insets.bottom : 0;
 
+  useOwnBack(typeof back === 'function' ? back : undefined);
   useEffect(() => {
     if (onWeb && focused) document.title = `${title} · ${t.appName}`;
   }, [onWeb, focused, title, t]);

@@ -1,7 +1,15 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  type GestureResponderEvent,
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { swallowSecondTap } from '../device/double-tap';
 import { commonStrings } from '../strings/common';
 import { useStrings } from '../strings/language';
 import { IconButton } from './Button';
@@ -26,11 +34,17 @@ export function Sheet({ title, onClose, list, tall, children }: Props): ReactNod
   const t = useStrings(commonStrings);
   const colors = useColors();
   const insets = useSafeAreaInsets();
+
+  function tapOutside(event: GestureResponderEvent): void {
+    swallowSecondTap(event);
+    onClose();
+  }
+
   // A Pressable here would be the first thing in the dialog, and take the focus from its controls.
   const closesOnTap =
     Platform.OS === 'web'
-      ? { onClick: onClose }
-      : { onStartShouldSetResponder: () => true, onResponderRelease: onClose };
+      ? { onClick: tapOutside }
+      : { onStartShouldSetResponder: () => true, onResponderRelease: tapOutside };
   return (
     <Modal transparent label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + SPACE.xxl }]}>

@@ -1,7 +1,8 @@
 import CRC32 from 'crc-32';
 import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
 import * as v from 'valibot';
-import { CARD_LANGUAGES, CutRequestSchema } from './cut-request.ts';
+import { CARD_LANGUAGES } from './card-languages.ts';
+import { CutRequestSchema } from './cut-request.ts';
 
 const LINK_VERSION = 1;
 

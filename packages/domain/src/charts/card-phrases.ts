@@ -1,4 +1,4 @@
-import { CARD_LANGUAGES, type CardLanguage } from './cut-request.ts';
+import { CARD_LANGUAGES, type CardLanguage } from './card-languages.ts';
 
 /** In the order of `CARD_LANGUAGES`. The translations are model-written. */
 type Translations = readonly [en: string, ja: string, hans: string, hant: string, ko: string, es: string];
@@ -247,15 +247,6 @@ export const QUESTIONS = {
 } as const satisfies Partial<Record<Phrase, readonly Phrase[]>>;
 
 export type Question = keyof typeof QUESTIONS;
-
-export const LANGUAGE_NAMES: Record<CardLanguage, string> = {
-  en: 'English',
-  ja: '日本語',
-  'zh-Hans': '简体中文',
-  'zh-Hant': '繁體中文',
-  ko: '한국어',
-  es: 'Español',
-};
 
 /** A phrase in one language, with `value` in place of its `{}`. */
 export function say(phrase: Phrase, language: CardLanguage, value = ''): string {

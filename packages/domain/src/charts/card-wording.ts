@@ -1,9 +1,9 @@
+import type { CardLanguage } from './card-languages.ts';
 import { say } from './card-phrases.ts';
 import { formatLength, isCloseCut } from './cut-amounts.ts';
 import {
   type Amount,
   bandOf,
-  type CardLanguage,
   COMFORTS,
   type CutRequest,
   DETAIL_KINDS,

@@ -2,13 +2,14 @@ import fc from 'fast-check';
 import * as v from 'valibot';
 import { describe, expect, test } from 'vitest';
 import { DAY_MS } from '../time/duration.ts';
+import { CARD_LANGUAGES } from './card-languages.ts';
 import { PHRASES, say } from './card-phrases.ts';
 import { finishingDetails, sayAmount, sayWarnings, sayZone } from './card-wording.ts';
 import { blankChart, ChartSchema } from './chart.ts';
 import { fitText } from './chart-fields.ts';
 import { repeatChart, weeksSince } from './chart-repeat.ts';
 import { findContradictions } from './cut-contradictions.ts';
-import { bandOf, CARD_LANGUAGES, COMFORTS, DETAILS, ZONES } from './cut-request.ts';
+import { bandOf, COMFORTS, DETAILS, ZONES } from './cut-request.ts';
 import { anyChart, anyRequest } from './fixtures/chart-arbitraries.ts';
 
 const seeded = { seed: 2, numRuns: 200 };

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
+import type { CardLanguage } from './card-languages.ts';
 import { InstantMs, RecordId, storedText } from './chart-fields.ts';
-import { type CardLanguage, CutRequestSchema, perZone } from './cut-request.ts';
+import { CutRequestSchema, perZone } from './cut-request.ts';
 
 export const TITLE_CHARACTERS = 60;
 export const PHOTO_VIEWS = ['front', 'side', 'back'] as const;

@@ -1,9 +1,9 @@
 import * as v from 'valibot';
+import { CARD_LANGUAGES } from './card-languages.ts';
 import { storedText } from './chart-fields.ts';
 
 export const NOTE_CHARACTERS = 200;
 export const ZONES = ['fringe', 'sides', 'top', 'back'] as const;
-export const CARD_LANGUAGES = ['en', 'ja', 'zh-Hans', 'zh-Hant', 'ko', 'es'] as const;
 export const COMFORTS = ['warnClippers', 'sensitiveSkin', 'noProducts', 'quiet'] as const;
 
 /** Left and right are the customer's own. */
@@ -17,7 +17,6 @@ export const DETAILS = {
 } as const;
 
 export type Zone = (typeof ZONES)[number];
-export type CardLanguage = (typeof CARD_LANGUAGES)[number];
 export type Comfort = (typeof COMFORTS)[number];
 export type DetailKind = keyof typeof DETAILS;
 export type Detail = (typeof DETAILS)[DetailKind][number];

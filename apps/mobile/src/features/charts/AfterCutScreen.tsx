@@ -7,6 +7,7 @@ import { DAY_MS } from '@salon/domain/time/duration';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { serverNow } from '../../data/clock';
+import { useTable } from '../../data/record-table';
 import { editorStrings } from '../../strings/chart-editor';
 import { chartStrings } from '../../strings/charts';
 import { commonStrings } from '../../strings/common';
@@ -19,13 +20,12 @@ import { goBack, Screen } from '../../ui/Screen';
 import { Select } from '../../ui/Select';
 import { Slip } from '../../ui/Slip';
 import { Text } from '../../ui/Text';
+import { useAttempt } from '../../ui/use-attempt';
 import { ChartGone } from './ChartGone';
 import { saveResult } from './chart-changes';
 import { charts } from './chart-store';
 import { PhotoArea } from './photos/PhotoArea';
-import { useTable } from './record-table';
 import { Tile } from './Tile';
-import { useAttempt } from './use-attempt';
 
 const DAYS_OFFERED = 120;
 

@@ -1,8 +1,9 @@
 import { type Chart, type CutResult, photoFiles } from '@salon/domain/charts/chart';
 import { v4 as uuid } from 'uuid';
+import { chartStore } from '../../data/chart-store';
 import { serverNow } from '../../data/clock';
 import type { DeviceStore } from '../../data/device-store';
-import { chartStore, charts, type Draft, draftStore, drafts } from './chart-store';
+import { charts, type Draft, draftStore, drafts } from './chart-store';
 import { requestLastingCharts } from './erasure-risk';
 import { releasePhotos } from './photos/release-photos';
 

@@ -1,9 +1,9 @@
 import { type Chart, ChartSchema } from '@salon/domain/charts/chart';
 import { InstantMs, RecordId } from '@salon/domain/charts/chart-fields';
-import { FamilyMemberSchema } from '@salon/domain/charts/family';
 import * as v from 'valibot';
+import { chartStore } from '../../data/chart-store';
 import { deviceStore } from '../../data/device-store';
-import { recordTable } from './record-table';
+import { recordTable, useTable } from '../../data/record-table';
 
 const DraftSchema = v.object({
   id: RecordId,
@@ -14,8 +14,7 @@ const DraftSchema = v.object({
 
 export type Draft = v.InferOutput<typeof DraftSchema>;
 
-/** Charts and family share a store, so that an import is one write. Signing out leaves it alone. */
-export const chartStore = deviceStore('charts');
+export { chartStore };
 
 /** Drafts are written while a customer edits, which should not rewrite every chart. */
 export const draftStore = deviceStore('chartDrafts');
@@ -23,7 +22,9 @@ export const draftStore = deviceStore('chartDrafts');
 const newestFirst = (a: Chart, b: Chart): number => b.createdAtMs - a.createdAtMs;
 
 export const charts = recordTable(chartStore, 'charts', ChartSchema, newestFirst);
-export const family = recordTable(chartStore, 'family', FamilyMemberSchema, (a, b) =>
-  a.name.localeCompare(b.name),
-);
 export const drafts = recordTable(draftStore, 'drafts', DraftSchema, (a, b) => newestFirst(a.chart, b.chart));
+
+/** The newest chart of a family member or, for null, of the phone's owner. */
+export function useLatestChart(personId: string | null): Chart | undefined {
+  return useTable(charts).records.find((chart) => chart.personId === personId);
+}

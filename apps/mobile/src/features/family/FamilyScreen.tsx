@@ -18,7 +18,7 @@ import { Column, Inline } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Perforation, Slip } from '../../ui/Slip';
 import { Text } from '../../ui/Text';
-import { useAttempt } from '../charts/use-attempt';
+import { useAttempt } from '../../ui/use-attempt';
 import { ReminderFields } from '../reminders/ReminderFields';
 import { removeFamilyMember, updateFamilyMember, useFamily, useFamilyLoaded } from './family';
 import { MemberSheet } from './MemberSheet';

@@ -14,7 +14,7 @@ import { DiscardSheet } from '../../ui/confirm-discard';
 import { Select } from '../../ui/Select';
 import { Sheet } from '../../ui/Sheet';
 import { TextField } from '../../ui/TextField';
-import { useAttempt } from '../charts/use-attempt';
+import { useAttempt } from '../../ui/use-attempt';
 import { addFamilyMember, updateFamilyMember } from './family';
 
 /** Adds a person or, given a `member`, changes their name and age band. */

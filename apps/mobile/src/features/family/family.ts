@@ -1,7 +1,11 @@
-import type { FamilyMember } from '@salon/domain/charts/family';
+import { type FamilyMember, FamilyMemberSchema } from '@salon/domain/charts/family';
+import { chartStore } from '../../data/chart-store';
 import { serverNow } from '../../data/clock';
-import { chartStore, family } from '../charts/chart-store';
-import { useTable } from '../charts/record-table';
+import { recordTable, useTable } from '../../data/record-table';
+
+export const family = recordTable(chartStore, 'family', FamilyMemberSchema, (a, b) =>
+  a.name.localeCompare(b.name),
+);
 
 /** By name. Nothing of a member but the age band may go into a request. */
 export function useFamily(): FamilyMember[] {

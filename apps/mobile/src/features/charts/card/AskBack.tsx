@@ -1,5 +1,5 @@
+import type { CardLanguage } from '@salon/domain/charts/card-languages';
 import { type Phrase, QUESTIONS, type Question, say } from '@salon/domain/charts/card-phrases';
-import type { CardLanguage } from '@salon/domain/charts/cut-request';
 import { type ReactNode, use, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Sheet } from '../../../ui/Sheet';

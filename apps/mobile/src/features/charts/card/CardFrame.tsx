@@ -1,5 +1,5 @@
+import type { CardLanguage } from '@salon/domain/charts/card-languages';
 import { say } from '@salon/domain/charts/card-phrases';
-import type { CardLanguage } from '@salon/domain/charts/cut-request';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';

@@ -1,13 +1,7 @@
+import type { CardLanguage } from '@salon/domain/charts/card-languages';
 import { say } from '@salon/domain/charts/card-phrases';
 import { sayZone } from '@salon/domain/charts/card-wording';
-import {
-  bandOf,
-  type CardLanguage,
-  type CutRequest,
-  isKept,
-  ZONES,
-  type Zone,
-} from '@salon/domain/charts/cut-request';
+import { bandOf, type CutRequest, isKept, ZONES, type Zone } from '@salon/domain/charts/cut-request';
 import { type ReactNode, use } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { BandBar } from '../BandBar';

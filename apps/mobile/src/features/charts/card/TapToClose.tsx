@@ -1,5 +1,6 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { type GestureResponderEvent, Pressable, View, type ViewProps, type ViewStyle } from 'react-native';
+import { swallowSecondTap } from '../../../device/double-tap';
 
 /** The finger that opened the card, or the hand that takes the phone, must not close it. */
 const GRACE_MS = 500;
@@ -38,7 +39,11 @@ export function TapToClose({ onClose, style, children }: ViewProps & { onClose?:
       <Pressable
         accessible={false}
         tabIndex={-1}
-        onPress={() => touch.current.isTap && onClose?.()}
+        onPress={(event) => {
+          if (!touch.current.isTap || !onClose) return;
+          swallowSecondTap(event);
+          onClose();
+        }}
         style={style}
       >
         {children}

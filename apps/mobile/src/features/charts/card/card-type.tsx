@@ -1,4 +1,4 @@
-import type { CardLanguage } from '@salon/domain/charts/cut-request';
+import type { CardLanguage } from '@salon/domain/charts/card-languages';
 import type { ColorName } from '@salon/frontend/palette';
 import { createContext, type ReactNode, use } from 'react';
 import { type StyleProp, type TextStyle, View, type ViewStyle } from 'react-native';

@@ -6,10 +6,11 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import * as v from 'valibot';
 import { serverNow } from '../../../data/clock';
+import { useTable } from '../../../data/record-table';
 import { currentLanguage } from '../../../strings/language';
+import { family } from '../../family/family';
 import { ChartGone } from '../ChartGone';
-import { charts, type Draft, drafts, family } from '../chart-store';
-import { useTable } from '../record-table';
+import { charts, type Draft, drafts } from '../chart-store';
 import { ChartEditor } from './ChartEditor';
 
 /** `id` is a chart's or `new`. A new chart may be `from` another, or for a `person`. */

@@ -1,7 +1,7 @@
-import { LANGUAGE_NAMES } from '@salon/domain/charts/card-phrases';
+import { CARD_LANGUAGES, LANGUAGE_NAMES } from '@salon/domain/charts/card-languages';
 import { type Chart, TITLE_CHARACTERS } from '@salon/domain/charts/chart';
 import { fitText } from '@salon/domain/charts/chart-fields';
-import { CARD_LANGUAGES, NOTE_CHARACTERS } from '@salon/domain/charts/cut-request';
+import { NOTE_CHARACTERS } from '@salon/domain/charts/cut-request';
 import { countCharacters } from '@salon/domain/text/characters';
 import { memo, type ReactNode } from 'react';
 import { editorStrings } from '../../../strings/chart-editor';

@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { memo, type ReactNode, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { useTable } from '../../../data/record-table';
 import { chartStrings } from '../../../strings/charts';
 import { useStrings } from '../../../strings/language';
 import { Button, IconButton } from '../../../ui/Button';
@@ -19,7 +20,6 @@ import { useFamily } from '../../family/family';
 import { charts } from '../chart-store';
 import { HEAD_ASPECT } from '../head/drawing';
 import { Head } from '../head/Head';
-import { useTable } from '../record-table';
 import { ChartRow } from './ChartRow';
 import { LastCard } from './LastCard';
 import { DamageCallout, DraftCallouts, ErasureCallout } from './ListCallouts';
@@ -38,7 +38,7 @@ const EarlierChart = memo(function EarlierChart(props: {
   );
 });
 
-export function ChartListScreen(): ReactNode {
+export function ChartListScreen({ above }: { above?: ReactNode }): ReactNode {
   const t = useStrings(chartStrings);
   const { loaded, records } = useTable(charts);
   const family = useFamily();
@@ -53,6 +53,7 @@ export function ChartListScreen(): ReactNode {
 
   const header = (
     <Column gap="l">
+      {above}
       {family.length > 0 && (
         <Inline wrap>
           {[{ id: null, name: t.me }, ...family].map(({ id, name }) => (

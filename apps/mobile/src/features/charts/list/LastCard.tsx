@@ -3,7 +3,7 @@ import { cutAtMs } from '@salon/domain/charts/chart-repeat';
 import { router } from 'expo-router';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Smile from 'lucide-react-native/icons/smile';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { chartStrings } from '../../../strings/charts';
 import { useStrings } from '../../../strings/language';
@@ -13,7 +13,7 @@ import { Inline, Section } from '../../../ui/layout';
 import { Stub } from '../../../ui/Slip';
 import { Text } from '../../../ui/Text';
 import { SPACE } from '../../../ui/theme';
-import { StylistView } from '../card/StylistView';
+import { ShowCardButton } from '../card/ShowCardButton';
 import { useTimeSince } from '../use-time-since';
 import { ChartRow } from './ChartRow';
 
@@ -21,20 +21,13 @@ import { ChartRow } from './ChartRow';
 export function LastCard({ chart }: { chart: Chart }): ReactNode {
   const t = useStrings(chartStrings);
   const since = useTimeSince(cutAtMs(chart));
-  const [showing, setShowing] = useState(false);
   return (
     <Section title={t.latest}>
       <Stub
         tear={
           <>
             <Inline wrap>
-              <Button
-                label={t.showCard}
-                kind="primary"
-                compact
-                onPress={() => setShowing(true)}
-                style={styles.action}
-              />
+              <ShowCardButton chart={chart} label={t.showCard} kind="primary" compact style={styles.action} />
               <Button
                 label={t.useAgain}
                 icon={Repeat}
@@ -55,7 +48,6 @@ export function LastCard({ chart }: { chart: Chart }): ReactNode {
           </Text>
         </ChartRow>
       </Stub>
-      {showing && <StylistView chart={chart} onClose={() => setShowing(false)} />}
     </Section>
   );
 }

@@ -1,6 +1,8 @@
 import { router, useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
+import { chartStore } from '../../../data/chart-store';
 import { useDeviceValue } from '../../../data/device-value';
+import { useTable } from '../../../data/record-table';
 import { useInstallOffer } from '../../../device/install';
 import { chartStrings } from '../../../strings/charts';
 import { commonStrings } from '../../../strings/common';
@@ -10,10 +12,10 @@ import { confirmDiscard } from '../../../ui/confirm-discard';
 import { Link } from '../../../ui/Link';
 import { Inline } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
+import { family } from '../../family/family';
 import { discardDraft } from '../chart-changes';
-import { chartStore, charts, type Draft, drafts, family } from '../chart-store';
+import { charts, type Draft, drafts } from '../chart-store';
 import { erasureRisk } from '../erasure-risk';
-import { useTable } from '../record-table';
 
 export function DamageCallout(): ReactNode {
   const t = useStrings(chartStrings);

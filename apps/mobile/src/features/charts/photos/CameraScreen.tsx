@@ -12,7 +12,7 @@ import { Callout } from '../../../ui/Callout';
 import { Inline } from '../../../ui/layout';
 import { Modal } from '../../../ui/Modal';
 import { SPACE, useColors } from '../../../ui/theme';
-import { useAttempt } from '../use-attempt';
+import { useAttempt } from '../../../ui/use-attempt';
 
 interface Props {
   onPhoto: (uri: string) => void;

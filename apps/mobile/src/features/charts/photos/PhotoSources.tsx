@@ -12,8 +12,8 @@ import { Button } from '../../../ui/Button';
 import { Callout } from '../../../ui/Callout';
 import { Column, Split } from '../../../ui/layout';
 import { SettingsLink } from '../../../ui/SettingsLink';
+import { useAttempt } from '../../../ui/use-attempt';
 import { ModelPicker } from '../../cut-models/ModelPicker';
-import { useAttempt } from '../use-attempt';
 import { CameraScreen } from './CameraScreen';
 import { keepPhoto } from './keep-photo';
 

@@ -1,6 +1,6 @@
+import type { CardLanguage } from '@salon/domain/charts/card-languages';
 import { say } from '@salon/domain/charts/card-phrases';
 import type { PhotoMark, PhotoView } from '@salon/domain/charts/chart';
-import type { CardLanguage } from '@salon/domain/charts/cut-request';
 
 const VIEW_PHRASES = { front: 'viewFront', side: 'viewSide', back: 'viewBack' } as const;
 

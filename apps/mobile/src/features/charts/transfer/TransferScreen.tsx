@@ -1,6 +1,7 @@
 import Download from 'lucide-react-native/icons/download';
 import Upload from 'lucide-react-native/icons/upload';
 import { type ReactNode, useState } from 'react';
+import { useTable } from '../../../data/record-table';
 import { pickFile } from '../../../device/files';
 import { transferStrings } from '../../../strings/chart-transfer';
 import { chartStrings } from '../../../strings/charts';
@@ -12,9 +13,9 @@ import { Section } from '../../../ui/layout';
 import { Screen } from '../../../ui/Screen';
 import { Slip } from '../../../ui/Slip';
 import { Text } from '../../../ui/Text';
-import { charts, family } from '../chart-store';
-import { useTable } from '../record-table';
-import { useAttempt } from '../use-attempt';
+import { useAttempt } from '../../../ui/use-attempt';
+import { family } from '../../family/family';
+import { charts } from '../chart-store';
 import { exportCharts, importCharts } from './transfer';
 
 function ExportSection(): ReactNode {

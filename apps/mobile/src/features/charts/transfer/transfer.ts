@@ -1,10 +1,12 @@
 import { lastChangedAtMs, photoFiles } from '@salon/domain/charts/chart';
 import type { ExportProblem } from '@salon/domain/charts/chart-export';
+import { chartStore } from '../../../data/chart-store';
 import { serverNow } from '../../../data/clock';
 import { offerFile, type PickedFile } from '../../../device/files';
 import { deviceCalendar } from '../../../device/local-calendar';
 import { addPhotos, readPhoto } from '../../../device/photo-files';
-import { chartStore, charts, family } from '../chart-store';
+import { family } from '../../family/family';
+import { charts } from '../chart-store';
 import { requestLastingCharts } from '../erasure-risk';
 import { releasePhotos } from '../photos/release-photos';
 import { loadPacking } from '../use-packing';

@@ -3,7 +3,7 @@ import { createListeners } from '@salon/toolkit/listeners';
 import { useSyncExternalStore } from 'react';
 import type { Store } from 'tinybase/store';
 import * as v from 'valibot';
-import type { DeviceStore } from '../../data/device-store';
+import type { DeviceStore } from './device-store';
 
 export interface TableContents<T> {
   loaded: boolean;
