@@ -1,11 +1,20 @@
+import { resolve } from 'node:path';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
+import { writeOfflineCopy } from './offline-copy.ts';
+
+const TABLET_PAGES = ['kiosk', 'counter', 'board'];
+const DIST = resolve(import.meta.dirname, 'dist');
 
 export default defineConfig({
   base: '/console/',
   plugins: [react()],
-  build: {
-    rolldownOptions: { input: ['index.html', 'kiosk/index.html', 'counter/index.html', 'board/index.html'] },
+  build: { rolldownOptions: { input: ['index.html', ...TABLET_PAGES.map((page) => `${page}/index.html`)] } },
+  builder: {
+    async buildApp(builder) {
+      for (const environment of Object.values(builder.environments)) await builder.build(environment);
+      await writeOfflineCopy(DIST, TABLET_PAGES);
+    },
   },
   // For `npx vite` beside a running server.
   server: { proxy: { '/api': process.env.SALON_URL ?? 'http://127.0.0.1:3000' } },

@@ -5,8 +5,13 @@ import { PageCrashed } from './features/frame/PageCrashed.tsx';
 import { OPERATOR_PAGES, type OperatorPage } from './pages.ts';
 import { Loading } from './ui/states.tsx';
 
+/** The router draws nothing at all for a route whose `lazy` rejects. */
 function lazily(load: OperatorPage['load']): () => Promise<{ Component: ComponentType }> {
-  return async () => ({ Component: (await load()).default });
+  return () =>
+    load().then(
+      (page) => ({ Component: page.default }),
+      () => ({ Component: PageCrashed }),
+    );
 }
 
 function routeOf(page: OperatorPage): RouteObject {

@@ -5,6 +5,7 @@ import type { DeviceKind } from '@salon/contract/endpoint';
 import { MINUTE_MS, SECOND_MS } from '@salon/domain/time/duration';
 import { type ComponentType, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { createRoot } from 'react-dom/client';
+import { followReleases } from '../../data/releases.ts';
 import { deviceKindStrings, inStoreStrings } from '../../strings/in-store.ts';
 import { useStrings } from '../../strings/language.ts';
 import { deviceApi, savedKey, saveKey, takeKeyFromLink } from './connection.ts';
@@ -102,5 +103,6 @@ export function mountDevice(kind: DeviceKind, Page: PageProps['Page']): void {
   applyPalette(kind === 'board');
   ignoreDoubleTaps();
   keepScreenAwake();
+  followReleases({ idleMs: 30 * SECOND_MS, isBusy: () => false });
   createRoot(document.getElementById('root') as HTMLElement).render(<DevicePage kind={kind} Page={Page} />);
 }

@@ -54,7 +54,7 @@ export function CountButtons({ store, current }: { store: Store; current: number
   const shown = write.isPending ? write.variables.body.waiting : current;
 
   return (
-    <Group gap={4} wrap="nowrap">
+    <Group gap={4}>
       {ONE_TAP_COUNTS.map((count) => (
         <Button
           key={count}

@@ -1,4 +1,5 @@
 import { Group, Stack, Tabs, Text } from '@mantine/core';
+import { useMediaQuery } from '@mantine/hooks';
 import type { Store } from '@salon/contract/stores';
 import { type LiveWait, listWaits } from '@salon/contract/waits';
 import { type WaitDisplay, waitDisplay } from '@salon/domain/forecast/live-wait';
@@ -73,12 +74,16 @@ function Counts({ stores, waits }: { stores: Store[]; waits: LiveWait[] }): Reac
   const common = useStrings(commonStrings);
   const nowMs = useNow(REFRESH_MS);
   const [search, setSearch] = useState('');
-  const [tab, setTab] = useState<'all' | 'stale'>('all');
+  // Those that were out of date when that tab was opened stay in it, so that no row moves under a finger.
+  const [kept, setKept] = useState<Set<string>>();
+  const narrow = useMediaQuery('(width < 48em)', false, { getInitialValueInEffect: false });
   if (stores.length === 0) return <Empty title={t.noStores} hint={t.noStoresHint} />;
 
   const all = rowsOf(stores, waits, nowMs);
-  const rows = { all, stale: all.filter(({ isStale }) => isStale) };
-  const columns: Column<Row>[] = [
+  const stale = all.filter(({ isStale }) => isStale);
+  const tab = kept ? 'stale' : 'all';
+  const rows = all.filter(({ store, isStale }) => !kept || isStale || kept.has(store.code));
+  const columns: [Column<Row>, Column<Row>, Column<Row>] = [
     { header: common.store, cell: (row) => <StoreCell row={row} nowMs={nowMs} /> },
     {
       header: t.waitingNow,
@@ -100,13 +105,32 @@ function Counts({ stores, waits }: { stores: Store[]; waits: LiveWait[] }): Reac
     },
   ];
 
+  const [name, count, buttons] = columns;
+  const stacked: Column<Row> = {
+    header: common.store,
+    cell: (row) => (
+      <Stack gap="xs">
+        <Group justify="space-between" wrap="nowrap">
+          <div>{name.cell(row)}</div>
+          {count.cell(row)}
+        </Group>
+        {buttons.cell(row)}
+      </Stack>
+    ),
+  };
+
   return (
-    <Tabs value={tab} onChange={(value) => setTab(value === 'stale' ? 'stale' : 'all')}>
+    <Tabs
+      value={tab}
+      onChange={(value) =>
+        setKept(value === 'stale' ? new Set(stale.map(({ store }) => store.code)) : undefined)
+      }
+    >
       <Stack>
         <Group justify="space-between">
           <Tabs.List>
-            <Tabs.Tab value="all">{t.all(rows.all.length)}</Tabs.Tab>
-            <Tabs.Tab value="stale">{t.stale(rows.stale.length)}</Tabs.Tab>
+            <Tabs.Tab value="all">{t.all(all.length)}</Tabs.Tab>
+            <Tabs.Tab value="stale">{t.stale(stale.length)}</Tabs.Tab>
           </Tabs.List>
           {stores.length > 1 && <SearchField hint={common.storeSearchHint} onSearch={setSearch} />}
         </Group>
@@ -114,8 +138,8 @@ function Counts({ stores, waits }: { stores: Store[]; waits: LiveWait[] }): Reac
           <PagedTable
             key={`${tab} ${search}`}
             label={t.waitingNow}
-            columns={columns}
-            rows={matching(rows[tab], search, ({ store }) => storeLabel(store))}
+            columns={narrow ? [stacked] : columns}
+            rows={matching(rows, search, ({ store }) => storeLabel(store))}
             rowKey={({ store }) => store.code}
             empty={
               search ? (
