@@ -37,7 +37,6 @@ export async function writeServiceWorker(dist) {
       },
     ],
     clientsClaim: true,
-    cleanupOutdatedCaches: true,
     inlineWorkboxRuntime: true,
     sourcemap: false,
     mode: 'production',
