@@ -1,6 +1,6 @@
 import Constants, { ExecutionEnvironment } from 'expo-constants';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import GoogleMap, { Marker, PROVIDER_GOOGLE, type Region } from 'react-native-maps';
 import { useScheme } from '../ui/theme';
 import { useReducedMotion } from '../ui/use-reduced-motion';
@@ -47,7 +47,8 @@ function Pin({ marker }: { marker: MapMarker }): ReactNode {
       tracksViewChanges={drawn !== look}
       onPress={marker.onPress}
     >
-      {marker.drawing}
+      {/* Android sizes a marker by its first child, which React Native would flatten away. */}
+      <View collapsable={false}>{marker.drawing}</View>
     </Marker>
   );
 }

@@ -2,15 +2,16 @@ import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import * as v from 'valibot';
 import { onClockJump, serverNow, toDeviceTime } from '../data/clock';
+import { settings } from '../data/settings';
 import { alertStrings } from '../strings/alerts';
-import { stringsNow } from '../strings/language';
-import { Alert, type AlertPermission } from './alert';
+import { currentLanguage, stringsNow } from '../strings/language';
+import { Alert, type AlertPermission, LINE_ALERTS, wordsOf } from './alert';
 
 /** Whether an alert reaches the customer while the app is closed. */
 export const NOTIFIES_WHEN_CLOSED: boolean = true;
 
-/** Pushes that name no channel use this one too. */
-const CHANNEL = 'default';
+/** The server's pushes name the same two, so that a customer can mute reminders and still be called. */
+const CHANNELS = { usual: 'default', line: 'line' } as const;
 
 const Tapped = v.object({ route: v.pipe(v.string(), v.regex(/^\/(?!\/)/)) });
 
@@ -19,11 +20,11 @@ function permissionOf({ granted, canAskAgain }: { granted: boolean; canAskAgain:
 }
 
 /** Android shows neither an alert nor the permission prompt without one. iOS ignores it. */
-async function openChannel(): Promise<void> {
-  await Notifications.setNotificationChannelAsync(CHANNEL, {
-    name: stringsNow(alertStrings).channel,
-    importance: Notifications.AndroidImportance.HIGH,
-  });
+async function openChannels(): Promise<void> {
+  const t = stringsNow(alertStrings);
+  const importance = Notifications.AndroidImportance.HIGH;
+  await Notifications.setNotificationChannelAsync(CHANNELS.usual, { name: t.channel, importance });
+  await Notifications.setNotificationChannelAsync(CHANNELS.line, { name: t.lineChannel, importance });
 }
 
 export async function alertPermission(): Promise<AlertPermission> {
@@ -31,24 +32,26 @@ export async function alertPermission(): Promise<AlertPermission> {
 }
 
 export async function askAlertPermission(): Promise<AlertPermission> {
-  await openChannel();
+  await openChannels();
   return permissionOf(await Notifications.requestPermissionsAsync());
 }
 
 export async function scheduleAlert(alert: Alert): Promise<void> {
-  const { id, title, body, atMs } = alert;
-  await openChannel();
+  const { id, atMs } = alert;
+  const { title, body } = wordsOf(alert, currentLanguage());
+  const channelId = id.startsWith(LINE_ALERTS) ? CHANNELS.line : CHANNELS.usual;
+  await openChannels();
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, data: alert },
+    content: { title, body, sound: true, data: alert },
     trigger:
       atMs > serverNow()
         ? {
             type: Notifications.SchedulableTriggerInputTypes.DATE,
             date: toDeviceTime(atMs),
-            channelId: CHANNEL,
+            channelId,
           }
-        : null,
+        : { channelId },
   });
 }
 
@@ -63,8 +66,8 @@ export async function cancelAlerts(idPrefix: string): Promise<void> {
     if (identifier.startsWith(idPrefix)) await cancelAlert(identifier);
 }
 
-/** The system counts by the phone's clock, so each alert moves when the server's turns out to differ. */
-async function followServerClock(): Promise<void> {
+/** The system holds an alert's words, and its time by the phone's clock. Both can go out of date. */
+async function scheduleAllAgain(): Promise<void> {
   for (const { content } of await Notifications.getAllScheduledNotificationsAsync()) {
     if (!v.is(Alert, content.data)) continue;
     await Notifications.cancelScheduledNotificationAsync(content.data.id);
@@ -90,10 +93,15 @@ export function watchAlerts(onOpen: (route: string) => void): () => void {
   }
   open(Notifications.getLastNotificationResponse());
   const taps = Notifications.addNotificationResponseReceivedListener(open);
-  const stopFollowing = onClockJump(() => void followServerClock().catch(console.warn));
+  const again = (): void => void scheduleAllAgain().catch(console.warn);
+  let language = currentLanguage();
+  const stopRewording = settings.subscribe(() => {
+    if (language !== currentLanguage()) again();
+    language = currentLanguage();
+  });
+  const stops = [onClockJump(again), stopRewording, () => taps.remove()];
   return () => {
-    taps.remove();
-    stopFollowing();
+    for (const stop of stops) stop();
   };
 }
 

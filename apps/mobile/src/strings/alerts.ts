@@ -2,6 +2,7 @@ import { defineStrings } from '@salon/frontend/strings';
 
 export const alertStrings = defineStrings({
   channel: { en: 'Reminders and visits', ja: 'リマインダーと来店のお知らせ' },
+  lineChannel: { en: 'Your place in line', ja: '順番のお知らせ' },
   dismiss: { en: 'Dismiss', ja: '通知を閉じる' },
   timeForCut: { en: 'Time for a cut', ja: 'そろそろカットの時期です' },
   timeForCutOf: {

@@ -1,1 +1,1 @@
-export { StoreDetailScreen as default } from '../../features/stores/StoreDetailScreen';
+export { StoreDetailScreen as default } from '../../features/store-page/StoreDetailScreen';

@@ -4,7 +4,7 @@ import { Email } from '@salon/contract/fields';
 import type { Strings } from '@salon/frontend/strings';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ComponentType, type ReactNode, useEffect, useState } from 'react';
 import * as v from 'valibot';
 import { useService } from '../../data/service';
 import { errorText } from '../../strings/errors';
@@ -18,7 +18,6 @@ import { Screen } from '../../ui/Screen';
 import { Stub } from '../../ui/Slip';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
-import { DemoCode } from '../demo/DemoCode';
 import { sendCode, signIn, useSession } from './session';
 
 interface Challenge {
@@ -90,7 +89,12 @@ function EmailStep({
   );
 }
 
-function CodeStep({ first, onBack }: { first: Challenge; onBack: () => void }): ReactNode {
+interface Props {
+  /** Shown under the code's field, and mounted anew for each code. */
+  CodeHelp: ComponentType<{ email: string; onUse: (code: string) => void }>;
+}
+
+function CodeStep({ first, onBack, CodeHelp }: Props & { first: Challenge; onBack: () => void }): ReactNode {
   const t = useStrings(signInStrings);
   const { email } = first;
   const [challengeId, setChallengeId] = useState(first.id);
@@ -152,7 +156,7 @@ function CodeStep({ first, onBack }: { first: Challenge; onBack: () => void }): 
       </Stub>
       {failure && <Callout tone="danger" text={failureText(t, failure)} />}
       {resending.isSuccess && <Callout tone="good" text={t.resent} />}
-      <DemoCode key={challengeId} email={email} onUse={type} />
+      <CodeHelp key={challengeId} email={email} onUse={type} />
       <Inline wrap justify="space-between">
         <Link label={t.resend} onPress={() => resending.isPending || resending.mutate()} />
         <Link label={t.otherAddress} onPress={onBack} />
@@ -161,7 +165,7 @@ function CodeStep({ first, onBack }: { first: Challenge; onBack: () => void }): 
   );
 }
 
-export function SignInScreen(): ReactNode {
+export function SignInScreen({ CodeHelp }: Props): ReactNode {
   const { status } = useSession();
   const [challenge, setChallenge] = useState<Challenge>();
   const [lastEmail, setLastEmail] = useState('');
@@ -176,6 +180,7 @@ export function SignInScreen(): ReactNode {
   return (
     <CodeStep
       first={challenge}
+      CodeHelp={CodeHelp}
       onBack={() => {
         setLastEmail(challenge.email);
         setChallenge(undefined);

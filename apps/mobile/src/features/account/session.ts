@@ -35,7 +35,7 @@ export interface Session {
 }
 
 const stored = deviceValue('session', Stored, { user: null });
-const cleanUps = new Set<() => unknown>();
+const cleanUps: (() => unknown)[] = [];
 const { subscribe, notify } = createListeners();
 let session: Session = { status: 'loading' };
 let access: { token: string; expiresAtMs: number } | undefined;
@@ -64,10 +64,9 @@ export function useSession(): Session {
   return useSyncExternalStore(subscribe, getSession);
 }
 
-/** For what a feature keeps of an account. Call it from a module that loads with the app, or it may be missed. */
-export function onSignOut(cleanUp: () => unknown): () => void {
-  cleanUps.add(cleanUp);
-  return () => void cleanUps.delete(cleanUp);
+/** For what features keep of an account. Call it from a module that loads with the app, or it may be missed. */
+export function onSignOut(...added: (() => unknown)[]): void {
+  cleanUps.push(...added);
 }
 
 async function askSignInService<T>(call: Promise<T>): Promise<T> {
@@ -136,7 +135,7 @@ export async function signOut(): Promise<void> {
   await Promise.allSettled([
     cancelAlerts('account.'),
     settings.update(({ language }) => ({ ...EMPTY_SETTINGS, language })),
-    ...[...cleanUps].map(async (cleanUp) => cleanUp()),
+    ...cleanUps.map(async (cleanUp) => cleanUp()),
   ]);
   void finishSignOut();
 }

@@ -4,7 +4,7 @@ import { onClockJump } from '../../data/clock';
 import { onForeground, onReconnect } from '../../data/online';
 import { useSettings } from '../../data/settings';
 import { useLanguage } from '../../strings/language';
-import { useAlertPermission } from '../reminders/permission';
+import { useAlertPermission } from '../alerts/permission';
 import { finishSignOut, useSession } from './session';
 import { refreshSettings } from './settings';
 

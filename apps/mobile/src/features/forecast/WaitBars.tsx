@@ -11,14 +11,13 @@ import { COLUMN_WIDTH, MONO, useColors } from '../../ui/theme';
 const PLOT_HEIGHT = 120;
 /** gifted-charts leaves this much above its tallest bar. */
 const HEADROOM = 6;
-const VALUE_ROOM = 14;
-const AXIS_HEIGHT = 24;
 /** The height of a 0, which must not look like a slot with no value. */
 const ZERO_HEIGHT = 3;
 /** Keeps one person waiting from filling the plot. */
 const LEAST_SCALE = 4;
-const DIGIT_WIDTH = 8;
-const HOUR_LABEL_WIDTH = 48;
+/** The size of "00:00" in unscaled text, for the first frame. */
+const USUAL_LABEL = { width: 40, height: 18 };
+const LABEL_MARGIN = 8;
 /** The margins of the screen and of the slip, for the first frame. */
 const MARGINS = 66;
 
@@ -35,12 +34,17 @@ export function WaitBars({ label, slots, chosen, onChoose }: Props): ReactNode {
   const colors = useColors();
   const window = useWindowDimensions();
   const [width, setWidth] = useState(Math.min(window.width, COLUMN_WIDTH) - MARGINS);
+  // Measured, since a browser's larger text shows in no font scale.
+  const [hourLabel, setHourLabel] = useState(USUAL_LABEL);
+  const digitWidth = hourLabel.width / '00:00'.length;
+  const hourWidth = hourLabel.width + LABEL_MARGIN;
+  const baseline = hourLabel.height + HEADROOM + PLOT_HEIGHT;
   const step = width / slots.length;
   const gap = Math.min(6, step / 4);
   const scale = Math.max(LEAST_SCALE, ...slots.map(({ waiting }) => waiting ?? 0));
   const heightOf = (waiting: number | null): number =>
     waiting === null ? 0 : Math.max(ZERO_HEIGHT, (waiting / scale) * PLOT_HEIGHT);
-  const allValuesFit = step > DIGIT_WIDTH * String(scale).length;
+  const allValuesFit = step > digitWidth * String(scale).length;
 
   const bars = slots.map((slot) => {
     const color = slot === chosen ? colors.accent : colors.edge;
@@ -57,16 +61,29 @@ export function WaitBars({ label, slots, chosen, onChoose }: Props): ReactNode {
     <View
       role="group"
       aria-label={label}
-      style={styles.chart}
+      style={{ height: baseline + hourLabel.height + LABEL_MARGIN }}
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
     >
+      <Text
+        aria-hidden
+        variant="caption"
+        style={styles.sample}
+        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setHourLabel(layout)}
+      >
+        00:00
+      </Text>
       <View
         style={[
           styles.highlight,
-          { left: slots.indexOf(chosen) * step, width: step, backgroundColor: colors.accentWash },
+          {
+            left: slots.indexOf(chosen) * step,
+            width: step,
+            height: baseline,
+            backgroundColor: colors.accentWash,
+          },
         ]}
       />
-      <View aria-hidden style={styles.plot}>
+      <View aria-hidden style={[styles.plot, { top: hourLabel.height }]}>
         <BarChart
           data={bars}
           width={width}
@@ -85,14 +102,14 @@ export function WaitBars({ label, slots, chosen, onChoose }: Props): ReactNode {
           disableScroll
         />
       </View>
-      <View style={[styles.slots, { borderColor: colors.ink }]}>
+      <View style={[styles.slots, { height: baseline + 2, borderColor: colors.ink }]}>
         {slots.map((slot, index) => {
           const { time, waiting, thin } = slot;
           const isChosen = slot === chosen;
           const left = index * step;
           const namesHour =
-            time.endsWith(':00') && left >= nextHourLabelAt && left + HOUR_LABEL_WIDTH <= width + gap;
-          if (namesHour) nextHourLabelAt = left + HOUR_LABEL_WIDTH;
+            time.endsWith(':00') && left >= nextHourLabelAt && left + hourWidth <= width + gap;
+          if (namesHour) nextHourLabelAt = left + hourWidth;
           return (
             <Pressable
               key={time}
@@ -112,8 +129,7 @@ export function WaitBars({ label, slots, chosen, onChoose }: Props): ReactNode {
                   color={isChosen ? 'accent' : 'inkSoft'}
                   bold={isChosen}
                   center
-                  allowFontScaling={false}
-                  style={styles.value}
+                  style={[styles.value, { width: 3 * digitWidth + 2 }]}
                 >
                   {waiting}
                 </Text>
@@ -122,8 +138,7 @@ export function WaitBars({ label, slots, chosen, onChoose }: Props): ReactNode {
                 <Text
                   variant="caption"
                   color="inkSoft"
-                  allowFontScaling={false}
-                  style={[styles.hour, { borderColor: colors.ink }]}
+                  style={[styles.hour, { top: baseline, width: hourWidth, borderColor: colors.ink }]}
                 >
                   {time}
                 </Text>
@@ -136,28 +151,23 @@ export function WaitBars({ label, slots, chosen, onChoose }: Props): ReactNode {
   );
 }
 
-const BASELINE = VALUE_ROOM + HEADROOM + PLOT_HEIGHT;
-
 const styles = StyleSheet.create({
-  chart: { height: BASELINE + AXIS_HEIGHT },
-  highlight: { position: 'absolute', top: 0, height: BASELINE },
+  sample: { position: 'absolute', opacity: 0, fontFamily: MONO, pointerEvents: 'none' },
+  highlight: { position: 'absolute', top: 0 },
   plot: {
     position: 'absolute',
-    top: VALUE_ROOM,
     left: 0,
     right: 0,
     height: HEADROOM + PLOT_HEIGHT,
     overflow: 'hidden',
     pointerEvents: 'none',
   },
-  slots: { height: BASELINE + 2, flexDirection: 'row', borderBottomWidth: 2 },
+  slots: { flexDirection: 'row', borderBottomWidth: 2 },
   slot: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
-  value: { width: 3 * DIGIT_WIDTH + 2, fontFamily: MONO, pointerEvents: 'none' },
+  value: { fontFamily: MONO, pointerEvents: 'none' },
   hour: {
     position: 'absolute',
-    top: BASELINE,
     left: 0,
-    width: HOUR_LABEL_WIDTH,
     paddingTop: 5,
     paddingLeft: 3,
     borderLeftWidth: 1,

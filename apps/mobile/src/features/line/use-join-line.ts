@@ -6,7 +6,7 @@ import { v4 as uuid } from 'uuid';
 import { api } from '../../data/api';
 import { refresh } from '../../data/queries';
 import { changeSettings } from '../../data/settings';
-import { requestAlertPermission } from '../reminders/permission';
+import { requestAlertPermission } from '../alerts/permission';
 import { noteCheckIn } from './alerts';
 import type { Companion } from './party';
 

@@ -16,7 +16,7 @@ import type { Option } from '../../ui/OptionSheet';
 import { Select } from '../../ui/Select';
 import { SettingsLink } from '../../ui/SettingsLink';
 import { Toggle } from '../../ui/Toggle';
-import { requestAlertPermission, useAlertPermission } from './permission';
+import { requestAlertPermission, useAlertPermission } from '../alerts/permission';
 
 const DAYS_OFFERED = 180;
 const NOON = 12 * 60;

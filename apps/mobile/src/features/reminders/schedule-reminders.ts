@@ -1,4 +1,4 @@
-import { type CutHabit, dueDate, nextReminder } from '@salon/domain/people/reminder';
+import { type CutHabit, dueDate, nextReminder, type Reminder } from '@salon/domain/people/reminder';
 import type { IsoDate } from '@salon/domain/time/calendar';
 import { daysBetween } from '@salon/domain/time/dates';
 import { MINUTE_MS } from '@salon/domain/time/duration';
@@ -7,6 +7,7 @@ import * as v from 'valibot';
 import { serverNow } from '../../data/clock';
 import { deviceValue } from '../../data/device-value';
 import { type Settings, settings } from '../../data/settings';
+import { worded } from '../../device/alert';
 import { deviceCalendar } from '../../device/local-calendar';
 import {
   alertPermission,
@@ -15,7 +16,6 @@ import {
   scheduleAlert,
 } from '../../device/notifications';
 import { alertStrings } from '../../strings/alerts';
-import { stringsNow } from '../../strings/language';
 
 const OWN_ID = 'account.reminder';
 const FAMILY_PREFIX = 'family.reminder.';
@@ -40,11 +40,17 @@ export function ownHabit({ reminderOn, cutIntervalDays, lastCutAt }: Settings): 
   return { reminderOn, cutIntervalDays, lastCutAtMs: lastCutAt === null ? null : Date.parse(lastCutAt) };
 }
 
-/** Schedules, moves or cancels one person's reminder. Returns its due date if this device has taken care of it. */
+/** Turned on after 10:00 on its own day, a reminder comes at once. Only an overdue one waits for the next morning. */
+function onItsDay({ dueOn, atMs }: Reminder, nowMs: number): Reminder {
+  const late = deviceCalendar.dateAt(nowMs) === dueOn && deviceCalendar.dateAt(atMs) !== dueOn;
+  return { dueOn, atMs: late ? nowMs : atMs };
+}
+
+/** Schedules, moves or cancels one person's reminder. Returns its due date if this device has shown it, or will with the app closed. */
 async function settle(
   id: string,
   habit: CutHabit,
-  title: string,
+  memberName: string | null,
   accountRemindedFor: IsoDate | null,
 ): Promise<IsoDate | null> {
   const nowMs = serverNow();
@@ -55,37 +61,36 @@ async function settle(
   const imminent = before.planned !== null && before.planned.atMs - nowMs < MINUTE_MS;
   const remindedFor = dueOn !== null && accountRemindedFor === dueOn && !imminent ? dueOn : came;
   const allowed = habit.reminderOn && (await alertPermission()) === 'granted';
-  const planned = allowed ? nextReminder(habit, remindedFor, nowMs, deviceCalendar) : null;
+  const next = allowed ? nextReminder(habit, remindedFor, nowMs, deviceCalendar) : null;
+  const planned = next && onItsDay(next, nowMs);
 
   if (planned) {
     const count = habit.cutIntervalDays + daysBetween(planned.dueOn, deviceCalendar.dateAt(planned.atMs));
-    const body = stringsNow(alertStrings).daysSinceCut(count);
-    await scheduleAlert({ id, atMs: planned.atMs, title, body, route: '/forecast' });
+    const wording = worded(alertStrings, (t) => ({
+      title: memberName === null ? t.timeForCut : t.timeForCutOf(memberName),
+      body: t.daysSinceCut(count),
+    }));
+    await scheduleAlert({ id, atMs: planned.atMs, route: '/forecast', ...wording });
   } else if (id in ledger.get() && !(allowed && dueOn !== null && remindedFor === dueOn))
     await cancelAlert(id);
 
   const after: Entry = { planned, remindedFor };
   if (JSON.stringify(after) !== JSON.stringify(before))
     await ledger.update((all) => ({ ...all, [id]: after }));
-  return planned || remindedFor === dueOn ? dueOn : null;
+  const toCome = planned !== null && planned.atMs > nowMs;
+  return (toCome ? NOTIFIES_WHEN_CLOSED : planned !== null || remindedFor === dueOn) ? dueOn : null;
 }
 
 /** Returns the due date that needs no push from the server. */
 export function scheduleOwnReminder(): Promise<IsoDate | null> {
-  return inTurn(async () => {
-    const title = stringsNow(alertStrings).timeForCut;
-    const dueOn = await settle(OWN_ID, ownHabit(settings.get()), title, settings.get().remindedFor);
-    return NOTIFIES_WHEN_CLOSED ? dueOn : null;
-  });
+  return inTurn(() => settle(OWN_ID, ownHabit(settings.get()), null, settings.get().remindedFor));
 }
 
-export function scheduleFamilyReminders(
-  members: readonly (CutHabit & { id: string; name: string })[],
-): Promise<void> {
+export type RemindedMember = CutHabit & { id: string; name: string };
+
+export function scheduleFamilyReminders(members: readonly RemindedMember[]): Promise<void> {
   return inTurn(async () => {
-    const t = stringsNow(alertStrings);
-    for (const member of members)
-      await settle(FAMILY_PREFIX + member.id, member, t.timeForCutOf(member.name), null);
+    for (const member of members) await settle(FAMILY_PREFIX + member.id, member, member.name, null);
     for (const id of Object.keys(ledger.get())) {
       if (id === OWN_ID || members.some((member) => FAMILY_PREFIX + member.id === id)) continue;
       await cancelAlert(id);

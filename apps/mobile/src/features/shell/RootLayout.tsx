@@ -12,8 +12,8 @@ import { useLanguage } from '../../strings/language';
 import { ConfirmHost } from '../../ui/confirm';
 import { useColors } from '../../ui/theme';
 import { useReducedMotion } from '../../ui/use-reduced-motion';
+import { AlertBanner } from '../alerts/AlertBanner';
 import { chartStore } from '../charts/chart-store';
-import { Alerts } from '../reminders/Alerts';
 
 /** Required here rather than imported, so that its modules do not run before the first screen is drawn. */
 function LateStartUp(): ReactNode {
@@ -42,14 +42,15 @@ export function RootLayout(): ReactNode {
     <QueryClientProvider client={queryClient}>
       <View testID="app" style={{ flex: 1, backgroundColor: colors.ground }}>
         <StatusBar style="auto" />
-        <Alerts />
-        <Stack
-          screenOptions={{
-            headerShown: false,
-            animation: reducedMotion ? 'none' : 'default',
-            contentStyle: { backgroundColor: colors.ground },
-          }}
-        />
+        <AlertBanner>
+          <Stack
+            screenOptions={{
+              headerShown: false,
+              animation: reducedMotion ? 'none' : 'default',
+              contentStyle: { backgroundColor: colors.ground },
+            }}
+          />
+        </AlertBanner>
         {painted && <LateStartUp />}
         <ConfirmHost />
       </View>

@@ -1,9 +1,4 @@
 import type { Tabs } from 'expo-router/js-tabs';
-import ChartColumn from 'lucide-react-native/icons/chart-no-axes-column';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import Scissors from 'lucide-react-native/icons/scissors';
-import Stamp from 'lucide-react-native/icons/stamp';
-import UserRound from 'lucide-react-native/icons/user-round';
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { commonStrings } from '../../strings/common';
@@ -11,15 +6,8 @@ import { useStrings } from '../../strings/language';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
+import { TABS } from '../../ui/tabs';
 import { COLUMN_WIDTH, SPACE, TOUCH, useColors } from '../../ui/theme';
-
-export const TABS = [
-  { route: 'index', label: 'tabChart', icon: Scissors },
-  { route: 'forecast', label: 'tabForecast', icon: ChartColumn },
-  { route: 'survey', label: 'tabSurvey', icon: Stamp },
-  { route: 'map', label: 'tabMap', icon: MapPin },
-  { route: 'me', label: 'tabMe', icon: UserRound },
-] as const;
 
 /** In a narrower window, as in a zoomed browser, five labels would each be cut to a letter or two. */
 const LABELLED_WIDTH = 300;

@@ -1,8 +1,9 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useNoteTabs } from '../../ui/link-props';
+import { TABS } from '../../ui/tabs';
 import { useColors } from '../../ui/theme';
-import { TABS, TabBar } from './TabBar';
+import { TabBar } from './TabBar';
 
 export function TabsLayout(): ReactNode {
   const colors = useColors();

@@ -8,10 +8,10 @@ import { useApiQuery } from '../../data/queries';
 import { useStrings } from '../../strings/language';
 import { stampStrings } from '../../strings/stamps';
 import { ticketStrings } from '../../strings/tickets';
+import { goTo } from '../../ui/link-props';
 import { Screen } from '../../ui/Screen';
 import { Loading, QueryState } from '../../ui/states';
 import { SignInGate } from '../account/SignInGate';
-import { backToSurvey } from '../tickets/back-to-survey';
 import { DrawDetails } from './DrawDetails';
 import { lastOpenedMonth, unopenedResult } from './opened-results';
 import { PastMonths } from './PastMonths';
@@ -74,7 +74,7 @@ function SignedInSheet(): ReactNode {
 
 export function StampSheetScreen(): ReactNode {
   return (
-    <Screen back={backToSurvey} title={useStrings(stampStrings).sheet}>
+    <Screen back={() => goTo('/survey')} title={useStrings(stampStrings).sheet}>
       <SignInGate reason={useStrings(ticketStrings).signInReason}>
         <SignedInSheet />
       </SignInGate>

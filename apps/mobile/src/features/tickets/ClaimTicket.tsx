@@ -15,8 +15,8 @@ import { Column, Inline } from '../../ui/layout';
 import { Select } from '../../ui/Select';
 import { Stub } from '../../ui/Slip';
 import { Text } from '../../ui/Text';
+import { requestAlertPermission } from '../alerts/permission';
 import { useFamily } from '../family/family';
-import { requestAlertPermission } from '../reminders/permission';
 import { backToSurvey } from './back-to-survey';
 import { useSubmit } from './use-submit';
 

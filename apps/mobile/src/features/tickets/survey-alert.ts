@@ -1,7 +1,7 @@
 import type { Ticket } from '@salon/contract/tickets';
 import { serverNow } from '../../data/clock';
+import { worded } from '../../device/alert';
 import { cancelAlert, scheduleAlert } from '../../device/notifications';
-import { stringsNow } from '../../strings/language';
 import { surveyAlertStrings } from '../../strings/survey-alert';
 
 const SURVEY_ALERT_PREFIX = 'account.survey.';
@@ -10,8 +10,7 @@ const SURVEY_ALERT_PREFIX = 'account.survey.';
 export async function scheduleSurveyAlert({ id, opensAt, storeName }: Ticket): Promise<void> {
   const atMs = Date.parse(opensAt);
   if (atMs <= serverNow()) return;
-  const t = stringsNow(surveyAlertStrings);
-  const wording = { title: t.title, body: t.body(storeName) };
+  const wording = worded(surveyAlertStrings, (t) => ({ title: t.title, body: t.body(storeName) }));
   await scheduleAlert({ id: SURVEY_ALERT_PREFIX + id, atMs, route: `/survey/${id}`, ...wording });
 }
 

@@ -1,18 +1,12 @@
 import { SECOND_MS } from '@salon/domain/time/duration';
 import { useEffect, useRef } from 'react';
 import { onForeground, onReconnect } from '../../data/online';
-import { onSignOut, useSession } from '../account/session';
-import { forgetOpenedResults } from '../stamps/opened-results';
-import { dropSurveyDraft } from '../survey/draft';
+import { useSession } from '../account/session';
 import { cancelSurveyAlert, scheduleSurveyAlert } from './survey-alert';
-import { dropUnsent, sendUnsent, useUnsent } from './unsent';
+import { sendUnsent, useUnsent } from './unsent';
 import { useTickets } from './use-tickets';
 
 const RETRY_MS = 15 * SECOND_MS;
-
-onSignOut(dropUnsent);
-onSignOut(dropSurveyDraft);
-onSignOut(forgetOpenedResults);
 
 function retry(): void {
   sendUnsent().catch(console.warn);

@@ -17,8 +17,8 @@ import { Column, Inline } from '../../ui/layout';
 import { Perforation, Slip } from '../../ui/Slip';
 import { LastValueCallout, Pending } from '../../ui/states';
 import { Text } from '../../ui/Text';
-import { waitText } from './store-words';
-import { POLL_MS, useWaits } from './use-waits';
+import { waitText } from '../stores/store-words';
+import { POLL_MS, useWaits } from '../stores/use-waits';
 
 interface Props {
   store: Store;

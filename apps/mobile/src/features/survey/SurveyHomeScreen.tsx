@@ -22,15 +22,14 @@ import { Rows } from '../../ui/Slip';
 import { QueryState } from '../../ui/states';
 import { SignInGate } from '../account/SignInGate';
 import { useSession } from '../account/session';
-import { DemoPanel } from '../demo/DemoPanel';
 import { CheckInBanner } from '../line/CheckInBanner';
 import { DrawDetails } from '../stamps/DrawDetails';
 import { StampSheetLink } from '../stamps/StampSheetLink';
+import { TicketCard } from '../tickets/TicketCard';
+import { timesOf } from '../tickets/ticket-times';
+import { UnsentCallouts } from '../tickets/UnsentCallouts';
+import { useTickets } from '../tickets/use-tickets';
 import { HowItWorks } from './HowItWorks';
-import { TicketCard } from './TicketCard';
-import { timesOf } from './ticket-times';
-import { UnsentCallouts } from './UnsentCallouts';
-import { useTickets } from './use-tickets';
 
 const EARLIER_SHOWN = 5;
 
@@ -54,7 +53,7 @@ function EarlierVisits({ tickets }: { tickets: Ticket[] }): ReactNode {
   );
 }
 
-export function SurveyHomeScreen(): ReactNode {
+export function SurveyHomeScreen({ extra }: { extra?: ReactNode }): ReactNode {
   const t = useStrings(ticketStrings);
   const signedIn = useSession().status === 'signed-in';
   const query = useTickets();
@@ -97,7 +96,7 @@ export function SurveyHomeScreen(): ReactNode {
         </QueryState>
         <StampSheetLink />
       </SignInGate>
-      <DemoPanel />
+      {extra}
       <DrawDetails />
       <EarlierVisits tickets={inState('answered', 'expired')} />
     </Screen>

@@ -24,13 +24,13 @@ import { Rows } from '../../ui/Slip';
 import { Pending } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { CheckInPanel } from '../line/CheckInPanel';
-import { setFavourite, useFavourites } from './favourites';
+import { setFavourite, useFavourites } from '../stores/favourites';
+import { distanceText, faceLevel } from '../stores/store-words';
+import { useOrigin } from '../stores/use-origin';
+import { useGoodForYou, useRatings } from '../stores/use-ratings';
+import { useStore, useStores } from '../stores/use-stores';
 import { LiveWaitSlip } from './LiveWaitSlip';
 import { OpeningHours } from './OpeningHours';
-import { distanceText, faceLevel } from './store-words';
-import { useOrigin } from './use-origin';
-import { useGoodForYou, useRatings } from './use-ratings';
-import { useStore, useStores } from './use-stores';
 
 /** With no origin in it, the route starts at the device, so the position stays there. */
 function directionsUrl({ lat, lon }: Store): string {
