@@ -2,12 +2,18 @@ import * as v from 'valibot';
 import { endpoint } from './endpoint.ts';
 import { Instant, QueryNumber, text } from './fields.ts';
 
+/** `field` is a path, such as `name`, or `S01.hours.special.2027-01-01` in an import. Null is no value. */
+const FieldChange = v.object({ field: v.string(), from: v.unknown(), to: v.unknown() });
+export type FieldChange = v.InferOutput<typeof FieldChange>;
+
 const AuditEntry = v.object({
   id: v.number(),
   at: Instant,
   actor: v.string(),
   action: v.string(),
   subject: v.string(),
+  storeCodes: v.array(v.string()),
+  changes: v.array(FieldChange),
   details: v.nullable(v.record(v.string(), v.unknown())),
 });
 export type AuditEntry = v.InferOutput<typeof AuditEntry>;

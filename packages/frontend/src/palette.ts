@@ -1,3 +1,6 @@
+import { DEFAULT_ACCENT } from '@salon/domain/chain/chain';
+import { contrast, mix } from './color.ts';
+
 /** The colours of LOOK.md, for the app and the console alike. */
 const light = {
   ground: '#ECEDEF',
@@ -6,7 +9,7 @@ const light = {
   inkSoft: '#565A63',
   rule: '#C9CCD2',
   edge: '#7D828C',
-  accent: '#C2085E',
+  accent: DEFAULT_ACCENT as string,
   onAccent: '#FFFFFF',
   accentWash: '#FCE7F0',
   good: '#0B6B45',
@@ -32,4 +35,32 @@ const dark: Colors = {
   danger: '#FF8F85',
 };
 
-export const PALETTE: Readonly<Record<'light' | 'dark', Colors>> = { light, dark };
+export type Palette = Readonly<Record<'light' | 'dark', Colors>>;
+
+export const PALETTE: Palette = { light, dark };
+
+const TEXT_CONTRAST = 4.5;
+const WASH_SHARE = 0.12;
+/** A wash under the pointer is this strong. */
+const STRONGEST_WASH_SHARE = 0.16;
+const SHADE_STEPS = 50;
+
+/** Takes the accent towards black or white only as far as it must go to be read on every ground. */
+function withAccent(colors: Colors, chosen: string, towards: string): Colors {
+  const shades = Array.from({ length: SHADE_STEPS }, (_, step) => mix(towards, step / SHADE_STEPS, chosen));
+  const isReadable = (shade: string): boolean =>
+    [colors.ground, colors.paper, mix(shade, STRONGEST_WASH_SHARE, colors.paper)].every(
+      (ground) => contrast(shade, ground) >= TEXT_CONTRAST,
+    );
+  const accent = shades.find(isReadable) ?? towards;
+  return { ...colors, accent, accentWash: mix(accent, WASH_SHARE, colors.paper) };
+}
+
+/** The palette of a chain whose accent is this #RRGGBB. */
+export function paletteFor(accent: string | undefined): Palette {
+  if (!accent || accent === DEFAULT_ACCENT) return PALETTE;
+  return {
+    light: withAccent(light, accent, '#000000'),
+    dark: withAccent({ ...dark, onAccent: dark.ground }, accent, '#FFFFFF'),
+  };
+}

@@ -1,6 +1,6 @@
 import type { CallInput, CallOptions } from '@salon/contract/client';
 import type { Endpoint, Reply } from '@salon/contract/endpoint';
-import { isTemporary } from '@salon/contract/errors';
+import { isRefusal, isTemporary } from '@salon/contract/errors';
 import { getService } from '@salon/contract/service';
 import {
   keepPreviousData,
@@ -10,8 +10,10 @@ import {
   useMutation,
   useQuery,
 } from '@tanstack/react-query';
+import { useCallback, useMemo, useState } from 'react';
 import { notifyError } from '../ui/notify.ts';
 import { api } from './api.ts';
+import { createWriter, intentOf, Unconfirmed } from './writer.ts';
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -59,22 +61,46 @@ interface WriteOptions<E extends Endpoint> {
   /** The reads that this write changes. */
   refresh?: Endpoint[];
   onSuccess?: (reply: Reply<E>, input: CallInput<E>) => void;
-  /** Replaces the notice that a failure shows. */
+  /** Replaces the toast that a failure shows. */
   onError?: (error: Error) => void;
+  /** For a POST that takes no `Idempotency-Key`, and yet is harmless to repeat. */
+  repeatable?: boolean;
 }
 
+/** `mutate` ignores an input that it is already sending. A write whose reply never comes fails as `Unconfirmed`. */
 export function useWrite<E extends Endpoint>(
   endpoint: E,
-  options: WriteOptions<E> = {},
+  { refresh: changed = [], onSuccess, onError = notifyError, repeatable }: WriteOptions<E> = {},
 ): UseMutationResult<Reply<E>, Error, CallInput<E>> {
-  return useMutation({
-    mutationFn: (input: CallInput<E>) => call(endpoint, input),
+  const write = useMemo(
+    () => createWriter(endpoint, (input) => call(endpoint, input), repeatable),
+    [endpoint, repeatable],
+  );
+  const [sending] = useState(() => new Set<string>());
+  const mutation = useMutation({
+    mutationFn: (input: CallInput<E>) => write(input) as Promise<Reply<E>>,
     onSuccess: async (reply, input) => {
-      await refresh(...(options.refresh ?? []));
-      options.onSuccess?.(reply, input);
+      await refresh(...changed);
+      onSuccess?.(reply, input);
     },
-    onError: options.onError ?? notifyError,
+    onError: (error) => {
+      // The page then shows whether it happened, or what stood in its way.
+      if (error instanceof Unconfirmed || isRefusal(error, 'not_found')) void refresh(...changed);
+      onError(error);
+    },
+    onSettled: (_reply, _error, input) => void sending.delete(intentOf(input)),
   });
+  const send = mutation.mutate as (input: CallInput<E>, options?: object) => void;
+  const mutate = useCallback(
+    (input: CallInput<E>, options?: object) => {
+      const intent = intentOf(input);
+      if (sending.has(intent)) return;
+      sending.add(intent);
+      send(input, options);
+    },
+    [send, sending],
+  );
+  return { ...mutation, mutate: mutate as typeof mutation.mutate };
 }
 
 /** The chain's zone and what this installation offers; undefined until it has loaded. */

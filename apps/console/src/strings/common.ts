@@ -14,6 +14,11 @@ export const commonStrings = defineStrings({
   search: { en: 'Search', ja: '検索' },
   exportCsv: { en: 'Export CSV', ja: 'CSVを書き出す' },
   language: { en: 'Language', ja: '言語' },
+  inLanguage: {
+    en: (label: string, language: string) => `${label} (${language})`,
+    ja: (label: string, language: string) => `${label}（${language}）`,
+  },
+  sameAsAbove: { en: 'Optional: the text above is used', ja: '任意：空欄なら上の内容を表示' },
   store: { en: 'Store', ja: '店舗' },
   storeSearchHint: { en: 'Name or code', ja: '店名またはコード' },
   noStoreFound: { en: 'No store matches', ja: '該当する店舗はありません' },

@@ -1,13 +1,18 @@
 import { type ErrorCode, Refusal, Unreachable } from '@salon/contract/errors';
 import type { Language } from '@salon/domain/people/profile';
 import { defineStrings } from '@salon/frontend/strings';
+import { Unconfirmed } from '../data/writer.ts';
 
-type Reason = ErrorCode | 'unreachable';
+type Reason = ErrorCode | 'unreachable' | 'unconfirmed';
 
 const refusalStrings: Partial<Record<Reason, Record<Language, string>>> = defineStrings({
   unreachable: {
     en: 'The server could not be reached. Check the connection and try again.',
     ja: 'サーバーに接続できません。接続を確認して、もう一度お試しください。',
+  },
+  unconfirmed: {
+    en: 'No answer came from the server, so this may or may not have been done. Check the connection, and look before you try again.',
+    ja: 'サーバーから応答がなく、完了したかどうか確認できません。接続と結果を確認してから、もう一度お試しください。',
   },
   invalid_request: {
     en: 'Something entered is not valid. Check it and try again.',
@@ -42,9 +47,13 @@ const FALLBACK = {
   ja: '問題が発生しました。もう一度お試しください。',
 };
 
+function reasonOf(error: unknown): Reason {
+  if (error instanceof Refusal) return error.code;
+  if (error instanceof Unconfirmed) return 'unconfirmed';
+  return error instanceof Unreachable ? 'unreachable' : 'internal';
+}
+
 /** Words a failed call from its code. */
 export function describeError(error: unknown, language: Language): string {
-  const reason =
-    error instanceof Refusal ? error.code : error instanceof Unreachable ? 'unreachable' : 'internal';
-  return (refusalStrings[reason] ?? FALLBACK)[language];
+  return (refusalStrings[reasonOf(error)] ?? FALLBACK)[language];
 }

@@ -20,6 +20,7 @@ export function Pager({ page, pageSize, total, onPage }: Paging): ReactNode {
         {t.rowRange((page - 1) * pageSize + 1, Math.min(page * pageSize, total), total)}
       </Text>
       <Pagination
+        data-repeatable
         value={page}
         total={Math.ceil(total / pageSize)}
         onChange={onPage}

@@ -1,5 +1,6 @@
 import type { Db } from '../../db/database.ts';
 import type { Device, Operator } from '../../runtime/actors.ts';
+import { changesBetween } from './changes.ts';
 import { auditLog } from './schema.ts';
 
 export type AuditActor = Operator | Device | 'command line' | 'scheduled job';
@@ -10,6 +11,12 @@ export interface AuditEntry {
   action: string;
   /** A store's code, a month, an operator's address. Never anything of a customer's. */
   subject: string;
+  /** Every store that the change touched. */
+  storeCodes?: readonly string[];
+  /** The same fields of the thing, before and after; only those that differ are kept. For many stores, by code. */
+  before?: object | null;
+  after?: object | null;
+  /** Facts that are no field's old or new value, such as counts. */
   details?: Record<string, unknown>;
   nowMs: number;
 }
@@ -20,6 +27,15 @@ function nameOf(actor: AuditActor): string {
 }
 
 /** Call it in the transaction of the change, so that neither exists without the other. */
-export async function audit(tx: Db, { actor, nowMs, ...entry }: AuditEntry): Promise<void> {
-  await tx.insert(auditLog).values({ ...entry, actor: nameOf(actor), at: nowMs });
+export async function audit(
+  tx: Db,
+  { actor, nowMs, storeCodes = [], before, after, ...entry }: AuditEntry,
+): Promise<void> {
+  await tx.insert(auditLog).values({
+    ...entry,
+    actor: nameOf(actor),
+    at: nowMs,
+    storeCodes: [...storeCodes],
+    changes: changesBetween(before, after),
+  });
 }

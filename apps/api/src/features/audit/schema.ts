@@ -1,3 +1,4 @@
+import type { FieldChange } from '@salon/contract/audit';
 import { bigint, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns.ts';
 
@@ -8,5 +9,7 @@ export const auditLog = pgTable('audit_log', {
   actor: text().notNull(),
   action: text().notNull(),
   subject: text().notNull(),
+  storeCodes: text().array().notNull().default([]),
+  changes: jsonb().$type<FieldChange[]>().notNull().default([]),
   details: jsonb().$type<Record<string, unknown>>(),
 });

@@ -1,8 +1,7 @@
 import { MODEL_GENDERS, MODEL_LENGTHS } from '@salon/contract/cut-models';
-import { boolean, customType, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bytes } from '../../db/bytes.ts';
 import { instant } from '../../db/columns.ts';
-
-const bytes = customType<{ data: Uint8Array }>({ dataType: () => 'bytea' });
 
 export const cutModels = pgTable('cut_models', {
   id: uuid().primaryKey(),

@@ -1,21 +1,39 @@
 import { getService } from '@salon/contract/service';
+import { FREE_MAP_STYLE_URL } from '@salon/domain/chain/chain';
 import { iso } from '@salon/domain/time/dates';
+import manifest from '../../../../../package.json' with { type: 'json' };
 import { route } from '../../http/route.ts';
 import { housekeepingJobs } from '../../jobs/housekeeping.ts';
 import type { Feature } from '../../runtime/feature.ts';
+import { currentChain } from '../chain/read-chain.ts';
+
+/** Raise it with any change to the API that an earlier app cannot work with. */
+const OLDEST_APP_RELEASE = '0.1.0';
 
 export const serviceFeature: Feature = {
   routes: [
-    route(getService, ({ deps: { clock, config, adapters } }) => ({
-      now: iso(clock.now()),
-      timeZone: config.timeZone,
-      publicUrl: config.publicUrl,
-      demo: config.kind === 'demo',
-      signIn: adapters.identity !== null,
-      push: adapters.push !== null,
-      stationSearch: 'geocoder' in adapters && adapters.geocoder !== null,
-      mapStyleUrl: config.mapStyleUrl,
-    })),
+    route(getService, async ({ deps }) => {
+      const { clock, config, adapters } = deps;
+      const { name, nameTranslations, accent, languages, logoUrl, freeMap } = await currentChain(deps);
+      return {
+        name,
+        nameTranslations,
+        accent,
+        languages,
+        logoUrl,
+        now: iso(clock.now()),
+        release: manifest.version,
+        oldestAppRelease: OLDEST_APP_RELEASE,
+        timeZone: config.timeZone,
+        publicUrl: config.publicUrl,
+        publicUrlSet: config.publicUrlSet ?? false,
+        demo: config.kind === 'demo',
+        signIn: adapters.identity !== null,
+        push: adapters.push !== null,
+        stationSearch: 'geocoder' in adapters && adapters.geocoder !== null,
+        mapStyleUrl: config.mapStyleUrl ?? (freeMap ? FREE_MAP_STYLE_URL : null),
+      };
+    }),
   ],
   jobs: housekeepingJobs,
 };

@@ -1,8 +1,9 @@
 import { isRefusal } from '@salon/contract/errors';
 import { getOperatorMe } from '@salon/contract/operators';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useRead, useService } from '../../data/queries.ts';
 import { OperatorContext } from '../../data/session.ts';
+import { ignoreDoubleTaps } from '../../ui/double-taps.ts';
 import { Failed, Loading } from '../../ui/states.tsx';
 import { Doorway } from '../sign-in/Doorway.tsx';
 import { NotAnOperator } from '../sign-in/NotAnOperator.tsx';
@@ -11,6 +12,7 @@ import { Frame } from './Frame.tsx';
 
 export default function SignedIn(): ReactNode {
   useService();
+  useEffect(ignoreDoubleTaps, []);
   // Reading again on focus would clear the sign-in form of someone who has just been to fetch their code.
   const me = useRead(getOperatorMe, {}, { refetchOnWindowFocus: false, refetchOnReconnect: false });
   if (isRefusal(me.error, 'unauthenticated')) return <SignIn />;

@@ -1,0 +1,47 @@
+import { type Chain, getLogo } from '@salon/contract/chain';
+import { pathOf } from '@salon/contract/client';
+import { DEFAULT_ACCENT, DEFAULT_CHAIN_NAME, defaultLanguages } from '@salon/domain/chain/chain';
+import { eq } from 'drizzle-orm';
+import type { Db } from '../../db/database.ts';
+import { installation } from '../../db/schema.ts';
+import { type CoreDeps, perServer } from '../../runtime/deps.ts';
+import { chain } from './schema.ts';
+
+/** Announced when the chain's settings or logo change. */
+export const CHAIN_TOPIC = 'chain';
+
+/** The chain's settings, with defaults for what it has not set. */
+export async function readChain(db: Db): Promise<Chain> {
+  const [row] = await db
+    .select({ timeZone: installation.timeZone, settings: chain.settings, logoHash: chain.logoHash })
+    .from(installation)
+    .leftJoin(chain, eq(chain.only, installation.only));
+  return {
+    name: DEFAULT_CHAIN_NAME,
+    nameTranslations: {},
+    accent: DEFAULT_ACCENT,
+    languages: defaultLanguages(row?.timeZone ?? null),
+    company: '',
+    supportEmail: null,
+    supportPhone: '',
+    freeMap: false,
+    ...row?.settings,
+    logoUrl: row?.logoHash ? pathOf(getLogo, { query: { v: row.logoHash } }) : null,
+  };
+}
+
+const memory = perServer(({ events }: CoreDeps) => {
+  const kept: { chain?: Promise<Chain> } = {};
+  events.on(CHAIN_TOPIC, () => delete kept.chain);
+  return kept;
+});
+
+/** `readChain` from memory. Not for use inside a transaction. */
+export function currentChain(deps: CoreDeps): Promise<Chain> {
+  const kept = memory(deps);
+  kept.chain ??= readChain(deps.db).catch((error) => {
+    delete kept.chain;
+    throw error;
+  });
+  return kept.chain;
+}

@@ -1,0 +1,50 @@
+import type { CallOptions } from '@salon/contract/client';
+import type { Endpoint } from '@salon/contract/endpoint';
+import { isRefusal, isTemporary, Unreachable } from '@salon/contract/errors';
+import { newRequestKey } from './request-key.ts';
+
+const RETRY_DELAYS_MS = [300, 1_200];
+
+/** A write was sent and no reply came, so it may or may not have happened. */
+export class Unconfirmed extends Unreachable {}
+
+type Send = (input: CallOptions) => Promise<unknown>;
+
+/** Two writes with the same intent are one wish, expressed twice. */
+export function intentOf(input: unknown): string {
+  return JSON.stringify(input ?? {}, (_, value) =>
+    value instanceof File ? [value.name, value.size, value.lastModified] : value,
+  );
+}
+
+/**
+ * Sends one endpoint's writes. An intent keeps its `Idempotency-Key` until the server has answered it, and is sent
+ * again unasked wherever a repeat is harmless.
+ */
+export function createWriter(endpoint: Endpoint, send: Send, repeatable = false): Send {
+  const unanswered = new Map<string, string>();
+  const delaysMs = repeatable || endpoint.idempotent || endpoint.method !== 'POST' ? RETRY_DELAYS_MS : [];
+
+  async function attempt(input: CallOptions, retries = 0): Promise<unknown> {
+    const intent = intentOf(input);
+    const isRepeat = unanswered.has(intent);
+    const idempotencyKey = unanswered.get(intent) ?? newRequestKey();
+    const wasOnline = navigator.onLine;
+    try {
+      const reply = await send({ ...(endpoint.idempotent && { idempotencyKey }), ...input });
+      unanswered.delete(intent);
+      return reply;
+    } catch (error) {
+      if (isTemporary(error)) unanswered.set(intent, idempotencyKey);
+      else unanswered.delete(intent);
+      if (isRepeat && endpoint.method === 'DELETE' && isRefusal(error, 'not_found')) return undefined;
+      if (!(error instanceof Unreachable) || (!wasOnline && retries === 0)) throw error;
+      const delayMs = delaysMs[retries];
+      if (delayMs === undefined) throw new Unconfirmed(error.cause);
+      await new Promise((resolve) => setTimeout(resolve, delayMs));
+      return attempt(input, retries + 1);
+    }
+  }
+
+  return (input) => attempt(input);
+}

@@ -1,0 +1,66 @@
+import { Stack, Textarea, TextInput } from '@mantine/core';
+import { LANGUAGE_OPTIONS, type Language } from '@salon/domain/people/profile';
+import type { Translations } from '@salon/domain/text/translations';
+import type { ReactNode } from 'react';
+import { useService } from '../data/queries.ts';
+import { commonStrings } from '../strings/common.ts';
+import { useStrings } from '../strings/language.ts';
+
+interface TranslatedInputProps {
+  label: string;
+  description?: string;
+  text: string;
+  translations: Translations;
+  onChange: (text: string, translations: Translations) => void;
+  error?: ReactNode;
+  multiline?: boolean;
+  autoFocus?: boolean;
+}
+
+export function languageName(language: Language): string {
+  return LANGUAGE_OPTIONS.find(({ value }) => value === language)?.label ?? language;
+}
+
+/** A text for customers, and below it a field for each of the chain's other languages. */
+export function TranslatedInput({
+  label,
+  description,
+  text,
+  translations,
+  onChange,
+  error,
+  multiline,
+  autoFocus,
+}: TranslatedInputProps): ReactNode {
+  const t = useStrings(commonStrings);
+  const languages = useService()?.languages ?? [];
+  // One written before the chain changed its own language must stay within reach.
+  const others = languages.filter((language, index) => index > 0 || language in translations);
+  const Input = multiline ? Textarea : TextInput;
+  const shape = multiline ? { autosize: true, minRows: 2 } : {};
+  return (
+    <Stack gap={4} flex={1} miw={0}>
+      <Input
+        {...shape}
+        label={label}
+        description={description}
+        value={text}
+        error={error}
+        data-autofocus={autoFocus || undefined}
+        onChange={(event) => onChange(event.currentTarget.value, translations)}
+      />
+      {others.map((language) => (
+        <Input
+          {...shape}
+          key={language}
+          lang={language}
+          label={t.inLanguage(label, languageName(language))}
+          labelProps={{ c: 'dimmed', fz: 'xs' }}
+          placeholder={t.sameAsAbove}
+          value={translations[language] ?? ''}
+          onChange={(event) => onChange(text, { ...translations, [language]: event.currentTarget.value })}
+        />
+      ))}
+    </Stack>
+  );
+}
