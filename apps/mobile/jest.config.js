@@ -13,9 +13,13 @@ const esmPackages = [
   'temporal-',
 ];
 
+// The phone's wall clock. Workers inherit it.
+process.env.TZ = 'Asia/Tokyo';
+
 module.exports = {
   // The first render transforms the whole app.
   testTimeout: 180_000,
+  globalSetup: '<rootDir>/test/support/bundle-server.js',
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,

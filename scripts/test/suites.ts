@@ -54,6 +54,7 @@ export const SUITES: Suite[] = [
     name: 'native',
     commands: [['npx', 'jest', `--maxWorkers=${WORKERS}`, '--json', `--outputFile=${reportOf('native')}`]],
     cwd: MOBILE,
+    needs: ['PostgreSQL'],
   },
   vitest('pglite', ON_BUILT_PROGRAM),
   vitest('postgres', { ...ON_BUILT_PROGRAM, needs: ['PostgreSQL'], uses: ['SeaweedFS'] }),

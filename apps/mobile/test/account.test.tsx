@@ -1,5 +1,4 @@
-import { refreshSession, requestCode, signOut as signOutRoute } from '@salon/contract/auth';
-import { Refusal } from '@salon/contract/errors';
+import { refreshSession, requestCode } from '@salon/contract/auth';
 import { getMe, updateMe } from '@salon/contract/me';
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
@@ -12,12 +11,13 @@ import { finishSignOut, getSession, signOut } from '../src/features/account/sess
 import { refreshSettings } from '../src/features/account/settings';
 import { addFamilyMember, removeFamilyMember } from '../src/features/family/family';
 import { scheduleOwnReminder } from '../src/features/reminders/schedule-reminders';
-import { fakeAccount, startSignedIn, USER } from './support/fake-account';
-import { fakeApi } from './support/fake-api';
+import { EMAIL, startSignedIn, storedProfile } from './support/account';
 import { fakeNotifications } from './support/fake-notifications';
+import { network } from './support/network';
 import { openApp } from './support/open-app';
+import { server } from './support/server';
 
-/** An hour of a day in March 2027, on the phone's own wall clock. */
+/** An hour of a day in March 2027, on the phone's wall clock in Tokyo. */
 const march = (day, hour) => new Date(2027, 2, day, hour).getTime();
 const iso = (atMs) => new Date(atMs).toISOString();
 const reminders = () => fakeNotifications.scheduled().filter(({ id }) => id.includes('reminder'));
@@ -90,7 +90,7 @@ test('each family member has a reminder of their own, whose name reaches no requ
   ];
   await waitFor(() => expect(reminders()).toMatchObject(both), slowly);
   await act(refreshSettings);
-  expect(JSON.stringify(fakeApi.callsTo(updateMe))).not.toMatch(/Hana|Ren/);
+  expect(JSON.stringify(network.callsTo(updateMe))).not.toMatch(/Hana|Ren/);
 
   await act(signOut);
   await act(() => removeFamilyMember(hana));
@@ -98,21 +98,21 @@ test('each family member has a reminder of their own, whose name reaches no requ
 });
 
 test('sign-in says when it is unavailable, and keeps the refresh token in secure storage', async () => {
-  fakeAccount();
-  fakeApi.on(requestCode, () => {
-    throw new Refusal('unavailable', 'Down');
-  });
+  network.refuse(requestCode, 'unavailable');
   await openApp('/sign-in');
-  fireEvent.changeText(await screen.findByLabelText('Email'), USER.email);
+  fireEvent.changeText(await screen.findByLabelText('Email'), EMAIL);
   fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
   await screen.findByText('Sign-in unavailable, try later');
 
-  fakeAccount();
+  network.mend();
   fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
-  fireEvent.changeText(await screen.findByLabelText('Code'), '１２３ ４５６');
+  const field = await screen.findByLabelText('Code');
+  const fullWidth = server.codeFor(EMAIL).replace(/\d/g, (digit) => '０１２３４５６７８９'[digit]);
+  fireEvent.changeText(field, `${fullWidth.slice(0, 3)} ${fullWidth.slice(3)}`);
   fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
   await screen.findByText('Signed in as', {}, slowly);
-  expect(await getItemAsync('refresh-token')).toBe('refresh');
+  const refreshToken = await getItemAsync('refresh-token');
+  expect(server.call(refreshSession, { body: { refreshToken } }).user.email).toBe(EMAIL);
 });
 
 test('an overdue reminder comes at the next 10:00, and only once', async () => {
@@ -135,14 +135,13 @@ test('a phone with a wrong clock is still reminded at 10:00 by the server', asyn
 });
 
 test('the phone registers its zone and token, and confirms the reminder that it scheduled', async () => {
-  const me = await startSignedIn({
+  await startSignedIn({
     lastCutAt: iso(march(1, 12)),
     reminderOn: true,
-    remindAt: iso(march(31, 10)),
   });
   await refreshSettings();
   expect(reminders()).toMatchObject([{ atMs: march(31, 10) }]);
-  expect(me).toMatchObject({
+  expect(storedProfile()).toMatchObject({
     timeZone: 'Asia/Tokyo',
     pushToken: 'ExponentPushToken[test]',
     reminderScheduledFor: '2027-03-31',
@@ -150,43 +149,47 @@ test('the phone registers its zone and token, and confirms the reminder that it 
 });
 
 test('a reminder that came to another device does not come again', async () => {
-  await startSignedIn({ lastCutAt: iso(march(-25, 12)), reminderOn: true, remindedFor: '2027-03-05' });
+  const pushToken = 'ExponentPushToken[other]';
+  await startSignedIn({
+    lastCutAt: iso(march(-25, 12)),
+    reminderOn: true,
+    timeZone: 'Asia/Tokyo',
+    pushToken,
+  });
+  setClocks(march(12, 8));
+  server.runJob('reminders');
   await refreshSettings();
   expect([settings.get().reminderOn, reminders()]).toEqual([true, []]);
 });
 
 test('a merge keeps what was set here, the rest of the account and the later cut; offline edits follow', async () => {
   await changeSettings({ preferredStyle: 'buzz', lastCutAt: iso(march(1, 12)) });
-  const me = await startSignedIn({ preferredStyle: 'long', ageBand: '30s', lastCutAt: iso(march(5, 12)) });
+  await startSignedIn({ preferredStyle: 'long', ageBand: '30s', lastCutAt: iso(march(5, 12)) });
   await refreshSettings();
   const merged = { preferredStyle: 'buzz', ageBand: '30s', lastCutAt: iso(march(5, 12)) };
-  expect([me, settings.get()]).toMatchObject([merged, merged]);
+  expect([storedProfile(), settings.get()]).toMatchObject([merged, merged]);
 
-  fakeApi.setReachable(false);
+  network.setReachable(false);
   await changeSettings({ lastCutAt: iso(march(2, 12)) });
   expect(await refreshSettings()).toBe(false);
-  fakeApi.setReachable(true);
+  network.setReachable(true);
   await refreshSettings();
-  expect(me.lastCutAt).toBe(iso(march(2, 12)));
+  expect(storedProfile().lastCutAt).toBe(iso(march(2, 12)));
 });
 
 test('an expired token is renewed once; an outage signs nobody out, and a refusal does', async () => {
   await startSignedIn();
   setClocks(march(10, 10));
   await Promise.all([api(getMe), api(getMe), api(getMe)]);
-  expect(fakeApi.callsTo(refreshSession)).toMatchObject([{ body: { refreshToken: 'refresh' } }]);
+  expect(network.callsTo(refreshSession)).toHaveLength(1);
 
   setClocks(march(10, 12));
   for (const [code, status] of [
     ['unavailable', 'signed-in'],
     ['unauthenticated', 'signed-out'],
   ]) {
-    fakeApi.on(refreshSession, () => {
-      throw new Refusal(code, 'No');
-    });
-    fakeApi.on(getMe, () => {
-      throw new Refusal('unauthenticated', 'No');
-    });
+    network.refuse(refreshSession, code);
+    network.refuse(getMe, 'unauthenticated');
     await expect(api(getMe)).rejects.toMatchObject({ code });
     expect(getSession().status).toBe(status);
   }
@@ -205,16 +208,19 @@ test("signing out offline drops the account's alerts and settings at once, and t
   });
   expect(fakeNotifications.scheduled()).toHaveLength(2);
 
-  fakeApi.setReachable(false);
+  const refreshToken = await getItemAsync('refresh-token');
+  expect(storedProfile().pushToken).toBe('ExponentPushToken[test]');
+  network.setReachable(false);
   await signOut();
   await finishSignOut();
   expect([getSession().status, fakeNotifications.scheduled()]).toEqual(['signed-out', []]);
   expect(settings.get()).toMatchObject({ nickname: null, reminderOn: false, language: 'ja' });
 
-  fakeApi.setReachable(true);
+  network.setReachable(true);
   await finishSignOut();
-  expect(fakeApi.callsTo(signOutRoute)).toMatchObject([
-    { body: { refreshToken: 'refresh', pushToken: 'ExponentPushToken[test]' } },
-  ]);
+  expect(storedProfile().pushToken).toBeNull();
+  expect(() => server.call(refreshSession, { body: { refreshToken } })).toThrow(
+    expect.objectContaining({ code: 'unauthenticated' }),
+  );
   expect(await getItemAsync('refresh-token')).toBeNull();
 });

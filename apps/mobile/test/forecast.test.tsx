@@ -1,20 +1,19 @@
 import { getForecast } from '@salon/contract/forecast';
-import { listStores } from '@salon/contract/stores';
 import * as Location from 'expo-location';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { queryClient } from '../src/data/query-client';
 import { changeSettings } from '../src/data/settings';
 import { planDay, quietTimes } from '../src/features/forecast/plan';
 import { choose, chosen } from './support/choose';
-import { fakeApi } from './support/fake-api';
 import { everyDay, madeUpStore } from './support/made-up-stores';
+import { network } from './support/network';
 import { openApp } from './support/open-app';
+import { server } from './support/server';
 
 // A Tuesday, 10:40 in Tokyo.
 const NOW = '2027-01-05T01:40:00Z';
 const hours = { ...everyDay([{ opens: 600, closes: 780 }]), special: { '2027-01-07': [] } };
 const shibuya = madeUpStore('S01', { name: 'Shibuya', lat: 35.658, lon: 139.701, hours });
-const ueno = madeUpStore('S02', { name: 'Ueno', lat: 35.713, lon: 139.777, hours });
 const slots = [
   { time: '10:00', waiting: 0, thin: false },
   { time: '10:30', waiting: 4, thin: false },
@@ -24,20 +23,27 @@ const slots = [
   { time: '12:30', waiting: 2, thin: true },
 ];
 
-beforeEach(() => {
-  fakeApi.service({ now: NOW });
-  fakeApi.on(listStores, { stores: [shibuya, ueno] });
-  fakeApi.on(getForecast, ({ params, query: { date } }) => {
-    if (date === '2027-01-07') return { date, dates: [], state: 'closed', slots: [] };
-    if (params.code === 'S01') return { date, dates: [], state: 'ready', slots };
-    return {
-      date,
-      dates: [],
-      state: 'not_enough_data',
-      slots: slots.map((slot) => ({ ...slot, waiting: null })),
-    };
-  });
-});
+/** Three earlier Tuesdays for each slot with a value, or three samples of one Tuesday for a thin one. */
+function historyOf(storeId) {
+  return slots
+    .filter(({ waiting }) => waiting !== null)
+    .flatMap(({ time, waiting, thin }) =>
+      [0, 1, 2].map((index) => {
+        const at = Date.parse(`2026-12-${thin ? 29 : 29 - 7 * index}T${time}:0${index}+09:00`);
+        return { storeId, at, waiting };
+      }),
+    );
+}
+
+function openStores() {
+  server.setClock(NOW);
+  const open = { hours: '10:00-13:00', special: '2027-01-07: X' };
+  const { id } = server.addStore('S01', { ...open, name: 'Shibuya', lat: 35.658, lon: 139.701 });
+  server.addStore('S02', { ...open, name: 'Ueno', lat: 35.713, lon: 139.777 });
+  server.addSamples(historyOf(id));
+}
+
+beforeEach(openStores);
 
 const highlighted = (name) => screen.findByRole('img', { name, selected: true });
 
@@ -49,7 +55,7 @@ test('opens at the quietest time still to come, and highlights the slot chosen f
 
   choose('Date', 'Tue 12 Jan');
   await highlighted('10:00, 0 waiting');
-  expect(fakeApi.callsTo(getForecast).at(-1).query).toEqual({ date: '2027-01-12' });
+  expect(network.callsTo(getForecast).at(-1).query).toEqual({ date: '2027-01-12' });
   fireEvent.press(screen.getByRole('img', { name: '12:00, 7 waiting' }));
   await highlighted('12:00, 7 waiting');
   expect(chosen('Time')).toBe('12:00');
@@ -81,14 +87,14 @@ test('after a restart without a connection, shows the last result with its age, 
   await highlighted('11:30, 1 waiting');
   screen.unmount();
   queryClient.clear();
-  fakeApi.setReachable(false);
+  network.setReachable(false);
 
   await openApp('/forecast');
   await act(() => jest.advanceTimersByTimeAsync(1_500));
   await highlighted('11:30, 1 waiting');
   await screen.findByText('No connection. Showing what was saved just now.');
 
-  fakeApi.setReachable(true);
+  network.setReachable(true);
   await act(() => jest.advanceTimersByTimeAsync(8_000));
   expect(screen.queryByText(/No connection/)).toBeNull();
 });

@@ -1,7 +1,4 @@
-import { getOutlook } from '@salon/contract/forecast';
-import { getSatisfaction } from '@salon/contract/satisfaction';
-import { listStores } from '@salon/contract/stores';
-import { listWaits } from '@salon/contract/waits';
+import { enterWait, listWaits } from '@salon/contract/waits';
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
@@ -10,20 +7,21 @@ import { queryClient } from '../src/data/query-client';
 import { changeSettings } from '../src/data/settings';
 import { goTo } from '../src/ui/link-props';
 import { choose } from './support/choose';
-import { fakeApi } from './support/fake-api';
-import { everyDay, madeUpStore } from './support/made-up-stores';
+import { network } from './support/network';
 import { openApp } from './support/open-app';
+import { server } from './support/server';
 
-const stores = [
-  madeUpStore('A', { lat: 35.6, lon: 139.6 }),
-  madeUpStore('B', { lat: 35.7, lon: 139.7 }),
-  madeUpStore('C', { lat: 35.8, lon: 139.8, hours: everyDay([]) }),
-  madeUpStore('D', { lat: 35.8, lon: 139.6, hours: everyDay(null) }),
-  madeUpStore('E', { lat: 35.6, lon: 139.8 }),
-  madeUpStore('F', { lat: 35.6, lon: 139.8 }),
-];
+const STORES = {
+  A: { lat: 35.6, lon: 139.6 },
+  B: { lat: 35.7, lon: 139.7 },
+  C: { lat: 35.8, lon: 139.8, hours: 'X' },
+  D: { lat: 35.8, lon: 139.6, hours: '' },
+  E: { lat: 35.6, lon: 139.8 },
+  F: { lat: 35.6, lon: 139.8 },
+};
+const NOW_MS = Date.parse('2027-01-05T11:00:00+09:00');
 const STATION = { stationName: 'Sample Station', stationLat: 35.69, stationLon: 139.69 };
-const minutesAgo = (minutes) => new Date(Date.now() - minutes * 60_000).toISOString();
+const minutesAgo = (minutes) => NOW_MS - minutes * 60_000;
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const listed = () =>
   screen
@@ -54,27 +52,28 @@ async function openMap(path = '/map') {
 
 beforeEach(() => {
   withMapKey(true);
-  fakeApi.on(listStores, { stores });
-  fakeApi.on(listWaits, {
-    waits: [
-      { storeCode: 'A', waiting: 0, updatedAt: minutesAgo(1) },
-      { storeCode: 'B', waiting: 12, updatedAt: minutesAgo(14.5) },
-      { storeCode: 'E', waiting: 3, updatedAt: minutesAgo(20) },
-    ],
-  });
-  fakeApi.on(getSatisfaction, ({ query }) => ({
-    stores: stores.map(({ code }) => ({
-      storeCode: code,
-      face: query.ageBand === '70+' ? null : 'big_smile',
-      goodForYou: code === 'A',
-    })),
-  }));
-  fakeApi.on(getOutlook, {
-    outlook: [
-      { minutes: 30, waiting: 5, closed: false },
-      { minutes: 60, waiting: null, closed: true },
-    ],
-  });
+  server.setClock(minutesAgo(20));
+  const { A, E } = Object.fromEntries(
+    Object.entries(STORES).map(([code, fields]) => [code, server.addStore(code, fields).id]),
+  );
+  const happy = (storeId, gender) =>
+    Array(5).fill({ storeId, gender, ageBand: '30s', day: '2027-01-04', scores: [5, 5, 5, 5, 5] });
+  server.addAnswers([...happy(A, 'female'), ...happy(E, 'male')]);
+  server.runJob('faces');
+  // Five waited at E all through the last three Tuesday mornings.
+  const mornings = [1, 2, 3].flatMap((weeks) =>
+    [30, 0, -30, -60].map((minutes) => weeks * 7 * 1440 + minutes),
+  );
+  server.addSamples(mornings.map((minutes) => ({ storeId: E, at: minutesAgo(minutes), waiting: 5 })));
+  for (const [code, waiting, age] of [
+    ['E', 3, 20],
+    ['B', 12, 14.5],
+    ['A', 0, 1],
+  ]) {
+    server.setClock(minutesAgo(age));
+    server.admin(enterWait, { params: { code }, body: { waiting } });
+  }
+  server.setClock(NOW_MS);
 });
 
 test('pins tell 0, no count and closed apart, go out of date with no fetch, and are polled each minute', async () => {
@@ -83,9 +82,9 @@ test('pins tell 0, no count and closed apart, go out of date with no fetch, and 
     await screen.findByLabelText(`Store ${label}`);
   await wait(40_000);
   expect(screen.getByLabelText('Store B, 12 waiting, may be out of date')).toBeOnTheScreen();
-  expect(fakeApi.callsTo(listWaits)).toHaveLength(1);
+  expect(network.callsTo(listWaits)).toHaveLength(1);
   await wait(25_000);
-  expect(fakeApi.callsTo(listWaits)).toHaveLength(2);
+  expect(network.callsTo(listWaits)).toHaveLength(2);
 });
 
 test('a server that never answers is given up on after 8 seconds, and the saved counts stay, with their age', async () => {
@@ -95,7 +94,7 @@ test('a server that never answers is given up on after 8 seconds, and the saved 
   screen.unmount();
   queryClient.clear();
 
-  fakeApi.fallSilent();
+  network.fallSilent();
   await openMap();
   await screen.findByLabelText('Store A, 0 waiting');
   await wait(7_000);
@@ -124,7 +123,7 @@ test('two stores at one point are both reachable, and Store detail has the old c
   expect(listed()).toMatch(/^(EF|FE)$/);
   fireEvent.press(screen.getByRole('button', { name: /Store E/ }));
   await screen.findByText('This count may be out of date');
-  await screen.findByText('about 5');
+  await screen.findAllByText('about 5');
   await screen.findByText('Big smile');
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   fireEvent.press(screen.getByRole('link', { name: /Directions/ }));

@@ -1,69 +1,36 @@
-import { Refusal } from '@salon/contract/errors';
-import {
-  cancelCheckIn,
-  createCheckIn,
-  getIssuedTicket,
-  getLatestCheckIn,
-  getLine,
-} from '@salon/contract/queue';
+import { issueTicket, takeCounterStep } from '@salon/contract/counter';
+import { createCheckIn, getLatestCheckIn, getLine } from '@salon/contract/queue';
 import { MINUTE_MS } from '@salon/domain/time/duration';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { addFamilyMember } from '../src/features/family/family';
+import { elsewhere, startSignedIn } from './support/account';
 import { choose } from './support/choose';
-import { startSignedIn } from './support/fake-account';
-import { fakeApi } from './support/fake-api';
 import { fakeNotifications } from './support/fake-notifications';
+import { network } from './support/network';
 import { openApp } from './support/open-app';
+import { server } from './support/server';
 
-const mockStreams = { readers: new Set(), refused: false };
-// What Expo's streaming fetch gives on a phone: a body whose reader waits for the next chunk.
-jest.mock('expo/fetch', () => ({
-  fetch: async () => ({
-    ok: !mockStreams.refused,
-    body: { getReader: () => ({ read: () => new Promise((resolve) => mockStreams.readers.add(resolve)) }) },
-  }),
-}));
-
-const ID = '5f0c1c0e-8a55-4c8e-9a51-0d6c7a1b2c3d';
 const CHILD_ID = '0f6a3d52-1c2b-4e7a-8b90-3a4b5c6d7e8f';
-const STORE = { storeCode: 'S01', storeName: 'Shibuya', day: 1 };
-let version = 0;
+const params = { code: 'S01' };
 
-function lineWith(waiting, fields = {}) {
-  return {
-    ...STORE,
-    wait: { low: 40, high: 55 },
-    closed: null,
-    version: ++version,
-    asOf: new Date().toISOString(),
-    paused: false,
-    stylists: 2,
-    cutting: [],
-    held: [],
-    waiting: waiting.map(([number, low]) => ({ number, called: false, wait: { low, high: low + 10 } })),
-    ...fields,
-  };
+/** A store with one seat, and this many people in its line. */
+function openStore(waiting, hours = '00:00-24:00') {
+  server.setClock('2027-01-05T11:00:00+09:00');
+  server.addStore('S01', { name: 'Shibuya', seats: 1, hours });
+  const counter = server.counter('S01');
+  const tickets = Array.from({ length: waiting }, () => counter(issueTicket));
+  const remove = (number) =>
+    act(async () => counter(takeCounterStep, { params: { number, step: 'remove' } }));
+  return { tickets, remove };
 }
 
-/** In two chunks, as a network may deliver it. */
-async function stream(line) {
-  const event = `data: ${JSON.stringify(line)}\n\n`;
-  for (const chunk of [event.slice(0, 30), event.slice(30)]) {
-    await waitFor(() => expect(mockStreams.readers.size).toBeGreaterThan(0));
-    const readers = [...mockStreams.readers];
-    mockStreams.readers.clear();
-    await act(async () => {
-      for (const resolve of readers) resolve({ done: false, value: new TextEncoder().encode(chunk) });
-    });
-  }
-}
-
-beforeEach(() => {
-  mockStreams.readers.clear();
-  mockStreams.refused = false;
-});
+const waitOf = (number) =>
+  server.call(getLine, { params }).waiting.find((place) => place.number === number).wait;
+const range = ({ low, high }) => `${low}–${high} min`;
 
 test('checks in with a child without sending the name, and moves "Leave now" with the line', async () => {
+  const { remove } = openStore(6);
+  fakeNotifications.setPushToken(null);
   await startSignedIn();
   await addFamilyMember({
     id: CHILD_ID,
@@ -73,47 +40,24 @@ test('checks in with a child without sending the name, and moves "Leave now" wit
     cutIntervalDays: 30,
     reminderOn: false,
   });
-  let checkIn = null;
-  fakeApi.on(getLatestCheckIn, () => ({ checkIn, reachable: false, suspendedUntil: null }));
-  fakeApi.on(createCheckIn, ({ body }) => {
-    if (fakeApi.callsTo(createCheckIn).length === 1) throw new Refusal('unavailable', 'Try later');
-    const places = body.places.map(({ kind }, index) => ({
-      number: 7 + index,
-      kind,
-      state: 'waiting',
-      promise: { low: 40, high: 55 },
-      barcode: null,
-    }));
-    checkIn = {
-      ...STORE,
-      id: ID,
-      numbers: [7, 8],
-      travelMinutes: body.travelMinutes,
-      joinedAt: new Date().toISOString(),
-      places,
-    };
-    return checkIn;
-  });
-  fakeApi.on(cancelCheckIn, () => {
-    checkIn = { ...checkIn, places: checkIn.places.map((place) => ({ ...place, state: 'cancelled' })) };
-  });
+  network.refuse(createCheckIn, 'unavailable');
   const alertIn = (title) => {
     const alert = fakeNotifications.scheduled().find((each) => each.title === title);
     return alert && Math.round(((alert.atMs ?? Date.now()) - Date.now()) / MINUTE_MS);
   };
 
   await openApp('/check-in/S01');
-  await stream(lineWith([[6, 30]]));
-  expect(await screen.findByText('40–55 min')).toBeTruthy();
+  expect(await screen.findByText(range(server.call(getLine, { params }).wait))).toBeTruthy();
   await choose('Travel time', '15 min');
   await choose('People', '2 people');
   await choose('Person 2', 'Haru');
   fireEvent.press(screen.getByRole('button', { name: 'Join the line' }));
   await screen.findByText('This is unavailable now. Try later.');
+  network.mend();
   fireEvent.press(screen.getByRole('button', { name: 'Join the line' }));
   await screen.findByText('7, 8');
 
-  const [first, second] = fakeApi.callsTo(createCheckIn);
+  const [first, second] = network.callsTo(createCheckIn);
   expect(second).toEqual(first);
   expect(first.headers['idempotency-key']).toBeTruthy();
   expect(first.body).toEqual({
@@ -122,58 +66,41 @@ test('checks in with a child without sending the name, and moves "Leave now" wit
     places: [{ kind: 'own' }, { kind: 'child', childAgeBand: 'child' }],
   });
   expect(await screen.findByText('Haru')).toBeTruthy();
-  expect(screen.getByText(/^Keep the app open/)).toBeTruthy();
-  await waitFor(() => expect(alertIn('Leave now')).toBe(23));
+  expect(await screen.findByText(/^Keep the app open/)).toBeTruthy();
+  await waitFor(() => expect(alertIn('Leave now')).toBe(waitOf(7).low - 17));
 
-  await stream(
-    lineWith([
-      [6, 10],
-      [7, 25],
-      [8, 30],
-    ]),
-  );
-  await waitFor(() => expect(alertIn('Leave now')).toBe(8));
-  expect(screen.getByLabelText('Ahead of you: 1')).toBeTruthy();
+  for (const number of [1, 2]) await remove(number);
+  await screen.findByLabelText('Ahead of you: 4');
+  await waitFor(() => expect(alertIn('Leave now')).toBe(waitOf(7).low - 17));
   expect(alertIn("You're next")).toBeUndefined();
-  await stream(
-    lineWith([
-      [7, 5],
-      [8, 15],
-    ]),
-  );
+  for (const number of [3, 4, 5, 6]) await remove(number);
   await waitFor(() => expect([alertIn('Leave now'), alertIn("You're next")]).toEqual([0, 0]));
 
   fireEvent.press(screen.getByRole('button', { name: 'Cancel check-in' }));
   fireEvent.press(await screen.findByRole('button', { name: 'Give up my place' }));
-  await waitFor(() => expect(fakeApi.callsTo(cancelCheckIn)).toHaveLength(1));
   await screen.findByRole('button', { name: 'Find a store' });
+  expect(elsewhere(getLatestCheckIn).checkIn.places).toMatchObject(Array(2).fill({ state: 'cancelled' }));
   await waitFor(() => expect(fakeNotifications.scheduled()).toEqual([]));
 });
 
 test("a printed ticket's page needs no account, and polls when it cannot stream", async () => {
-  mockStreams.refused = true;
-  let line = lineWith([
-    [3, 5],
-    [4, 15],
-  ]);
-  fakeApi.on(getLine, () => line);
-  fakeApi.on(getIssuedTicket, { ...STORE, number: 4, state: 'waiting' });
-  await openApp('/t/S01-20270105-123456789012');
-  expect(await screen.findByLabelText('Wait: 15–25 min')).toBeTruthy();
+  network.blockStreams();
+  const { tickets, remove } = openStore(2);
+  await openApp(`/t/${tickets[1].barcode}`);
+  expect(await screen.findByLabelText(`Wait: ${range(waitOf(2))}`)).toBeTruthy();
 
-  line = lineWith([[4, 5]]);
+  await remove(1);
   await act(() => jest.advanceTimersByTimeAsync(5_000));
   expect(await screen.findByText("You're next")).toBeTruthy();
-  fakeApi.setReachable(false);
+  network.setReachable(false);
   await act(() => jest.advanceTimersByTimeAsync(5_000));
   expect(await screen.findByText(/^No connection. Your place is kept/)).toBeTruthy();
 });
 
 test('check-in says why it is closed', async () => {
+  openStore(4, '10:00-11:20');
   await startSignedIn();
-  fakeApi.on(getLatestCheckIn, { checkIn: null, reachable: true, suspendedUntil: null });
   await openApp('/check-in/S01');
-  await stream(lineWith([], { closed: 'past_closing' }));
   expect(await screen.findByText('The wait would run past closing time.')).toBeTruthy();
   expect(screen.getByRole('button', { name: 'Join the line' })).toBeDisabled();
 });

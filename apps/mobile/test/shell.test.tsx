@@ -11,8 +11,8 @@ import { keepReply, keptReply } from '../src/data/reply-cache';
 import { changeSettings } from '../src/data/settings';
 import { errorText } from '../src/strings/errors';
 import { FORMATS } from '../src/strings/format';
-import { fakeApi } from './support/fake-api';
 import { openApp } from './support/open-app';
+import { server } from './support/server';
 
 const Names = v.array(v.string());
 
@@ -86,7 +86,7 @@ test('ages are worded in both languages', () => {
 
 test("the app follows the server's clock and the chosen language, and its tabs lead to their screens", async () => {
   const now = '2031-03-01T00:00:00Z';
-  fakeApi.service({ now });
+  server.setClock(now);
   await openApp();
   await waitFor(() => expect(Math.abs(serverNow() - Date.parse(now))).toBeLessThan(5_000));
   await act(() => changeSettings({ language: 'ja' }));

@@ -12,7 +12,7 @@ import type { Config, CoreDeps, Deps } from '../runtime/deps.ts';
 import type { Feature } from '../runtime/feature.ts';
 import { createLog } from '../runtime/log.ts';
 import { startServer } from '../runtime/server.ts';
-import { testLocation } from './location.ts';
+import { type TestLocation, testLocation } from './location.ts';
 import { type Api, apiAt } from './request.ts';
 
 /** It stands still until it is moved. Only move it forward: caches expire by it. */
@@ -29,6 +29,8 @@ export interface SalonOptions {
   features?: readonly Feature[];
   /** A second server on the same Postgres database and clock, with caches of its own. */
   beside?: TestSalon;
+  /** A migrated database, for a test that Vitest does not run. */
+  location?: TestLocation;
 }
 
 export interface TestSalon extends Api {
@@ -58,7 +60,7 @@ function testClock(start: string): TestClock {
 export async function startSalon(options: SalonOptions = {}): Promise<TestSalon> {
   const location = options.beside
     ? { ...options.beside.location, remove: async () => {} }
-    : await testLocation();
+    : (options.location ?? (await testLocation()));
   const clock = options.beside?.clock ?? testClock(options.now ?? '2027-01-05T11:00:00+09:00');
   const logLines: string[] = [];
   const log = createLog('info', {

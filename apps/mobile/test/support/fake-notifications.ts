@@ -2,6 +2,7 @@ const scheduled = new Map();
 const tapListeners = new Set();
 let permission = 'granted';
 let answer = 'granted';
+let pushToken = null;
 
 const status = () => ({ granted: permission === 'granted', canAskAgain: permission !== 'denied' });
 
@@ -21,11 +22,16 @@ export const fakeNotifications = {
     permission = now;
     answer = answerWhenAsked;
   },
+  /** Null for a build that cannot get one. */
+  setPushToken(token) {
+    pushToken = token;
+  },
   tap(id) {
     for (const listener of tapListeners) listener({ notification: { request: scheduled.get(id) } });
   },
   reset() {
     scheduled.clear();
+    pushToken = 'ExponentPushToken[test]';
     fakeNotifications.setPermission('granted');
   },
 };
@@ -51,5 +57,6 @@ export const nativeModule = {
     tapListeners.add(listener);
     return { remove: () => tapListeners.delete(listener) };
   },
-  getExpoPushTokenAsync: async () => ({ data: 'ExponentPushToken[test]' }),
+  getExpoPushTokenAsync: async () =>
+    pushToken ? { data: pushToken } : Promise.reject(new Error('No token')),
 };

@@ -1,8 +1,9 @@
-// Each test starts as a new installation: no settings, no cache, online, and a server that knows only its clock.
+// Each test starts as a new installation: no settings, no cache, online, and an empty server.
 import { onlineManager } from '@tanstack/react-query';
 import { queryClient } from '../../src/data/query-client';
-import { fakeApi } from './fake-api';
 import { fakeNotifications } from './fake-notifications';
+import { network } from './network';
+import { server } from './server';
 
 jest.mock('../../src/data/device-store', () => {
   const { deviceStore } = jest.requireActual('../../src/data/device-store');
@@ -14,10 +15,15 @@ beforeEach(async () => {
   jest.useRealTimers();
   queryClient.clear();
   onlineManager.setOnline(true);
-  fakeApi.reset();
+  server.reset();
+  network.reset();
   fakeNotifications.reset();
   for (const kept of jest.requireMock('../../src/data/device-store').opened)
     await kept.change((store) => store.delTables().delValues());
 });
 
-afterAll(() => queryClient.clear());
+afterAll(() => {
+  queryClient.clear();
+  network.setReachable(false);
+  server.end();
+});
