@@ -7,7 +7,7 @@ import { knownMigrations } from '../db/migrate.ts';
 import { UserError } from '../runtime/user-error.ts';
 import { type Entry, writeArchive } from './archive.ts';
 import { appliedMigrations, describeTables, ownObjects, quoted, sequenceValues } from './catalog.ts';
-import { END_PATH, FORMAT, MANIFEST_PATH, type Manifest } from './format.ts';
+import { END_PATH, FORMAT, MANIFEST_PATH, type Manifest, SECRETS } from './format.ts';
 
 export interface Transfer {
   file: string;
@@ -67,6 +67,7 @@ async function* entries(
   const allPages = tables.reduce((sum, { pages }) => sum + pages, 0);
   let pagesDone = 0;
   for (const { name, columns, pages } of tables) {
+    if (SECRETS.includes(name)) continue;
     for (let page = 0; page < pages; page += SLICE_PAGES) {
       const bytes = await tx.copyOut(
         `select ${quoted(...columns)} from ${quoted(name)}

@@ -12,6 +12,9 @@ export const FORMAT = { format: 'salon-backup', version: 1 } as const;
 export const MANIFEST_PATH = 'manifest.json';
 export const END_PATH = 'end';
 
+/** Whoever read these in a backup could sign in or push as the chain. A server makes new keys, and sessions outlive them. */
+export const SECRETS = ['identity_keys', 'challenges', 'web_push_keys', 'web_push_subscriptions'];
+
 const Manifest = v.object({
   format: v.literal(FORMAT.format),
   version: v.literal(FORMAT.version),

@@ -9,10 +9,10 @@ import { lockUntilCommit, rows } from '../db/raw.ts';
 import { UserError } from '../runtime/user-error.ts';
 import { countRows, type Totals, type Transfer } from './back-up.ts';
 import { appliedMigrations, indexesAndForeignKeys, ownObjects, quoted } from './catalog.ts';
-import { LATER_VERSION, type Manifest, readParts, verifyBackup } from './format.ts';
+import { LATER_VERSION, type Manifest, readParts, SECRETS, verifyBackup } from './format.ts';
 
 /** A server fills these by merely running, so their rows are nobody's data. */
-const BOOKKEEPING = ['installation', 'rate_limits', 'identity_keys'];
+const BOOKKEEPING = ['installation', 'rate_limits', 'job_runs', ...SECRETS];
 
 /** Clears away the empty tables of a database that a server has only started on, and refuses any other. */
 async function requireUnused(tx: Tx, known: MigrationMeta[]): Promise<void> {
@@ -64,6 +64,8 @@ async function load(
       const columns = tables.includes(part.table) && manifest.tables[part.table];
       if (!columns)
         throw new UserError(`${transfer.file} holds an unknown table, ${part.table}. Nothing was changed.`);
+      // An earlier version's backup holds them, and anyone may have read it since.
+      if (SECRETS.includes(part.table)) continue;
       await tx.copyIn(`${quoted(part.table)} (${quoted(...columns)})`, [part.bytes]);
       totals.rows += countRows(part.bytes);
     } else {

@@ -19,6 +19,7 @@ import { satisfactionFeature } from './satisfaction/index.ts';
 import { serviceFeature } from './service/index.ts';
 import { staffingFeature } from './staffing/index.ts';
 import { stationsFeature } from './stations/index.ts';
+import { storeRecordsFeature } from './store-records/index.ts';
 import { storesFeature } from './stores/index.ts';
 import { surveysFeature } from './surveys/index.ts';
 import { ticketsFeature } from './tickets/index.ts';
@@ -35,6 +36,7 @@ export const features: readonly Feature[] = [
   stationsFeature,
   satisfactionFeature,
   storesFeature,
+  storeRecordsFeature,
   waitsFeature,
   forecastFeature,
   importsFeature,

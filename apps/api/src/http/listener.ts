@@ -23,6 +23,8 @@ export function createListener(deps: Deps, features: readonly Feature[]): Reques
   app.use(requestLog(deps));
   mountApi(app, deps, features, cache);
   mountMonitoring(app, deps, authenticatorsOf(features));
+  for (const [path, handle] of features.flatMap(({ pages = {} }) => Object.entries(pages)))
+    app.get(path, (c) => handle(deps, c));
   mountPages(app, deps);
   app.notFound((c) => sendRefusal(deps, c, new Refusal('not_found', 'There is nothing at this address')));
   app.onError((error, c) => sendRefusal(deps, c, error));

@@ -45,6 +45,8 @@ type Result<E extends Endpoint> = Reply<E> extends undefined ? void : Reply<E>;
 
 export type Handler<E extends Endpoint> = (input: RouteInput<E>) => Result<E> | Promise<Result<E>>;
 
+export type PageHandler = (deps: Deps, c: Context<HttpEnv>) => Response | Promise<Response>;
+
 export interface CachedRead<E extends Endpoint> {
   /** What the reply is made from: `topic` for any change under it, or `[topic, key]` for one thing. */
   dependsOn(input: ReadInput<E>): readonly Dependency[];

@@ -1,6 +1,6 @@
 import type { Db, Tx } from '../db/database.ts';
 import type { Announce } from '../db/transact.ts';
-import type { Route } from '../http/route.ts';
+import type { PageHandler, Route } from '../http/route.ts';
 import type { Job } from '../jobs/job.ts';
 import type { Customer, Device, Operator } from './actors.ts';
 import type { Deps } from './deps.ts';
@@ -25,6 +25,8 @@ export type Stop = () => void | Promise<void>;
 
 export interface Feature {
   routes?: readonly Route[];
+  /** GET addresses outside the API, in Hono's patterns. They come before the app's own pages. */
+  pages?: Readonly<Record<string, PageHandler>>;
   jobs?: readonly Job[];
   authenticators?: Partial<Authenticators>;
   personalData?: PersonalData;

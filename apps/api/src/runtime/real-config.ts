@@ -2,6 +2,7 @@ import type { Config } from './deps.ts';
 import type { Settings } from './settings.ts';
 
 export function realConfig(settings: Settings, dataDir: string, listeningUrl = 'http://127.0.0.1'): Config {
+  const { REVIEW_EMAIL: email, REVIEW_CODE: code } = settings;
   return {
     kind: 'real',
     timeZone: settings.SALON_TIME_ZONE,
@@ -12,5 +13,6 @@ export function realConfig(settings: Settings, dataDir: string, listeningUrl = '
     mapOrigins: settings.MAP_ORIGINS,
     trustedProxies: settings.TRUSTED_PROXIES,
     metricsToken: settings.METRICS_TOKEN,
+    reviewSignIn: email && code ? { email, code } : undefined,
   };
 }

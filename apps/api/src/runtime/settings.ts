@@ -1,3 +1,4 @@
+import { Email, wholeNumber } from '@salon/contract/fields';
 import { isTimeZone } from '@salon/domain/time/calendar';
 import * as v from 'valibot';
 import { addressList } from '../http/client-address.ts';
@@ -40,6 +41,12 @@ const SettingsSchema = v.object({
     ),
   ),
   DATABASE_URL: v.optional(address('postgres', 'postgresql')),
+  DATABASE_POOL_SIZE: v.optional(
+    v.message(
+      v.pipe(v.string(), v.digits(), v.toNumber(), wholeNumber(2, 500)),
+      'must be a number from 2 to 500',
+    ),
+  ),
   S3_BUCKET: v.optional(
     v.pipe(v.string(), v.regex(/^[a-z0-9][a-z0-9.-]{1,61}[a-z0-9]$/, "must be a bucket's name")),
   ),
@@ -64,6 +71,8 @@ const SettingsSchema = v.object({
   FUSIONAUTH_TENANT_ID: v.optional(v.pipe(v.string(), v.uuid('must be a UUID'))),
   SMTP_URL: v.optional(address('smtps', 'smtp')),
   MAIL_FROM: v.optional(v.pipe(v.string(), v.includes('@', 'must be an email address'))),
+  REVIEW_EMAIL: v.optional(v.message(Email, 'must be an email address')),
+  REVIEW_CODE: v.optional(v.pipe(v.string(), v.regex(/^\d{6}$/, 'must be 6 digits'))),
   COURIER_API_KEY: v.optional(v.string()),
   COURIER_BASE_URL: v.optional(address('https', 'http')),
   MAP_STYLE_URL: v.optional(address('https', 'http')),
@@ -75,6 +84,7 @@ const SettingsSchema = v.object({
   ),
   TRUSTED_PROXIES: v.optional(
     list(addressList, 'must be IP addresses or ranges such as 10.0.0.0/8, separated by commas'),
+    '127.0.0.0/8, ::1',
   ),
   METRICS_TOKEN: v.optional(
     v.pipe(v.string(), v.regex(/^[!-~]{20,}$/, 'must be 20 or more characters, with no spaces')),
@@ -93,6 +103,8 @@ const COMPANIONS: Partial<Record<keyof Settings, (keyof Settings)[]>> = {
   FUSIONAUTH_API_KEY: ['FUSIONAUTH_URL'],
   S3_BUCKET: ['S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'],
   S3_ACCESS_KEY_ID: ['S3_BUCKET'],
+  REVIEW_EMAIL: ['REVIEW_CODE'],
+  REVIEW_CODE: ['REVIEW_EMAIL'],
   MAP_ORIGINS: ['MAP_STYLE_URL'],
 };
 
