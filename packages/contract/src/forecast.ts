@@ -4,10 +4,18 @@ import { Day, StoreParams } from './fields.ts';
 
 export const Forecast = v.object({
   date: Day,
-  /** The store's today and the 13 days after it. */
-  dates: v.array(v.object({ date: Day, closed: v.boolean() })),
+  /** The store's today and the 13 days after it. `hasData` is whether any open slot of that date has a value. */
+  dates: v.array(v.object({ date: Day, closed: v.boolean(), hasData: v.boolean() })),
   state: v.picklist(['ready', 'closed', 'not_enough_data']),
-  slots: v.array(v.object({ time: v.string(), waiting: v.nullable(v.number()), thin: v.boolean() })),
+  slots: v.array(
+    v.object({
+      time: v.string(),
+      waiting: v.nullable(v.number()),
+      thin: v.boolean(),
+      /** Nobody can join the line as the slot begins. */
+      shut: v.optional(v.literal(true)),
+    }),
+  ),
 });
 export type Forecast = v.InferOutput<typeof Forecast>;
 

@@ -52,6 +52,16 @@ test('a store that never closes is not said to be quietest at night when the day
   expect(quietestSlots(slots, '00:00', 1)).toMatchObject([{ time: '07:00' }]);
 });
 
+test('the quietest times leave out a slot that begins before opening or after the last admission', () => {
+  const hours = { weekly: Array(7).fill([{ opens: 615, closes: 750, lastAdmission: 720 }]), special: {} };
+  const samples = [0, 5, 4, 3, 0].flatMap((waiting, slot) =>
+    weekly([waiting, waiting, waiting]).map((each) => ({ ...each, wallMinute: each.wallMinute + 30 * slot })),
+  );
+  const { slots } = forecastDay(usualWeek(samples), hours, TUESDAY);
+  expect(slots.map(({ time }) => time)).toEqual(['10:00', '10:30', '11:00', '11:30', '12:00']);
+  expect(quietestSlots(slots, '00:00', 2).map(({ time }) => time)).toEqual(['11:00', '11:30']);
+});
+
 test("an hour's mean joins its two slots", () => {
   const means = hourlyMeans([
     ...weekly([1, 2]),

@@ -1,4 +1,10 @@
-import { DAY_MINUTES, type OpeningHours, openPeriodsOn } from '../stores/opening-hours.ts';
+import {
+  DAY_MINUTES,
+  hoursOn,
+  type OpeningHours,
+  openPeriodsOn,
+  type Period,
+} from '../stores/opening-hours.ts';
 import type { IsoDate } from '../time/calendar.ts';
 import { addDays, weekdayOf } from '../time/dates.ts';
 import { formatMinuteOfDay } from '../time/zone-clock.ts';
@@ -30,6 +36,8 @@ export interface ForecastSlot {
   time: string;
   waiting: number | null;
   thin: boolean;
+  /** Set if nobody can join the line as the slot begins: the doors open later in it, or admission has ended. */
+  shut?: true;
 }
 
 export interface DayForecast {
@@ -87,6 +95,15 @@ export function forecastDates(today: IsoDate): IsoDate[] {
   return Array.from({ length: FORECAST_DAYS }, (_, day) => addDays(today, day));
 }
 
+function admitsAt(hours: OpeningHours, date: IsoDate, minute: number): boolean {
+  const within = (periods: Period[] | null, at: number): boolean | undefined =>
+    periods?.some(({ opens, closes, lastAdmission = closes }) => opens <= at && at < lastAdmission);
+  return (
+    within(hoursOn(hours, addDays(date, -1)), minute + DAY_MINUTES) ||
+    (within(hoursOn(hours, date), minute) ?? true)
+  );
+}
+
 /** Every slot of a date in which the store is open for any time. */
 export function forecastDay(week: UsualWeek, hours: OpeningHours, date: IsoDate): DayForecast {
   const periods = openPeriodsOn(hours, date);
@@ -99,6 +116,7 @@ export function forecastDay(week: UsualWeek, hours: OpeningHours, date: IsoDate)
       time: formatMinuteOfDay(minute),
       waiting: usual?.waiting ?? null,
       thin: usual?.thin ?? false,
+      ...(!admitsAt(hours, date, minute) && { shut: true }),
     });
   }
   if (slots.length === 0) return { state: 'closed', slots };
@@ -115,9 +133,9 @@ function drawback({ time, thin }: ForecastSlot): number {
   return 2 * Number(time < '07:00' || time >= '22:00') + Number(thin);
 }
 
-/** The slots with the fewest people from a time on, in the day's order. */
+/** The slots with the fewest people from a time on, among those at which one can join the line, in the day's order. */
 export function quietestSlots(slots: readonly ForecastSlot[], fromTime = '00:00', count = 3): ForecastSlot[] {
-  const candidates = slots.filter(({ time, waiting }) => waiting !== null && time >= fromTime);
+  const candidates = slots.filter(({ time, waiting, shut }) => waiting !== null && !shut && time >= fromTime);
   const quietest = [...candidates]
     .sort((a, b) => Number(a.waiting) - Number(b.waiting) || drawback(a) - drawback(b))
     .slice(0, count);

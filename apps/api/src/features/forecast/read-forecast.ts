@@ -1,7 +1,6 @@
 import { Refusal } from '@salon/contract/errors';
 import type { Forecast } from '@salon/contract/forecast';
 import { forecastDates, forecastDay, usualWeek } from '@salon/domain/forecast/forecast';
-import { openPeriodsOn } from '@salon/domain/stores/opening-hours';
 import { type IsoDate, localDate } from '@salon/domain/time/calendar';
 import type { CoreDeps } from '../../runtime/deps.ts';
 import { requireActiveStore } from '../stores/find-store.ts';
@@ -24,9 +23,13 @@ export async function readForecast(deps: CoreDeps, code: string, chosenDate?: Is
       },
     );
   }
+  const week = await usualWeekOf(deps, store, nowMs);
   return {
     date,
-    dates: dates.map((day) => ({ date: day, closed: openPeriodsOn(store.hours, day).length === 0 })),
-    ...forecastDay(await usualWeekOf(deps, store, nowMs), store.hours, date),
+    dates: dates.map((day) => {
+      const { state } = forecastDay(week, store.hours, day);
+      return { date: day, closed: state === 'closed', hasData: state === 'ready' };
+    }),
+    ...forecastDay(week, store.hours, date),
   };
 }
