@@ -7,13 +7,30 @@ export const causeStrings = defineStrings({
   empty: { en: 'Enter a value', ja: '値を入力してください' },
   too_long: { en: 'This is too long', ja: '長すぎます' },
   text_damaged: {
-    en: 'Some characters cannot be read. Save the file as “CSV UTF-8” or xlsx',
-    ja: '読み取れない文字があります。「CSV UTF-8」またはxlsxで保存してください',
+    en: 'The text looks garbled. Choose the file’s encoding, or save it as “CSV UTF-8” or xlsx',
+    ja: '文字化けしているようです。文字コードを選ぶか、「CSV UTF-8」またはxlsxで保存してください',
+  },
+  error_cell: {
+    en: 'The cell holds a formula’s error. Mend the formula',
+    ja: '数式がエラーになっています。数式を直してください',
+  },
+  total_row: { en: 'This is a row of totals. Delete it', ja: '合計の行です。行を削除してください' },
+  quote_stray: {
+    en: 'A stray quotation mark swallows the rows below. Remove it',
+    ja: '余分な引用符のため、下の行が読み取れません。引用符を削除してください',
   },
   code_invalid: { en: 'Use 1 to 32 of A-Z and 0-9', ja: '半角英数字1〜32文字で入力してください' },
   code_repeated: {
     en: 'This code is on an earlier row, with other values',
     ja: '同じコードが、異なる内容で前の行にもあります',
+  },
+  code_ambiguous: {
+    en: 'This could be more than one store, whose codes differ only in leading zeros',
+    ja: '先頭の0だけが異なる店舗が複数あり、判別できません',
+  },
+  code_rounded: {
+    en: 'The spreadsheet has rounded this long number. Format the column as text',
+    ja: '長い数字が表計算ソフトで丸められています。列の書式を文字列にしてください',
   },
   store_unknown: {
     en: 'No store has this code. Import the stores first',
@@ -21,6 +38,15 @@ export const causeStrings = defineStrings({
   },
   latitude_invalid: { en: 'Enter a latitude from -90 to 90', ja: '-90〜90の緯度を入力してください' },
   longitude_invalid: { en: 'Enter a longitude from -180 to 180', ja: '-180〜180の経度を入力してください' },
+  position_incomplete: {
+    en: 'Give both latitude and longitude, or neither',
+    ja: '緯度と経度は両方入力するか、両方空欄にしてください',
+  },
+  phone_invalid: { en: 'Enter a phone number', ja: '電話番号を入力してください' },
+  website_invalid: {
+    en: 'Enter a web address, such as https://example.com',
+    ja: 'https://example.comのようなURLを入力してください',
+  },
   time_zone_invalid: {
     en: 'Name a time zone such as Asia/Tokyo',
     ja: 'Asia/Tokyoのようなタイムゾーン名を入力してください',
@@ -34,8 +60,20 @@ export const causeStrings = defineStrings({
     ja: '10:00-20:00の形式で入力してください（休業日はX）',
   },
   hours_ambiguous: {
-    en: 'Use the 24-hour clock: 09:00-17:00, or 09:00-05:00 for overnight',
-    ja: '09:00-17:00のように24時間表記で入力してください（翌朝までなら09:00-05:00）',
+    en: 'A time could be before or after noon. Write 09:00-17:00 or 9am-5pm',
+    ja: '午前か午後かを判別できません。09:00-17:00のように入力してください',
+  },
+  last_admission_invalid: {
+    en: 'Give a last admission within the hours, like 10:00-20:00 (19:30)',
+    ja: '最終受付は10:00-20:00 (19:30)のように、営業時間内で入力してください',
+  },
+  week_invalid: {
+    en: 'Write Mon-Fri 10:00-20:00, Sat 10:00-18:00, Sun closed',
+    ja: '「月～金 10:00-20:00、土 10:00-18:00、日 休み」の形式で入力してください',
+  },
+  weekdays_invalid: {
+    en: 'Name weekdays, such as Mon, Tue. Other closed days go in special hours',
+    ja: '「月・火」のように曜日を入力してください。そのほかの休業日は特別営業時間に入力します',
   },
   special_hours_invalid: {
     en: 'Write 2027-01-01: X, 2027-01-02: 10:00-17:00',
@@ -48,6 +86,10 @@ export const causeStrings = defineStrings({
   date_ambiguous: {
     en: 'The day, month and year could be in more than one order. Write it like 2027-01-05 10:30',
     ja: '年月日の順序を判別できません。2027-01-05 10:30の形式で入力してください',
+  },
+  date_serial: {
+    en: 'This is a spreadsheet’s serial number. Format the column as a date and time',
+    ja: '日付がシリアル値になっています。列の書式を日付と時刻にしてください',
   },
   time_missing: {
     en: 'Add the time of day, like 2027-01-05 10:30',

@@ -3,60 +3,23 @@ import type { IsoDate } from '../time/calendar.ts';
 import { isIsoDate } from '../time/dates.ts';
 import { formatMinuteOfDay } from '../time/zone-clock.ts';
 import { DAY_MINUTES, type DayHours, mergePeriods, type OpeningHours, type Period } from './opening-hours.ts';
+import { parsePeriod, tidyHours } from './period-text.ts';
 
-const CLOSED = /^(x|×|closed|休|休み|休業|定休|定休日)$/;
-const ALL_DAY = /^(open ?)?24 ?(hours|h|時間(営業)?)$/;
-const TIME = /^(\d{1,2})(?:[:.](\d\d)(?::00)?)? ?(?:([ap])\.?m\.?)?$/;
-const DASH = /[-‐-―−~〜ー]| to /;
-const LIST_SEPARATOR = /[,;、\n]/;
+const CLOSED = /^(x|×|closed?|off|休み?|休[業店]日?|定休日?)$/;
+const DATE_SEPARATOR = /[,;、\n]/;
+const PERIOD_SEPARATOR = /[,;、\n&]| and |\/(?!7$)/;
 const DATED = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})(?: ?:| )(.*)$/;
 
-function tidy(text: string): string {
-  return text
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[^\S\n]+/g, ' ')
-    .trim();
-}
-
-function listItems(text: string): string[] {
-  return tidy(text)
-    .split(LIST_SEPARATOR)
+function listItems(text: string, separator: RegExp): string[] {
+  return tidyHours(text)
+    .split(separator)
     .map((item) => item.trim())
     .filter(Boolean);
 }
 
-interface Time {
-  minutes: number;
-  /** Whether it could be on a 12-hour clock that names no half of the day, as in `9:00-5:00`. */
-  eitherHalf: boolean;
-}
-
-function parseTime(text: string): Time | null {
-  const [, hourText, minuteText = '0', half] = TIME.exec(text.trim()) ?? [];
-  if (!hourText) return null;
-  const [hour, minute] = [Number(hourText), Number(minuteText)];
-  if (minute > 59 || (half && (hour < 1 || hour > 12))) return null;
-  return {
-    minutes: (half ? (hour % 12) + (half === 'p' ? 12 : 0) : hour) * 60 + minute,
-    eitherHalf: !half && hour >= 1 && hour <= 12 && !hourText.startsWith('0'),
-  };
-}
-
-function parsePeriod(text: string): Period {
-  if (ALL_DAY.test(text)) return { opens: 0, closes: DAY_MINUTES };
-  const [from, to, ...rest] = text.split(DASH).map(parseTime);
-  if (!from || !to || rest.length > 0 || from.minutes >= DAY_MINUTES)
-    throw new Unreadable('hours_invalid', text);
-  if (to.minutes > from.minutes + DAY_MINUTES) throw new Unreadable('hours_invalid', text);
-  if (to.minutes > from.minutes) return { opens: from.minutes, closes: to.minutes };
-  if (to.eitherHalf && to.minutes < 600 && from.minutes < 780) throw new Unreadable('hours_ambiguous', text);
-  return { opens: from.minutes, closes: to.minutes + DAY_MINUTES };
-}
-
 function parsePeriods(items: readonly string[]): Period[] {
   if (items.every((item) => CLOSED.test(item))) return [];
-  const periods = mergePeriods(items.map(parsePeriod));
+  const periods = mergePeriods(items.map((item) => parsePeriod(item, items.length === 1)));
   if (periods.some(({ opens, closes }) => closes - opens > DAY_MINUTES))
     throw new Unreadable('hours_invalid', items.join(', '));
   return periods;
@@ -64,7 +27,7 @@ function parsePeriods(items: readonly string[]): Period[] {
 
 /** Reads `10:00-13:00, 14:00-20:00`, `18:00-02:00`, `9am-5pm`, `X` for closed, or nothing for unlisted. */
 export function parseDayHours(text: string): DayHours {
-  const items = listItems(text);
+  const items = listItems(text, PERIOD_SEPARATOR);
   return items.length === 0 ? null : parsePeriods(items);
 }
 
@@ -72,7 +35,7 @@ export function parseDayHours(text: string): DayHours {
 export function parseSpecialHours(text: string): OpeningHours['special'] {
   const itemsByDate = new Map<IsoDate, string[]>();
   let items: string[] | undefined;
-  for (const item of listItems(text)) {
+  for (const item of listItems(text, DATE_SEPARATOR)) {
     const [, year, month = '', day = '', periods = item] = DATED.exec(item) ?? [];
     if (year) {
       const date = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
@@ -91,15 +54,26 @@ export function formatPeriod({ opens, closes }: Period): string {
   return `${formatMinuteOfDay(opens)}-${formatMinuteOfDay(closes)}`;
 }
 
+/** As it is typed, and read back. */
+function typedPeriod({ opens, closes, lastAdmission }: Period): string {
+  // 20:00-10:00 would be in doubt, and 20:00-34:00 is not.
+  const end =
+    closes >= DAY_MINUTES + 600
+      ? `${Math.floor(closes / 60)}${formatMinuteOfDay(closes).slice(2)}`
+      : formatMinuteOfDay(closes);
+  const limit = lastAdmission === undefined ? '' : ` (${formatMinuteOfDay(lastAdmission)})`;
+  return `${formatMinuteOfDay(opens)}-${end}${limit}`;
+}
+
 export function formatDayHours(hours: DayHours): string {
-  return hours === null ? '' : hours.map(formatPeriod).join(', ') || 'X';
+  return hours === null ? '' : hours.map(typedPeriod).join(', ') || 'X';
 }
 
 export function formatSpecialHours(special: OpeningHours['special']): string {
   return Object.entries(special)
     .sort(([a], [b]) => (a < b ? -1 : 1))
     .flatMap(([date, periods]) =>
-      (periods.length > 0 ? periods.map(formatPeriod) : ['X']).map((text) => `${date}: ${text}`),
+      (periods.length > 0 ? periods.map(typedPeriod) : ['X']).map((text) => `${date}: ${text}`),
     )
     .join(', ');
 }

@@ -8,7 +8,8 @@ import { readClock } from '../time/zone-clock.ts';
 import { zoneClockAt } from '../time/zone-offsets.ts';
 import { distanceMetres, nearestFirst } from './distance.ts';
 import { formatDayHours, formatSpecialHours, parseDayHours, parseSpecialHours } from './hours-text.ts';
-import { closingMinuteOn, isOpenAt, openStateAt } from './opening-hours.ts';
+import { admissionEndsAt, closingMinuteOn, isOpenAt, openStateAt } from './opening-hours.ts';
+import { parseWeekHours } from './week-text.ts';
 
 const SEEDED = { seed: 1, numRuns: 300 };
 const tokyo = (time) => Date.parse(`2027-01-${time}+09:00`);
@@ -33,6 +34,27 @@ describe('reading hours', () => {
     ['18:00-02:00', '18:00-02:00'],
     ['18:00-26:00', '18:00-02:00'],
     ['10:00-00:00', '10:00-24:00'],
+    ['9AM–1PM, 2–6PM', '09:00-13:00, 14:00-18:00'],
+    ['3:30 - 8:00 PM', '15:30-20:00'],
+    ['9-5pm', '09:00-17:00'],
+    ['12-6pm', '12:00-18:00'],
+    ['6-2am', '18:00-02:00'],
+    ['10 to midnight', '10:00-24:00'],
+    ['9:00-12:00 / 13:00-18:00', '09:00-12:00, 13:00-18:00'],
+    ['10:00-11:00', '10:00-11:00'],
+    ['18:00-2:00', '18:00-02:00'],
+    ['20:00-10am', '20:00-34:00'],
+    ['0900-1730', '09:00-17:30'],
+    ['00:00-23:59', '00:00-24:00'],
+    ['24/7', '00:00-24:00'],
+    ['10時～20時', '10:00-20:00'],
+    ['午前9時半から午後7時', '09:30-19:00'],
+    ['18:00～翌2:00', '18:00-02:00'],
+    ['10:00～20:00（最終受付19:30）', '10:00-20:00 (19:30)'],
+    ['9am-8pm (last cut 7:45)', '09:00-20:00 (19:45)'],
+    ['18:00-02:00 (30 min before closing)', '18:00-02:00 (01:30)'],
+    ['9am-11pm (10:30)', '09:00-23:00 (22:30)'],
+    ['休業日', 'X'],
     ['x', 'X'],
     ['Closed', 'X'],
     [' ', ''],
@@ -40,6 +62,15 @@ describe('reading hours', () => {
 
   test.each([
     ['9:00-5:00', 'hours_ambiguous'],
+    ['1:00-6:00', 'hours_ambiguous'],
+    ['9:00-12:00, 1:00-5:00', 'hours_ambiguous'],
+    ['10-10', 'hours_ambiguous'],
+    ['8-9', 'hours_ambiguous'],
+    ['8-9pm', 'hours_ambiguous'],
+    ['13:00-9:00', 'hours_ambiguous'],
+    ['11:00 am - 10:00', 'hours_ambiguous'],
+    ['10:00-20:00 (21:00)', 'last_admission_invalid'],
+    ['10:00-20:00 (break 13:00-14:00)', 'last_admission_invalid'],
     ['10:00', 'hours_invalid'],
     ['10:60-20:00', 'hours_invalid'],
     ['24:00-26:00', 'hours_invalid'],
@@ -57,10 +88,34 @@ describe('reading hours', () => {
     expect(causeOf(() => parseSpecialHours('10:00-17:00'))).toBe('special_hours_invalid');
   });
 
+  const [DAY, LATE] = ['09:00-18:00', '09:00-20:00'];
+  test.each([
+    ['Mon-Fri 9am-8pm, Sat 9am-6pm, Sun closed', [LATE, LATE, LATE, LATE, LATE, DAY, 'X']],
+    ['Mo-Sa 09:00-18:00; Th 09:00-20:00; PH off', [DAY, DAY, DAY, LATE, DAY, DAY, 'X']],
+    ['9am-8pm Mon, Wed & Fri, 9am-6pm Sat-Sun', [LATE, 'X', LATE, 'X', LATE, DAY, DAY]],
+    ['Fri to Mon: 9am-6pm\nTuesday: 9am-8pm', [DAY, LATE, 'X', 'X', DAY, DAY, DAY]],
+    ['9:00-18:00 (closed Mondays)', ['X', DAY, DAY, DAY, DAY, DAY, DAY]],
+    ['Mon-Sat 9am-6pm, closed Sun', [DAY, DAY, DAY, DAY, DAY, DAY, 'X']],
+    ['平日 9:00～20:00 / 土日祝 9時～18時', [LATE, LATE, LATE, LATE, LATE, DAY, DAY]],
+    ['【月～金】9:00～20:00【土曜日】9:00～18:00', [LATE, LATE, LATE, LATE, LATE, DAY, 'X']],
+    ['9:00～18:00（火曜定休）', [DAY, 'X', DAY, DAY, DAY, DAY, DAY]],
+    ['9:00～18:00 定休日：月・火', ['X', 'X', DAY, DAY, DAY, DAY, DAY]],
+    ['Daily 9am-8pm (last admission 7:30pm)', Array(7).fill(`${LATE} (19:30)`)],
+    ['24/7', Array(7).fill('00:00-24:00')],
+    ['Closed Mondays', ['X', '', '', '', '', '', '']],
+  ])('the week %j', (text, days) => expect(parseWeekHours(text).map(formatDayHours)).toEqual(days));
+
+  test.each(['Mon-Fri 9-5', 'Mon-Fri', 'closed Sun, Mon-Sat 9am-5pm', '10:00-20:00 第3月曜定休', 'ask us'])(
+    'the week %j is refused',
+    (text) => expect(causeOf(() => parseWeekHours(text))).not.toBeNull(),
+  );
+
   const time = fc
     .tuple(fc.nat(27), fc.constantFrom(':00', ':30', ':75', ''), fc.constantFrom('', '', '', '', 'pm', ' AM'))
     .map((parts) => parts.join(''));
-  const period = fc.tuple(time, time).map((times) => times.join('-'));
+  const period = fc
+    .tuple(time, time, fc.option(time, { freq: 2 }))
+    .map(([from, to, last]) => `${from}-${to}${last ? ` (${last})` : ''}`);
   const item = fc.oneof({ arbitrary: period, weight: 8 }, fc.constant('X'), fc.string({ unit: 'binary' }));
   const dated = fc
     .tuple(fc.constantFrom('2027-01-01: ', '2027-01-02: ', ''), item)
@@ -94,6 +149,18 @@ describe('being open', () => {
     expect(openStateAt(store, tokyo('05T13:00'))).toEqual({ state: 'closed', opensAtMs: tokyo('05T14:00') });
     expect(openStateAt(store, tokyo('05T20:00'))).toEqual({ state: 'closed', opensAtMs: tokyo('06T10:00') });
     expect(closingMinuteOn(store.hours, '2027-01-05')).toBe(1_200);
+  });
+
+  test('admission ends at the last admission of the hours that are open, or else at closing', () => {
+    const store = storeOf('10:00-13:00, 18:00-02:00 (01:30)');
+    const endsAt = (time) => admissionEndsAt(store, tokyo(time));
+    expect(['05T11:00', '05T14:00', '05T19:00', '06T01:45'].map(endsAt)).toEqual([
+      tokyo('05T13:00'),
+      null,
+      tokyo('06T01:30'),
+      tokyo('06T01:30'),
+    ]);
+    expect(admissionEndsAt(storeOf('00:00-24:00'), tokyo('05T12:00'))).toBeNull();
   });
 
   test('hours run overnight, even into a closed day', () => {

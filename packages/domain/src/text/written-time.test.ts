@@ -34,7 +34,7 @@ test.each([
   ['2027-01-05 13:30 PM', 'date_invalid'],
   ['2027-01-05 10:30 EST', 'date_invalid'],
   ['2027-01-05T10:30+25:00', 'date_invalid'],
-  ['46392.4375', 'date_invalid'],
+  ['46392.4375', 'date_serial'],
 ])('%s is refused', (text, cause) => expect(causeOf(() => parseWrittenTime(text))).toBe(cause));
 
 test("a day past the 12th shows its file's order", () => {

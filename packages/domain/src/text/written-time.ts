@@ -22,6 +22,7 @@ const YEAR_LAST = /^(\d{1,2})([-/.]) ?(\d{1,2})\2 ?(\d{4})$/;
 const SHORT_YEAR = /^\d{1,2}([-/.])\d{1,2}\1\d\d?$/;
 const DAY_THEN_NAME = /^(\d{1,2})(?:st|nd|rd|th|\.)?[- ]([a-z]{3})[a-z]*\.?,?[- ](\d{4})$/;
 const NAME_THEN_DAY = /^([a-z]{3})[a-z]*\.? (\d{1,2})(?:st|nd|rd|th)?,? (\d{4})$/;
+const SERIAL = /^\d{5}([.,]\d+)?( |$)/;
 const LONGEST_TEXT = 80;
 
 type DateParts = [year: number, month: number, day: number];
@@ -89,6 +90,7 @@ function readIso([, year, month, day, hour, minute, second, fraction, zone]: Reg
 
 function readOtherSpelling(text: string, fileOrder: DayOrder | null): WrittenTime {
   const tidied = tidy(text);
+  if (SERIAL.test(tidied)) throw new Unreadable('date_serial', text);
   const [, dateText = tidied, japaneseHalf, hourText, minute, second, fraction, latinHalf, utc, offset] =
     DATE_AND_TIME.exec(tidied) ?? [];
   const date = readDate(dateText.replace(WEEKDAY, ''), text, fileOrder);

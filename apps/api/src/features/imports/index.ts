@@ -6,7 +6,6 @@ import { exportStoresCsv, exportStoresXlsx } from '@salon/contract/store-records
 import { type RouteInput, route } from '../../http/route.ts';
 import { perServer } from '../../runtime/deps.ts';
 import type { Feature } from '../../runtime/feature.ts';
-import { storeRecordsFeature } from '../store-records/index.ts';
 import type { ImportOptions } from './import-options.ts';
 
 const sharesDone = perServer(() => new Map<string | undefined, number>());
@@ -31,7 +30,6 @@ async function withUpload<T>(
 // The readers load on first use: their encoding tables would cost every server start time and memory.
 export const importsFeature: Feature = {
   routes: [
-    ...(storeRecordsFeature.routes ?? []),
     route(importStores, (input) =>
       withUpload(input, async (options) =>
         (await import('./import-stores.ts')).importStores(input.deps, options, input.deps.config.timeZone),
