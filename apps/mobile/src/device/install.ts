@@ -5,11 +5,13 @@ export interface InstallOffer {
   install: (() => Promise<void>) | null;
   /** True on iOS, where only Share, then "Add to Home Screen", installs it. */
   byHand: boolean;
+  /** Safari keeps an installed app's storage apart from its own. */
+  startsEmpty: boolean;
 }
 
 /** A phone build is installed, and opens offline, by its nature. */
 export function useInstallOffer(): InstallOffer {
-  return { installed: true, install: null, byHand: false };
+  return { installed: true, install: null, byHand: false, startsEmpty: false };
 }
 
 export function useOfflineCopy(): void {}

@@ -5,8 +5,9 @@ import type { InstallOffer } from './install';
 const OPEN_TABS = 'salon-open-tabs';
 
 const installed = matchMedia('(display-mode: standalone)').matches;
+const isSafari = 'standalone' in navigator;
 const { subscribe, notify } = createListeners();
-let offer: InstallOffer = { installed, install: null, byHand: !installed && 'standalone' in navigator };
+let offer: InstallOffer = { installed, install: null, byHand: !installed && isSafari, startsEmpty: isSafari };
 
 function changeOffer(changes: Partial<InstallOffer>): void {
   offer = { ...offer, ...changes };

@@ -1,25 +1,10 @@
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import {
-  getMediaLibraryPermissionsAsync,
-  launchImageLibraryAsync,
-  requestMediaLibraryPermissionsAsync,
-} from 'expo-image-picker';
-import { Platform } from 'react-native';
-import { type Permission, type PermissionSource, usePermission } from './permission';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { v4 as uuid } from 'uuid';
 import { fitWithin, JPEG_QUALITY } from './photo-size';
 
-const library: PermissionSource = {
-  isDenied: async () => !(await getMediaLibraryPermissionsAsync()).granted,
-  // Android's photo picker hands over the one photo with no permission, and the app declares none.
-  request: async () => Platform.OS === 'android' || (await requestMediaLibraryPermissionsAsync()).granted,
-};
-
-export function useLibraryPermission(): Permission {
-  return usePermission(library);
-}
-
-/** The address of a photo that the customer chose, or undefined if they chose none. */
+/** The address of a photo that the customer chose, or undefined if they chose none. The system's picker needs no permission. */
 export async function pickLibraryPhoto(): Promise<string | undefined> {
   const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images', exif: false });
   return assets?.[0]?.uri;
@@ -28,7 +13,7 @@ export async function pickLibraryPhoto(): Promise<string | undefined> {
 /** One JPEG for each size: upright and with no EXIF. The app's temporary copy at `uri` is removed. */
 export async function shrinkPhoto(uri: string, longSidesPx: number[]): Promise<Uint8Array[]> {
   const source = /^https?:/.test(uri)
-    ? await File.downloadFileAsync(uri, new File(Paths.cache, 'cut-model.jpg'), { idempotent: true })
+    ? await File.downloadFileAsync(uri, new File(Paths.cache, `${uuid()}.jpg`))
     : new File(uri);
   const upright = await ImageManipulator.manipulate(source.uri).renderAsync();
   const copies: Uint8Array[] = [];

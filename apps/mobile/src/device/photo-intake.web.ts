@@ -1,12 +1,6 @@
 import { chooseFile } from './choose-file.web';
 import { toJpeg } from './jpeg.web';
-import type { Permission } from './permission';
 import { JPEG_QUALITY } from './photo-size';
-
-/** A browser's file dialog needs no permission. */
-export function useLibraryPermission(): Permission {
-  return { denied: false, request: async () => true };
-}
 
 export async function pickLibraryPhoto(): Promise<string | undefined> {
   const file = await chooseFile('image/*');

@@ -20,24 +20,34 @@ export const editorStrings = defineStrings({
     en: (when: string) => `Made from your last cut. ${when}.`,
     ja: (when: string) => `前回のカット（${when}）から作成しました。`,
   },
+  fromEarlier: {
+    en: (when: string) => `Made from an earlier cut. ${when}.`,
+    ja: (when: string) => `以前のカット（${when}）から作成しました。`,
+  },
+  overtaken: {
+    en: 'This chart was saved again after you left these changes. Where both changed the same thing, you see the unfinished change, and Save keeps it.',
+    ja: '編集を中断した後に、このカルテは保存し直されています。同じ項目を変更していた場合は編集途中の内容が表示され、保存するとそちらが残ります。',
+  },
 
   camera: { en: 'Camera', ja: 'カメラ' },
   models: { en: 'Models', ja: 'モデル' },
   library: { en: 'Library', ja: 'ライブラリ' },
-  noPhoto: { en: 'A photo helps, but is optional', ja: '写真は任意です' },
-  frontPhoto: { en: 'Front view', ja: '正面の写真' },
-  sidePhoto: { en: 'Side view', ja: '横の写真' },
-  backPhoto: { en: 'Rear view', ja: '後ろの写真' },
+  photoLoading: { en: 'Adding the photo', ja: '写真を追加中' },
+  frontPhoto: { en: 'Front view', ja: '正面' },
+  sidePhoto: { en: 'Side view', ja: '横から' },
+  backPhoto: { en: 'Rear view', ja: '後ろから' },
   removePhoto: { en: 'Remove photo', ja: '写真を外す' },
+  removePhotoTitle: { en: 'Delete this photo?', ja: 'この写真を削除しますか？' },
+  replacePhotoTitle: { en: 'Replace the photo of this view?', ja: 'この向きの写真を置き換えますか？' },
+  replacePhoto: { en: 'Replace', ja: '置き換える' },
   cameraDenied: { en: 'Permission is needed to take a photo.', ja: '撮影するにはカメラの許可が必要です。' },
-  libraryDenied: { en: 'Permission is needed to choose a photo.', ja: '写真を選ぶには許可が必要です。' },
   photoFailed: {
     en: 'That photo could not be added. Try a JPEG or PNG, and check that the device has free space.',
     ja: '写真を追加できませんでした。JPEGかPNGの写真を選び、端末の空き容量を確認してください。',
   },
   modelFailed: {
-    en: 'That model’s photo could not be fetched. Check the connection and try again.',
-    ja: 'モデルの写真を取得できませんでした。接続を確認して、もう一度お試しください。',
+    en: 'That model’s photo could not be fetched. Try again, or choose another.',
+    ja: 'モデルの写真を取得できませんでした。もう一度試すか、別の写真を選んでください。',
   },
   takePhoto: { en: 'Take photo', ja: '撮影する' },
   flip: { en: 'Flip', ja: 'カメラを切り替え' },
@@ -78,8 +88,13 @@ export const editorStrings = defineStrings({
     ja: (zone: string) => `${zone}：この短さには通常バリカンが必要ですが、「ハサミのみ」が選ばれています。`,
   },
   keptButReshaped: {
-    en: (zone: string) => `${zone}: “Leave as is”, but a tapered neckline cuts it.`,
-    ja: (zone: string) => `${zone}：「そのまま」ですが、襟足の刈り上げが選ばれています。`,
+    en: (zone: string, detail: string) => `${zone}: “Leave as is”, but “${detail}” may need cutting there.`,
+    ja: (zone: string, detail: string) =>
+      `${zone}：「そのまま」ですが、「${detail}」には切る必要があるかもしれません。`,
+  },
+  closeButLong: {
+    en: (zone: string, detail: string) => `${zone}: this length is too short for “${detail}”.`,
+    ja: (zone: string, detail: string) => `${zone}：この短さでは「${detail}」にできません。`,
   },
   bigChangeButNoCut: {
     en: 'The dial says “Big change”, but hardly anything is cut. Which do you mean?',

@@ -3,8 +3,8 @@ import { counted, defineStrings } from '@salon/frontend/strings';
 export const transferStrings = defineStrings({
   exportTitle: { en: 'Keep a copy', ja: 'コピーを保管する' },
   exportAdvice: {
-    en: 'Charts live only on this device. One file holds all of them, with their photos and your family. Keep it somewhere private.',
-    ja: 'カルテはこの端末だけにあります。写真と家族の情報も含めて1つのファイルに書き出します。他の人に見られない場所に保管してください。',
+    en: 'The chain has no copy of your charts. One file holds all of them, with their photos and your family. Keep it somewhere private.',
+    ja: 'お店にカルテの控えはありません。写真と家族の情報も含めて1つのファイルに書き出します。他の人に見られない場所に保管してください。',
   },
   count: { en: (count: number) => counted(count, 'chart'), ja: (count: number) => `カルテ${count}件` },
   exportFailed: {
@@ -17,17 +17,19 @@ export const transferStrings = defineStrings({
   },
   importTitle: { en: 'Move to this device', ja: 'この端末に移す' },
   importAdvice: {
-    en: 'Choose an exported file. Its charts join the ones here; where both have a chart, the later version stays.',
-    ja: '書き出したファイルを選んでください。今あるカルテに追加され、同じカルテは新しい方が残ります。',
+    en: 'Choose an exported file. Its charts join the ones here; where both have a chart, the later version stays, with the feedback of both.',
+    ja: '書き出したファイルを選んでください。今あるカルテに追加され、同じカルテは新しい方が残ります。仕上がりの記録は両方とも残ります。',
   },
   import: { en: 'Import', ja: '読み込む' },
   imported: {
-    en: (count: number) => (count === 1 ? `Imported ${count} chart.` : `Imported ${count} charts.`),
-    ja: (count: number) => `カルテを${count}件読み込みました。`,
+    en: (charts: number, people: number) =>
+      `Imported ${[charts && counted(charts, 'chart'), people && counted(people, 'person', 'people')].filter(Boolean).join(' and ')}.`,
+    ja: (charts: number, people: number) =>
+      `${[charts && `カルテ${charts}件`, people && `家族${people}人`].filter(Boolean).join('と')}を読み込みました。`,
   },
   nothingNew: {
-    en: 'Every chart in that file is here already.',
-    ja: 'このファイルのカルテはすべて端末にあります。',
+    en: 'Everything in that file is here already.',
+    ja: 'このファイルの内容はすべて端末にあります。',
   },
   notAnExport: {
     en: 'That is not a chart export. Choose the .zip file that “Export” made. Nothing was changed.',

@@ -5,12 +5,13 @@ export const chartStrings = defineStrings({
   new: { en: 'New', ja: '新規作成' },
   empty: { en: 'No charts yet', ja: 'カルテはまだありません' },
   emptyAdvice: {
-    en: 'Set a dial and four sliders, and your stylist reads the cut in their own language. It stays on this device.',
-    ja: 'ダイヤルと4つのスライダーで、希望のカットがスタイリストに伝わります。内容はこの端末だけに保存されます。',
+    en: 'Set a dial and four sliders, and your stylist reads the cut in their own language. It is never sent to the chain.',
+    ja: 'ダイヤルと4つのスライダーで、希望のカットがスタイリストに伝わります。内容がお店に送信されることはありません。',
   },
   family: { en: 'Family', ja: '家族' },
   transfer: { en: 'Export and import', ja: '書き出しと読み込み' },
   me: { en: 'Me', ja: '自分' },
+  others: { en: 'Others', ja: 'その他' },
   latest: { en: 'Last card', ja: '前回のカード' },
   earlier: { en: 'Earlier', ja: 'これまでのカルテ' },
   showCard: { en: 'Show card', ja: 'カードを見せる' },
@@ -38,6 +39,18 @@ export const chartStrings = defineStrings({
   mayErase: {
     en: 'This browser may erase your charts to free space. Install the app, or export a copy.',
     ja: 'このブラウザは空き容量のためにカルテを消すことがあります。アプリをインストールするか、書き出して保管してください。',
+  },
+  safariMayErase: {
+    en: 'Safari may erase your charts after 7 days without a visit here. The installed app keeps them.',
+    ja: 'Safariは、このサイトを7日間使わないとカルテを消すことがあります。インストールしたアプリなら消えません。',
+  },
+  moveFromSafari: {
+    en: 'It starts empty, so export your charts first. Then choose Share, “Add to Home Screen”, and import them there.',
+    ja: 'アプリは空の状態で始まるため、先にカルテを書き出してください。次に共有から「ホーム画面に追加」を選び、アプリで読み込みます。',
+  },
+  leftInSafari: {
+    en: 'Charts that you made in Safari are still there. Export them in Safari, and import them here.',
+    ja: 'Safariで作ったカルテはSafariに残っています。Safariで書き出して、ここで読み込んでください。',
   },
   install: { en: 'Install', ja: 'インストール' },
   installByHand: {

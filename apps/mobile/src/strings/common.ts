@@ -28,11 +28,11 @@ export const commonStrings = defineStrings({
   failed: { en: 'This did not load', ja: '読み込めませんでした' },
   lastValueOffline: {
     en: (when: string) => `No connection. Showing what was saved ${when}.`,
-    ja: (when: string) => `接続できません。${when}に保存した内容です。`,
+    ja: (when: string) => `接続できません。保存済みの内容です（最終更新：${when}）。`,
   },
   lastValueFailed: {
     en: (when: string) => `Could not update. Showing what was saved ${when}.`,
-    ja: (when: string) => `更新できませんでした。${when}に保存した内容です。`,
+    ja: (when: string) => `更新できませんでした。保存済みの内容です（最終更新：${when}）。`,
   },
   notSaved: {
     en: 'This device could not save the change. Free some space and try again.',

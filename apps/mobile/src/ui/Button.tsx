@@ -131,7 +131,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   compact: { minHeight: TOUCH, paddingHorizontal: SPACE.m },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
   unseen: { opacity: 0 },
   icon: {
     minWidth: TOUCH,

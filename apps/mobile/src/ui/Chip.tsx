@@ -74,7 +74,14 @@ const frame = {
 } as const;
 
 const styles = StyleSheet.create({
-  chip: { ...frame, minHeight: TOUCH, minWidth: TOUCH, justifyContent: 'center', paddingHorizontal: SPACE.m },
+  chip: {
+    ...frame,
+    minHeight: TOUCH,
+    minWidth: TOUCH,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.m,
+    paddingVertical: SPACE.xs,
+  },
   badge: { ...frame, alignSelf: 'flex-start', paddingHorizontal: 6, paddingVertical: 1 },
-  label: { fontWeight: '600', flexShrink: 1 },
+  label: { fontWeight: '600', flexShrink: 1, minWidth: 0 },
 });

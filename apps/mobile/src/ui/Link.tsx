@@ -28,10 +28,11 @@ const styles = StyleSheet.create({
   link: {
     minHeight: TOUCH,
     minWidth: TOUCH,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     alignSelf: 'flex-start',
     gap: SPACE.s,
   },
-  label: { textDecorationLine: 'underline', flexShrink: 1 },
+  label: { textDecorationLine: 'underline', flexShrink: 1, minWidth: 0 },
 });

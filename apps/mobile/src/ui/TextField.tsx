@@ -1,3 +1,4 @@
+import { fitEdit } from '@salon/domain/charts/chart-fields';
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { Field, type FieldProps, useFieldBox } from './Field';
@@ -8,10 +9,23 @@ interface Props extends FieldProps, Omit<TextInputProps, 'style'> {
   mono?: boolean;
   /** For the few digits that a screen is about. */
   large?: boolean;
+  /** As people count them. An edit loses what it adds beyond this, and nothing that was there. */
+  maxCharacters?: number;
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, hint, error, aside, style, mono, large, ...input }: Props): ReactNode {
+export function TextField({
+  label,
+  hint,
+  error,
+  aside,
+  style,
+  mono,
+  large,
+  maxCharacters,
+  onChangeText,
+  ...input
+}: Props): ReactNode {
   const colors = useColors();
   const box = useFieldBox(error);
   return (
@@ -22,6 +36,9 @@ export function TextField({ label, hint, error, aside, style, mono, large, ...in
         placeholderTextColor={colors.inkSoft}
         selectionColor={colors.accent}
         {...input}
+        onChangeText={(text) =>
+          onChangeText?.(maxCharacters ? fitEdit(input.value ?? '', text, maxCharacters) : text)
+        }
         style={[
           box,
           styles.input,

@@ -1,13 +1,12 @@
 import { type Href, router } from 'expo-router';
 import { useEffect } from 'react';
 import { type GestureResponderEvent, Linking, Platform } from 'react-native';
+import { isTabPath } from './tabs';
 
 interface LinkProps {
   role: 'link';
   onPress?: (event: GestureResponderEvent) => void;
 }
-
-const TAB_PATH = /^\/(forecast|survey|map|me)?(\?|$)/;
 
 let mountedTabBars = 0;
 
@@ -22,7 +21,7 @@ export function useNoteTabs(): void {
 /** Opens a path of the app. Going to a tab closes every stacked screen, so that nothing stays beneath the tabs. */
 export function goTo(path: string): void {
   const href = path as Href;
-  if (!TAB_PATH.test(path)) router.navigate(href);
+  if (!isTabPath(path)) router.navigate(href);
   else if (mountedTabBars === 0) {
     if (router.canDismiss()) router.dismissAll();
     router.replace(href);

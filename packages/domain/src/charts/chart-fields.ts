@@ -22,3 +22,20 @@ export function storedText(maxCharacters: number): v.GenericSchema<string> {
 export function fitText(text: string, maxCharacters: number): string {
   return firstCharacters(text.slice(0, maxCharacters * MAX_UNITS_PER_CHARACTER), maxCharacters);
 }
+
+/** The same for an edit of `before`: what does not fit comes off what was added, wherever that is. */
+export function fitEdit(before: string, after: string, maxCharacters: number): string {
+  if (fitText(after, maxCharacters) === after) return after;
+  let start = 0;
+  for (const letter of before) {
+    if (!after.startsWith(letter, start)) break;
+    start += letter.length;
+  }
+  let end = '';
+  for (const letter of [...before.slice(start)].reverse()) {
+    if (!after.endsWith(letter + end) || start + end.length + letter.length > after.length) break;
+    end = letter + end;
+  }
+  const room = Math.max(0, maxCharacters - countCharacters(end));
+  return fitText(fitText(after.slice(0, after.length - end.length), room) + end, maxCharacters);
+}

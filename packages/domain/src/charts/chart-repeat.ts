@@ -12,14 +12,14 @@ export function weeksSince(thenMs: number, nowMs: number): number {
   return Math.max(0, Math.floor((nowMs - thenMs) / (7 * DAY_MS)));
 }
 
-/** Result photos take their view as "last time". A photo marked "now" is out of date, and is left behind. */
+/** A result photo takes its view as "last time", unless "like this" has it. One marked "now" is out of date. */
 function carriedPhotos(last: Chart): Photos {
   const photos: Photos = {};
   for (const { view, ...photo } of listPhotos(last.photos)) {
     if (photo.mark !== 'now') photos[view] = photo;
   }
   for (const { view, ...photo } of listPhotos(last.result?.photos ?? {})) {
-    photos[view] = { ...photo, mark: 'lastTime' };
+    if (photos[view]?.mark !== 'likeThis') photos[view] = { ...photo, mark: 'lastTime' };
   }
   return photos;
 }
@@ -45,9 +45,7 @@ export function repeatChart(last: Chart, id: string, nowMs: number): Chart {
     next[zone] = Math.min(100, Math.max(0, moved));
     next.versusLastTime[zone] = direction;
     const amount = last.amounts[zone];
-    const stepped = amount && stepAmount(amount, direction);
-    if (stepped) next.amounts[zone] = stepped;
-    else delete next.amounts[zone];
+    if (amount) next.amounts[zone] = stepAmount(amount, direction);
   }
   return next;
 }

@@ -5,8 +5,9 @@ import { DAY_MS } from '../time/duration.ts';
 import { CARD_LANGUAGES } from './card-languages.ts';
 import { PHRASES, say } from './card-phrases.ts';
 import { finishingDetails, sayAmount, sayWarnings, sayZone } from './card-wording.ts';
-import { blankChart, ChartSchema } from './chart.ts';
-import { fitText } from './chart-fields.ts';
+import { blankChart, ChartSchema, listPhotos, PHOTO_VIEWS } from './chart.ts';
+import { fitEdit, fitText } from './chart-fields.ts';
+import { mergeCharts } from './chart-merge.ts';
 import { repeatChart, weeksSince } from './chart-repeat.ts';
 import { findContradictions } from './cut-contradictions.ts';
 import { bandOf, COMFORTS, DETAILS, ZONES } from './cut-request.ts';
@@ -22,6 +23,18 @@ test('a note holds 200 characters as people count them', () => {
   expect(v.is(ChartSchema, chart({ note: family.repeat(201) }))).toBe(false);
   expect(fitText(family.repeat(201), 200)).toBe(family.repeat(200));
   expect(v.is(ChartSchema, chart({ note: fitText(`a${'\u0301'.repeat(10_000)}`, 200) }))).toBe(true);
+});
+
+test.each([
+  ['abcde', 'Xabcde', 'abcde'],
+  ['abcde', 'abXcde', 'abcde'],
+  ['abcde', 'abcdeX', 'abcde'],
+  ['abc', 'aWXYZbc', 'aWXbc'],
+  ['abcde', 'aXYZde', 'aXYde'],
+  ['😀😁😂😃😄', '😅😀😁😂😃😄', '😀😁😂😃😄'],
+  ['', 'abcdefg', 'abcde'],
+])('in a field of five characters, %s edited to %s gives %s', (before, after, kept) => {
+  expect(fitEdit(before, after, 5)).toBe(kept);
 });
 
 describe('the card’s words', () => {
@@ -95,6 +108,9 @@ test.each([
   [{ sides: 0, amounts: { sides: { kind: 'leave', mm: 3 } } }, ['trimButShort']],
   [{ details: { tools: 'scissorsOnly' }, amounts: { back: { kind: 'leave', mm: 6 } } }, ['scissorsButClose']],
   [{ details: { neckline: 'napeTapered' }, amounts: { back: { kind: 'keep' } } }, ['keptButReshaped']],
+  [{ details: { ears: 'earsOut' }, amounts: { sides: { kind: 'keep' } } }, ['keptButReshaped']],
+  [{ details: { ears: 'earsCovered' }, amounts: { sides: { kind: 'keep' } } }, []],
+  [{ details: { ears: 'earsCovered' }, amounts: { sides: { kind: 'leave', mm: 6 } } }, ['closeButLong']],
   [{ dial: 100, fringe: 0, sides: 0, top: 0, back: 0 }, ['bigChangeButNoCut']],
 ])('contradictions in %j', (fields, kinds) => {
   expect(findContradictions(chart(fields)).map(({ kind }) => kind)).toEqual(kinds);
@@ -121,7 +137,11 @@ describe('use again', () => {
       sides: 70,
       top: 100,
       back: 30,
-      amounts: { sides: { kind: 'leave', mm: 9 }, top: { kind: 'take', mm: 30 } },
+      amounts: {
+        sides: { kind: 'leave', mm: 9 },
+        top: { kind: 'take', mm: 30 },
+        fringe: { kind: 'take', mm: 5 },
+      },
       versusLastTime: { fringe: 'shorter', sides: 'longer', top: 'shorter' },
       photos: { side: photo('wish', 'likeThis'), back: photo('after', 'lastTime') },
       previousCutAtMs: 5,
@@ -148,7 +168,52 @@ describe('use again', () => {
     );
   });
 
+  test.each([
+    [{ kind: 'take', mm: 5 }, 'tooShort', 'Take off 5 mm'],
+    [{ kind: 'leave', mm: 100 }, 'tooShort', 'Leave 10 cm'],
+    [{ kind: 'leave', mm: 1.5 }, 'tooLong', 'Leave 1.5 mm'],
+    [{ kind: 'take', mm: 200 }, 'tooLong', 'Take off 20 cm'],
+  ])('%o has no neighbour for %s, and stays "%s"', (sides, verdict, words) => {
+    const result = { cutAtMs: 0, verdicts: { sides: verdict }, photos: {} };
+    const next = repeatChart(chart({ sides: 65, amounts: { sides }, result }), ID, 1);
+    expect(sayZone(next, 'sides', 'en').instruction.replace('\u00a0', ' ')).toBe(words);
+  });
+
+  test('a correction never asks for the opposite, whatever the hair’s length, and "like this" stays', () => {
+    const cutOffMm = ({ kind, mm }, hairMm) => ({ keep: 0, take: mm, leave: hairMm - mm })[kind];
+    fc.assert(
+      fc.property(anyChart, fc.integer({ min: 1, max: 600 }), (last, hairMm) => {
+        const next = repeatChart(last, ID, 1);
+        for (const zone of ZONES.filter((each) => last.amounts[each])) {
+          const wanted = { tooShort: -1, tooLong: 1 }[last.result?.verdicts[zone]] ?? 0;
+          const more = cutOffMm(next.amounts[zone], hairMm) - cutOffMm(last.amounts[zone], hairMm);
+          expect([0, wanted]).toContain(Math.sign(more));
+        }
+        const wishes = ({ photos }) => listPhotos(photos).filter(({ mark }) => mark === 'likeThis');
+        expect(wishes(next)).toEqual(wishes(last));
+      }),
+      { ...seeded, numRuns: 500 },
+    );
+  });
+
   test('counts whole weeks', () => {
     expect([-1, 6, 7, 41].map((days) => weeksSince(0, days * DAY_MS))).toEqual([0, 0, 1, 5]);
   });
+});
+
+test('one chart from two devices has the later request, and loses no feedback or result photo', () => {
+  fc.assert(
+    fc.property(anyChart, anyChart, (own, other) => {
+      const merged = mergeCharts(own, other);
+      const later = other.updatedAtMs > own.updatedAtMs ? other : own;
+      expect({ ...merged, result: null }).toEqual({ ...later, result: null });
+      for (const [part, keys] of Object.entries({ verdicts: ZONES, photos: PHOTO_VIEWS }))
+        for (const key of keys) {
+          const given = [own, other].flatMap(({ result }) => result?.[part][key] ?? []);
+          expect(given.length > 0 ? given : [undefined]).toContain(merged.result?.[part][key]);
+        }
+      expect(mergeCharts(merged, other)).toEqual(merged);
+    }),
+    seeded,
+  );
 });

@@ -90,7 +90,3 @@ export function photoFiles(chart: Chart): string[] {
 export function thumbnailOf(file: string): string {
   return file.replace(/\.jpg$/, '-small.jpg');
 }
-
-export function lastChangedAtMs(chart: Chart): number {
-  return Math.max(chart.updatedAtMs, chart.result?.updatedAtMs ?? 0);
-}

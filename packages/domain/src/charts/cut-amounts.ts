@@ -30,13 +30,14 @@ export function formatLength({ kind, mm }: Extract<Amount, { mm: number }>): str
   return inMm ? `${mm}\u00a0mm` : `${mm / 10}\u00a0cm`;
 }
 
-/** The neighbouring amount that leaves the hair longer or shorter; undefined when there is none. */
-export function stepAmount(amount: Amount, direction: 'longer' | 'shorter'): Amount | undefined {
-  if (amount.kind === 'keep') return direction === 'longer' ? amount : undefined;
+/** The neighbouring amount that leaves the hair longer or shorter. One at the end of its list stays. */
+export function stepAmount(amount: Amount, direction: 'longer' | 'shorter'): Amount {
+  if (amount.kind === 'keep')
+    return direction === 'longer' ? amount : { kind: 'take', mm: Math.min(...TAKE_OFF_MM) };
   const steps = amount.kind === 'take' ? TAKE_OFF_MM : LEAVE_MM;
   const upwards = (amount.kind === 'leave') === (direction === 'longer');
   const mm = upwards
     ? steps.find((step) => step > amount.mm)
     : steps.filter((step) => step < amount.mm).pop();
-  return mm === undefined ? undefined : { kind: amount.kind, mm };
+  return { kind: amount.kind, mm: mm ?? amount.mm };
 }

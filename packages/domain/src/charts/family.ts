@@ -23,3 +23,9 @@ export const FamilyMemberSchema = v.object({
 });
 
 export type FamilyMember = v.InferOutput<typeof FamilyMemberSchema>;
+
+/** Whether two names would look alike on a chip or a ticket. */
+export function isSameName(a: string, b: string): boolean {
+  const plain = (name: string): string => name.normalize('NFKC').toLowerCase().replace(/\s+/g, '');
+  return plain(a) === plain(b);
+}

@@ -1,6 +1,6 @@
 import { say } from '@salon/domain/charts/card-phrases';
 import { sayZone } from '@salon/domain/charts/card-wording';
-import { type Chart, type CutResult, VERDICTS } from '@salon/domain/charts/chart';
+import { type Chart, type CutResult, type Photo, type PhotoView, VERDICTS } from '@salon/domain/charts/chart';
 import { cutAtMs } from '@salon/domain/charts/chart-repeat';
 import { ZONES } from '@salon/domain/charts/cut-request';
 import { DAY_MS } from '@salon/domain/time/duration';
@@ -15,6 +15,7 @@ import { useFormats } from '../../strings/format';
 import { useLanguage, useStrings } from '../../strings/language';
 import { Button } from '../../ui/Button';
 import { Callout } from '../../ui/Callout';
+import { confirm } from '../../ui/confirm';
 import { Column, Inline, Section } from '../../ui/layout';
 import { goBack, Screen } from '../../ui/Screen';
 import { Select } from '../../ui/Select';
@@ -24,7 +25,10 @@ import { useAttempt } from '../../ui/use-attempt';
 import { ChartGone } from './ChartGone';
 import { saveResult } from './chart-changes';
 import { charts } from './chart-store';
+import { noteCutDay } from './last-cut';
 import { PhotoArea } from './photos/PhotoArea';
+import { releasePhotos } from './photos/release-photos';
+import { usePhotoIntake } from './photos/use-photo-intake';
 import { Tile } from './Tile';
 
 const DAYS_OFFERED = 120;
@@ -52,14 +56,30 @@ export function AfterCutScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { loaded } = useTable(charts);
   const writing = useAttempt();
+  const intake = usePhotoIntake(changePhoto);
   const chart = charts.find(id);
   if (!chart) return loaded && <ChartGone />;
   const { verdicts, photos } = resultOf(chart);
 
   function record(change: (result: CutResult) => Partial<CutResult>): void {
-    void writing.run(() =>
-      saveResult(id, (stored) => ({ ...resultOf(stored), ...change(resultOf(stored)) })),
-    );
+    void writing.run(async () => {
+      const before = charts.find(id);
+      await saveResult(id, (stored) => ({ ...resultOf(stored), ...change(resultOf(stored)) }));
+      const after = charts.find(id);
+      if (before && after) await noteCutDay(after.personId, cutAtMs(before), cutAtMs(after));
+    });
+  }
+
+  /** A photo of a cut cannot be taken again, so none goes without a question. */
+  async function changePhoto(view: PhotoView, photo: Photo | undefined): Promise<void> {
+    const question = {
+      title: photo ? t.replacePhotoTitle : t.removePhotoTitle,
+      confirmLabel: photo ? t.replacePhoto : common.delete,
+      destructive: true,
+    };
+    if (!charts.find(id)?.result?.photos[view] || (await confirm(question)))
+      record((result) => ({ photos: { ...result.photos, [view]: photo } }));
+    else if (photo) await releasePhotos([photo.file]);
   }
 
   return (
@@ -103,11 +123,7 @@ export function AfterCutScreen(): ReactNode {
         ))}
       </Slip>
       <Section title={t.resultPhotos}>
-        <PhotoArea
-          ofResult
-          photos={photos}
-          onChange={(view, photo) => record((result) => ({ photos: { ...result.photos, [view]: photo } }))}
-        />
+        <PhotoArea ofResult photos={photos} intake={intake} />
       </Section>
       <CutDay atMs={cutAtMs(chart)} onChange={(atMs) => record(() => ({ cutAtMs: atMs }))} />
     </Screen>

@@ -6,14 +6,18 @@ import { RADIUS, SPACE, TOUCH, useColors } from '../../ui/theme';
 
 interface Props {
   label: string;
-  selected: boolean;
+  /** Left out for an action. */
+  selected?: boolean;
+  disabled?: boolean;
+  /** Puts the picture beside the label. */
+  inline?: boolean;
   onPress: () => void;
   /** A picture above the label. */
   children?: ReactNode;
 }
 
 /** One of a row of equally wide choices. */
-export function Tile({ label, selected, onPress, children }: Props): ReactNode {
+export function Tile({ label, selected, disabled, inline, onPress, children }: Props): ReactNode {
   const colors = useColors();
   return (
     <Touchable
@@ -21,17 +25,18 @@ export function Tile({ label, selected, onPress, children }: Props): ReactNode {
       aria-label={label}
       aria-pressed={selected}
       accessibilityState={{ selected }}
+      disabled={disabled}
       onPress={() => onPress()}
       style={[
         styles.tile,
-        !children && { justifyContent: 'center' },
+        inline && styles.inline,
         selected
           ? [styles.selected, { borderColor: colors.accent, backgroundColor: colors.accentWash }]
           : { borderColor: colors.edge, backgroundColor: colors.paper },
       ]}
     >
       {children}
-      <Text variant="caption" center bold={selected} color={selected ? 'accent' : 'ink'}>
+      <Text variant="caption" center bold={selected} color={selected ? 'accent' : 'ink'} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -40,13 +45,17 @@ export function Tile({ label, selected, onPress, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     minHeight: TOUCH,
     alignItems: 'center',
+    justifyContent: 'center',
     gap: SPACE.xs,
-    padding: 6,
+    padding: 4,
     borderWidth: 1,
     borderRadius: RADIUS,
   },
-  selected: { borderWidth: 2, padding: 5 },
+  inline: { flexDirection: 'row' },
+  label: { flexShrink: 1 },
+  selected: { borderWidth: 2, padding: 3 },
 });

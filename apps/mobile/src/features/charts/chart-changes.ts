@@ -6,6 +6,7 @@ import type { DeviceStore } from '../../data/device-store';
 import { charts, type Draft, draftStore, drafts } from './chart-store';
 import { requestLastingCharts } from './erasure-risk';
 import { releasePhotos } from './photos/release-photos';
+import { showChartsOf } from './shown-person';
 
 /** `edit` returns the chart that it replaced or removed, whose photos may then be unused. */
 async function changeAndRelease(
@@ -37,18 +38,23 @@ export function discardDraft(id: string): Promise<void> {
   });
 }
 
-/** If another tab has edited the same chart meanwhile, both versions are kept. */
-export async function saveChart({ id: draftId, chart, basedOnMs }: Draft): Promise<void> {
+/** Gives the chart as it is stored. If another tab has edited it meanwhile, both versions are kept. */
+export async function saveChart({ chart, basedOnMs }: Draft): Promise<Chart> {
+  let saved = chart;
   await changeAndRelease(chartStore, (store) => {
     const stored = charts.find(chart.id);
     // An import keeps the later version, so an edit must count as later even if the clock went back.
     const updatedAtMs = Math.max(serverNow(), (stored?.updatedAtMs ?? 0) + 1);
-    if (stored && stored.updatedAtMs !== basedOnMs) charts.put(store, { ...chart, id: uuid(), updatedAtMs });
-    else charts.put(store, { ...chart, result: stored?.result ?? chart.result, updatedAtMs });
+    saved =
+      stored && stored.updatedAtMs !== basedOnMs
+        ? { ...chart, id: uuid(), updatedAtMs }
+        : { ...chart, result: stored?.result ?? chart.result, updatedAtMs };
+    charts.put(store, saved);
     return stored;
   });
+  showChartsOf(chart.personId);
   requestLastingCharts().catch(console.warn);
-  await discardDraft(draftId).catch(console.warn);
+  return saved;
 }
 
 export function saveResult(

@@ -10,6 +10,8 @@ const DraftSchema = v.object({
   chart: ChartSchema,
   /** The saved chart's `updatedAtMs` when editing began, or null for a chart that was never saved. */
   basedOnMs: v.nullable(InstantMs),
+  /** The fields that were edited. A draft that does not say may have edited any. */
+  edited: v.optional(v.array(v.keyof(ChartSchema))),
 });
 
 export type Draft = v.InferOutput<typeof DraftSchema>;

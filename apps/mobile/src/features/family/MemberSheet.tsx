@@ -1,5 +1,4 @@
-import { fitText } from '@salon/domain/charts/chart-fields';
-import { type FamilyMember, NAME_CHARACTERS } from '@salon/domain/charts/family';
+import { type FamilyMember, isSameName, NAME_CHARACTERS } from '@salon/domain/charts/family';
 import { CHILD_AGE_BANDS, type ChildAgeBand } from '@salon/domain/people/profile';
 import { CUT_INTERVAL_DAYS } from '@salon/domain/people/reminder';
 import { type ReactNode, useState } from 'react';
@@ -15,7 +14,7 @@ import { Select } from '../../ui/Select';
 import { Sheet } from '../../ui/Sheet';
 import { TextField } from '../../ui/TextField';
 import { useAttempt } from '../../ui/use-attempt';
-import { addFamilyMember, updateFamilyMember } from './family';
+import { addFamilyMember, updateFamilyMember, useFamily } from './family';
 
 /** Adds a person or, given a `member`, changes their name and age band. */
 export function MemberSheet({ member, onClose }: { member?: FamilyMember; onClose: () => void }): ReactNode {
@@ -24,22 +23,25 @@ export function MemberSheet({ member, onClose }: { member?: FamilyMember; onClos
   const ages = useStrings(ageBandStrings);
   const writing = useAttempt();
   const opened = member ?? { name: '', ageBand: 'child' as const };
+  const [id] = useState(() => member?.id ?? uuid());
   const [name, setName] = useState(opened.name);
   const [ageBand, setAgeBand] = useState<ChildAgeBand | null>(opened.ageBand);
   const [submitted, setSubmitted] = useState(false);
   const [leaving, setLeaving] = useState(false);
   const fields = { name: name.trim(), ageBand };
   const changed = fields.name !== opened.name || ageBand !== opened.ageBand;
+  const taken = useFamily().some((other) => other.id !== id && isSameName(other.name, name));
+  const problem = !fields.name ? t.nameMissing : taken ? t.nameTaken : undefined;
 
   function write(): Promise<void> {
-    if (member) return updateFamilyMember(member.id, () => fields);
+    if (member) return updateFamilyMember(id, () => fields);
     const habit = { lastCutAtMs: null, cutIntervalDays: CUT_INTERVAL_DAYS.usual, reminderOn: false };
-    return addFamilyMember({ id: uuid(), ...fields, ...habit });
+    return addFamilyMember({ id, ...fields, ...habit });
   }
 
   async function save(): Promise<void> {
     setSubmitted(true);
-    if (fields.name && !writing.busy && (await writing.run(write))) onClose();
+    if (!problem && !writing.busy && (await writing.run(write))) onClose();
   }
 
   return (
@@ -47,10 +49,11 @@ export function MemberSheet({ member, onClose }: { member?: FamilyMember; onClos
       <TextField
         label={t.name}
         hint={t.nameHint}
-        error={submitted && !fields.name ? t.nameMissing : undefined}
+        error={submitted ? problem : undefined}
         value={name}
         autoComplete="off"
-        onChangeText={(text) => setName(fitText(text, NAME_CHARACTERS))}
+        maxCharacters={NAME_CHARACTERS}
+        onChangeText={setName}
         onSubmitEditing={save}
       />
       <Select

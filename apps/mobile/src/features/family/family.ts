@@ -36,7 +36,7 @@ export function recordFamilyCut(id: string, atMs: number): Promise<void> {
   return updateFamilyMember(id, ({ lastCutAtMs }) => ({ lastCutAtMs: Math.max(atMs, lastCutAtMs ?? 0) }));
 }
 
-/** Their charts are then listed as the owner's. */
+/** Their charts are then listed under "Others". */
 export function removeFamilyMember(id: string): Promise<void> {
   return chartStore.change((store) => family.remove(store, id));
 }

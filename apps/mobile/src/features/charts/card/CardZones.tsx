@@ -40,6 +40,8 @@ function ZoneRow({ request, zone }: { request: CutRequest; zone: Zone }): ReactN
   const theirs = sayZone(request, zone, stylist);
   const mine = sayZone(request, zone, customer);
   const kept = isKept(request, zone);
+  // How much of a cut a length is depends on the hair, so no bar could agree with it.
+  const hasBar = kept || !request.amounts[zone];
   const level = kept ? 0 : request[zone];
   return (
     <View style={styles.row}>
@@ -62,9 +64,11 @@ function ZoneRow({ request, zone }: { request: CutRequest; zone: Zone }): ReactN
             </Words>
           )}
         </View>
-        <View {...meter(mine.name, level, mine.instruction)}>
-          <BandBar level={level} height={Math.round(8 * scale)} />
-        </View>
+        {hasBar && (
+          <View {...meter(mine.name, level, mine.instruction)}>
+            <BandBar level={level} height={Math.round(8 * scale)} />
+          </View>
+        )}
       </View>
     </View>
   );

@@ -1,9 +1,10 @@
-import type { Photo, PhotoView } from '@salon/domain/charts/chart';
+import type { Chart } from '@salon/domain/charts/chart';
+import { cutAtMs } from '@salon/domain/charts/chart-repeat';
 import { router } from 'expo-router';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Smile from 'lucide-react-native/icons/smile';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { editorStrings } from '../../../strings/chart-editor';
 import { chartStrings } from '../../../strings/charts';
@@ -13,53 +14,77 @@ import { Button } from '../../../ui/Button';
 import { Callout } from '../../../ui/Callout';
 import { confirm } from '../../../ui/confirm';
 import { confirmDiscard } from '../../../ui/confirm-discard';
-import { Inline } from '../../../ui/layout';
+import { Column, Inline } from '../../../ui/layout';
 import { Row } from '../../../ui/Row';
 import { goBack, Screen } from '../../../ui/Screen';
 import { Rows } from '../../../ui/Slip';
+import { Text } from '../../../ui/Text';
 import { SPACE } from '../../../ui/theme';
 import { useAttempt } from '../../../ui/use-attempt';
 import { StylistView } from '../card/StylistView';
 import { deleteChart } from '../chart-changes';
-import type { Draft } from '../chart-store';
+import { charts } from '../chart-store';
 import { PhotoArea } from '../photos/PhotoArea';
+import { usePhotoIntake } from '../photos/use-photo-intake';
 import { useTimeSince } from '../use-time-since';
 import { ChartFields } from './ChartFields';
-import { Contradictions, DialSlip, ZonesSlip } from './CutControls';
+import { Contradictions, CutSlip } from './CutControls';
 import { Extras } from './Extras';
+import type { OpenedDraft } from './open-draft';
 import { useDraft } from './use-draft';
 
-function MadeFromLast({ cutAtMs }: { cutAtMs: number }): ReactNode {
+function MadeFrom({ chart, atMs }: { chart: Chart; atMs: number }): ReactNode {
   const t = useStrings(editorStrings);
-  return <Callout icon={Repeat} text={t.fromLast(useTimeSince(cutAtMs))} />;
+  const since = useTimeSince(atMs);
+  const cutSince = charts
+    .contents()
+    .records.some((other) => other.personId === chart.personId && cutAtMs(other) > atMs);
+  return (
+    <Text variant="caption" color="inkSoft">
+      {cutSince ? t.fromEarlier(since) : t.fromLast(since)}
+    </Text>
+  );
 }
 
-export function ChartEditor({ opened }: { opened: Draft }): ReactNode {
+export function ChartEditor({ opened }: { opened: OpenedDraft }): ReactNode {
   const t = useStrings(editorStrings);
   const shared = useStrings(chartStrings);
   const common = useStrings(commonStrings);
-  const { chart, change, keep, isChanged, save, discard } = useDraft(opened);
+  const { chart, isSaved, isChanged, change, keep, save, discard } = useDraft(opened);
+  const intake = usePhotoIntake((view, photo) =>
+    change(({ photos }) => ({ photos: { ...photos, [view]: photo } })),
+  );
   const writing = useAttempt();
   const [showing, setShowing] = useState(false);
   const [dragging, setDragging] = useState(false);
-  const isSaved = opened.basedOnMs !== null;
+  const hasEdits = isChanged || intake.loading.length > 0;
 
-  const changePhoto = useCallback(
-    (view: PhotoView, photo: Photo | undefined) =>
-      change(({ photos }) => ({ photos: { ...photos, [view]: photo } })),
-    [change],
-  );
-
-  async function finish(work: () => Promise<unknown>): Promise<void> {
-    if (await writing.run(work)) goBack();
+  /** A picture that was waited for and did not come stops the save, so that its message is seen. */
+  function saveAndLeave(): Promise<boolean> {
+    return writing.run(async () => {
+      if (!(await intake.settled())) return;
+      await save();
+      goBack();
+    });
   }
 
-  async function leave(): Promise<void> {
-    if (isChanged()) {
+  /** The stylist is waiting, so the card shows at once, even if the device cannot save. */
+  function show(): void {
+    setShowing(true);
+    void writing.run(async () => {
+      await save();
+      await intake.settled();
+      await save();
+    });
+  }
+
+  async function leave(go: () => void): Promise<void> {
+    if (hasEdits) {
       if (!(await confirmDiscard())) return;
+      intake.abandon();
       await discard().catch(console.warn);
     }
-    goBack();
+    go();
   }
 
   async function remove(): Promise<void> {
@@ -69,30 +94,24 @@ export function ChartEditor({ opened }: { opened: Draft }): ReactNode {
       confirmLabel: common.delete,
       destructive: true,
     };
-    if (await confirm(question)) await finish(() => keep().then(() => deleteChart(chart.id)));
+    if (!(await confirm(question))) return;
+    intake.abandon();
+    if (await writing.run(() => keep().then(() => deleteChart(chart.id)))) goBack();
   }
 
-  /** Goes on from the saved chart, so changes are saved first. */
-  async function goOnTo(path: string): Promise<void> {
-    if (!isChanged() || (await writing.run(save))) router.replace(path);
-  }
+  const goOnTo = (path: string): Promise<void> => leave(() => router.replace(path));
 
   return (
     <Screen
       title={isSaved ? t.editTitle : t.newTitle}
-      back={leave}
+      back={hasEdits ? () => leave(goBack) : true}
       scroll={false}
       footer={
         <>
           {writing.failed && <Callout tone="danger" text={common.notSaved} />}
           <Inline align="stretch">
-            <Button
-              label={common.save}
-              busy={writing.busy}
-              onPress={() => finish(save)}
-              style={styles.save}
-            />
-            <Button label={t.show} kind="primary" onPress={() => setShowing(true)} style={styles.show} />
+            <Button label={common.save} busy={writing.busy} onPress={saveAndLeave} style={styles.save} />
+            <Button label={t.show} kind="primary" onPress={show} style={styles.show} />
           </Inline>
         </>
       }
@@ -102,10 +121,14 @@ export function ChartEditor({ opened }: { opened: Draft }): ReactNode {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        {!isSaved && chart.previousCutAtMs !== null && <MadeFromLast cutAtMs={chart.previousCutAtMs} />}
-        <PhotoArea photos={chart.photos} onChange={changePhoto} onLeaving={keep} />
-        <DialSlip request={chart} change={change} onDragging={setDragging} />
-        <ZonesSlip request={chart} change={change} onDragging={setDragging} />
+        {opened.overtaken && isChanged && <Callout tone="warn" text={t.overtaken} />}
+        <Column gap="s">
+          {!isSaved && chart.previousCutAtMs !== null && (
+            <MadeFrom chart={chart} atMs={chart.previousCutAtMs} />
+          )}
+          <PhotoArea photos={chart.photos} intake={intake} onLeaving={keep} />
+          <CutSlip request={chart} change={change} onDragging={setDragging} />
+        </Column>
         <Contradictions request={chart} />
         <ChartFields
           title={chart.title}
@@ -140,7 +163,7 @@ export function ChartEditor({ opened }: { opened: Draft }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACE.l, paddingTop: SPACE.xs, paddingBottom: SPACE.xl, gap: SPACE.l },
+  content: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.xl, gap: SPACE.l },
   save: { flexGrow: 1 },
   show: { flexGrow: 2, flexShrink: 1 },
 });

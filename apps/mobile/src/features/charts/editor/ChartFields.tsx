@@ -1,6 +1,5 @@
 import { CARD_LANGUAGES, LANGUAGE_NAMES } from '@salon/domain/charts/card-languages';
 import { type Chart, TITLE_CHARACTERS } from '@salon/domain/charts/chart';
-import { fitText } from '@salon/domain/charts/chart-fields';
 import { NOTE_CHARACTERS } from '@salon/domain/charts/cut-request';
 import { countCharacters } from '@salon/domain/text/characters';
 import { memo, type ReactNode } from 'react';
@@ -31,7 +30,8 @@ export const ChartFields = memo(function ChartFields(props: Props): ReactNode {
         label={t.title}
         value={title}
         placeholder={formats.date(createdAtMs)}
-        onChangeText={(text) => change(() => ({ title: fitText(text, TITLE_CHARACTERS) }))}
+        maxCharacters={TITLE_CHARACTERS}
+        onChangeText={(text) => change(() => ({ title: text }))}
       />
       <TextField
         label={t.note}
@@ -39,7 +39,8 @@ export const ChartFields = memo(function ChartFields(props: Props): ReactNode {
         aside={`${countCharacters(note)}/${NOTE_CHARACTERS}`}
         multiline
         value={note}
-        onChangeText={(text) => change(() => ({ note: fitText(text, NOTE_CHARACTERS) }))}
+        maxCharacters={NOTE_CHARACTERS}
+        onChangeText={(text) => change(() => ({ note: text }))}
       />
       <Select
         label={t.stylistLanguage}
@@ -47,10 +48,11 @@ export const ChartFields = memo(function ChartFields(props: Props): ReactNode {
         options={LANGUAGE_OPTIONS}
         onChange={(language) => change(() => ({ stylistLanguage: language }))}
       />
-      {family.length > 0 && (
+      {(family.length > 0 || personId !== null) && (
         <Select<string | null>
           label={t.person}
-          value={family.find(({ id }) => id === personId)?.id ?? null}
+          value={personId}
+          placeholder={shared.others}
           options={[
             { value: null, label: shared.me },
             ...family.map(({ id, name }) => ({ value: id, label: name })),

@@ -1,17 +1,16 @@
 import { say } from '@salon/domain/charts/card-phrases';
 import { sayZone } from '@salon/domain/charts/card-wording';
-import { findContradictions } from '@salon/domain/charts/cut-contradictions';
-import { bandOf, type CutRequest, isKept, ZONES } from '@salon/domain/charts/cut-request';
+import { type Contradiction, findContradictions } from '@salon/domain/charts/cut-contradictions';
+import { bandOf, type CutRequest, isKept, ZONES, type Zone } from '@salon/domain/charts/cut-request';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { editorStrings } from '../../../strings/chart-editor';
 import { useLanguage, useStrings } from '../../../strings/language';
 import { Callout } from '../../../ui/Callout';
-import { Column, Inline } from '../../../ui/layout';
+import { Column, Inline, Split } from '../../../ui/layout';
 import { Perforation, Slip } from '../../../ui/Slip';
 import { Text } from '../../../ui/Text';
 import { SPACE } from '../../../ui/theme';
-import { HEAD_ASPECT } from '../head/drawing';
 import { Head } from '../head/Head';
 import { AmountFields } from './AmountFields';
 import { Dial } from './Dial';
@@ -24,26 +23,42 @@ interface Props {
   onDragging: (dragging: boolean) => void;
 }
 
-interface ReadingProps {
-  name: string;
-  words: string;
-  level?: number;
-  accent?: boolean;
-}
-
-function Reading({ name, words, level, accent }: ReadingProps): ReactNode {
+function ZoneControl({ request, zone, change, onDragging }: Props & { zone: Zone }): ReactNode {
+  const { name, instruction, versusLastTime } = sayZone(request, zone, useLanguage());
   return (
-    <Inline justify="space-between" align="baseline" aria-hidden>
-      <Text variant="strong">{name}</Text>
-      {level !== undefined && (
-        <Text variant="code" color="inkSoft" style={styles.level}>
-          {level}
+    <View>
+      <Inline align="baseline" style={styles.reading}>
+        <Text variant="small" bold aria-hidden>
+          {name}
         </Text>
-      )}
-      <Text color={accent ? 'accent' : 'ink'} style={styles.words}>
-        {words}
-      </Text>
-    </Inline>
+        <Text variant="label" color="inkSoft" aria-hidden>
+          {request[zone]}
+        </Text>
+        <Inline wrap gap="none" align="baseline" justify="flex-end" grow style={styles.words}>
+          {versusLastTime ? (
+            <Text variant="caption" color="accent" bold>
+              {versusLastTime}
+            </Text>
+          ) : null}
+          <Text variant="small" color={isKept(request, zone) ? 'accent' : 'ink'} aria-hidden>
+            {instruction}
+          </Text>
+        </Inline>
+      </Inline>
+      <Slider
+        label={name}
+        level={request[zone]}
+        band={instruction}
+        muted={request.amounts[zone] !== undefined}
+        onDragging={onDragging}
+        onChange={(level) =>
+          change((chart) => ({
+            [zone]: level,
+            versusLastTime: { ...chart.versusLastTime, [zone]: undefined },
+          }))
+        }
+      />
+    </View>
   );
 }
 
@@ -59,69 +74,50 @@ function Ends({ low, high }: { low: string; high: string }): ReactNode {
   );
 }
 
-export function DialSlip({ request, change, onDragging }: Props): ReactNode {
+/** The dial, the head and the four sliders, close enough to be seen at once. */
+export function CutSlip(props: Props): ReactNode {
+  const { request, change, onDragging } = props;
+  const t = useStrings(editorStrings);
   const language = useLanguage();
   const label = say('overall', language);
   const band = say(`dial${bandOf(request.dial)}`, language);
   return (
-    <Slip>
-      <Reading name={label} words={band} />
-      <View style={styles.dial}>
-        <Dial
-          label={label}
-          level={request.dial}
-          band={band}
-          onChange={(dial) => change(() => ({ dial }))}
-          onDragging={onDragging}
-        />
-        <View style={styles.dialEnds}>
-          <Ends low={say('dial0', language)} high={say('dial4', language)} />
-        </View>
-      </View>
-    </Slip>
-  );
-}
-
-export function ZonesSlip({ request, change, onDragging }: Props): ReactNode {
-  const t = useStrings(editorStrings);
-  const language = useLanguage();
-  return (
     <Slip bare>
-      <Inline justify="center" gap="xl" style={styles.heads}>
-        <Head request={request} view="front" style={styles.head} />
-        <Head request={request} view="side" style={styles.head} />
-      </Inline>
-      <Perforation strong />
-      <Column gap="xs" style={styles.zones}>
-        {ZONES.map((zone) => {
-          const { name, instruction, versusLastTime } = sayZone(request, zone, language);
-          const kept = isKept(request, zone);
-          return (
-            <View key={zone}>
-              <Reading name={name} words={instruction} level={request[zone]} accent={kept} />
-              <Slider
-                label={name}
-                level={request[zone]}
-                band={instruction}
-                muted={kept}
-                onDragging={onDragging}
-                onChange={(level) =>
-                  change((chart) => ({
-                    [zone]: level,
-                    versusLastTime: { ...chart.versusLastTime, [zone]: undefined },
-                  }))
-                }
-              />
-              {versusLastTime ? (
-                <Text variant="caption" color="accent" bold style={styles.versus}>
-                  {versusLastTime}
-                </Text>
-              ) : null}
+      <View style={styles.overall}>
+        <Split>
+          <View style={styles.dial}>
+            <Dial
+              label={label}
+              level={request.dial}
+              band={band}
+              onChange={(dial) => change(() => ({ dial }))}
+              onDragging={onDragging}
+            />
+            <View style={styles.dialEnds}>
+              <Ends low={say('dial0', language)} high={say('dial4', language)} />
             </View>
-          );
-        })}
+          </View>
+          <Column gap="xs">
+            <Inline wrap gap="none" justify="space-between" aria-hidden style={styles.words}>
+              <Text variant="small" bold>
+                {label}
+              </Text>
+              <Text variant="small">{band}</Text>
+            </Inline>
+            <Inline gap="xs">
+              <Head request={request} view="front" style={styles.head} />
+              <Head request={request} view="side" style={styles.head} />
+            </Inline>
+          </Column>
+        </Split>
+      </View>
+      <Perforation strong />
+      <View style={styles.zones}>
+        {ZONES.map((zone) => (
+          <ZoneControl key={zone} zone={zone} {...props} />
+        ))}
         <Ends low={t.trim} high={t.short} />
-      </Column>
+      </View>
       <Perforation />
       <AmountFields amounts={request.amounts} change={change} />
     </Slip>
@@ -131,19 +127,25 @@ export function ZonesSlip({ request, change, onDragging }: Props): ReactNode {
 export function Contradictions({ request }: { request: CutRequest }): ReactNode {
   const t = useStrings(editorStrings);
   const language = useLanguage();
-  return findContradictions(request).map((found) => {
-    const text = 'zone' in found ? t[found.kind](say(found.zone, language)) : t[found.kind];
-    return <Callout key={text} tone="warn" text={text} />;
-  });
+
+  function wordsFor(found: Contradiction): string {
+    if (!('zone' in found)) return t[found.kind];
+    const zone = say(found.zone, language);
+    return 'detail' in found ? t[found.kind](zone, say(found.detail, language)) : t[found.kind](zone);
+  }
+
+  return findContradictions(request)
+    .map(wordsFor)
+    .map((text) => <Callout key={text} tone="warn" text={text} />);
 }
 
 const styles = StyleSheet.create({
-  level: { flexGrow: 1 },
-  words: { flexShrink: 1, textAlign: 'right' },
+  overall: { paddingHorizontal: SPACE.m, paddingVertical: 6 },
   dial: { alignItems: 'center' },
-  dialEnds: { width: '100%', maxWidth: 240, marginTop: -SPACE.l, pointerEvents: 'none' },
-  heads: { paddingTop: SPACE.m },
-  head: { height: 150, aspectRatio: HEAD_ASPECT },
-  zones: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.m },
-  versus: { marginTop: -SPACE.xs, marginBottom: SPACE.xs },
+  dialEnds: { width: '100%', maxWidth: 180, marginTop: -SPACE.m, pointerEvents: 'none' },
+  head: { flex: 1, height: 104 },
+  zones: { paddingHorizontal: SPACE.m, paddingVertical: SPACE.s },
+  // The words lie over the empty top of the slider's target.
+  reading: { marginBottom: -SPACE.s, pointerEvents: 'none' },
+  words: { columnGap: SPACE.s },
 });

@@ -1,57 +1,27 @@
 import { type ReactNode, useRef } from 'react';
-import { type GestureResponderEvent, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RADIUS, TOUCH, useColors } from '../../../ui/theme';
 import { BandBar } from '../BandBar';
-import { type LevelProps, sliderRole, toLevel } from './level-control';
+import { LEVEL_SURFACE, type LevelProps, toLevel, useLevelControl } from './level-control';
 
 const THUMB_WIDTH = 20;
-const SLOP_POINTS = 5;
 
-/** A tap or a sideways drag sets it. A finger that moves up or down is scrolling, and changes nothing. */
+/** `muted` is for a level that the card will not show. */
 export function Slider(props: LevelProps & { muted: boolean }): ReactNode {
-  const { level, muted, onChange, onDragging } = props;
+  const { level, muted } = props;
   const colors = useColors();
   const width = useRef(0);
-  const touch = useRef({ left: 0, x: 0, y: 0, kind: 'tap' as 'tap' | 'drag' | 'scroll' });
-
-  function follow({ nativeEvent }: GestureResponderEvent): void {
-    const travelled = nativeEvent.pageX - touch.current.left - THUMB_WIDTH / 2;
-    onChange(toLevel((travelled / (width.current - THUMB_WIDTH)) * 100));
-  }
-
-  function grab({ nativeEvent: { pageX, pageY, locationX } }: GestureResponderEvent): void {
-    touch.current = { left: pageX - locationX, x: pageX, y: pageY, kind: 'tap' };
-  }
-
-  function move(event: GestureResponderEvent): void {
-    const across = Math.abs(event.nativeEvent.pageX - touch.current.x);
-    const down = Math.abs(event.nativeEvent.pageY - touch.current.y);
-    if (touch.current.kind === 'tap' && Math.max(across, down) > SLOP_POINTS) {
-      touch.current.kind = across > down ? 'drag' : 'scroll';
-      onDragging(across > down);
-    }
-    if (touch.current.kind === 'drag') follow(event);
-  }
-
-  function release(event: GestureResponderEvent): void {
-    if (touch.current.kind !== 'scroll') follow(event);
-    onDragging(false);
-  }
-
+  const control = useLevelControl(props, (x) =>
+    toLevel(((x - THUMB_WIDTH / 2) / (width.current - THUMB_WIDTH)) * 100),
+  );
   const ink = muted ? colors.edge : colors.ink;
   return (
     <View
-      {...sliderRole(props)}
+      {...control}
       onLayout={({ nativeEvent }) => {
         width.current = nativeEvent.layout.width;
       }}
-      onStartShouldSetResponder={() => true}
-      onResponderGrant={grab}
-      onResponderMove={move}
-      onResponderRelease={release}
-      onResponderTerminationRequest={() => touch.current.kind !== 'drag'}
-      onResponderTerminate={() => onDragging(false)}
-      style={[styles.slider, ON_WEB]}
+      style={[styles.slider, LEVEL_SURFACE]}
     >
       <View style={styles.track}>
         <BandBar level={level} height={8} color={muted ? 'edge' : 'ink'} />
@@ -63,21 +33,19 @@ export function Slider(props: LevelProps & { muted: boolean }): ReactNode {
   );
 }
 
-const ON_WEB = { touchAction: 'pan-y', userSelect: 'none', cursor: 'pointer' } as ViewStyle;
-
 const styles = StyleSheet.create({
   slider: { height: TOUCH, justifyContent: 'center', paddingHorizontal: THUMB_WIDTH / 2 },
   track: { pointerEvents: 'none' },
   thumb: {
     position: 'absolute',
-    top: -11,
+    top: -9,
     width: THUMB_WIDTH,
-    height: 30,
+    height: 26,
     marginLeft: -THUMB_WIDTH / 2,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 2,
     borderRadius: RADIUS,
   },
-  grip: { width: 4, height: 14, borderRadius: 2 },
+  grip: { width: 4, height: 12, borderRadius: 2 },
 });

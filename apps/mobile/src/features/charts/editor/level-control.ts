@@ -1,4 +1,5 @@
-import { Platform, type ViewProps } from 'react-native';
+import { useRef } from 'react';
+import { type GestureResponderEvent, Platform, type ViewProps, type ViewStyle } from 'react-native';
 
 export interface LevelProps {
   label: string;
@@ -24,12 +25,17 @@ const KEY_STEPS: Record<string, number> = {
 /** A hundred swipes from end to end would be too many. */
 const SCREEN_READER_STEP = 5;
 
+const SLOP_POINTS = 5;
+
+/** The browser keeps the upward and downward swipes. */
+export const LEVEL_SURFACE = { touchAction: 'pan-y', userSelect: 'none', cursor: 'pointer' } as ViewStyle;
+
 export function toLevel(position: number): number {
   return Math.min(100, Math.max(0, Math.round(position)));
 }
 
 /** What makes a view a slider for keyboards and screen readers. */
-export function sliderRole({ label, level, band, onChange }: LevelProps): ViewProps {
+function sliderRole({ label, level, band, onChange }: LevelProps): ViewProps {
   function onKeyDown(event: KeyboardEvent): void {
     const step = KEY_STEPS[event.key];
     if (step === undefined || event.altKey || event.metaKey) return;
@@ -39,9 +45,10 @@ export function sliderRole({ label, level, band, onChange }: LevelProps): ViewPr
 
   const platformProps: object =
     Platform.OS === 'web'
-      ? { tabIndex: 0, onKeyDown }
+      ? { role: 'slider', tabIndex: 0, onKeyDown }
       : ({
           accessible: true,
+          // On a phone `role` would take precedence, and 'slider' has no trait that VoiceOver can adjust.
           accessibilityRole: 'adjustable',
           accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
           onAccessibilityAction: ({ nativeEvent }) =>
@@ -49,12 +56,54 @@ export function sliderRole({ label, level, band, onChange }: LevelProps): ViewPr
         } satisfies ViewProps);
 
   return {
-    role: 'slider',
     'aria-label': label,
     'aria-valuemin': 0,
     'aria-valuemax': 100,
     'aria-valuenow': level,
     'aria-valuetext': `${band}, ${level}`,
     ...platformProps,
+  };
+}
+
+/** The level under a point of the control. `previous` is the one that this drag last gave. */
+export type LevelAt = (x: number, y: number, previous?: number) => number | undefined;
+
+/** A tap, or a drag that starts sideways, sets the level. A finger that starts up or down is scrolling. */
+export function useLevelControl(props: LevelProps, levelAt: LevelAt): ViewProps {
+  const { onChange, onDragging } = props;
+  const touch = useRef({ left: 0, top: 0, x: 0, y: 0, kind: 'tap' as 'tap' | 'drag' | 'scroll' });
+  const previous = useRef<number>(undefined);
+
+  function follow({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
+    const level = levelAt(pageX - touch.current.left, pageY - touch.current.top, previous.current);
+    if (level === undefined) return;
+    previous.current = level;
+    onChange(level);
+  }
+
+  return {
+    ...sliderRole(props),
+    onStartShouldSetResponder: () => true,
+    onResponderGrant({ nativeEvent }) {
+      const { pageX: x, pageY: y, locationX, locationY } = nativeEvent;
+      const byMouse = 'type' in nativeEvent && nativeEvent.type === 'mousedown';
+      touch.current = { left: x - locationX, top: y - locationY, x, y, kind: byMouse ? 'drag' : 'tap' };
+      previous.current = undefined;
+    },
+    onResponderMove(event) {
+      const across = Math.abs(event.nativeEvent.pageX - touch.current.x);
+      const down = Math.abs(event.nativeEvent.pageY - touch.current.y);
+      if (touch.current.kind === 'tap' && Math.max(across, down) > SLOP_POINTS) {
+        touch.current.kind = across > down ? 'drag' : 'scroll';
+        onDragging(across > down);
+      }
+      if (touch.current.kind === 'drag') follow(event);
+    },
+    onResponderRelease(event) {
+      if (touch.current.kind !== 'scroll') follow(event);
+      onDragging(false);
+    },
+    onResponderTerminationRequest: () => touch.current.kind !== 'drag',
+    onResponderTerminate: () => onDragging(false),
   };
 }

@@ -1,9 +1,12 @@
 import type { Chart } from '@salon/domain/charts/chart';
+import { oneAtATime } from '@salon/toolkit/one-at-a-time';
 import { useEffect, useState } from 'react';
 import { discardDraft, saveChart, saveDraft } from '../chart-changes';
-import { type Draft, drafts } from '../chart-store';
+import type { Draft } from '../chart-store';
 
 const PAUSE_MS = 300;
+
+const inTurn = oneAtATime();
 
 export type ChangeChart = (change: (chart: Chart) => Partial<Chart>) => void;
 
@@ -11,14 +14,15 @@ interface DraftActions {
   change: ChangeChart;
   /** Writes the draft now, rather than at the next pause. */
   keep: () => Promise<void>;
-  isChanged: () => boolean;
+  /** Editing can go on afterwards. A saved chart with no edit is left as it is. */
   save: () => Promise<void>;
   discard: () => Promise<void>;
 }
 
-function createActions(opened: Draft, show: (chart: Chart) => void): DraftActions {
+const isEdited = ({ edited }: Draft): boolean => edited?.length !== 0;
+
+function createActions(opened: Draft, show: (draft: Draft) => void): DraftActions {
   let draft = opened;
-  let changed = drafts.find(opened.id) !== undefined;
   let pause: ReturnType<typeof setTimeout> | undefined;
 
   function cancelPause(): void {
@@ -33,23 +37,37 @@ function createActions(opened: Draft, show: (chart: Chart) => void): DraftAction
     await saveDraft(draft).catch(console.warn);
   }
 
+  async function save(): Promise<void> {
+    if (draft.basedOnMs !== null && !isEdited(draft)) return;
+    await keep();
+    const saving = draft;
+    const chart = await saveChart({
+      ...saving,
+      chart: { ...saving.chart, title: saving.chart.title.trim() },
+    });
+    const editedMeanwhile = draft !== saving;
+    draft = editedMeanwhile
+      ? { ...draft, chart: { ...draft.chart, id: chart.id }, basedOnMs: chart.updatedAtMs }
+      : { id: draft.id, chart, basedOnMs: chart.updatedAtMs, edited: [] };
+    show(draft);
+    await (editedMeanwhile ? saveDraft(draft) : discardDraft(draft.id)).catch(console.warn);
+  }
+
   return {
     keep,
-    isChanged: () => changed,
     change(change) {
       const patch = change(draft.chart);
-      draft = { ...draft, chart: { ...draft.chart, ...patch } };
-      changed = true;
-      show(draft.chart);
+      const edited = draft.edited && [
+        ...new Set([...draft.edited, ...(Object.keys(patch) as (keyof Chart)[])]),
+      ];
+      draft = { ...draft, chart: { ...draft.chart, ...patch }, edited };
+      show(draft);
       cancelPause();
       pause = setTimeout(keep, PAUSE_MS);
       // Only a stored draft knows which photo files are its own.
       if (patch.photos) void keep();
     },
-    async save() {
-      await keep();
-      await saveChart({ ...draft, chart: { ...draft.chart, title: draft.chart.title.trim() } });
-    },
+    save: () => inTurn(opened.id, save),
     discard() {
       cancelPause();
       return discardDraft(draft.id);
@@ -58,9 +76,11 @@ function createActions(opened: Draft, show: (chart: Chart) => void): DraftAction
 }
 
 /** The chart being edited, written to the device at each pause. The actions keep their identity. */
-export function useDraft(opened: Draft): DraftActions & { chart: Chart } {
-  const [chart, setChart] = useState(opened.chart);
-  const [actions] = useState(() => createActions(opened, setChart));
+export function useDraft(
+  opened: Draft,
+): DraftActions & { chart: Chart; isSaved: boolean; isChanged: boolean } {
+  const [draft, setDraft] = useState(opened);
+  const [actions] = useState(() => createActions(opened, setDraft));
   useEffect(() => () => void actions.keep(), [actions]);
-  return { chart, ...actions };
+  return { chart: draft.chart, isSaved: draft.basedOnMs !== null, isChanged: isEdited(draft), ...actions };
 }

@@ -29,6 +29,8 @@ export interface HeadDrawing {
 export type HeadRequest = Pick<CutRequest, Zone | 'amounts' | 'details'>;
 
 const KEPT_FULLNESS = 0.85;
+/** Someone who names what to take off means to have hair left. */
+const SHORTENED_FULLNESS = 0.45;
 const FULL_LENGTH_MM = 80;
 
 /** How much hair to draw in a zone, from 0 (cropped) to 1 (untouched). */
@@ -36,6 +38,7 @@ export function fullness(request: HeadRequest, zone: Zone): number {
   const amount = request.amounts[zone];
   if (isKept(request, zone)) return KEPT_FULLNESS;
   if (amount?.kind === 'leave') return Math.min(1, amount.mm / FULL_LENGTH_MM);
+  if (amount?.kind === 'take') return between(KEPT_FULLNESS, SHORTENED_FULLNESS, amount.mm / FULL_LENGTH_MM);
   return 1 - request[zone] / 100;
 }
 

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
-import { memo, type ReactNode, useState } from 'react';
+import { memo, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useTable } from '../../../data/record-table';
 import { chartStrings } from '../../../strings/charts';
@@ -20,11 +20,15 @@ import { useFamily } from '../../family/family';
 import { charts } from '../chart-store';
 import { HEAD_ASPECT } from '../head/drawing';
 import { Head } from '../head/Head';
+import { showChartsOf, useShownPerson } from '../shown-person';
 import { ChartRow } from './ChartRow';
 import { LastCard } from './LastCard';
-import { DamageCallout, DraftCallouts, ErasureCallout } from './ListCallouts';
+import { DamageCallout, DraftCallouts, ErasureCallout, SafariCallout } from './ListCallouts';
 
 const SAMPLE_CUT = { fringe: 35, sides: 60, top: 25, back: 70, amounts: {}, details: {} };
+
+/** Stands for everyone who was removed from the family. */
+const OTHERS = 'others';
 
 const EarlierChart = memo(function EarlierChart(props: {
   chart: Chart;
@@ -42,11 +46,17 @@ export function ChartListScreen({ above }: { above?: ReactNode }): ReactNode {
   const t = useStrings(chartStrings);
   const { loaded, records } = useTable(charts);
   const family = useFamily();
-  const [chosenId, setChosenId] = useState<string | null>(null);
-  // A removed member's charts are the owner's.
+  const chosenId = useShownPerson();
   const personOf = (id: string | null): string | null =>
-    family.some((member) => member.id === id) ? id : null;
-  const personId = personOf(chosenId);
+    id === null || family.some((member) => member.id === id) ? id : OTHERS;
+  const withCharts = new Set(records.map((chart) => personOf(chart.personId)));
+  const people = [
+    { id: null, name: t.me },
+    ...family,
+    ...(withCharts.has(OTHERS) ? [{ id: OTHERS, name: t.others }] : []),
+  ];
+  const chosen = people.find(({ id }) => chosenId !== undefined && id === personOf(chosenId));
+  const personId = (chosen ?? people.find(({ id }) => id !== OTHERS && withCharts.has(id)))?.id ?? null;
   const [latest, ...earlier] = records.filter((chart) => personOf(chart.personId) === personId);
 
   const newChart = (): void => router.navigate(personId ? `/chart/new?person=${personId}` : '/chart/new');
@@ -54,10 +64,10 @@ export function ChartListScreen({ above }: { above?: ReactNode }): ReactNode {
   const header = (
     <Column gap="l">
       {above}
-      {family.length > 0 && (
+      {people.length > 1 && (
         <Inline wrap>
-          {[{ id: null, name: t.me }, ...family].map(({ id, name }) => (
-            <Chip key={id ?? 'me'} label={name} selected={id === personId} onPress={() => setChosenId(id)} />
+          {people.map(({ id, name }) => (
+            <Chip key={id ?? 'me'} label={name} selected={id === personId} onPress={() => showChartsOf(id)} />
           ))}
         </Inline>
       )}
@@ -82,6 +92,7 @@ export function ChartListScreen({ above }: { above?: ReactNode }): ReactNode {
           <Button label={t.new} icon={Plus} kind="primary" onPress={newChart} style={styles.firstChart} />
         </EmptyState>
       )}
+      {records.length === 0 && <SafariCallout />}
       {earlier.length > 0 && (
         <Text variant="label" color="inkSoft" level={2} style={styles.earlier}>
           {t.earlier}

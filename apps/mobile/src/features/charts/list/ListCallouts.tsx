@@ -51,13 +51,13 @@ export function DraftCallouts(): ReactNode {
 
 export function ErasureCallout(): ReactNode {
   const t = useStrings(chartStrings);
-  const { installed, install } = useInstallOffer();
+  const { installed, install, byHand } = useInstallOffer();
   if (useDeviceValue(erasureRisk) !== 'untold') return null;
   return (
-    <Callout tone="warn" text={t.mayErase}>
+    <Callout tone="warn" text={byHand ? t.safariMayErase : t.mayErase}>
       {!installed && !install && (
         <Text variant="caption" color="inkSoft">
-          {t.installByHand}
+          {byHand ? t.moveFromSafari : t.installByHand}
         </Text>
       )}
       <Inline gap="xl" wrap>
@@ -65,6 +65,18 @@ export function ErasureCallout(): ReactNode {
         <Link label={t.export} href="/transfer" />
         <Link label={t.dismiss} onPress={() => erasureRisk.update(() => 'told').catch(console.warn)} />
       </Inline>
+    </Callout>
+  );
+}
+
+/** For an empty list, which may be a surprise just after installing. */
+export function SafariCallout(): ReactNode {
+  const t = useStrings(chartStrings);
+  const { installed, startsEmpty } = useInstallOffer();
+  if (!installed || !startsEmpty) return null;
+  return (
+    <Callout text={t.leftInSafari}>
+      <Link label={t.transfer} href="/transfer" />
     </Callout>
   );
 }

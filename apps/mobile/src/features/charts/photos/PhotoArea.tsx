@@ -3,83 +3,77 @@ import {
   listPhotos,
   PHOTO_MARKS,
   PHOTO_VIEWS,
-  type Photo,
   type Photos,
   type PhotoView,
 } from '@salon/domain/charts/chart';
-import Camera from 'lucide-react-native/icons/camera';
 import Plus from 'lucide-react-native/icons/plus';
+import UserRound from 'lucide-react-native/icons/user-round';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { editorStrings } from '../../../strings/chart-editor';
 import { chartStrings } from '../../../strings/charts';
 import { useLanguage, useStrings } from '../../../strings/language';
 import { IconButton } from '../../../ui/Button';
+import { Callout } from '../../../ui/Callout';
 import { Icon } from '../../../ui/Icon';
 import { Column, Inline } from '../../../ui/layout';
 import { Slip } from '../../../ui/Slip';
-import { Text } from '../../../ui/Text';
 import { RADIUS, SPACE, useColors } from '../../../ui/theme';
 import { Tile } from '../Tile';
-import { type NewPhoto, PhotoSources } from './PhotoSources';
+import { type Origin, PhotoSources } from './PhotoSources';
 import { StoredPhoto } from './StoredPhoto';
+import type { PhotoIntake } from './use-photo-intake';
 
 interface Props {
   photos: Photos;
+  intake: PhotoIntake;
   /** Photos of a finished cut are the customer's own, and need no mark. */
   ofResult?: boolean;
-  onChange: (view: PhotoView, photo: Photo | undefined) => void;
   onLeaving?: () => Promise<unknown>;
 }
 
 /** One photo and its sources. The other two views and the marks appear once there is a photo. */
-export const PhotoArea = memo(function PhotoArea({
-  photos,
-  ofResult,
-  onChange,
-  onLeaving,
-}: Props): ReactNode {
+export const PhotoArea = memo(function PhotoArea({ photos, intake, ofResult, onLeaving }: Props): ReactNode {
   const t = useStrings(editorStrings);
   const shared = useStrings(chartStrings);
   const language = useLanguage();
   const colors = useColors();
   const [view, setView] = useState<PhotoView>(listPhotos(photos)[0]?.view ?? 'front');
   const photo = photos[view];
+  const loading = intake.loading.includes(view);
 
-  function add(added: NewPhoto): void {
-    const usualMark = added.source === 'camera' ? 'now' : 'likeThis';
-    onChange(view, { ...added, mark: ofResult ? 'lastTime' : usualMark });
+  function choose(uri: string, origin: Origin): void {
+    const usualMark = origin.source === 'camera' ? 'now' : 'likeThis';
+    intake.take(view, uri, { ...origin, mark: ofResult ? 'lastTime' : usualMark });
   }
 
+  const remove = photo && (
+    <IconButton label={t.removePhoto} icon={X} outlined onPress={() => intake.change(view, undefined)} />
+  );
+
   return (
-    <Slip>
-      <PhotoSources withModels={!ofResult} onLeaving={onLeaving} onPhoto={add}>
-        {photo ? (
-          <View style={styles.picture}>
-            <StoredPhoto file={photo.file} label={shared.photo} style={StyleSheet.absoluteFill} />
-            <IconButton
-              label={t.removePhoto}
-              icon={X}
-              outlined
-              onPress={() => onChange(view, undefined)}
-              style={styles.remove}
-            />
-          </View>
+    <Slip style={styles.slip}>
+      <PhotoSources withModels={!ofResult} onLeaving={onLeaving} onChoose={choose}>
+        {photo && !loading ? (
+          <StoredPhoto file={photo.file} label={shared.photo} style={styles.picture} />
         ) : (
           <Column
-            gap="s"
             align="center"
             justify="center"
             style={[styles.picture, styles.blank, { borderColor: colors.edge }]}
           >
-            <Icon icon={Camera} size={28} color="inkSoft" />
-            <Text variant="caption" color="inkSoft" center>
-              {t.noPhoto}
-            </Text>
+            {loading ? (
+              <ActivityIndicator aria-label={t.photoLoading} color={colors.ink} />
+            ) : (
+              <Icon icon={UserRound} size={28} color="inkSoft" />
+            )}
           </Column>
         )}
       </PhotoSources>
+      {intake.failed && (
+        <Callout tone="danger" text={intake.failed === 'model' ? t.modelFailed : t.photoFailed} />
+      )}
       {photo && !ofResult && (
         <Inline align="stretch">
           {PHOTO_MARKS.map((mark) => (
@@ -87,24 +81,30 @@ export const PhotoArea = memo(function PhotoArea({
               key={mark}
               label={say(mark, language)}
               selected={photo.mark === mark}
-              onPress={() => onChange(view, { ...photo, mark })}
+              onPress={() => intake.change(view, { ...photo, mark })}
             />
           ))}
+          {remove}
         </Inline>
       )}
       {(listPhotos(photos).length > 0 || view !== 'front') && (
         <Inline align="stretch">
           {PHOTO_VIEWS.map((each) => (
-            <Tile key={each} label={t[`${each}Photo`]} selected={each === view} onPress={() => setView(each)}>
+            <Tile
+              key={each}
+              inline
+              label={t[`${each}Photo`]}
+              selected={each === view}
+              onPress={() => setView(each)}
+            >
               {photos[each] ? (
                 <StoredPhoto file={photos[each].file} thumbnail style={styles.thumbnail} />
               ) : (
-                <Column align="center" justify="center" style={styles.thumbnail}>
-                  <Icon icon={Plus} color="inkSoft" />
-                </Column>
+                <Icon icon={Plus} size={16} color="inkSoft" />
               )}
             </Tile>
           ))}
+          {ofResult && remove}
         </Inline>
       )}
     </Slip>
@@ -112,8 +112,8 @@ export const PhotoArea = memo(function PhotoArea({
 });
 
 const styles = StyleSheet.create({
-  picture: { flexGrow: 1, minHeight: 148 },
+  slip: { padding: SPACE.s, gap: SPACE.s },
+  picture: { width: 64, height: 64 },
   blank: { borderWidth: 1, borderStyle: 'dashed', borderRadius: RADIUS },
-  remove: { position: 'absolute', right: -SPACE.xs, top: -SPACE.xs },
-  thumbnail: { width: 36, height: 36 },
+  thumbnail: { width: 24, height: 30 },
 });

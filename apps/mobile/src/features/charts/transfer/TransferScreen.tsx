@@ -71,8 +71,13 @@ function ImportSection(): ReactNode {
       </Slip>
       {importing.failed && <Callout tone="danger" text={common.notSaved} />}
       {outcome && 'problem' in outcome && <Callout tone="danger" text={t[outcome.problem]} />}
-      {outcome && 'count' in outcome && (
-        <Callout tone="good" text={outcome.count > 0 ? t.imported(outcome.count) : t.nothingNew} />
+      {outcome && 'charts' in outcome && (
+        <Callout
+          tone="good"
+          text={
+            outcome.charts + outcome.people > 0 ? t.imported(outcome.charts, outcome.people) : t.nothingNew
+          }
+        />
       )}
     </Section>
   );

@@ -1,5 +1,7 @@
-import { lastChangedAtMs, photoFiles } from '@salon/domain/charts/chart';
+import { ChartSchema, photoFiles } from '@salon/domain/charts/chart';
 import type { ExportProblem } from '@salon/domain/charts/chart-export';
+import { mergeCharts } from '@salon/domain/charts/chart-merge';
+import * as v from 'valibot';
 import { chartStore } from '../../../data/chart-store';
 import { serverNow } from '../../../data/clock';
 import { offerFile, type PickedFile } from '../../../device/files';
@@ -29,27 +31,30 @@ export async function exportCharts(): Promise<boolean> {
 /** Adds what is new or later than the device's own, in one write, and deletes nothing. */
 export async function importCharts(
   file: PickedFile,
-): Promise<{ count: number } | { problem: ExportProblem }> {
+): Promise<{ charts: number; people: number } | { problem: ExportProblem }> {
   const { readExport, MAX_EXPORT_BYTES } = await loadPacking();
   if (file.sizeBytes > MAX_EXPORT_BYTES) return { problem: 'tooLarge' };
   const read = readExport(await file.read());
   if ('problem' in read) return read;
 
   const maybeUnused = read.charts.flatMap(photoFiles);
-  let count = 0;
+  let counts = { charts: 0, people: 0 };
   try {
     // Photos go first, so that an interrupted import leaves no chart without them.
     await addPhotos(read.photos);
     await chartStore.change((store) => {
-      const laterCharts = read.charts.filter((chart) => {
+      const laterCharts = read.charts.flatMap((chart) => {
         const own = charts.find(chart.id);
-        if (own) maybeUnused.push(...photoFiles(own));
-        return !own || lastChangedAtMs(chart) > lastChangedAtMs(own);
+        if (!own) return [chart];
+        maybeUnused.push(...photoFiles(own));
+        // Parsing puts the keys in one order.
+        const merged = v.parse(ChartSchema, mergeCharts(own, chart));
+        return JSON.stringify(merged) === JSON.stringify(own) ? [] : [merged];
       });
       const laterMembers = read.family.filter(
         ({ id, updatedAtMs }) => updatedAtMs > (family.find(id)?.updatedAtMs ?? -1),
       );
-      count = laterCharts.length;
+      counts = { charts: laterCharts.length, people: laterMembers.length };
       store.transaction(() => {
         for (const chart of laterCharts) charts.put(store, chart);
         for (const member of laterMembers) family.put(store, member);
@@ -59,5 +64,5 @@ export async function importCharts(
     await releasePhotos(maybeUnused);
   }
   requestLastingCharts().catch(console.warn);
-  return { count };
+  return counts;
 }
