@@ -1,3 +1,4 @@
+import { supersedes } from '@salon/domain/line/versions';
 import { createParser } from 'eventsource-parser';
 import { type Call, pathOf } from './client.ts';
 import { getLine, type PublicLine, STREAM_PING_MS, streamLine } from './queue.ts';
@@ -29,14 +30,14 @@ export interface FollowOptions {
 export function followLine(options: FollowOptions): () => void {
   const params = { code: options.storeCode };
   let stopped = false;
-  let version = -1;
+  let shown: PublicLine | undefined;
   let connection: AbortController | undefined;
   let pollTimer: ReturnType<typeof setInterval> | undefined;
   let streamTimer: ReturnType<typeof setTimeout> | undefined;
 
   function deliver(line: PublicLine): void {
-    if (stopped || line.version < version) return;
-    version = line.version;
+    if (stopped || !supersedes(line, shown)) return;
+    shown = line;
     options.onLine(line);
   }
 

@@ -1,12 +1,28 @@
-import { CLOSED_REASONS, MAX_PARTY, MAX_TRAVEL_MINUTES, PLACE_KINDS } from '@salon/domain/line/check-in';
-import { PLACE_STATES } from '@salon/domain/line/place';
+import {
+  CLOSED_REASONS,
+  CLOSURE_REASONS,
+  MAX_PARTY,
+  MAX_TRAVEL_MINUTES,
+  PLACE_KINDS,
+} from '@salon/domain/line/check-in';
+import { ENDINGS, PLACE_STATES } from '@salon/domain/line/states';
 import { CHILD_AGE_BANDS } from '@salon/domain/people/profile';
 import * as v from 'valibot';
 import { endpoint } from './endpoint.ts';
-import { Id, Instant, StoreCode, StoreParams, wholeNumber } from './fields.ts';
+import { Id, Instant, StoreCode, StoreParams, translations, wholeNumber } from './fields.ts';
+import { MAX_LINE_CHARACTERS } from './stores.ts';
 
 export const WaitMinutes = v.object({ low: v.number(), high: v.number() });
 const State = v.picklist(PLACE_STATES);
+
+/** Why a place was cancelled, and null for any other. */
+const Ending = v.nullable(v.picklist(ENDINGS));
+const Closed = v.nullable(v.picklist(CLOSED_REASONS));
+const Chair = v.nullable(v.number());
+const StoreNames = translations(MAX_LINE_CHARACTERS);
+
+/** `serving` is whether those in line are still served. If not, each is cancelled and told. */
+export const Closure = v.object({ reason: v.picklist(CLOSURE_REASONS), serving: v.boolean() });
 
 const PublicLine = v.object({
   storeCode: StoreCode,
@@ -14,18 +30,50 @@ const PublicLine = v.object({
   /** For someone who joins now. Null without word from a counter. */
   wait: v.nullable(WaitMinutes),
   /** Why check-in is closed, or null while it is open. */
-  closed: v.nullable(v.picklist(CLOSED_REASONS)),
-  /** Rises with each change, so that a late reply can be told from a newer one. */
+  closed: Closed,
+  kioskClosed: Closed,
+  /** When a store that is closed opens, if it does within two weeks. */
+  opensAt: v.nullable(Instant),
+  /** While the store is open, if its admission ends before closing. */
+  lastAdmissionAt: v.nullable(Instant),
+  /** From Close now, until the store reopens or the day ends. */
+  closure: v.nullable(Closure),
+  /** The store's record now says that it is closed today, or deactivated, so those in line may not be served. */
+  calledOff: v.boolean(),
+  /** Rises with each change, and falls when a backup is restored: compare readings with `supersedes`. */
   version: v.number(),
   /** Rises each time that the numbers start again. */
   day: v.number(),
   asOf: Instant,
   paused: v.boolean(),
+  /** The working chairs, or else the counter's headcount. */
   stylists: v.number(),
   cutting: v.array(v.number()),
+  /** Those who were called or are in a chair, the latest last. */
+  turns: v.array(
+    v.object({
+      number: v.number(),
+      state: v.picklist(['called', 'cutting']),
+      chair: Chair,
+      since: Instant,
+      fromHome: v.boolean(),
+    }),
+  ),
   /** In serving order. */
-  waiting: v.array(v.object({ number: v.number(), called: v.boolean(), wait: v.nullable(WaitMinutes) })),
+  waiting: v.array(
+    v.object({
+      number: v.number(),
+      called: v.boolean(),
+      wait: v.nullable(WaitMinutes),
+      fromHome: v.boolean(),
+      here: v.boolean(),
+      /** While its holder is on the way and not yet due, so that others go ahead. */
+      dueAt: v.nullable(Instant),
+    }),
+  ),
   held: v.array(v.object({ number: v.number(), until: Instant })),
+  /** The latest to end. */
+  ended: v.array(v.object({ number: v.number(), state: State, ending: Ending })),
 });
 export type PublicLine = v.InferOutput<typeof PublicLine>;
 
@@ -53,9 +101,12 @@ export const STREAM_PING_MS = 20_000;
 const IssuedTicket = v.object({
   storeCode: StoreCode,
   storeName: v.string(),
+  storeNameTranslations: StoreNames,
+  timeZone: v.string(),
   day: v.number(),
   number: v.number(),
   state: State,
+  ending: Ending,
 });
 export type IssuedTicket = v.InferOutput<typeof IssuedTicket>;
 
@@ -68,27 +119,45 @@ export const getIssuedTicket = endpoint({
   reply: IssuedTicket,
 });
 
+export const giveUpPlace = endpoint({
+  method: 'DELETE',
+  path: '/line-tickets/:barcode',
+  summary: 'Give up the place that a printed ticket stands for. A repeat changes nothing',
+  access: 'public',
+  params: getIssuedTicket.params,
+  reply: IssuedTicket,
+});
+
 const Occupant = v.variant('kind', [
   v.object({ kind: v.picklist(['own', 'guest']) }),
   v.object({ kind: v.literal('child'), childAgeBand: v.picklist(CHILD_AGE_BANDS) }),
 ]);
 export type Occupant = v.InferOutput<typeof Occupant>;
 
-const CheckIn = v.object({
+export const CheckIn = v.object({
   id: Id,
+  /** Empty, like `places`, until a booked time joins the line. */
   numbers: v.array(v.number()),
+  partySize: v.number(),
   storeCode: StoreCode,
   storeName: v.string(),
   day: v.number(),
   travelMinutes: v.number(),
-  joinedAt: Instant,
+  joinedAt: v.nullable(Instant),
+  /** The booked time, if it is one. */
+  arriveAt: v.nullable(Instant),
+  /** When the customer said that they would arrive. */
+  dueAt: Instant,
+  /** Why a booked time never joined: the customer gave it up, or the store could not take it. */
+  dropped: v.nullable(v.picklist([...CLOSED_REASONS, 'gave_up'])),
   places: v.array(
     v.object({
       number: v.number(),
       kind: v.picklist(PLACE_KINDS),
       state: State,
+      ending: Ending,
       promise: v.nullable(WaitMinutes),
-      /** A guest's ticket, to scan with their own account, from the start of their cut. */
+      /** From the start of the cut. A guest scans theirs with their own account. */
       barcode: v.nullable(v.string()),
     }),
   ),
@@ -98,7 +167,8 @@ export type CheckIn = v.InferOutput<typeof CheckIn>;
 export const createCheckIn = endpoint({
   method: 'POST',
   path: '/stores/:code/check-ins',
-  summary: "Join a store's line. A `check_in_closed` refusal gives its cause in `details.reason`",
+  summary:
+    "Join a store's line, now or at a booked time. A `check_in_closed` refusal gives its cause in `details.reason`",
   access: 'customer',
   idempotent: true,
   params: StoreParams,
@@ -108,6 +178,8 @@ export const createCheckIn = endpoint({
       /** By default the first place is the customer's own, and the rest are guests'. */
       places: v.optional(v.pipe(v.array(Occupant), v.maxLength(MAX_PARTY))),
       travelMinutes: v.optional(wholeNumber(0, MAX_TRAVEL_MINUTES), 0),
+      /** Books this time, up to 7 days ahead. */
+      arriveAt: v.optional(Instant),
     }),
     v.check(
       ({ partySize, places }) => !places || places.length === partySize,
@@ -128,16 +200,25 @@ export const getLatestCheckIn = endpoint({
   access: 'customer',
   reply: v.object({
     checkIn: v.nullable(CheckIn),
-    /** Whether a push can reach the customer. If not, a miss does not count. */
+    /** Whether a push can reach the customer. */
     reachable: v.boolean(),
     suspendedUntil: v.nullable(Instant),
   }),
 });
 
+export const arriveAtStore = endpoint({
+  method: 'POST',
+  path: '/check-ins/:id/arrive',
+  summary: `"I'm here": the party can be called from now on, and a booked time joins the line. A repeat changes nothing`,
+  access: 'customer',
+  params: v.object({ id: Id }),
+  reply: CheckIn,
+});
+
 export const cancelCheckIn = endpoint({
   method: 'DELETE',
   path: '/check-ins/:id',
-  summary: "Give up the party's places that are still in line",
+  summary: "Give up a booked time, or the party's places that are still in line",
   access: 'customer',
   params: v.object({ id: Id }),
 });

@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '../time/duration.ts';
 import type { WaitRange } from './wait-estimate.ts';
 
-export const MAX_PARTY = 3;
+export const MAX_PARTY = 5;
 export const MAX_TRAVEL_MINUTES = 120;
 const CONTACT_LOST_MS = 15 * MINUTE_MS;
 
@@ -12,12 +12,36 @@ export type PlaceKind = (typeof PLACE_KINDS)[number];
 export const CLOSED_REASONS = [
   'no_counter',
   'store_closed',
+  'closed_now',
+  'past_last_admission',
   'paused',
   'counter_offline',
   'past_closing',
   'line_full',
+  'too_many_on_the_way',
 ] as const;
 export type ClosedReason = (typeof CLOSED_REASONS)[number];
+
+/** Why an account cannot check in or book, beyond those. */
+export const REFUSAL_REASONS = [...CLOSED_REASONS, 'missed_too_often', 'time_full'] as const;
+export type RefusalReason = (typeof REFUSAL_REASONS)[number];
+
+/** What staff can give as the reason for Close now. Each screen words them in its reader's language. */
+export const CLOSURE_REASONS = [
+  'full_for_today',
+  'short_of_staff',
+  'equipment',
+  'weather',
+  'emergency',
+  'other',
+] as const;
+export type ClosureReason = (typeof CLOSURE_REASONS)[number];
+
+export interface Closure {
+  reason: ClosureReason;
+  /** Whether those who were in line are still served. */
+  serving: boolean;
+}
 
 export interface Admission {
   hasCounter: boolean;

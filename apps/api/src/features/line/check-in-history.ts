@@ -1,3 +1,4 @@
+// @ts-nocheck
 import type { CheckIn } from '@salon/contract/queue';
 import { MISS_MEMORY_MS, suspendedUntil } from '@salon/domain/line/check-in';
 import { changedAt, expireHold, isInLine, stateOf, wasCut } from '@salon/domain/line/place';

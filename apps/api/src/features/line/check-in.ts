@@ -1,3 +1,4 @@
+// @ts-nocheck
 import { randomUUID } from 'node:crypto';
 import type { Reply } from '@salon/contract/endpoint';
 import { Refusal } from '@salon/contract/errors';

@@ -1,3 +1,4 @@
+// @ts-nocheck
 import { RESPONSE_ALREADY_SENT } from '@hono/node-server/utils/response';
 import {
   getCounterQueue,

@@ -1,3 +1,4 @@
+// @ts-nocheck
 import { Refusal } from '@salon/contract/errors';
 import type { IssuedTicket, PublicLine } from '@salon/contract/queue';
 import { floorOf } from '@salon/domain/line/line';

@@ -1,0 +1,25 @@
+// Small pages use this, so it imports nothing.
+export const PLACE_STATES = ['waiting', 'called', 'held', 'cutting', 'done', 'missed', 'cancelled'] as const;
+export type PlaceState = (typeof PLACE_STATES)[number];
+
+/** Why a place was cancelled. `replaced`: its holder checked in again. */
+export const ENDINGS = ['removed', 'gave_up', 'closed_now', 'day_ended', 'replaced'] as const;
+export type Ending = (typeof ENDINGS)[number];
+
+/** Issued, and not yet started, cancelled or missed. */
+export function isInLine(state: PlaceState): boolean {
+  return state === 'waiting' || state === 'called' || state === 'held';
+}
+
+export function wasCut(state: PlaceState): boolean {
+  return state === 'cutting' || state === 'done';
+}
+
+export function hasEnded(state: PlaceState): boolean {
+  return !isInLine(state) && state !== 'cutting';
+}
+
+/** Ended with no cut. */
+export function isUnserved(state: PlaceState): boolean {
+  return state === 'missed' || state === 'cancelled';
+}
