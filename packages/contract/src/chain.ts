@@ -33,7 +33,7 @@ const settings = {
 export const ChainSettings = v.object(settings);
 export type ChainSettings = v.InferOutput<typeof ChainSettings>;
 
-/** `logoUrl` is a PNG of at most 512 pixels a side, from the server's origin on. It changes with the logo. */
+/** `logoUrl` is a PNG of at most 384 pixels a side, from the server's origin on. It changes with the logo. */
 export const Chain = v.object({ ...settings, logoUrl: v.nullable(v.string()) });
 export type Chain = v.InferOutput<typeof Chain>;
 

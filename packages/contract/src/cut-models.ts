@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@salon/domain/time/duration';
 import * as v from 'valibot';
 import { endpoint } from './endpoint.ts';
 import { Id, text } from './fields.ts';
+import { PICTURE_MAX_MEGAPIXELS } from './pictures.ts';
 
 export const MODEL_GENDERS = ['female', 'male', 'other'] as const;
 export const MODEL_LENGTHS = ['short', 'medium', 'long'] as const;
@@ -9,13 +10,9 @@ export type ModelGender = (typeof MODEL_GENDERS)[number];
 export type ModelLength = (typeof MODEL_LENGTHS)[number];
 
 export const MODEL_MAX_MEGABYTES = 20;
-export const MODEL_MAX_MEGAPIXELS = 52;
 
 /** A listed link has at least half an hour left. */
 export const RENEW_LINKS_MS = 20 * MINUTE_MS;
-
-/** `details.cause` of a refused upload; `details.name` is the file's name. */
-export type ModelRefusalCause = 'not_an_image' | 'too_many_pixels' | 'too_many_bytes';
 
 const traits = { gender: v.picklist(MODEL_GENDERS), length: v.picklist(MODEL_LENGTHS) };
 
@@ -68,8 +65,9 @@ export const getManagedCutModels = endpoint({
 export const uploadCutModel = endpoint({
   method: 'POST',
   path: '/operator/cut-models',
-  summary: `Add a cut model from a JPEG, PNG, WebP or AVIF of up to ${MODEL_MAX_MEGAPIXELS} megapixels`,
+  summary: `Add a cut model from a JPEG, PNG, WebP or AVIF of up to ${PICTURE_MAX_MEGAPIXELS} megapixels`,
   access: 'admin',
+  idempotent: true,
   query: v.object({ name: text(255, 1), ...traits }),
   upload: { maxBytes: MODEL_MAX_MEGABYTES * 1024 * 1024 },
   reply: ManagedCutModel,

@@ -24,7 +24,8 @@ export const getNotices = endpoint({
   path: '/notices',
   summary: 'The notices that have started and not ended, the latest to start first',
   access: 'public',
-  reply: v.object({ notices: v.array(Notice) }),
+  /** `changesAt` is when a notice next starts or ends. */
+  reply: v.object({ notices: v.array(Notice), changesAt: v.optional(Instant) }),
 });
 
 export const listNotices = endpoint({

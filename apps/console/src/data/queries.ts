@@ -78,7 +78,7 @@ export function useWrite<E extends Endpoint>(
   );
   const [sending] = useState(() => new Set<string>());
   const mutation = useMutation({
-    mutationFn: (input: CallInput<E>) => write(input) as Promise<Reply<E>>,
+    mutationFn: (input: CallInput<E>) => write(input ?? {}) as Promise<Reply<E>>,
     onSuccess: async (reply, input) => {
       await refresh(...changed);
       onSuccess?.(reply, input);

@@ -1,6 +1,6 @@
 import type { CallOptions } from '@salon/contract/client';
 import type { Endpoint } from '@salon/contract/endpoint';
-import { isRefusal, isTemporary, Unreachable } from '@salon/contract/errors';
+import { isRefusal, isTemporary, Refusal, Unreachable } from '@salon/contract/errors';
 import { newRequestKey } from './request-key.ts';
 
 const RETRY_DELAYS_MS = [300, 1_200];
@@ -13,7 +13,7 @@ type Send = (input: CallOptions) => Promise<unknown>;
 /** Two writes with the same intent are one wish, expressed twice. */
 export function intentOf(input: unknown): string {
   return JSON.stringify(input ?? {}, (_, value) =>
-    value instanceof File ? [value.name, value.size, value.lastModified] : value,
+    value instanceof File ? [value.name, value.size] : value,
   );
 }
 
@@ -46,5 +46,10 @@ export function createWriter(endpoint: Endpoint, send: Send, repeatable = false)
     }
   }
 
-  return (input) => attempt(input);
+  return async (input) => {
+    // The server would refuse it too, but only after the browser had begun to send it.
+    if ('file' in input && input.file instanceof Blob && input.file.size > (endpoint.upload?.maxBytes ?? 0))
+      throw new Refusal('too_large', 'The file is too large');
+    return attempt(input);
+  };
 }

@@ -1,4 +1,5 @@
-import { MODEL_MAX_MEGABYTES, MODEL_MAX_MEGAPIXELS } from '@salon/contract/cut-models';
+import { MODEL_MAX_MEGABYTES } from '@salon/contract/cut-models';
+import { PICTURE_MAX_MEGAPIXELS } from '@salon/contract/pictures';
 import { counted, defineStrings } from '@salon/frontend/strings';
 
 export const cutModelsStrings = defineStrings({
@@ -8,8 +9,8 @@ export const cutModelsStrings = defineStrings({
   },
   add: { en: 'Add models', ja: 'モデルを追加' },
   limits: {
-    en: `JPEG, PNG, WebP or AVIF, up to ${MODEL_MAX_MEGABYTES} MB and ${MODEL_MAX_MEGAPIXELS} megapixels each. Location and camera data are removed.`,
-    ja: `JPEG・PNG・WebP・AVIF、1枚${MODEL_MAX_MEGABYTES}MB・${MODEL_MAX_MEGAPIXELS * 100}万画素まで。位置情報などの撮影データは削除されます。`,
+    en: `JPEG, PNG, WebP or AVIF, up to ${MODEL_MAX_MEGABYTES} MB and ${PICTURE_MAX_MEGAPIXELS} megapixels each. Location and camera data are removed.`,
+    ja: `JPEG・PNG・WebP・AVIF、1枚${MODEL_MAX_MEGABYTES}MB・${PICTURE_MAX_MEGAPIXELS * 100}万画素まで。位置情報などの撮影データは削除されます。`,
   },
   upload: { en: 'Upload images', ja: '画像をアップロード' },
   progress: {
@@ -21,18 +22,12 @@ export const cutModelsStrings = defineStrings({
     ja: (count: number) => `${count}件追加しました。`,
   },
   refused: { en: 'Not added', ja: '追加できなかったファイル' },
-  not_an_image: {
-    en: 'Not a whole JPEG, PNG, WebP or AVIF image.',
-    ja: 'JPEG・PNG・WebP・AVIFの画像ではないか、壊れています。',
+  unconfirmed: { en: 'No answer from the server', ja: 'サーバーから応答がなかったファイル' },
+  mayBeAdded: {
+    en: (names: string) => `${names} may have been added. Sending again makes no copy.`,
+    ja: (names: string) => `${names} は追加されている可能性があります。もう一度送っても重複しません。`,
   },
-  too_many_pixels: {
-    en: `More than ${MODEL_MAX_MEGAPIXELS} megapixels.`,
-    ja: `${MODEL_MAX_MEGAPIXELS * 100}万画素を超えています。`,
-  },
-  too_many_bytes: {
-    en: `Larger than ${MODEL_MAX_MEGABYTES} MB.`,
-    ja: `${MODEL_MAX_MEGABYTES}MBを超えています。`,
-  },
+  sendAgain: { en: 'Send again', ja: 'もう一度送る' },
   gender: { en: 'Gender', ja: '性別' },
   female: { en: 'Female', ja: '女性' },
   male: { en: 'Male', ja: '男性' },

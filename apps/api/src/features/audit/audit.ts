@@ -39,3 +39,8 @@ export async function audit(
     changes: changesBetween(before, after),
   });
 }
+
+/** For a write that may be repeated: one that changes nothing leaves no entry. */
+export async function auditChange(tx: Db, entry: AuditEntry): Promise<void> {
+  if (changesBetween(entry.before, entry.after).length > 0) await audit(tx, entry);
+}

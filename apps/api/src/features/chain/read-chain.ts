@@ -30,18 +30,27 @@ export async function readChain(db: Db): Promise<Chain> {
   };
 }
 
-const memory = perServer(({ events }: CoreDeps) => {
-  const kept: { chain?: Promise<Chain> } = {};
-  events.on(CHAIN_TOPIC, () => delete kept.chain);
-  return kept;
-});
+/** Keeps what `make` gives for each key in memory, until the chain's settings or logo change. */
+export function untilChainChanges<D extends CoreDeps, K, T>(
+  make: (deps: D, key: K) => Promise<T>,
+): (deps: D, key: K) => Promise<T> {
+  const memory = perServer(({ events }: D) => {
+    const kept = new Map<K, Promise<T>>();
+    events.on(CHAIN_TOPIC, () => kept.clear());
+    return kept;
+  });
+  return (deps, key) => {
+    const kept = memory(deps);
+    const known = kept.get(key);
+    if (known) return known;
+    const value = make(deps, key);
+    kept.set(key, value);
+    value.catch(() => kept.delete(key));
+    return value;
+  };
+}
 
 /** `readChain` from memory. Not for use inside a transaction. */
-export function currentChain(deps: CoreDeps): Promise<Chain> {
-  const kept = memory(deps);
-  kept.chain ??= readChain(deps.db).catch((error) => {
-    delete kept.chain;
-    throw error;
-  });
-  return kept.chain;
-}
+export const currentChain: (deps: CoreDeps) => Promise<Chain> = untilChainChanges<CoreDeps, void, Chain>(
+  ({ db }) => readChain(db),
+);

@@ -3,8 +3,8 @@ import { eq } from 'drizzle-orm';
 import { transact } from '../../db/transact.ts';
 import type { Operator } from '../../runtime/actors.ts';
 import type { Deps } from '../../runtime/deps.ts';
-import { audit } from '../audit/audit.ts';
-import { MODELS_TOPIC } from './queries.ts';
+import { auditChange } from '../audit/audit.ts';
+import { MODELS_TOPIC, requireModel } from './queries.ts';
 import { type CutModelRow, cutModels } from './schema.ts';
 
 type Changes = Partial<Pick<CutModelRow, 'gender' | 'length' | 'active'>>;
@@ -18,17 +18,19 @@ export async function changeModel(
   if (Object.keys(changes).length === 0)
     throw new Refusal('invalid_request', 'Give a gender, a length or active');
   return transact(deps, async (tx, announce) => {
-    const [model] = await tx.update(cutModels).set(changes).where(eq(cutModels.id, id)).returning();
-    if (!model) throw new Refusal('not_found', 'There is no such cut model');
-    const action = changes.active === false ? 'cut_model.retire' : 'cut_model.update';
-    await audit(tx, {
+    const before = await requireModel(tx, id);
+    const after = { ...before, ...changes };
+    await tx.update(cutModels).set(changes).where(eq(cutModels.id, id));
+    await auditChange(tx, {
       actor,
-      action,
-      subject: model.name,
-      details: { id, ...changes },
+      action: changes.active === false ? 'cut_model.retire' : 'cut_model.update',
+      subject: before.name,
+      before,
+      after,
+      details: { id },
       nowMs: deps.clock.now(),
     });
     announce(MODELS_TOPIC);
-    return model;
+    return after;
   });
 }

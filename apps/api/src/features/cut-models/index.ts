@@ -5,9 +5,10 @@ import {
   updateCutModel,
   uploadCutModel,
 } from '@salon/contract/cut-models';
+import { readPicture } from '../../adapters/media/pictures.ts';
 import { publicRead, route } from '../../http/route.ts';
 import type { Feature } from '../../runtime/feature.ts';
-import { addModel, readUpload } from './add-model.ts';
+import { addModel } from './add-model.ts';
 import { changeModel } from './change-model.ts';
 import { sendImage } from './images.ts';
 import { LINK_STEP_MS, signingTimeMs } from './links.ts';
@@ -23,8 +24,11 @@ export const cutModelsFeature: Feature = {
     }),
     route(getCutModelImage, ({ deps, params, query }) => sendImage(deps, params.id, query)),
     route(getManagedCutModels, async ({ deps }) => ({ models: await managedModels(deps) })),
-    route(uploadCutModel, async ({ deps, actor, query, file }) =>
-      asManaged(deps, await addModel(deps, actor, query, await readUpload(query.name, file))),
+    route(uploadCutModel, async ({ deps, actor, query, file, idempotencyKey }) =>
+      asManaged(
+        deps,
+        await addModel(deps, actor, query, await readPicture(query.name, file), idempotencyKey),
+      ),
     ),
     route(updateCutModel, async ({ deps, actor, params, body }) =>
       asManaged(deps, await changeModel(deps, actor, params.id, body)),

@@ -1,3 +1,29 @@
+import { listMessages, markMessage } from '@salon/contract/messages';
+import { DAY_MS } from '@salon/domain/time/duration';
+import { lt } from 'drizzle-orm';
+import { route } from '../../http/route.ts';
 import type { Feature } from '../../runtime/feature.ts';
+import { setDealtWith } from './mark-message.ts';
+import { messagesFrom, readInbox } from './queries.ts';
+import { messages } from './schema.ts';
 
-export const messagesFeature: Feature = {};
+/** The privacy notice's draft promises this. */
+const KEEP_DEALT_WITH_MS = 365 * DAY_MS;
+
+export const messagesFeature: Feature = {
+  routes: [
+    route(listMessages, ({ deps, actor, query }) => readInbox(deps.db, actor, query)),
+    route(markMessage, ({ deps, actor, params, body }) =>
+      setDealtWith(deps, actor, params.id, body.dealtWith),
+    ),
+  ],
+  jobs: [
+    {
+      name: 'forget-old-messages',
+      cron: '45 3 * * *',
+      run: ({ db, clock }) =>
+        db.delete(messages).where(lt(messages.dealtWithAt, clock.now() - KEEP_DEALT_WITH_MS)),
+    },
+  ],
+  personalData: { export: async (db, userId) => ({ messages: await messagesFrom(db, userId) }) },
+};

@@ -1,10 +1,10 @@
 import { getService } from '@salon/contract/service';
-import { FREE_MAP_STYLE_URL } from '@salon/domain/chain/chain';
 import { iso } from '@salon/domain/time/dates';
 import manifest from '../../../../../package.json' with { type: 'json' };
 import { route } from '../../http/route.ts';
 import { housekeepingJobs } from '../../jobs/housekeeping.ts';
 import type { Feature } from '../../runtime/feature.ts';
+import { mapStyleOf } from '../chain/map-style.ts';
 import { currentChain } from '../chain/read-chain.ts';
 
 /** Raise it with any change to the API that an earlier app cannot work with. */
@@ -14,7 +14,8 @@ export const serviceFeature: Feature = {
   routes: [
     route(getService, async ({ deps }) => {
       const { clock, config, adapters } = deps;
-      const { name, nameTranslations, accent, languages, logoUrl, freeMap } = await currentChain(deps);
+      const chain = await currentChain(deps);
+      const { name, nameTranslations, accent, languages, logoUrl } = chain;
       return {
         name,
         nameTranslations,
@@ -30,8 +31,8 @@ export const serviceFeature: Feature = {
         demo: config.kind === 'demo',
         signIn: adapters.identity !== null,
         push: adapters.push !== null,
-        stationSearch: 'geocoder' in adapters && adapters.geocoder !== null,
-        mapStyleUrl: config.mapStyleUrl ?? (freeMap ? FREE_MAP_STYLE_URL : null),
+        stationSearch: adapters.geocoder !== null,
+        mapStyleUrl: mapStyleOf(config, chain),
       };
     }),
   ],

@@ -1,30 +1,25 @@
 import { Alert, Box, Button, FileButton, Group, List, Text } from '@mantine/core';
-import { getManagedCutModels, type ModelRefusalCause, uploadCutModel } from '@salon/contract/cut-models';
-import { Refusal } from '@salon/contract/errors';
+import type { CallInput } from '@salon/contract/client';
+import { getManagedCutModels, MODEL_MAX_MEGABYTES, uploadCutModel } from '@salon/contract/cut-models';
 import { MINUTE_MS } from '@salon/domain/time/duration';
 import { CircleAlert, Upload } from 'lucide-react';
 import { type ReactNode, useRef, useState } from 'react';
-import { api } from '../../data/api.ts';
-import { refresh } from '../../data/queries.ts';
+import { refresh, useWrite } from '../../data/queries.ts';
+import { Unconfirmed } from '../../data/writer.ts';
 import { cutModelsStrings } from '../../strings/cut-models.ts';
 import { useLanguage, useStrings } from '../../strings/language.ts';
-import { describeError } from '../../strings/refusals.ts';
+import { describePictureError, PICTURE_TYPES } from '../../strings/pictures.ts';
 import { Slip } from '../../ui/Page.tsx';
 import { TraitSelects, type Traits } from './TraitSelects.tsx';
 
 const UPLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
 
+type Sent = CallInput<typeof uploadCutModel> & { query: { name: string } };
+
 interface Batch {
   total: number;
   added: number;
-  failures: { name: string; error: unknown }[];
-}
-
-async function upload(file: File, traits: Traits): Promise<void> {
-  // The server would refuse it too, but only after the browser had begun to send it.
-  if (file.size > uploadCutModel.upload.maxBytes)
-    throw new Refusal('too_large', file.name, { cause: 'too_many_bytes' });
-  await api(uploadCutModel, { query: { name: file.name, ...traits }, file, timeoutMs: UPLOAD_TIMEOUT_MS });
+  failures: { sent: Sent; error: unknown }[];
 }
 
 export function UploadModels(): ReactNode {
@@ -34,25 +29,25 @@ export function UploadModels(): ReactNode {
   const [traits, setTraits] = useState<Traits>({ gender: 'female', length: 'short' });
   const [{ total, added, failures }, setBatch] = useState<Batch>({ total: 0, added: 0, failures: [] });
   const done = added + failures.length;
+  const unconfirmed = failures.filter(({ error }) => error instanceof Unconfirmed).map(({ sent }) => sent);
+  const refused = failures.filter(({ sent }) => !unconfirmed.includes(sent));
+  const upload = useWrite(uploadCutModel, {
+    onSuccess: () => setBatch((batch) => ({ ...batch, added: batch.added + 1 })),
+    onError: () => {},
+  });
 
-  async function uploadAll(files: File[]): Promise<void> {
+  async function uploadAll(uploads: Sent[]): Promise<void> {
     resetFiles.current?.();
-    setBatch({ total: files.length, added: 0, failures: [] });
-    for (const file of files) {
-      try {
-        await upload(file, traits);
-        setBatch((batch) => ({ ...batch, added: batch.added + 1 }));
-        void refresh(getManagedCutModels);
-      } catch (error) {
-        setBatch((batch) => ({ ...batch, failures: [...batch.failures, { name: file.name, error }] }));
-      }
+    setBatch({ total: uploads.length, added: 0, failures: [] });
+    for (const sent of uploads) {
+      await upload
+        .mutateAsync(sent)
+        .catch((error) =>
+          setBatch((batch) => ({ ...batch, failures: [...batch.failures, { sent, error }] })),
+        );
+      // The next file does not wait for the list.
+      void refresh(getManagedCutModels);
     }
-  }
-
-  function reason(error: unknown): string {
-    const cause =
-      error instanceof Refusal ? (error.details?.cause as ModelRefusalCause | undefined) : undefined;
-    return cause ? t[cause] : describeError(error, language);
   }
 
   return (
@@ -63,9 +58,17 @@ export function UploadModels(): ReactNode {
         </Box>
         <FileButton
           multiple
-          accept="image/jpeg,image/png,image/webp,image/avif"
+          accept={PICTURE_TYPES}
           resetRef={resetFiles}
-          onChange={uploadAll}
+          onChange={(files) =>
+            uploadAll(
+              files.map((file) => ({
+                query: { name: file.name, ...traits },
+                file,
+                timeoutMs: UPLOAD_TIMEOUT_MS,
+              })),
+            )
+          }
         >
           {(props) => (
             <Button {...props} leftSection={<Upload size={16} />} loading={done < total}>
@@ -77,15 +80,25 @@ export function UploadModels(): ReactNode {
           {done < total ? t.progress(done, total) : added > 0 && t.added(added)}
         </Text>
       </Group>
-      {failures.length > 0 && (
+      {refused.length > 0 && (
         <Alert color="danger" icon={<CircleAlert />} title={t.refused}>
           <List style={{ overflowWrap: 'anywhere' }}>
-            {failures.map(({ name, error }) => (
-              <List.Item key={name}>
-                <b>{name}</b>: {reason(error)}
+            {refused.map(({ sent: { query }, error }) => (
+              <List.Item key={query.name}>
+                <b>{query.name}</b>: {describePictureError(error, language, MODEL_MAX_MEGABYTES)}
               </List.Item>
             ))}
           </List>
+        </Alert>
+      )}
+      {unconfirmed.length > 0 && (
+        <Alert color="warn" icon={<CircleAlert />} title={t.unconfirmed}>
+          <Text style={{ overflowWrap: 'anywhere' }}>
+            {t.mayBeAdded(unconfirmed.map(({ query }) => query.name).join(', '))}
+          </Text>
+          <Button mt="xs" variant="default" disabled={done < total} onClick={() => uploadAll(unconfirmed)}>
+            {t.sendAgain}
+          </Button>
         </Alert>
       )}
     </Slip>

@@ -1,0 +1,7 @@
+import type { Chain } from '@salon/contract/chain';
+import { FREE_MAP_STYLE_URL } from '@salon/domain/chain/chain';
+import type { Config } from '../../runtime/deps.ts';
+
+export function mapStyleOf(config: Config, { freeMap }: Chain): string | null {
+  return config.mapStyleUrl ?? (freeMap ? FREE_MAP_STYLE_URL : null);
+}
