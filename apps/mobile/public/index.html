@@ -7,8 +7,8 @@
     <meta name="theme-color" content="#ECEDEF" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#121316" media="(prefers-color-scheme: dark)" />
     <link rel="manifest" href="/manifest.webmanifest" />
-    <link rel="icon" href="/icon-192.png" />
-    <link rel="apple-touch-icon" href="/icon-192.png" />
+    <link rel="icon" href="/api/v1/chain/icons/icon-192.png" />
+    <link rel="apple-touch-icon" href="/api/v1/chain/icons/icon-192.png" />
     <title>Salon</title>
     <style>
       html, body, #root { height: 100%; }
@@ -20,7 +20,7 @@
         -webkit-tap-highlight-color: transparent;
       }
       #root { display: flex; }
-      :focus-visible { outline: 2px solid light-dark(#c2085e, #ff6fae); outline-offset: -2px; }
+      :focus-visible { outline: 2px solid var(--accent, currentcolor); outline-offset: -2px; }
       [lang="ja"] { word-break: auto-phrase; }
       #root :is(.maplibregl-ctrl-scale, .maplibregl-ctrl-attrib, .maplibregl-ctrl-attrib a) {
         color: light-dark(#16171b, #f1f2f4);

@@ -24,7 +24,7 @@ export async function writeServiceWorker(dist) {
   const { warnings } = await generateSW({
     swDest: join(dist, 'sw.js'),
     globDirectory: dist,
-    globPatterns: ['**/*.{html,js,mjs,css,wasm,png,webmanifest}'],
+    globPatterns: ['**/*.{html,js,mjs,css,wasm,png}'],
     dontCacheBustURLsMatching: /^(_expo\/static|assets)\//,
     importScripts: ['/push-worker.js'],
     navigateFallback: '/index.html',

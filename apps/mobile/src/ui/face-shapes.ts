@@ -19,5 +19,5 @@ export const FACE_SHAPES: Readonly<Record<FaceLevel, FaceShape>> = {
   5: { lines: 'M13 20.5c1.5-5 6.5-5 8 0M27 20.5c1.5-5 6.5-5 8 0', solids: 'M14 27h20c-1 13-19 13-20 0z' },
 };
 
-/** Not enough answers: two eyes and no mouth yet. */
-export const UNKNOWN_FACE: FaceShape = { lines: 'M18 31h.1M24 31h.1M30 31h.1', solids: DOT_EYES };
+/** Not enough answers: a question mark, since any face could be read as a verdict. */
+export const UNKNOWN_FACE: FaceShape = { lines: 'M18 18c0-8 12-8 12 0c0 5-6 5-6 10M24 35h.1', solids: '' };

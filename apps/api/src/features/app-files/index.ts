@@ -1,0 +1,7 @@
+import type { Feature } from '../../runtime/feature.ts';
+import { sendManifest } from './manifest.ts';
+
+/** The files that browsers and phones read to install the app, and to open its links in it. */
+export const appFilesFeature: Feature = {
+  pages: { '/manifest.webmanifest': sendManifest },
+};
