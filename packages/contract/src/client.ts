@@ -1,8 +1,10 @@
 import type * as v from 'valibot';
 import { API_PREFIX, type Endpoint, type Reply, SERVER_TIME_HEADER } from './endpoint.ts';
-import { type ErrorCode, type ErrorDetails, Refusal, Unreachable } from './errors.ts';
+import { type ErrorCode, Refusal, Unreachable } from './errors.ts';
 
 const REQUEST_TIMEOUT_MS = 8_000;
+
+const CODE_OF_STATUS: Partial<Record<number, ErrorCode>> = { 413: 'too_large', 429: 'rate_limited' };
 
 type Part<E, K extends string> =
   E extends Record<K, infer S extends v.GenericSchema> ? Record<K, v.InferInput<S>> : unknown;
@@ -58,6 +60,15 @@ export function pathOf(
   return `${API_PREFIX}${path}${search && `?${search}`}`;
 }
 
+/** A proxy's own error page is no lost connection, and has only its status to go by. */
+async function refusalIn(response: Response): Promise<Refusal> {
+  const body = await response.json().catch(() => null);
+  const error = (body as { error?: Partial<Refusal> } | null)?.error;
+  const { status } = response;
+  const code = error?.code ?? CODE_OF_STATUS[status] ?? (status > 500 ? 'unavailable' : 'internal');
+  return new Refusal(code, error?.message ?? `The server answered ${status}`, error?.details);
+}
+
 /** A call resolves to the endpoint's reply, or throws a `Refusal` or `Unreachable`. */
 export function createClient(options: ClientOptions): Call {
   async function send(endpoint: Endpoint, input: AnyInput, token: string | null): Promise<unknown> {
@@ -81,10 +92,7 @@ export function createClient(options: ClientOptions): Call {
       if (serverTime) options.onServerTime?.(Number(serverTime));
       if (response.ok)
         return endpoint.reply ? await response.json() : endpoint.produces ? response : undefined;
-      const { error } = (await response.json()) as {
-        error: { code: ErrorCode; message: string; details?: ErrorDetails };
-      };
-      throw new Refusal(error.code, error.message, error.details);
+      throw await refusalIn(response);
     } catch (error) {
       throw error instanceof Refusal ? error : new Unreachable(error);
     } finally {

@@ -4,6 +4,7 @@ import { join, relative, sep } from 'node:path';
 import { sql } from 'drizzle-orm';
 import type { Database, Tx } from '../db/database.ts';
 import { knownMigrations } from '../db/migrate.ts';
+import { allowLongWork } from '../db/raw.ts';
 import { UserError } from '../runtime/user-error.ts';
 import { type Entry, writeArchive } from './archive.ts';
 import { appliedMigrations, describeTables, ownObjects, quoted, sequenceValues } from './catalog.ts';
@@ -49,7 +50,7 @@ async function* entries(
   const names = ownObjects(migrations.length).tables;
   // One snapshot for every table, while the service goes on writing. The lock only keeps migrations out.
   await tx.execute(sql`set transaction isolation level repeatable read, read only`);
-  await tx.execute(sql`set local statement_timeout = 0`);
+  await allowLongWork(tx);
   // Fails, where a role that does not own the tables would otherwise see them empty.
   await tx.execute(sql`set local row_security = off`);
   await tx.execute(sql.raw(`lock ${quoted(...names)} in access share mode`));
@@ -86,7 +87,18 @@ async function* entries(
   yield { path: END_PATH, bytes: Buffer.alloc(0) };
 }
 
-/** Writes the database as it stands at one instant, and the local media. The file appears only once it is whole. */
+/** The file appears only once it is whole. */
+export async function writeWhole(file: string, write: (draft: string) => Promise<void>): Promise<void> {
+  const draft = `${file}.partial`;
+  try {
+    await write(draft);
+    await rename(draft, file);
+  } finally {
+    await rm(draft, { force: true });
+  }
+}
+
+/** Writes the database as it stands at one instant, and the local media. */
 export async function backUp(database: Database, transfer: Transfer): Promise<Totals> {
   const migrations = await appliedMigrations(database.db);
   if (migrations.length === 0)
@@ -95,12 +107,8 @@ export async function backUp(database: Database, transfer: Transfer): Promise<To
     throw new UserError('This database was made by a later version of salon. Back it up with that version.');
 
   const totals = { rows: 0, mediaFiles: 0 };
-  const draft = `${transfer.file}.partial`;
-  try {
-    await database.transaction((tx) => writeArchive(draft, entries(tx, migrations, transfer, totals)));
-    await rename(draft, transfer.file);
-  } finally {
-    await rm(draft, { force: true });
-  }
+  await writeWhole(transfer.file, (draft) =>
+    database.transaction((tx) => writeArchive(draft, entries(tx, migrations, transfer, totals))),
+  );
   return totals;
 }

@@ -4,15 +4,15 @@ import { dirname, join } from 'node:path';
 import { sql } from 'drizzle-orm';
 import type { MigrationMeta } from 'drizzle-orm/migrator';
 import type { Database, Tx } from '../db/database.ts';
-import { knownMigrations, migrate } from '../db/migrate.ts';
-import { lockUntilCommit, rows } from '../db/raw.ts';
+import { knownMigrations, lockForMigration, migrate } from '../db/migrate.ts';
+import { rows } from '../db/raw.ts';
 import { UserError } from '../runtime/user-error.ts';
 import { countRows, type Totals, type Transfer } from './back-up.ts';
 import { appliedMigrations, indexesAndForeignKeys, ownObjects, quoted } from './catalog.ts';
 import { LATER_VERSION, type Manifest, readParts, SECRETS, verifyBackup } from './format.ts';
 
 /** A server fills these by merely running, so their rows are nobody's data. */
-const BOOKKEEPING = ['installation', 'rate_limits', 'job_runs', ...SECRETS];
+const BOOKKEEPING = ['installation', 'rate_limits', 'job_runs', 'clock_watch', ...SECRETS];
 
 /** Clears away the empty tables of a database that a server has only started on, and refuses any other. */
 async function requireUnused(tx: Tx, known: MigrationMeta[]): Promise<void> {
@@ -103,8 +103,7 @@ export async function restore(
   try {
     return await database.transaction(async (tx) => {
       try {
-        await tx.execute(sql`set local statement_timeout = 0`);
-        await lockUntilCommit(tx, 'migrate');
+        await lockForMigration(tx);
         await requireUnused(tx, known);
         await migrate(tx, known.slice(0, manifest.migrations.length));
         const totals = await load(tx, manifest, parts, transfer, added);

@@ -66,6 +66,18 @@ program
   .addOption(dataOption())
   .action(async (options: DataOptions) => (await import('./doctor.ts')).doctor(options));
 
+const confirm = program.command('confirm').description('accept a change that the server holds back');
+confirm
+  .command('clock')
+  .description("the machine's clock is right, although it has leapt over a day")
+  .addOption(dataOption())
+  .action(async (options: DataOptions) => (await import('./confirm.ts')).confirmClock(options));
+confirm
+  .command('time-zone')
+  .description("SALON_TIME_ZONE is the chain's new zone")
+  .addOption(dataOption())
+  .action(async (options: DataOptions) => (await import('./confirm.ts')).confirmTimeZone(options));
+
 function explain(error: unknown): string {
   const { message, code, stack } = driverError(error);
   if (error instanceof UserError || error instanceof Refusal) return message;

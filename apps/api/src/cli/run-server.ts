@@ -1,16 +1,20 @@
 import type { Database } from '../db/database.ts';
+import type { DatabaseLocation } from '../db/location.ts';
 import { connect } from '../db/open.ts';
 import { openPort } from '../http/port.ts';
 import { startScheduler } from '../jobs/scheduler.ts';
 import type { Deps } from '../runtime/deps.ts';
 import type { Feature } from '../runtime/feature.ts';
 import { startServer } from '../runtime/server.ts';
+import { openControl } from './control.ts';
 import type { ServerOptions } from './options.ts';
 
 export type Assemble = (
   database: Database,
   listeningUrl: string,
 ) => Promise<{ deps: Deps; features: readonly Feature[] }>;
+
+const LOG_FLUSH_MS = 2_000;
 
 function toldToStop(): Promise<unknown> {
   return new Promise((resolve) => {
@@ -26,10 +30,10 @@ function toldToStop(): Promise<unknown> {
 /** What `serve` and `demo` share: runs until SIGTERM or SIGINT, then finishes what is under way. */
 export async function runServer(
   options: ServerOptions,
-  databaseUrl: string | undefined,
+  location: DatabaseLocation,
   assemble: Assemble,
 ): Promise<void> {
-  const database = await connect({ dataDir: options.data, url: databaseUrl });
+  const database = await connect(location);
   try {
     const port = await openPort(options);
     const { deps, features } = await assemble(database, port.url);
@@ -39,12 +43,15 @@ export async function runServer(
       features.flatMap((feature) => feature.jobs ?? []),
     );
     const stopServer = await startServer(deps, features, port);
+    const closeControl = location.url ? undefined : await openControl(deps);
 
     const stopping = toldToStop();
     console.log(`Ready: ${port.url}`);
     await stopping;
-    await Promise.all([stopServer(), stopJobs()]);
+    await Promise.all([stopServer(), stopJobs(), closeControl?.()]);
   } finally {
     await database.close();
   }
+  // Lines that a stalled reader never takes would keep the process alive.
+  setTimeout(() => process.exit(), LOG_FLUSH_MS).unref();
 }

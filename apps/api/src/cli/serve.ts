@@ -1,5 +1,6 @@
 import { createAdapters } from '../adapters/index.ts';
-import { claim, locate } from '../db/open.ts';
+import { locate, markAsMoved } from '../db/location.ts';
+import { claim, describeOpened } from '../db/open.ts';
 import { features } from '../features/index.ts';
 import { startCore } from '../runtime/core.ts';
 import { createLog } from '../runtime/log.ts';
@@ -10,11 +11,13 @@ import { runServer } from './run-server.ts';
 
 export async function serve(options: ServerOptions): Promise<void> {
   const settings = readSettings(process.env);
-  const { url } = locate(options.data, settings.DATABASE_URL);
-  await runServer(options, url, async (database, listeningUrl) => {
+  const location = { ...locate(options.data, settings.DATABASE_URL), poolSize: settings.DATABASE_POOL_SIZE };
+  await runServer(options, location, async (database, listeningUrl) => {
     const config = realConfig(settings, options.data, listeningUrl);
-    await claim(database, config);
+    const { isNew } = await claim(database, config);
+    if (!isNew) markAsMoved(location);
     const core = await startCore(database, createLog(settings.LOG_LEVEL));
+    core.log[isNew ? 'warn' : 'info'](describeOpened(location, isNew));
     return { deps: { ...core, config, adapters: await createAdapters(core, config, settings) }, features };
   });
 }

@@ -1,6 +1,7 @@
 import { isTimeZone } from '@salon/domain/time/calendar';
 import type { Database } from '../db/database.ts';
-import { claim, connect, type Installation, locate } from '../db/open.ts';
+import { locate } from '../db/location.ts';
+import { claim, connect, describeOpened, type Installation } from '../db/open.ts';
 import { installation } from '../db/schema.ts';
 import { openDemoClock } from '../demo/clock.ts';
 import { auditLog } from '../features/audit/schema.ts';
@@ -23,9 +24,11 @@ export async function withData<T>(
   const timeZone = process.env.SALON_TIME_ZONE || undefined;
   if (timeZone && !isTimeZone(timeZone))
     throw new UserError('SALON_TIME_ZONE must be an IANA time zone, such as Asia/Tokyo.');
-  const database = await connect(locate(options.data, process.env.DATABASE_URL));
+  const location = locate(options.data, process.env.DATABASE_URL);
+  const database = await connect(location);
   try {
     const { isNew, ...claimed } = await claim(database, { timeZone });
+    console.error(describeOpened(location, isNew));
     const core = await startCore(database, createLog('warn', process.stderr));
     const deps = claimed.kind === 'demo' ? { ...core, clock: await openDemoClock(core) } : core;
     return await work(deps, claimed).finally(async () => {

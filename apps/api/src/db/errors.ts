@@ -18,9 +18,12 @@ export function isForDeletedUser(error: unknown): boolean {
   return code === '23503' && constraint.endsWith('_users_id_fk');
 }
 
-/** SQLSTATE classes for a lost connection, a deadlock's victim, exhausted resources and a server that is stopping. */
-const TEMPORARY_STATE = /^(08|40|53|57)...$/;
-const SOCKET_ERROR = /^E(CONN\w+|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|HOSTUNREACH|NETUNREACH)$/;
+/**
+ * SQLSTATE classes for a lost connection, a deadlock's victim, exhausted resources, a server that is stopping and a
+ * failing disk; then a read-only database, and the time limits on an idle transaction and on waiting for a lock.
+ */
+const TEMPORARY_STATE = /^((08|40|53|57|58)...|25006|25P03|55P03)$/;
+const SOCKET_ERROR = /^E(CONN\w+|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|HOSTUNREACH|NETUNREACH|NOSPC)$/;
 /** node-postgres gives these failures no code. */
 const LOST_CLIENT = /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered)/;
 

@@ -4,7 +4,7 @@ import { type MigrationMeta, readMigrationFiles } from 'drizzle-orm/migrator';
 import { PACKAGE_ROOT } from '../runtime/package-root.ts';
 import { UserError } from '../runtime/user-error.ts';
 import type { Db, Tx } from './database.ts';
-import { lockUntilCommit, rows } from './raw.ts';
+import { allowLongWork, lockUntilCommit, rows } from './raw.ts';
 
 export function knownMigrations(): MigrationMeta[] {
   return readMigrationFiles({ migrationsFolder: join(PACKAGE_ROOT, 'apps/api/migrations') });
@@ -36,12 +36,17 @@ async function closeToOthers(tx: Tx, relations: Relation[]): Promise<void> {
   }
 }
 
+export async function lockForMigration(tx: Tx): Promise<void> {
+  await allowLongWork(tx);
+  await lockUntilCommit(tx, 'migrate');
+}
+
 /**
  * Applies those of `migrations` that the database lacks, all or none. Unlike Drizzle's own migrator, this takes a
  * lock against other processes, refuses a database from a later version, and runs in the caller's transaction.
  */
 export async function migrate(tx: Tx, migrations: MigrationMeta[] = knownMigrations()): Promise<void> {
-  await lockUntilCommit(tx, 'migrate');
+  await lockForMigration(tx);
   await tx.execute(sql`create schema if not exists salon_meta`);
   await tx.execute(
     sql`create table if not exists salon_meta.migrations (position int primary key, hash text not null)`,

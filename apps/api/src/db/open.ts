@@ -1,37 +1,31 @@
-import { existsSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
 import { UserError } from '../runtime/user-error.ts';
 import type { Database } from './database.ts';
-import { migrate, publicRelations } from './migrate.ts';
-import { lockUntilCommit } from './raw.ts';
+import { type DatabaseLocation, describeLocation, requireNotMoved } from './location.ts';
+import { lockForMigration, migrate, publicRelations } from './migrate.ts';
 import { installation } from './schema.ts';
 
-export interface DatabaseLocation {
-  dataDir: string;
-  /** Without one, the database is the embedded one in `dataDir`. */
-  url: string | undefined;
-}
+export type { DatabaseLocation };
 
 export type Installation = Pick<typeof installation.$inferSelect, 'kind' | 'timeZone'>;
 
-const DEMO_MARK = 'database/DEMO';
-
-/** Lets a demo's embedded database be told without opening it. */
-export function markAsDemo(dataDir: string): void {
-  writeFileSync(join(dataDir, DEMO_MARK), '');
-}
-
-/** What a command works on. One that names a demo's folder never reaches the real database in DATABASE_URL. */
-export function locate(dataDir: string, url: string | undefined): DatabaseLocation {
-  return { dataDir, url: url && !existsSync(join(dataDir, DEMO_MARK)) ? url : undefined };
-}
-
 /** Connects and changes nothing. Each driver loads only when it is used. */
-export async function connect({ dataDir, url }: DatabaseLocation): Promise<Database> {
-  return url
-    ? (await import('./postgres.ts')).openPostgres(url)
-    : (await import('./embedded.ts')).openEmbedded(dataDir);
+export async function connect({ dataDir, url, poolSize }: DatabaseLocation): Promise<Database> {
+  if (url) return (await import('./postgres.ts')).openPostgres(url, poolSize);
+  requireNotMoved(dataDir);
+  return (await import('./embedded.ts')).openEmbedded(dataDir);
+}
+
+export function describeOpened(location: DatabaseLocation, isNew: boolean): string {
+  return isNew
+    ? `Made a NEW, EMPTY database: ${describeLocation(location)}. If you expected data, check --data and DATABASE_URL.`
+    : `Opened ${describeLocation(location)}`;
+}
+
+function isSameZone(one: string, other: string): boolean {
+  const canonical = (timeZone: string): string =>
+    new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+  return canonical(one) === canonical(other);
 }
 
 const WRONG_KIND = {
@@ -48,7 +42,7 @@ export function claim(
   wanted: Partial<Installation>,
 ): Promise<Installation & { isNew: boolean }> {
   return database.transaction(async (tx) => {
-    await lockUntilCommit(tx, 'migrate');
+    await lockForMigration(tx);
     const names = (await publicRelations(tx)).map(({ name }) => name);
     if (wanted.kind === 'demo' && names.length > 0 && !names.includes('installation'))
       throw new UserError(WRONG_KIND.demo);
@@ -57,9 +51,12 @@ export function claim(
     const [stored] = await tx.select().from(installation);
     const kind = stored?.kind ?? wanted.kind ?? 'real';
     if (wanted.kind && wanted.kind !== kind) throw new UserError(WRONG_KIND[wanted.kind]);
-    // Only the server changes the chain's zone; other commands supply one only where there is none.
-    const timeZone =
-      (wanted.kind ? wanted.timeZone : undefined) ?? stored?.timeZone ?? wanted.timeZone ?? null;
+    const timeZone = stored?.timeZone ?? wanted.timeZone ?? null;
+    if (wanted.kind && timeZone && wanted.timeZone && !isSameZone(timeZone, wanted.timeZone))
+      throw new UserError(
+        `This data has been kept in ${timeZone}, but SALON_TIME_ZONE is ${wanted.timeZone}. The zone decides when days ` +
+          'and stamp months turn. Correct the setting or, if you mean to change it, run "salon confirm time-zone".',
+      );
     await tx
       .insert(installation)
       .values({ kind, timeZone })

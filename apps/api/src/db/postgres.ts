@@ -1,16 +1,20 @@
 import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
-import { oneAtATime } from '@salon/toolkit/one-at-a-time';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import copyStreams from 'pg-copy-streams';
 import { type Chunks, type Database, type Tx, TYPES_KEPT_AS_TEXT } from './database.ts';
 import { isDeadlock, requireCommitted } from './errors.ts';
 import { type Listener, listenOnPostgres } from './postgres-listener.ts';
+import { postgresLocks } from './postgres-locks.ts';
 
-const POOL_SIZE = 10;
+/** With the five that listen, lock and run the job queue, a process stays within a small pooler's 15. */
+const POOL_SIZE = 8;
 const CONNECT_TIMEOUT_MS = 5_000;
 const DEADLOCK_TRIES = 3;
+/** A frozen process loses its locks in 10 seconds, and those who wait for them give their connections back sooner. */
+const SESSION_SETTINGS = `set timezone = 'UTC'; set datestyle = 'ISO'; set jit = off;
+  set idle_in_transaction_session_timeout = '10s'; set lock_timeout = '4s'`;
 
 /** A dropped connection also fails the query that was using it, which is where it is reported. */
 function ignore(): void {}
@@ -24,7 +28,7 @@ function txOn(client: pg.PoolClient): Tx {
   });
 }
 
-export function openPostgres(url: string): Database {
+export function openPostgres(url: string, poolSize: number = POOL_SIZE): Database {
   const config: pg.ClientConfig = {
     connectionString: url,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
@@ -34,14 +38,13 @@ export function openPostgres(url: string): Database {
   for (const type of TYPES_KEPT_AS_TEXT) types.setTypeParser(type, String);
   const pool = new pg.Pool({
     ...config,
-    max: POOL_SIZE,
+    max: poolSize,
     types,
-    onConnect: (client) =>
-      client.on('error', ignore).query("set timezone = 'UTC'; set datestyle = 'ISO'; set jit = off"),
+    onConnect: (client) => client.on('error', ignore).query(SESSION_SETTINGS),
   }).on('error', ignore);
   const txOf = new WeakMap<pg.PoolClient, Tx>();
   const listeners: Listener[] = [];
-  const inTurn = oneAtATime();
+  const locks = postgresLocks(config);
 
   async function attempt<T>(work: (tx: Tx) => Promise<T>): Promise<T> {
     const client = await pool.connect();
@@ -79,27 +82,16 @@ export function openPostgres(url: string): Database {
       }
     },
 
-    exclusive: <T>(name: string, work: () => Promise<T>): Promise<T> =>
-      inTurn(name, async () => {
-        // A connection of its own, so that waiting for the lock takes nothing from the pool.
-        const client = new pg.Client(config).on('error', ignore);
-        await client.connect();
-        try {
-          await client.query('select pg_advisory_lock(hashtextextended($1, 1))', [name]);
-          return await work();
-        } finally {
-          await client.end();
-        }
-      }),
+    exclusive: locks.exclusive,
 
     async listen(channel, onMessage, onGap): Promise<void> {
       listeners.push(await listenOnPostgres(config, channel, onMessage, onGap));
     },
 
-    jobConnection: async () => ({ connectionString: url, migrate: true, max: 2 }),
+    jobConnection: async () => ({ connectionString: url, migrate: true, max: 1 }),
 
     async close(): Promise<void> {
-      await Promise.all([...listeners.map((listener) => listener.close()), pool.end()]);
+      await Promise.all([...listeners.map((listener) => listener.close()), locks.close(), pool.end()]);
     },
   };
 }

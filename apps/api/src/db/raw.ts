@@ -37,3 +37,10 @@ const advisoryLock = prepared<{ name: string }>(
 export async function lockUntilCommit(tx: Db, name: string): Promise<void> {
   await advisoryLock(tx, { name });
 }
+
+/** Lifts this transaction's time limits, for an import, a draw, a backup or a migration. */
+export async function allowLongWork(tx: Db): Promise<void> {
+  await tx.execute(sql`set local lock_timeout = 0`);
+  await tx.execute(sql`set local statement_timeout = 0`);
+  await tx.execute(sql`set local idle_in_transaction_session_timeout = '10min'`);
+}

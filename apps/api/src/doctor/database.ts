@@ -1,12 +1,13 @@
-import { existsSync } from 'node:fs';
-import { join } from 'node:path';
+import type { Health } from '@salon/contract/health';
 import { sql } from 'drizzle-orm';
 import { appliedMigrations } from '../backup/catalog.ts';
 import type { Database } from '../db/database.ts';
+import { type DatabaseLocation, describeLocation, hasEmbeddedData } from '../db/location.ts';
 import { knownMigrations } from '../db/migrate.ts';
-import { connect, type DatabaseLocation } from '../db/open.ts';
+import { connect } from '../db/open.ts';
 import { rows } from '../db/raw.ts';
 import { installation } from '../db/schema.ts';
+import { readHealth } from '../jobs/health.ts';
 import { examine, type Finding, within } from './finding.ts';
 
 const OLDEST_POSTGRES = 15;
@@ -35,18 +36,21 @@ async function requireUsableServer(database: Database): Promise<string> {
   const noNotify =
     'LISTEN/NOTIFY does not work, as behind a transaction pooler: use a direct or session connection';
   await within(NOTIFY_MS, noNotify, heard);
-  return `PostgreSQL ${server.major}`;
+  return `, version ${server.major}`;
 }
 
 /** Looks, and changes nothing. */
-export async function examineDatabase(location: DatabaseLocation): Promise<Finding & { isDemo: boolean }> {
+export async function examineDatabase(
+  location: DatabaseLocation,
+): Promise<Finding & { isDemo: boolean; health?: Health }> {
+  let health: Health | undefined;
   let isDemo = false;
   const finding = await examine('Database', location.url ? 'Check DATABASE_URL.' : '', async () => {
-    if (!location.url && !existsSync(join(location.dataDir, 'database')))
-      return `embedded; the first start makes it in ${location.dataDir}`;
+    if (!location.url && !hasEmbeddedData(location.dataDir))
+      return `none yet; the first start makes ${describeLocation(location)}`;
     const database = await connect(location);
     try {
-      const engine = location.url ? await requireUsableServer(database) : `embedded, in ${location.dataDir}`;
+      const engine = describeLocation(location) + (location.url ? await requireUsableServer(database) : '');
       const known = knownMigrations();
       const applied = await appliedMigrations(database.db);
       if (applied.length === 0) return `${engine}; empty`;
@@ -54,11 +58,12 @@ export async function examineDatabase(location: DatabaseLocation): Promise<Findi
         throw new Error('It was made by a later version of salon: install that version, or a newer one');
       const [stored] = await database.db.select({ kind: installation.kind }).from(installation);
       isDemo = stored?.kind === 'demo';
+      if (applied.length === known.length) health = await readHealth(database.db);
       const state = applied.length < known.length ? 'the next start migrates it' : 'up to date';
       return `${engine}; ${state}${isDemo ? "; a demo's data, which only `salon demo` serves" : ''}`;
     } finally {
       await database.close();
     }
   });
-  return { ...finding, isDemo };
+  return { ...finding, isDemo, health };
 }

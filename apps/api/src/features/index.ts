@@ -1,5 +1,6 @@
 import type { Feature } from '../runtime/feature.ts';
 import { accountsFeature } from './accounts/index.ts';
+import { appFilesFeature } from './app-files/index.ts';
 import { auditFeature } from './audit/index.ts';
 import { bookingsFeature } from './bookings/index.ts';
 import { chainFeature } from './chain/index.ts';
@@ -8,6 +9,7 @@ import { devicesFeature } from './devices/index.ts';
 import { drawsFeature } from './draws/index.ts';
 import { forecastFeature } from './forecast/index.ts';
 import { importsFeature } from './imports/index.ts';
+import { installationFeature } from './installation/index.ts';
 import { lineFeature } from './line/index.ts';
 import { messagesFeature } from './messages/index.ts';
 import { noticesFeature } from './notices/index.ts';
@@ -31,7 +33,9 @@ export const features: readonly Feature[] = [
   // Housekeeping first, and the push feature last, after whatever may queue a message.
   serviceFeature,
   auditFeature,
+  installationFeature,
   chainFeature,
+  appFilesFeature,
   cutModelsFeature,
   stationsFeature,
   satisfactionFeature,

@@ -5,7 +5,9 @@ import { getOpenApi } from '@salon/contract/service';
 import type { Context, Hono } from 'hono';
 import type { Deps } from '../runtime/deps.ts';
 import type { Feature } from '../runtime/feature.ts';
-import { admit, authenticatorsOf } from './access.ts';
+import { admit, authenticatorsOf, knownCallers } from './access.ts';
+import { clientAddress } from './client-address.ts';
+import { fairGate } from './fair-gate.ts';
 import { bodyBytes, parse, parseIdempotencyKey, readJson } from './input.ts';
 import { sendPrebuilt } from './prebuilt-reply.ts';
 import type { ReadCache } from './read-cache.ts';
@@ -25,6 +27,8 @@ export function mountApi(
   cache: ReadCache,
 ): void {
   const authenticators = authenticatorsOf(features);
+  const known = knownCallers(deps);
+  const gate = fairGate();
   const routes: Route[] = [
     ...features.flatMap((feature) => feature.routes ?? []),
     publicRead(getOpenApi, {
@@ -38,6 +42,8 @@ export function mountApi(
     const { endpoint } = route;
     const { incoming, outgoing } = c.env;
     const actor = await admit(deps, authenticators, endpoint.access, c);
+    if (actor)
+      known.set(incoming.headers.authorization ?? '', endpoint.access === 'customer' ? 'customer' : 'chain');
     const params = endpoint.params && parse(endpoint.params, c.req.param(), 'path');
     const query = endpoint.query && parse(endpoint.query, queryOf(c), 'query');
 
@@ -55,8 +61,22 @@ export function mountApi(
     return endpoint.reply ? sendJson(deps, c, 200, result) : sendJson(deps, c, 204, undefined);
   }
 
+  /** Strangers take turns. A cached read with no parameter in its path is shared among all who wait, so it needs none. */
+  async function answerInTurn(route: Route, c: Context<HttpEnv>): Promise<Response> {
+    const { headers, socket } = c.env.incoming;
+    if (known.get(headers.authorization ?? '') || ('cached' in route && !route.endpoint.params))
+      return answer(route, c);
+    const endTurn = await gate(clientAddress(deps, c));
+    try {
+      if (socket.destroyed) throw new Refusal('invalid_request', 'The request was given up');
+      return await answer(route, c);
+    } finally {
+      endTurn();
+    }
+  }
+
   for (const route of routes)
-    app.on(route.endpoint.method, API_PREFIX + route.endpoint.path, (c) => answer(route, c));
+    app.on(route.endpoint.method, API_PREFIX + route.endpoint.path, (c) => answerInTurn(route, c));
   app.all('/api/*', () => {
     throw new Refusal('not_found', 'There is no such route');
   });

@@ -4,6 +4,8 @@ import { expandIPv6 } from 'hono/utils/ipaddr';
 import type { Deps } from '../runtime/deps.ts';
 import type { HttpEnv } from './route.ts';
 
+export const LOOPBACK = ['127.0.0.0/8', '::1'];
+
 function familyOf(address: string): 'ipv4' | 'ipv6' {
   return isIPv6(address) ? 'ipv6' : 'ipv4';
 }

@@ -5,9 +5,10 @@ import { Refusal } from '@salon/contract/errors';
 import { Hono } from 'hono';
 import type { Deps } from '../runtime/deps.ts';
 import type { Feature } from '../runtime/feature.ts';
-import { authenticatorsOf } from './access.ts';
+import { metricsOf } from '../runtime/metrics.ts';
+import { authenticatorsOf, knownCallers } from './access.ts';
 import { mountApi } from './api.ts';
-import { metricsOf } from './metrics.ts';
+import { watchHalfSent } from './half-sent.ts';
 import { mountMonitoring } from './monitoring.ts';
 import { mountPages } from './pages.ts';
 import { sendPrebuilt } from './prebuilt-reply.ts';
@@ -19,6 +20,8 @@ import type { HttpEnv } from './route.ts';
 export function createListener(deps: Deps, features: readonly Feature[]): RequestListener {
   const cache = createReadCache(deps);
   const metrics = metricsOf(deps);
+  const known = knownCallers(deps);
+  const watch = watchHalfSent();
   const app = new Hono<HttpEnv>();
   app.use(requestLog(deps));
   mountApi(app, deps, features, cache);
@@ -37,7 +40,10 @@ export function createListener(deps: Deps, features: readonly Feature[]): Reques
   // A cached public read needs no routing, parsing or log line, and those would halve its speed.
   return (request, response) => {
     const ready = request.method === 'GET' ? cache.peek(request.url ?? '') : undefined;
-    if (!ready) return void throughHono(request, response);
+    if (!ready) {
+      if (known.peek(request.headers.authorization ?? '') !== 'chain') watch(request);
+      return void throughHono(request, response);
+    }
     metrics.cachedReads++;
     sendPrebuilt(ready, request, response);
   };

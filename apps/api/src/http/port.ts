@@ -5,8 +5,12 @@ import { UserError } from '../runtime/user-error.ts';
 
 const DRAIN_MS = 25_000;
 const IDLE_CHECK_MS = 50;
-/** Above the 60 seconds for which load balancers reuse a connection. */
-const KEEP_ALIVE_MS = 65_000;
+const LIMITS = {
+  // Above the 60 seconds for which load balancers reuse a connection.
+  keepAliveTimeout: 65_000,
+  headersTimeout: 20_000,
+  connectionsCheckingInterval: 5_000,
+};
 
 export interface Address {
   host: string;
@@ -24,7 +28,7 @@ export interface Port {
 /** Opened before the slow part of a start, so that a taken port is reported at once and port 0 has its number. */
 export async function openPort({ host, port }: Address): Promise<Port> {
   const early: [IncomingMessage, ServerResponse][] = [];
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, (...exchange) => early.push(exchange));
+  const server = createServer(LIMITS, (...exchange) => early.push(exchange));
   await once(server.listen({ port, host, backlog: 4_096 }), 'listening').catch((error: Error) => {
     throw new UserError(
       `Cannot listen on ${host}:${port} (${error.message}). Choose another --port or --host.`,

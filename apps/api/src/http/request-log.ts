@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { MiddlewareHandler } from 'hono';
 import { routePath } from 'hono/route';
 import type { Deps } from '../runtime/deps.ts';
-import { metricsOf } from './metrics.ts';
+import { metricsOf } from '../runtime/metrics.ts';
 import type { HttpEnv } from './route.ts';
 
 /** One line a request. It names the route's pattern, since a real path may hold a voucher code or a barcode. */

@@ -15,7 +15,7 @@ type Parsed<E, K extends string> =
   E extends Record<K, infer S extends v.GenericSchema> ? v.InferOutput<S> : undefined;
 
 type ActorOf<A extends Access> = A extends 'public'
-  ? undefined
+  ? Device | undefined
   : A extends 'customer'
     ? Customer
     : A extends 'operator-or-counter'

@@ -27,5 +27,5 @@ async function vacuum({ db, database }: Deps): Promise<void> {
 
 export const housekeepingJobs: readonly Job[] = [
   { name: 'forget-expired', cron: '17 * * * *', run: forgetExpired },
-  { name: 'vacuum', cron: '47 * * * *', run: vacuum },
+  { name: 'vacuum', cron: '47 * * * *', harmless: true, run: vacuum },
 ];

@@ -5,6 +5,8 @@ export interface Job {
   name: string;
   /** In the chain's time zone. */
   cron: string;
+  /** It draws and deletes nothing, so it need not wait while the clock is in doubt after a leap. */
+  harmless?: true;
   run(deps: Deps): Promise<unknown>;
 }
 

@@ -35,6 +35,8 @@ export interface Config {
   /** The proxies whose X-Forwarded-For is believed. */
   trustedProxies?: BlockList;
   metricsToken?: string;
+  /** The chain's own phone apps, which may open its tickets' and cards' links. */
+  phoneApps?: { appId?: string; appleTeamId?: string; androidCertificates?: readonly string[] };
   /** The one customer account that signs in with a fixed code, for an app store's reviewers. */
   reviewSignIn?: { email: string; code: string };
 }

@@ -3,6 +3,7 @@ import { type DestinationStream, type Logger, pino } from 'pino';
 import { driverError } from '../db/errors.ts';
 
 const FLUSH_MS = 100;
+const MAX_UNREAD_BYTES = 4 * 1024 * 1024;
 
 /** Errors carry other fields too (bound values, recipients, reply bodies), so only these are kept. */
 function describeError(error: unknown): object {
@@ -10,12 +11,29 @@ function describeError(error: unknown): object {
   return { name, message, code, stack };
 }
 
-/** Request lines are written together, since a write for each slows a busy server. Warnings and errors go at once. */
+/**
+ * Request lines are written together, since a write for each slows a busy server. Warnings and errors go at once.
+ * What a stalled reader or a full disk cannot take is dropped, and counted in a later line.
+ */
 function standardOutput(): DestinationStream {
-  const output = pino.destination({ sync: true });
+  const { stdout } = process;
   let lines = '';
+  let lostBytes = 0;
+  for (const stream of [stdout, process.stderr]) stream.on('error', () => {});
+
   function flush(): void {
-    if (lines) output.write(lines);
+    const owed = lostBytes;
+    const bytes = Buffer.byteLength(lines);
+    const note =
+      owed > 0
+        ? `{"level":${pino.levels.values.warn},"lostBytes":${owed},"msg":"log lines were lost"}\n`
+        : '';
+    lostBytes = 0;
+    const lose = (): void => {
+      lostBytes += owed + bytes;
+    };
+    if (bytes === 0 || stdout.writableLength > MAX_UNREAD_BYTES) lose();
+    else stdout.write(note + lines, (error) => error && lose());
     lines = '';
   }
   process.on('exit', flush);

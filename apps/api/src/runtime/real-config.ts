@@ -13,6 +13,11 @@ export function realConfig(settings: Settings, dataDir: string, listeningUrl = '
     mapOrigins: settings.MAP_ORIGINS,
     trustedProxies: settings.TRUSTED_PROXIES,
     metricsToken: settings.METRICS_TOKEN,
+    phoneApps: {
+      appId: settings.APP_ID,
+      appleTeamId: settings.APPLE_TEAM_ID,
+      androidCertificates: settings.ANDROID_CERT_SHA256,
+    },
     reviewSignIn: email && code ? { email, code } : undefined,
   };
 }

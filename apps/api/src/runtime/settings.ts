@@ -1,7 +1,7 @@
 import { Email, wholeNumber } from '@salon/contract/fields';
 import { isTimeZone } from '@salon/domain/time/calendar';
 import * as v from 'valibot';
-import { addressList } from '../http/client-address.ts';
+import { addressList, LOOPBACK } from '../http/client-address.ts';
 import { UserError } from './user-error.ts';
 
 // Messages never quote a value: it may hold a password.
@@ -28,6 +28,8 @@ function list<T>(read: (entries: string[]) => T, message: string): v.GenericSche
     }),
   );
 }
+
+const Fingerprint = v.pipe(v.string(), v.toUpperCase(), v.regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/));
 
 const ZONE_HELP =
   "the chain's IANA time zone, such as Asia/Tokyo. It decides each day's ticket cap, stamp months and draws";
@@ -75,6 +77,19 @@ const SettingsSchema = v.object({
   REVIEW_CODE: v.optional(v.pipe(v.string(), v.regex(/^\d{6}$/, 'must be 6 digits'))),
   COURIER_API_KEY: v.optional(v.string()),
   COURIER_BASE_URL: v.optional(address('https', 'http')),
+  APP_ID: v.optional(
+    v.pipe(
+      v.string(),
+      v.regex(/^[a-z][\w-]*(\.[a-z][\w-]*)+$/i, "must be the phone app's id, such as com.example.salon"),
+    ),
+  ),
+  APPLE_TEAM_ID: v.optional(v.pipe(v.string(), v.regex(/^[A-Z0-9]{10}$/, 'must be 10 capitals and digits'))),
+  ANDROID_CERT_SHA256: v.optional(
+    list(
+      (prints) => v.parse(v.array(Fingerprint), prints),
+      'must be SHA-256 fingerprints such as 14:6D:..., separated by commas',
+    ),
+  ),
   MAP_STYLE_URL: v.optional(address('https', 'http')),
   MAP_ORIGINS: v.optional(
     list(
@@ -84,7 +99,7 @@ const SettingsSchema = v.object({
   ),
   TRUSTED_PROXIES: v.optional(
     list(addressList, 'must be IP addresses or ranges such as 10.0.0.0/8, separated by commas'),
-    '127.0.0.0/8, ::1',
+    LOOPBACK.join(),
   ),
   METRICS_TOKEN: v.optional(
     v.pipe(v.string(), v.regex(/^[!-~]{20,}$/, 'must be 20 or more characters, with no spaces')),
@@ -105,6 +120,8 @@ const COMPANIONS: Partial<Record<keyof Settings, (keyof Settings)[]>> = {
   S3_ACCESS_KEY_ID: ['S3_BUCKET'],
   REVIEW_EMAIL: ['REVIEW_CODE'],
   REVIEW_CODE: ['REVIEW_EMAIL'],
+  APPLE_TEAM_ID: ['APP_ID'],
+  ANDROID_CERT_SHA256: ['APP_ID'],
   MAP_ORIGINS: ['MAP_STYLE_URL'],
 };
 

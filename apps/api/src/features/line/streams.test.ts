@@ -7,7 +7,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { startSalon } from '../../testing/salon.ts';
 import { signInAdmin } from '../../testing/sign-in.ts';
 import { makeStore } from '../../testing/stores.ts';
-import { createLineStreams } from './streams.ts';
+import { createLineStreams, MAX_STREAMS } from './streams.ts';
 
 const eventually = (check) => vi.waitFor(check, { timeout: 30_000 });
 
@@ -45,9 +45,11 @@ test('streams share one read, are limited, fall back to polling, and end at shut
   await Promise.all([issue(), issue(), issue()]);
   await allSee(phones, 4);
 
-  const limited = createLineStreams(salon.deps, 1);
+  const limited = createLineStreams(salon.deps, { ...MAX_STREAMS, phones: 1 });
   const small = createServer((_, response) =>
-    limited.open('S01', response).catch((error) => response.writeHead(503).end(error.code)),
+    limited
+      .open('S01', response, { address: 'one' })
+      .catch((error) => response.writeHead(503).end(error.code)),
   );
   await once(small.listen(0, '127.0.0.1'), 'listening');
   const openSmall = (init) => fetch(`http://127.0.0.1:${small.address().port}`, init);

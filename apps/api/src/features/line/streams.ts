@@ -1,14 +1,17 @@
 import type { ServerResponse } from 'node:http';
+import { RESPONSE_ALREADY_SENT } from '@hono/node-server/utils/response';
 import { Refusal } from '@salon/contract/errors';
-import { STREAM_PING_MS } from '@salon/contract/queue';
+import { STREAM_PING_MS, streamLine } from '@salon/contract/queue';
 import { driverError } from '../../db/errors.ts';
+import { clientAddress } from '../../http/client-address.ts';
 import { API_HEADERS } from '../../http/headers.ts';
+import { type Route, route } from '../../http/route.ts';
 import { type Deps, perServer } from '../../runtime/deps.ts';
 import { readPublicLine } from './public-line.ts';
 import { LINES_TOPIC } from './store-line.ts';
 
-/** For each process. A phone that is turned away polls instead. */
-export const MAX_OPEN_STREAMS = 5_000;
+/** For each process. A phone that is turned away polls instead. Paired devices are outside the first two. */
+export const MAX_STREAMS = { phones: 5_000, fromOneAddress: 500, forOneDevice: 8 };
 /** Every event holds the whole line, so a client this far behind loses nothing by connecting again. */
 const MAX_UNSENT_BYTES = 64 * 1024;
 
@@ -30,9 +33,11 @@ interface Audience {
   ping: NodeJS.Timeout;
 }
 
+type Watcher = { deviceId: string } | { address: string };
+
 export interface LineStreams {
   /** Resolves once the first event is written. The response then stays open. */
-  open(code: string, response: ServerResponse): Promise<void>;
+  open(code: string, response: ServerResponse, watcher?: Watcher): Promise<void>;
   close(): void;
 }
 
@@ -41,9 +46,10 @@ function send(response: ServerResponse, event: Buffer): void {
   else if (!response.writableEnded) response.write(event);
 }
 
-export function createLineStreams(deps: Deps, maxOpen: number = MAX_OPEN_STREAMS): LineStreams {
+export function createLineStreams(deps: Deps, limits: typeof MAX_STREAMS = MAX_STREAMS): LineStreams {
   const audiences = new Map<string, Audience>();
-  let openCount = 0;
+  const heldBy = new Map<string, Set<ServerResponse>>();
+  let phones = 0;
   let closed = false;
 
   async function readEvent(code: string): Promise<Buffer> {
@@ -91,20 +97,34 @@ export function createLineStreams(deps: Deps, maxOpen: number = MAX_OPEN_STREAMS
     return audience;
   }
 
+  function takeSeat(watcher: Watcher, response: ServerResponse): void {
+    const [key, asPhone] = 'address' in watcher ? [watcher.address, 1] : [watcher.deviceId, 0];
+    const held = heldBy.get(key) ?? new Set();
+    if (closed || (asPhone && (phones >= limits.phones || held.size >= limits.fromOneAddress)))
+      throw new Refusal('unavailable', 'No stream is free. Poll the line instead');
+    // A tablet whose network dropped leaves streams behind that have yet to be found dead.
+    const [oldest] = held;
+    if (!asPhone && held.size >= limits.forOneDevice) oldest?.destroy();
+    heldBy.set(key, held.add(response));
+    phones += asPhone;
+    response.once('close', () => {
+      phones -= asPhone;
+      held.delete(response);
+      if (held.size === 0) heldBy.delete(key);
+    });
+  }
+
   const stopListening = deps.events.on(LINES_TOPIC, (code) => {
     for (const changed of code === null ? audiences.keys() : [code]) refresh(changed);
   });
 
   return {
-    async open(code, response): Promise<void> {
-      if (closed || openCount >= maxOpen)
-        throw new Refusal('unavailable', 'No stream is free. Poll the line instead');
+    async open(code, response, watcher = { address: '' }): Promise<void> {
       if (response.closed) return;
+      takeSeat(watcher, response);
       const audience = audienceOf(code);
-      openCount++;
       audience.members.add(response);
       response.once('close', () => {
-        openCount--;
         audience.members.delete(response);
         if (audience.members.size > 0) return;
         clearInterval(audience.ping);
@@ -124,3 +144,8 @@ export function createLineStreams(deps: Deps, maxOpen: number = MAX_OPEN_STREAMS
 }
 
 export const lineStreams = perServer((deps) => createLineStreams(deps));
+
+export const streamRoute: Route = route(streamLine, async ({ deps, actor, params, c }) => {
+  await lineStreams(deps).open(params.code, c.env.outgoing, actor ?? { address: clientAddress(deps, c) });
+  return RESPONSE_ALREADY_SENT;
+});

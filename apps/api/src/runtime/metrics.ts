@@ -1,10 +1,11 @@
-import { Counter, collectDefaultMetrics, Histogram, Registry } from 'prom-client';
-import { perServer } from '../runtime/deps.ts';
+import { Counter, collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
+import { perServer } from './deps.ts';
 
 export interface Metrics {
   registry: Registry;
   requests: Histogram<'method' | 'route' | 'status'>;
   jobRuns: Counter<'name' | 'outcome'>;
+  faults: Gauge<'kind'>;
   /** A plain number, as it is raised on the fastest path. */
   cachedReads: number;
 }
@@ -30,6 +31,12 @@ export const metricsOf = perServer((): Metrics => {
       help: 'Time to answer every other request',
       labelNames: ['method', 'route', 'status'],
       buckets: [0.005, 0.025, 0.1, 0.5, 2, 8],
+      registers,
+    }),
+    faults: new Gauge({
+      name: 'salon_faults',
+      help: 'What needs a person: overdue and failing jobs, a database that is down or read-only, a leap of the clock',
+      labelNames: ['kind'],
       registers,
     }),
     jobRuns: new Counter({
