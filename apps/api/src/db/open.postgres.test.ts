@@ -54,7 +54,9 @@ test("Supabase's anon and authenticated roles can read and write nothing", async
   }
   await database.db.execute(sql`create table left_open (n int)`);
   await claim(database, { kind: 'real', timeZone: 'UTC' });
-  await (await startScheduler({ database, config: { timeZone: 'UTC' }, log: console }, []))();
+  await (
+    await startScheduler({ database, db: database.db, config: { timeZone: 'UTC' }, log: console }, [])
+  )();
 
   const relations = await rows(
     database.db,
