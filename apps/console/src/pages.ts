@@ -8,26 +8,45 @@ export interface OperatorPage {
   path: string;
   load: () => Promise<{ default: ComponentType }>;
   adminOnly?: true;
+  /** Left out for a page that is reached from another. */
   menu?: [label: keyof typeof menuStrings, icon: LucideIcon];
 }
 
-/** In the menu's order. An operator starts on the first that is theirs. */
+/**
+ * Each group is one line of the menu, named for the first of its pages that is the operator's. The others are tabs
+ * above it. An operator starts on the first page of all.
+ */
 // biome-ignore format: one line a page
-export const OPERATOR_PAGES: OperatorPage[] = [
-  { path: 'live-wait', menu: ['liveWait', icons.Timer], load: () => import('./features/live-wait/LiveWaitPage.tsx') },
-  { path: 'stores', menu: ['stores', icons.Store], adminOnly: true, load: () => import('./features/stores/StoresPage.tsx') },
-
-  { path: 'devices', menu: ['devices', icons.Tablet], load: () => import('./features/devices/DevicesPage.tsx') },
-  { path: 'devices/:code', load: () => import('./features/devices/StoreDevicesPage.tsx') },
-  { path: 'promises', menu: ['promises', icons.Target], load: () => import('./features/promises/PromisesPage.tsx') },
-
-  { path: 'draws', menu: ['draws', icons.Gift], adminOnly: true, load: () => import('./features/draws/DrawsPage.tsx') },
-  { path: 'vouchers', menu: ['vouchers', icons.TicketCheck], load: () => import('./features/vouchers/VouchersPage.tsx') },
-
-  { path: 'surveys', menu: ['surveys', icons.ChartLine], load: () => import('./features/surveys/SurveysPage.tsx') },
-  { path: 'surveys/:code', load: () => import('./features/surveys/StoreSurveysPage.tsx') },
-  { path: 'busy-hours', menu: ['busyHours', icons.CalendarClock], load: () => import('./features/busy-hours/BusyHoursPage.tsx') },
-  { path: 'cut-models', menu: ['cutModels', icons.Scissors], adminOnly: true, load: () => import('./features/cut-models/CutModelsPage.tsx') },
-  { path: 'operators', menu: ['operators', icons.Users], adminOnly: true, load: () => import('./features/operators/OperatorsPage.tsx') },
-  { path: 'audit', menu: ['audit', icons.ScrollText], adminOnly: true, load: () => import('./features/audit/AuditPage.tsx') },
+export const PAGE_GROUPS: OperatorPage[][] = [
+  [
+    { path: 'live-wait', menu: ['liveWait', icons.Timer], load: () => import('./features/live-wait/LiveWaitPage.tsx') },
+  ], [
+    { path: 'messages', menu: ['messages', icons.Mail], load: () => import('./features/messages/MessagesPage.tsx') },
+  ], [
+    { path: 'notices', menu: ['notices', icons.Megaphone], load: () => import('./features/notices/NoticesPage.tsx') },
+  ], [
+    { path: 'stores', menu: ['stores', icons.Store], adminOnly: true, load: () => import('./features/stores/StoresPage.tsx') },
+    { path: 'prices', menu: ['prices', icons.Tag], adminOnly: true, load: () => import('./features/chain/PricesPage.tsx') },
+  ], [
+    { path: 'devices', menu: ['devices', icons.Tablet], load: () => import('./features/devices/DevicesPage.tsx') },
+    { path: 'devices/:code', load: () => import('./features/devices/StoreDevicesPage.tsx') },
+  ], [
+    { path: 'promises', menu: ['promises', icons.Target], load: () => import('./features/promises/PromisesPage.tsx') },
+    { path: 'busy-hours', menu: ['busyHours', icons.CalendarClock], load: () => import('./features/busy-hours/BusyHoursPage.tsx') },
+  ], [
+    { path: 'surveys', menu: ['surveys', icons.ChartLine], load: () => import('./features/surveys/SurveysPage.tsx') },
+    { path: 'surveys/:code', load: () => import('./features/surveys/StoreSurveysPage.tsx') },
+  ], [
+    { path: 'draws', menu: ['draws', icons.Gift], adminOnly: true, load: () => import('./features/draws/DrawsPage.tsx') },
+    { path: 'vouchers', menu: ['vouchers', icons.TicketCheck], load: () => import('./features/vouchers/VouchersPage.tsx') },
+  ], [
+    { path: 'chain', menu: ['chain', icons.Settings], adminOnly: true, load: () => import('./features/chain/ChainPage.tsx') },
+    { path: 'legal', menu: ['legal', icons.Scale], adminOnly: true, load: () => import('./features/chain/LegalPage.tsx') },
+    { path: 'cut-models', menu: ['cutModels', icons.Scissors], adminOnly: true, load: () => import('./features/cut-models/CutModelsPage.tsx') },
+  ], [
+    { path: 'operators', menu: ['operators', icons.Users], adminOnly: true, load: () => import('./features/operators/OperatorsPage.tsx') },
+    { path: 'audit', menu: ['audit', icons.ScrollText], adminOnly: true, load: () => import('./features/audit/AuditPage.tsx') },
+  ],
 ];
+
+export const OPERATOR_PAGES: OperatorPage[] = PAGE_GROUPS.flat();

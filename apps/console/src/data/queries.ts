@@ -1,9 +1,13 @@
 import type { CallInput, CallOptions } from '@salon/contract/client';
 import type { Endpoint, Reply } from '@salon/contract/endpoint';
 import { isRefusal, isTemporary } from '@salon/contract/errors';
+import { getOperatorMe } from '@salon/contract/operators';
 import { getService } from '@salon/contract/service';
+import { MINUTE_MS } from '@salon/domain/time/duration';
 import {
   keepPreviousData,
+  MutationCache,
+  QueryCache,
   QueryClient,
   type UseMutationResult,
   type UseQueryResult,
@@ -15,7 +19,18 @@ import { notifyError } from '../ui/notify.ts';
 import { api } from './api.ts';
 import { createWriter, intentOf, Unconfirmed } from './writer.ts';
 
-export const queryClient = new QueryClient({
+/** A refusal is the first sign that the operator's role or stores have changed. */
+function recheckRole(error: Error): void {
+  if (isRefusal(error, 'forbidden'))
+    void queryClient.invalidateQueries(
+      { queryKey: [getOperatorMe.path], predicate: ({ state }) => state.status === 'success' },
+      { cancelRefetch: false },
+    );
+}
+
+export const queryClient: QueryClient = new QueryClient({
+  queryCache: new QueryCache({ onError: recheckRole }),
+  mutationCache: new MutationCache({ onError: recheckRole }),
   defaultOptions: {
     // `always`: offline, a call fails and says so, where the default would wait in silence.
     queries: { networkMode: 'always', retry: (failures, error) => failures < 2 && isTemporary(error) },
@@ -28,7 +43,6 @@ interface ReadOptions {
   refetchInterval?: number;
   staleTime?: number;
   refetchOnWindowFocus?: boolean;
-  refetchOnReconnect?: boolean;
   /** Keeps the last reply on screen while another page or search loads. */
   keepPrevious?: boolean;
 }
@@ -105,5 +119,5 @@ export function useWrite<E extends Endpoint>(
 
 /** The chain's zone and what this installation offers; undefined until it has loaded. */
 export function useService(): Reply<typeof getService> | undefined {
-  return useRead(getService, {}, { staleTime: Number.POSITIVE_INFINITY }).data;
+  return useRead(getService, {}, { staleTime: 10 * MINUTE_MS }).data;
 }

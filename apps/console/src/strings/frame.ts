@@ -9,7 +9,6 @@ export const frameStrings = defineStrings({
   auto: { en: 'Auto', ja: '自動' },
   light: { en: 'Light', ja: 'ライト' },
   dark: { en: 'Dark', ja: 'ダーク' },
-  demo: { en: 'Demo: made-up data', ja: 'デモ：架空のデータ' },
   notFound: { en: 'No such page', ja: 'ページが見つかりません' },
   adminOnly: { en: 'This page is for admins', ja: 'このページは管理者専用です' },
   useMenu: { en: 'Choose a page from the menu.', ja: 'メニューからページを選んでください。' },

@@ -36,6 +36,10 @@ const refusalStrings: Partial<Record<Reason, Record<Language, string>>> = define
     en: 'Too many tries. Wait a little, then try again.',
     ja: '回数が多すぎます。しばらく待ってからお試しください。',
   },
+  internal: {
+    en: 'The server failed. Try again, and if it goes on, tell whoever runs the server.',
+    ja: 'サーバーでエラーが発生しました。もう一度お試しいただき、続く場合はサーバーの管理者にご連絡ください。',
+  },
   unavailable: {
     en: 'This is unavailable just now. Try again later.',
     ja: '現在利用できません。しばらくしてからお試しください。',
@@ -47,13 +51,14 @@ const FALLBACK = {
   ja: '問題が発生しました。もう一度お試しください。',
 };
 
-function reasonOf(error: unknown): Reason {
+function reasonOf(error: unknown): Reason | undefined {
   if (error instanceof Refusal) return error.code;
   if (error instanceof Unconfirmed) return 'unconfirmed';
-  return error instanceof Unreachable ? 'unreachable' : 'internal';
+  return error instanceof Unreachable ? 'unreachable' : undefined;
 }
 
 /** Words a failed call from its code. */
 export function describeError(error: unknown, language: Language): string {
-  return (refusalStrings[reasonOf(error)] ?? FALLBACK)[language];
+  const reason = reasonOf(error);
+  return ((reason && refusalStrings[reason]) ?? FALLBACK)[language];
 }

@@ -1,7 +1,9 @@
 import { expect, test } from 'vitest';
 
 const tables = Object.values(
-  import.meta.glob(['./*.ts', '!./*.test.ts', '!./language.ts', '!./format.ts'], { eager: true }),
+  import.meta.glob(['./*.ts', '!./*.test.ts', '!./language.ts', '!./format.ts', '!./chain-name.ts'], {
+    eager: true,
+  }),
 )
   .flatMap((file) => Object.entries(file))
   .filter(([name]) => name.endsWith('Strings'));

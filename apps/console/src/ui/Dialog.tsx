@@ -1,5 +1,7 @@
 import { Button, Group, Modal, type ModalProps, Stack } from '@mantine/core';
+import { useWindowEvent } from '@mantine/hooks';
 import { type ReactNode, useState } from 'react';
+import { useBlocker } from 'react-router';
 import { commonStrings } from '../strings/common.ts';
 import { useStrings } from '../strings/language.ts';
 
@@ -55,6 +57,30 @@ export function Confirm({
   );
 }
 
+interface DiscardProps {
+  onDiscard: () => void;
+  onKeep: () => void;
+}
+
+function ConfirmDiscard({ onDiscard, onKeep }: DiscardProps): ReactNode {
+  const t = useStrings(commonStrings);
+  return (
+    <Confirm title={t.discardTitle} action={t.discard} danger onConfirm={onDiscard} onClose={onKeep}>
+      {t.discardBody}
+    </Confirm>
+  );
+}
+
+/** While it is rendered, Back, a link, a reload and closing the tab each ask first. */
+export function LeaveGuard(): ReactNode {
+  const blocker = useBlocker(
+    ({ currentLocation, nextLocation, historyAction }) =>
+      historyAction === 'POP' || currentLocation.pathname !== nextLocation.pathname,
+  );
+  useWindowEvent('beforeunload', (event) => event.preventDefault());
+  return blocker.state === 'blocked' && <ConfirmDiscard onDiscard={blocker.proceed} onKeep={blocker.reset} />;
+}
+
 interface FormDialogProps extends Pick<ModalProps, 'size' | 'onClose'> {
   title: string;
   /** Something has been typed and not saved. */
@@ -65,7 +91,6 @@ interface FormDialogProps extends Pick<ModalProps, 'size' | 'onClose'> {
 
 /** A dialog that asks before it drops what was typed. */
 export function FormDialog({ dirty, onClose, children, ...dialog }: FormDialogProps): ReactNode {
-  const t = useStrings(commonStrings);
   const [leaving, setLeaving] = useState(false);
   const leave = (): void => (dirty ? setLeaving(true) : onClose());
   return (
@@ -73,17 +98,8 @@ export function FormDialog({ dirty, onClose, children, ...dialog }: FormDialogPr
       <Dialog {...dialog} closeOnEscape={!leaving} onClose={leave}>
         {children(leave)}
       </Dialog>
-      {leaving && (
-        <Confirm
-          title={t.discardTitle}
-          action={t.discard}
-          danger
-          onConfirm={onClose}
-          onClose={() => setLeaving(false)}
-        >
-          {t.discardBody}
-        </Confirm>
-      )}
+      {dirty && <LeaveGuard />}
+      {leaving && <ConfirmDiscard onDiscard={onClose} onKeep={() => setLeaving(false)} />}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { Group, Paper, Stack, Text, Title } from '@mantine/core';
 import { useDocumentTitle } from '@mantine/hooks';
 import type { ReactNode } from 'react';
+import { useChainName } from '../strings/chain-name.ts';
 import { commonStrings } from '../strings/common.ts';
 import { useStrings } from '../strings/language.ts';
 
@@ -23,7 +24,8 @@ function Heading({ title, description, actions, order }: HeadingProps & { order:
 }
 
 export function Page({ children, ...heading }: HeadingProps & { children?: ReactNode }): ReactNode {
-  useDocumentTitle(`${heading.title} · ${useStrings(commonStrings).console}`);
+  const t = useStrings(commonStrings);
+  useDocumentTitle(`${heading.title} · ${useChainName() || t.console}`);
   return (
     <Stack w="100%" maw={1200} mx="auto">
       <Heading order={1} {...heading} />

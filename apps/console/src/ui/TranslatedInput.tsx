@@ -39,7 +39,7 @@ export function TranslatedInput({
   const Input = multiline ? Textarea : TextInput;
   const shape = multiline ? { autosize: true, minRows: 2 } : {};
   return (
-    <Stack gap={4} flex={1} miw={0}>
+    <Stack gap={4} w="100%" miw={0}>
       <Input
         {...shape}
         label={label}

@@ -26,6 +26,19 @@ html:root .mantine-Notification-description {
   color: var(--salon-ink);
 }
 
+/* A toast never takes a tap that was meant for what lies under it. */
+html:root :is(.mantine-Notifications-root, .mantine-Notification-root) {
+  pointer-events: none;
+}
+
+html:root .mantine-Notification-closeButton {
+  pointer-events: auto;
+}
+
+html:root .mantine-Pagination-control[data-active] {
+  color: var(--salon-onAccent);
+}
+
 html:root :is(.mantine-Checkbox-input, .mantine-Radio-radio):not(:checked) {
   border-color: var(--salon-edge);
 }
@@ -82,6 +95,13 @@ html:root .mantine-Table-thead .mantine-Table-th,
 .menu [aria-current="page"] {
   box-shadow: inset 3px 0 var(--salon-accent);
   font-weight: 700;
+}
+
+html:root .menu .mantine-NavLink-description {
+  color: var(--salon-inkSoft);
+  font-weight: 400;
+  line-height: 1.1;
+  opacity: 1;
 }
 
 /* A menu that has slid away takes no focus. */

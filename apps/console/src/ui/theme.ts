@@ -4,7 +4,7 @@ import {
   createTheme,
   defaultVariantColorsResolver,
 } from '@mantine/core';
-import { type Colors, PALETTE } from '@salon/frontend/palette';
+import { type Colors, PALETTE, type Palette } from '@salon/frontend/palette';
 
 /** The names that a Mantine `color` or `c` takes here. */
 const TONES = ['accent', 'ink', 'good', 'warn', 'danger'] as const;
@@ -74,8 +74,8 @@ function variablesOf(colors: Colors): Record<string, string> {
 }
 
 /** Each colour of the palette is also `var(--salon-NAME)`, in the current scheme. */
-export const cssVariables: CSSVariablesResolver = () => ({
-  variables: {},
-  light: variablesOf(PALETTE.light),
-  dark: variablesOf(PALETTE.dark),
-});
+export function cssVariablesOf({ light, dark }: Palette): CSSVariablesResolver {
+  return () => ({ variables: {}, light: variablesOf(light), dark: variablesOf(dark) });
+}
+
+export const cssVariables: CSSVariablesResolver = cssVariablesOf(PALETTE);

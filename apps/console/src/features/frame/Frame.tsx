@@ -1,28 +1,22 @@
-import { AppShell, Burger, Group, NavLink, Stack } from '@mantine/core';
+import { AppShell, Burger, Group } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
-import { Navigate, Outlet, NavLink as RouterLink, useMatch, useMatches } from 'react-router';
-import { useOperator } from '../../data/session.ts';
-import { OPERATOR_PAGES, type OperatorPage } from '../../pages.ts';
+import { Navigate, Outlet, useMatch } from 'react-router';
 import { frameStrings } from '../../strings/frame.ts';
 import { useStrings } from '../../strings/language.ts';
-import { menuStrings } from '../../strings/menu.ts';
+import { Brand } from '../../ui/Brand.tsx';
 import { Page } from '../../ui/Page.tsx';
 import { Account } from './Account.tsx';
-import { Brand } from './Brand.tsx';
+import { MenuLinks } from './MenuLinks.tsx';
+import { useMenu } from './menu.ts';
+import { PageTabs } from './PageTabs.tsx';
 
 export function Frame(): ReactNode {
   const t = useStrings(frameStrings);
-  const labels = useStrings(menuStrings);
-  const { role } = useOperator();
   const [menuOpen, menu] = useDisclosure();
+  const { lines, mayOpen } = useMenu();
   const atRoot = useMatch('/');
-  const current = useMatches().at(-1)?.handle as OperatorPage | undefined;
-  const allowed = (page?: OperatorPage): boolean => role === 'admin' || !page?.adminOnly;
-  const links = OPERATOR_PAGES.filter(allowed).flatMap(({ path, menu, load }) =>
-    menu ? [{ to: `/${path}`, label: labels[menu[0]], Icon: menu[1], load }] : [],
-  );
-  if (atRoot && links[0]) return <Navigate to={links[0].to} replace />;
+  if (atRoot && lines[0]) return <Navigate to={lines[0].first.to} replace />;
 
   return (
     <AppShell
@@ -49,25 +43,13 @@ export function Frame(): ReactNode {
         <Group p="md" visibleFrom="md">
           <Brand />
         </Group>
-        <Stack gap={0} flex={1}>
-          {links.map(({ to, label, Icon, load }) => (
-            <NavLink
-              key={to}
-              component={RouterLink}
-              to={to}
-              label={label}
-              leftSection={<Icon size={18} />}
-              onClick={menu.close}
-              onPointerEnter={load}
-              px="md"
-              mih={44}
-            />
-          ))}
-        </Stack>
+        <MenuLinks lines={lines} onChoose={menu.close} />
         <Account />
       </AppShell.Navbar>
       <AppShell.Main>
-        {allowed(current) ? <Outlet /> : <Page title={t.adminOnly} description={t.useMenu} />}
+        <PageTabs line={lines.find(({ isCurrent }) => isCurrent)}>
+          {mayOpen ? <Outlet /> : <Page title={t.adminOnly} description={t.useMenu} />}
+        </PageTabs>
       </AppShell.Main>
     </AppShell>
   );

@@ -1,21 +1,21 @@
 import { Button } from '@mantine/core';
-import { useMutation } from '@tanstack/react-query';
+import { signOut } from '@salon/contract/auth';
 import { LogOut } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { endSession } from '../../data/session.ts';
+import { useWrite } from '../../data/queries.ts';
+import { switchSession } from '../../data/session.ts';
 import { frameStrings } from '../../strings/frame.ts';
 import { useStrings } from '../../strings/language.ts';
-import { notifyError } from '../../ui/notify.ts';
 
 export function SignOutButton(): ReactNode {
   const t = useStrings(frameStrings);
-  const signOut = useMutation({ mutationFn: endSession, onError: notifyError });
+  const leave = useWrite(signOut, { repeatable: true, onSuccess: () => switchSession(null) });
   return (
     <Button
       variant="default"
       leftSection={<LogOut size={16} />}
-      loading={signOut.isPending}
-      onClick={() => signOut.mutate()}
+      loading={leave.isPending}
+      onClick={() => leave.mutate({ body: { cookie: 'console' } })}
     >
       {t.signOut}
     </Button>

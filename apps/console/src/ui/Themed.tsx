@@ -1,0 +1,19 @@
+import { MantineProvider } from '@mantine/core';
+import { Notifications } from '@mantine/notifications';
+import { paletteFor } from '@salon/frontend/palette';
+import { type ReactNode, useMemo } from 'react';
+import { useService } from '../data/queries.ts';
+import { cssVariablesOf, theme } from './theme.ts';
+
+/** The look of LOOK.md in the chain's accent, and the place where toasts appear. */
+export function Themed({ children }: { children: ReactNode }): ReactNode {
+  const accent = useService()?.accent;
+  const variables = useMemo(() => cssVariablesOf(paletteFor(accent)), [accent]);
+  return (
+    <MantineProvider theme={theme} cssVariablesResolver={variables} defaultColorScheme="auto">
+      {/* A form's buttons are at its foot, and a page's at the top right. */}
+      <Notifications position="top-center" limit={2} containerWidth={380} />
+      {children}
+    </MantineProvider>
+  );
+}
