@@ -6,6 +6,12 @@ import { PushToken } from './me.ts';
 
 export const CODE_DIGITS = 6;
 
+/** As many as a mailbox may ask for in an hour. */
+const MAX_EARLIER_CHALLENGES = 20;
+
+/** `details.reason` of the 401 for a code. Only after `code_wrong` is it worth typing again. */
+export type CodeRefusal = 'code_wrong' | 'too_many_guesses' | 'code_expired';
+
 /**
  * A browser names the cookie that holds its refresh token, so that the app and the console,
  * which share an origin, can be signed in as different people. A phone leaves it out and keeps the token itself.
@@ -41,7 +47,13 @@ export const verifyCode = endpoint({
   path: '/auth/verify',
   summary: 'Exchange a mailed code for tokens. The first sign-in makes the account',
   access: 'public',
-  body: v.object({ challengeId: Id, code: v.pipe(v.string(), v.maxLength(64)), cookie: Cookie }),
+  body: v.object({
+    challengeId: Id,
+    /** This device's earlier requests for the same address, whose codes work too. */
+    earlierChallengeIds: v.optional(v.pipe(v.array(Id), v.maxLength(MAX_EARLIER_CHALLENGES)), []),
+    code: v.pipe(v.string(), v.maxLength(64)),
+    cookie: Cookie,
+  }),
   reply: Tokens,
 });
 
@@ -57,7 +69,7 @@ export const refreshSession = endpoint({
 export const signOut = endpoint({
   method: 'POST',
   path: '/auth/sign-out',
-  summary: "End a session, and forget the device's push token",
+  summary: "End a session and its access tokens at once, and forget the device's push token",
   access: 'public',
   body: v.object({ refreshToken: RefreshToken, cookie: Cookie, pushToken: v.optional(PushToken) }),
 });

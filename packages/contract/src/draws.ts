@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { endpoint } from './endpoint.ts';
-import { Instant, Month, text, wholeNumber } from './fields.ts';
+import { Instant, Month, text, translations, wholeNumber } from './fields.ts';
 
 export const MAX_PRIZE_KINDS = 50;
 const MAX_PRIZE_COUNT = 1_000_000;
@@ -9,10 +9,18 @@ export const DRAW_TIMEOUT_MS = 120_000;
 
 const MonthParams = v.object({ month: Month });
 
-export const Prize = v.object({ name: text(200, 1), count: wholeNumber(1, MAX_PRIZE_COUNT) });
+export const PRIZE_CHARACTERS = 200;
+export const DETAILS_CHARACTERS = 2_000;
+
+export const Prize = v.object({
+  name: text(PRIZE_CHARACTERS, 1),
+  nameTranslations: v.optional(translations(PRIZE_CHARACTERS)),
+  count: wholeNumber(1, MAX_PRIZE_COUNT),
+});
 
 export const DrawTerms = v.object({
-  details: text(2_000),
+  details: text(DETAILS_CHARACTERS),
+  detailsTranslations: v.optional(translations(DETAILS_CHARACTERS)),
   prizes: v.pipe(v.array(Prize), v.maxLength(MAX_PRIZE_KINDS)),
 });
 export type DrawTerms = v.InferOutput<typeof DrawTerms>;
@@ -36,7 +44,8 @@ export type DrawSummary = v.InferOutput<typeof DrawSummary>;
 export const getCurrentDraw = endpoint({
   method: 'GET',
   path: '/draw',
-  summary: "This month's draw details and prizes",
+  summary:
+    "This month's draw details and prizes. With no prizes there is no draw to tell of, and both are empty",
   access: 'public',
   reply: v.object({ month: Month, ...DrawTerms.entries }),
 });
@@ -52,9 +61,10 @@ export const listDraws = endpoint({
 export const setDrawTerms = endpoint({
   method: 'PUT',
   path: '/operator/draws/:month',
-  summary: "Set a month's details and prizes. A month that is already drawn keeps its results",
+  summary: "Set a month's details and prizes. A month that is already drawn gets 409",
   access: 'admin',
   params: MonthParams,
+  idempotent: true,
   body: DrawTerms,
   reply: v.object({ month: Month, ...DrawTerms.entries }),
 });

@@ -2,7 +2,7 @@ import { AGE_BANDS, GENDERS, LANGUAGES, STYLES } from '@salon/domain/people/prof
 import { CUT_INTERVAL_DAYS } from '@salon/domain/people/reminder';
 import * as v from 'valibot';
 import { endpoint } from './endpoint.ts';
-import { Day, Id, Instant, Latitude, Longitude, text, wholeNumber } from './fields.ts';
+import { Day, Id, Instant, Latitude, Longitude, Month, StoreCode, text, wholeNumber } from './fields.ts';
 
 export const NICKNAME_MAX_CHARACTERS = 40;
 
@@ -33,12 +33,24 @@ const Device = v.object({
   reminderScheduledFor: v.nullable(Day),
 });
 
+export const MAX_FAVOURITE_STORES = 100;
+
+/** What follows a customer from one device to the next. */
+const Habits = v.object({
+  favouriteStores: v.pipe(v.array(StoreCode), v.maxLength(MAX_FAVOURITE_STORES)),
+  /** The latest month whose draw result an app has played. */
+  lastOpenedResult: v.nullable(Month),
+});
+
 const Me = v.object({
   id: Id,
   authId: v.string(),
   email: v.string(),
   ...Settings.entries,
   ...Device.entries,
+  ...Habits.entries,
+  /** The code of the store of their latest ticket. */
+  lastVisitedStore: v.nullable(v.string()),
   /** When the next reminder comes. */
   remindAt: v.nullable(Instant),
   /** The due date of the last reminder that came. */
@@ -47,7 +59,7 @@ const Me = v.object({
 
 export type Me = v.InferOutput<typeof Me>;
 
-const MeChanges = v.partial(v.object({ ...Settings.entries, ...Device.entries }));
+const MeChanges = v.partial(v.object({ ...Settings.entries, ...Device.entries, ...Habits.entries }));
 
 export type MeChanges = v.InferOutput<typeof MeChanges>;
 
@@ -66,6 +78,14 @@ export const updateMe = endpoint({
   access: 'customer',
   body: MeChanges,
   reply: Me,
+});
+
+export const forgetPushToken = endpoint({
+  method: 'DELETE',
+  path: '/me/push-token',
+  summary: "Stop pushing to a phone that may no longer show alerts. Another phone's token stays",
+  access: 'customer',
+  body: v.object({ pushToken: PushToken }),
 });
 
 export const deleteMe = endpoint({

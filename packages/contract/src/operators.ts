@@ -44,6 +44,7 @@ export const inviteOperator = endpoint({
   path: '/operator/operators',
   summary: 'Give an address a role. Staff need at least one store. An address that has a role gets 409',
   access: 'admin',
+  idempotent: true,
   body: v.object({ email: Email, ...grant, language: v.optional(v.picklist(LANGUAGES), 'en') }),
   /** The role holds whether or not the invitation could be mailed. */
   reply: v.object({ ...Operator.entries, mailed: v.boolean() }),
@@ -55,6 +56,7 @@ export const updateOperator = endpoint({
   summary: "Change an operator's role or stores. Demoting the last admin gets 409",
   access: 'admin',
   params: OperatorParams,
+  idempotent: true,
   body: v.object(grant),
   reply: Operator,
 });
@@ -62,7 +64,10 @@ export const updateOperator = endpoint({
 export const removeOperator = endpoint({
   method: 'DELETE',
   path: '/operator/operators/:id',
-  summary: "Take away an operator's role, at once. Removing the last admin gets 409",
+  summary:
+    "Take away an operator's role, at once, and revoke the devices that they paired unless `devices=keep`. Removing the last admin gets 409",
   access: 'admin',
+  idempotent: true,
   params: OperatorParams,
+  query: v.object({ devices: v.optional(v.picklist(['revoke', 'keep']), 'revoke') }),
 });

@@ -1,7 +1,8 @@
 import { VOUCHER_STATES } from '@salon/domain/visits/voucher';
 import * as v from 'valibot';
+import { PRIZE_CHARACTERS } from './draws.ts';
 import { endpoint } from './endpoint.ts';
-import { Day, Instant, Month } from './fields.ts';
+import { Day, Instant, Month, translations } from './fields.ts';
 
 export const Voucher = v.object({
   code: v.string(),
@@ -15,11 +16,12 @@ export const StampMonth = v.object({
   month: Month,
   stamps: v.number(),
   /** One for each stamp, oldest first. */
-  visits: v.array(v.object({ day: Day, storeName: v.string() })),
+  visits: v.array(v.object({ day: Day, storeCode: v.string(), storeName: v.string() })),
   drawn: v.boolean(),
   outcome: v.picklist(['pending', 'won', 'lost']),
   revealedAt: v.optional(Instant),
   prize: v.optional(v.string()),
+  prizeTranslations: v.optional(translations(PRIZE_CHARACTERS)),
   voucher: v.optional(Voucher),
 });
 export type StampMonth = v.InferOutput<typeof StampMonth>;

@@ -20,14 +20,24 @@ export const Ticket = v.object({
 });
 export type Ticket = v.InferOutput<typeof Ticket>;
 
+const whoseCut = {
+  forChild: v.optional(v.boolean(), false),
+  childAgeBand: v.nullish(v.picklist(CHILD_AGE_BANDS)),
+};
+
+const WhoseCut = v.object(whoseCut);
+export type WhoseCut = v.InferOutput<typeof WhoseCut>;
+
+const NEEDS_AGE_BAND = "A child's ticket needs an age band";
+
+function hasAgeBand(cut: WhoseCut): boolean {
+  return !cut.forChild || Boolean(cut.childAgeBand);
+}
+
 export const Scan = v.pipe(
-  v.object({
-    barcode: v.string(),
-    forChild: v.optional(v.boolean(), false),
-    childAgeBand: v.nullish(v.picklist(CHILD_AGE_BANDS)),
-  }),
+  v.object({ barcode: v.string(), ...whoseCut }),
   v.forward(
-    v.check((scan) => !scan.forChild || Boolean(scan.childAgeBand), "A child's ticket needs an age band"),
+    v.check((scan) => hasAgeBand(scan), NEEDS_AGE_BAND),
     ['childAgeBand'],
   ),
 );
@@ -46,6 +56,16 @@ export const scanTicket = endpoint({
   access: 'customer',
   idempotent: true,
   body: Scan,
+  reply: Ticket,
+});
+
+export const correctTicket = endpoint({
+  method: 'PATCH',
+  path: '/tickets/:id',
+  summary: 'Correct whose cut a ticket was for, until its survey is answered',
+  access: 'customer',
+  params: v.object({ id: v.string() }),
+  body: v.pipe(WhoseCut, v.forward(v.check(hasAgeBand, NEEDS_AGE_BAND), ['childAgeBand'])),
   reply: Ticket,
 });
 

@@ -1,3 +1,4 @@
+import addressparser from 'nodemailer/lib/addressparser';
 import type { Config, CoreDeps } from '../runtime/deps.ts';
 import type { Settings } from '../runtime/settings.ts';
 import { builtInIdentity } from './identity/built-in.ts';
@@ -7,11 +8,13 @@ import type { Mailer } from './mail/mail.ts';
 import { smtpMailer } from './mail/smtp.ts';
 import { courierPush } from './push/courier.ts';
 import type { Push } from './push/push.ts';
+import { type WebPush, webPush } from './push/web-push.ts';
 
 export interface AccountAdapters {
   identity: Identity | null;
   mailer: Mailer | null;
   push: Push | null;
+  webPush: WebPush | null;
 }
 
 function chooseIdentity(
@@ -42,5 +45,10 @@ export function accountAdapters(core: CoreDeps, config: Config, settings: Settin
     mailer,
     identity: chooseIdentity(core, settings, mailer),
     push: COURIER_API_KEY ? courierPush({ apiKey: COURIER_API_KEY, baseUrl: COURIER_BASE_URL }) : null,
+    webPush: webPush(core.db, {
+      contact: config.publicUrl.startsWith('https:')
+        ? config.publicUrl
+        : `mailto:${addressparser(from, { flatten: true })[0]?.address}`,
+    }),
   };
 }

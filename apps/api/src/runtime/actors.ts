@@ -3,6 +3,8 @@ import { Refusal } from '@salon/contract/errors';
 
 export interface Customer {
   userId: string;
+  /** Null for a token that the sign-in provider issued without us. */
+  sessionId: string | null;
 }
 
 export interface Operator {

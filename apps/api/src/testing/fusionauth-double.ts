@@ -87,6 +87,9 @@ export async function startFusionAuthDouble(now: () => number): Promise<FusionAu
         pending.delete(userId);
         return signIn(user);
       }
+      case 'POST /api/logout':
+        sessions.delete(body.refreshToken);
+        return [200];
       case 'POST /api/jwt/refresh': {
         const user = users.get(sessions.get(body.refreshToken) ?? '');
         if (!user?.active) return fieldError('refreshToken', 'invalid');
@@ -124,8 +127,6 @@ export async function startFusionAuthDouble(now: () => number): Promise<FusionAu
         pending.set(user.id, { code, oneTimeCode, expiresAtMs: now() + CODE_LIFETIME_MS });
         return [200, { code, oneTimeCode }];
       }
-      case 'DELETE /api/jwt/refresh':
-        return [sessions.delete(url.searchParams.get('token') ?? '') ? 200 : 404];
       case 'DELETE /api/user/:id':
         if (!named) return [404];
         named.active = false;

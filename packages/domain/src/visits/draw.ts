@@ -1,7 +1,9 @@
+import type { Translations } from '../text/translations.ts';
 import { addMonths, type IsoMonth, instantAt } from '../time/calendar.ts';
 
 export interface Prize {
   name: string;
+  nameTranslations?: Translations;
   count: number;
 }
 
@@ -18,12 +20,12 @@ export function winnerCount({ entries, prizes }: { entries: number; prizes: read
 }
 
 /** Prizes go out in the order listed: each takes a run of places, counted from 1. */
-export function prizePlaces(prizes: readonly Prize[]): { name: string; first: number; last: number }[] {
+export function prizePlaces(prizes: readonly Prize[]): (Prize & { first: number; last: number })[] {
   let last = 0;
-  return prizes.map(({ name, count }) => {
+  return prizes.map((prize) => {
     const first = last + 1;
-    last += count;
-    return { name, first, last };
+    last += prize.count;
+    return { ...prize, first, last };
   });
 }
 

@@ -18,15 +18,15 @@ describe('a face', () => {
     [64, 'frown', false],
     [25, 'frown', false],
   ])('for five answers that total %i is %s', (scoreTotal, face, goodForYou) => {
-    expect(rate({ answers: 5, accounts: 5, scoreTotal })).toEqual({ face, goodForYou });
+    expect(rate({ answers: 5, people: 5, scoreTotal })).toEqual({ face, goodForYou });
   });
 
-  test('is exact on the line for any number of answers, and needs five accounts', () => {
+  test('is exact on the line for any number of answers, and needs five people', () => {
     fc.assert(
       fc.property(fc.integer({ min: 5, max: 1e7 }), fc.integer({ min: 0, max: 4 }), (answers, few) => {
-        expect(rate({ answers, accounts: 5, scoreTotal: 21 * answers }).face).toBe('big_smile');
-        expect(rate({ answers, accounts: 5, scoreTotal: 21 * answers - 1 }).face).toBe('smile');
-        expect(rate({ answers, accounts: few, scoreTotal: 25 * answers })).toEqual({
+        expect(rate({ answers, people: 5, scoreTotal: 21 * answers }).face).toBe('big_smile');
+        expect(rate({ answers, people: 5, scoreTotal: 21 * answers - 1 }).face).toBe('smile');
+        expect(rate({ answers, people: few, scoreTotal: 25 * answers })).toEqual({
           face: null,
           goodForYou: false,
         });
@@ -37,12 +37,12 @@ describe('a face', () => {
 });
 
 /** Week `index` from 5 January 2026, in which each account gave these scores. */
-function week(index, accounts, scores = [4, 4, 4, 4, 4]) {
+function week(index, people, scores = [4, 4, 4, 4, 4]) {
   const total = scores.reduce((a, b) => a + b);
-  const answers = accounts.length;
+  const answers = people.length;
   return {
     monday: addDays('2026-01-05', 7 * index),
-    accounts,
+    people,
     answers,
     totals: scores.map((score) => score * answers),
     squares: total * total * answers,
@@ -50,17 +50,17 @@ function week(index, accounts, scores = [4, 4, 4, 4, 4]) {
 }
 const people = (count) => Array.from({ length: count }, (_, index) => `person ${index}`);
 
-test('periods never overlap, each has five accounts, and later weeks never change one', () => {
+test('periods never overlap, each has five people, and later weeks never change one', () => {
   const histories = fc.array(fc.array(fc.constantFrom(...people(8)), { minLength: 1, maxLength: 7 }), {
     maxLength: 30,
   });
   fc.assert(
     fc.property(histories, fc.nat(30), (history, cut) => {
-      const weeks = history.map((accounts, index) => week(index, accounts));
+      const weeks = history.map((people, index) => week(index, people));
       const periods = closePeriods(weeks);
       for (const [index, period] of periods.entries()) {
         const inside = weeks.filter(({ monday }) => monday >= period.firstDay && monday <= period.lastDay);
-        expect(new Set(inside.flatMap(({ accounts }) => accounts)).size).toBeGreaterThanOrEqual(5);
+        expect(new Set(inside.flatMap(({ people }) => people)).size).toBeGreaterThanOrEqual(5);
         expect(period).toMatchObject(addUp(inside));
         expect(period.firstDay).toBe(index === 0 ? '2026-01-05' : addDays(periods[index - 1].lastDay, 1));
       }

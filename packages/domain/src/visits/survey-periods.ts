@@ -1,8 +1,8 @@
-// Operators see a store's answers only in periods that never overlap and never change, each from enough accounts.
+// Operators see a store's answers only in periods that never overlap and never change, each from enough people.
 // Every other figure is a sum of whole periods, so no subtraction of two figures leaves a smaller group.
 import type { IsoDate } from '../time/calendar.ts';
 import { addDays } from '../time/dates.ts';
-import { MIN_ACCOUNTS } from './satisfaction.ts';
+import { MIN_PEOPLE } from './satisfaction.ts';
 import { QUESTIONS } from './survey.ts';
 
 export interface ScoreSums {
@@ -20,8 +20,8 @@ export interface Period extends ScoreSums {
 
 export interface Week extends ScoreSums {
   monday: IsoDate;
-  /** The accounts that answered. Any `MIN_ACCOUNTS` of them will do for a week that has more. */
-  accounts: string[];
+  /** The people that answered. Any `MIN_PEOPLE` of them will do for a week that has more. */
+  people: string[];
 }
 
 export function addUp(parts: readonly ScoreSums[]): ScoreSums {
@@ -33,13 +33,13 @@ export function addUp(parts: readonly ScoreSums[]): ScoreSums {
   };
 }
 
-/** Joins finished weeks, oldest first, until enough accounts have answered. Weeks left over wait for later ones. */
+/** Joins finished weeks, oldest first, until enough people have answered. Weeks left over wait for later ones. */
 export function closePeriods(weeks: readonly Week[]): Period[] {
   const periods: Period[] = [];
   let open: Week[] = [];
   for (const week of weeks) {
     open.push(week);
-    if (new Set(open.flatMap(({ accounts }) => accounts)).size < MIN_ACCOUNTS) continue;
+    if (new Set(open.flatMap(({ people }) => people)).size < MIN_PEOPLE) continue;
     periods.push({ firstDay: (open[0] ?? week).monday, lastDay: addDays(week.monday, 6), ...addUp(open) });
     open = [];
   }

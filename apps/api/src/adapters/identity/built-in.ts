@@ -1,29 +1,13 @@
 import { randomBytes, randomInt } from 'node:crypto';
 import { CODE_DIGITS } from '@salon/contract/auth';
-import type { Language } from '@salon/domain/people/profile';
-import { DAY_MS } from '@salon/domain/time/duration';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
-import { identityAccounts, identitySessions } from '../../features/accounts/schema.ts';
 import { sha256 } from '../../runtime/sha256.ts';
 import type { Mailer } from '../mail/mail.ts';
-import { CODE_LIFETIME_MINUTES, type Identity } from './identity.ts';
+import { type Identity, SESSION_LIFETIME_MS } from './identity.ts';
+import { identityAccounts, identitySessions } from './schema.ts';
 import { loadSigningKey, type SigningKey } from './signing-key.ts';
 import { verifyToken } from './verify-token.ts';
-
-/** Counted from the last use. Customers come back every few months, and should still be signed in. */
-const SESSION_LIFETIME_MS = 400 * DAY_MS;
-
-const CODE_MAIL: Record<Language, (code: string) => { subject: string; text: string }> = {
-  en: (code) => ({
-    subject: `${code} is your sign-in code`,
-    text: `Your sign-in code is ${code}.\n\nIt works once, for ${CODE_LIFETIME_MINUTES} minutes. If you did not ask for it, ignore this mail.`,
-  }),
-  ja: (code) => ({
-    subject: `ログインコード ${code}`,
-    text: `ログインコードは ${code} です。\n\n${CODE_LIFETIME_MINUTES}分以内に1回だけ使えます。お心当たりがない場合は、このメールを破棄してください。`,
-  }),
-};
 
 /** Email codes for a chain with no FusionAuth. A refresh token is reusable, so a lost reply ends no session. */
 export function builtInIdentity(db: Db, mailer: Mailer, now: () => number): Identity {
@@ -34,14 +18,9 @@ export function builtInIdentity(db: Db, mailer: Mailer, now: () => number): Iden
   }
 
   return {
-    async sendCode(email, language) {
-      const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
-      await mailer.send({ to: email, code, ...CODE_MAIL[language](code) });
-      return sha256(`${email} ${code}`);
-    },
+    newCode: async () => ({ code: String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0') }),
 
-    async redeemCode({ email, secret, code }) {
-      if (sha256(`${email} ${code}`) !== secret) return null;
+    async signIn(email) {
       const [account] = await db
         .insert(identityAccounts)
         .values({ email })

@@ -20,8 +20,8 @@ export interface FusionAuthSettings {
 const KEYS_PATH = '/.well-known/jwks.json';
 const KEYS_FRESH_MS = 10 * MINUTE_MS;
 
-/** A wrong, used or expired code, and an account that is blocked, expired or locked. */
-const LOGIN_REFUSED = [404, 409, 410, 423];
+/** An account that is blocked, expired or locked. */
+const LOGIN_REFUSED = [409, 410, 423];
 
 const FoundUser = v.object({
   user: v.object({
@@ -120,11 +120,11 @@ export function fusionAuthIdentity(settings: FusionAuthSettings, now: () => numb
     return call(signal, 'GET', `/api/user?email=${encodeURIComponent(email)}`);
   }
 
-  /** The reply to a registration holds tokens for an address that nobody has proved theirs. They are dropped. */
-  async function register(signal: AbortSignal, email: string, language: Language): Promise<void> {
+  /** Resolves to the user's id if it had to make the user. The reply's tokens prove nothing, and are dropped. */
+  async function register(signal: AbortSignal, email: string, language: Language): Promise<string | null> {
     const found = await findUser(signal, email);
     const user = found.status === 404 ? null : read(found, FoundUser).user;
-    if (user?.registrations.some((each) => each.applicationId === applicationId)) return;
+    if (user?.registrations.some((each) => each.applicationId === applicationId)) return null;
 
     const registration = { applicationId };
     const answer = user
@@ -136,30 +136,38 @@ export function fusionAuthIdentity(settings: FusionAuthSettings, now: () => numb
           skipRegistrationVerification: true,
         });
     const lostRace = isRejection(answer) && JSON.stringify(answer.json).includes('[duplicate]');
-    if (!lostRace) read(answer, v.object({}));
+    if (lostRace) return null;
+    if (!user) return read(answer, FoundUser).user.id;
+    read(answer, v.object({}));
+    return null;
   }
 
-  async function remove(path: string): Promise<void> {
-    const answer = await call(deadline(), 'DELETE', path);
-    if (answer.status !== 404) read(answer, v.undefined());
+  async function start(signal: AbortSignal, email: string): Promise<v.InferOutput<typeof Started>> {
+    const request = { applicationId, loginId: email, loginStrategy: 'FormField' };
+    return read(await call(signal, 'POST', '/api/passwordless/start', request), Started);
   }
 
   return {
     verify,
 
-    async sendCode(email, language) {
+    async newCode(email, language, onRegistered) {
       const signal = deadline();
-      await register(signal, email, language);
-      const start = { applicationId, loginId: email, loginStrategy: 'FormField' };
-      const { code } = read(await call(signal, 'POST', '/api/passwordless/start', start), Started);
-      read(await call(signal, 'POST', '/api/passwordless/send', { code }), v.undefined());
-      return code;
+      const madeId = await register(signal, email, language);
+      if (madeId) await onRegistered(madeId);
+      const { code, oneTimeCode } = await start(signal, email);
+      return {
+        code: oneTimeCode,
+        mail: async () => read(await call(signal, 'POST', '/api/passwordless/send', { code }), v.undefined()),
+      };
     },
 
-    async redeemCode({ secret, code }) {
-      const login = { applicationId, code: secret, oneTimeCode: code };
-      const answer = await call(deadline(), 'POST', '/api/passwordless/login', login);
-      return LOGIN_REFUSED.includes(answer.status) || isRejection(answer) ? null : tokensFrom(answer);
+    // Each start cancels the address's earlier codes, a stranger's start too. So the login uses a start of its own.
+    async signIn(email, language) {
+      const signal = deadline();
+      await register(signal, email, language);
+      const login = { applicationId, ...(await start(signal, email)) };
+      const answer = await call(signal, 'POST', '/api/passwordless/login', login);
+      return LOGIN_REFUSED.includes(answer.status) ? null : tokensFrom(answer);
     },
 
     async refresh(refreshToken) {
@@ -167,10 +175,19 @@ export function fusionAuthIdentity(settings: FusionAuthSettings, now: () => numb
       return isRejection(answer) ? null : tokensFrom(answer);
     },
 
-    revoke: (refreshToken) => remove(`/api/jwt/refresh?token=${encodeURIComponent(refreshToken)}`),
+    async revoke(refreshToken) {
+      read(await call(deadline(), 'POST', '/api/logout', { refreshToken }), v.undefined());
+    },
 
     // A plain delete would leave the address on FusionAuth, in a disabled user.
-    deleteAccount: (authId) => remove(`/api/user/${encodeURIComponent(authId)}?hardDelete=true`),
+    async deleteAccount(authId) {
+      const answer = await call(
+        deadline(),
+        'DELETE',
+        `/api/user/${encodeURIComponent(authId)}?hardDelete=true`,
+      );
+      if (answer.status !== 404) read(answer, v.undefined());
+    },
 
     async check() {
       const answer = await findUser(deadline(), 'nobody@example.invalid');

@@ -1,6 +1,10 @@
 import type { Language } from '@salon/domain/people/profile';
+import { DAY_MS } from '@salon/domain/time/duration';
 
 export const CODE_LIFETIME_MINUTES = 10;
+
+/** Counted from the last use. Customers come back every few months, and should still be signed in. */
+export const SESSION_LIFETIME_MS = 400 * DAY_MS;
 
 /** What a verified access token says. */
 export interface Claims {
@@ -13,14 +17,25 @@ export interface ProviderTokens extends Claims {
   refreshToken: string;
 }
 
+export interface NewCode {
+  code: string;
+  /** Absent when the provider leaves the mail to us. */
+  mail?(): Promise<void>;
+}
+
 /**
  * A provider of email-code sign-in. Null always means a definite "no"; an outage throws.
- * Limits on codes and guesses are ours, and the same for every provider.
+ * Codes are checked by us, so their limits are the same for every provider.
  */
 export interface Identity {
-  /** Mails a code, and returns what `redeemCode` needs to check it. That value never leaves the server. */
-  sendCode(email: string, language: Language): Promise<string>;
-  redeemCode(attempt: { email: string; secret: string; code: string }): Promise<ProviderTokens | null>;
+  /** `onRegistered` hears of an account that the provider had to make just to send the code. */
+  newCode(
+    email: string,
+    language: Language,
+    onRegistered: (authId: string) => Promise<unknown>,
+  ): Promise<NewCode>;
+  /** For an address whose holder has just proved that it is theirs. */
+  signIn(email: string, language: Language): Promise<ProviderTokens | null>;
   refresh(refreshToken: string): Promise<ProviderTokens | null>;
   revoke(refreshToken: string): Promise<void>;
   verify(accessToken: string): Promise<Claims | null>;

@@ -1,9 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { HOUR_MS, SECOND_MS } from '@salon/domain/time/duration';
 import { eq } from 'drizzle-orm';
 import { createLocalJWKSet, exportJWK, generateKeyPair, importJWK, SignJWT } from 'jose';
 import type { Db } from '../../db/database.ts';
-import { identityKeys } from '../../features/accounts/schema.ts';
 import type { Claims } from './identity.ts';
+import { identityKeys } from './schema.ts';
 import type { TokenRules } from './verify-token.ts';
 
 const ACCESS_TOKEN_LIFETIME_MS = HOUR_MS;
@@ -34,6 +35,7 @@ export async function loadSigningKey(db: Db): Promise<SigningKey> {
       const exp = iat + ACCESS_TOKEN_LIFETIME_MS / SECOND_MS;
       const accessToken = await new SignJWT({ sub: authId, iss: RULES.issuer, aud: RULES.audience, iat, exp })
         .setProtectedHeader({ alg: RULES.algorithm, kid: KID })
+        .setJti(randomUUID())
         .sign(privateKey);
       return { authId, accessToken, expiresAtMs: exp * SECOND_MS };
     },

@@ -1,26 +1,59 @@
-import { SECOND_MS } from '@salon/domain/time/duration';
-import { createTransport } from 'nodemailer';
+import { MINUTE_MS, SECOND_MS } from '@salon/domain/time/duration';
+import { createTransport, type Transporter } from 'nodemailer';
+import addressparser from 'nodemailer/lib/addressparser';
 import type { Mailer } from './mail.ts';
 
 export interface SmtpSettings {
   url: string;
   from: string;
-  /** For each step of the conversation. Below the apps' 8 seconds, so that they get our 503. */
+  /** To connect, and to be greeted. Below the apps' 8 seconds, so that they get our 503. */
   timeoutMs?: number;
+  /** The authority that signed a private server's certificate. */
+  ca?: string;
 }
 
-export function smtpMailer({ url, from, timeoutMs = 5 * SECOND_MS }: SmtpSettings): Mailer {
-  const transport = createTransport({
-    url,
-    dnsTimeout: timeoutMs,
-    connectionTimeout: timeoutMs,
-    greetingTimeout: timeoutMs,
-    socketTimeout: timeoutMs,
-  });
+/** Mail servers take few connections from one client, and a chain may run several processes. */
+const CONNECTIONS = { codes: 3, others: 1 };
+const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
+
+/** Codes and the password must not cross a network in the clear. */
+export function needsTls(url: string): boolean {
+  return !LOOPBACK.test(new URL(url).hostname);
+}
+
+export function smtpMailer({ url, from, timeoutMs = 5 * SECOND_MS, ca }: SmtpSettings): Mailer {
+  const pool = (maxConnections: number): Transporter =>
+    createTransport({
+      url,
+      pool: true,
+      maxConnections,
+      // A mail whose connection broke may have arrived. Whether to send it again is the caller's to say.
+      maxRequeues: 0,
+      requireTLS: needsTls(url),
+      tls: { ca },
+      dnsTimeout: timeoutMs,
+      connectionTimeout: timeoutMs,
+      greetingTimeout: timeoutMs,
+      socketTimeout: MINUTE_MS,
+    });
+  const [codes, others] = [pool(CONNECTIONS.codes), pool(CONNECTIONS.others)];
+  const [sender] = addressparser(from, { flatten: true });
+
   return {
-    async send({ to, subject, text }) {
+    async send({ to, subject, text, html, fromName = '', replyTo, unsubscribeUrl, code }) {
       try {
-        await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
+        await (code ? codes : others).sendMail({
+          from: { name: sender?.name || fromName, address: sender?.address ?? from },
+          to: { name: '', address: to },
+          replyTo: replyTo && { name: '', address: replyTo },
+          subject,
+          text,
+          html,
+          ...(unsubscribeUrl && {
+            list: { unsubscribe: unsubscribeUrl },
+            headers: { 'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click' },
+          }),
+        });
       } catch (error) {
         // The server's own words often quote the address, which must stay out of the logs.
         const { code, responseCode } = error as { code?: string; responseCode?: number };
@@ -28,7 +61,11 @@ export function smtpMailer({ url, from, timeoutMs = 5 * SECOND_MS }: SmtpSetting
       }
     },
     async check() {
-      await transport.verify();
+      await codes.verify();
+    },
+    close() {
+      codes.close();
+      others.close();
     },
   };
 }

@@ -1,3 +1,5 @@
+import { ALERT_CHANNELS } from '@salon/contract/push';
+import { iso } from '@salon/domain/time/dates';
 import { SECOND_MS } from '@salon/domain/time/duration';
 import * as v from 'valibot';
 import type { Push } from './push.ts';
@@ -9,6 +11,21 @@ export interface CourierSettings {
 }
 
 const Queued = v.pipe(v.string(), v.parseJson(), v.object({ requestId: v.string() }));
+
+const MessagePage = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.object({
+    paging: v.object({ more: v.boolean(), cursor: v.nullish(v.string()) }),
+    results: v.array(
+      v.object({ recipient: v.string(), enqueued: v.number(), error: v.nullish(v.string(), '') }),
+    ),
+  }),
+);
+
+/** Expo's code for it, and its wording. Courier passes a provider's error on as text. */
+const UNREGISTERED = /DeviceNotRegistered|not a registered push notification recipient/;
+const MAX_PAGES = 500;
 
 /** Empty or JSON. A page from some proxy in between proves nothing. */
 const OwnReply = v.union([v.literal(''), v.pipe(v.string(), v.parseJson())]);
@@ -36,13 +53,22 @@ export function courierPush(settings: CourierSettings): Push {
   return {
     needsToken: true,
 
-    async send(to, { idempotencyKey, title, body, route, lifetimeSeconds }) {
+    async send(to, { idempotencyKey, title, body, route, tag, urgent, lifetimeSeconds }) {
+      // Courier hands an override to Expo as it is. `message.data` would only fill in a template's variables.
+      const override = {
+        data: { route, tag },
+        sound: 'default',
+        priority: urgent ? 'high' : 'default',
+        channelId: ALERT_CHANNELS[urgent ? 'urgent' : 'ordinary'],
+        ...(tag && { tag, collapseId: tag }),
+        ...(lifetimeSeconds && { ttl: lifetimeSeconds }),
+      };
       const message = {
         to: { user_id: to.userId, expo: { token: to.pushToken } },
         content: { title, body },
-        data: { route },
+        data: override.data,
         routing: { method: 'single', channels: ['push'] },
-        ...(lifetimeSeconds && { providers: { expo: { override: { ttl: lifetimeSeconds } } } }),
+        providers: { expo: { override } },
       };
       const { status, text } = await call('POST', '/send', { body: { message }, idempotencyKey });
       if (status < 300 && v.is(Queued, text)) return 'accepted';
@@ -51,6 +77,21 @@ export function courierPush(settings: CourierSettings): Push {
       if (status < 400 || status === 502 || status === 504)
         throw new Error(`Courier gave an unusable reply (${status})`);
       return 'failed';
+    },
+
+    async unregisteredSince(atMs) {
+      const query = new URLSearchParams({ status: 'UNDELIVERABLE', enqueued_after: iso(atMs) });
+      const found = [];
+      for (let page = 0; page < MAX_PAGES; page++) {
+        const { status, text } = await call('GET', `/messages?${query}`);
+        const parsed = v.safeParse(MessagePage, text);
+        if (!parsed.success) throw new Error(`Courier gave an unusable reply (${status})`);
+        const { results, paging } = parsed.output;
+        found.push(...results.filter(({ error }) => UNREGISTERED.test(error)));
+        if (!paging.more || !paging.cursor) break;
+        query.set('cursor', paging.cursor);
+      }
+      return found.map(({ recipient, enqueued }) => ({ userId: recipient, sentAtMs: enqueued }));
     },
 
     async deleteProfile(userId) {

@@ -1,5 +1,6 @@
 import { refreshSession, requestCode, signOut, verifyCode } from '@salon/contract/auth';
-import { deleteMe, exportMe, getMe, updateMe } from '@salon/contract/me';
+import { deleteMe, exportMe, forgetPushToken, getMe, updateMe } from '@salon/contract/me';
+import { eq } from 'drizzle-orm';
 import { clientAddress } from '../../http/client-address.ts';
 import { route } from '../../http/route.ts';
 import type { Feature, PersonalData } from '../../runtime/feature.ts';
@@ -7,10 +8,12 @@ import { authenticateCustomer } from './authenticate.ts';
 import { retryErasures } from './erasures.ts';
 import { deleteAccount, exportAccount } from './personal-data.ts';
 import { changeProfile, readProfile } from './profile.ts';
+import { dropPushToken } from './push-token.ts';
 import { redeemCode } from './redeem-code.ts';
-import { forgetOldSignIns, sendCode } from './send-code.ts';
+import { users } from './schema.ts';
+import { forgetOldCodes, sendCode } from './send-code.ts';
 import { tokenKeeper } from './session-cookie.ts';
-import { endSession, renewSession } from './sessions.ts';
+import { endSession, forgetOldSessions, renewSession } from './sessions.ts';
 
 /** Export and deletion reach into every feature, of which this is one. */
 export function accountsFeature(everyFeature: () => readonly Feature[]): Feature {
@@ -23,7 +26,9 @@ export function accountsFeature(everyFeature: () => readonly Feature[]): Feature
       ),
       route(verifyCode, async ({ deps, body, c }) => {
         const keeper = tokenKeeper(c, deps.config.publicUrl, body);
-        return keeper.handOver(await redeemCode(deps, body.challengeId, body.code));
+        return keeper.handOver(
+          await redeemCode(deps, [body.challengeId, ...body.earlierChallengeIds], body.code),
+        );
       }),
       route(refreshSession, async ({ deps, body, c }) => {
         const keeper = tokenKeeper(c, deps.config.publicUrl, body);
@@ -37,11 +42,18 @@ export function accountsFeature(everyFeature: () => readonly Feature[]): Feature
       }),
       route(getMe, ({ deps, actor }) => readProfile(deps.db, actor.userId)),
       route(updateMe, ({ deps, actor, body }) => changeProfile(deps, actor.userId, body)),
+      route(forgetPushToken, ({ deps, actor, body }) =>
+        dropPushToken(deps.db, eq(users.id, actor.userId), eq(users.pushToken, body.pushToken)),
+      ),
       route(deleteMe, ({ deps, actor }) => deleteAccount(deps, shares(), actor.userId)),
       route(exportMe, ({ deps, actor }) => exportAccount(deps, shares(), actor.userId)),
     ],
     jobs: [
-      { name: 'forget-old-sign-ins', cron: '27 * * * *', run: forgetOldSignIns },
+      {
+        name: 'forget-old-sign-ins',
+        cron: '27 * * * *',
+        run: (deps) => Promise.all([forgetOldCodes(deps), forgetOldSessions(deps)]),
+      },
       { name: 'retry-erasures', cron: '*/5 * * * *', run: retryErasures },
     ],
   };

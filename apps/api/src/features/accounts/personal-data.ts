@@ -5,7 +5,7 @@ import { eq } from 'drizzle-orm';
 import { transact } from '../../db/transact.ts';
 import type { Deps } from '../../runtime/deps.ts';
 import type { PersonalData } from '../../runtime/feature.ts';
-import { ACCOUNT_DELETED, notSignedIn } from './authenticate.ts';
+import { notSignedIn, SIGNED_OUT } from './authenticate.ts';
 import { type Erasure, tryErasure } from './erasures.ts';
 import { readProfile } from './profile.ts';
 import { challenges, erasures, users } from './schema.ts';
@@ -37,11 +37,14 @@ export async function deleteAccount(
     for (const share of shares) await share.erase?.(tx, userId, announce, deps);
     await tx.delete(challenges).where(eq(challenges.email, user.email));
     await tx.delete(users).where(eq(users.id, userId));
-    announce(ACCOUNT_DELETED, userId);
+    announce(SIGNED_OUT, userId);
 
     const due: Erasure[] = [{ service: 'identity', subject: user.authId }];
     if (deps.adapters.push) due.push({ service: 'push', subject: userId });
-    await tx.insert(erasures).values(due).onConflictDoNothing();
+    await tx
+      .insert(erasures)
+      .values(due)
+      .onConflictDoUpdate({ target: [erasures.service, erasures.subject], set: { graceUntil: null } });
     return due;
   });
   await Promise.all(outside.map((erasure) => tryErasure(deps, erasure)));

@@ -3,18 +3,30 @@ import type { Me, MeChanges } from '@salon/contract/me';
 import { isTimeZone } from '@salon/domain/time/calendar';
 import { iso } from '@salon/domain/time/dates';
 import { DAY_MS } from '@salon/domain/time/duration';
-import { and, eq, ne } from 'drizzle-orm';
+import { eq, ne } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
 import { lockUntilCommit } from '../../db/raw.ts';
 import type { Deps } from '../../runtime/deps.ts';
-import { planReminder } from '../reminders/plan-reminder.ts';
 import { notSignedIn } from './authenticate.ts';
+import { planReminder } from './plan-reminder.ts';
+import { dropPushToken } from './push-token.ts';
 import { type User, users } from './schema.ts';
 
 const EARLIEST_CUT_MS = Date.UTC(2000, 0);
 
 function toMe(user: User): Me {
-  const { respondentKey, reminderDueOn, lastCutAt, remindAt, ...shown } = user;
+  const {
+    mailbox,
+    personKey,
+    respondentKey,
+    unsubscribeKey,
+    roleEpoch,
+    pushTokenAt,
+    reminderDueOn,
+    lastCutAt,
+    remindAt,
+    ...shown
+  } = user;
   return {
     ...shown,
     lastCutAt: lastCutAt === null ? null : iso(lastCutAt),
@@ -36,6 +48,8 @@ export async function changeProfile(deps: Deps, userId: string, changes: MeChang
   const { lastCutAt, ...plain } = changes;
   const edits: Partial<User> = plain;
   if (lastCutAt !== undefined) edits.lastCutAt = lastCutAt === null ? null : Date.parse(lastCutAt);
+  if (edits.pushToken) edits.pushTokenAt = deps.clock.now();
+  if (edits.favouriteStores) edits.favouriteStores = [...new Set(edits.favouriteStores)];
   if (typeof edits.lastCutAt === 'number' && edits.lastCutAt < EARLIEST_CUT_MS)
     throw invalid('lastCutAt', 'It is before the year 2000');
   // A day's grace lets an app send any time of today.
@@ -48,10 +62,7 @@ export async function changeProfile(deps: Deps, userId: string, changes: MeChang
     if (edits.pushToken) {
       // A phone gets one account's pushes, also when the last one never managed to sign out.
       await lockUntilCommit(tx, `push token ${edits.pushToken}`);
-      await tx
-        .update(users)
-        .set({ pushToken: null, reminderScheduledFor: null })
-        .where(and(eq(users.pushToken, edits.pushToken), ne(users.id, userId)));
+      await dropPushToken(tx, eq(users.pushToken, edits.pushToken), ne(users.id, userId));
     }
     const [before] = await tx.select().from(users).where(eq(users.id, userId)).for('no key update');
     if (!before) throw notSignedIn();

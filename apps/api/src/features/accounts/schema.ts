@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { AGE_BANDS, GENDERS, LANGUAGES, STYLES } from '@salon/domain/people/profile';
 import { CUT_INTERVAL_DAYS } from '@salon/domain/people/reminder';
 import { isNotNull } from 'drizzle-orm';
@@ -7,7 +6,7 @@ import {
   date,
   doublePrecision,
   index,
-  jsonb,
+  integer,
   pgTable,
   primaryKey,
   smallint,
@@ -15,7 +14,6 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import type { JWK } from 'jose';
 import { instant } from '../../db/columns.ts';
 
 export const users = pgTable(
@@ -24,8 +22,15 @@ export const users = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     authId: text().notNull().unique('users_auth_id_unique'),
     email: text().notNull().unique(),
-    /** Marks this account's survey answers. It is never sent anywhere, and is the only link to them. */
+    mailbox: text().notNull(),
+    /** Shared by the accounts of one mailbox. Like the respondent key, it is random and never sent anywhere. */
+    personKey: uuid().notNull().defaultRandom(),
+    /** Marks this account's survey answers. */
     respondentKey: uuid().notNull().defaultRandom(),
+    /** In the link that turns the reminder off. It opens nothing else. */
+    unsubscribeKey: uuid().notNull().defaultRandom().unique('users_unsubscribe_key_unique'),
+    /** Goes up when a role is taken away. Sessions from before can never act as an operator again. */
+    roleEpoch: integer().notNull().default(0),
     nickname: text(),
     gender: text({ enum: GENDERS }).notNull().default('unstated'),
     ageBand: text({ enum: AGE_BANDS }),
@@ -36,6 +41,11 @@ export const users = pgTable(
     language: text({ enum: LANGUAGES }).notNull().default('en'),
     timeZone: text(),
     pushToken: text(),
+    /** When a phone last reported the token, so that an older push's failure does not drop it. */
+    pushTokenAt: instant(),
+    favouriteStores: text().array().notNull().default([]),
+    lastVisitedStore: text(),
+    lastOpenedResult: text(),
     cutIntervalDays: smallint().notNull().default(CUT_INTERVAL_DAYS.usual),
     reminderOn: boolean().notNull().default(false),
     lastCutAt: instant(),
@@ -45,6 +55,8 @@ export const users = pgTable(
     remindedFor: date(),
   },
   (table) => [
+    index().on(table.mailbox),
+    index().on(table.personKey),
     index().on(table.remindAt).where(isNotNull(table.remindAt)),
     uniqueIndex().on(table.pushToken).where(isNotNull(table.pushToken)),
   ],
@@ -52,51 +64,65 @@ export const users = pgTable(
 
 export type User = typeof users.$inferSelect;
 
-/** A code that was asked for, with either provider. It stays for an hour, as the count of that address's codes. */
+/** A code that was asked for, with either provider. It stays for an hour, as the count of that mailbox's codes. */
 export const challenges = pgTable(
   'challenges',
   {
     id: uuid().primaryKey().defaultRandom(),
     email: text().notNull(),
+    mailbox: text().notNull(),
+    /** A hash of the IP address that asked. */
+    client: text().notNull(),
     language: text({ enum: LANGUAGES }).notNull(),
-    /** The provider's part. Null until the code is mailed, and again once it is used. */
+    /** A hash of the code. Null until the provider has made one, and again once it is used. */
     secret: text(),
     guesses: smallint().notNull().default(0),
     createdAt: instant().notNull(),
   },
-  (table) => [index().on(table.email)],
+  (table) => [index().on(table.mailbox), index().on(table.client)],
 );
 
-/** What an outside service has yet to forget of a deleted account. */
+/** What an outside service has yet to forget of a deleted account, or of an address that never signed in. */
 export const erasures = pgTable(
   'erasures',
   {
     service: text({ enum: ['identity', 'push'] }).notNull(),
     subject: text().notNull(),
+    /** For an address that asked for a code: it is forgotten after this, unless it has signed in. */
+    graceUntil: instant(),
   },
   (table) => [primaryKey({ columns: [table.service, table.subject] })],
 );
 
-// The rest belongs to the built-in identity provider, and is empty under FusionAuth.
-
-export const identityKeys = pgTable('identity_keys', {
-  kid: text().primaryKey(),
-  privateJwk: jsonb().$type<JWK>().notNull(),
-});
-
-export const identityAccounts = pgTable('identity_accounts', {
-  id: text().primaryKey().$defaultFn(randomUUID),
-  email: text().notNull().unique(),
-});
-
-export const identitySessions = pgTable(
-  'identity_sessions',
+/**
+ * One device's sign-in, with either provider. An ended one is kept, so that it stays over while the provider, which
+ * may have been down, would still renew it.
+ */
+export const sessions = pgTable(
+  'sessions',
   {
-    refreshTokenHash: text().primaryKey(),
-    accountId: text()
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid()
       .notNull()
-      .references(() => identityAccounts.id, { onDelete: 'cascade' }),
+      .references(() => users.id, { onDelete: 'cascade' }),
+    refreshTokenHash: text().notNull().unique('sessions_refresh_token_hash_unique'),
+    /** The account's `roleEpoch` at sign-in. */
+    roleEpoch: integer().notNull().default(0),
+    usedAt: instant().notNull(),
+    endedAt: instant(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+/** The access tokens handed out, so that they end with their session. */
+export const accessTokens = pgTable(
+  'access_tokens',
+  {
+    hash: text().primaryKey(),
+    sessionId: uuid()
+      .notNull()
+      .references(() => sessions.id, { onDelete: 'cascade' }),
     expiresAt: instant().notNull(),
   },
-  (table) => [index().on(table.accountId)],
+  (table) => [index().on(table.sessionId)],
 );

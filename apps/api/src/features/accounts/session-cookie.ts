@@ -39,11 +39,15 @@ export function tokenKeeper(
   requireOwnPage(c, publicUrl);
 
   const name = `salon_${cookie}`;
+  // Behind a proxy that ends TLS, only the request can tell that the page is on HTTPS.
+  const secure = [publicUrl, c.req.header('origin'), c.req.header('x-forwarded-proto')].some((sign) =>
+    sign?.startsWith('https'),
+  );
   const write = (value: string, days: number): void => {
     const header = generateCookie(name, value, {
       httpOnly: true,
       sameSite: 'Strict',
-      secure: publicUrl.startsWith('https:'),
+      secure,
       path: `${API_PREFIX}/auth`,
       maxAge: (days * DAY_MS) / SECOND_MS,
     });

@@ -4,12 +4,11 @@ import type { IsoMonth } from '@salon/domain/time/calendar';
 import { VOUCHER_CODE_LENGTH } from '@salon/domain/visits/voucher';
 import { eq, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
+import { allowLongWork } from '../../db/raw.ts';
 import { countEntries, freezeEntries } from './entries.ts';
 import { winnersOf } from './ranking.ts';
-import { draws } from './schema.ts';
+import { type Draw, draws } from './schema.ts';
 import { termsFor } from './terms.ts';
-
-export type Draw = typeof draws.$inferSelect;
 
 /** `gen_random_uuid` is cryptographically random, and hashing it spreads that over every digit. */
 export const NEW_VOUCHER_CODE = sql`upper(left(encode(sha256(uuid_send(gen_random_uuid())), 'hex'), ${VOUCHER_CODE_LENGTH}))`;
@@ -20,14 +19,24 @@ export async function holdDraw(
   month: IsoMonth,
   drawnAt: number,
 ): Promise<{ draw: Draw; isNew: boolean }> {
+  await allowLongWork(tx);
   await freezeEntries(tx, month);
   const [earlier] = await tx.select().from(draws).where(eq(draws.month, month));
   if (earlier) return { draw: earlier, isNew: false };
 
-  const { termsFrom, details, prizes } = await termsFor(tx, month);
+  const { termsFrom, details, detailsTranslations = null, prizes } = await termsFor(tx, month);
   if (!termsFrom || prizes.length === 0) throw new Refusal('no_prizes', "Set this month's prizes first");
   const seed = randomBytes(32).toString('hex');
-  const draw = { month, drawnAt, seed, termsFrom, details, prizes, ...(await countEntries(tx, month)) };
+  const draw = {
+    month,
+    drawnAt,
+    seed,
+    termsFrom,
+    details,
+    detailsTranslations,
+    prizes,
+    ...(await countEntries(tx, month)),
+  };
   await tx.insert(draws).values(draw);
   await tx.execute(sql`
     with winners as (${winnersOf(month, seed, prizes)}), kept as (

@@ -5,14 +5,16 @@ import { localMonth } from '@salon/domain/time/calendar';
 import { iso } from '@salon/domain/time/dates';
 import { monthEndsAtMs, winnerCount } from '@salon/domain/visits/draw';
 import { publicRead, route } from '../../http/route.ts';
+import { requireTrustedClock } from '../../jobs/health.ts';
 import type { Feature } from '../../runtime/feature.ts';
+import { fanOutBroadcasts } from '../push/broadcasts.ts';
 import { holdOffDrawsOf, withdrawEntries } from './entries.ts';
 import { listDraws } from './list-draws.ts';
 import { recomputeDraw } from './recompute-draw.ts';
 import { redeemVoucher } from './redeem-voucher.ts';
-import { runDraw, runDueDraws } from './run-draw.ts';
+import { ENTRANTS, runDraw, runDueDraws } from './run-draw.ts';
 import { stampMonthsOf } from './stamp-sheet.ts';
-import { DRAW_TERMS_CHANGED, setTerms, termsFor } from './terms.ts';
+import { DRAW_TERMS_CHANGED, NO_TERMS, setTerms, termsFor } from './terms.ts';
 
 export const drawsFeature: Feature = {
   routes: [
@@ -22,8 +24,8 @@ export const drawsFeature: Feature = {
       sharedMaxAgeSeconds: 60,
       async read({ deps: { db, clock, config } }) {
         const month = localMonth(clock.now(), config.timeZone);
-        const { details, prizes } = await termsFor(db, month);
-        return { month, details, prizes };
+        const { termsFrom, ...terms } = await termsFor(db, month);
+        return { month, ...(terms.prizes.length > 0 ? terms : NO_TERMS) };
       },
     }),
     route(getStamps, async ({ deps: { db, clock, config }, actor }) => ({
@@ -31,11 +33,12 @@ export const drawsFeature: Feature = {
       months: await stampMonthsOf(db, actor.userId, clock.now()),
     })),
     route(contract.listDraws, async ({ deps }) => ({ draws: await listDraws(deps) })),
-    route(contract.setDrawTerms, async ({ deps, actor, params: { month }, body }) => {
-      await setTerms(deps, actor, month, body);
+    route(contract.setDrawTerms, async ({ deps, actor, params: { month }, body, idempotencyKey }) => {
+      await setTerms(deps, actor, month, body, idempotencyKey);
       return { month, ...body };
     }),
     route(contract.runDraw, async ({ deps, actor, params: { month } }) => {
+      await requireTrustedClock(deps);
       const draw = await runDraw(deps, month, actor);
       return { month, drawnAt: iso(draw.drawnAt), entries: draw.entries, winners: winnerCount(draw) };
     }),
@@ -44,7 +47,15 @@ export const drawsFeature: Feature = {
       redeemVoucher(deps, actor, params.code, idempotencyKey),
     ),
   ],
-  jobs: [{ name: 'draws', cron: '5 0 * * *', run: runDueDraws }],
+  jobs: [
+    { name: 'draws', cron: '5 0 * * *', run: runDueDraws },
+    {
+      name: 'announce-draws',
+      cron: '* * * * *',
+      harmless: true,
+      run: (deps) => fanOutBroadcasts(deps, ENTRANTS),
+    },
+  ],
   personalData: {
     export: async (db, userId, nowMs) => ({ stamps: await stampMonthsOf(db, userId, nowMs) }),
     lockFirst: holdOffDrawsOf,

@@ -23,13 +23,18 @@ export async function listDraws({ db, clock, config }: Deps): Promise<DrawSummar
       const [terms, counts] = await Promise.all([termsFor(db, month), countEntries(db, month)]);
       return { month, status, ...terms, ...counts, result: null };
     }
-    const { drawnAt, seed, ...frozen } = draw;
+    const { drawnAt, seed, detailsTranslations, ...frozen } = draw;
     const redeemed = await db.$count(
       vouchers,
       and(eq(vouchers.month, month), isNotNull(vouchers.redeemedAt)),
     );
     const winners = winnerCount(draw);
-    return { ...frozen, status: 'drawn', result: { drawnAt: iso(drawnAt), seed, winners, redeemed } };
+    return {
+      ...frozen,
+      detailsTranslations: detailsTranslations ?? undefined,
+      status: 'drawn',
+      result: { drawnAt: iso(drawnAt), seed, winners, redeemed },
+    };
   }
 
   const months = new Set([

@@ -1,6 +1,7 @@
 import type { IsoMonth } from '@salon/domain/time/calendar';
 import { type Prize, prizeCount, prizePlaces } from '@salon/domain/visits/draw';
 import { type SQL, sql } from 'drizzle-orm';
+import { entriesOf } from './entries.ts';
 
 /**
  * A draw's winners, as rows of place, entry_key, user_id and prize. Entries are ordered by the SHA-256 of the seed's
@@ -13,7 +14,7 @@ export function winnersOf(month: IsoMonth, seed: string, prizes: readonly Prize[
       select key, user_id, (row_number() over (order by lot))::int as place
       from (
         select key, user_id, sha256(decode(${seed}, 'hex') || uuid_send(key)) as lot
-        from draw_entries where month = ${month} order by lot limit ${prizeCount(prizes)}
+        from draw_entries where ${entriesOf(month)} order by lot limit ${prizeCount(prizes)}
       ) leaders
     ) ranked
     join json_to_recordset(${JSON.stringify(prizePlaces(prizes))}::text::json) as prize(name text, first int, last int)

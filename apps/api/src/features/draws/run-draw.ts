@@ -1,11 +1,22 @@
 import { isRefusal, Refusal } from '@salon/contract/errors';
+import { alertTag } from '@salon/contract/push';
 import { nextMorningMs } from '@salon/domain/people/morning';
 import { calendarOf, type IsoMonth, localMonth } from '@salon/domain/time/calendar';
+import { eq } from 'drizzle-orm';
 import type { Deps } from '../../runtime/deps.ts';
 import { type AuditActor, audit } from '../audit/audit.ts';
-import { enqueueBroadcast, type Wording } from '../push/outbox.ts';
+import { type Audience, enqueueBroadcast } from '../push/broadcasts.ts';
+import type { Wording } from '../push/outbox.ts';
 import { undrawnMonths } from './entries.ts';
-import { type Draw, holdDraw } from './hold-draw.ts';
+import { holdDraw } from './hold-draw.ts';
+import { type Draw, drawEntries } from './schema.ts';
+
+export const ENTRANTS: Audience = {
+  name: 'draw-entrants',
+  members: (db, month) =>
+    db.select({ id: drawEntries.userId }).from(drawEntries).where(eq(drawEntries.month, month)),
+  tag: alertTag.draw,
+};
 
 /** The same for winners and losers. */
 function announcement(month: IsoMonth): Wording {
@@ -25,8 +36,7 @@ export async function runDraw(deps: Deps, month: IsoMonth, actor: AuditActor): P
   return deps.database.transaction(async (tx) => {
     const { draw, isNew } = await holdDraw(tx, month, nowMs);
     if (!isNew) return draw;
-    await enqueueBroadcast(tx, {
-      audience: 'draw-entrants',
+    await enqueueBroadcast(tx, ENTRANTS, {
       subject: month,
       wording: announcement(month),
       route: '/stamps',

@@ -1,3 +1,4 @@
+import type { Translations } from '@salon/domain/text/translations';
 import type { Prize } from '@salon/domain/visits/draw';
 import {
   boolean,
@@ -12,11 +13,13 @@ import {
 } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns.ts';
 import { users } from '../accounts/schema.ts';
+import { stores } from '../stores/schema.ts';
 
 /** What an operator set for a month, which also holds for later months without their own. */
 export const drawTerms = pgTable('draw_terms', {
   month: text().primaryKey(),
   details: text().notNull(),
+  detailsTranslations: jsonb().$type<Translations>(),
   prizes: jsonb().$type<Prize[]>().notNull(),
 });
 
@@ -32,6 +35,8 @@ export const drawEntries = pgTable(
     firstStampAt: instant(),
     /** Whether a counter or ticket machine issued any of the tickets behind it. */
     issued: boolean().notNull(),
+    /** Another account of the same mailbox holds the person's entry. This one takes no part in the draw. */
+    duplicate: boolean().notNull().default(false),
   },
   (table) => [primaryKey({ columns: [table.month, table.key] }), uniqueIndex().on(table.userId, table.month)],
 );
@@ -42,10 +47,13 @@ export const draws = pgTable('draws', {
   seed: text().notNull(),
   termsFrom: text().notNull(),
   details: text().notNull(),
+  detailsTranslations: jsonb().$type<Translations>(),
   prizes: jsonb().$type<Prize[]>().notNull(),
   entries: integer().notNull(),
   unissuedEntries: integer().notNull(),
 });
+
+export type Draw = typeof draws.$inferSelect;
 
 export const drawWinners = pgTable(
   'draw_winners',
@@ -68,6 +76,7 @@ export const vouchers = pgTable(
     month: text().notNull(),
     prize: text().notNull(),
     redeemedAt: instant(),
+    redeemedStoreId: uuid().references(() => stores.id),
   },
   (table) => [uniqueIndex().on(table.userId, table.month), index().on(table.month)],
 );

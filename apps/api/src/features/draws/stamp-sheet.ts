@@ -2,54 +2,65 @@ import type { StampMonth } from '@salon/contract/stamps';
 import { iso } from '@salon/domain/time/dates';
 import { revealedAtMs } from '@salon/domain/visits/draw';
 import { voucherExpiresAtMs, voucherState } from '@salon/domain/visits/voucher';
-import { sql } from 'drizzle-orm';
-import { parseInstant } from '../../db/columns.ts';
+import { and, desc, eq, isNotNull } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
-import { prepared } from '../../db/raw.ts';
+import { stores } from '../stores/schema.ts';
+import { tickets } from '../tickets/schema.ts';
 import { laterStampAt } from './entries.ts';
+import { prizeOf } from './prize-of.ts';
+import { type Draw, drawEntries, draws, vouchers } from './schema.ts';
 
-interface MonthRow {
-  month: string;
-  visits: StampMonth['visits'];
-  drawnAt: string | null;
-  laterStampAt: string | null;
-  voucher: { code: string; prize: string; redeemedAt: string | null } | null;
+interface Entry {
+  draw: Pick<Draw, 'drawnAt' | 'prizes'> | null;
+  laterStampAt: number | null;
+  voucher: typeof vouchers.$inferSelect | null;
 }
 
-const readMonths = prepared<{ userId: string }, MonthRow>(sql`
-  select entry.month, draws.drawn_at as "drawnAt",
-    ${laterStampAt(sql`entry.user_id`, sql`entry.month`)} as "laterStampAt",
-    (select coalesce(json_agg(json_build_object('day', t.day, 'storeName', s.name)
-                              order by t.answered_at, t.id), '[]')
-     from tickets t join stores s on s.id = t.store_id
-     where t.user_id = entry.user_id and t.stamp_month = entry.month) as visits,
-    (select json_build_object('code', code, 'prize', prize, 'redeemedAt', redeemed_at)
-     from vouchers where user_id = entry.user_id and month = entry.month) as voucher
-  from draw_entries entry left join draws using (month)
-  where entry.user_id = ${sql.placeholder('userId')}
-  order by entry.month desc`);
+type Result = Omit<StampMonth, 'month' | 'stamps' | 'visits' | 'drawn'>;
 
-function present({ month, visits, drawnAt, laterStampAt, voucher }: MonthRow, nowMs: number): StampMonth {
-  const sheet = { month, stamps: visits.length, visits, drawn: drawnAt !== null };
-  const revealedMs = revealedAtMs(parseInstant(drawnAt), parseInstant(laterStampAt));
-  if (revealedMs === null) return { ...sheet, outcome: 'pending' };
-  if (!voucher) return { ...sheet, outcome: 'lost', revealedAt: iso(revealedMs) };
-  const redeemedMs = parseInstant(voucher.redeemedAt);
+function resultOf({ draw, laterStampAt, voucher }: Entry, nowMs: number): Result {
+  const revealedMs = revealedAtMs(draw?.drawnAt ?? null, laterStampAt);
+  if (!draw || revealedMs === null) return { outcome: 'pending' };
+  if (!voucher) return { outcome: 'lost', revealedAt: iso(revealedMs) };
+  const { code, prize, redeemedAt } = voucher;
   return {
-    ...sheet,
     outcome: 'won',
     revealedAt: iso(revealedMs),
-    prize: voucher.prize,
+    ...prizeOf(prize, draw.prizes),
     voucher: {
-      code: voucher.code,
-      state: voucherState(revealedMs, redeemedMs, nowMs),
+      code,
+      state: voucherState(revealedMs, redeemedAt, nowMs),
       expiresAt: iso(voucherExpiresAtMs(revealedMs)),
-      redeemedAt: redeemedMs === null ? null : iso(redeemedMs),
+      redeemedAt: redeemedAt === null ? null : iso(redeemedAt),
     },
   };
 }
 
 /** The only way that a result reaches a customer, so that none leaves before its reveal. */
 export async function stampMonthsOf(db: Db, userId: string, nowMs: number): Promise<StampMonth[]> {
-  return (await readMonths(db, { userId })).map((row) => present(row, nowMs));
+  const entries = await db
+    .select({
+      month: drawEntries.month,
+      draw: { drawnAt: draws.drawnAt, prizes: draws.prizes },
+      laterStampAt: laterStampAt(db, drawEntries.userId, drawEntries.month),
+      voucher: vouchers,
+    })
+    .from(drawEntries)
+    .leftJoin(draws, eq(draws.month, drawEntries.month))
+    .leftJoin(vouchers, and(eq(vouchers.userId, userId), eq(vouchers.month, drawEntries.month)))
+    .where(eq(drawEntries.userId, userId))
+    .orderBy(desc(drawEntries.month));
+  const stamps = await db
+    .select({
+      month: tickets.stampMonth,
+      visit: { day: tickets.day, storeCode: stores.code, storeName: stores.name },
+    })
+    .from(tickets)
+    .innerJoin(stores, eq(stores.id, tickets.storeId))
+    .where(and(eq(tickets.userId, userId), isNotNull(tickets.stampMonth)))
+    .orderBy(tickets.answeredAt, tickets.id);
+  return entries.map(({ month, ...entry }) => {
+    const visits = stamps.filter((stamp) => stamp.month === month).map(({ visit }) => visit);
+    return { month, stamps: visits.length, visits, drawn: entry.draw !== null, ...resultOf(entry, nowMs) };
+  });
 }

@@ -1,6 +1,7 @@
 import type { Language } from '@salon/domain/people/profile';
 import type { Mail } from '../../adapters/mail/mail.ts';
 import type { Deps } from '../../runtime/deps.ts';
+import { sendMailPatiently } from '../mail/send-mail.ts';
 
 const INVITATION: Record<Language, (consoleUrl: string) => Omit<Mail, 'to'>> = {
   en: (consoleUrl) => ({
@@ -14,14 +15,12 @@ const INVITATION: Record<Language, (consoleUrl: string) => Omit<Mail, 'to'>> = {
 };
 
 /** The mail carries no secret, so an admin can pass the link on by hand when it could not be sent. */
-export async function mailInvitation(
-  { adapters, config, log }: Deps,
-  to: string,
-  language: Language,
-): Promise<boolean> {
+export async function mailInvitation(deps: Deps, to: string, language: Language): Promise<boolean> {
+  const { adapters, config, log } = deps;
+  if (!adapters.mailer) return false;
   try {
-    await adapters.mailer?.send({ to, ...INVITATION[language](`${config.publicUrl}/console/`) });
-    return adapters.mailer !== null;
+    await sendMailPatiently(deps, { to, language, ...INVITATION[language](`${config.publicUrl}/console/`) });
+    return true;
   } catch (err) {
     log.warn({ err }, 'invitation not mailed');
     return false;

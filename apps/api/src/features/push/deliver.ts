@@ -1,108 +1,88 @@
 import { nextMorningMs } from '@salon/domain/people/morning';
 import { isNight } from '@salon/domain/people/push-hours';
 import { calendarOf } from '@salon/domain/time/calendar';
-import { iso } from '@salon/domain/time/dates';
-import { MINUTE_MS, SECOND_MS } from '@salon/domain/time/duration';
-import { eq, inArray, sql } from 'drizzle-orm';
-import type { PushOutcome, Recipient } from '../../adapters/push/push.ts';
-import { prepared } from '../../db/raw.ts';
+import { SECOND_MS } from '@salon/domain/time/duration';
+import { inArray, sql } from 'drizzle-orm';
+import type { PushOutcome } from '../../adapters/push/push.ts';
 import type { Deps } from '../../runtime/deps.ts';
-import { pushOutbox } from './schema.ts';
+import { type AddressedPush, address, type Destination, PHONE } from './destinations.ts';
+import { claim, LANE_RULES, retryLater } from './lanes.ts';
+import { type OutboxRow, pushOutbox } from './schema.ts';
 
-const BATCH = 50;
-
-const RETRY_DELAYS_MS = {
-  urgent: [2 * SECOND_MS, 10 * SECOND_MS, MINUTE_MS],
-  ordinary: [MINUTE_MS, 10 * MINUTE_MS, 60 * MINUTE_MS],
-};
-
-/** A claimed push comes due again after this, in case its process died while sending it. */
-const CLAIM_MS = MINUTE_MS;
-
-interface Claimed extends Recipient {
-  id: string;
-  words: { title: string; body: string };
-  route: string | null;
-  expiresAt: string | null;
-  attempts: number;
-  failures: number;
-  timeZone: string | null;
-}
-
-const value = sql.placeholder;
-
-const claim = prepared<{ urgent: boolean; now: string; until: string }, Claimed>(sql`
-  with due as materialized (
-    select id from push_outbox where urgent = ${value('urgent')} and send_at <= ${value('now')}
-    order by send_at limit ${sql.raw(String(BATCH))} for update skip locked)
-  update push_outbox as push set send_at = ${value('until')}, attempts = attempts + 1
-  from due, users where push.id = due.id and users.id = push.user_id
-  returning push.id, user_id as "userId", email, push_token as "pushToken", wording -> language as words, route,
-    expires_at as "expiresAt", attempts, failures, time_zone as "timeZone"`);
-
-/** `pointless` has nowhere to go or comes too late. */
-type Outcome = PushOutcome | 'unknown' | 'pointless';
-
-async function attempt({ adapters: { push }, clock, log }: Deps, row: Claimed): Promise<Outcome> {
-  const lifetimeSeconds = row.expiresAt
-    ? Math.ceil((Date.parse(row.expiresAt) - clock.now()) / SECOND_MS)
-    : null;
-  if (!push || (push.needsToken && !row.pushToken) || (lifetimeSeconds ?? 1) <= 0) return 'pointless';
-  const message = {
-    ...row.words,
-    idempotencyKey: `${row.id}-${row.failures}`,
-    route: row.route,
-    lifetimeSeconds,
-  };
+async function attempt(
+  { clock, log }: Deps,
+  row: OutboxRow,
+  to: Destination,
+): Promise<PushOutcome | 'unknown'> {
+  const { id: pushId, wording, route, tag, expiresAt } = row;
+  const lifetimeSeconds = expiresAt === null ? null : Math.ceil((expiresAt - clock.now()) / SECOND_MS);
+  if (!wording || (lifetimeSeconds ?? 1) <= 0) return 'rejected';
   try {
-    const outcome = await push.send(row, message);
-    if (outcome !== 'accepted') log.warn({ pushId: row.id, attempt: row.attempts, outcome }, 'push not sent');
+    const outcome = await to.send({
+      ...(wording[to.language] ?? wording.en),
+      route,
+      tag,
+      lifetimeSeconds,
+      urgent: row.lane === 'urgent',
+      idempotencyKey: `${pushId}-${row.failures}`,
+    });
+    if (outcome !== 'accepted') log.warn({ pushId, attempt: row.attempts, outcome }, 'push not sent');
     return outcome;
   } catch (err) {
-    log.warn({ err, pushId: row.id, attempt: row.attempts }, 'push not confirmed');
+    log.warn({ err, pushId, attempt: row.attempts }, 'push not confirmed');
     return 'unknown';
   }
 }
 
-/** A push that an outage or a distant zone has put into its recipient's night waits for their morning. */
-async function keepForMorning({ db, config }: Deps, batch: Claimed[], nowMs: number): Promise<Claimed[]> {
-  const zoneOf = (row: Claimed): string => row.timeZone ?? config.timeZone;
-  const asleep = batch.filter((row) => isNight(nowMs, zoneOf(row)));
-  for (const zone of new Set(asleep.map(zoneOf))) {
-    const ids = asleep.filter((row) => zoneOf(row) === zone).map(({ id }) => id);
-    await db
-      .update(pushOutbox)
-      .set({ sendAt: nextMorningMs(nowMs, calendarOf(zone)), attempts: sql`attempts - 1` })
-      .where(inArray(pushOutbox.id, ids));
-  }
-  return batch.filter((row) => !asleep.includes(row));
+/** Tries each device that does not have it yet. */
+async function deliver(deps: Deps, { row, destinations }: AddressedPush): Promise<'done' | 'mail' | 'later'> {
+  const progress = { reached: [...row.reached], failures: row.failures };
+  const outcomes = await Promise.all(
+    destinations
+      .filter(({ id }) => !row.reached.includes(id))
+      .map(async (to) => {
+        const outcome = await attempt(deps, row, to);
+        if (outcome === 'accepted') progress.reached.push(to.id);
+        if (outcome === 'failed' && to.id === PHONE) progress.failures++;
+        return outcome;
+      }),
+  );
+  const troubled = outcomes.includes('failed') || outcomes.includes('unknown');
+  if (troubled && (await retryLater(deps, row, progress))) return 'later';
+  return row.mail && progress.reached.length === 0 ? 'mail' : 'done';
 }
 
-/** Sends a batch of due pushes, and says whether to go on: not when the outbox is empty, nor when the service is down. */
-export async function deliverBatch(deps: Deps, lane: keyof typeof RETRY_DELAYS_MS): Promise<boolean> {
-  const { db, clock, log } = deps;
+/** A push that an outage or a distant zone has put into its recipient's night waits for their morning. */
+async function keepForMorning({ db, clock }: Deps, batch: AddressedPush[]): Promise<AddressedPush[]> {
   const nowMs = clock.now();
-  const batch = await claim(db, { urgent: lane === 'urgent', now: iso(nowMs), until: iso(nowMs + CLAIM_MS) });
-  const sendable = lane === 'urgent' ? batch : await keepForMorning(deps, batch, nowMs);
-  const finished: string[] = [];
-  let troubled = 0;
+  const asleep = batch.filter(({ timeZone }) => isNight(nowMs, timeZone));
+  for (const zone of new Set(asleep.map(({ timeZone }) => timeZone))) {
+    const ids = asleep.filter(({ timeZone }) => timeZone === zone).map(({ row }) => row.id);
+    await db
+      .update(pushOutbox)
+      .set({ sendAt: nextMorningMs(nowMs, calendarOf(zone)), attempts: sql`${pushOutbox.attempts} - 1` })
+      .where(inArray(pushOutbox.id, ids));
+  }
+  return batch.filter((push) => !asleep.includes(push));
+}
 
-  await Promise.all(
-    sendable.map(async (row) => {
-      const outcome = await attempt(deps, row);
-      if (outcome !== 'failed' && outcome !== 'unknown') return finished.push(row.id);
-      troubled++;
-      const delayMs = RETRY_DELAYS_MS[lane][row.attempts - 1];
-      if (delayMs === undefined) {
-        log.error({ pushId: row.id }, 'push given up');
-        return finished.push(row.id);
-      }
-      return db
-        .update(pushOutbox)
-        .set({ sendAt: clock.now() + delayMs, failures: row.failures + (outcome === 'failed' ? 1 : 0) })
-        .where(eq(pushOutbox.id, row.id));
-    }),
-  );
-  if (finished.length > 0) await db.delete(pushOutbox).where(inArray(pushOutbox.id, finished));
-  return batch.length === BATCH && (troubled === 0 || troubled < sendable.length);
+/** Sends a batch of due pushes, and says whether to go on: not when the lane is empty, nor when the services are down. */
+export async function deliverBatch(deps: Deps, lane: 'urgent' | 'ordinary'): Promise<boolean> {
+  const { db, clock } = deps;
+  const rows = await claim(deps, lane);
+  if (rows.length === 0) return false;
+  const batch = await address(deps, rows);
+  const sendable = lane === 'urgent' ? batch : await keepForMorning(deps, batch);
+  const results = await Promise.all(sendable.map((push) => deliver(deps, push)));
+  const idsOf = (result: string): string[] =>
+    sendable.filter((_, index) => results[index] === result).map(({ row }) => row.id);
+
+  await db.delete(pushOutbox).where(inArray(pushOutbox.id, idsOf('done')));
+  if (results.includes('mail'))
+    await db
+      .update(pushOutbox)
+      .set({ lane: 'mail', bulk: true, attempts: 0, sendAt: clock.now() })
+      .where(inArray(pushOutbox.id, idsOf('mail')));
+  const allPutOff = results.length > 0 && results.every((result) => result === 'later');
+  return rows.length === LANE_RULES[lane].batch && !allPutOff;
 }

@@ -1,8 +1,25 @@
+import { getPushKey, subscribeToPush, unsubscribeFromPush } from '@salon/contract/push';
+import { publicRead, route } from '../../http/route.ts';
 import type { Feature } from '../../runtime/feature.ts';
-import { sendDuePushes, startUrgentLane } from './sender.ts';
+import { dropDeadTokens } from './dead-tokens.ts';
+import { sendDuePushes, watchLanes } from './sender.ts';
+import { forgetOldSubscriptions, subscribeSession, unsubscribeSession } from './subscriptions.ts';
 
 export const pushFeature: Feature = {
-  // Five seconds into each minute, after the jobs that queue pushes on the minute.
-  jobs: [{ name: 'push', cron: '5 * * * * *', run: sendDuePushes }],
-  start: startUrgentLane,
+  routes: [
+    publicRead(getPushKey, {
+      dependsOn: () => [],
+      sharedMaxAgeSeconds: 60,
+      read: async ({ deps }) => ({ publicKey: (await deps.adapters.webPush?.publicKey()) ?? null }),
+    }),
+    route(subscribeToPush, ({ deps, actor, body }) => subscribeSession(deps, actor, body)),
+    route(unsubscribeFromPush, ({ deps, actor }) => unsubscribeSession(deps.db, actor)),
+  ],
+  jobs: [
+    { name: 'dead-push-tokens', cron: '37 * * * *', run: dropDeadTokens },
+    { name: 'forget-old-subscriptions', cron: '37 * * * *', run: forgetOldSubscriptions },
+    // Five seconds into each minute, after the jobs that queue pushes on the minute.
+    { name: 'push', cron: '5 * * * * *', harmless: true, run: sendDuePushes },
+  ],
+  start: watchLanes,
 };

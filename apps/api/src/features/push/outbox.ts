@@ -1,81 +1,70 @@
-import { iso } from '@salon/domain/time/dates';
-import { and, eq, isNotNull, lte, type SQL, sql } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
-import type { Deps } from '../../runtime/deps.ts';
-import { users } from '../accounts/schema.ts';
-import { AUDIENCES } from './audiences.ts';
-import { pushBroadcasts, pushOutbox, type Wording } from './schema.ts';
+import type { PlainMail } from '../mail/send-mail.ts';
+import { pushOutbox, type Wording } from './schema.ts';
 
+// Call these in the transaction that makes the message true. It is sent afterwards.
+
+export { canPushReach } from './subscriptions.ts';
 export type { Wording };
 
 export interface OutgoingPush {
-  userId: string;
+  /** It goes to this account's phone and browsers. */
+  userId?: string | null;
+  /** It goes to the browsers that are subscribed to this place. */
+  barcode?: string;
   wording: Wording;
-  /** The screen of the app that a tap opens. */
+  /** The screen that a tap opens. */
   route?: string;
+  /** One of `alertTag`. */
+  tag?: string;
   sendAt: number;
-  /** Goes out within a second, ahead of everything else. */
+  /** Goes out within a second, at night too, and wakes a sleeping phone. */
   urgent?: boolean;
   /** After this it is dropped unsent. */
   expiresAt?: number;
+  browsersOnly?: boolean;
 }
 
-interface SharedPush {
-  wording: Wording;
-  route?: string | null;
-  sendAt: number;
+/** It replaces a pending push to the same account with the same tag. */
+export async function enqueuePush(tx: Db, { urgent, ...push }: OutgoingPush): Promise<void> {
+  const { tag, userId } = push;
+  const sameAccount = userId ? eq(pushOutbox.userId, userId) : isNull(pushOutbox.userId);
+  if (tag) await tx.delete(pushOutbox).where(and(eq(pushOutbox.tag, tag), sameAccount));
+  await tx.insert(pushOutbox).values({ ...push, lane: urgent ? 'urgent' : 'ordinary' });
 }
 
-async function insertFor(
+/** Changes a push that has not left. One that has is not sent again. */
+export async function movePush(
   tx: Db,
-  recipients: SQL,
-  { wording, route = null, sendAt }: SharedPush,
+  tag: string,
+  changes: Pick<OutgoingPush, 'sendAt' | 'expiresAt'> & { wording?: Wording },
 ): Promise<void> {
-  await tx.execute(sql`
-    insert into push_outbox (user_id, route, wording, send_at)
-    select id, ${route}::text, ${JSON.stringify(wording)}::text::jsonb, ${iso(sendAt)}::timestamptz
-    from (${recipients}) as recipients`);
+  await tx
+    .update(pushOutbox)
+    .set(changes)
+    .where(and(eq(pushOutbox.tag, tag), eq(pushOutbox.attempts, 0)));
 }
 
-/** Call it in the transaction that makes the push true. It is sent afterwards. */
-export async function enqueuePush(tx: Db, push: OutgoingPush): Promise<void> {
-  await tx.insert(pushOutbox).values(push);
+export async function withdrawPush(tx: Db, tag: string): Promise<void> {
+  await tx.delete(pushOutbox).where(eq(pushOutbox.tag, tag));
 }
 
-/** The same words for a batch of customers, in one statement. */
-export async function enqueuePushes(tx: Db, userIds: readonly string[], push: SharedPush): Promise<void> {
-  await insertFor(
-    tx,
-    sql`select json_array_elements_text(${JSON.stringify(userIds)}::text::json)::uuid as id`,
-    push,
-  );
-}
-
-/** Writes one row, however large the audience. */
-export async function enqueueBroadcast(
+/** The same push for each customer, with a mail for when it reaches none of their devices. */
+export async function enqueuePushesOrMail(
   tx: Db,
-  broadcast: SharedPush & { audience: string; subject: string },
+  push: Pick<OutgoingPush, 'wording' | 'route' | 'sendAt'>,
+  recipients: readonly { userId: string; tag: string; mail: PlainMail }[],
 ): Promise<void> {
-  await tx.insert(pushBroadcasts).values(broadcast);
+  if (recipients.length > 0)
+    await tx.insert(pushOutbox).values(recipients.map((own) => ({ ...push, ...own })));
 }
 
-export async function fanOutBroadcasts({ database, clock, adapters: { push } }: Deps): Promise<void> {
-  await database.transaction(async (tx) => {
-    const due = await tx.delete(pushBroadcasts).where(lte(pushBroadcasts.sendAt, clock.now())).returning();
-    if (!push) return;
-    for (const { audience, subject, ...shared } of due) {
-      const members = AUDIENCES[audience];
-      if (!members) throw new Error(`There is no audience "${audience}"`);
-      const reachable = sql`
-        select id from users where id in (select user_id from (${members(subject)}) as members)
-          and (push_token is not null or ${!push.needsToken})`;
-      await insertFor(tx, reachable, shared);
-    }
-  });
-}
-
-/** Whether a push would reach this customer's phone. */
-export async function canPushReach(db: Db, deps: Deps, userId: string): Promise<boolean> {
-  if (!deps.adapters.push) return false;
-  return (await db.$count(users, and(eq(users.id, userId), isNotNull(users.pushToken)))) > 0;
+/** With `userId`, it is dropped if that account is deleted first. */
+export async function enqueueMail(
+  tx: Db,
+  { userId, ...mail }: PlainMail & { userId?: string },
+  sendAt: number,
+): Promise<void> {
+  await tx.insert(pushOutbox).values({ lane: 'mail', userId, mail, sendAt });
 }

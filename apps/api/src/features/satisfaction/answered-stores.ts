@@ -1,12 +1,14 @@
-import { sql } from 'drizzle-orm';
+import { eq, isNotNull, max } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
-import { rows } from '../../db/raw.ts';
+import { stores } from '../stores/schema.ts';
+import { answers } from '../surveys/schema.ts';
 
 export async function answeredStoreIds(db: Db): Promise<string[]> {
   // With EXISTS, the planner may read every answer.
-  const answered = await rows<{ id: string }>(
-    db,
-    sql`select id from stores where (select max(day) from answers where store_id = stores.id) is not null`,
-  );
+  const lastDay = db
+    .select({ day: max(answers.day) })
+    .from(answers)
+    .where(eq(answers.storeId, stores.id));
+  const answered = await db.select({ id: stores.id }).from(stores).where(isNotNull(lastDay));
   return answered.map(({ id }) => id);
 }

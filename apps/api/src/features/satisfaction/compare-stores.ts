@@ -7,11 +7,11 @@ import {
   type compareStores,
   type DroppedStore,
 } from '@salon/contract/survey-reports';
+import { matching } from '@salon/domain/text/search';
 import type { Drop } from '@salon/domain/visits/score-drop';
 import { QUESTIONS } from '@salon/domain/visits/survey';
-import { and, count, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
+import { and, count, eq, inArray, isNotNull, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
-import { rows } from '../../db/raw.ts';
 import type { Operator } from '../../runtime/actors.ts';
 import { activeStoresOf } from '../stores/find-store.ts';
 import { stores } from '../stores/schema.ts';
@@ -22,10 +22,16 @@ const { answers, totals, drop } = surveyStandings;
 const ofStore = eq(surveyStandings.storeId, stores.id);
 const questionTotals = QUESTIONS.map((_, index) => sql`${totals}[${sql.raw(String(index + 1))}]`);
 
-function storesOf(operator: Operator, search = ''): SQL | undefined {
-  return and(
-    activeStoresOf(operator),
-    search ? sql`strpos(lower(${stores.code} || ' ' || ${stores.name}), lower(${search})) > 0` : undefined,
+async function storesOf(db: Db, operator: Operator, search = ''): Promise<SQL | undefined> {
+  if (!search) return activeStoresOf(operator);
+  const own = await db
+    .select({ code: stores.code, name: stores.name })
+    .from(stores)
+    .where(activeStoresOf(operator));
+  const found = matching(own, search, ({ code, name }) => `${code} ${name}`);
+  return inArray(
+    stores.code,
+    found.map(({ code }) => code),
   );
 }
 
@@ -44,24 +50,21 @@ export async function comparedStores(
   { search, order, direction, page }: ComparisonQuery & { page?: number },
 ): Promise<ComparedStore[]> {
   const query = db
-    .select({ code: stores.code, name: stores.name, answers, totals: sql`to_json(${totals})`.as('totals') })
+    .select({ code: stores.code, name: stores.name, answers, totals })
     .from(stores)
     .leftJoin(surveyStandings, ofStore)
-    .where(storesOf(operator, search))
+    .where(await storesOf(db, operator, search))
     .orderBy(
       sql`${sortKey(order)} ${direction === 'ascending' ? sql`asc` : sql`desc`} nulls last`,
       stores.code,
     );
-  const chosen = page ? query.limit(COMPARISON_PAGE_SIZE).offset((page - 1) * COMPARISON_PAGE_SIZE) : query;
-  // Raw rows and JSON: Drizzle's mapping and the driver's array parser would be a third of a whole chain's export.
-  const found = await rows<{ code: string; name: string; answers: number | null; totals: number[] }>(
-    db,
-    chosen.getSQL(),
-  );
+  const found = await (page
+    ? query.limit(COMPARISON_PAGE_SIZE).offset((page - 1) * COMPARISON_PAGE_SIZE)
+    : query);
   return found.map(({ code, name, answers, totals }) => ({
     storeCode: code,
     name,
-    scores: answers === null ? null : scoresOf({ answers, totals }),
+    scores: answers === null || totals === null ? null : scoresOf({ answers, totals }),
   }));
 }
 
@@ -70,9 +73,12 @@ export async function comparisonPage(
   operator: Operator,
   query: ComparisonQuery & { page: number },
 ): Promise<Reply<typeof compareStores>> {
-  const [page, [matching], [sums]] = await Promise.all([
+  const [page, [listed], [sums]] = await Promise.all([
     comparedStores(db, operator, query),
-    db.select({ total: count() }).from(stores).where(storesOf(operator, query.search)),
+    db
+      .select({ total: count() })
+      .from(stores)
+      .where(await storesOf(db, operator, query.search)),
     db
       .select({
         answers: sql<number>`sum(${answers})::int`,
@@ -83,9 +89,9 @@ export async function comparisonPage(
       })
       .from(stores)
       .innerJoin(surveyStandings, ofStore)
-      .where(storesOf(operator)),
+      .where(activeStoresOf(operator)),
   ]);
-  return { total: matching?.total ?? 0, stores: page, together: sums?.answers ? scoresOf(sums) : null };
+  return { total: listed?.total ?? 0, stores: page, together: sums?.answers ? scoresOf(sums) : null };
 }
 
 export async function droppedStores(db: Db, operator: Operator): Promise<DroppedStore[]> {
@@ -93,7 +99,7 @@ export async function droppedStores(db: Db, operator: Operator): Promise<Dropped
     .select({ storeCode: stores.code, name: stores.name, drop })
     .from(stores)
     .innerJoin(surveyStandings, ofStore)
-    .where(and(storesOf(operator), isNotNull(drop)))
+    .where(and(activeStoresOf(operator), isNotNull(drop)))
     .orderBy(sql`${drop} -> 'sureDrop' desc`, stores.code);
   return found.map(({ drop, ...store }) => {
     const { since, before, after, question } = drop as Drop;

@@ -54,7 +54,7 @@ export const satisfactionFeature: Feature = {
     ),
   ],
   jobs: [
-    { name: 'faces', cron: '5 * * * *', run: rollUpFaces },
+    { name: 'faces', cron: '5 * * * *', harmless: true, run: rollUpFaces },
     // Minutes after midnight, so that Sunday's last answer has committed before its week closes.
     { name: 'survey-periods', cron: '10 * * * *', run: rollUpPeriods },
   ],

@@ -1,6 +1,7 @@
 import type { SatisfactionFilters, StoreRating } from '@salon/contract/satisfaction';
 import { eq, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
+import { shownToCustomers } from '../stores/find-store.ts';
 import { stores } from '../stores/schema.ts';
 import { fromLetter, letterPosition } from './rating-letters.ts';
 import { storeRatings } from './schema.ts';
@@ -13,7 +14,7 @@ export async function readFaces(db: Db, filters: SatisfactionFilters): Promise<S
     })
     .from(stores)
     .leftJoin(storeRatings, eq(storeRatings.storeId, stores.id))
-    .where(eq(stores.active, true))
+    .where(shownToCustomers)
     .orderBy(stores.code);
   return found.map(({ storeCode, letter }) => ({ storeCode, ...fromLetter(letter) }));
 }

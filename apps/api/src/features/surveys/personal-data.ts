@@ -1,10 +1,17 @@
-import { and, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import type { Db } from '../../db/database.ts';
 import type { PersonalData } from '../../runtime/feature.ts';
+import { users } from '../accounts/schema.ts';
 import { stores } from '../stores/schema.ts';
 import { answers } from './schema.ts';
 
-function givenBy(userId: string): SQL {
-  return eq(answers.respondentKey, sql`(select respondent_key from users where id = ${userId})`);
+function givenBy(db: Db, userId: string): SQL | undefined {
+  const own = (key: PgColumn): SQLWrapper => db.select({ key }).from(users).where(eq(users.id, userId));
+  return and(
+    eq(answers.personKey, own(users.personKey)),
+    eq(answers.respondentKey, own(users.respondentKey)),
+  );
 }
 
 export const answersData: PersonalData = {
@@ -15,7 +22,7 @@ export const answersData: PersonalData = {
         .select({ storeCode: stores.code, day, scores, comment, gender, ageBand, style })
         .from(answers)
         .innerJoin(stores, eq(stores.id, answers.storeId))
-        .where(givenBy(userId))
+        .where(givenBy(db, userId))
         .orderBy(day),
     };
   },
@@ -25,6 +32,6 @@ export const answersData: PersonalData = {
     await tx
       .update(answers)
       .set({ comment: null })
-      .where(and(givenBy(userId), isNotNull(answers.comment)));
+      .where(and(givenBy(tx, userId), isNotNull(answers.comment)));
   },
 };

@@ -1,8 +1,8 @@
 import type { AgeBand, Gender, Style } from '@salon/domain/people/profile';
-import { date, index, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, date, index, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { stores } from '../stores/schema.ts';
 
-/** An answer holds no ticket and no time of day. Its only link to an account is that account's respondent key. */
+/** An answer holds no ticket and no time of day. Its only links to an account are that account's random keys. */
 export const answers = pgTable(
   'answers',
   {
@@ -13,6 +13,11 @@ export const answers = pgTable(
     /** The chain's day on which it was given. */
     day: date().notNull(),
     respondentKey: uuid().notNull(),
+    personKey: uuid().notNull(),
+    /** Whether its scores count: it is among the person's first of the month at this store. */
+    counted: boolean().notNull().default(true),
+    /** An operator knows their own answers, so these hide nobody and count towards no floor. */
+    byOperator: boolean().notNull().default(false),
     scores: smallint().array().notNull(),
     scoreTotal: smallint().notNull(),
     gender: text().$type<Gender>(),
@@ -20,5 +25,5 @@ export const answers = pgTable(
     style: text().$type<Style>(),
     comment: text(),
   },
-  (table) => [index().on(table.storeId, table.day), index().on(table.respondentKey)],
+  (table) => [index().on(table.storeId, table.day), index().on(table.personKey)],
 );

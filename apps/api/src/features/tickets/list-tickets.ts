@@ -1,5 +1,5 @@
 import type { Ticket } from '@salon/contract/tickets';
-import { desc, eq } from 'drizzle-orm';
+import { and, desc, eq, isNull } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
 import { stores } from '../stores/schema.ts';
 import { presentTicket } from './present.ts';
@@ -8,19 +8,11 @@ import { tickets } from './schema.ts';
 /** Newest first. */
 export async function ticketsOf(db: Db, userId: string, nowMs: number, limit?: number): Promise<Ticket[]> {
   const query = db
-    .select({
-      id: tickets.id,
-      barcode: tickets.barcode,
-      storeCode: stores.code,
-      storeName: stores.name,
-      childAgeBand: tickets.childAgeBand,
-      scannedAtMs: tickets.scannedAt,
-      answeredAtMs: tickets.answeredAt,
-    })
+    .select({ ticket: tickets, store: { code: stores.code, name: stores.name } })
     .from(tickets)
     .innerJoin(stores, eq(stores.id, tickets.storeId))
-    .where(eq(tickets.userId, userId))
+    .where(and(eq(tickets.userId, userId), isNull(tickets.withdrawnAt)))
     .orderBy(desc(tickets.scannedAt), tickets.id);
   const found = await (limit ? query.limit(limit) : query);
-  return found.map((ticket) => presentTicket(ticket, nowMs));
+  return found.map(({ ticket, store }) => presentTicket(ticket, store, nowMs));
 }

@@ -1,24 +1,20 @@
 import type { Ticket } from '@salon/contract/tickets';
-import type { ChildAgeBand } from '@salon/domain/people/profile';
 import { iso } from '@salon/domain/time/dates';
-import { expiresAtMs, opensAtMs, type TicketTimes, ticketState } from '@salon/domain/visits/ticket';
+import { expiresAtMs, opensAtMs, ticketState } from '@salon/domain/visits/ticket';
+import type { TicketRow } from './schema.ts';
 
-export interface TicketRecord extends TicketTimes {
-  id: string;
-  barcode: string;
-  storeCode: string;
-  storeName: string;
-  childAgeBand: ChildAgeBand | null;
-}
-
-export function presentTicket(ticket: TicketRecord, nowMs: number): Ticket {
-  const { id, barcode, storeCode, storeName, childAgeBand, scannedAtMs, answeredAtMs } = ticket;
+export function presentTicket(
+  ticket: TicketRow,
+  store: { code: string; name: string },
+  nowMs: number,
+): Ticket {
+  const { id, barcode, childAgeBand, scannedAt: scannedAtMs, answeredAt: answeredAtMs } = ticket;
   return {
     id,
-    state: ticketState(ticket, nowMs),
+    state: ticketState({ scannedAtMs, answeredAtMs }, nowMs),
     barcode,
-    storeCode,
-    storeName,
+    storeCode: store.code,
+    storeName: store.name,
     forChild: childAgeBand !== null,
     childAgeBand,
     scannedAt: iso(scannedAtMs),

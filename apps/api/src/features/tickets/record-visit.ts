@@ -1,13 +1,13 @@
 import type { ChildAgeBand } from '@salon/domain/people/profile';
-import { localDate } from '@salon/domain/time/calendar';
-import { iso } from '@salon/domain/time/dates';
-import { and, eq, isNull } from 'drizzle-orm';
+import { type IsoDate, localDate } from '@salon/domain/time/calendar';
+import { DAILY_TICKET_CAP } from '@salon/domain/visits/ticket';
+import { and, eq, inArray, isNull } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
 import type { Deps } from '../../runtime/deps.ts';
-import { users } from '../accounts/schema.ts';
-import { recordCut } from '../reminders/record-cut.ts';
-import { insertTicket, lockCustomer } from './queries.ts';
-import { tickets, usedBarcodes } from './schema.ts';
+import { lockPerson, type Person } from '../accounts/person.ts';
+import { countCut, discountCut } from './last-cut.ts';
+import { type TicketRow, tickets, usedBarcodes } from './schema.ts';
+import { cancelSurveyAlert, scheduleSurveyAlert } from './survey-alert.ts';
 
 export interface Visit {
   userId: string;
@@ -18,49 +18,72 @@ export interface Visit {
   childAgeBand: ChildAgeBand | null;
 }
 
-type Recorded =
-  { ticketId: string } | { refused: 'unauthenticated' | 'ticket_already_used' | 'daily_limit_reached' };
+type Recorded = TicketRow | 'unauthenticated' | 'ticket_already_used' | 'daily_limit_reached';
+
+/** It holds for as long as the person is locked. */
+export async function isAtDailyCap(tx: Db, { userIds }: Person, day: IsoDate): Promise<boolean> {
+  const taken = and(inArray(tickets.userId, userIds), eq(tickets.day, day), isNull(tickets.withdrawnAt));
+  return (await tx.$count(tickets, taken)) >= DAILY_TICKET_CAP;
+}
 
 /** The one way that a ticket comes to be. A refusal has written nothing. */
 export async function recordVisit(
   tx: Db,
   deps: Deps,
-  visit: Visit & { issued: boolean },
-  nowMs: number,
+  visit: Visit & Pick<TicketRow, 'issued' | 'fromCheckIn'>,
+  atMs: number,
 ): Promise<Recorded> {
-  if ((await lockCustomer(tx, visit)).length === 0) return { refused: 'unauthenticated' };
-  const [ticket] = await insertTicket(tx, {
-    ...visit,
-    now: iso(nowMs),
-    day: localDate(nowMs, deps.config.timeZone),
-  });
-  if (!ticket?.id) return { refused: ticket?.capped ? 'daily_limit_reached' : 'ticket_already_used' };
-  if (!visit.childAgeBand) await recordCut(tx, deps, visit.userId, nowMs);
-  return { ticketId: ticket.id };
+  const person = await lockPerson(tx, visit.userId);
+  if (!person) return 'unauthenticated';
+  const { barcode } = visit;
+  const day = localDate(atMs, deps.config.timeZone);
+  if (await isAtDailyCap(tx, person, day)) {
+    const used = await tx.$count(usedBarcodes, eq(usedBarcodes.barcode, barcode));
+    return used ? 'ticket_already_used' : 'daily_limit_reached';
+  }
+  const [claimed] = await tx.insert(usedBarcodes).values({ barcode }).onConflictDoNothing().returning();
+  if (!claimed) return 'ticket_already_used';
+
+  const [ticket] = (await tx
+    .insert(tickets)
+    .values({ ...visit, day, scannedAt: atMs, previousCutAt: person.user.lastCutAt })
+    .returning()) as [TicketRow];
+  await countCut(tx, deps, person.user, ticket);
+  await scheduleSurveyAlert(tx, ticket);
+  return ticket;
 }
 
 /** A cut that starts from a check-in needs no scan. False at the daily cap, or if its barcode was used already. */
-export async function recordStartedCut(tx: Db, deps: Deps, visit: Visit): Promise<boolean> {
-  return 'ticketId' in (await recordVisit(tx, deps, { ...visit, issued: true }, deps.clock.now()));
+export async function recordStartedCut(
+  tx: Db,
+  deps: Deps,
+  visit: Visit,
+  startedAtMs = deps.clock.now(),
+): Promise<boolean> {
+  const recorded = await recordVisit(tx, deps, { ...visit, issued: true, fromCheckIn: true }, startedAtMs);
+  return typeof recorded !== 'string';
 }
 
-/** For a counter's undo. A ticket that has earned its stamp stays. */
+/** For the undo of a Start. A ticket that was scanned, or has earned its stamp, stays. */
 export async function withdrawStartedCut(
   tx: Db,
   deps: Deps,
   { userId, barcode }: Pick<Visit, 'userId' | 'barcode'>,
 ): Promise<void> {
-  const [user] = await tx
-    .select({ lastCutAt: users.lastCutAt })
-    .from(users)
-    .where(eq(users.id, userId))
-    .for('no key update');
+  const person = await lockPerson(tx, userId);
   const [ticket] = await tx
     .delete(tickets)
-    .where(and(eq(tickets.userId, userId), eq(tickets.barcode, barcode), isNull(tickets.answeredAt)))
+    .where(
+      and(
+        eq(tickets.userId, userId),
+        eq(tickets.barcode, barcode),
+        tickets.fromCheckIn,
+        isNull(tickets.answeredAt),
+      ),
+    )
     .returning();
-  if (!ticket) return;
+  if (!person || !ticket) return;
   await tx.delete(usedBarcodes).where(eq(usedBarcodes.barcode, barcode));
-  if (!ticket.childAgeBand && user?.lastCutAt === ticket.scannedAt)
-    await recordCut(tx, deps, userId, ticket.previousCutAt);
+  await discountCut(tx, deps, person.user, ticket);
+  await cancelSurveyAlert(tx, ticket.id);
 }

@@ -22,13 +22,17 @@ export const tickets = pgTable(
     barcode: text().notNull(),
     /** Whether a counter or ticket machine issued the barcode. */
     issued: boolean().notNull(),
+    /** Made by the Start of a checked-in place, with no scan. */
+    fromCheckIn: boolean().notNull().default(false),
     /** Null for the customer's own cut. */
     childAgeBand: text().$type<ChildAgeBand>(),
     scannedAt: instant().notNull(),
     /** The chain's day of the scan, for the daily cap. */
     day: date().notNull(),
-    /** The customer's last cut before this one, for a counter's undo. */
+    /** The customer's last cut before this one, for when this one is taken back. */
     previousCutAt: instant(),
+    /** Since when its place has been removed, missed or given up. The customer no longer sees it. */
+    withdrawnAt: instant(),
     answeredAt: instant(),
     stampMonth: text(),
     /** The expiry job's record. A ticket's state never depends on it. */
@@ -37,5 +41,8 @@ export const tickets = pgTable(
   (table) => [
     index().on(table.userId, table.day),
     index().on(table.scannedAt).where(sql`answered_at is null and expired_at is null`),
+    index().on(table.barcode).where(sql`answered_at is null`),
   ],
 );
+
+export type TicketRow = typeof tickets.$inferSelect;

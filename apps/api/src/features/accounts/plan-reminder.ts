@@ -1,7 +1,7 @@
 import { nextReminder } from '@salon/domain/people/reminder';
 import { calendarOf } from '@salon/domain/time/calendar';
 import type { Deps } from '../../runtime/deps.ts';
-import type { User } from '../accounts/schema.ts';
+import type { User } from './schema.ts';
 
 export type ReminderPlan = Pick<User, 'reminderDueOn' | 'remindAt' | 'reminderScheduledFor'>;
 

@@ -1,0 +1,1 @@
+ALTER TABLE "push_outbox" DROP COLUMN "urgent";
