@@ -20,6 +20,9 @@ export const Alert = v.object({
 
 export type Alert = v.InferOutput<typeof Alert>;
 
+/** What a tapped notification carries. Only a path of the app is followed. */
+export const Tapped = v.object({ route: v.pipe(v.string(), v.regex(/^\/(?!\/)/)) });
+
 export type AlertPermission = 'granted' | 'denied' | 'undetermined';
 
 /** Alerts about a place in line, which must wake a sleeping phone. */

@@ -1,30 +1,24 @@
-import Constants from 'expo-constants';
+import { ALERT_CHANNELS } from '@salon/contract/push';
 import * as Notifications from 'expo-notifications';
 import * as v from 'valibot';
 import { onClockJump, serverNow, toDeviceTime } from '../data/clock';
-import { settings } from '../data/settings';
 import { alertStrings } from '../strings/alerts';
-import { currentLanguage, stringsNow } from '../strings/language';
-import { Alert, type AlertPermission, LINE_ALERTS, wordsOf } from './alert';
+import { currentLanguage, stringsNow, watchLanguage } from '../strings/language';
+import { Alert, type AlertPermission, LINE_ALERTS, Tapped, wordsOf } from './alert';
 
 /** Whether an alert reaches the customer while the app is closed. */
 export const NOTIFIES_WHEN_CLOSED: boolean = true;
-
-/** The server's pushes name the same two, so that a customer can mute reminders and still be called. */
-const CHANNELS = { usual: 'default', line: 'line' } as const;
-
-const Tapped = v.object({ route: v.pipe(v.string(), v.regex(/^\/(?!\/)/)) });
 
 function permissionOf({ granted, canAskAgain }: { granted: boolean; canAskAgain: boolean }): AlertPermission {
   return granted ? 'granted' : canAskAgain ? 'undetermined' : 'denied';
 }
 
-/** Android shows neither an alert nor the permission prompt without one. iOS ignores it. */
+/** Android shows neither an alert nor the permission prompt without one. Two let a customer mute reminders and still be called. */
 async function openChannels(): Promise<void> {
   const t = stringsNow(alertStrings);
   const importance = Notifications.AndroidImportance.HIGH;
-  await Notifications.setNotificationChannelAsync(CHANNELS.usual, { name: t.channel, importance });
-  await Notifications.setNotificationChannelAsync(CHANNELS.line, { name: t.lineChannel, importance });
+  await Notifications.setNotificationChannelAsync(ALERT_CHANNELS.ordinary, { name: t.channel, importance });
+  await Notifications.setNotificationChannelAsync(ALERT_CHANNELS.urgent, { name: t.lineChannel, importance });
 }
 
 export async function alertPermission(): Promise<AlertPermission> {
@@ -39,7 +33,7 @@ export async function askAlertPermission(): Promise<AlertPermission> {
 export async function scheduleAlert(alert: Alert): Promise<void> {
   const { id, atMs } = alert;
   const { title, body } = wordsOf(alert, currentLanguage());
-  const channelId = id.startsWith(LINE_ALERTS) ? CHANNELS.line : CHANNELS.usual;
+  const channelId = id.startsWith(LINE_ALERTS) ? ALERT_CHANNELS.urgent : ALERT_CHANNELS.ordinary;
   await openChannels();
   await Notifications.scheduleNotificationAsync({
     identifier: id,
@@ -95,7 +89,7 @@ export function watchAlerts(onOpen: (route: string) => void): () => void {
   const taps = Notifications.addNotificationResponseReceivedListener(open);
   const again = (): void => void scheduleAllAgain().catch(console.warn);
   let language = currentLanguage();
-  const stopRewording = settings.subscribe(() => {
+  const stopRewording = watchLanguage(() => {
     if (language !== currentLanguage()) again();
     language = currentLanguage();
   });
@@ -108,17 +102,4 @@ export function watchAlerts(onOpen: (route: string) => void): () => void {
 /** The system shows due alerts, so the app has none to draw. */
 export function useDueAlerts(): Alert[] {
   return [];
-}
-
-let knownToken: string | null = null;
-
-/** Null without permission, a network or a build that is set up for push. The app works without it. */
-export async function pushToken(): Promise<string | null> {
-  if ((await alertPermission()) !== 'granted') return null;
-  const projectId: string | undefined = Constants.expoConfig?.extra?.eas?.projectId;
-  knownToken ??= await Notifications.getExpoPushTokenAsync({ projectId }).then(
-    ({ data }) => data,
-    () => null,
-  );
-  return knownToken;
 }

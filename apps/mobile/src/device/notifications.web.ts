@@ -1,13 +1,16 @@
 // A browser cannot schedule a notification, so the app keeps the list, and shows each alert once it is due.
 import { DAY_MS, SECOND_MS } from '@salon/domain/time/duration';
 import * as v from 'valibot';
-import { useNow } from '../data/clock';
+import { serverNow, useNow } from '../data/clock';
 import { deviceValue, useDeviceValue } from '../data/device-value';
-import { Alert, type AlertPermission } from './alert';
+import { Alert, type AlertPermission, Tapped } from './alert';
 
 export const NOTIFIES_WHEN_CLOSED: boolean = false;
 
 const SHOWN_FOR_MS = 60 * DAY_MS;
+
+/** The service worker marks the address that it opens. */
+const OPENED_BY_PUSH = location.hash === '#push' && location.pathname;
 
 const alerts = deviceValue('notices', v.array(Alert), []);
 
@@ -29,8 +32,21 @@ export function cancelAlerts(idPrefix: string): Promise<void> {
   return alerts.update((all) => all.filter(({ id }) => !id.startsWith(idPrefix)));
 }
 
-export function watchAlerts(_onOpen: (route: string) => void): () => void {
-  return () => {};
+/** Reports a tap on a pushed notification, and takes down the app's own alert about the same thing. */
+export function watchAlerts(onOpen: (route: string) => void): () => void {
+  function settle(route: string): void {
+    alerts
+      .update((all) => all.filter((alert) => alert.route !== route || alert.atMs > serverNow()))
+      .catch(console.warn);
+  }
+  function onMessage({ data }: MessageEvent): void {
+    if (!v.is(Tapped, data)) return;
+    settle(data.route);
+    onOpen(data.route);
+  }
+  if (OPENED_BY_PUSH) settle(OPENED_BY_PUSH);
+  navigator.serviceWorker?.addEventListener('message', onMessage);
+  return () => navigator.serviceWorker?.removeEventListener('message', onMessage);
 }
 
 /** The newest first. */
@@ -39,8 +55,4 @@ export function useDueAlerts(): Alert[] {
   return useDeviceValue(alerts)
     .filter(({ atMs }) => atMs <= nowMs && atMs > nowMs - SHOWN_FOR_MS)
     .sort((a, b) => b.atMs - a.atMs);
-}
-
-export async function pushToken(): Promise<string | null> {
-  return null;
 }

@@ -37,4 +37,8 @@ export const forecastStrings = defineStrings({
   },
   closedAdvice: { en: 'Choose another date or store.', ja: 'ほかの日付か店舗を選んでください。' },
   liveCount: { en: 'See the live count on the map', ja: '現在の待ち人数をマップで見る' },
+  otherDateAdvice: {
+    en: 'It has data for other days of the week, so choose another date.',
+    ja: 'ほかの曜日のデータはあります。別の日付を選んでください。',
+  },
 });

@@ -20,12 +20,16 @@ export const mapStrings = defineStrings({
   locate: { en: 'Centre on me', ja: '現在地を表示' },
   showAll: { en: 'Show all stores', ja: 'すべての店舗を表示' },
   locationDenied: {
-    en: 'Location is off for this app. Allow it in your settings, or save your nearest station.',
-    ja: '位置情報が許可されていません。設定で許可するか、最寄り駅を登録してください。',
+    en: 'Location is off for this app. Allow it in your settings.',
+    ja: '位置情報が許可されていません。設定で許可してください。',
   },
   locationUnavailable: {
-    en: 'Your position could not be found. Try again, or save your nearest station.',
-    ja: '現在地を取得できませんでした。もう一度試すか、最寄り駅を登録してください。',
+    en: 'Your position could not be found. Try again.',
+    ja: '現在地を取得できませんでした。もう一度お試しください。',
+  },
+  noLocation: {
+    en: 'To sort by distance, allow location.',
+    ja: '近い順に並べるには、位置情報を許可してください。',
   },
   noOrigin: {
     en: 'To sort by distance, allow location or save your nearest station.',

@@ -39,4 +39,16 @@ export const meStrings = defineStrings({
     ja: 'プロフィール、チケット、スタンプ、抽選結果、引換券は削除され、元に戻せません。アンケートの評価は匿名で残ります。カルテと家族はこの端末に残ります。',
   },
   deleted: { en: 'Your account has been deleted.', ja: 'アカウントを削除しました。' },
+  deleteUnsure: {
+    en: 'No answer came, so the account may or may not be deleted. Try again when you have a connection.',
+    ja: 'サーバーから応答がなく、削除できたか確認できません。接続を確認して、もう一度お試しください。',
+  },
+  whichSettings: { en: 'Which settings do you want to keep?', ja: 'どちらの設定を残しますか？' },
+  inAccount: {
+    en: (value: string) => `Your account: ${value}`,
+    ja: (value: string) => `アカウント：${value}`,
+  },
+  onDevice: { en: (value: string) => `This device: ${value}`, ja: (value: string) => `この端末：${value}` },
+  keepAccounts: { en: "Keep my account's", ja: 'アカウントの設定を残す' },
+  useDevices: { en: "Use this device's", ja: 'この端末の設定を使う' },
 });

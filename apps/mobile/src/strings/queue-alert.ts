@@ -8,7 +8,7 @@ export const queueAlertStrings = defineStrings({
   },
   leaveNow: { en: 'Leave now', ja: '出発の時間です' },
   leaveBody: {
-    en: (store: string, number: string) => `Your turn at ${store} is coming up. Your number is ${number}.`,
-    ja: (store: string, number: string) => `${store}の順番が近づいています。受付番号は${number}番です。`,
+    en: (store: string) => `Your turn at ${store} is coming up.`,
+    ja: (store: string) => `${store}の順番が近づいています。`,
   },
 });

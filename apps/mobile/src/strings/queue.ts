@@ -1,14 +1,8 @@
 import { defineStrings } from '@salon/frontend/strings';
-import { queueAlertStrings } from './queue-alert';
 
 export const queueStrings = defineStrings({
   checkIn: { en: 'Check in', ja: '順番受付' },
   waitNow: { en: 'Wait if you join now', ja: '今受付した場合の待ち時間' },
-  minutes: {
-    en: (low: number, high: number) => `${low}–${high} min`,
-    ja: (low: number, high: number) => `${low}〜${high}分`,
-  },
-  noWait: { en: 'Right away', ja: 'すぐご案内' },
   stylists: {
     en: (count: number) => (count === 1 ? `${count} stylist on duty` : `${count} stylists on duty`),
     ja: (count: number) => `スタイリスト${count}名`,
@@ -30,6 +24,23 @@ export const queueStrings = defineStrings({
   past_closing: {
     en: 'The wait would run past closing time.',
     ja: '閉店までにご案内できないため、受付を終了しました。',
+  },
+  closed_now: {
+    en: 'The store has stopped taking customers for today.',
+    ja: '店舗が本日の受付を終了しました。',
+  },
+  past_last_admission: { en: "Today's last admission has passed.", ja: '本日の最終受付時刻を過ぎました。' },
+  too_many_on_the_way: {
+    en: 'Many people are on their way already. Try again soon, or walk in.',
+    ja: 'オンライン受付が混み合っています。少し待ってお試しいただくか、店頭で受付してください。',
+  },
+  missed_too_often: {
+    en: 'After three missed turns, check-in is paused for you. You can still walk in.',
+    ja: 'ご不在が3回あったため、順番受付を利用できません。店頭では受付できます。',
+  },
+  time_full: {
+    en: 'That time is full. Choose another.',
+    ja: 'この時間は満員です。ほかの時間をお選びください。',
   },
   line_full: { en: 'The line is full. Try again later.', ja: '満員のため受付を停止しています。' },
   suspended: {
@@ -55,23 +66,17 @@ export const queueStrings = defineStrings({
   youngChild: { en: 'A child under 10', ja: 'お子さま（10歳未満）' },
   teenager: { en: 'A child aged 10 to 19', ja: 'お子さま（10代）' },
   guest: { en: 'A guest', ja: 'お連れさま' },
-  namesStay: { en: 'Names stay on this device.', ja: 'お名前は端末の外に送信されません。' },
+  namesStay: { en: 'Names are never sent.', ja: 'お名前は送信されません。' },
   travel: { en: 'Travel time', ja: '移動時間' },
-  travelHint: { en: 'We tell you when to leave.', ja: '出発の時間をお知らせします。' },
+  travelHint: {
+    en: 'We tell you when to leave, and do not call you before you are due.',
+    ja: '出発の時間をお知らせします。到着予定より前にはお呼びしません。',
+  },
   atStore: { en: 'I am at the store', ja: '店舗にいます' },
   travelMinutes: { en: (count: number) => `${count} min`, ja: (count: number) => `${count}分` },
-  tooFar: {
-    en: 'Your turn may come before you arrive. A place is held for 10 minutes, so check in when you are closer.',
-    ja: '到着前に順番が来るかもしれません。お取り置きは10分間のため、お店に近づいてからの受付がおすすめです。',
-  },
   join: { en: 'Join the line', ja: '受付する' },
 
   place: { en: 'Place in line', ja: '順番待ち' },
-  seePlace: { en: 'See my place in line', ja: '順番を確認する' },
-  alreadyAt: {
-    en: (store: string) => `You are in line at ${store}.`,
-    ja: (store: string) => `${store}で受付済みです。`,
-  },
   yourNumber: {
     en: (count: number) => (count === 1 ? `Your number` : `Your ${count} numbers`),
     ja: (count: number) => `受付番号（${count}名）`,
@@ -83,32 +88,24 @@ export const queueStrings = defineStrings({
     ja: (numbers: string) => `ご案内中 ${numbers}`,
   },
   ahead: { en: (count: number) => `${count} ahead of you`, ja: (count: number) => `あと${count}人` },
-  next: queueAlertStrings.next,
-  waiting: { en: 'In line', ja: '順番待ち中' },
-  called: { en: "It's your turn", ja: 'お呼びしています' },
-  held: { en: 'We called you', ja: 'お呼び出し済みです' },
-  heldUntil: {
-    en: (time: string) =>
-      `Your place is held until ${time}. Tell the counter when you arrive, and you go next.`,
-    ja: (time: string) =>
-      `${time}までお取り置きします。到着後スタッフにお声がけいただくと、次にご案内します。`,
-  },
-  cutting: { en: 'In the chair', ja: 'カット中' },
-  done: { en: 'Thank you for coming', ja: 'ご来店ありがとうございました' },
-  missed: { en: 'Your turn was missed', ja: 'ご不在のため受付を取り消しました' },
-  cancelled: { en: 'Cancelled', ja: '取り消し済み' },
-  leaveNow: queueAlertStrings.leaveNow,
-  leaveAt: {
-    en: (time: string) => `Leave at about ${time}`,
-    ja: (time: string) => `${time}ごろに出発してください`,
-  },
+  here: { en: "I'm here", ja: '到着しました' },
+  cutCard: { en: 'Cut card', ja: 'カットカード' },
   keepOpen: {
-    en: 'Keep the app open: no notification can reach this device. If you miss your turn, it will not count against you.',
-    ja: 'この端末には通知が届かないため、アプリを開いたままお待ちください。ご不在でも利用制限の対象にはなりません。',
+    en: 'Keep the app open: no alert from the store can reach this device.',
+    ja: 'この端末には店舗からの通知が届かないため、アプリを開いたままお待ちください。',
   },
+  lateAlarms: {
+    en: 'Android may hold "Leave now" back by up to an hour, unless this app may set alarms.',
+    ja: '「アラームとリマインダー」を許可しないと、出発のお知らせが最大1時間遅れることがあります。',
+  },
+  allowAlarms: { en: 'Allow alarms', ja: 'アラームを許可する' },
   lost: {
     en: 'No connection. Your place is kept, but this may be out of date.',
     ja: '接続できません。順番は有効ですが、表示が古い可能性があります。',
+  },
+  notUpdated: {
+    en: 'Could not update. Your place is kept, but this may be out of date.',
+    ja: '更新できませんでした。順番は有効ですが、表示が古い可能性があります。',
   },
   cancelCheckIn: { en: 'Cancel check-in', ja: '受付を取り消す' },
   cancelQuestion: { en: 'Give up your place?', ja: '受付を取り消しますか？' },
@@ -132,7 +129,6 @@ export const queueStrings = defineStrings({
     en: 'Choose a store on the map, and check in.',
     ja: 'マップで店舗を選んで受付してください。',
   },
-  findStore: { en: 'Find a store', ja: '店舗を探す' },
 
   ticket: { en: 'Your ticket', ja: '受付チケット' },
   noTicket: { en: 'We cannot find this ticket', ja: 'チケットが見つかりません' },

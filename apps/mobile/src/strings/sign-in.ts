@@ -22,14 +22,22 @@ export const signInStrings = defineStrings({
   codeHint: { en: 'It works once, for 10 minutes.', ja: '10分以内に1回だけ使えます。' },
   codeShort: { en: 'Enter the 6 digits from the mail', ja: 'メールに記載の6桁を入力してください' },
   codeWrong: {
-    en: 'That code is wrong or has expired. Check it, or send a new one.',
-    ja: 'コードが違うか、有効期限が切れています。確認するか、再送信してください。',
+    en: 'That code is wrong. Check it, or send a new one.',
+    ja: 'コードが違います。確認するか、再送信してください。',
+  },
+  too_many_guesses: {
+    en: 'After five wrong tries, this code no longer works. Send a new one.',
+    ja: '5回間違えたため、このコードは使えなくなりました。再送信してください。',
+  },
+  code_expired: {
+    en: 'This code has expired or has been used. Send a new one.',
+    ja: 'このコードは期限切れか使用済みです。再送信してください。',
   },
   resend: { en: 'Send a new code', ja: 'コードを再送信' },
   resent: { en: 'A new code is on its way.', ja: '新しいコードを送信しました。' },
   otherAddress: { en: 'Use another address', ja: '別のアドレスを使う' },
   chartsStay: {
-    en: 'Charts need no account, and never leave this device.',
-    ja: 'カルテはログインなしで使え、この端末の外には送信されません。',
+    en: 'Charts need no account, and are never sent to the chain.',
+    ja: 'カルテはログインなしで使え、お店には送信されません。',
   },
 });

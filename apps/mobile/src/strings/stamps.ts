@@ -23,12 +23,11 @@ export const stampStrings = defineStrings({
   sealed: { en: 'Your next stamp opens the result.', ja: '次のスタンプで結果が開きます。' },
   notDrawn: { en: 'The draw has not been held yet.', ja: '抽選はまだ行われていません。' },
   resultReady: { en: 'A result is ready to open', ja: '抽選結果が届いています' },
-  monthlyDraw: { en: 'Monthly draw', ja: '毎月の抽選' },
   drawOf: { en: (month: string) => `Draw of ${month}`, ja: (month: string) => `${month}の抽選` },
   opening: { en: 'Opening your result…', ja: '結果を開いています…' },
   youWon: { en: 'You won!', ja: '当選しました！' },
   youLost: { en: 'Not this time', ja: '今回ははずれでした' },
-  tryAgain: { en: 'Every month is a new draw.', ja: '抽選は毎月あります。' },
+  tryAgain: { en: 'Thank you for taking part.', ja: 'ご参加ありがとうございました。' },
   voucher: { en: (month: string) => `Voucher · ${month}`, ja: (month: string) => `引換券・${month}` },
   voucherQr: { en: 'QR code of the voucher', ja: '引換券のQRコード' },
   showVoucher: {
@@ -41,10 +40,6 @@ export const stampStrings = defineStrings({
     ja: (date: string) => `引換券は${date}に期限切れ`,
   },
   winners: { en: (count: number) => counted(count, 'winner'), ja: (count: number) => `${count}名` },
-  noPrizes: {
-    en: "This month's prizes have not been announced yet.",
-    ja: '今月の賞品はまだ発表されていません。',
-  },
   rules: {
     en: 'Your first stamp of the month enters you once, and you can win one prize. Your scores have no effect on the draw, so say what you think.',
     ja: 'その月にスタンプがある方は全員1口で参加し、当選は1人1つまでです。評価は抽選に影響しません。率直にお答えください。',

@@ -6,7 +6,7 @@ export const storeDetailStrings = defineStrings({
   findAnother: { en: 'Find another store', ja: 'ほかの店舗を探す' },
   addFavourite: { en: 'Add to favourites', ja: 'お気に入りに追加' },
   removeFavourite: { en: 'Remove from favourites', ja: 'お気に入りから削除' },
-  liveWait: { en: 'Live wait', ja: '現在の待ち人数' },
+  liveWait: { en: 'Live wait', ja: '現在の待ち状況' },
   updated: {
     en: (time: string, ago: string) => `Updated ${time}, ${ago}`,
     ja: (time: string, ago: string) => `${time} 更新（${ago}）`,
@@ -18,12 +18,6 @@ export const storeDetailStrings = defineStrings({
   },
   inMinutes: { en: (count: number) => `In ${count} min`, ja: (count: number) => `${count}分後` },
   about: { en: (count: number) => `about ${count}`, ja: (count: number) => `約${count}人` },
-  openUntil: { en: (time: string) => `Open until ${time}`, ja: (time: string) => `${time}まで営業` },
-  open: { en: 'Open', ja: '営業中' },
-  opens: {
-    en: (day: string, time: string) => `Opens ${day}, ${time}`,
-    ja: (day: string, time: string) => `${day} ${time}に開店`,
-  },
   hours: { en: 'Opening hours', ja: '営業時間' },
   hoursNotListed: { en: 'Hours not listed', ja: '営業時間の登録なし' },
   allDay: { en: 'Open 24 hours', ja: '24時間営業' },
@@ -32,5 +26,11 @@ export const storeDetailStrings = defineStrings({
   satisfactionNote: { en: 'Satisfaction over the last 180 days', ja: '過去180日間の満足度' },
   forecast: { en: 'Forecast', ja: '混雑予報' },
   forecastNote: { en: 'Find a quiet time', ja: '空いている時間を探す' },
-  directions: { en: 'Directions', ja: '経路' },
+  prices: { en: 'Prices', ja: '料金' },
+  waysToPay: {
+    en: (ways: string[]) => `Pay at the store: ${ways.join(', ')}`,
+    ja: (ways: string[]) => `店頭でのお支払い：${ways.join('、')}`,
+  },
+  phone: { en: 'Call the store', ja: '店舗に電話する' },
+  website: { en: 'Website', ja: 'ウェブサイト' },
 });

@@ -22,4 +22,19 @@ export const storeStrings = defineStrings({
   goodForYou: { en: 'Good for you', ja: 'あなたにおすすめ' },
   favourite: { en: 'Favourite', ja: 'お気に入り' },
   useLocation: { en: 'Use my location', ja: '現在地を使う' },
+  minutes: {
+    en: (low: number, high: number) => `${low}–${high} min`,
+    ja: (low: number, high: number) => `${low}〜${high}分`,
+  },
+  noWait: { en: 'Right away', ja: 'すぐご案内' },
+  takesCheckIn: { en: 'Check-in', ja: '順番受付' },
+  directions: { en: 'Directions', ja: '経路' },
+  findStore: { en: 'Find a store', ja: '店舗を探す' },
+  openUntil: { en: (time: string) => `Open until ${time}`, ja: (time: string) => `${time}まで営業` },
+  lastAdmission: { en: (time: string) => `Last admission ${time}`, ja: (time: string) => `最終受付 ${time}` },
+  open: { en: 'Open', ja: '営業中' },
+  opens: {
+    en: (day: string, time: string) => `Opens ${day}, ${time}`,
+    ja: (day: string, time: string) => `${day} ${time}に開店`,
+  },
 });

@@ -37,8 +37,12 @@ export const surveyStrings = defineStrings({
   finished: { en: 'That is all five. Thank you!', ja: '全問回答しました。ありがとうございます！' },
   comment: { en: 'Comment (optional)', ja: 'コメント（任意）' },
   commentHint: {
-    en: 'Never public. The store reads it without your name.',
-    ja: '公開されません。店舗には匿名で届きます。',
+    en: 'Never public. The store sees it without your name, and only once enough people have answered, which can take months. For a reply, write to the store after this.',
+    ja: '公開されません。十分な回答が集まってから匿名で店舗に届くため、数か月かかることがあります。返信をご希望の場合は、送信後に店舗へご連絡ください。',
+  },
+  oneMore: {
+    en: 'Thank you. Here is your next survey.',
+    ja: 'ありがとうございます。続けて次のアンケートです。',
   },
   commentTooLong: { en: 'At most 1,000 characters', ja: '1,000文字以内で入力してください' },
   submit: { en: 'Submit', ja: '送信する' },

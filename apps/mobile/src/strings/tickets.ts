@@ -71,9 +71,25 @@ export const ticketStrings = defineStrings({
   whoFor: { en: 'Who is this cut for?', ja: 'どなたのカットですか？' },
   childAge: { en: "Child's age band", ja: 'お子さまの年代' },
   namesStay: {
-    en: 'Names stay on this device. Only the age band is sent.',
-    ja: '名前は端末にだけ保存され、送信されるのは年代のみです。',
+    en: 'Only the age band is sent, never a name.',
+    ja: '送信されるのは年代のみで、名前は送信されません。',
   },
   addTicket: { en: 'Add ticket', ja: 'チケットを登録' },
   another: { en: 'Scan another ticket', ja: '別のチケットを読み取る' },
+  scanKeptForServer: {
+    en: (barcode: string) =>
+      `${barcode} is saved. The server has a fault, so it will be sent again shortly. It must arrive today.`,
+    ja: (barcode: string) =>
+      `${barcode} を保存しました。サーバーに問題があるため、まもなく再送信します。本日中の送信が必要です。`,
+  },
+  forName: { en: (name: string) => `For ${name}`, ja: (name: string) => `${name}さんのカット` },
+  change: { en: 'Change who it is for', ja: 'カットした方を変更' },
+  changeKept: {
+    en: 'Who the cut was for is saved on this device, and will be sent as soon as it can be.',
+    ja: 'カットした方の変更を端末に保存しました。送信でき次第反映されます。',
+  },
+  changeRefused: {
+    en: (reason: string) => `Who the cut was for could not be changed. ${reason}`,
+    ja: (reason: string) => `カットした方を変更できませんでした。${reason}`,
+  },
 });

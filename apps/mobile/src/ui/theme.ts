@@ -1,5 +1,6 @@
-import { type Colors, PALETTE } from '@salon/frontend/palette';
+import { type Colors, paletteFor } from '@salon/frontend/palette';
 import { Platform, type TextStyle, useColorScheme } from 'react-native';
+import { useChain } from '../data/chain';
 
 export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 } as const;
 export type Space = keyof typeof SPACE;
@@ -34,6 +35,11 @@ export function useScheme(): 'light' | 'dark' {
   return useColorScheme() === 'dark' ? 'dark' : 'light';
 }
 
+let known = { accent: '', palette: paletteFor(undefined) };
+
 export function useColors(): Colors {
-  return PALETTE[useScheme()];
+  const { accent } = useChain();
+  // Every control asks, and the shades take a search to derive.
+  if (known.accent !== accent) known = { accent, palette: paletteFor(accent) };
+  return known.palette[useScheme()];
 }

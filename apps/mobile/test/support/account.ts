@@ -14,5 +14,5 @@ export const storedProfile = () => elsewhere(getMe);
 export async function startSignedIn(profile = undefined) {
   if (profile) elsewhere(updateMe, { body: profile });
   const challengeId = await sendCode(EMAIL);
-  await signIn(challengeId, server.codeFor(EMAIL));
+  await signIn({ challengeId, code: server.codeFor(EMAIL) });
 }

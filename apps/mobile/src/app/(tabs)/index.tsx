@@ -1,1 +1,1 @@
-export { ChartListScreen as default } from '../../features/charts/list/ChartListScreen';
+export { HomeScreen as default } from '../../features/home/HomeScreen';

@@ -1,3 +1,4 @@
+import { useLocalSearchParams, usePathname } from 'expo-router';
 import LogIn from 'lucide-react-native/icons/log-in';
 import type { ReactNode } from 'react';
 import { useStrings } from '../../strings/language';
@@ -17,11 +18,17 @@ interface Props {
   children?: ReactNode;
 }
 
+export function signInPath(from: string): string {
+  return `/sign-in?from=${encodeURIComponent(from)}`;
+}
+
 /** Its children for a customer who is signed in, and the way to sign in for anyone else. */
 export function SignInGate({ reason, children }: Props): ReactNode {
   const t = useStrings(signInStrings);
   const { status } = useSession();
   const outage = useSignInOutage();
+  const path = usePathname();
+  const search = new URLSearchParams(useLocalSearchParams<Record<string, string>>());
   if (status === 'loading') return <Loading />;
 
   const signedIn = status === 'signed-in';
@@ -35,7 +42,12 @@ export function SignInGate({ reason, children }: Props): ReactNode {
       ) : (
         <Slip>
           <Text>{reason}</Text>
-          <Button kind="primary" icon={LogIn} label={t.signIn} onPress={() => goTo('/sign-in')} />
+          <Button
+            kind="primary"
+            icon={LogIn}
+            label={t.signIn}
+            onPress={() => goTo(signInPath(`${path}?${search}`))}
+          />
         </Slip>
       )}
     </>

@@ -5,6 +5,7 @@ import {
   type Tokens,
   verifyCode,
 } from '@salon/contract/auth';
+import type { CallInput } from '@salon/contract/client';
 import { isRefusal, isTemporary } from '@salon/contract/errors';
 import { MINUTE_MS, SECOND_MS } from '@salon/domain/time/duration';
 import { createListeners } from '@salon/toolkit/listeners';
@@ -116,16 +117,20 @@ export async function sendCode(email: string): Promise<string> {
   return (await askSignInService(api(requestCode, { body }))).challengeId;
 }
 
-export async function signIn(challengeId: string, code: string): Promise<void> {
+export async function signIn(answer: Omit<CallInput<typeof verifyCode>['body'], 'cookie'>): Promise<void> {
   // A sign-out that is still on its way would take the new cookie with it.
   await finishSignOut();
-  const body = { challengeId, code, cookie: tokenVault.cookie };
+  const body = { ...answer, cookie: tokenVault.cookie };
   const tokens = await askSignInService(api(verifyCode, { body }));
   await keep(tokens);
   await stored.update(() => ({ user: tokens.user }));
 }
 
-export function rememberPushToken(pushToken: string): Promise<void> {
+export function knownPushToken(): string | undefined {
+  return stored.get().pushToken;
+}
+
+export function rememberPushToken(pushToken: string | undefined): Promise<void> {
   return stored.update((current) => ({ ...current, pushToken }));
 }
 

@@ -3,27 +3,33 @@ import { getMe, type Me, type MeChanges, updateMe } from '@salon/contract/me';
 import { api } from '../../data/api';
 import { ACCOUNT_FIELDS, type Settings, settings } from '../../data/settings';
 import { deviceTimeZone } from '../../device/local-calendar';
-import { pushToken } from '../../device/notifications';
 import { currentLanguage } from '../../strings/language';
 import { scheduleOwnReminder } from '../reminders/schedule-reminders';
-import { getSession, rememberPushToken } from './session';
+import { favourites, takeFavourites, withStars } from '../stores/favourites';
+import { compareAtSignIn, disputed, type Field } from './disputes';
+import { registerForPush } from './push';
+import { getSession } from './session';
 
 let turn: Promise<unknown> = Promise.resolve();
 let waiting: Promise<boolean> | undefined;
 
-/** What was set on this device wins over the account's value, except that a merge keeps the later cut. */
-function unsentChanges(local: Settings, me: Me): MeChanges {
-  const keepsAccountsCut =
-    local.mergedWith !== me.id &&
-    me.lastCutAt !== null &&
-    (local.lastCutAt === null || Date.parse(local.lastCutAt) < Date.parse(me.lastCutAt));
-  const fields = local.unsent.filter((field) => !(field === 'lastCutAt' && keepsAccountsCut));
+function pick(local: Settings, fields: readonly Field[]): MeChanges {
   return Object.fromEntries(fields.map((field) => [field, local[field]]));
+}
+
+/** Once the two have met, what is changed on this device wins. Before that, it may be someone else's. */
+async function unsentChanges(local: Settings, me: Me): Promise<MeChanges> {
+  if (local.mergedWith === me.id) return pick(local, local.unsent);
+  const { fills, differs } = compareAtSignIn(local, me);
+  if (differs.length > 0) await disputed.update(() => pick(local, differs));
+  return pick(local, fills);
 }
 
 /** A value that the server refuses, such as a zone that it does not know, must not hold back the others. */
 async function send(me: Me, changes: MeChanges): Promise<Me> {
-  const news = Object.entries(changes).filter(([field, value]) => value !== me[field as keyof Me]);
+  const news = Object.entries(changes).filter(
+    ([field, value]) => JSON.stringify(value) !== JSON.stringify(me[field as keyof Me]),
+  );
   if (news.length === 0 || getSession().user?.id !== me.id) return me;
   try {
     return await api(updateMe, { body: Object.fromEntries(news) });
@@ -38,10 +44,15 @@ async function send(me: Me, changes: MeChanges): Promise<Me> {
 async function exchange(): Promise<void> {
   waiting = undefined;
   if (!getSession().user) return;
-  const before = await api(getMe);
+  const [before] = await Promise.all([api(getMe), favourites.loaded]);
   const sent = settings.get();
-  const device = { language: currentLanguage(), timeZone: deviceTimeZone() };
-  const me = await send(before, { ...unsentChanges(sent, before), ...device });
+  const stars = favourites.get().unsent;
+  const me = await send(before, {
+    ...(await unsentChanges(sent, before)),
+    favouriteStores: withStars(before.favouriteStores, stars),
+    language: currentLanguage(),
+    timeZone: deviceTimeZone(),
+  });
   const stillSignedIn = (): boolean => getSession().user?.id === me.id;
 
   await settings.update((current) => {
@@ -57,18 +68,16 @@ async function exchange(): Promise<void> {
       unsent,
       mergedWith: me.id,
       remindedFor: me.remindedFor,
+      lastVisitedStore: me.lastVisitedStore ?? current.lastVisitedStore,
     };
   });
   if (!stillSignedIn()) return;
+  await takeFavourites(me.favouriteStores, stars);
 
-  // The phone says that it has the reminder in the same request as its token, so the server never pushes a second.
+  // The device says that it has the reminder before it gives its address, so the server never pushes a second.
   const scheduledFor = await scheduleOwnReminder();
-  const token = await pushToken();
-  if (token && stillSignedIn()) await rememberPushToken(token);
-  await send(me, {
-    ...(scheduledFor && me.remindAt && { reminderScheduledFor: scheduledFor }),
-    ...(token && { pushToken: token }),
-  });
+  if (scheduledFor && me.remindAt) await send(me, { reminderScheduledFor: scheduledFor });
+  if (stillSignedIn()) await registerForPush(me);
 }
 
 /** Sends this device's changes to the account and takes the account's. Resolves to whether it got through. */

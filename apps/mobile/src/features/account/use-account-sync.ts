@@ -1,10 +1,12 @@
 import { SECOND_MS } from '@salon/domain/time/duration';
 import { useEffect } from 'react';
 import { onClockJump } from '../../data/clock';
+import { useDeviceValue } from '../../data/device-value';
 import { onForeground, onReconnect } from '../../data/online';
 import { useSettings } from '../../data/settings';
 import { useLanguage } from '../../strings/language';
-import { useAlertPermission } from '../alerts/permission';
+import { useAlertPermission, usePushPermission } from '../alerts/permission';
+import { favourites } from '../stores/favourites';
 import { finishSignOut, useSession } from './session';
 import { refreshSettings } from './settings';
 
@@ -17,8 +19,10 @@ export function useAccountSync(): void {
   const userId = useSession().user?.id;
   const settings = useSettings();
   const unsent = JSON.stringify(settings.unsent.map((field) => [field, settings[field]]));
+  const stars = JSON.stringify(useDeviceValue(favourites).unsent);
   const language = useLanguage();
   const permission = useAlertPermission();
+  const pushPermission = usePushPermission();
 
   // biome-ignore lint/correctness/useExhaustiveDependencies: each of them is news for the account
   useEffect(() => {
@@ -36,5 +40,5 @@ export function useAccountSync(): void {
       clearTimeout(timer);
       for (const stop of stops) stop();
     };
-  }, [userId, unsent, language, permission]);
+  }, [userId, unsent, stars, language, permission, pushPermission]);
 }

@@ -24,6 +24,8 @@ interface Props {
   chosen: ForecastSlot | undefined;
   fromTime: string;
   onChoose: (time: string) => void;
+  /** The way to book the chosen time. */
+  book: ReactNode;
 }
 
 function QuietTimes({ forecast, chosen, fromTime, onChoose }: Props): ReactNode {
@@ -64,14 +66,25 @@ function QuietTimes({ forecast, chosen, fromTime, onChoose }: Props): ReactNode 
 }
 
 export function DayForecast(props: Props): ReactNode {
-  const { forecast, chosen, onChoose } = props;
+  const { forecast, chosen, onChoose, book } = props;
   const t = useStrings(forecastStrings);
   const words = useStrings(storeStrings);
   const formats = useFormats();
   if (forecast.state === 'closed' || !chosen)
     return <EmptyState icon={CalendarOff} title={words.closedDay} message={t.closedAdvice} />;
-  if (forecast.state === 'not_enough_data')
-    return <EmptyState icon={Hourglass} title={t.notEnough} message={t.notEnoughAdvice} />;
+  if (forecast.state === 'not_enough_data') {
+    const otherDates = forecast.dates.some(({ hasData, closed }) => hasData && !closed);
+    return (
+      <>
+        <EmptyState
+          icon={Hourglass}
+          title={t.notEnough}
+          message={otherDates ? t.otherDateAdvice : t.notEnoughAdvice}
+        />
+        {book}
+      </>
+    );
+  }
 
   const weekday = formats.weekday(weekdayOf(forecast.date));
   return (
@@ -93,6 +106,7 @@ export function DayForecast(props: Props): ReactNode {
           {t.basis(weekday)}
           {forecast.slots.some(({ thin }) => thin) && `\n${t.thinNote}`}
         </Text>
+        {book}
       </Slip>
       <QuietTimes {...props} />
     </>

@@ -8,7 +8,6 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactNode, useMemo } from 'react';
 import { useNow } from '../../data/clock';
 import { useApiQuery } from '../../data/queries';
-import { useSettings } from '../../data/settings';
 import { commonStrings } from '../../strings/common';
 import { forecastStrings } from '../../strings/forecast';
 import { useFormats } from '../../strings/format';
@@ -21,8 +20,10 @@ import { Screen } from '../../ui/Screen';
 import { Select } from '../../ui/Select';
 import { Rows } from '../../ui/Slip';
 import { Pending, QueryState } from '../../ui/states';
+import { BookButton } from '../line/BookButton';
 import { NoStores } from '../stores/NoStores';
 import { whereText } from '../stores/store-words';
+import { useMyStore } from '../stores/use-my-store';
 import { askPosition, useOrigin } from '../stores/use-origin';
 import { useStore, useStores } from '../stores/use-stores';
 import { DayForecast } from './DayForecast';
@@ -79,7 +80,13 @@ function StoreForecast({
       </Column>
       <QueryState query={query}>
         {(forecast) => (
-          <DayForecast forecast={forecast} chosen={chosen} fromTime={fromTime} onChoose={chooseTime} />
+          <DayForecast
+            forecast={forecast}
+            chosen={chosen}
+            fromTime={fromTime}
+            onChoose={chooseTime}
+            book={<BookButton storeCode={store.code} date={date} time={chosen?.time} />}
+          />
         )}
       </QueryState>
       <Rows>
@@ -109,8 +116,8 @@ export function ForecastScreen(): ReactNode {
       })),
     [nearest, origin],
   );
-  const lastVisited = useStore(useSettings().lastVisitedStore);
-  const store = useStore(wanted.store) ?? lastVisited ?? nearest[0];
+  const mine = useMyStore();
+  const store = useStore(wanted.store) ?? mine ?? nearest[0];
 
   return (
     <Screen

@@ -1,144 +1,103 @@
-import { type CheckIn, cancelCheckIn, getLatestCheckIn } from '@salon/contract/queue';
-import { wasCut } from '@salon/domain/line/place';
-import { HOUR_MS, SECOND_MS } from '@salon/domain/time/duration';
-import { ticketUrl } from '@salon/domain/visits/barcode';
-import { useMutation } from '@tanstack/react-query';
-import Footprints from 'lucide-react-native/icons/footprints';
+import { cancelCheckIn } from '@salon/contract/queue';
+import { wasCut } from '@salon/domain/line/states';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Navigation from 'lucide-react-native/icons/navigation';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
 import { api } from '../../data/api';
-import { useNow } from '../../data/clock';
-import { useDeviceValue } from '../../data/device-value';
-import { refresh } from '../../data/queries';
-import { useService } from '../../data/service';
-import { errorText } from '../../strings/errors';
-import { useFormats } from '../../strings/format';
+import { bookingStrings } from '../../strings/booking';
 import { useStrings } from '../../strings/language';
 import { queueStrings } from '../../strings/queue';
+import { storeStrings } from '../../strings/stores';
 import { Button } from '../../ui/Button';
-import { Callout } from '../../ui/Callout';
-import { confirm } from '../../ui/confirm';
 import { EmptyState } from '../../ui/EmptyState';
 import { goTo } from '../../ui/link-props';
-import { QrCode } from '../../ui/QrCode';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
-import { Rows, Slip } from '../../ui/Slip';
-import { Pending } from '../../ui/states';
-import { Text } from '../../ui/Text';
+import { Rows } from '../../ui/Slip';
+import { failureOf, Pending } from '../../ui/states';
 import { SignInGate } from '../account/SignInGate';
-import { useFamily } from '../family/family';
-import { leaveTime } from './alerts';
+import { Notices } from '../chain/Notices';
+import { directionsUrl } from '../stores/store-words';
+import { useStore, useStoreNamer } from '../stores/use-stores';
+import { BookingStub } from './BookingStub';
+import { GiveUpButton } from './GiveUpButton';
+import { HereButton } from './HereButton';
+import { LostCallout } from './LostCallout';
+import { PartyPlaces } from './PartyPlaces';
 import { PlaceStub } from './PlaceStub';
-import { partyNotes } from './party-notes';
-import { standingText } from './standing';
-import { type PartyPlace, useCheckIn } from './use-check-in';
+import { ReachCallouts } from './ReachCallouts';
+import { isAway } from './standing';
+import { type LatestCheckIn, useCheckIn } from './use-check-in';
+import { writeCheckIn } from './write-check-in';
 
-/** How long a check-in that is over stays on this screen. */
-const SHOWN_MS = 12 * HOUR_MS;
-
-function Party({ checkIn, places }: { checkIn: CheckIn; places: PartyPlace[] }): ReactNode {
+function PlaceInLine(latest: LatestCheckIn): ReactNode {
   const t = useStrings(queueStrings);
-  const family = useFamily();
-  const notes = useDeviceValue(partyNotes);
-  const memberIds = notes?.checkInId === checkIn.id ? notes.memberIds : [];
-  return (
-    <Rows>
-      {places.map((place, index) => (
-        <Row
-          key={place.number}
-          leading={<Text variant="figure">{place.number}</Text>}
-          title={family.find(({ id }) => id === memberIds[index])?.name ?? t[place.kind]}
-          detail={standingText(place, t)}
-        />
-      ))}
-    </Rows>
-  );
-}
-
-function GuestTicket({ number, barcode }: { number: number; barcode: string }): ReactNode {
-  const t = useStrings(queueStrings);
-  const service = useService();
-  const label = t.guestTicket(number);
-  return (
-    <Slip>
-      <Text variant="strong" center>
-        {label}
-      </Text>
-      <QrCode value={service ? ticketUrl(service.publicUrl, barcode) : barcode} label={label} />
-      <Text variant="small" color="inkSoft" center>
-        {t.guestAdvice}
-      </Text>
-    </Slip>
-  );
-}
-
-function CancelButton({ id }: { id: string }): ReactNode {
-  const t = useStrings(queueStrings);
-  const cancelling = useMutation({
-    mutationFn: () => api(cancelCheckIn, { params: { id } }),
-    onSuccess: () => refresh(getLatestCheckIn),
-  });
-
-  async function ask(): Promise<void> {
-    const question = { title: t.cancelQuestion, message: t.cancelMessage, destructive: true };
-    if (await confirm({ ...question, confirmLabel: t.giveUp, cancelLabel: t.keep })) cancelling.mutate();
-  }
-
-  return (
-    <>
-      {cancelling.error && <Callout tone="danger" text={errorText(cancelling.error)} />}
-      <Button label={t.cancelCheckIn} kind="danger" busy={cancelling.isPending} onPress={ask} />
-    </>
-  );
-}
-
-function PlaceInLine(): ReactNode {
-  const t = useStrings(queueStrings);
-  const formats = useFormats();
-  const nowMs = useNow(10 * SECOND_MS);
-  const { query, checkIn, places, first, line, failure } = useCheckIn();
-  const findStore = <Button label={t.findStore} onPress={() => goTo('/map')} />;
+  const booking = useStrings(bookingStrings);
+  const words = useStrings(storeStrings);
+  const { query, checkIn, places, standing, booked, live, line, failure, nowMs } = latest;
+  const store = useStore(checkIn?.storeCode);
+  const nameStore = useStoreNamer();
+  const findStore = <Button label={words.findStore} onPress={() => goTo('/map')} />;
   if (!query.data) return <Pending query={query} />;
-
-  const leading = first ?? places.find(({ state }) => state === 'cutting') ?? places[0];
-  if (!checkIn || !leading || (!first && nowMs - Date.parse(checkIn.joinedAt) > SHOWN_MS))
+  if (!checkIn)
     return (
       <EmptyState icon={Ticket} title={t.notInLine} message={t.notInLineAdvice}>
         {findStore}
       </EmptyState>
     );
 
-  const travelling = first?.state === 'waiting' && checkIn.travelMinutes > 0;
-  const leaveAtMs = travelling && line && first.wait && leaveTime(checkIn, first.wait, Date.parse(line.asOf));
+  const { id, storeCode, numbers, travelMinutes, dropped } = checkIn;
+  const away = booked || (standing !== undefined && isAway(standing));
   const hasSurvey = places.some(({ kind, state }) => kind !== 'guest' && wasCut(state));
   return (
     <>
-      {failure !== undefined && <Callout tone="warn" text={t.lost} />}
-      <PlaceStub storeName={checkIn.storeName} numbers={checkIn.numbers} standing={leading} line={line} />
-      {typeof leaveAtMs === 'number' &&
-        (leaveAtMs > nowMs ? (
-          <Callout icon={Footprints} text={t.leaveAt(formats.time(leaveAtMs))} />
-        ) : (
-          <Callout tone="warn" icon={Footprints} text={t.leaveNow} />
-        ))}
-      {first && !query.data.reachable && <Callout text={t.keepOpen} />}
-      {(places.length > 1 || leading.kind !== 'own') && <Party checkIn={checkIn} places={places} />}
-      {places.map(
-        ({ number, barcode }) => barcode && <GuestTicket key={number} number={number} barcode={barcode} />,
+      {live && <LostCallout failure={booked ? failureOf(query) : failure} />}
+      {standing ? (
+        <PlaceStub storeName={nameStore(checkIn)} numbers={numbers} standing={standing} line={line} />
+      ) : (
+        <BookingStub checkIn={checkIn} nowMs={nowMs} />
+      )}
+      <HereButton {...latest} />
+      <Notices storeCode={storeCode} />
+      {live && <ReachCallouts travelling={away && travelMinutes > 0} />}
+      <PartyPlaces {...latest} />
+      {away && store && (
+        <Rows>
+          {booked && <Row icon={CalendarClock} title={booking.move} href={`/book/${storeCode}`} />}
+          <Row
+            icon={Navigation}
+            title={words.directions}
+            detail={store.address}
+            href={directionsUrl(store)}
+          />
+        </Rows>
       )}
       {hasSurvey && <Button label={t.toSurvey} kind="primary" onPress={() => goTo('/survey')} />}
-      {first ? <CancelButton id={checkIn.id} /> : !hasSurvey && findStore}
+      {dropped && (
+        <Button label={booking.bookAgain} kind="primary" onPress={() => goTo(`/book/${storeCode}`)} />
+      )}
+      {live ? (
+        <GiveUpButton
+          label={booked ? booking.cancel : t.cancelCheckIn}
+          booking={booked}
+          giveUp={() => writeCheckIn(() => api(cancelCheckIn, { params: { id } }))}
+        />
+      ) : (
+        !hasSurvey && findStore
+      )}
     </>
   );
 }
 
 export function PlaceInLineScreen(): ReactNode {
   const t = useStrings(queueStrings);
+  const booking = useStrings(bookingStrings);
+  const latest = useCheckIn();
   return (
-    <Screen title={t.place} back>
+    <Screen title={latest.checkIn && !latest.standing ? booking.yours : t.place} back>
       <SignInGate reason={t.signInReason}>
-        <PlaceInLine />
+        <PlaceInLine {...latest} />
       </SignInGate>
     </Screen>
   );

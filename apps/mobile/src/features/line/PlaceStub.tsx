@@ -1,13 +1,14 @@
 import type { PublicLine } from '@salon/contract/queue';
-import { hasEnded } from '@salon/domain/line/place';
+import type { Standing } from '@salon/domain/line/standing';
 import type { ReactNode } from 'react';
-import { useFormats } from '../../strings/format';
 import { useStrings } from '../../strings/language';
 import { queueStrings } from '../../strings/queue';
+import { storeStrings } from '../../strings/stores';
 import { Column, Inline } from '../../ui/layout';
 import { Stub } from '../../ui/Slip';
 import { Text } from '../../ui/Text';
-import { type Standing, standingText, waitText } from './standing';
+import { minutesText } from '../stores/store-words';
+import { isOver, useMessages } from './standing';
 
 interface Props {
   storeName: string;
@@ -30,24 +31,23 @@ function Figure({ label, value }: { label: string; value: string }): ReactNode {
 /** A place in line, drawn as the ticket that stands for it. */
 export function PlaceStub({ storeName, numbers, standing, line }: Props): ReactNode {
   const t = useStrings(queueStrings);
-  const formats = useFormats();
-  const { state, ahead, wait, heldUntilMs } = standing;
-  const urgent = state === 'called' || state === 'held' || ahead === 0;
-  const behind = state === 'waiting' && ahead !== undefined;
+  const words = useStrings(storeStrings);
+  const { headline, advice, urgent } = useMessages()(standing, line?.closure);
+  const behind = 'ahead' in standing && standing.ahead !== null ? standing : undefined;
   return (
     <Stub
       tear={
         <>
           <Text variant="heading" center role="status" aria-live="polite" color={urgent ? 'accent' : 'ink'}>
-            {standingText(standing, t)}
+            {headline}
           </Text>
+          {advice && <Text center>{advice}</Text>}
           {behind && (
             <Inline justify="space-evenly" gap="l" wrap>
-              <Figure label={t.aheadLabel} value={String(ahead)} />
-              {wait && <Figure label={t.waitLabel} value={waitText(wait, t)} />}
+              <Figure label={t.aheadLabel} value={String(behind.ahead)} />
+              {behind.wait && <Figure label={t.waitLabel} value={minutesText(behind.wait, words)} />}
             </Inline>
           )}
-          {heldUntilMs !== undefined && <Text center>{t.heldUntil(formats.time(heldUntilMs))}</Text>}
           {behind && line && line.cutting.length > 0 && (
             <Text variant="small" color="inkSoft" center>
               {t.nowServing(line.cutting.join(', '))}
@@ -65,7 +65,7 @@ export function PlaceStub({ storeName, numbers, standing, line }: Props): ReactN
         </Text>
         <Text
           variant={numbers.join().length > 5 ? 'number' : 'display'}
-          color={hasEnded(state) ? 'inkSoft' : 'ink'}
+          color={isOver(standing) ? 'inkSoft' : 'ink'}
           center
         >
           {numbers.join(', ')}

@@ -1,55 +1,72 @@
+// This device's own alarms, which stand in for the server's pushes where those do not come.
 import type { CheckIn } from '@salon/contract/queue';
 import { minutesUntilLeaving } from '@salon/domain/line/check-in';
-import type { WaitRange } from '@salon/domain/line/wait-estimate';
 import { MINUTE_MS } from '@salon/domain/time/duration';
+import { oneAtATime } from '@salon/toolkit/one-at-a-time';
 import { serverNow } from '../../data/clock';
-import { cancelAlerts, scheduleAlert } from '../../device/notifications';
-import { stringsNow } from '../../strings/language';
+import { LINE_ALERTS, worded } from '../../device/alert';
+import { cancelAlert, scheduleAlert } from '../../device/notifications';
 import { queueAlertStrings } from '../../strings/queue-alert';
+import type { StoreNamer } from '../stores/use-stores';
 import { partyNotes } from './party-notes';
 
-const ALERTS = 'account.queue.';
-const LEAVE_ALERT = `${ALERTS}leave`;
-const NEXT_ALERT = `${ALERTS}next`;
+const LEAVE_ALERT = `${LINE_ALERTS}leave`;
+const NEXT_ALERT = `${LINE_ALERTS}next`;
 
-export function leaveTime(checkIn: CheckIn, wait: WaitRange, asOfMs: number): number {
-  return asOfMs + minutesUntilLeaving(wait, checkIn.travelMinutes) * MINUTE_MS;
+const turns = oneAtATime();
+
+function noteLeaving(leaveAtMs: number | null): Promise<void> {
+  return partyNotes.update((notes) => notes && { ...notes, leaveAtMs });
 }
 
-async function scheduleLeaving(checkIn: CheckIn, atMs: number): Promise<void> {
-  const t = stringsNow(queueAlertStrings);
-  const body = t.leaveBody(checkIn.storeName, checkIn.numbers.join(', '));
-  await scheduleAlert({ id: LEAVE_ALERT, atMs, title: t.leaveNow, body, route: '/line' });
+/** Someone who should set out at once is reading that on the screen, which counts as having been told. */
+export function noteCheckIn(
+  { id, places, travelMinutes }: CheckIn,
+  memberIds: (string | null)[],
+): Promise<void> {
+  const promise = places[0]?.promise;
+  const leaveAtMs = promise && minutesUntilLeaving(promise, travelMinutes) === 0 ? serverNow() : null;
+  return partyNotes.update(() => ({ checkInId: id, memberIds, leaveAtMs, toldNext: false }));
 }
 
-/** At check-in. Someone who should set out at once is reading that on the screen, and needs no notification. */
-export async function noteCheckIn(checkIn: CheckIn, memberIds: (string | null)[]): Promise<void> {
-  const joinedAtMs = Date.parse(checkIn.joinedAt);
-  const promise = checkIn.places[0]?.promise;
-  const leaveAtMs = promise && checkIn.travelMinutes > 0 ? leaveTime(checkIn, promise, joinedAtMs) : null;
-  if (leaveAtMs !== null && leaveAtMs > joinedAtMs) await scheduleLeaving(checkIn, leaveAtMs);
-  await partyNotes.update(() => ({ checkInId: checkIn.id, memberIds, leaveAtMs, toldNext: false }));
+/** A booking that is moved has a new time to leave, even if the old one has come. */
+export function forgetLeaving(): Promise<void> {
+  return noteLeaving(null);
 }
 
-/** Follows the line's pace until the notification has gone off. */
-export async function moveLeaving(checkIn: CheckIn, leaveAtMs: number): Promise<void> {
-  const notes = partyNotes.get();
-  if (notes?.checkInId !== checkIn.id || notes.leaveAtMs === null || notes.leaveAtMs <= serverNow()) return;
-  if (Math.abs(notes.leaveAtMs - leaveAtMs) < MINUTE_MS) return;
-  await scheduleLeaving(checkIn, leaveAtMs);
-  await partyNotes.update((current) => current && { ...current, leaveAtMs });
+/** Sets, moves or with no time takes down "Leave now". Once it has gone off, it is never set again. */
+export function setLeaveAlarm(checkIn: CheckIn, atMs: number | null, nameStore: StoreNamer): Promise<void> {
+  return turns(LEAVE_ALERT, async () => {
+    const notes = partyNotes.get();
+    if (notes?.checkInId !== checkIn.id) return;
+    const setFor = notes.leaveAtMs;
+    const wentOff = setFor !== null && setFor <= serverNow();
+    if (atMs === null) {
+      await cancelAlert(LEAVE_ALERT);
+      if (setFor !== null && !wentOff) await noteLeaving(null);
+    } else if (!wentOff && (setFor === null || Math.abs(setFor - atMs) >= MINUTE_MS)) {
+      const wording = worded(queueAlertStrings, (t, language) => ({
+        title: t.leaveNow,
+        body: t.leaveBody(nameStore(checkIn, language)),
+      }));
+      await scheduleAlert({ id: LEAVE_ALERT, atMs, route: '/line', ...wording });
+      await noteLeaving(atMs);
+    }
+  });
 }
 
-export function withdrawAlerts(): Promise<void> {
-  return cancelAlerts(ALERTS);
-}
-
-/** Stands in for the server's push, on a device that no push can reach. */
-export async function tellNext(checkIn: CheckIn, number: number): Promise<void> {
-  const notes = partyNotes.get();
-  if (notes?.checkInId !== checkIn.id || notes.toldNext) return;
-  await partyNotes.update((current) => current && { ...current, toldNext: true });
-  const t = stringsNow(queueAlertStrings);
-  const body = t.nextBody(checkIn.storeName, number);
-  await scheduleAlert({ id: NEXT_ALERT, atMs: serverNow(), title: t.next, body, route: '/line' });
+/** Says "You're next" once, and with no number takes it down, since it is no longer true. */
+export function tellNext(checkIn: CheckIn, number: number | null, nameStore: StoreNamer): Promise<void> {
+  return turns(NEXT_ALERT, async () => {
+    const notes = partyNotes.get();
+    if (notes?.checkInId !== checkIn.id) return;
+    if (number === null) return cancelAlert(NEXT_ALERT);
+    if (notes.toldNext) return;
+    await partyNotes.update((current) => current && { ...current, toldNext: true });
+    const wording = worded(queueAlertStrings, (t, language) => ({
+      title: t.next,
+      body: t.nextBody(nameStore(checkIn, language), number),
+    }));
+    await scheduleAlert({ id: NEXT_ALERT, atMs: serverNow(), route: '/line', ...wording });
+  });
 }

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { deviceValue } from '../../data/device-value';
+import { deviceValue, useDeviceValue } from '../../data/device-value';
 
 /** What only this device knows about its latest check-in. */
 export const partyNotes = deviceValue(
@@ -16,3 +16,9 @@ export const partyNotes = deviceValue(
   ),
   null,
 );
+
+/** Undefined for a check-in that was made on another device. */
+export function useMemberIds(checkIn: { id: string } | undefined): (string | null)[] | undefined {
+  const notes = useDeviceValue(partyNotes);
+  return notes?.checkInId === checkIn?.id ? notes?.memberIds : undefined;
+}

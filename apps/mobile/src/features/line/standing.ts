@@ -1,47 +1,71 @@
-import type { PublicLine } from '@salon/contract/queue';
-import { hasEnded, type PlaceState } from '@salon/domain/line/place';
-import { isNoWait, type WaitRange } from '@salon/domain/line/wait-estimate';
+import type { Closure } from '@salon/domain/line/check-in';
+import type { Standing } from '@salon/domain/line/standing';
+import type { Formats } from '@salon/frontend/formats';
 import type { Strings } from '@salon/frontend/strings';
-import type { queueStrings } from '../../strings/queue';
+import { useFormats } from '../../strings/format';
+import { useStrings } from '../../strings/language';
+import { standingStrings } from '../../strings/standing';
 
-export interface Standing {
-  state: PlaceState;
-  ahead?: number;
-  wait?: WaitRange | null;
-  heldUntilMs?: number;
+const OVER: readonly Standing['is'][] = ['done', 'missed', 'cancelled'];
+
+export function isOver({ is }: Standing): boolean {
+  return OVER.includes(is);
 }
 
-interface Ticket {
-  day: number;
-  number: number;
-  state: PlaceState;
+/** Still to be served. */
+export function isWaiting(standing: Standing | undefined): boolean {
+  return standing !== undefined && !isOver(standing) && standing.is !== 'in_chair';
 }
 
-function findIn(line: PublicLine, { day, number }: Ticket): Standing | undefined {
-  if (line.day !== day) return undefined;
-  const ahead = line.waiting.findIndex((entry) => entry.number === number);
-  const waiting = line.waiting[ahead];
-  if (waiting) return { state: waiting.called ? 'called' : 'waiting', ahead, wait: waiting.wait };
-  const held = line.held.find((entry) => entry.number === number);
-  if (held) return { state: 'held', heldUntilMs: Date.parse(held.until) };
-  return line.cutting.includes(number) ? { state: 'cutting' } : undefined;
+/** Whether "I'm here" would tell the store anything. */
+export function isAway(standing: Standing): boolean {
+  return standing.is === 'held' || ('away' in standing && standing.away);
 }
 
-/** Where a ticket stands: by the live line while it is in it, and otherwise as the server last said. */
-export function standingOf(ticket: Ticket, line: PublicLine | undefined): Standing {
-  return (line && findIn(line, ticket)) ?? { state: ticket.state };
+export interface Message {
+  headline: string;
+  /** Why, or what to do. */
+  advice?: string;
+  urgent?: boolean;
 }
 
-/** The line shows something else than the ticket's last known state. Only the server can say how a ticket ended. */
-export function isOutdated(ticket: Ticket, line: PublicLine): boolean {
-  const live = findIn(line, ticket);
-  return live ? live.state !== ticket.state : !hasEnded(ticket.state);
+function messageOf(
+  standing: Standing,
+  closure: Closure | null | undefined,
+  t: Strings<typeof standingStrings>,
+  formats: Formats,
+): Message {
+  switch (standing.is) {
+    case 'leave_at':
+      return { headline: t.leaveAt(formats.time(standing.atMs)) };
+    case 'leave_now':
+    case 'next':
+      return { headline: t[standing.is], urgent: true };
+    case 'called':
+      return {
+        headline: t.called,
+        advice: standing.chair === null ? undefined : t.toChair(standing.chair),
+        urgent: true,
+      };
+    case 'held':
+      return {
+        headline: t.held,
+        advice: standing.untilMs === null ? undefined : t.heldUntil(formats.time(standing.untilMs)),
+        urgent: true,
+      };
+    case 'store_closed':
+      return { headline: t.store_closed, advice: t.calledOff, urgent: true };
+    case 'cancelled':
+      if (standing.ending !== 'closed_now' && standing.ending !== 'day_ended')
+        return { headline: t.cancelled };
+      return { headline: t.store_closed, advice: t.closedOnYou(closure ? t[closure.reason] : '') };
+    default:
+      return { headline: t[standing.is] };
+  }
 }
 
-export function waitText(wait: WaitRange, t: Strings<typeof queueStrings>): string {
-  return isNoWait(wait) ? t.noWait : t.minutes(wait.low, wait.high);
-}
-
-export function standingText({ state, ahead }: Standing, t: Strings<typeof queueStrings>): string {
-  return state === 'waiting' && ahead === 0 ? t.next : t[state];
+export function useMessages(): (standing: Standing, closure?: Closure | null) => Message {
+  const t = useStrings(standingStrings);
+  const formats = useFormats();
+  return (standing, closure) => messageOf(standing, closure, t, formats);
 }

@@ -5,6 +5,7 @@ import Maximize from 'lucide-react-native/icons/maximize';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, startTransition, useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useService } from '../../data/service';
 import type { Bounds, MapView } from '../../device/map-types';
 import { StoreMap } from '../../device/StoreMap';
 import { commonStrings } from '../../strings/common';
@@ -43,6 +44,7 @@ export function MapPane({ stores, layer, selected, onFail }: Props): ReactNode {
   const common = useStrings(commonStrings);
   const colors = useColors();
   const { origin } = useOrigin();
+  const stationSearch = useService()?.stationSearch;
   const controls = useRef<View>(null);
   const [view, setView] = useState<MapView>();
   const [together, setTogether] = useState<Store[]>();
@@ -115,13 +117,15 @@ export function MapPane({ stores, layer, selected, onFail }: Props): ReactNode {
       {trouble && !origin && (
         <Sheet title={t.locate} onClose={() => setTrouble(undefined)}>
           <Text>{t[trouble]}</Text>
-          <Link
-            label={t.saveStation}
-            onPress={() => {
-              setTrouble(undefined);
-              goTo('/station');
-            }}
-          />
+          {stationSearch && (
+            <Link
+              label={t.saveStation}
+              onPress={() => {
+                setTrouble(undefined);
+                goTo('/station');
+              }}
+            />
+          )}
         </Sheet>
       )}
     </View>

@@ -4,8 +4,10 @@ import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
-import { ScrollView } from 'react-native';
+import { Platform, ScrollView } from 'react-native';
 import { useNow } from '../../data/clock';
+import { useDeviceValue, useIsLoaded } from '../../data/device-value';
+import { useService } from '../../data/service';
 import { commonStrings } from '../../strings/common';
 import { errorText } from '../../strings/errors';
 import { useStrings } from '../../strings/language';
@@ -24,6 +26,7 @@ import { useRatings } from '../stores/use-ratings';
 import { useStore, useStores } from '../stores/use-stores';
 import { useWaits } from '../stores/use-waits';
 import { FaceFilters } from './FaceFilters';
+import { chooseInFinder, finderChoices } from './finder-choices';
 import type { Layer } from './layer';
 import { MapPane } from './MapPane';
 import { StoreList } from './StoreList';
@@ -48,8 +51,14 @@ export function MapScreen(): ReactNode {
   const nowMs = useNow(focused ? SECOND_MS : MINUTE_MS);
   const [shows, setShows] = useState<Layer['shows']>('stores');
   const [filters, setFilters] = useState<SatisfactionFilters>({});
-  const [pane, setPane] = useState<'map' | 'list' | 'failed'>('map');
-  const onFail = useCallback(() => setPane('failed'), []);
+  const chosenPane = useDeviceValue(finderChoices).pane;
+  const choicesLoaded = useIsLoaded(finderChoices);
+  // With no style, a browser's map has no streets.
+  const hasStreets = Boolean(useService()?.mapStyleUrl) || Platform.OS !== 'web';
+  // What this visit shows, whatever is remembered.
+  const [paneNow, setPaneNow] = useState<'map' | 'list' | 'failed'>();
+  const pane = paneNow ?? chosenPane ?? (hasStreets ? 'map' : 'list');
+  const onFail = useCallback(() => setPaneNow('failed'), []);
   const storesQuery = useStores();
   const waits = useWaits();
   const ratings = useRatings(filters, shows === 'satisfaction');
@@ -60,10 +69,15 @@ export function MapScreen(): ReactNode {
   useEffect(() => {
     if (!selectedCode) return;
     setShows('stores');
-    setPane((current) => (current === 'list' ? 'map' : current));
+    setPaneNow((current) => (current === 'failed' ? current : 'map'));
   }, [selectedCode]);
 
-  const stores = storesQuery.data?.stores;
+  function switchTo(chosen: 'map' | 'list'): void {
+    setPaneNow(chosen);
+    chooseInFinder({ pane: chosen });
+  }
+
+  const stores = choicesLoaded ? storesQuery.data?.stores : undefined;
   if (!stores?.length)
     return <Screen title={common.tabMap}>{stores ? <NoStores /> : <Pending query={storesQuery} />}</Screen>;
 
@@ -94,7 +108,7 @@ export function MapScreen(): ReactNode {
           compact
           label={onMap ? t.showList : t.showMap}
           icon={onMap ? List : MapIcon}
-          onPress={() => setPane(onMap ? 'list' : 'map')}
+          onPress={() => switchTo(onMap ? 'list' : 'map')}
         />
       }
     >

@@ -6,6 +6,8 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Star from 'lucide-react-native/icons/star';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { useDeviceValue } from '../../data/device-value';
+import { useService } from '../../data/service';
 import { useStrings } from '../../strings/language';
 import { mapStrings } from '../../strings/map';
 import { storeStrings } from '../../strings/stores';
@@ -19,13 +21,13 @@ import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { SPACE } from '../../ui/theme';
 import { useFavourites } from '../stores/favourites';
+import { type Listed, soonestFirst } from '../stores/prospects';
 import { useOrigin } from '../stores/use-origin';
 import { useGoodForYou } from '../stores/use-ratings';
+import { useSearchTexts } from '../stores/use-stores';
+import { chooseInFinder, finderChoices, ORDERS } from './finder-choices';
 import type { Layer } from './layer';
-import { type Listed, soonestFirst } from './order-stores';
 import { StoreRow } from './StoreRow';
-
-const ORDERS = ['nearest', 'soonest'] as const;
 
 interface Props {
   stores: readonly Store[];
@@ -43,8 +45,9 @@ export function StoreList({ stores, layer, selected, alert }: Props): ReactNode 
   const favourites = useFavourites();
   const isGoodForYou = useGoodForYou();
   const [typed, setTyped] = useState('');
-  const [order, setOrder] = useState<(typeof ORDERS)[number]>('nearest');
-  const [onlyFavourites, setOnlyFavourites] = useState(false);
+  const { order, onlyFavourites } = useDeviceValue(finderChoices);
+  const searchTexts = useSearchTexts();
+  const stationSearch = useService()?.stationSearch;
   const query = useDeferredValue(typed);
   const minuteMs = layer.nowMs - (layer.nowMs % MINUTE_MS);
 
@@ -58,8 +61,8 @@ export function StoreList({ stores, layer, selected, alert }: Props): ReactNode 
   );
   const listed = useMemo(() => {
     const kept = onlyFavourites ? ordered.filter(({ store }) => favourites.includes(store.code)) : ordered;
-    return matching(kept, query, ({ store }) => `${store.name} ${store.address}`);
-  }, [ordered, onlyFavourites, favourites, query]);
+    return matching(kept, query, ({ store }) => searchTexts.get(store.code) ?? '');
+  }, [ordered, onlyFavourites, favourites, query, searchTexts]);
 
   const controls = (
     <Column gap="s" style={styles.controls}>
@@ -81,22 +84,22 @@ export function StoreList({ stores, layer, selected, alert }: Props): ReactNode 
           label={t.sortBy}
           value={order}
           options={ORDERS.map((value) => ({ value, label: t[value] }))}
-          onChange={setOrder}
+          onChange={(chosen) => chooseInFinder({ order: chosen })}
           style={styles.order}
         />
         <Chip
           label={t.favourites}
           icon={Star}
           selected={onlyFavourites}
-          onPress={() => setOnlyFavourites(!onlyFavourites)}
+          onPress={() => chooseInFinder({ onlyFavourites: !onlyFavourites })}
         />
       </Inline>
       {origin?.station !== null && (
         <Text variant="caption" color="inkSoft">
-          {origin ? t.fromStation(origin.station) : t.noOrigin}
+          {origin ? t.fromStation(origin.station) : stationSearch ? t.noOrigin : t.noLocation}
         </Text>
       )}
-      {!origin && <Link label={t.saveStation} href="/station" />}
+      {!origin && stationSearch && <Link label={t.saveStation} href="/station" />}
     </Column>
   );
 

@@ -4,6 +4,7 @@ import type { Position } from '@salon/domain/stores/distance';
 import Clock from 'lucide-react-native/icons/clock';
 import Star from 'lucide-react-native/icons/star';
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
+import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
 import { useStrings } from '../../strings/language';
 import { mapStrings } from '../../strings/map';
@@ -14,7 +15,8 @@ import { Column, Inline } from '../../ui/layout';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { useFavourites } from '../stores/favourites';
-import { faceLevel, waitText, whereText } from '../stores/store-words';
+import { prospectAt } from '../stores/prospects';
+import { faceLevel, minutesText, waitText, whereText } from '../stores/store-words';
 import type { Layer } from './layer';
 
 interface Props {
@@ -37,8 +39,20 @@ export function StoreRow({ store, layer, origin, goodForYou, minutes, onPress }:
   const showsFace = layer.shows === 'satisfaction';
   const stale = !showsFace && wait.state === 'count' && !wait.fresh;
 
+  const prospect = showsFace ? null : prospectAt(store, layer.waits.get(store.code), layer.nowMs);
+  const takesCheckIn = prospect?.takesCheckIn === true;
+
   const figure = showsFace ? (
     <Face level={faceLevel(face)} size={44} label={words[face ?? 'noFace']} />
+  ) : prospect?.range ? (
+    <Column gap="none" align="flex-end">
+      <Text variant="code" bold>
+        {minutesText(prospect.range, words)}
+      </Text>
+      <Text variant="caption" color="inkSoft">
+        {words.waiting(prospect.waiting)}
+      </Text>
+    </Column>
   ) : wait.state === 'count' ? (
     <Column gap="none" align="center">
       <Text variant="figure" color={stale ? 'warn' : 'ink'}>
@@ -66,8 +80,9 @@ export function StoreRow({ store, layer, origin, goodForYou, minutes, onPress }:
           {origin ? t.inChair(minutes) : t.waitOnly(minutes)}
         </Text>
       )}
-      {(goodForYou || favourite || stale) && (
+      {(takesCheckIn || goodForYou || favourite || stale) && (
         <Inline gap="xs" wrap style={{ marginTop: 2 }}>
+          {takesCheckIn && <Badge color="good" icon={Ticket} label={words.takesCheckIn} />}
           {goodForYou && <Badge color="good" icon={ThumbsUp} label={words.goodForYou} />}
           {favourite && <Badge icon={Star} label={words.favourite} />}
           {stale && <Badge color="warn" icon={Clock} label={words.stale} />}

@@ -1,3 +1,4 @@
+import { isRefusal, Unreachable } from '@salon/contract/errors';
 import { deleteMe, exportMe } from '@salon/contract/me';
 import { useMutation } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
@@ -7,6 +8,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { api } from '../../data/api';
+import { askTwice } from '../../data/ask-twice';
 import { offerFile } from '../../device/files';
 import { errorText } from '../../strings/errors';
 import { useStrings } from '../../strings/language';
@@ -25,7 +27,10 @@ async function download(): Promise<void> {
 }
 
 async function deleteAccount(): Promise<void> {
-  await api(deleteMe);
+  await askTwice(() => api(deleteMe)).catch((error: unknown) => {
+    // The first request deleted it, and its reply was lost.
+    if (!isRefusal(error, 'unauthenticated') || error.details?.reason !== 'account_deleted') throw error;
+  });
   await signOut();
 }
 
@@ -62,7 +67,12 @@ export function AccountSection(): ReactNode {
   if (!user) return isSuccess && running === deleteAccount && <Callout tone="good" text={t.deleted} />;
   return (
     <Section title={t.account}>
-      {error && <Callout tone="danger" text={errorText(error)} />}
+      {error && (
+        <Callout
+          tone="danger"
+          text={running === deleteAccount && error instanceof Unreachable ? t.deleteUnsure : errorText(error)}
+        />
+      )}
       <Rows>
         <Row icon={UserRound} title={t.signedInAs} detail={user.email} />
         <Row

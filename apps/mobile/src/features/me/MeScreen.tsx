@@ -1,3 +1,4 @@
+import { LEGAL_PAGES } from '@salon/domain/chain/legal-pages';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { changeSettings } from '../../data/settings';
@@ -5,8 +6,12 @@ import { commonStrings } from '../../strings/common';
 import { useStrings } from '../../strings/language';
 import { meStrings } from '../../strings/me';
 import { Callout } from '../../ui/Callout';
+import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
+import { PushOffer } from '../account/PushOffer';
 import { SignInGate } from '../account/SignInGate';
+import { ChainMark } from '../chain/ChainMark';
+import { LegalLinks } from '../chain/LegalLinks';
 import { AccountSection } from './AccountSection';
 import { DeviceSection } from './DeviceSection';
 import { NextCutStub } from './NextCutStub';
@@ -21,9 +26,14 @@ export function MeScreen(): ReactNode {
     <Screen title={t.tabMe} footer={isError && <Callout tone="danger" text={t.notSaved} />}>
       <SignInGate reason={me.signInReason} />
       <NextCutStub onChange={change} />
+      <PushOffer />
       <ProfileSection onChange={change} />
       <DeviceSection onChange={change} />
       <AccountSection />
+      <Column gap="none">
+        <ChainMark />
+        <LegalLinks pages={LEGAL_PAGES} />
+      </Column>
     </Screen>
   );
 }

@@ -12,6 +12,7 @@ import { Link } from '../../ui/Link';
 import { Column, Inline } from '../../ui/layout';
 import { Stub } from '../../ui/Slip';
 import { Text } from '../../ui/Text';
+import { useSession } from '../account/session';
 import { ReminderFields } from '../reminders/ReminderFields';
 import { ownHabit } from '../reminders/schedule-reminders';
 
@@ -56,6 +57,7 @@ function Countdown({ habit }: { habit: CutHabit }): ReactNode {
 }
 
 export function NextCutStub({ onChange }: { onChange: (changes: Partial<Settings>) => void }): ReactNode {
+  const signedIn = useSession().status === 'signed-in';
   const habit = ownHabit(useSettings());
 
   function change({ lastCutAtMs, ...rest }: Partial<CutHabit>): void {
@@ -64,7 +66,7 @@ export function NextCutStub({ onChange }: { onChange: (changes: Partial<Settings
   }
 
   return (
-    <Stub tear={<ReminderFields habit={habit} onChange={change} />}>
+    <Stub tear={<ReminderFields habit={habit} onChange={change} pushed={signedIn} />}>
       <Countdown habit={habit} />
     </Stub>
   );

@@ -4,6 +4,7 @@ import { firstCharacters } from '@salon/domain/text/characters';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
+import { useService } from '../../data/service';
 import { type Settings, useSettings } from '../../data/settings';
 import { commonStrings } from '../../strings/common';
 import { useStrings } from '../../strings/language';
@@ -50,6 +51,7 @@ export function ProfileSection({ onChange }: Props): ReactNode {
   const ageBands = useStrings(ageBandStrings);
   const styles = useStrings(styleStrings);
   const settings = useSettings();
+  const stationSearch = useService()?.stationSearch !== false;
   const notSet = { value: null, label: common.notSet };
   return (
     <Section title={t.profile}>
@@ -80,24 +82,26 @@ export function ProfileSection({ onChange }: Props): ReactNode {
             {t.profileUse}
           </Text>
         </Column>
-        <Inline gap="none">
-          <Column grow>
-            <Row
-              icon={TrainFront}
-              title={t.station}
-              detail={settings.stationName ?? common.notSet}
-              href="/station"
-            />
-          </Column>
-          {settings.stationName !== null && (
-            <IconButton
-              label={t.clearStation}
-              icon={X}
-              onPress={() => onChange({ stationName: null, stationLat: null, stationLon: null })}
-              style={{ marginRight: SPACE.xs }}
-            />
-          )}
-        </Inline>
+        {(stationSearch || settings.stationName !== null) && (
+          <Inline gap="none">
+            <Column grow>
+              <Row
+                icon={TrainFront}
+                title={t.station}
+                detail={settings.stationName ?? common.notSet}
+                href="/station"
+              />
+            </Column>
+            {settings.stationName !== null && (
+              <IconButton
+                label={t.clearStation}
+                icon={X}
+                onPress={() => onChange({ stationName: null, stationLat: null, stationLon: null })}
+                style={{ marginRight: SPACE.xs }}
+              />
+            )}
+          </Inline>
+        )}
       </Rows>
     </Section>
   );

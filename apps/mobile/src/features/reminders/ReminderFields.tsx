@@ -25,6 +25,8 @@ const { min, max } = CUT_INTERVAL_DAYS;
 interface Props {
   habit: CutHabit;
   onChange: (changes: Partial<CutHabit>) => void;
+  /** The server sends this reminder too, by push or mail. */
+  pushed?: boolean;
 }
 
 function LastCutSelect({ habit, onChange }: Props): ReactNode {
@@ -53,13 +55,13 @@ function LastCutSelect({ habit, onChange }: Props): ReactNode {
   return <Select label={t.lastCut} value={chosen} options={options} onChange={choose} />;
 }
 
-function ReminderToggle({ habit, onChange }: Props): ReactNode {
+function ReminderToggle({ habit, onChange, pushed }: Props): ReactNode {
   const t = useStrings(reminderStrings);
   const permission = useAlertPermission();
   const ask = (): void => void requestAlertPermission().catch(console.warn);
   const needsPermission = permission === 'denied' || (permission === 'undetermined' && habit.reminderOn);
   const idle = habit.reminderOn && habit.lastCutAtMs === null;
-  const usual = NOTIFIES_WHEN_CLOSED ? 'atTen' : 'inApp';
+  const usual = NOTIFIES_WHEN_CLOSED || pushed ? 'atTen' : 'inApp';
   return (
     <Column gap="none">
       <Toggle

@@ -3,17 +3,19 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 import { Platform, View } from 'react-native';
+import { chain } from '../../data/chain';
 import { clockLoaded } from '../../data/clock';
 import { queryClient } from '../../data/query-client';
 import { settings } from '../../data/settings';
+import { catchesSecondTaps } from '../../device/double-tap';
 // The browser offers installation once, maybe before start-up, and this listens for it.
 import '../../device/install';
+import { chartStore } from '../../data/chart-store';
 import { useLanguage } from '../../strings/language';
 import { ConfirmHost } from '../../ui/confirm';
 import { useColors } from '../../ui/theme';
 import { useReducedMotion } from '../../ui/use-reduced-motion';
 import { AlertBanner } from '../alerts/AlertBanner';
-import { chartStore } from '../charts/chart-store';
 
 /** Required here rather than imported, so that its modules do not run before the first screen is drawn. */
 function LateStartUp(): ReactNode {
@@ -28,24 +30,30 @@ export function RootLayout(): ReactNode {
   const [loaded, setLoaded] = useState(false);
   const painted = useDeferredValue(loaded);
 
-  // Waiting for these keeps the wrong language, the wrong time and an empty list from flashing by.
+  // Waiting for these keeps the wrong language and look, the wrong time and an empty list from flashing by.
   useEffect(() => {
-    void Promise.all([settings.loaded, clockLoaded, chartStore.loaded]).then(() => setLoaded(true));
+    void Promise.all([settings.loaded, chain.loaded, clockLoaded, chartStore.loaded]).then(() =>
+      setLoaded(true),
+    );
   }, []);
 
   useEffect(() => {
-    if (Platform.OS === 'web') document.documentElement.lang = language;
-  }, [language]);
+    if (Platform.OS !== 'web') return;
+    document.documentElement.lang = language;
+    document.documentElement.style.setProperty('--accent', colors.accent);
+  }, [language, colors.accent]);
 
   if (!loaded) return null;
   return (
     <QueryClientProvider client={queryClient}>
-      <View testID="app" style={{ flex: 1, backgroundColor: colors.ground }}>
+      <View testID="app" {...catchesSecondTaps} style={{ flex: 1, backgroundColor: colors.ground }}>
         <StatusBar style="auto" />
         <AlertBanner>
           <Stack
             screenOptions={{
               headerShown: false,
+              // On iOS 26 a drag to the right anywhere would go back, also on a slider.
+              fullScreenGestureEnabled: false,
               animation: reducedMotion ? 'none' : 'default',
               contentStyle: { backgroundColor: colors.ground },
             }}

@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { commonStrings } from '../../strings/common';
-import { useStrings } from '../../strings/language';
+import { useChainName, useStrings } from '../../strings/language';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Column } from '../../ui/layout';
@@ -14,7 +14,7 @@ import { useColors } from '../../ui/theme';
 export function NotFoundScreen(): ReactNode {
   const t = useStrings(commonStrings);
   return (
-    <Screen title={t.appName} back>
+    <Screen title={useChainName()} back>
       <EmptyState icon={CircleAlert} title={t.notFound}>
         <Button kind="primary" label={t.toStart} onPress={() => goTo('/')} />
       </EmptyState>

@@ -8,15 +8,21 @@ import { Section } from '../../ui/layout';
 import { Row } from '../../ui/Row';
 import { Rows } from '../../ui/Slip';
 import { Text } from '../../ui/Text';
+import { useDraw, usePrizeName } from './use-draw';
 import { VoucherStub } from './VoucherStub';
 
 const BADGE_COLORS = { pending: 'warn', won: 'accent', lost: 'inkSoft' } as const;
 
-function MonthRow({ month, stamps, outcome, drawn, prize, voucher }: StampMonth): ReactNode {
+function MonthRow(result: StampMonth): ReactNode {
+  const { month, stamps, outcome, drawn, voucher } = result;
+  const prize = usePrizeName(result);
+  // A month without prizes is never drawn, and has no result to wait for.
+  const hasDraw = useDraw() !== undefined || drawn;
   const t = useStrings(stampStrings);
   const formats = useFormats();
 
   function note(): string | undefined {
+    if (!hasDraw) return undefined;
     if (outcome === 'pending') return drawn ? t.sealed : t.notDrawn;
     if (!voucher) return undefined;
     const date = formats.date(Date.parse(voucher.redeemedAt ?? voucher.expiresAt));
@@ -27,7 +33,7 @@ function MonthRow({ month, stamps, outcome, drawn, prize, voucher }: StampMonth)
     <Row
       title={formats.month(month)}
       detail={t.stamps(stamps)}
-      trailing={<Badge label={t[outcome]} color={BADGE_COLORS[outcome]} />}
+      trailing={hasDraw && <Badge label={t[outcome]} color={BADGE_COLORS[outcome]} />}
     >
       {note() && <Text variant="small">{note()}</Text>}
     </Row>
@@ -41,8 +47,10 @@ export function PastMonths({ months }: { months: StampMonth[] }): ReactNode {
   return (
     <>
       {months.map(
-        ({ month, prize, voucher }) =>
-          voucher?.state === 'valid' && <VoucherStub key={month} {...{ month, prize, voucher }} />,
+        (result) =>
+          result.voucher?.state === 'valid' && (
+            <VoucherStub key={result.month} result={result} voucher={result.voucher} />
+          ),
       )}
       {others.length > 0 && (
         <Section title={t.pastMonths}>

@@ -12,6 +12,7 @@ import { SPACE, useColors } from '../../ui/theme';
 import { useReducedMotion } from '../../ui/use-reduced-motion';
 import { Burst } from './Burst';
 import { LotteryDrum, ROLL_MS, SPIN_MS } from './LotteryDrum';
+import { usePrizeName } from './use-draw';
 
 interface Props {
   result: StampMonth;
@@ -27,6 +28,7 @@ export function Reveal({ result, delayMs, opened, onOpened }: Props): ReactNode 
   const colors = useColors();
   const reducedMotion = useReducedMotion();
   const [stopped, setStopped] = useState(false);
+  const prize = usePrizeName(result);
   const won = result.outcome === 'won';
 
   useEffect(() => {
@@ -63,7 +65,7 @@ export function Reveal({ result, delayMs, opened, onOpened }: Props): ReactNode 
               {won ? t.youWon : t.youLost}
             </Text>
             <Text center bold={won}>
-              {result.prize ?? t.tryAgain}
+              {prize ?? t.tryAgain}
             </Text>
           </Motion>
         ) : (

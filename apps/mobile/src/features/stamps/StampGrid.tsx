@@ -10,8 +10,10 @@ import { Motion } from '../../ui/Motion';
 import { Stub } from '../../ui/Slip';
 import { Text } from '../../ui/Text';
 import { SPACE, useColors } from '../../ui/theme';
+import { useStoreNamer } from '../stores/use-stores';
 import { Burst } from './Burst';
 import { StampMark } from './StampMark';
+import { useDraw } from './use-draw';
 
 const COLUMNS = 4;
 const LEAST_ROWS = 2;
@@ -66,6 +68,8 @@ export function StampGrid({ month, visits, lands }: Props): ReactNode {
   const t = useStrings(stampStrings);
   const formats = useFormats();
   const colors = useColors();
+  const draw = useDraw();
+  const nameStore = useStoreNamer();
   const rows = Math.max(LEAST_ROWS, Math.ceil((visits.length + 1) / COLUMNS));
   const slots = Array.from({ length: rows * COLUMNS }, (_, slot) => slot);
 
@@ -88,7 +92,7 @@ export function StampGrid({ month, visits, lands }: Props): ReactNode {
         key={slot}
         role="img"
         accessible
-        aria-label={t.stamp(visit.storeName, formats.day(visit.day))}
+        aria-label={t.stamp(nameStore(visit), formats.day(visit.day))}
         style={[styles.cell, isNew && styles.above]}
       >
         {isNew ? <Landing>{mark}</Landing> : mark}
@@ -110,9 +114,11 @@ export function StampGrid({ month, visits, lands }: Props): ReactNode {
             <Text variant="heading" level={2}>
               {formats.month(month)}
             </Text>
-            <Text variant="small" color="inkSoft">
-              {visits.length > 0 ? t.entered : t.notEntered}
-            </Text>
+            {draw && (
+              <Text variant="small" color="inkSoft">
+                {visits.length > 0 ? t.entered : t.notEntered}
+              </Text>
+            )}
           </Column>
           <View role="img" accessible aria-label={t.stamps(visits.length)}>
             <Text variant="number">{visits.length}</Text>

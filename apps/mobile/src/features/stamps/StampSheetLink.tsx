@@ -1,20 +1,19 @@
 import { getStamps } from '@salon/contract/stamps';
 import type { ReactNode } from 'react';
-import { useDeviceValue } from '../../data/device-value';
 import { useApiQuery } from '../../data/queries';
 import { useStrings } from '../../strings/language';
 import { stampStrings } from '../../strings/stamps';
 import { Badge } from '../../ui/Chip';
 import { Row } from '../../ui/Row';
 import { Rows } from '../../ui/Slip';
-import { lastOpenedMonth, unopenedResult } from './opened-results';
+import { unopenedResult, useLastOpenedMonth } from './opened-results';
 import { StampMark } from './StampMark';
 import { visitsThisMonth } from './this-month';
 
 export function StampSheetLink(): ReactNode {
   const t = useStrings(stampStrings);
   const { data } = useApiQuery(getStamps);
-  const lastOpened = useDeviceValue(lastOpenedMonth);
+  const lastOpened = useLastOpenedMonth();
   const count = visitsThisMonth(data).length;
   return (
     <Rows>
@@ -24,7 +23,9 @@ export function StampSheetLink(): ReactNode {
         title={t.sheet}
         detail={data && t.thisMonth(count)}
       >
-        {data && unopenedResult(data.months, lastOpened) && <Badge color="accent" label={t.resultReady} />}
+        {data && lastOpened !== undefined && unopenedResult(data.months, lastOpened) && (
+          <Badge color="accent" label={t.resultReady} />
+        )}
       </Row>
     </Rows>
   );

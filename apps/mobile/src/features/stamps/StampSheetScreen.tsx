@@ -3,17 +3,18 @@ import { getStamps } from '@salon/contract/stamps';
 import { SECOND_MS } from '@salon/domain/time/duration';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, Suspense, useCallback, useState } from 'react';
-import { useDeviceValue, useIsLoaded } from '../../data/device-value';
 import { useApiQuery } from '../../data/queries';
 import { useStrings } from '../../strings/language';
 import { stampStrings } from '../../strings/stamps';
 import { ticketStrings } from '../../strings/tickets';
 import { goTo } from '../../ui/link-props';
 import { Screen } from '../../ui/Screen';
+import { Rows } from '../../ui/Slip';
 import { Loading, QueryState } from '../../ui/states';
 import { SignInGate } from '../account/SignInGate';
+import { ReplyRow } from '../messages/ReplyRow';
 import { DrawDetails } from './DrawDetails';
-import { lastOpenedMonth, unopenedResult } from './opened-results';
+import { noteOpened, unopenedResult, useLastOpenedMonth } from './opened-results';
 import { PastMonths } from './PastMonths';
 import { Reveal } from './Reveal';
 import { LANDS_MS, StampGrid } from './StampGrid';
@@ -22,20 +23,27 @@ import { visitsThisMonth } from './this-month';
 /** Often enough for a voucher to turn "redeemed" while the customer is still at the counter. */
 const VOUCHER_POLL_MS = 10 * SECOND_MS;
 
-function StampSheet(sheet: Reply<typeof getStamps>): ReactNode {
+function StampSheet({
+  sheet,
+  lastOpened,
+}: {
+  sheet: Reply<typeof getStamps>;
+  lastOpened: string;
+}): ReactNode {
   const { currentMonth, months } = sheet;
   const visits = visitsThisMonth(sheet);
-  // The survey game says how many stamps there were before its own.
-  const lands = visits.length > Number(useLocalSearchParams().had);
+  // The survey game says how many stamps there were before its own, and which store it was about.
+  const { had, store } = useLocalSearchParams<{ had?: string; store?: string }>();
+  const lands = visits.length > Number(had);
   const [openedHere, setOpenedHere] = useState<string>();
-  const unopened = unopenedResult(months, useDeviceValue(lastOpenedMonth));
+  const unopened = unopenedResult(months, lastOpened);
   const revealing = unopened ?? months.find(({ month }) => month === openedHere);
   const revealingMonth = revealing?.month;
   const opened = revealingMonth === openedHere;
 
   const open = useCallback(() => {
     setOpenedHere(revealingMonth);
-    lastOpenedMonth.update((last) => revealingMonth ?? last).catch(console.warn);
+    if (revealingMonth) noteOpened(revealingMonth);
   }, [revealingMonth]);
 
   return (
@@ -53,6 +61,11 @@ function StampSheet(sheet: Reply<typeof getStamps>): ReactNode {
       <PastMonths
         months={months.filter(({ month }) => month < currentMonth && (opened || month !== revealingMonth))}
       />
+      {store && (
+        <Rows>
+          <ReplyRow storeCode={store} />
+        </Rows>
+      )}
       {months.length === 0 && <DrawDetails />}
     </>
   );
@@ -64,10 +77,11 @@ function SignedInSheet(): ReactNode {
     refetchInterval: ({ state }) =>
       state.data?.months.some(({ voucher }) => voucher?.state === 'valid') === true && VOUCHER_POLL_MS,
   });
-  if (!useIsLoaded(lastOpenedMonth)) return <Loading />;
+  const lastOpened = useLastOpenedMonth();
+  if (lastOpened === undefined) return <Loading />;
   return (
     <Suspense fallback={<Loading />}>
-      <QueryState query={query}>{(sheet) => <StampSheet {...sheet} />}</QueryState>
+      <QueryState query={query}>{(sheet) => <StampSheet sheet={sheet} lastOpened={lastOpened} />}</QueryState>
     </Suspense>
   );
 }

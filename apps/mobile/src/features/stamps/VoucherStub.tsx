@@ -1,4 +1,4 @@
-import type { Voucher } from '@salon/contract/stamps';
+import type { StampMonth, Voucher } from '@salon/contract/stamps';
 import { formatVoucherCode } from '@salon/domain/visits/voucher';
 import type { ReactNode } from 'react';
 import { useFormats } from '../../strings/format';
@@ -9,14 +9,15 @@ import { Column, Inline } from '../../ui/layout';
 import { QrCode } from '../../ui/QrCode';
 import { Stub } from '../../ui/Slip';
 import { Text } from '../../ui/Text';
+import { usePrizeName } from './use-draw';
 
 interface Props {
-  month: string;
-  prize: string | undefined;
+  result: StampMonth;
   voucher: Voucher;
 }
 
-export function VoucherStub({ month, prize, voucher }: Props): ReactNode {
+export function VoucherStub({ result, voucher }: Props): ReactNode {
+  const prize = usePrizeName(result);
   const t = useStrings(stampStrings);
   const formats = useFormats();
   return (
@@ -36,7 +37,7 @@ export function VoucherStub({ month, prize, voucher }: Props): ReactNode {
       <Column gap="xs">
         <Inline justify="space-between" wrap>
           <Text variant="label" color="inkSoft" level={2}>
-            {t.voucher(formats.month(month))}
+            {t.voucher(formats.month(result.month))}
           </Text>
           <Badge label={t.won} color="accent" />
         </Inline>

@@ -1,15 +1,13 @@
 import { getOutlook } from '@salon/contract/forecast';
 import type { Store } from '@salon/contract/stores';
 import { waitDisplay } from '@salon/domain/forecast/live-wait';
-import { openStateAt } from '@salon/domain/stores/opening-hours';
-import { DAY_MS } from '@salon/domain/time/duration';
-import { formatMinuteOfDay, readClock } from '@salon/domain/time/zone-clock';
 import { useIsFocused } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '../../data/queries';
 import { useFormats } from '../../strings/format';
 import { useStrings } from '../../strings/language';
+import { queueStrings } from '../../strings/queue';
 import { storeDetailStrings } from '../../strings/store-detail';
 import { storeStrings } from '../../strings/stores';
 import { Badge } from '../../ui/Chip';
@@ -17,7 +15,14 @@ import { Column, Inline } from '../../ui/layout';
 import { Perforation, Slip } from '../../ui/Slip';
 import { LastValueCallout, Pending } from '../../ui/states';
 import { Text } from '../../ui/Text';
-import { waitText } from '../stores/store-words';
+import { CheckInBanner } from '../line/CheckInBanner';
+import { JoinButtons } from '../line/JoinButtons';
+import { JoiningWait } from '../line/JoiningWait';
+import { lineFailureText } from '../line/refusals';
+import { useCheckIn } from '../line/use-check-in';
+import { useLine } from '../line/use-line';
+import { Doors } from '../stores/Doors';
+import { timeAt, waitText } from '../stores/store-words';
 import { POLL_MS, useWaits } from '../stores/use-waits';
 
 interface Props {
@@ -25,47 +30,27 @@ interface Props {
   nowMs: number;
 }
 
-function timeAt(store: Store, atMs: number): string {
-  return formatMinuteOfDay(readClock(store.clock, atMs).minuteOfDay);
-}
-
-function Doors({ store, nowMs }: Props): ReactNode {
-  const t = useStrings(storeDetailStrings);
-  const formats = useFormats();
-  const doors = openStateAt(store, nowMs);
-  if (doors.state === 'unlisted') return null;
-  if (doors.state === 'open') {
-    const { closesAtMs } = doors;
-    const soon = closesAtMs !== null && closesAtMs - nowMs < DAY_MS;
-    return <Badge color="good" label={soon ? t.openUntil(timeAt(store, closesAtMs)) : t.open} />;
-  }
-  if (doors.opensAtMs === null) return null;
-  const day = formats.day(readClock(store.clock, doors.opensAtMs).date);
-  return <Badge label={t.opens(day, timeAt(store, doors.opensAtMs))} />;
-}
-
 function Outlook({ store }: { store: Store }): ReactNode {
   const t = useStrings(storeDetailStrings);
-  const words = useStrings(storeStrings);
   // An old outlook is about a time that has passed, so none is kept.
   const { data, failureCount } = useApiQuery(
     getOutlook,
     { params: { code: store.code } },
     { refetchInterval: POLL_MS, subscribed: useIsFocused(), keep: false, gcTime: POLL_MS },
   );
-  if (failureCount > 0 || !data?.outlook.some(({ waiting }) => waiting !== null)) return null;
+  const ahead =
+    data?.outlook.flatMap(({ minutes, waiting }) => (waiting ? [{ minutes, waiting }] : [])) ?? [];
+  if (failureCount > 0 || ahead.length === 0) return null;
   return (
     <>
       <Perforation />
       <Inline align="flex-start">
-        {data.outlook.map(({ minutes, waiting, closed }) => (
+        {ahead.map(({ minutes, waiting }) => (
           <Column key={minutes} gap="none" grow accessible>
             <Text variant="label" color="inkSoft">
               {t.inMinutes(minutes)}
             </Text>
-            <Text variant="figure">
-              {waiting === null ? (closed ? words.closed : words.noCount) : t.about(waiting)}
-            </Text>
+            <Text variant="figure">{t.about(waiting)}</Text>
           </Column>
         ))}
       </Inline>
@@ -73,15 +58,22 @@ function Outlook({ store }: { store: Store }): ReactNode {
   );
 }
 
-/** The count now, how old it is, and what it is likely to be in 30 and 60 minutes. */
+/** The wait now, what it is likely to be in 30 and 60 minutes, and the ways into the line. */
 export function LiveWaitSlip({ store, nowMs }: Props): ReactNode {
   const t = useStrings(storeDetailStrings);
   const words = useStrings(storeStrings);
   const formats = useFormats();
   const { query, byStore } = useWaits();
-  const wait = waitDisplay(store, byStore.get(store.code), nowMs);
+  const queue = useStrings(queueStrings);
+  const live = byStore.get(store.code);
+  const wait = waitDisplay(store, live, nowMs);
+  const { line, failure } = useLine(useIsFocused() ? store.code : undefined);
+  const checkedIn = useCheckIn().live;
+  const hasCounter = line ? line.closed !== 'no_counter' : live?.checkIn !== undefined;
+  const obstacle = failure ? hasCounter && lineFailureText(failure) : line?.closed && queue[line.closed];
   return (
     <>
+      <CheckInBanner />
       <LastValueCallout query={query} />
       <Slip>
         <Inline justify="space-between" wrap>
@@ -90,7 +82,9 @@ export function LiveWaitSlip({ store, nowMs }: Props): ReactNode {
           </Text>
           <Doors store={store} nowMs={nowMs} />
         </Inline>
-        {wait.state === 'count' ? (
+        {line?.wait && !failure && wait.state !== 'closed' ? (
+          <JoiningWait line={line} />
+        ) : wait.state === 'count' ? (
           <Column gap="xs">
             <Text variant="display" color={wait.fresh ? 'ink' : 'inkSoft'}>
               {wait.waiting}
@@ -110,6 +104,10 @@ export function LiveWaitSlip({ store, nowMs }: Props): ReactNode {
               {t.noCountAdvice}
             </Text>
           </Column>
+        )}
+        {obstacle && <Text variant="small">{obstacle}</Text>}
+        {hasCounter && !checkedIn && !failure && (
+          <JoinButtons storeCode={store.code} open={line ? !line.closed : live?.checkIn === true} />
         )}
         <Outlook store={store} />
       </Slip>

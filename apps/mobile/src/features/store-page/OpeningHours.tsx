@@ -1,8 +1,8 @@
 import type { Store } from '@salon/contract/stores';
 import { formatPeriod } from '@salon/domain/stores/hours-text';
-import { DAY_MINUTES, type DayHours } from '@salon/domain/stores/opening-hours';
+import { DAY_MINUTES, type DayHours, type Period } from '@salon/domain/stores/opening-hours';
 import { weekdayOf } from '@salon/domain/time/dates';
-import { readClock } from '@salon/domain/time/zone-clock';
+import { formatMinuteOfDay, readClock } from '@salon/domain/time/zone-clock';
 import type { ReactNode } from 'react';
 import { useFormats } from '../../strings/format';
 import { useStrings } from '../../strings/language';
@@ -22,13 +22,22 @@ function HoursLine({ name, hours, isToday }: { name: string; hours: DayHours; is
   const allDay = first?.opens === 0 && first.closes === DAY_MINUTES;
   const inWords = !hours ? t.hoursNotListed : !first ? words.closedDay : allDay ? t.allDay : null;
   const color = isToday ? 'ink' : 'inkSoft';
+  const periodText = (period: Period): string =>
+    period.lastAdmission === undefined
+      ? formatPeriod(period)
+      : `${formatPeriod(period)}\n${words.lastAdmission(formatMinuteOfDay(period.lastAdmission % DAY_MINUTES))}`;
   return (
     <Inline justify="space-between" align="flex-start" wrap>
       <Text variant="small" color={color} bold={isToday}>
         {isToday ? `${name} · ${t.today}` : name}
       </Text>
-      <Text variant="small" color={color} bold={isToday} style={!inWords && { fontFamily: MONO }}>
-        {inWords ?? hours?.map(formatPeriod).join('\n')}
+      <Text
+        variant="small"
+        color={color}
+        bold={isToday}
+        style={!inWords && { fontFamily: MONO, textAlign: 'right' }}
+      >
+        {inWords ?? hours?.map(periodText).join('\n')}
       </Text>
     </Inline>
   );

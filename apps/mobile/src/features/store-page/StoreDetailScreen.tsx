@@ -1,8 +1,9 @@
 import type { Store } from '@salon/contract/stores';
-import { distanceMetres } from '@salon/domain/stores/distance';
 import { useLocalSearchParams } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-no-axes-column';
+import Globe from 'lucide-react-native/icons/globe';
 import Navigation from 'lucide-react-native/icons/navigation';
+import Phone from 'lucide-react-native/icons/phone';
 import Star from 'lucide-react-native/icons/star';
 import StoreIcon from 'lucide-react-native/icons/store';
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
@@ -23,19 +24,16 @@ import { Screen } from '../../ui/Screen';
 import { Rows } from '../../ui/Slip';
 import { Pending } from '../../ui/states';
 import { Text } from '../../ui/Text';
-import { CheckInPanel } from '../line/CheckInPanel';
+import { Notices } from '../chain/Notices';
+import { ReplyRow } from '../messages/ReplyRow';
 import { setFavourite, useFavourites } from '../stores/favourites';
-import { distanceText, faceLevel } from '../stores/store-words';
+import { directionsUrl, distanceText, faceLevel } from '../stores/store-words';
 import { useOrigin } from '../stores/use-origin';
 import { useGoodForYou, useRatings } from '../stores/use-ratings';
 import { useStore, useStores } from '../stores/use-stores';
 import { LiveWaitSlip } from './LiveWaitSlip';
 import { OpeningHours } from './OpeningHours';
-
-/** With no origin in it, the route starts at the device, so the position stays there. */
-function directionsUrl({ lat, lon }: Store): string {
-  return `https://www.google.com/maps/dir/?api=1&destination=${lat}%2C${lon}`;
-}
+import { Prices } from './Prices';
 
 function StoreDetail({ store }: { store: Store }): ReactNode {
   const t = useStrings(storeDetailStrings);
@@ -71,14 +69,14 @@ function StoreDetail({ store }: { store: Store }): ReactNode {
       <Text variant="small" color="inkSoft" selectable>
         {store.address}
       </Text>
+      <Notices storeCode={store.code} />
       <LiveWaitSlip store={store} nowMs={nowMs} />
-      <CheckInPanel storeCode={store.code} distanceKm={origin && distanceMetres(origin, store) / 1_000} />
       <Rows>
         {rating && (
           <Row
             title={words[rating.face ?? 'noFace']}
             detail={t.satisfactionNote}
-            trailing={<Face level={faceLevel(rating.face)} size={44} />}
+            trailing={rating.face && <Face level={faceLevel(rating.face)} size={44} />}
           >
             {goodForYou && <Badge color="good" icon={ThumbsUp} label={words.goodForYou} />}
           </Row>
@@ -91,12 +89,25 @@ function StoreDetail({ store }: { store: Store }): ReactNode {
         />
         <Row
           icon={Navigation}
-          title={t.directions}
+          title={words.directions}
           detail={origin ? distanceText(origin, store) : undefined}
           href={directionsUrl(store)}
         />
       </Rows>
+      <Prices storeCode={store.code} />
       <OpeningHours store={store} nowMs={nowMs} />
+      <Rows>
+        {store.phone && (
+          <Row
+            icon={Phone}
+            title={t.phone}
+            detail={store.phone}
+            href={`tel:${store.phone.normalize('NFKC').replace(/[^\d+]/g, '')}`}
+          />
+        )}
+        {store.website && <Row icon={Globe} title={t.website} href={store.website} />}
+        <ReplyRow storeCode={store.code} />
+      </Rows>
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { getStamps } from '@salon/contract/stamps';
 import { Answer, type Ticket } from '@salon/contract/tickets';
 import { countCharacters } from '@salon/domain/text/characters';
 import { MAX_COMMENT_CHARACTERS, QUESTIONS, type Score, scoreTotal } from '@salon/domain/visits/survey';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import Stamp from 'lucide-react-native/icons/stamp';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, Suspense, useEffect, useState } from 'react';
@@ -21,11 +21,14 @@ import { Loading } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { visitsThisMonth } from '../stamps/this-month';
+import { useStoreNamer } from '../stores/use-stores';
 import { backToSurvey } from '../tickets/back-to-survey';
 import { cancelSurveyAlert } from '../tickets/survey-alert';
 import { useSubmit } from '../tickets/use-submit';
+import { useOpenTickets } from '../tickets/use-tickets';
+import { useWhose } from '../tickets/whose';
 import { AnswerStrip } from './AnswerStrip';
-import { dropSurveyDraft, surveyDraft } from './draft';
+import { dropSurveyDraft, keepSurveyDraft, surveyDrafts } from './draft';
 import { QuestionStub } from './QuestionStub';
 
 function Thanks({ scores }: { scores: Score[] }): ReactNode {
@@ -48,14 +51,21 @@ function Thanks({ scores }: { scores: Score[] }): ReactNode {
 
 export function SurveyGame({ ticket }: { ticket: Ticket }): ReactNode {
   const t = useStrings(surveyStrings);
-  const [draft] = useState(() => (surveyDraft.get()?.ticketId === ticket.id ? surveyDraft.get() : null));
+  const [draft] = useState(() => surveyDrafts.get()[ticket.id]);
   const [scores, setScores] = useState<Score[]>(draft?.scores ?? []);
   const [comment, setComment] = useState(draft?.comment ?? '');
   const [step, setStep] = useState(scores.length);
-  const stampsBefore = visitsThisMonth(useApiQuery(getStamps).data).length;
+  const stampsNow = visitsThisMonth(useApiQuery(getStamps).data).length;
+  // Set when the survey before this one led straight here.
+  const earlier = useLocalSearchParams<{ had?: string }>().had;
+  const had = earlier ?? stampsNow;
+  const next = useOpenTickets().find(({ id }) => id !== ticket.id);
+  const whose = useWhose()(ticket);
+  const storeName = useStoreNamer()(ticket);
   const { send, busy, failure } = useSubmit((outcome) => {
-    void dropSurveyDraft();
-    if (outcome === 'sent') router.replace(`/stamps?had=${stampsBefore}`);
+    dropSurveyDraft(ticket.id);
+    if (next) router.replace(`/survey/${next.id}?had=${had}`);
+    else if (outcome === 'sent') router.replace(`/stamps?had=${had}&store=${ticket.storeCode}`);
     else backToSurvey();
   });
   const question = QUESTIONS[step];
@@ -64,8 +74,7 @@ export function SurveyGame({ ticket }: { ticket: Ticket }): ReactNode {
   useEffect(() => cancelSurveyAlert(ticket.id), [ticket.id]);
 
   useEffect(() => {
-    if (scores.length > 0)
-      surveyDraft.update(() => ({ ticketId: ticket.id, scores, comment })).catch(console.warn);
+    if (scores.length > 0) keepSurveyDraft(ticket.id, { scores, comment });
   }, [ticket.id, scores, comment]);
 
   function choose(score: Score): void {
@@ -78,7 +87,7 @@ export function SurveyGame({ ticket }: { ticket: Ticket }): ReactNode {
   return (
     <Screen
       back={backToSurvey}
-      title={ticket.storeName}
+      title={storeName}
       footer={
         !question && (
           <Button
@@ -93,6 +102,12 @@ export function SurveyGame({ ticket }: { ticket: Ticket }): ReactNode {
       }
     >
       {failure && <Callout tone="danger" text={failure} />}
+      {earlier !== undefined && scores.length === 0 && <Callout tone="good" text={t.oneMore} />}
+      {(ticket.forChild || next || earlier !== undefined) && (
+        <Text variant="strong" center>
+          {whose}
+        </Text>
+      )}
       <Suspense fallback={<Loading />}>
         <AnswerStrip scores={scores} step={step} onRevisit={setStep} />
         {question ? (

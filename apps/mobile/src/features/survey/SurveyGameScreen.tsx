@@ -18,9 +18,9 @@ import { SignInGate } from '../account/SignInGate';
 import { useSession } from '../account/session';
 import { backToSurvey } from '../tickets/back-to-survey';
 import { timesOf } from '../tickets/ticket-times';
-import { useAnswerKept } from '../tickets/unsent';
+import { useKeptAnswers } from '../tickets/unsent';
 import { useTickets } from '../tickets/use-tickets';
-import { surveyDraft } from './draft';
+import { surveyDrafts } from './draft';
 import { SurveyGame } from './SurveyGame';
 
 /** An open ticket is closed to the game only when its answer waits on the device. */
@@ -40,8 +40,8 @@ export function SurveyGameScreen(): ReactNode {
   const signedIn = useSession().status === 'signed-in';
   const query = useTickets();
   const nowMs = useNow();
-  const draftLoaded = useIsLoaded(surveyDraft);
-  const kept = useAnswerKept(id);
+  const draftLoaded = useIsLoaded(surveyDrafts);
+  const kept = useKeptAnswers().includes(id);
   const ticket = query.data?.tickets.find((each) => each.id === id);
   const state = ticket && ticketState(timesOf(ticket), nowMs);
 

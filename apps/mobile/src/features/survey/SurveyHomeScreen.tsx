@@ -25,6 +25,7 @@ import { useSession } from '../account/session';
 import { CheckInBanner } from '../line/CheckInBanner';
 import { DrawDetails } from '../stamps/DrawDetails';
 import { StampSheetLink } from '../stamps/StampSheetLink';
+import { useStoreNamer } from '../stores/use-stores';
 import { TicketCard } from '../tickets/TicketCard';
 import { timesOf } from '../tickets/ticket-times';
 import { UnsentCallouts } from '../tickets/UnsentCallouts';
@@ -36,14 +37,15 @@ const EARLIER_SHOWN = 5;
 function EarlierVisits({ tickets }: { tickets: Ticket[] }): ReactNode {
   const t = useStrings(ticketStrings);
   const formats = useFormats();
+  const nameStore = useStoreNamer();
   if (tickets.length === 0) return null;
   return (
     <Section title={t.earlier}>
       <Rows>
-        {tickets.slice(0, EARLIER_SHOWN).map(({ id, storeName, scannedAt, state }) => (
+        {tickets.slice(0, EARLIER_SHOWN).map(({ id, scannedAt, state, ...visit }) => (
           <Row
             key={id}
-            title={storeName}
+            title={nameStore(visit)}
             detail={formats.date(Date.parse(scannedAt))}
             trailing={<Badge label={t[state]} color={state === 'answered' ? 'good' : 'inkSoft'} />}
           />

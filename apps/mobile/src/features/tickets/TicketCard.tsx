@@ -3,20 +3,24 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@salon/domain/time/durati
 import { expiresAtMs, opensAtMs, SURVEY_DELAY_MS } from '@salon/domain/visits/ticket';
 import type { Strings } from '@salon/frontend/strings';
 import { useMachine } from '@xstate/react';
-import type { ReactNode } from 'react';
+import UserPen from 'lucide-react-native/icons/user-pen';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../strings/language';
 import { ticketStrings } from '../../strings/tickets';
-import { Button } from '../../ui/Button';
+import { Button, IconButton } from '../../ui/Button';
 import { Badge } from '../../ui/Chip';
 import { Column, Inline } from '../../ui/layout';
 import { goTo } from '../../ui/link-props';
 import { Stub } from '../../ui/Slip';
 import { Text } from '../../ui/Text';
-import { useColors } from '../../ui/theme';
+import { SPACE, useColors } from '../../ui/theme';
+import { useStoreNamer } from '../stores/use-stores';
+import { CorrectionSheet } from './CorrectionSheet';
 import { ticketMachine } from './ticket-machine';
 import { timesOf } from './ticket-times';
-import { useAnswerKept } from './unsent';
+import { useKeptAnswers } from './unsent';
+import { useWhose } from './whose';
 
 const TEETH = Array.from({ length: 30 }, (_, tooth) => tooth);
 
@@ -63,7 +67,10 @@ function timeLeft(t: Strings<typeof ticketStrings>, leftMs: number): string {
 }
 
 export function TicketCard({ ticket }: { ticket: Ticket }): ReactNode {
-  const answerKept = useAnswerKept(ticket.id);
+  const answerKept = useKeptAnswers().includes(ticket.id);
+  const whose = useWhose()(ticket);
+  const storeName = useStoreNamer()(ticket);
+  const [changing, setChanging] = useState(false);
   const t = useStrings(ticketStrings);
   const [{ value: state, context }] = useMachine(ticketMachine, { input: timesOf(ticket) });
   const { nowMs, times } = context;
@@ -88,16 +95,27 @@ export function TicketCard({ ticket }: { ticket: Ticket }): ReactNode {
     <Stub role="group" aria-label={ticket.barcode} tear={tear()}>
       <Column gap="xs">
         <Inline justify="space-between" wrap>
-          <Text variant="label" color="inkSoft">
-            {ticket.forChild ? t.forChild : t.forMe}
+          <Text variant="strong" style={{ flexShrink: 1 }}>
+            {whose}
           </Text>
           <Badge label={t[state]} color={state === 'open' ? 'good' : 'inkSoft'} />
         </Inline>
-        <Text variant="heading">{ticket.storeName}</Text>
-        <Text variant="label" color="inkSoft">
-          {ticket.barcode}
-        </Text>
+        <Text variant="heading">{storeName}</Text>
+        <Inline justify="space-between">
+          <Text variant="label" color="inkSoft" style={{ flexShrink: 1 }}>
+            {ticket.barcode}
+          </Text>
+          {!answerKept && (
+            <IconButton
+              label={t.change}
+              icon={UserPen}
+              onPress={() => setChanging(true)}
+              style={{ margin: -SPACE.m }}
+            />
+          )}
+        </Inline>
       </Column>
+      {changing && <CorrectionSheet ticketId={ticket.id} onClose={() => setChanging(false)} />}
     </Stub>
   );
 }

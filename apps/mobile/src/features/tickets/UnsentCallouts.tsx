@@ -9,11 +9,11 @@ import { Callout } from '../../ui/Callout';
 import { Link } from '../../ui/Link';
 import { forget, sendUnsent, useUnsent } from './unsent';
 
-/** Scans that wait for a connection, and whatever was refused when it was finally sent. */
+/** Scans and corrections that wait to be sent, and whatever was refused when it was finally sent. */
 export function UnsentCallouts(): ReactNode {
   const t = useStrings(ticketStrings);
   const common = useStrings(commonStrings);
-  return useUnsent().map(({ key, write, refused }) => {
+  return useUnsent().map(({ key, write, refused, serverFailed }) => {
     const barcode = write.kind === 'scan' ? write.body.barcode : null;
     if (refused) {
       const reason = errorText(new Refusal(refused, refused));
@@ -21,15 +21,26 @@ export function UnsentCallouts(): ReactNode {
         <Callout
           key={key}
           tone="danger"
-          text={barcode ? t.scanRefused(barcode, reason) : t.answerRefused(reason)}
+          text={
+            barcode
+              ? t.scanRefused(barcode, reason)
+              : write.kind === 'answer'
+                ? t.answerRefused(reason)
+                : t.changeRefused(reason)
+          }
         >
           <Link label={common.close} onPress={() => void forget(key)} />
         </Callout>
       );
     }
     return (
-      barcode && (
-        <Callout key={key} tone="warn" icon={WifiOff} text={t.scanKept(barcode)}>
+      write.kind !== 'answer' && (
+        <Callout
+          key={key}
+          tone="warn"
+          icon={serverFailed ? undefined : WifiOff}
+          text={barcode ? t[serverFailed ? 'scanKeptForServer' : 'scanKept'](barcode) : t.changeKept}
+        >
           <Link label={t.sendNow} onPress={() => sendUnsent().catch(console.warn)} />
         </Callout>
       )

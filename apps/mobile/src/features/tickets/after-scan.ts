@@ -1,15 +1,15 @@
 import type { Ticket } from '@salon/contract/tickets';
 import { changeSettings } from '../../data/settings';
 import { refreshSettings } from '../account/settings';
-import { recordFamilyCut } from '../family/family';
 import { scheduleSurveyAlert } from './survey-alert';
+import { giveTicketTo } from './ticket-members';
 
-/** What an accepted scan changes on this device. The ticket stands even if some of it fails. */
+/** What an accepted scan or correction changes on this device. The ticket stands even if some of it fails. */
 export async function afterScan(ticket: Ticket, familyMemberId: string | undefined): Promise<void> {
-  if (!ticket.forChild) void refreshSettings();
+  void refreshSettings();
   await Promise.allSettled([
-    scheduleSurveyAlert(ticket),
+    scheduleSurveyAlert(ticket, () => ticket.storeName),
     changeSettings({ lastVisitedStore: ticket.storeCode }),
-    familyMemberId && recordFamilyCut(familyMemberId, Date.parse(ticket.scannedAt)),
+    giveTicketTo(ticket.barcode, familyMemberId ?? null, Date.parse(ticket.scannedAt)),
   ]);
 }

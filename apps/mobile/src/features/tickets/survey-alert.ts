@@ -3,14 +3,19 @@ import { serverNow } from '../../data/clock';
 import { worded } from '../../device/alert';
 import { cancelAlert, scheduleAlert } from '../../device/notifications';
 import { surveyAlertStrings } from '../../strings/survey-alert';
+import type { StoreNamer } from '../stores/use-stores';
 
 const SURVEY_ALERT_PREFIX = 'account.survey.';
 
 /** Scheduling a ticket again replaces its alert. One that is already open has had its alert, or needs none. */
-export async function scheduleSurveyAlert({ id, opensAt, storeName }: Ticket): Promise<void> {
+export async function scheduleSurveyAlert(ticket: Ticket, nameStore: StoreNamer): Promise<void> {
+  const { id, opensAt } = ticket;
   const atMs = Date.parse(opensAt);
   if (atMs <= serverNow()) return;
-  const wording = worded(surveyAlertStrings, (t) => ({ title: t.title, body: t.body(storeName) }));
+  const wording = worded(surveyAlertStrings, (t, language) => ({
+    title: t.title,
+    body: t.body(nameStore(ticket, language)),
+  }));
   await scheduleAlert({ id: SURVEY_ALERT_PREFIX + id, atMs, route: `/survey/${id}`, ...wording });
 }
 

@@ -1,0 +1,23 @@
+import type { Subscription } from '@salon/contract/push';
+import Constants from 'expo-constants';
+import * as Notifications from 'expo-notifications';
+import type { AlertPermission } from './alert';
+import { alertPermission, askAlertPermission } from './notifications';
+
+/** On an iPhone, only a web app on the Home Screen can be pushed to. */
+export type PushPermission = AlertPermission | 'needs_install' | 'unsupported';
+
+export type PushAddress = { token: string } | { subscription: Subscription };
+
+export const pushPermission: () => Promise<PushPermission> = alertPermission;
+
+export const askPushPermission: () => Promise<PushPermission> = askAlertPermission;
+
+let token: string | undefined;
+
+/** Null where the server cannot push. It rejects without a network, or in a build that is not set up for push. */
+export async function pushAddress(): Promise<PushAddress | null> {
+  const projectId: string | undefined = Constants.expoConfig?.extra?.eas?.projectId;
+  token ??= (await Notifications.getExpoPushTokenAsync({ projectId })).data;
+  return { token };
+}
