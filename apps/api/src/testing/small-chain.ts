@@ -30,7 +30,7 @@ export async function smallChain(salon: TestSalon): Promise<SmallChain> {
     admin.call(pairDevice, { params, body: { name: kind, kind } });
   const devices = { counter: await pair('counter'), kiosk: await pair('kiosk'), board: await pair('board') };
   const counter = salon.as(devices.counter.deviceKey);
-  const { barcode } = await counter(issueTicket);
+  const { barcode } = await counter(issueTicket, { body: {} });
   const ticket = await customer.call(scanTicket, { body: { barcode } });
 
   salon.clock.advance(HOUR_MS);
