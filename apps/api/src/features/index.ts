@@ -10,6 +10,7 @@ import { drawsFeature } from './draws/index.ts';
 import { forecastFeature } from './forecast/index.ts';
 import { importsFeature } from './imports/index.ts';
 import { installationFeature } from './installation/index.ts';
+import { findPlace } from './line/find-place.ts';
 import { lineFeature } from './line/index.ts';
 import { messagesFeature } from './messages/index.ts';
 import { noticesFeature } from './notices/index.ts';
@@ -24,7 +25,7 @@ import { stationsFeature } from './stations/index.ts';
 import { storeRecordsFeature } from './store-records/index.ts';
 import { storesFeature } from './stores/index.ts';
 import { surveysFeature } from './surveys/index.ts';
-import { ticketsFeature } from './tickets/index.ts';
+import { ticketsFeatureOn } from './tickets/index.ts';
 import { todayFeature } from './today/index.ts';
 import { waitsFeature } from './waits/index.ts';
 
@@ -51,7 +52,7 @@ export const features: readonly Feature[] = [
   bookingsFeature,
   noticesFeature,
   messagesFeature,
-  ticketsFeature,
+  ticketsFeatureOn(findPlace),
   surveysFeature,
   drawsFeature,
   reportsFeature,
