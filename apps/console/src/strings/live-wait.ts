@@ -23,15 +23,11 @@ export const liveWaitStrings = defineStrings({
     en: (store: string) => `Other count at ${store}`,
     ja: (store: string) => `${store}のその他の人数`,
   },
+  closeOrReopen: { en: 'Close now or reopen', ja: '今すぐ閉店・再開' },
   peopleWaiting: { en: 'People waiting', ja: '待っている人数' },
   noneStale: { en: 'Every count is fresh', ja: 'すべての店舗が最新です' },
   noneStaleHint: {
     en: 'An open store appears here when it has had no count for 15 minutes.',
     ja: '営業中の店舗で15分以上更新がないと、ここに表示されます。',
-  },
-  noStores: { en: 'No stores yet', ja: '店舗がまだありません' },
-  noStoresHint: {
-    en: 'An admin adds or imports them under Stores.',
-    ja: '管理者が「店舗」から追加または取り込みできます。',
   },
 });

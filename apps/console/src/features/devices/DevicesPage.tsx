@@ -10,6 +10,7 @@ import { devicesStrings } from '../../strings/devices.ts';
 import { deviceKindStrings } from '../../strings/in-store.ts';
 import { useStrings } from '../../strings/language.ts';
 import { menuStrings } from '../../strings/menu.ts';
+import { NoStores } from '../../ui/NoStores.tsx';
 import { Page, Slip } from '../../ui/Page.tsx';
 import { type Column, PagedTable } from '../../ui/PagedTable.tsx';
 import { SearchField } from '../../ui/SearchField.tsx';
@@ -18,8 +19,8 @@ import { Empty, Loaded } from '../../ui/states.tsx';
 
 type Equipped = Reply<typeof listEquipment>['stores'][number];
 
-function isPatternOnly({ kinds }: Equipped): boolean {
-  return !ISSUING_KINDS.some((kind) => kinds.includes(kind));
+function isPatternOnly({ kinds, active }: Equipped): boolean {
+  return active && !ISSUING_KINDS.some((kind) => kinds.includes(kind));
 }
 
 export default function DevicesPage(): ReactNode {
@@ -39,12 +40,14 @@ export default function DevicesPage(): ReactNode {
     { header: t.paired, cell: ({ kinds }) => kinds.map((kind) => kindNames[kind]).join(' · ') || t.none },
     {
       header: t.barcodes,
-      cell: (store) =>
-        isPatternOnly(store) ? (
+      cell: (store) => {
+        if (!store.active) return <Badge color="danger">{t.deactivated}</Badge>;
+        return isPatternOnly(store) ? (
           <Badge color="warn">{t.patternOnly}</Badge>
         ) : (
           <Badge color="good">{t.issuedOnly}</Badge>
-        ),
+        );
+      },
     },
   ];
 
@@ -70,7 +73,7 @@ export default function DevicesPage(): ReactNode {
                   (store) => !patternOnly || isPatternOnly(store),
                 )}
                 rowKey={({ code }) => code}
-                empty={<Empty title={common.noStoreFound} />}
+                empty={stores.length === 0 ? <NoStores /> : <Empty title={common.noStoreFound} />}
               />
             </>
           )}

@@ -9,7 +9,8 @@ import {
 } from '@salon/contract/devices';
 import type { DeviceKind, Reply } from '@salon/contract/endpoint';
 import type { ReactNode } from 'react';
-import { useWrite } from '../../data/queries.ts';
+import { publicOrigin } from '../../data/public-origin.ts';
+import { useService, useWrite } from '../../data/queries.ts';
 import { commonStrings } from '../../strings/common.ts';
 import { devicesStrings } from '../../strings/devices.ts';
 import { deviceKindStrings, inStoreStrings } from '../../strings/in-store.ts';
@@ -20,10 +21,12 @@ import { Form } from '../../ui/Form.tsx';
 
 function NewKey({ paired, onClose }: { paired: Reply<typeof pairDevice>; onClose: () => void }): ReactNode {
   const t = useStrings(devicesStrings);
+  const { pathname, hash } = new URL(paired.url);
+  const url = publicOrigin(useService()) + pathname + hash;
   return (
     <Stack>
       <Text>{t.scan}</Text>
-      <CodeImage format="qr" text={paired.url} label={t.qr} width={220} />
+      <CodeImage format="qr" text={url} label={t.qr} width={220} />
       <TextInput
         label={useStrings(inStoreStrings).deviceKey}
         value={paired.deviceKey}
@@ -31,7 +34,7 @@ function NewKey({ paired, onClose }: { paired: Reply<typeof pairDevice>; onClose
         onFocus={(event) => event.currentTarget.select()}
       />
       <Group justify="end" gap="xs">
-        <Button variant="default" component="a" href={paired.url} target="_blank">
+        <Button variant="default" component="a" href={pathname + hash} target="_blank">
           {t.openHere}
         </Button>
         <Button onClick={onClose}>{t.done}</Button>

@@ -33,6 +33,7 @@ export default function StoreDevicesPage(): ReactNode {
     { header: t.name, cell: ({ name }) => name },
     { header: t.kind, cell: ({ kind }) => kindNames[kind] },
     { header: t.pairedAt, cell: ({ pairedAt }) => format.fullDateTime(pairedAt) },
+    { header: t.pairedBy, cell: ({ pairedBy }) => pairedBy },
     { header: t.seenAt, cell: ({ seenAt }) => (seenAt ? format.fullDateTime(seenAt) : t.never) },
     {
       header: t.actions,
@@ -53,13 +54,17 @@ export default function StoreDevicesPage(): ReactNode {
   return (
     <Page
       title={`${title}: ${query.data?.storeName ?? code}`}
-      description={t.storeIntro}
+      description={query.data?.storeActive === false ? t.deactivatedIntro : t.storeIntro}
       actions={
         <>
           <Button variant="default" component={Link} to="/devices" leftSection={<ArrowLeft size={16} />}>
             {t.allStores}
           </Button>
-          <Button leftSection={<Plus size={16} />} onClick={() => setPairing(true)}>
+          <Button
+            leftSection={<Plus size={16} />}
+            disabled={query.data?.storeActive === false}
+            onClick={() => setPairing(true)}
+          >
             {t.pairTitle}
           </Button>
         </>

@@ -1,137 +1,47 @@
-* {
-  box-sizing: border-box;
-}
+@import "../../ui/plain.css";
 
-:root {
-  --mono: ui-monospace, SFMono-Regular, Menlo, Consolas, monospace;
-}
-
-body {
-  margin: 0;
-  background: var(--salon-ground);
-  color: var(--salon-ink);
-  font:
-    1.0625rem / 1.4 system-ui,
-    sans-serif;
-}
-
-h1,
-h2,
-p,
-ol {
-  margin: 0;
-  padding: 0;
-}
-
-h1 {
-  font-size: 1.375rem;
-  font-weight: 800;
-}
-
-ol {
-  list-style: none;
-}
-
-button,
-input,
-select {
-  min-width: 44px;
-  min-height: 48px;
-  padding: 0 12px;
-  border: 1px solid var(--salon-edge);
+/* All lie in one cell, so that the longest sets the height and nothing moves as they take turns. */
+.notices {
+  display: grid;
+  padding: 0.6em 0.9em;
   border-radius: 4px;
-  background: var(--salon-paper);
-  color: inherit;
-  font: inherit;
-  touch-action: manipulation;
-}
-
-button {
+  background: var(--salon-accentWash);
   font-weight: 700;
-  cursor: pointer;
-  user-select: none;
-}
+  overflow-wrap: anywhere;
 
-button:active {
-  filter: brightness(0.85);
-}
-
-button:disabled {
-  opacity: 0.6;
-  cursor: default;
-}
-
-:focus-visible {
-  outline: 2px solid var(--salon-ink);
-  outline-offset: 2px;
-}
-
-.primary {
-  border-color: var(--salon-accent);
-  background: var(--salon-accent);
-  color: var(--salon-onAccent);
-}
-
-.quiet {
-  border-color: transparent;
-  background: none;
-  color: var(--salon-inkSoft);
-  font-weight: 600;
-}
-
-.label {
-  color: var(--salon-inkSoft);
-  font: 600 0.8125rem var(--mono);
-  letter-spacing: 0.05em;
-  text-transform: uppercase;
-}
-
-.danger {
-  color: var(--salon-danger);
-}
-
-.stack {
-  display: flex;
-  flex-direction: column;
-  gap: 16px;
-}
-
-.tight {
-  gap: 4px;
-}
-
-.buttons {
-  display: flex;
-  gap: 8px;
-
-  & > * {
-    flex: 1;
+  & p {
+    grid-area: 1 / 1;
   }
 }
 
-.centred {
-  display: grid;
-  min-height: 100dvh;
-  place-items: center;
-  padding: 16px;
+dialog:has(.tickets) {
+  width: fit-content;
+
+  & .buttons {
+    position: sticky;
+    bottom: 0;
+  }
 }
 
-.slip,
-dialog {
-  width: min(26rem, 100%);
-  padding: 24px;
-  border: 1px solid var(--salon-rule);
-  border-radius: 4px;
-  background: var(--salon-paper);
-  color: inherit;
-}
+.tickets {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: center;
+  gap: 24px;
 
-dialog::backdrop {
-  background: rgb(0 0 0 / 60%);
+  & > :not(:only-child) {
+    width: 17rem;
+  }
 }
 
 .ticket {
+  width: 23rem;
+  max-width: 100%;
   text-align: center;
+
+  & .store-heading {
+    justify-content: center;
+  }
 
   & hr {
     width: 100%;
@@ -167,8 +77,9 @@ dialog::backdrop {
     display: none;
   }
 
-  dialog:modal {
+  dialog:modal:has(.tickets) {
     position: static;
+    overflow: visible;
     width: min(80mm, 100%);
     max-width: none;
     max-height: none;
@@ -177,7 +88,19 @@ dialog::backdrop {
     border: 0;
   }
 
-  .ticket * {
-    color: #000;
+  .tickets {
+    display: block;
+  }
+
+  .tickets > .ticket {
+    width: auto;
+
+    &:not(:first-child) {
+      break-before: page;
+    }
+
+    & :is(*, .store-heading p) {
+      color: #000;
+    }
   }
 }

@@ -1,16 +1,22 @@
 import './in-store.css';
-import type { Call } from '@salon/contract/client';
+import { type Call, createClient } from '@salon/contract/client';
 import { getOwnDevice, type OwnDevice } from '@salon/contract/devices';
 import type { DeviceKind } from '@salon/contract/endpoint';
-import { MINUTE_MS, SECOND_MS } from '@salon/domain/time/duration';
-import { type ComponentType, type ReactNode, useEffect, useMemo, useState } from 'react';
+import { getService } from '@salon/contract/service';
+import { offeredLanguage } from '@salon/domain/chain/chain';
+import { SECOND_MS } from '@salon/domain/time/duration';
+import { type ComponentType, type ReactNode, useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import { createRoot } from 'react-dom/client';
 import { followReleases } from '../../data/releases.ts';
 import { deviceKindStrings, inStoreStrings } from '../../strings/in-store.ts';
-import { useStrings } from '../../strings/language.ts';
-import { deviceApi, savedKey, saveKey, takeKeyFromLink } from './connection.ts';
-import { LanguageButton } from './LanguageButton.tsx';
-import { applyPalette, ignoreDoubleTaps, keepScreenAwake } from './tablet.ts';
+import { setLanguage, useLanguage, useStrings } from '../../strings/language.ts';
+import { applyPalette } from '../../ui/apply-palette.ts';
+import { ignoreDoubleTaps } from '../../ui/double-taps.ts';
+import { ChainContext } from './chain.ts';
+import { deviceApi, keptDeviceName, savedKey, saveKey, takeKeyFromLink } from './connection.ts';
+import { keepScreenAwake } from './keep-awake.ts';
+import { PairingForm } from './PairingForm.tsx';
+import { keep, useKeptRead } from './use-kept-read.ts';
 
 export interface DeviceProps {
   api: Call;
@@ -22,43 +28,12 @@ interface PageProps {
   Page: ComponentType<DeviceProps>;
 }
 
-function PairingForm({ refused, onKey }: { refused: boolean; onKey: (key: string) => void }): ReactNode {
-  const t = useStrings(inStoreStrings);
-  return (
-    <main className="centred">
-      <form className="slip stack" action={(form) => onKey(String(form.get('key')).trim())}>
-        <h1>{t.notPaired}</h1>
-        <p>{t.pairAdvice}</p>
-        <label className="stack tight">
-          {t.deviceKey}
-          <input name="key" required pattern="\s*[!-~]+\s*" autoComplete="off" autoCapitalize="off" />
-        </label>
-        {refused && (
-          <p role="alert" className="danger">
-            {t.keyRefused}
-          </p>
-        )}
-        <button type="submit" className="primary">
-          {t.pair}
-        </button>
-        <LanguageButton />
-      </form>
-    </main>
-  );
-}
+const publicApi = createClient({ baseUrl: '' });
 
 function Paired({ kind, Page, api }: PageProps & { api: Call }): ReactNode {
   const t = useStrings(inStoreStrings);
-  const [device, setDevice] = useState<OwnDevice>();
-  const known = device !== undefined;
-
   // Asking again shows the console that the device is alive, and the device that it was revoked.
-  useEffect(() => {
-    const ask = (): void => void api(getOwnDevice).then(setDevice, () => {});
-    if (!known) ask();
-    const timer = setInterval(ask, known ? MINUTE_MS : 3 * SECOND_MS);
-    return () => clearInterval(timer);
-  }, [api, known]);
+  const device = useKeptRead(keptDeviceName(kind), () => api(getOwnDevice));
 
   useEffect(() => {
     const key = savedKey(kind);
@@ -78,10 +53,23 @@ function Paired({ kind, Page, api }: PageProps & { api: Call }): ReactNode {
 
 function DevicePage({ kind, Page }: PageProps): ReactNode {
   const title = useStrings(deviceKindStrings)[kind];
+  const chain = useKeptRead('chain', () => publicApi(getService));
+  const language = useLanguage();
+  const offered = chain ? offeredLanguage(chain.languages, language) : language;
   const [key, setKey] = useState(savedKey(kind));
   const [refused, setRefused] = useState(false);
-  const api = useMemo(() => key && deviceApi(key, () => setRefused(true)), [key]);
+  const api = useMemo(() => {
+    function forget(): void {
+      keep(keptDeviceName(kind), undefined);
+      setRefused(true);
+    }
+    return key && deviceApi(key, forget);
+  }, [key, kind]);
 
+  useLayoutEffect(() => applyPalette(chain?.accent, kind === 'board'), [chain?.accent, kind]);
+  useLayoutEffect(() => {
+    if (offered !== language) setLanguage(offered);
+  }, [offered, language]);
   useEffect(() => {
     document.title = title;
   }, [title]);
@@ -92,17 +80,26 @@ function DevicePage({ kind, Page }: PageProps): ReactNode {
     setRefused(false);
   }
 
-  if (!api || refused) return <PairingForm refused={refused} onKey={pair} />;
-  return <Paired kind={kind} Page={Page} api={api} />;
+  return (
+    <ChainContext value={chain}>
+      {api && !refused ? (
+        <Paired kind={kind} Page={Page} api={api} />
+      ) : (
+        <PairingForm refused={refused} onKey={pair} />
+      )}
+    </ChainContext>
+  );
 }
 
 /** Starts one of the store's tablet pages. They leave out the console's component kit, and so load quickly. */
 export function mountDevice(kind: DeviceKind, Page: PageProps['Page']): void {
   takeKeyFromLink(kind);
   addEventListener('hashchange', () => location.reload());
-  applyPalette(kind === 'board');
   ignoreDoubleTaps();
   keepScreenAwake();
-  followReleases({ idleMs: 30 * SECOND_MS, isBusy: () => false });
+  followReleases({
+    idleMs: 30 * SECOND_MS,
+    isBusy: () => document.querySelector('[data-busy="true"]') !== null,
+  });
   createRoot(document.getElementById('root') as HTMLElement).render(<DevicePage kind={kind} Page={Page} />);
 }

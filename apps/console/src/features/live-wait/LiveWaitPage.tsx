@@ -14,10 +14,12 @@ import { useFormat } from '../../strings/format.ts';
 import { useStrings } from '../../strings/language.ts';
 import { liveWaitStrings } from '../../strings/live-wait.ts';
 import { menuStrings } from '../../strings/menu.ts';
+import { NoStores } from '../../ui/NoStores.tsx';
 import { Page, Slip } from '../../ui/Page.tsx';
 import { type Column, PagedTable } from '../../ui/PagedTable.tsx';
 import { SearchField } from '../../ui/SearchField.tsx';
 import { Empty, Failed, Loaded, Loading } from '../../ui/states.tsx';
+import { CloseNow } from './CloseNow.tsx';
 import { CountButtons } from './CountButtons.tsx';
 
 const REFRESH_MS = 15 * SECOND_MS;
@@ -77,12 +79,14 @@ function Counts({ stores, waits }: { stores: Store[]; waits: LiveWait[] }): Reac
   // Those that were out of date when that tab was opened stay in it, so that no row moves under a finger.
   const [kept, setKept] = useState<Set<string>>();
   const narrow = useMediaQuery('(width < 48em)', false, { getInitialValueInEffect: false });
-  if (stores.length === 0) return <Empty title={t.noStores} hint={t.noStoresHint} />;
+  if (stores.length === 0) return <NoStores />;
 
   const all = rowsOf(stores, waits, nowMs);
   const stale = all.filter(({ isStale }) => isStale);
   const tab = kept ? 'stale' : 'all';
-  const rows = all.filter(({ store, isStale }) => !kept || isStale || kept.has(store.code));
+  const rows = all.filter(
+    ({ store, isStale }) => !kept || isStale || (stale.length > 0 && kept.has(store.code)),
+  );
   const columns: [Column<Row>, Column<Row>, Column<Row>] = [
     { header: common.store, cell: (row) => <StoreCell row={row} nowMs={nowMs} /> },
     {
@@ -96,12 +100,16 @@ function Counts({ stores, waits }: { stores: Store[]; waits: LiveWait[] }): Reac
     },
     {
       header: t.enter,
-      cell: ({ store, display, hasCounter, isStale }) =>
-        hasCounter && !isStale ? (
-          <Text c="dimmed">{t.byCounter}</Text>
-        ) : (
-          <CountButtons store={store} current={display.state === 'count' ? display.waiting : undefined} />
-        ),
+      cell: ({ store, display, hasCounter, isStale }) => (
+        <Group justify="space-between" gap="xs">
+          {hasCounter && !isStale ? (
+            <Text c="dimmed">{t.byCounter}</Text>
+          ) : (
+            <CountButtons store={store} current={display.state === 'count' ? display.waiting : undefined} />
+          )}
+          {hasCounter && display.state !== 'closed' && <CloseNow store={store} />}
+        </Group>
+      ),
     },
   ];
 

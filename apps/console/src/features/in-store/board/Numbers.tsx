@@ -1,51 +1,66 @@
+import { House } from 'lucide-react';
 import type { ReactNode } from 'react';
+import { boardStrings, inStoreStrings } from '../../../strings/in-store.ts';
+import { useStrings } from '../../../strings/language.ts';
 
 /** More would be too small to read across a room. */
 const MOST_SHOWN = 9;
-/** The room under a panel's heading, in the board's `--unit`, on the widest screens. */
-const PANEL = { width: 41, height: 31 };
 /** In ems of the board's monospace. */
 const DIGIT_WIDTH = 0.61;
-const GAP = 0.7;
+const HOME_WIDTH = 0.45;
+const CHAIR = { width: 1.3, height: 0.4 };
+const GAP = 0.6;
 const LINE_HEIGHT = 1.05;
 
-/** The largest type in which the labels fit, in whichever number of columns allows it. */
-function largestSize(labels: string[], height: number): number {
-  const digits = Math.max(...labels.map(({ length }) => length));
-  const sizes = labels.map((_, index) => {
-    const columns = index + 1;
-    const rows = Math.ceil(labels.length / columns);
-    return Math.min(
-      PANEL.width / (columns * digits * DIGIT_WIDTH + index * GAP),
-      height / (rows * LINE_HEIGHT),
-    );
+interface Entry {
+  number: number;
+  chair?: number | null;
+  fromHome?: boolean;
+}
+
+function widthOf({ number, chair, fromHome }: Entry): number {
+  return Math.max(String(number).length * DIGIT_WIDTH + (fromHome ? HOME_WIDTH : 0), chair ? CHAIR.width : 0);
+}
+
+/** The largest type in which the cells fit their box, in whichever number of columns allows it. */
+function largestSize(cells: number, entries: Entry[]): string {
+  const width = Math.max(cells > entries.length ? 3 * DIGIT_WIDTH : 0, ...entries.map(widthOf));
+  const height = LINE_HEIGHT + (entries.some(({ chair }) => chair) ? CHAIR.height : 0);
+  const sizes = Array.from({ length: cells }, (_, index) => {
+    const rows = Math.ceil(cells / (index + 1));
+    return `min(100cqw / ${(index + 1) * width + index * GAP}, 100cqh / ${rows * height})`;
   });
-  return Math.max(0, ...sizes);
+  return `max(0px, ${sizes.join(', ')})`;
 }
 
 interface Props {
   title: string;
-  numbers: number[];
+  entries: Entry[];
   /** Of its panel's height. */
   share: number;
   look?: 'calling' | 'held';
 }
 
-export function Numbers({ title, numbers, share, look }: Props): ReactNode {
-  const labels = numbers.map(String);
-  if (labels.length > MOST_SHOWN)
-    labels.splice(MOST_SHOWN - 1, Infinity, `+${labels.length - MOST_SHOWN + 1}`);
-  const fontSize = `calc(${largestSize(labels, share * PANEL.height)} * var(--unit))`;
+export function Numbers({ title, entries, share, look }: Props): ReactNode {
+  const t = useStrings(inStoreStrings);
+  const { fromHome: fromHomeLabel } = useStrings(boardStrings);
+  const shown = entries.length > MOST_SHOWN ? entries.slice(0, MOST_SHOWN - 1) : entries;
+  const fontSize = largestSize(Math.min(entries.length, MOST_SHOWN), shown);
   return (
-    <section aria-label={title} className={look}>
+    <section aria-label={title} className={look} style={{ flexGrow: share }}>
       <h2>{title}</h2>
-      <ol style={{ fontSize, lineHeight: LINE_HEIGHT, columnGap: `${GAP}em` }}>
-        {labels.map((label) => (
-          <li key={label} className={label.startsWith('+') ? 'more' : undefined}>
-            {label}
-          </li>
-        ))}
-      </ol>
+      <div>
+        <ol style={{ fontSize, lineHeight: LINE_HEIGHT, columnGap: `${GAP}em` }}>
+          {shown.map(({ number, chair, fromHome }) => (
+            <li key={number}>
+              {number}
+              {fromHome && <House role="img" aria-label={fromHomeLabel} />}
+              {chair && <small> {t.chair(chair)}</small>}
+            </li>
+          ))}
+          {shown !== entries && <li className="more">+{entries.length - shown.length}</li>}
+        </ol>
+      </div>
     </section>
   );
 }

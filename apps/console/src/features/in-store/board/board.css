@@ -1,54 +1,107 @@
 /* Sized by the screen, so that a tablet and a television show the same board. */
 .board {
   --unit: min(1vw, 1.7vh);
-  display: grid;
-  grid-template: auto minmax(0, 1fr) auto / 1fr 1fr;
-  gap: calc(2 * var(--unit));
+  display: flex;
+  flex-direction: column;
+  gap: calc(1.5 * var(--unit));
   height: 100dvh;
   padding: calc(2 * var(--unit)) calc(3 * var(--unit));
-  font-family: var(--mono);
+  font-size: calc(2.2 * var(--unit));
   font-weight: 700;
-  line-height: 1.05;
 
   & > :is(header, footer) {
     display: flex;
-    grid-column: 1 / -1;
     align-items: center;
     justify-content: space-between;
     gap: 16px;
   }
 
-  & :is(h1, h2, p) {
-    font:
-      800 calc(2.8 * var(--unit)) / 1.3 system-ui,
-      sans-serif;
-  }
-
-  & p {
-    color: var(--salon-warn);
+  & :is(h1, h2) {
+    font-size: calc(2.8 * var(--unit));
+    font-weight: 800;
   }
 
   & h2 {
     color: var(--salon-inkSoft);
   }
 
-  & > div {
+  & [role="status"] {
+    margin-left: auto;
+    color: var(--salon-warn);
+  }
+
+  & button {
     display: flex;
+    flex: none;
+    align-items: center;
+    gap: 8px;
+    font-size: 1rem;
+  }
+}
+
+.panels {
+  display: flex;
+  flex: 1;
+  gap: calc(2 * var(--unit));
+  min-height: 0;
+
+  & > div,
+  & section {
+    display: flex;
+    flex: 1 1 0;
     flex-direction: column;
-    justify-content: space-between;
-    overflow: hidden;
+    min-height: 0;
+  }
+
+  & > div {
+    gap: var(--unit);
     padding: calc(2 * var(--unit));
     border-radius: 4px;
     background: var(--salon-paper);
   }
 
+  & section > div {
+    flex: 1;
+    container-type: size;
+  }
+
   & ol {
     display: flex;
     flex-wrap: wrap;
+    font-family: var(--mono);
+    white-space: nowrap;
   }
 
-  & > footer {
-    font-size: calc(5.4 * var(--unit));
+  & svg {
+    width: 0.4em;
+    height: 0.4em;
+    margin-left: 0.04em;
+  }
+
+  & small {
+    display: block;
+    font:
+      800 0.28em / 1.4 system-ui,
+      sans-serif;
+  }
+}
+
+.board > footer {
+  font: 700 calc(5 * var(--unit)) / 1.05 var(--mono);
+  white-space: nowrap;
+
+  & small {
+    color: var(--salon-inkSoft);
+    font:
+      600 calc(2 * var(--unit)) system-ui,
+      sans-serif;
+    white-space: normal;
+  }
+
+  & svg {
+    width: 1.1em;
+    height: 1.1em;
+    vertical-align: -0.15em;
   }
 }
 
@@ -67,6 +120,13 @@
 @media (orientation: portrait) {
   .board {
     --unit: min(1.5vw, 0.95vh);
-    grid-template: auto minmax(0, 1fr) minmax(0, 1fr) auto / 1fr;
+
+    & > header {
+      flex-wrap: wrap;
+    }
+  }
+
+  .panels {
+    flex-direction: column;
   }
 }

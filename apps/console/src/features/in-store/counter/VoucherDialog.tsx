@@ -1,70 +1,54 @@
 import type { Call } from '@salon/contract/client';
-import { isTemporary } from '@salon/contract/errors';
-import { redeemVoucher } from '@salon/contract/vouchers';
-import { type ReactNode, useRef, useState } from 'react';
-import { newRequestKey } from '../../../data/request-key.ts';
+import type { Formats } from '@salon/frontend/formats';
+import type { ReactNode } from 'react';
 import { commonStrings } from '../../../strings/common.ts';
-import { counterStrings } from '../../../strings/in-store.ts';
-import { useLanguage, useStrings } from '../../../strings/language.ts';
-import { describeError } from '../../../strings/refusals.ts';
+import { useStrings } from '../../../strings/language.ts';
+import { voucherStrings } from '../../../strings/vouchers.ts';
+import { useRedemption } from '../../vouchers/use-redemption.ts';
 import { Dialog } from '../Dialog.tsx';
 
-/** A hand scanner types the code and presses Enter, so it works here too. */
-export function VoucherDialog({ api, onClose }: { api: Call; onClose: () => void }): ReactNode {
-  const t = useStrings(counterStrings);
+interface Props {
+  api: Call;
+  format: Formats;
+  onClose: () => void;
+}
+
+export function VoucherDialog({ api, format, onClose }: Props): ReactNode {
+  const t = useStrings(voucherStrings);
   const common = useStrings(commonStrings);
-  const language = useLanguage();
-  const [code, setCode] = useState('');
-  const [result, setResult] = useState<{ prize?: string; error?: unknown; busy?: boolean }>({});
-  // Kept across a lost reply, so that the second try is not told that the voucher is already used.
-  const requestKey = useRef(newRequestKey());
-
-  async function redeem(): Promise<void> {
-    setResult({ busy: true });
-    try {
-      setResult(await api(redeemVoucher, { params: { code }, idempotencyKey: requestKey.current }));
-      setCode('');
-    } catch (error) {
-      setResult({ error });
-      if (isTemporary(error)) return;
-    }
-    requestKey.current = newRequestKey();
-  }
-
+  const { field, busy, outcome, submit } = useRedemption(api, format);
   return (
-    <Dialog label={t.voucher} onClose={onClose}>
+    <Dialog label={t.title} onClose={onClose}>
       <form
         className="stack"
         onSubmit={(event) => {
           event.preventDefault();
-          void redeem();
+          void submit();
         }}
       >
-        <h2>{t.voucher}</h2>
+        <h2>{t.title}</h2>
         <label className="stack tight">
-          {t.voucherCode}
-          <input
-            value={code}
-            maxLength={100}
-            autoComplete="off"
-            autoCapitalize="characters"
-            onChange={(event) => {
-              setCode(event.target.value);
-              requestKey.current = newRequestKey();
-            }}
-          />
+          {t.code}
+          <input ref={field} maxLength={100} autoComplete="off" autoCapitalize="characters" />
         </label>
-        {result.prize !== undefined && <strong role="status">{t.redeemed(result.prize)}</strong>}
-        {result.error !== undefined && (
-          <p role="alert" className="danger">
-            {describeError(result.error, language)}
+        {outcome?.redeemed && (
+          <p role="status" className="stack tight">
+            {t.handOver}
+            <strong className="prize">{outcome.headline}</strong>
+            {outcome.detail}
+          </p>
+        )}
+        {outcome && !outcome.redeemed && (
+          <p role="alert" className="stack tight">
+            <strong className="danger">{outcome.headline}</strong>
+            {outcome.detail}
           </p>
         )}
         <div className="buttons">
           <button type="button" onClick={onClose}>
             {common.close}
           </button>
-          <button type="submit" className="primary" disabled={result.busy || !code.trim()}>
+          <button type="submit" className="primary" disabled={busy}>
             {t.redeem}
           </button>
         </div>

@@ -1,97 +1,56 @@
 import type { Call } from '@salon/contract/client';
-import { type CounterQueue, type CounterTicket, getCounterQueue } from '@salon/contract/counter';
-import { type CounterStep, type Place, takeStep, undoStep } from '@salon/domain/line/place';
+import type { OwnDevice } from '@salon/contract/devices';
+import type { Line } from '@salon/domain/line/store-line';
+import type { Stamp } from '@salon/domain/line/taps';
 import { SECOND_MS } from '@salon/domain/time/duration';
-import { useCallback, useEffect, useMemo, useState } from 'react';
-import { serverNow } from '../../../data/clock.ts';
+import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { serverNow, useNow } from '../../../data/clock.ts';
 import { newRequestKey } from '../../../data/request-key.ts';
-import { createOutbox, type Tap } from './outbox.ts';
+import { useLine } from '../use-line.ts';
+import { type CounterLog, createCounterLog, lineOf, type Saved, type StaffEntries } from './counter-log.ts';
 
 const HEARTBEAT_MS = 30 * SECOND_MS;
 const RETRY_MS = 2 * SECOND_MS;
 
-export type ShownTicket = Place & Pick<CounterTicket, 'checkIn'>;
+/** Works a press of a button out on the line as it stands at that instant. */
+export type Act = (entriesFor: (line: Line, stamp: Stamp) => Partial<StaffEntries> | null) => void;
 
-export interface RunningCounter {
-  queue: CounterQueue | undefined;
-  /** As they will be once every tap has reached the server. */
-  tickets: ShownTicket[];
-  offline: boolean;
-  unsent: number;
-  /** The ticket of the latest tap, if the server refused it. */
-  refusedNumber: number | undefined;
-  tap: (number: number, step: CounterStep, undo: boolean) => void;
-  showQueue: (queue: CounterQueue) => void;
+export interface RunningCounter extends Saved {
+  log: CounterLog;
+  line: Line | null;
+  nowMs: number;
+  /** Why the last exchange with the server failed, if it did. */
+  failure: unknown;
+  act: Act;
+  sync: () => Promise<void>;
 }
 
-function withTaps({ number, issuedAt, steps, checkIn }: CounterTicket, taps: Tap[]): ShownTicket {
-  const stored: ShownTicket = {
-    number,
-    checkIn,
-    issuedAtMs: Date.parse(issuedAt),
-    steps: steps.map(({ step, at }) => ({ step, atMs: Date.parse(at) })),
-  };
-  return taps
-    .filter((tap) => tap.number === number)
-    .reduce(
-      (ticket, { step, undo, atMs }) =>
-        undo ? undoStep(ticket, step) : (takeStep(ticket, step, atMs) ?? ticket),
-      stored,
-    );
-}
+export function useCounter(api: Call, { id, storeCode }: OwnDevice): RunningCounter {
+  const log = useMemo(() => createCounterLog(api, storeCode), [api, storeCode]);
+  const saved = useSyncExternalStore(log.subscribe, log.saved);
+  const nowMs = useNow(5 * SECOND_MS);
+  const [failure, setFailure] = useState<unknown>();
+  const sync = useCallback(() => log.sync().then(() => setFailure(undefined), setFailure), [log]);
 
-/** `liveVersion` is the line's version as its stream last told it. */
-export function useCounter(api: Call, storeCode: string, liveVersion = 0): RunningCounter {
-  const [queue, setQueue] = useState<CounterQueue>();
-  const [offline, setOffline] = useState(false);
-  const [refusedNumber, setRefusedNumber] = useState<number>();
-  const showQueue = useCallback(
-    (next: CounterQueue) => setQueue((shown) => (shown && shown.version > next.version ? shown : next)),
-    [],
-  );
-  const outbox = useMemo(
-    () =>
-      createOutbox(api, storeCode, {
-        onChange: (unsent) => setTaps(unsent),
-        onQueue: showQueue,
-        onRefused: ({ number }) => setRefusedNumber(number),
-      }),
-    [api, storeCode, showQueue],
-  );
-  const [taps, setTaps] = useState<Tap[]>(outbox.unsent);
-
-  const sync = useCallback(async () => {
-    try {
-      await outbox.flush();
-      showQueue(await api(getCounterQueue));
-      setOffline(false);
-    } catch {
-      setOffline(true);
-    }
-  }, [api, outbox, showQueue]);
-
-  const loaded = queue !== undefined;
-  const behind = !queue || queue.version < liveVersion ? liveVersion : null;
+  const { line: live, lost } = useLine(api, storeCode);
+  const liveVersion = lost ? undefined : live?.version;
+  const failing = failure !== undefined;
   useEffect(() => {
-    if (behind !== null) void sync();
-  }, [behind, sync]);
-
+    if (liveVersion === undefined || liveVersion !== log.saved().snapshot?.version) void sync();
+  }, [liveVersion, log, sync]);
   useEffect(() => {
-    const timer = setInterval(sync, offline || !loaded ? RETRY_MS : HEARTBEAT_MS);
+    const timer = setInterval(sync, failing ? RETRY_MS : HEARTBEAT_MS);
     return () => clearInterval(timer);
-  }, [offline, loaded, sync]);
+  }, [failing, sync]);
 
-  return {
-    queue,
-    tickets: queue?.tickets.map((ticket) => withTaps(ticket, taps)) ?? [],
-    offline,
-    unsent: taps.length,
-    refusedNumber,
-    showQueue,
-    tap(number, step, undo) {
-      setRefusedNumber(undefined);
-      outbox.add({ key: newRequestKey(), number, step, undo, atMs: serverNow() });
-      outbox.flush().catch(() => setOffline(true));
-    },
+  const act: Act = (entriesFor) => {
+    const atMs = serverNow();
+    const line = lineOf(log.saved(), atMs);
+    const entries = line && entriesFor(line, { id: newRequestKey(), atMs, device: id });
+    if (!entries) return;
+    log.add(entries);
+    void sync();
   };
+
+  return { ...saved, log, line: lineOf(saved, nowMs), nowMs, failure, act, sync };
 }
