@@ -14,6 +14,8 @@ const AuditEntry = v.object({
   subject: v.string(),
   storeCodes: v.array(v.string()),
   changes: v.array(FieldChange),
+  /** A list gives only the first few of `changes`. */
+  changeCount: v.number(),
   details: v.nullable(v.record(v.string(), v.unknown())),
 });
 export type AuditEntry = v.InferOutput<typeof AuditEntry>;
@@ -23,7 +25,17 @@ export const readAuditLog = endpoint({
   path: '/operator/audit',
   summary: 'What operators changed, newest first, a page at a time',
   access: 'admin',
+  /** Every word of `search` must be in the entry, as the console words it, or in the name of one of its stores. */
   query: v.object({ search: v.optional(text(100), ''), before: v.optional(QueryNumber) }),
   /** `older` is the `before` of the next page, if there is one. */
   reply: v.object({ entries: v.array(AuditEntry), older: v.nullable(v.number()) }),
+});
+
+export const getAuditEntry = endpoint({
+  method: 'GET',
+  path: '/operator/audit/:number',
+  summary: 'One entry of the audit log, with every old and new value',
+  access: 'admin',
+  params: v.object({ number: QueryNumber }),
+  reply: AuditEntry,
 });

@@ -1,8 +1,8 @@
-import { Button, Code, Group, Text } from '@mantine/core';
+import { Box, Button, Group, Text } from '@mantine/core';
 import { type AuditEntry, readAuditLog } from '@salon/contract/audit';
 import { type ReactNode, useState } from 'react';
 import { useRead } from '../../data/queries.ts';
-import { actionStrings, actorStrings, auditStrings } from '../../strings/audit.ts';
+import { auditStrings } from '../../strings/audit.ts';
 import { useFormat } from '../../strings/format.ts';
 import { useStrings } from '../../strings/language.ts';
 import { menuStrings } from '../../strings/menu.ts';
@@ -10,31 +10,35 @@ import { Page, Slip } from '../../ui/Page.tsx';
 import { type Column, PagedTable } from '../../ui/PagedTable.tsx';
 import { SearchField } from '../../ui/SearchField.tsx';
 import { Empty, Loaded } from '../../ui/states.tsx';
+import { EntryDialog } from './EntryDialog.tsx';
+import { useAuditWording } from './wording.ts';
 
-function Details({ details }: Pick<AuditEntry, 'details'>): ReactNode {
+const SHOWN_CHANGES = 2;
+
+function Summary({ entry: { changes, changeCount } }: { entry: AuditEntry }): ReactNode {
   const t = useStrings(auditStrings);
-  if (!details) return null;
+  const word = useAuditWording();
   return (
-    <details>
-      <summary style={{ cursor: 'pointer', whiteSpace: 'nowrap' }}>{t.show}</summary>
-      <Code
-        block
-        maw={360}
-        bg="var(--salon-ground)"
-        style={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}
-      >
-        {Object.entries(details)
-          .map(([name, value]) => `${name}: ${JSON.stringify(value)}`)
-          .join('\n')}
-      </Code>
-    </details>
+    <Box flex={1} miw={180} maw={340} fz="xs">
+      {changes.slice(0, SHOWN_CHANGES).map(({ field, from, to }) => (
+        <Text key={field} inherit lineClamp={1} style={{ overflowWrap: 'anywhere' }}>
+          {word.field(field)}: {from !== null && `${word.value(from)} → `}
+          {word.value(to)}
+        </Text>
+      ))}
+      {changeCount > SHOWN_CHANGES && (
+        <Text inherit c="dimmed">
+          {t.more(changeCount - SHOWN_CHANGES)}
+        </Text>
+      )}
+    </Box>
   );
 }
 
 export default function AuditPage(): ReactNode {
   const t = useStrings(auditStrings);
-  const actions: Record<string, string> = useStrings(actionStrings);
-  const actors: Record<string, string> = useStrings(actorStrings);
+  const word = useAuditWording();
+  const [opened, setOpened] = useState<AuditEntry>();
   const title = useStrings(menuStrings).audit;
   const format = useFormat();
   // `trail` holds where each page after the first began.
@@ -43,10 +47,20 @@ export default function AuditPage(): ReactNode {
   const older = query.isPlaceholderData ? null : query.data?.older;
   const columns: Column<AuditEntry>[] = [
     { header: t.when, cell: ({ at }) => format.fullDateTime(at) },
-    { header: t.who, cell: ({ actor }) => actors[actor] ?? actor },
-    { header: t.what, cell: ({ action }) => <span title={action}>{actions[action] ?? action}</span> },
-    { header: t.subject, cell: ({ subject }) => <Text ff="monospace">{subject}</Text> },
-    { header: t.details, cell: ({ details }) => <Details details={details} /> },
+    { header: t.who, cell: word.actor },
+    { header: t.what, cell: word.action },
+    { header: t.subject, cell: ({ subject }) => word.store(subject) },
+    {
+      header: t.details,
+      cell: (entry) => (
+        <Group gap="xs" wrap="nowrap" justify="space-between">
+          <Summary entry={entry} />
+          <Button variant="default" flex="none" onClick={() => setOpened(entry)}>
+            {t.show}
+          </Button>
+        </Group>
+      ),
+    },
   ];
   return (
     <Page title={title} description={t.intro}>
@@ -64,7 +78,7 @@ export default function AuditPage(): ReactNode {
           )}
         </Loaded>
         {(older || trail.length > 0) && (
-          <Group justify="end" gap="xs">
+          <Group justify="end" gap="xs" data-repeatable>
             <Button
               variant="default"
               disabled={trail.length === 0}
@@ -82,6 +96,7 @@ export default function AuditPage(): ReactNode {
           </Group>
         )}
       </Slip>
+      {opened && <EntryDialog entry={opened} onClose={() => setOpened(undefined)} />}
     </Page>
   );
 }

@@ -1,0 +1,76 @@
+import { readdirSync } from 'node:fs';
+import type { Locator, Page } from '@playwright/test';
+import { API_PREFIX, type Endpoint } from '@salon/contract/endpoint';
+
+const BETWEEN_TAPS_MS = 200;
+const CONTRACT = new URL('../../packages/contract/src/', import.meta.url);
+
+/** Such as `PUT /operator/notices/:id`. */
+export function nameOf({ method, path }: Endpoint): string {
+  return `${method} ${path}`;
+}
+
+/** Every endpoint of the contract that is not a GET. */
+export async function contractWrites(): Promise<Endpoint[]> {
+  const files = readdirSync(CONTRACT).filter((name) => /^[^.]+\.ts$/.test(name));
+  const modules: object[] = await Promise.all(files.map((name) => import(new URL(name, CONTRACT).href)));
+  const exported: Partial<Endpoint>[] = modules.flatMap((each) => Object.values(each));
+  return [...new Set(exported)].filter((each): each is Endpoint => !!each?.method && each.method !== 'GET');
+}
+
+/** Two taps on one spot. They carry their own times, so a slow machine cannot stretch them into two single taps. */
+export async function doubleTap(control: Locator): Promise<void> {
+  await control.click({ trial: true });
+  const page = control.page();
+  const box = await control.boundingBox();
+  if (!box) throw new Error('The control is not on the screen');
+  const spot = {
+    x: box.x + box.width / 2,
+    y: box.y + box.height / 2,
+    button: 'left',
+    clickCount: 1,
+  } as const;
+  const browser = await page.context().newCDPSession(page);
+  const startMs = Date.now();
+  for (const afterMs of [0, BETWEEN_TAPS_MS]) {
+    await page.waitForTimeout(afterMs);
+    for (const type of ['mousePressed', 'mouseReleased'] as const)
+      await browser.send('Input.dispatchMouseEvent', {
+        type,
+        ...spot,
+        timestamp: (startMs + afterMs) / 1000,
+      });
+  }
+  await browser.detach();
+}
+
+export interface WriteWatch {
+  /** The name of each write that has reached the server, in order. */
+  sent: string[];
+  /** The next such write reaches the server and takes effect, and its reply never comes. */
+  dropNextReply(endpoint: Endpoint): void;
+}
+
+export async function watchWrites(page: Page): Promise<WriteWatch> {
+  const writes = await contractWrites();
+  const sent: string[] = [];
+  const toDrop = new Set<string>();
+  await page.context().route(`**${API_PREFIX}/**`, async (route) => {
+    const request = route.request();
+    const path = new URL(request.url()).pathname.slice(API_PREFIX.length);
+    // Of two that fit, the one with fewer parameters is the more exact.
+    const [endpoint] = writes
+      .filter(
+        (each) =>
+          each.method === request.method() &&
+          new RegExp(`^${each.path.replace(/:\w+/g, '[^/]+')}$`).test(path),
+      )
+      .sort((one, other) => one.path.split(':').length - other.path.split(':').length);
+    if (!endpoint) return route.fallback();
+    sent.push(nameOf(endpoint));
+    if (!toDrop.delete(nameOf(endpoint))) return route.fallback();
+    await route.fetch();
+    await route.abort('connectionreset');
+  });
+  return { sent, dropNextReply: (endpoint) => void toDrop.add(nameOf(endpoint)) };
+}
