@@ -1,6 +1,8 @@
 import { boolean, index, integer, json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { users } from '../features/accounts/schema.ts';
 import { instant } from './columns.ts';
+
+/** As much of the accounts feature's table as a foreign key needs, since `db` lies below every feature. */
+const users = pgTable('users', { id: uuid().primaryKey() });
 
 /** One row: whose data this is. */
 export const installation = pgTable('installation', {
