@@ -49,6 +49,17 @@ describe('a value on the device', () => {
     ]);
   });
 
+  test('is migrated once from each earlier version, and set aside by an earlier release', async () => {
+    await deviceValue('aged', v.string(), '').update(() => 'a');
+    const steps = [(name) => [name], (names) => [...names, 'added']];
+    const latest = deviceValue('aged', Names, [], steps);
+    await latest.update((names) => [...names, 'b']);
+    const restarted = deviceValue('aged', Names, [], steps);
+    const earlier = deviceValue('aged', Names, [], steps.slice(0, 1));
+    await Promise.all([restarted.loaded, earlier.loaded]);
+    expect([restarted.get(), earlier.get()]).toEqual([['a', 'added', 'b'], []]);
+  });
+
   test('sets aside what it cannot read', async () => {
     await deviceValue('other', v.number(), 0).update(() => 4242);
     const names = deviceValue('other', Names, []);
@@ -104,4 +115,12 @@ test('a long select box opens at its chosen option', async () => {
   const scroll = jest.spyOn(FlatList.prototype, 'scrollToOffset');
   fireEvent(screen.UNSAFE_getByType(FlatList), 'contentSizeChange', 360, 92 * 50);
   expect(scroll).toHaveBeenCalledWith({ offset: 73 * 50, animated: false });
+});
+
+test('a second tap on the same spot is caught before it reaches the next screen', async () => {
+  await openApp();
+  const at = (pageX, timestamp) => ({ nativeEvent: { pageX, pageY: 500, timestamp } });
+  fireEvent.press(await screen.findByRole('button', { name: 'New' }), at(100, 1000));
+  const isCaught = screen.getByTestId('app').props.onStartShouldSetResponderCapture;
+  expect([at(105, 1200), at(200, 1200), at(105, 1500)].map(isCaught)).toEqual([true, false, false]);
 });
