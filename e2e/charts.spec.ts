@@ -1,7 +1,8 @@
+import { uploadCutModel } from '@salon/contract/cut-models';
 import sharp from 'sharp';
 import { chooseFile, importCharts, madeUpChart, madeUpPhoto, portrait, storedIn } from './support/charts.ts';
-import { button } from './support/controls.ts';
-import { expect, expectAccessible, screenshot, test } from './support/fixtures.ts';
+import { button, select } from './support/controls.ts';
+import { ADMIN_EMAIL, expect, expectAccessible, screenshot, test } from './support/fixtures.ts';
 
 test.use({ empty: true });
 
@@ -35,6 +36,16 @@ async function drag(page, control, points) {
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
+/** Nothing scrolls or covers the dial and the four sliders. */
+async function expectControlsInView(page) {
+  const { y: footerY } = await button(page, 'Save').boundingBox();
+  for (const name of ['Overall', 'Fringe', 'Sides', 'Top', 'Back']) {
+    await expect(slider(page, name)).toBeInViewport({ ratio: 1 });
+    const { y, height } = await slider(page, name).boundingBox();
+    expect(y + height).toBeLessThan(footerY);
+  }
+}
+
 async function addChart(page, title) {
   await button(page, 'New').click();
   await field(page, 'Title').fill(title);
@@ -57,16 +68,19 @@ test('acceptance 1: a chart with a camera photo and 20/40/60/80 reopens with the
   await screenshot(page, 'charts-camera');
   await button(page, 'Take photo').click();
   await expect(photo(page)).toBeAttached();
+  await expectControlsInView(page);
   await screenshot(page, 'charts-editor');
 
   await test.step('the dial turns under a finger, and stops at its end', async () => {
     await drag(page, slider(page, 'Overall'), [
-      [0.1, 0.5],
       [0.2, 0.2],
+      [0.35, 0.15],
       [0.5, 0.1],
     ]);
     await expectLevels(page, { Overall: 50 });
     await drag(page, slider(page, 'Overall'), [
+      [0.6, 0.1],
+      [0.8, 0.2],
       [0.9, 0.5],
       [0.8, 0.85],
       [0.5, 0.9],
@@ -74,19 +88,20 @@ test('acceptance 1: a chart with a camera photo and 20/40/60/80 reopens with the
     ]);
     await expectLevels(page, { Overall: 100 });
   });
-  await test.step('a slider follows a sideways drag, and ignores a scroll', async () => {
+  await test.step('a slider follows a sideways drag, and neither it nor the dial takes a scroll', async () => {
     await drag(page, slider(page, 'Top'), [
       [0.2, 0.5],
       [0.35, 0.5],
       [0.5, 0.6],
     ]);
     await expectLevels(page, { Top: 50 });
-    await drag(page, slider(page, 'Top'), [
-      [0.9, 0.5],
-      [0.9, 0],
-      [0.9, -1],
-    ]);
-    await expectLevels(page, { Top: 50 });
+    for (const name of ['Top', 'Overall'])
+      await drag(page, slider(page, name), [
+        [0.6, 0.3],
+        [0.6, 0],
+        [0.6, -1],
+      ]);
+    await expectLevels(page, { Top: 50, Overall: 100 });
   });
 
   const levels = { Overall: 0, Fringe: 20, Sides: 40, Top: 60, Back: 80 };
@@ -339,14 +354,21 @@ test('offline: a child’s chart gets feedback, is used again, and moves to a ne
   await expect(page.getByRole('heading', { name: 'Haru' })).toBeVisible();
   await expectAccessible(page);
   await screenshot(page, 'charts-family');
-  await button(page, 'Back').click();
-  await button(page, 'Haru').click();
-  await expect(page.getByText('No charts yet')).toBeVisible();
-  await button(page, 'New').click();
+  await button(page, 'Add a person').click();
+  await field(page, 'Name').fill(' ｈａｒｕ');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Someone has this name already')).toBeVisible();
+  await field(page, 'Name').fill('W'.repeat(30));
+  await button(page, 'Save').click();
+  await page.getByRole('link', { name: 'New chart for Haru' }).click();
   await field(page, 'Title').fill('School cut');
   await button(page, 'Exact lengths').click();
   await page.getByLabel('Sides length').selectOption('leave-6');
   await button(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: 'Family' })).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Haru')).toHaveAttribute('aria-pressed', 'true');
+  await expect(button(page, /^W+$/).getByText('W')).toBeInViewport({ ratio: 1 });
 
   await page.getByRole('link', { name: 'How was the cut?' }).click();
   await button(page.getByRole('group', { name: 'Sides' }), 'Too short').click();
@@ -357,9 +379,15 @@ test('offline: a child’s chart gets feedback, is used again, and moves to a ne
   await expectAccessible(page);
   await screenshot(page, 'charts-after-cut');
   await button(page, 'Done').click();
-  await button(page, 'Use again').click();
+  const again = await button(page, 'Use again').boundingBox();
+  for (const _tap of [1, 2]) {
+    await page.touchscreen.tap(again.x + 20, again.y + 20);
+    await slider(page, 'Overall').waitFor();
+  }
   await expect(page.getByText('Made from your last cut. 5 weeks ago.')).toBeVisible();
-  await expectLevels(page, { Fringe: 50, Sides: 10, Top: 30 });
+  await expectLevels(page, { Overall: 30, Fringe: 50, Sides: 10, Top: 30, Back: 30 });
+  await expectControlsInView(page);
+  await screenshot(page, 'charts-again');
   await expect(slider(page, 'Sides')).toHaveAttribute('aria-valuetext', /Leave 9\smm/);
   await expect(button(page, 'Last time')).toHaveAttribute('aria-pressed', 'true');
   await button(page, 'Save').click();
@@ -381,9 +409,89 @@ test('offline: a child’s chart gets feedback, is used again, and moves to a ne
   await screenshot(newPhone, 'charts-transfer');
   expect((await storedData(newPhone)).charts).toBeUndefined();
   await chooseFile(newPhone, 'Import', file);
-  await expect(newPhone.getByText('Imported 3 charts.')).toBeVisible();
+  await expect(newPhone.getByText('Imported 3 charts and 2 people.')).toBeVisible();
   await chooseFile(newPhone, 'Import', file);
   await expect(newPhone.getByText('here already')).toBeVisible();
   expect((await storedData(newPhone)).charts).toEqual((await storedData(page)).charts);
   expect(await storedPhotos(newPhone)).toEqual(await storedPhotos(page));
+});
+
+test('a chart starts in the chain’s language, and no edit is saved unasked or twice', async ({
+  openPhone,
+}) => {
+  const page = await openPhone({ locale: 'ko-KR' });
+  await page.goto('/chart/new');
+  await expect(select(page, "Stylist's language")).toHaveValue('ja');
+  await field(page, 'Title').fill('Usual');
+  await field(page, 'Note').fill(`${'a'.repeat(199)}z`);
+  await field(page, 'Note').press('ControlOrMeta+Home');
+  await page.keyboard.type('X');
+  await expect(field(page, 'Note')).toHaveValue(`${'a'.repeat(199)}z`);
+  await button(page, 'Show to stylist').click();
+  await expect(page.getByLabel('Cut card').getByText('앞머리')).toBeVisible();
+  await button(page, 'Close').click();
+  await expect(page.getByRole('heading', { name: 'Edit chart' })).toBeVisible();
+
+  await test.step('going on from an edited chart asks, and leaves the draft alone', async () => {
+    await setByKeys(page, 'Top', 70);
+    await button(page, 'Use again').click();
+    await button(page, 'Keep editing').click();
+    await expect
+      .poll(async () => JSON.stringify((await storedData(page)).chartDrafts))
+      .toContain('top\\":70');
+  });
+
+  await test.step('an older draft joins the chart as it is now', async () => {
+    await page.goto('/');
+    await row(page, 'Usual').click();
+    await expectLevels(page, { Top: 30 });
+    await field(page, 'Title').fill('Usual, renamed');
+    await button(page, 'Save').click();
+    await page.getByRole('link', { name: 'Continue' }).click();
+    await expectLevels(page, { Top: 70 });
+    await button(page, 'Save').click();
+    await expect(row(page, 'Usual')).toHaveText([/renamed/]);
+  });
+});
+
+test('Save waits for a model’s picture, and a slow one never replaces a later choice', async ({
+  page,
+  demo,
+}) => {
+  const admin = demo.as(await demo.signIn(ADMIN_EMAIL));
+  await admin(uploadCutModel, {
+    query: { name: 'made-up.jpg', gender: 'female', length: 'short' },
+    file: await portrait(400).jpeg().toBuffer(),
+  });
+  const held = [];
+  async function chooseModel() {
+    await button(page, 'Models').click();
+    await page.getByRole('button', { name: 'Model 1' }).click();
+  }
+  await page.route('**/*', (route) => {
+    const request = route.request();
+    return request.resourceType() === 'fetch' && request.url().includes('cut-models/')
+      ? held.push(route)
+      : route.fallback();
+  });
+
+  await page.goto('/');
+  await button(page, 'New').click();
+  await chooseModel();
+  await chooseFile(page, 'Library', await portrait(100).png().toBuffer());
+  await expect(photo(page)).toHaveJSProperty('naturalHeight', 100);
+  await Promise.all([
+    page.waitForEvent('requestfinished', (request) => request === held[0].request()),
+    held[0].continue(),
+  ]);
+  await field(page, 'Title').fill('Like the model');
+  await expect(photo(page)).toHaveJSProperty('naturalHeight', 100);
+
+  await chooseModel();
+  await button(page, 'Save').click();
+  await expect(button(page, 'Save')).toHaveAttribute('aria-busy', 'true');
+  await held[1].continue();
+  await row(page, 'Like the model').click();
+  await expect(photo(page)).toHaveJSProperty('naturalHeight', 400);
+  await expect.poll(async () => Object.keys(await storedPhotos(page))).toHaveLength(2);
 });

@@ -1,9 +1,9 @@
 // The complete web app, in dist/. Arguments go to `expo export`.
 import { copyFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
-import { arrangeScripts } from './arrange-scripts.mjs';
 import { writeCoastlines } from './coastlines.mjs';
 import { APP_DIR, expoExport, resolve } from './expo.mjs';
+import { addFirstScripts } from './first-scripts.mjs';
 import { writeServiceWorker } from './service-worker.mjs';
 
 const dist = join(APP_DIR, 'dist');
@@ -23,6 +23,6 @@ for (const file of [
 ])
   copyFileSync(resolve(file), join(dist, basename(file)));
 
-arrangeScripts(dist);
+addFirstScripts(dist);
 writeCoastlines(join(dist, 'coast'));
 await writeServiceWorker(dist);

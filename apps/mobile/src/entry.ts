@@ -1,2 +1,2 @@
-import './device/lazy-styles';
 import 'expo-router/entry';
+import './device/load-screens';

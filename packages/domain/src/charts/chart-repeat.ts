@@ -34,7 +34,8 @@ export function repeatChart(last: Chart, id: string, nowMs: number): Chart {
     photos: carriedPhotos(last),
     previousCutAtMs: cutAtMs(last),
     result: null,
-    createdAtMs: nowMs,
+    // It heads the list, even if the clock was corrected in between.
+    createdAtMs: Math.max(nowMs, last.createdAtMs + 1),
     updatedAtMs: nowMs,
   };
   for (const zone of ZONES) {

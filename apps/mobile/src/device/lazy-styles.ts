@@ -1,2 +1,0 @@
-// A phone's StyleSheet.create does no work.
-export {};

@@ -1,0 +1,2 @@
+// A phone build has every screen in one bundle.
+export {};
