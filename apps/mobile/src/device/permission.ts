@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { onForeground } from '../data/online';
 
 export interface Permission {
   /** True from a refused request until the permission is given in the settings. */
@@ -20,14 +19,9 @@ export function usePermission(source: PermissionSource): Permission {
 
   useEffect(() => {
     if (!denied) return;
-    const recheck = (): void => void source.isDenied().then(setDenied);
     // A browser's site settings open over the page, which then never leaves the foreground.
-    const timer = setInterval(recheck, RECHECK_MS);
-    const stop = onForeground(recheck);
-    return () => {
-      clearInterval(timer);
-      stop();
-    };
+    const timer = setInterval(() => void source.isDenied().then(setDenied), RECHECK_MS);
+    return () => clearInterval(timer);
   }, [denied, source]);
 
   return {

@@ -1,7 +1,6 @@
 import { defineStrings } from '@salon/frontend/strings';
 
 export const commonStrings = defineStrings({
-  appName: { en: 'Salon', ja: 'サロン' },
   tabChart: { en: 'Chart', ja: 'カルテ' },
   tabForecast: { en: 'Forecast', ja: '混雑予報' },
   tabSurvey: { en: 'Survey', ja: 'アンケート' },

@@ -4,7 +4,7 @@ import { type ReactNode, useEffect } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStrings } from '../strings/common';
-import { useStrings } from '../strings/language';
+import { useChainName, useStrings } from '../strings/language';
 import { IconButton } from './Button';
 import { Inline, useIsCramped } from './layout';
 import { Text } from './Text';
@@ -32,6 +32,7 @@ export function goBack(): void {
 
 export function Screen({ title, back, actions, footer, scroll = true, children }: Props): ReactNode {
   const t = useStrings(commonStrings);
+  const chainName = useChainName();
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const focused = useIsFocused();
@@ -43,8 +44,8 @@ export function Screen({ title, back, actions, footer, scroll = true, children }
 
   useOwnBack(typeof back === 'function' ? back : undefined);
   useEffect(() => {
-    if (onWeb && focused) document.title = `${title} · ${t.appName}`;
-  }, [onWeb, focused, title, t]);
+    if (onWeb && focused) document.title = `${title} · ${chainName}`;
+  }, [onWeb, focused, title, chainName]);
 
   return (
     <KeyboardAvoidingView

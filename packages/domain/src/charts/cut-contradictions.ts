@@ -34,7 +34,9 @@ function inZone(request: CutRequest, zone: Zone): Contradiction[] {
   const amountIsDrastic = isCloseCut(amount) || (amount?.kind === 'take' && amount.mm >= LARGE_TAKE_OFF_MM);
   if (bandOf(request.dial) === 0 && (amount ? amountIsDrastic : band === 4))
     found.push({ kind: 'tidyButShort', zone });
-  if (band === 0 && amountIsDrastic) found.push({ kind: 'trimButShort', zone });
+  // A slider that feedback moved says nothing of what the customer means.
+  if (band === 0 && amountIsDrastic && !request.versusLastTime[zone])
+    found.push({ kind: 'trimButShort', zone });
   if (details.tools === 'scissorsOnly' && amount?.kind === 'leave' && amount.mm < SHORTEST_WITH_SCISSORS_MM) {
     found.push({ kind: 'scissorsButClose', zone });
   }

@@ -29,6 +29,8 @@ export function Tile({ label, selected, disabled, inline, onPress, children }: P
       onPress={() => onPress()}
       style={[
         styles.tile,
+        // Choices keep their pictures level, however their labels wrap.
+        (!children || inline || selected === undefined) && styles.centred,
         inline && styles.inline,
         selected
           ? [styles.selected, { borderColor: colors.accent, backgroundColor: colors.accentWash }]
@@ -49,12 +51,12 @@ const styles = StyleSheet.create({
     flexBasis: 0,
     minHeight: TOUCH,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: SPACE.xs,
     padding: 4,
     borderWidth: 1,
     borderRadius: RADIUS,
   },
+  centred: { justifyContent: 'center' },
   inline: { flexDirection: 'row' },
   label: { flexShrink: 1 },
   selected: { borderWidth: 2, padding: 3 },

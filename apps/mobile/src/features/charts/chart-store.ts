@@ -16,8 +16,6 @@ const DraftSchema = v.object({
 
 export type Draft = v.InferOutput<typeof DraftSchema>;
 
-export { chartStore };
-
 /** Drafts are written while a customer edits, which should not rewrite every chart. */
 export const draftStore = deviceStore('chartDrafts');
 

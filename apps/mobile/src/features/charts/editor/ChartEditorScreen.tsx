@@ -1,14 +1,13 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTable } from '../../../data/record-table';
-import { currentLanguage } from '../../../strings/language';
 import { ChartGone } from '../ChartGone';
 import { charts, drafts } from '../chart-store';
 import { ChartEditor } from './ChartEditor';
 import { type EditorParams, openDraft } from './open-draft';
 
 function Opened(params: EditorParams): ReactNode {
-  const [opened] = useState(() => openDraft(params, currentLanguage()));
+  const [opened] = useState(() => openDraft(params));
   // With the draft in the address, a reloaded page comes back to it.
   useEffect(() => {
     if (opened && params.draft !== opened.id) router.setParams({ draft: opened.id });

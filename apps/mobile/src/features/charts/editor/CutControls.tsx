@@ -34,7 +34,7 @@ function ZoneControl({ request, zone, change, onDragging }: Props & { zone: Zone
         <Text variant="label" color="inkSoft" aria-hidden>
           {request[zone]}
         </Text>
-        <Inline wrap gap="none" align="baseline" justify="flex-end" grow style={styles.words}>
+        <Inline wrap align="baseline" justify="flex-end" grow>
           {versusLastTime ? (
             <Text variant="caption" color="accent" bold>
               {versusLastTime}
@@ -98,7 +98,7 @@ export function CutSlip(props: Props): ReactNode {
             </View>
           </View>
           <Column gap="xs">
-            <Inline wrap gap="none" justify="space-between" aria-hidden style={styles.words}>
+            <Inline wrap gap="xs" justify="space-between" aria-hidden>
               <Text variant="small" bold>
                 {label}
               </Text>
@@ -147,5 +147,4 @@ const styles = StyleSheet.create({
   zones: { paddingHorizontal: SPACE.m, paddingVertical: SPACE.s },
   // The words lie over the empty top of the slider's target.
   reading: { marginBottom: -SPACE.s, pointerEvents: 'none' },
-  words: { columnGap: SPACE.s },
 });

@@ -1,10 +1,11 @@
-import type { CardLanguage } from '@salon/domain/charts/card-languages';
 import { blankChart } from '@salon/domain/charts/chart';
 import { RecordId } from '@salon/domain/charts/chart-fields';
 import { repeatChart } from '@salon/domain/charts/chart-repeat';
 import { v4 as uuid } from 'uuid';
 import * as v from 'valibot';
+import { chain } from '../../../data/chain';
 import { serverNow } from '../../../data/clock';
+import { currentLanguage } from '../../../strings/language';
 import { family } from '../../family/family';
 import { charts, type Draft, drafts } from '../chart-store';
 
@@ -24,10 +25,7 @@ function caughtUp(draft: Draft): OpenedDraft {
   return { ...draft, chart: { ...stored, ...edits }, basedOnMs: stored.updatedAtMs, overtaken: true };
 }
 
-export function openDraft(
-  { id, draft, from, person }: EditorParams,
-  language: CardLanguage,
-): OpenedDraft | undefined {
+export function openDraft({ id, draft, from, person }: EditorParams): OpenedDraft | undefined {
   const draftId = v.is(RecordId, draft) ? draft : uuid();
   const unfinished = drafts.find(draftId);
   if (unfinished) return caughtUp(unfinished);
@@ -35,6 +33,7 @@ export function openDraft(
   const saved = charts.find(id === 'new' ? draftId : id);
   if (saved) return { id: draftId, chart: saved, basedOnMs: saved.updatedAtMs, edited: [] };
   if (id !== 'new') return undefined;
+  const language = chain.get().languages[0] ?? currentLanguage();
   const last = charts.find(from ?? '');
   const chart = last
     ? repeatChart(last, draftId, serverNow())

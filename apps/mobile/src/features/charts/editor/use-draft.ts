@@ -1,6 +1,8 @@
+import type { CardLanguage } from '@salon/domain/charts/card-languages';
 import type { Chart } from '@salon/domain/charts/chart';
 import { oneAtATime } from '@salon/toolkit/one-at-a-time';
 import { useEffect, useState } from 'react';
+import { useChain } from '../../../data/chain';
 import { discardDraft, saveChart, saveDraft } from '../chart-changes';
 import type { Draft } from '../chart-store';
 
@@ -12,6 +14,8 @@ export type ChangeChart = (change: (chart: Chart) => Partial<Chart>) => void;
 
 interface DraftActions {
   change: ChangeChart;
+  /** For a blank chart that was opened before the chain's language was known. It is no edit. */
+  startIn: (language: CardLanguage) => void;
   /** Writes the draft now, rather than at the next pause. */
   keep: () => Promise<void>;
   /** Editing can go on afterwards. A saved chart with no edit is left as it is. */
@@ -67,6 +71,12 @@ function createActions(opened: Draft, show: (draft: Draft) => void): DraftAction
       // Only a stored draft knows which photo files are its own.
       if (patch.photos) void keep();
     },
+    startIn(stylistLanguage) {
+      const isBlank = draft.basedOnMs === null && draft.chart.previousCutAtMs === null;
+      if (!isBlank || (draft.edited?.includes('stylistLanguage') ?? true)) return;
+      draft = { ...draft, chart: { ...draft.chart, stylistLanguage } };
+      show(draft);
+    },
     save: () => inTurn(opened.id, save),
     discard() {
       cancelPause();
@@ -81,6 +91,8 @@ export function useDraft(
 ): DraftActions & { chart: Chart; isSaved: boolean; isChanged: boolean } {
   const [draft, setDraft] = useState(opened);
   const [actions] = useState(() => createActions(opened, setDraft));
+  const [chainLanguage] = useChain().languages;
+  useEffect(() => chainLanguage && actions.startIn(chainLanguage), [actions, chainLanguage]);
   useEffect(() => () => void actions.keep(), [actions]);
   return { chart: draft.chart, isSaved: draft.basedOnMs !== null, isChanged: isEdited(draft), ...actions };
 }
