@@ -1,5 +1,5 @@
 import { seededRandom } from '@salon/toolkit/random';
-import { placePins } from '../src/device/pin-layout';
+import { placePins } from '../src/features/map/pin-layout';
 
 const MAP = { width: 360, height: 400 };
 const WHOLE_MAP = { x: 0, y: 0, ...MAP };

@@ -31,6 +31,7 @@ const range = ({ low, high }) => `${low}–${high} min`;
 test('checks in with a child without sending the name, and moves "Leave now" with the line', async () => {
   const { remove } = openStore(6);
   fakeNotifications.setPushToken(null);
+  jest.spyOn(console, 'error').mockImplementation(() => {});
   await startSignedIn();
   await addFamilyMember({
     id: CHILD_ID,
@@ -66,7 +67,7 @@ test('checks in with a child without sending the name, and moves "Leave now" wit
     places: [{ kind: 'own' }, { kind: 'child', childAgeBand: 'child' }],
   });
   expect(await screen.findByText('Haru')).toBeTruthy();
-  expect(await screen.findByText(/^Keep the app open/)).toBeTruthy();
+  expect(await screen.findByText(/so keep the app open while you wait/)).toBeTruthy();
   await waitFor(() => expect(alertIn('Leave now')).toBe(waitOf(7).low - 17));
 
   for (const number of [1, 2]) await remove(number);

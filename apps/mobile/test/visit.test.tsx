@@ -1,12 +1,19 @@
-import { setDrawTerms } from '@salon/contract/draws';
+import { runDraw, setDrawTerms } from '@salon/contract/draws';
+import { listMessages } from '@salon/contract/messages';
+import { getStamps } from '@salon/contract/stamps';
 import { answerSurvey, listTickets, scanTicket } from '@salon/contract/tickets';
+import { redeemVoucher } from '@salon/contract/vouchers';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@salon/domain/time/duration';
+import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { changeSettings } from '../src/data/settings';
 import { signOut } from '../src/features/account/session';
-import { elsewhere, startSignedIn } from './support/account';
+import { addFamilyMember, family } from '../src/features/family/family';
+import { EMAIL, elsewhere, startSignedIn, storedProfile } from './support/account';
 import { fakeNotifications } from './support/fake-notifications';
 import { network } from './support/network';
 import { openApp } from './support/open-app';
+import { pass, press } from './support/press';
 import { server } from './support/server';
 
 jest.mock('expo-camera', () => {
@@ -24,7 +31,7 @@ async function startServer(scannedAgoMs = undefined) {
   jest.useFakeTimers({ now: Date.parse('2027-01-02T11:00:00+09:00'), advanceTimers: true });
   server.setClock('2027-01-05T11:00:00+09:00');
   server.addStore('S01', { name: 'Kanda' });
-  const prizes = [{ name: 'One free cut', count: 1 }];
+  const prizes = [{ name: 'One free cut', nameTranslations: { ja: 'カット1回無料' }, count: 1 }];
   server.admin(setDrawTerms, { params: { month: '2027-01' }, body: { details: '', prizes } });
   const ticket = scannedAgoMs && elsewhere(scanTicket, { body: { barcode: BARCODE } });
   jest.setSystemTime(Date.now() + (scannedAgoMs ?? 0));
@@ -33,8 +40,6 @@ async function startServer(scannedAgoMs = undefined) {
 }
 
 const onPhoneMs = (instant) => Date.parse(instant) - 3 * DAY_MS;
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 /** The clock moves and no timer fires, as when the phone sleeps. */
 async function sleep(ms) {
   jest.setSystemTime(Date.now() + ms);
@@ -141,4 +146,108 @@ test('signing out drops an unsent scan', async () => {
   await pass(MINUTE_MS);
   expect(network.callsTo(scanTicket)).toEqual([]);
   expect(screen.queryByLabelText('Demo')).toBeNull();
+});
+
+async function addChild(name) {
+  const id = crypto.randomUUID();
+  await addFamilyMember({
+    id,
+    name,
+    ageBand: 'child',
+    lastCutAtMs: null,
+    cutIntervalDays: 30,
+    reminderOn: false,
+  });
+  return () => family.find(id).lastCutAtMs;
+}
+
+test('whose cut a ticket was can be corrected offline and afterwards, and the last cuts follow', async () => {
+  await startServer();
+  const [hanasCut, rensCut] = [await addChild('Hana'), await addChild('Ren')];
+  await openApp('/survey');
+  network.refuse(scanTicket, 'internal');
+  await scanWithCamera();
+  await screen.findByText(/is saved. The server has a fault/);
+
+  act(() => router.push(`/survey/scan?barcode=${BARCODE}`));
+  for (const name of ['For a child', 'Hana', 'Add ticket']) await press(name);
+  await waitFor(() => expect(screen).toHavePathname('/survey'));
+  network.mend();
+  await pass(15 * SECOND_MS);
+  await screen.findByText('For Hana');
+  expect(elsewhere(listTickets).tickets).toMatchObject([{ forChild: true }]);
+  expect([storedProfile().lastCutAt, hanasCut()]).toEqual([null, expect.any(Number)]);
+
+  for (const name of ['Change who it is for', 'For a child', 'Ren', 'Save']) await press(name);
+  await screen.findByText('For Ren');
+  await waitFor(() => expect([hanasCut(), rensCut()]).toEqual([null, expect.any(Number)]));
+});
+
+async function score(...scores) {
+  for (const each of scores) await press(new RegExp(`^\\w+, ${each} of 5$`));
+}
+
+test('two surveys keep their own drafts, one leads into the other, and a reply can then be asked for', async () => {
+  await startServer(MINUTE_MS);
+  const child = elsewhere(scanTicket, {
+    body: { barcode: 'S01-20270105-8', forChild: true, childAgeBand: '10s' },
+  });
+  jest.setSystemTime(Date.now() + 2 * HOUR_MS);
+  await openApp(`/survey/${child.id}`);
+  await score(1, 2, 3, 4, 5);
+  fireEvent.changeText(await screen.findByLabelText('Comment (optional)'), 'Too short');
+  await press('Back');
+  await press('Chart', 'tab');
+  await press(/^2 surveys are open/, 'link');
+  await score(5, 5, 5, 5, 5);
+  await press('Submit');
+
+  await screen.findByText('For a child · 10s');
+  expect(await screen.findByDisplayValue('Too short')).toBeTruthy();
+  await press('Submit');
+  await screen.findByLabelText('2 stamps');
+  expect(network.callsTo(answerSurvey).map(({ body }) => body.scores.join(''))).toEqual(['55555', '12345']);
+
+  await press(/^I'd like a reply/, 'link');
+  fireEvent.changeText(await screen.findByLabelText('Message'), 'Please call me');
+  await press('Send');
+  await screen.findByText('Your message has been sent');
+  expect(server.admin(listMessages).messages).toMatchObject([
+    { email: EMAIL, storeCode: 'S01', text: 'Please call me' },
+  ]);
+});
+
+test('a win is revealed once on any device, in the language of the app, and its voucher shows when it is spent', async () => {
+  const answer = ({ id }) => elsewhere(answerSurvey, { params: { id }, body: { scores: [4, 4, 4, 4, 4] } });
+  answer(await startServer(2 * HOUR_MS));
+  server.setClock('2027-02-02T11:00:00+09:00');
+  server.admin(runDraw, { params: { month: '2027-01' } });
+  const february = elsewhere(scanTicket, { body: { barcode: 'S01-20270202-1' } });
+  jest.setSystemTime(Date.now() + 2 * HOUR_MS);
+  answer(february);
+
+  await openApp('/survey');
+  await screen.findByText('A result is ready to open');
+  fireEvent.press(screen.getByText('Stamp sheet'));
+  await screen.findByText('Opening your result…');
+  expect(screen.queryByLabelText('QR code of the voucher')).toBeNull();
+  await pass(5 * SECOND_MS);
+  await screen.findByText('You won!');
+  await screen.findByLabelText('QR code of the voucher');
+  await waitFor(() => expect(storedProfile().lastOpenedResult).toBe('2027-01'));
+
+  await press('Back');
+  await act(signOut);
+  await act(startSignedIn);
+  fireEvent.press(await screen.findByText('Stamp sheet'));
+  await screen.findByLabelText('QR code of the voucher');
+  expect(screen.queryByText(/Opening your result|You won/)).toBeNull();
+
+  await act(() => changeSettings({ language: 'ja' }));
+  await screen.findByText('カット1回無料');
+  const { code } = elsewhere(getStamps).months[1].voucher;
+  server.admin(redeemVoucher, { params: { code } });
+  await pass(10 * SECOND_MS);
+  await screen.findByText(/に引換済み$/);
+  expect(screen.queryByLabelText('引換券のQRコード')).toBeNull();
 });

@@ -15,6 +15,7 @@ export const fakeNotifications = {
       title: content.title,
       body: content.body,
       route: content.data.route,
+      channel: trigger?.channelId,
       atMs: trigger?.type === 'date' ? Number(trigger.date) : null,
     })),
   /** `answerWhenAsked` is what the customer says to the system's question. */

@@ -1,7 +1,7 @@
 import { forgetPushToken, type Me, updateMe } from '@salon/contract/me';
 import { subscribeToPush, unsubscribeFromPush } from '@salon/contract/push';
 import { api } from '../../data/api';
-import { pushAddress, pushPermission } from '../../device/push';
+import { pushAddress, pushPermission } from '../alerts/push';
 import { notePushState, pushState } from '../alerts/push-state';
 import { knownPushToken, rememberPushToken } from './session';
 

@@ -17,9 +17,9 @@ import { serverNow } from '../../data/clock';
 import { deviceValue } from '../../data/device-value';
 import { forgetAccountReplies } from '../../data/queries';
 import { EMPTY_SETTINGS, settings } from '../../data/settings';
-import { cancelAlerts } from '../../device/notifications';
 import { tokenVault } from '../../device/secure-storage';
 import { currentLanguage } from '../../strings/language';
+import { cancelAlerts } from '../alerts/notifications';
 import { noteSignInOutage } from './sign-in-outage';
 
 const Stored = v.object({

@@ -1,5 +1,5 @@
 import { Refusal } from '@salon/contract/errors';
-import { getMe, type Me, type MeChanges, updateMe } from '@salon/contract/me';
+import { getMe, MAX_FAVOURITE_STORES, type Me, type MeChanges, updateMe } from '@salon/contract/me';
 import { api } from '../../data/api';
 import { ACCOUNT_FIELDS, type Settings, settings } from '../../data/settings';
 import { deviceTimeZone } from '../../device/local-calendar';
@@ -49,7 +49,7 @@ async function exchange(): Promise<void> {
   const stars = favourites.get().unsent;
   const me = await send(before, {
     ...(await unsentChanges(sent, before)),
-    favouriteStores: withStars(before.favouriteStores, stars),
+    favouriteStores: withStars(before.favouriteStores, stars).slice(-MAX_FAVOURITE_STORES),
     language: currentLanguage(),
     timeZone: deviceTimeZone(),
   });

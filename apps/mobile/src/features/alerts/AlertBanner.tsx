@@ -3,8 +3,6 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { type Alert, wordsOf } from '../../device/alert';
-import { cancelAlert, useDueAlerts, watchAlerts } from '../../device/notifications';
 import { alertStrings } from '../../strings/alerts';
 import { useLanguage, useStrings } from '../../strings/language';
 import { IconButton } from '../../ui/Button';
@@ -12,6 +10,8 @@ import { Column, Inline } from '../../ui/layout';
 import { goTo } from '../../ui/link-props';
 import { Row } from '../../ui/Row';
 import { COLUMN_WIDTH, SPACE, useColors } from '../../ui/theme';
+import { type Alert, wordsOf } from './alert';
+import { cancelAlert, useDueAlerts, watchAlerts } from './notifications';
 
 function Banner({ alert, top }: { alert: Alert; top: number }): ReactNode {
   const t = useStrings(alertStrings);

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { queryClient } from '../../data/query-client';
-import type { AlertPermission } from '../../device/alert';
-import { alertPermission, askAlertPermission } from '../../device/notifications';
-import { askPushPermission, type PushPermission, pushPermission } from '../../device/push';
+import type { AlertPermission } from './alert';
+import { alertPermission, askAlertPermission } from './notifications';
+import { askPushPermission, type PushPermission, pushPermission } from './push';
 
 const KEY = 'permission';
 

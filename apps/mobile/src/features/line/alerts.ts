@@ -4,9 +4,9 @@ import { minutesUntilLeaving } from '@salon/domain/line/check-in';
 import { MINUTE_MS } from '@salon/domain/time/duration';
 import { oneAtATime } from '@salon/toolkit/one-at-a-time';
 import { serverNow } from '../../data/clock';
-import { LINE_ALERTS, worded } from '../../device/alert';
-import { cancelAlert, scheduleAlert } from '../../device/notifications';
 import { queueAlertStrings } from '../../strings/queue-alert';
+import { LINE_ALERTS, worded } from '../alerts/alert';
+import { cancelAlert, scheduleAlert } from '../alerts/notifications';
 import type { StoreNamer } from '../stores/use-stores';
 import { partyNotes } from './party-notes';
 

@@ -6,8 +6,6 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactNode, startTransition, useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useService } from '../../data/service';
-import type { Bounds, MapView } from '../../device/map-types';
-import { StoreMap } from '../../device/StoreMap';
 import { commonStrings } from '../../strings/common';
 import { useStrings } from '../../strings/language';
 import { mapStrings } from '../../strings/map';
@@ -23,6 +21,8 @@ import { askPosition, type Origin, useOrigin } from '../stores/use-origin';
 import type { Cluster } from './clusters';
 import { frameAround, frameOfAll, startFrame } from './frames';
 import type { Layer } from './layer';
+import type { Bounds, MapView } from './map-types';
+import { StoreMap } from './StoreMap';
 import { StoreRow } from './StoreRow';
 import { useMarkers } from './use-markers';
 

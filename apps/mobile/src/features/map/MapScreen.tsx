@@ -6,7 +6,6 @@ import MapIcon from 'lucide-react-native/icons/map';
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { Platform, ScrollView } from 'react-native';
 import { useNow } from '../../data/clock';
-import { useDeviceValue, useIsLoaded } from '../../data/device-value';
 import { useService } from '../../data/service';
 import { commonStrings } from '../../strings/common';
 import { errorText } from '../../strings/errors';
@@ -26,7 +25,7 @@ import { useRatings } from '../stores/use-ratings';
 import { useStore, useStores } from '../stores/use-stores';
 import { useWaits } from '../stores/use-waits';
 import { FaceFilters } from './FaceFilters';
-import { chooseInFinder, finderChoices } from './finder-choices';
+import { useFinderChoices } from './finder-choices';
 import type { Layer } from './layer';
 import { MapPane } from './MapPane';
 import { StoreList } from './StoreList';
@@ -51,13 +50,12 @@ export function MapScreen(): ReactNode {
   const nowMs = useNow(focused ? SECOND_MS : MINUTE_MS);
   const [shows, setShows] = useState<Layer['shows']>('stores');
   const [filters, setFilters] = useState<SatisfactionFilters>({});
-  const chosenPane = useDeviceValue(finderChoices).pane;
-  const choicesLoaded = useIsLoaded(finderChoices);
+  const finder = useFinderChoices();
   // With no style, a browser's map has no streets.
   const hasStreets = Boolean(useService()?.mapStyleUrl) || Platform.OS !== 'web';
   // What this visit shows, whatever is remembered.
   const [paneNow, setPaneNow] = useState<'map' | 'list' | 'failed'>();
-  const pane = paneNow ?? chosenPane ?? (hasStreets ? 'map' : 'list');
+  const pane = paneNow ?? finder.pane ?? (hasStreets ? 'map' : 'list');
   const onFail = useCallback(() => setPaneNow('failed'), []);
   const storesQuery = useStores();
   const waits = useWaits();
@@ -74,10 +72,10 @@ export function MapScreen(): ReactNode {
 
   function switchTo(chosen: 'map' | 'list'): void {
     setPaneNow(chosen);
-    chooseInFinder({ pane: chosen });
+    finder.choose({ pane: chosen });
   }
 
-  const stores = choicesLoaded ? storesQuery.data?.stores : undefined;
+  const stores = finder.loaded ? storesQuery.data?.stores : undefined;
   if (!stores?.length)
     return <Screen title={common.tabMap}>{stores ? <NoStores /> : <Pending query={storesQuery} />}</Screen>;
 

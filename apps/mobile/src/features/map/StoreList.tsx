@@ -6,7 +6,6 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Star from 'lucide-react-native/icons/star';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { useDeviceValue } from '../../data/device-value';
 import { useService } from '../../data/service';
 import { useStrings } from '../../strings/language';
 import { mapStrings } from '../../strings/map';
@@ -25,7 +24,7 @@ import { type Listed, soonestFirst } from '../stores/prospects';
 import { useOrigin } from '../stores/use-origin';
 import { useGoodForYou } from '../stores/use-ratings';
 import { useSearchTexts } from '../stores/use-stores';
-import { chooseInFinder, finderChoices, ORDERS } from './finder-choices';
+import { ORDERS, useFinderChoices } from './finder-choices';
 import type { Layer } from './layer';
 import { StoreRow } from './StoreRow';
 
@@ -45,7 +44,7 @@ export function StoreList({ stores, layer, selected, alert }: Props): ReactNode 
   const favourites = useFavourites();
   const isGoodForYou = useGoodForYou();
   const [typed, setTyped] = useState('');
-  const { order, onlyFavourites } = useDeviceValue(finderChoices);
+  const { order, onlyFavourites, choose } = useFinderChoices();
   const searchTexts = useSearchTexts();
   const stationSearch = useService()?.stationSearch;
   const query = useDeferredValue(typed);
@@ -84,14 +83,14 @@ export function StoreList({ stores, layer, selected, alert }: Props): ReactNode 
           label={t.sortBy}
           value={order}
           options={ORDERS.map((value) => ({ value, label: t[value] }))}
-          onChange={(chosen) => chooseInFinder({ order: chosen })}
+          onChange={(chosen) => choose({ order: chosen })}
           style={styles.order}
         />
         <Chip
           label={t.favourites}
           icon={Star}
           selected={onlyFavourites}
-          onPress={() => chooseInFinder({ onlyFavourites: !onlyFavourites })}
+          onPress={() => choose({ onlyFavourites: !onlyFavourites })}
         />
       </Inline>
       {origin?.station !== null && (

@@ -1,7 +1,7 @@
 import type { Store } from '@salon/contract/stores';
 import type { Position } from '@salon/domain/stores/distance';
 import Supercluster from 'supercluster';
-import type { MapView } from '../../device/map-types';
+import type { MapView } from './map-types';
 
 /** Stores that are still together at this zoom share a building, and are offered as a list instead. */
 const MAX_ZOOM = 16;

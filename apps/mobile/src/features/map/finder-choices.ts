@@ -1,5 +1,6 @@
+import { useState } from 'react';
 import * as v from 'valibot';
-import { deviceValue } from '../../data/device-value';
+import { deviceValue, useDeviceValue, useIsLoaded } from '../../data/device-value';
 
 export const ORDERS = ['nearest', 'soonest'] as const;
 
@@ -10,12 +11,23 @@ const Choices = v.object({
   onlyFavourites: v.boolean(),
 });
 
-export const finderChoices = deviceValue('store-finder', Choices, {
-  pane: null,
-  order: 'nearest',
-  onlyFavourites: false,
-});
+type Choices = v.InferOutput<typeof Choices>;
 
-export function chooseInFinder(changes: Partial<v.InferOutput<typeof Choices>>): void {
-  finderChoices.update((current) => ({ ...current, ...changes })).catch(console.warn);
+const kept = deviceValue('store-finder', Choices, { pane: null, order: 'nearest', onlyFavourites: false });
+
+/** How the customer likes to look for a store. A choice shows at once, and is remembered if it can be. */
+export function useFinderChoices(): Choices & {
+  loaded: boolean;
+  choose: (changes: Partial<Choices>) => void;
+} {
+  const [latest, setLatest] = useState<Partial<Choices>>({});
+  return {
+    ...useDeviceValue(kept),
+    ...latest,
+    loaded: useIsLoaded(kept),
+    choose(changes) {
+      setLatest({ ...latest, ...changes });
+      kept.update((current) => ({ ...current, ...changes })).catch(console.warn);
+    },
+  };
 }

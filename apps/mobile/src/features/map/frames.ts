@@ -1,5 +1,5 @@
 import { distanceMetres, nearestFirst, type Position } from '@salon/domain/stores/distance';
-import type { Bounds } from '../../device/map-types';
+import type { Bounds } from './map-types';
 
 const METRES_PER_DEGREE = 111_195;
 /** About 100 m: a frame around one point must still have a size. */

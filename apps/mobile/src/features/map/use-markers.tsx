@@ -1,7 +1,6 @@
 import type { Store } from '@salon/contract/stores';
 import { waitDisplay } from '@salon/domain/forecast/live-wait';
 import { useMemo } from 'react';
-import type { MapMarker, MapView } from '../../device/map-types';
 import { useStrings } from '../../strings/language';
 import { mapStrings } from '../../strings/map';
 import { storeStrings } from '../../strings/stores';
@@ -10,6 +9,7 @@ import { faceLevel, waitText } from '../stores/store-words';
 import type { Origin } from '../stores/use-origin';
 import { type Cluster, chainPrefix, clusterStores } from './clusters';
 import type { Layer } from './layer';
+import type { MapMarker, MapView } from './map-types';
 import { ClusterPin, FacePin, OriginPin, WaitPin } from './pins';
 
 interface Options {

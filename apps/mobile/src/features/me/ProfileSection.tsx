@@ -1,6 +1,5 @@
 import { NICKNAME_MAX_CHARACTERS } from '@salon/contract/me';
 import { AGE_BANDS, GENDERS, STYLES } from '@salon/domain/people/profile';
-import { firstCharacters } from '@salon/domain/text/characters';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
@@ -32,10 +31,10 @@ function NicknameField({ onChange }: Props): ReactNode {
     <TextField
       label={t.nickname}
       value={typed ?? nickname ?? ''}
+      maxCharacters={NICKNAME_MAX_CHARACTERS}
       onChangeText={(text) => {
-        const kept = firstCharacters(text, NICKNAME_MAX_CHARACTERS);
-        setTyped(kept);
-        onChange({ nickname: kept.trim() || null });
+        setTyped(text);
+        onChange({ nickname: text.trim() || null });
       }}
       onBlur={() => setTyped(undefined)}
       autoComplete="nickname"

@@ -5,7 +5,6 @@ import { MINUTE_MS } from '@salon/domain/time/duration';
 import { type ReactNode, useMemo } from 'react';
 import { serverNow, useNow } from '../../data/clock';
 import { deviceCalendar } from '../../device/local-calendar';
-import { NOTIFIES_WHEN_CLOSED } from '../../device/notifications';
 import { commonStrings } from '../../strings/common';
 import { useFormats } from '../../strings/format';
 import { useStrings } from '../../strings/language';
@@ -16,6 +15,7 @@ import type { Option } from '../../ui/OptionSheet';
 import { Select } from '../../ui/Select';
 import { SettingsLink } from '../../ui/SettingsLink';
 import { Toggle } from '../../ui/Toggle';
+import { NOTIFIES_WHEN_CLOSED } from '../alerts/notifications';
 import { requestAlertPermission, useAlertPermission } from '../alerts/permission';
 
 const DAYS_OFFERED = 180;

@@ -7,15 +7,10 @@ import * as v from 'valibot';
 import { serverNow } from '../../data/clock';
 import { deviceValue } from '../../data/device-value';
 import { type Settings, settings } from '../../data/settings';
-import { worded } from '../../device/alert';
 import { deviceCalendar } from '../../device/local-calendar';
-import {
-  alertPermission,
-  cancelAlert,
-  NOTIFIES_WHEN_CLOSED,
-  scheduleAlert,
-} from '../../device/notifications';
 import { alertStrings } from '../../strings/alerts';
+import { worded } from '../alerts/alert';
+import { alertPermission, cancelAlert, NOTIFIES_WHEN_CLOSED, scheduleAlert } from '../alerts/notifications';
 
 const OWN_ID = 'account.reminder';
 const FAMILY_PREFIX = 'family.reminder.';

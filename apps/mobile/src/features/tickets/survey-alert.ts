@@ -1,8 +1,8 @@
 import type { Ticket } from '@salon/contract/tickets';
 import { serverNow } from '../../data/clock';
-import { worded } from '../../device/alert';
-import { cancelAlert, scheduleAlert } from '../../device/notifications';
 import { surveyAlertStrings } from '../../strings/survey-alert';
+import { worded } from '../alerts/alert';
+import { cancelAlert, scheduleAlert } from '../alerts/notifications';
 import type { StoreNamer } from '../stores/use-stores';
 
 const SURVEY_ALERT_PREFIX = 'account.survey.';

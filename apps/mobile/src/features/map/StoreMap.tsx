@@ -2,8 +2,8 @@ import Constants, { ExecutionEnvironment } from 'expo-constants';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import GoogleMap, { Marker, PROVIDER_GOOGLE, type Region } from 'react-native-maps';
-import { useScheme } from '../ui/theme';
-import { useReducedMotion } from '../ui/use-reduced-motion';
+import { useScheme } from '../../ui/theme';
+import { useReducedMotion } from '../../ui/use-reduced-motion';
 import {
   type Bounds,
   FRAME_PADDING,

@@ -1,8 +1,8 @@
 // A browser cannot schedule a notification, so the app keeps the list, and shows each alert once it is due.
 import { DAY_MS, SECOND_MS } from '@salon/domain/time/duration';
 import * as v from 'valibot';
-import { serverNow, useNow } from '../data/clock';
-import { deviceValue, useDeviceValue } from '../data/device-value';
+import { serverNow, useNow } from '../../data/clock';
+import { deviceValue, useDeviceValue } from '../../data/device-value';
 import { Alert, type AlertPermission, Tapped } from './alert';
 
 export const NOTIFIES_WHEN_CLOSED: boolean = false;

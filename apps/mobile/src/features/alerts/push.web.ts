@@ -1,6 +1,6 @@
 import { getPushKey, Subscription } from '@salon/contract/push';
 import * as v from 'valibot';
-import { api } from '../data/api';
+import { api } from '../../data/api';
 import type { PushAddress, PushPermission } from './push';
 
 export async function pushPermission(): Promise<PushPermission> {

@@ -1,9 +1,9 @@
 import type * as MapLibre from 'maplibre-gl';
 import { memo, type ReactNode, useEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
-import { Touchable } from '../ui/Touchable';
-import { useColors } from '../ui/theme';
-import { useReducedMotion } from '../ui/use-reduced-motion';
+import { Touchable } from '../../ui/Touchable';
+import { useColors } from '../../ui/theme';
+import { useReducedMotion } from '../../ui/use-reduced-motion';
 import type { MapMarker, StoreMapProps } from './map-types';
 import { type Box, type Placement, placePins } from './pin-layout';
 

@@ -1,7 +1,7 @@
 import { LANGUAGES, type Language } from '@salon/domain/people/profile';
 import { type Strings, type StringTable, stringsIn } from '@salon/frontend/strings';
 import * as v from 'valibot';
-import { currentLanguage } from '../strings/language';
+import { currentLanguage } from '../../strings/language';
 
 const Words = v.object({ title: v.string(), body: v.string() });
 type Words = v.InferOutput<typeof Words>;

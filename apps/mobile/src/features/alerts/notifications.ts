@@ -1,9 +1,9 @@
 import { ALERT_CHANNELS } from '@salon/contract/push';
 import * as Notifications from 'expo-notifications';
 import * as v from 'valibot';
-import { onClockJump, serverNow, toDeviceTime } from '../data/clock';
-import { alertStrings } from '../strings/alerts';
-import { currentLanguage, stringsNow, watchLanguage } from '../strings/language';
+import { onClockJump, serverNow, toDeviceTime } from '../../data/clock';
+import { alertStrings } from '../../strings/alerts';
+import { currentLanguage, stringsNow, watchLanguage } from '../../strings/language';
 import { Alert, type AlertPermission, LINE_ALERTS, Tapped, wordsOf } from './alert';
 
 /** Whether an alert reaches the customer while the app is closed. */
