@@ -7,7 +7,7 @@ import { PHRASES, say } from './card-phrases.ts';
 import { finishingDetails, sayAmount, sayWarnings, sayZone } from './card-wording.ts';
 import { blankChart, ChartSchema, listPhotos, PHOTO_VIEWS } from './chart.ts';
 import { fitEdit, fitText } from './chart-fields.ts';
-import { mergeCharts } from './chart-merge.ts';
+import { importChanges, mergeCharts } from './chart-merge.ts';
 import { repeatChart, weeksSince } from './chart-repeat.ts';
 import { findContradictions } from './cut-contradictions.ts';
 import { bandOf, COMFORTS, DETAILS, ZONES } from './cut-request.ts';
@@ -215,5 +215,20 @@ test('one chart from two devices has the later request, and loses no feedback or
       expect(mergeCharts(merged, other)).toEqual(merged);
     }),
     seeded,
+  );
+});
+
+test('an import joins someone who was entered on both devices, and a second one changes nothing', () => {
+  const here = { id: ID, name: 'Haru', lastCutAtMs: 9, updatedAtMs: 1 };
+  const there = { id: ID.replace(/1$/, '2'), name: 'haru', lastCutAtMs: 5, updatedAtMs: 2 };
+  const imported = { charts: [chart({ personId: there.id })], family: [there] };
+  const changes = importChanges({ charts: [], family: [here] }, imported);
+  expect(changes).toEqual({
+    charts: [chart({ personId: ID })],
+    family: [{ ...there, id: ID, lastCutAtMs: 9 }],
+  });
+  expect(importChanges(changes, imported)).toEqual({ charts: [], family: [] });
+  expect(importChanges({ charts: [], family: [here] }, { charts: [], family: [here, there] }).family).toEqual(
+    [there],
   );
 });

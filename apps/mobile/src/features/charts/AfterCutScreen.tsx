@@ -4,7 +4,6 @@ import { type Chart, type CutResult, type Photo, type PhotoView, VERDICTS } from
 import { cutAtMs } from '@salon/domain/charts/chart-repeat';
 import { ZONES } from '@salon/domain/charts/cut-request';
 import { DAY_MS } from '@salon/domain/time/duration';
-import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { serverNow } from '../../data/clock';
 import { useTable } from '../../data/record-table';
@@ -48,12 +47,11 @@ function CutDay({ atMs, onChange }: { atMs: number; onChange: (atMs: number) => 
 }
 
 /** Each answer is stored as it is given. */
-export function AfterCutScreen(): ReactNode {
+export function AfterCutScreen({ id }: { id: string }): ReactNode {
   const t = useStrings(editorStrings);
   const shared = useStrings(chartStrings);
   const common = useStrings(commonStrings);
   const language = useLanguage();
-  const { id } = useLocalSearchParams<{ id: string }>();
   const { loaded } = useTable(charts);
   const writing = useAttempt();
   const intake = usePhotoIntake(changePhoto);

@@ -5,6 +5,6 @@ import { ChartEditorScreen } from './editor/ChartEditorScreen';
 
 /** Both screens take photos. On the web, code that two routes share would load with the first screen. */
 export function ChartScreen(): ReactNode {
-  const { step } = useLocalSearchParams<{ step?: string }>();
-  return step === 'after-cut' ? <AfterCutScreen /> : <ChartEditorScreen />;
+  const { id, step } = useLocalSearchParams<{ id: string; step?: string }>();
+  return step === 'after-cut' ? <AfterCutScreen key={id} id={id} /> : <ChartEditorScreen />;
 }

@@ -6,6 +6,7 @@ import { useTable } from '../../../data/record-table';
 import { useInstallOffer } from '../../../device/install';
 import { chartStrings } from '../../../strings/charts';
 import { commonStrings } from '../../../strings/common';
+import { useFormats } from '../../../strings/format';
 import { useStrings } from '../../../strings/language';
 import { Callout } from '../../../ui/Callout';
 import { confirmDiscard } from '../../../ui/confirm-discard';
@@ -27,6 +28,7 @@ export function DamageCallout(): ReactNode {
 export function DraftCallouts(): ReactNode {
   const t = useStrings(chartStrings);
   const common = useStrings(commonStrings);
+  const { date } = useFormats();
   const { records } = useTable(drafts);
   if (!useIsFocused()) return null;
 
@@ -36,6 +38,9 @@ export function DraftCallouts(): ReactNode {
 
   return records.map((draft) => (
     <Callout key={draft.id} text={t.unfinished}>
+      <Text variant="caption" color="inkSoft">
+        {draft.chart.title || date(draft.chart.createdAtMs)}
+      </Text>
       <Inline gap="xl" wrap>
         <Link
           label={t.continue}

@@ -1,7 +1,6 @@
-import { ChartSchema, photoFiles } from '@salon/domain/charts/chart';
+import { photoFiles } from '@salon/domain/charts/chart';
 import type { ExportProblem } from '@salon/domain/charts/chart-export';
-import { mergeCharts } from '@salon/domain/charts/chart-merge';
-import * as v from 'valibot';
+import { importChanges, type Records } from '@salon/domain/charts/chart-merge';
 import { chartStore } from '../../../data/chart-store';
 import { serverNow } from '../../../data/clock';
 import { offerFile, type PickedFile } from '../../../device/files';
@@ -13,10 +12,12 @@ import { requestLastingCharts } from '../erasure-risk';
 import { releasePhotos } from '../photos/release-photos';
 import { loadPacking } from '../use-packing';
 
+const ownRecords = (): Records => ({ charts: charts.contents().records, family: family.contents().records });
+
 /** False when the file would be larger than an import takes. */
 export async function exportCharts(): Promise<boolean> {
   const { filesOf, writeExport, MAX_EXPORT_BYTES } = await loadPacking();
-  const everything = { charts: charts.contents().records, family: family.contents().records };
+  const everything = ownRecords();
   const photos = new Map<string, Uint8Array>();
   for (const file of filesOf(everything.charts)) {
     const bytes = await readPhoto(file);
@@ -43,21 +44,13 @@ export async function importCharts(
     // Photos go first, so that an interrupted import leaves no chart without them.
     await addPhotos(read.photos);
     await chartStore.change((store) => {
-      const laterCharts = read.charts.flatMap((chart) => {
-        const own = charts.find(chart.id);
-        if (!own) return [chart];
-        maybeUnused.push(...photoFiles(own));
-        // Parsing puts the keys in one order.
-        const merged = v.parse(ChartSchema, mergeCharts(own, chart));
-        return JSON.stringify(merged) === JSON.stringify(own) ? [] : [merged];
-      });
-      const laterMembers = read.family.filter(
-        ({ id, updatedAtMs }) => updatedAtMs > (family.find(id)?.updatedAtMs ?? -1),
-      );
-      counts = { charts: laterCharts.length, people: laterMembers.length };
+      const own = ownRecords();
+      const changes = importChanges(own, read);
+      maybeUnused.push(...own.charts.flatMap(photoFiles));
+      counts = { charts: changes.charts.length, people: changes.family.length };
       store.transaction(() => {
-        for (const chart of laterCharts) charts.put(store, chart);
-        for (const member of laterMembers) family.put(store, member);
+        for (const chart of changes.charts) charts.put(store, chart);
+        for (const member of changes.family) family.put(store, member);
       });
     });
   } finally {
