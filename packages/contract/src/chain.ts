@@ -16,7 +16,7 @@ const settings = {
     v.check((names) => ONE_LINE.test(Object.values(names).join('')), 'A name is one line'),
   ),
   accent: v.pipe(v.string(), v.toUpperCase(), v.regex(/^#[0-9A-F]{6}$/, 'A colour is written like #C2085E')),
-  /** The first is the chain's own: that of its stylists, and of any text that has no translation. */
+  /** The first is the chain's own: its stylists read it, and so does a customer whose language it lacks. */
   languages: v.pipe(
     v.array(v.picklist(LANGUAGES)),
     v.minLength(1, 'Give at least one language'),

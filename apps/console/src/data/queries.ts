@@ -15,7 +15,6 @@ import {
   useQuery,
 } from '@tanstack/react-query';
 import { useCallback, useMemo, useState } from 'react';
-import { notifyError } from '../ui/notify.ts';
 import { api } from './api.ts';
 import { createWriter, intentOf, Unconfirmed } from './writer.ts';
 
@@ -84,7 +83,7 @@ interface WriteOptions<E extends Endpoint> {
 /** `mutate` ignores an input that it is already sending. A write whose reply never comes fails as `Unconfirmed`. */
 export function useWrite<E extends Endpoint>(
   endpoint: E,
-  { refresh: changed = [], onSuccess, onError = notifyError, repeatable }: WriteOptions<E> = {},
+  { refresh: changed = [], onSuccess, onError, repeatable }: WriteOptions<E> = {},
 ): UseMutationResult<Reply<E>, Error, CallInput<E>> {
   const write = useMemo(
     () => createWriter(endpoint, (input) => call(endpoint, input), repeatable),
@@ -93,6 +92,7 @@ export function useWrite<E extends Endpoint>(
   const [sending] = useState(() => new Set<string>());
   const mutation = useMutation({
     mutationFn: (input: CallInput<E>) => write(input ?? {}) as Promise<Reply<E>>,
+    meta: { unhandled: !onError },
     onSuccess: async (reply, input) => {
       await refresh(...changed);
       onSuccess?.(reply, input);
@@ -100,7 +100,7 @@ export function useWrite<E extends Endpoint>(
     onError: (error) => {
       // The page then shows whether it happened, or what stood in its way.
       if (error instanceof Unconfirmed || isRefusal(error, 'not_found')) void refresh(...changed);
-      onError(error);
+      onError?.(error);
     },
     onSettled: (_reply, _error, input) => void sending.delete(intentOf(input)),
   });
@@ -115,6 +115,14 @@ export function useWrite<E extends Endpoint>(
     [send, sending],
   );
   return { ...mutation, mutate: mutate as typeof mutation.mutate };
+}
+
+/** Hears each failure of a write that has no `onError`. */
+export function onUnhandledFailure(listener: (error: unknown) => void): () => void {
+  return queryClient.getMutationCache().subscribe((event) => {
+    if (event.type === 'updated' && event.action.type === 'error' && event.mutation.meta?.unhandled)
+      listener(event.action.error);
+  });
 }
 
 /** The chain's zone and what this installation offers; undefined until it has loaded. */

@@ -20,8 +20,8 @@ export const chainStrings = defineStrings({
   sample: { en: 'Check in', ja: '順番受付' },
   languages: { en: 'Languages for customers', ja: 'お客様向けの言語' },
   languagesHint: {
-    en: "The first is your stylists' language, and the one that you write in.",
-    ja: '最初の言語が、スタイリストの言語と入力時の基本の言語になります。',
+    en: "The first is your stylists' language. With one, the language buttons are hidden.",
+    ja: '最初の言語がスタイリストの言語になります。1つだけの場合、言語の切り替えは表示されません。',
   },
   only: { en: (language: string) => `${language} only`, ja: (language: string) => `${language}のみ` },
   support: { en: 'Support contact', ja: 'お問い合わせ先' },

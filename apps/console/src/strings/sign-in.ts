@@ -19,9 +19,17 @@ export const signInStrings = defineStrings({
     en: (digits: number) => `The code has ${digits} digits`,
     ja: (digits: number) => `コードは${digits}桁の数字です`,
   },
-  wrongCode: {
-    en: 'That code is wrong or has expired. Check it, or ask for a new one.',
-    ja: 'コードが違うか、期限が切れています。確認するか、新しいコードを受け取ってください。',
+  code_wrong: {
+    en: 'That code is wrong. Check it and try again.',
+    ja: 'コードが違います。確認して、もう一度入力してください。',
+  },
+  too_many_guesses: {
+    en: 'That was too many wrong codes. Ask for a new one.',
+    ja: '入力の誤りが続いたため、このコードは使えません。新しいコードを受け取ってください。',
+  },
+  code_expired: {
+    en: 'That code has expired or was used. Ask for a new one.',
+    ja: 'このコードは期限切れか使用済みです。新しいコードを受け取ってください。',
   },
   startAgain: { en: 'Ask for a new code', ja: '新しいコードを受け取る' },
   notAnOperator: { en: 'No access', ja: 'アクセス権がありません' },

@@ -4,7 +4,9 @@ import type { Translations } from '@salon/domain/text/translations';
 import type { ReactNode } from 'react';
 import { useService } from '../data/queries.ts';
 import { commonStrings } from '../strings/common.ts';
-import { useStrings } from '../strings/language.ts';
+import { useLanguage, useStrings } from '../strings/language.ts';
+
+const JAPANESE = /[\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Han}]/u;
 
 interface TranslatedInputProps {
   label: string;
@@ -21,7 +23,7 @@ export function languageName(language: Language): string {
   return LANGUAGE_OPTIONS.find(({ value }) => value === language)?.label ?? language;
 }
 
-/** A text for customers, and below it a field for each of the chain's other languages. */
+/** A text for customers, and below it a field for each of the chain's languages but the one that it seems to be in. */
 export function TranslatedInput({
   label,
   description,
@@ -34,8 +36,11 @@ export function TranslatedInput({
 }: TranslatedInputProps): ReactNode {
   const t = useStrings(commonStrings);
   const languages = useService()?.languages ?? [];
-  // One written before the chain changed its own language must stay within reach.
-  const others = languages.filter((language, index) => index > 0 || language in translations);
+  const operatorLanguage = useLanguage();
+  const seemsIn = text ? (JAPANESE.test(text) ? 'ja' : 'en') : operatorLanguage;
+  const untranslated = languages.filter((language) => !(language in translations));
+  const textLanguage = untranslated.find((language) => language === seemsIn) ?? untranslated[0];
+  const others = languages.filter((language) => language !== textLanguage);
   const Input = multiline ? Textarea : TextInput;
   const shape = multiline ? { autosize: true, minRows: 2 } : {};
   return (

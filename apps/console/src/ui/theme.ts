@@ -77,5 +77,3 @@ function variablesOf(colors: Colors): Record<string, string> {
 export function cssVariablesOf({ light, dark }: Palette): CSSVariablesResolver {
   return () => ({ variables: {}, light: variablesOf(light), dark: variablesOf(dark) });
 }
-
-export const cssVariables: CSSVariablesResolver = cssVariablesOf(PALETTE);

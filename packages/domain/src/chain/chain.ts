@@ -6,7 +6,7 @@ export const DEFAULT_ACCENT = '#C2085E';
 /** OpenFreeMap needs no key or account. Its tiles, fonts and sprites are on the style's own host. */
 export const FREE_MAP_STYLE_URL = 'https://tiles.openfreemap.org/styles/liberty';
 
-/** The first is the chain's own: that of its stylists, and of any text that has no translation. */
+/** The first is the chain's own: its stylists read it, and so does a customer whose language it lacks. */
 export function defaultLanguages(timeZone: string | null): Language[] {
   return timeZone === 'Asia/Tokyo' ? ['ja', 'en'] : ['en', 'ja'];
 }

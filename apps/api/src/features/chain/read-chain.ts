@@ -1,7 +1,6 @@
 import { type Chain, getLogo } from '@salon/contract/chain';
 import { pathOf } from '@salon/contract/client';
 import { DEFAULT_ACCENT, DEFAULT_CHAIN_NAME, defaultLanguages } from '@salon/domain/chain/chain';
-import { eq } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
 import { installation } from '../../db/schema.ts';
 import { type CoreDeps, perServer } from '../../runtime/deps.ts';
@@ -12,15 +11,13 @@ export const CHAIN_TOPIC = 'chain';
 
 /** The chain's settings, with defaults for what it has not set. */
 export async function readChain(db: Db): Promise<Chain> {
-  const [row] = await db
-    .select({ timeZone: installation.timeZone, settings: chain.settings, logoHash: chain.logoHash })
-    .from(installation)
-    .leftJoin(chain, eq(chain.only, installation.only));
+  const [row] = await db.select({ settings: chain.settings, logoHash: chain.logoHash }).from(chain);
+  const [place] = await db.select({ timeZone: installation.timeZone }).from(installation);
   return {
     name: DEFAULT_CHAIN_NAME,
     nameTranslations: {},
     accent: DEFAULT_ACCENT,
-    languages: defaultLanguages(row?.timeZone ?? null),
+    languages: defaultLanguages(place?.timeZone ?? null),
     company: '',
     supportEmail: null,
     supportPhone: '',

@@ -1,7 +1,12 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { readAuditLog } from '@salon/contract/audit';
-import { getCutModels, getManagedCutModels, updateCutModel } from '@salon/contract/cut-models';
+import {
+  getCutModels,
+  getManagedCutModels,
+  updateCutModel,
+  uploadCutModel,
+} from '@salon/contract/cut-models';
 import { MINUTE_MS } from '@salon/domain/time/duration';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
@@ -22,6 +27,15 @@ const open = (link) => fetch(new URL(link, salon.url));
 const imageAt = async (link) => sharp(Buffer.from(await (await open(link)).arrayBuffer()));
 
 describe('an upload', () => {
+  test('that is repeated under its key adds one model', async () => {
+    const input = { query: { name: 'twice.jpg', gender: 'male', length: 'long' }, file: SMALL_PHOTO };
+    const send = (idempotencyKey) => admin.call(uploadCutModel, { ...input, idempotencyKey });
+    const [first, repeat, other] = await Promise.all(['one', 'one', 'two'].map(send));
+    expect(repeat.id).toBe(first.id);
+    expect(other.id).not.toBe(first.id);
+    expect((await admin.call(readAuditLog, { query: { search: 'twice.jpg' } })).entries).toHaveLength(2);
+  });
+
   test('is stored as models/{id}.jpg: upright, scaled down and without EXIF', async () => {
     // Lying on its side, with the top of the scene (black) at the left.
     const sideways = await plain(2400, 1800, 'white')

@@ -1,4 +1,4 @@
-import { listMessages, markMessage } from '@salon/contract/messages';
+import { listMessages, markMessage, sendMessage } from '@salon/contract/messages';
 import { DAY_MS } from '@salon/domain/time/duration';
 import { lt } from 'drizzle-orm';
 import { route } from '../../http/route.ts';
@@ -6,12 +6,16 @@ import type { Feature } from '../../runtime/feature.ts';
 import { setDealtWith } from './mark-message.ts';
 import { messagesFrom, readInbox } from './queries.ts';
 import { messages } from './schema.ts';
+import { addMessage } from './send-message.ts';
 
 /** The privacy notice's draft promises this. */
 const KEEP_DEALT_WITH_MS = 365 * DAY_MS;
 
 export const messagesFeature: Feature = {
   routes: [
+    route(sendMessage, ({ deps, actor, params, body, idempotencyKey }) =>
+      addMessage(deps, actor.userId, { storeCode: params.code, text: body.text }, idempotencyKey),
+    ),
     route(listMessages, ({ deps, actor, query }) => readInbox(deps.db, actor, query)),
     route(markMessage, ({ deps, actor, params, body }) =>
       setDealtWith(deps, actor, params.id, body.dealtWith),

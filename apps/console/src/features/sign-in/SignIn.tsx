@@ -1,11 +1,15 @@
 import { Button, Stack, TextInput } from '@mantine/core';
-import { CODE_DIGITS, requestCode, verifyCode } from '@salon/contract/auth';
+import { useSessionStorage } from '@mantine/hooks';
+import { CODE_DIGITS, type CodeRefusal, requestCode, verifyCode } from '@salon/contract/auth';
 import { isRefusal } from '@salon/contract/errors';
 import { Email } from '@salon/contract/fields';
+import { getOperatorMe } from '@salon/contract/operators';
 import { type ReactNode, useState } from 'react';
 import * as v from 'valibot';
+import { api } from '../../data/api.ts';
 import { useService, useWrite } from '../../data/queries.ts';
 import { switchSession } from '../../data/session.ts';
+import { Unconfirmed } from '../../data/writer.ts';
 import { useLanguage, useStrings } from '../../strings/language.ts';
 import { describeError } from '../../strings/refusals.ts';
 import { signInStrings } from '../../strings/sign-in.ts';
@@ -14,22 +18,42 @@ import { Page } from '../../ui/Page.tsx';
 import { DemoCode } from './DemoCode.tsx';
 import { Doorway } from './Doorway.tsx';
 
-interface Challenge {
-  id: string;
+/** The server takes 20, and an older code has expired anyway. */
+const KEPT_REQUESTS = 10;
+
+interface Progress {
   email: string;
+  /** This tab's requests for a code to that address, newest first. Any of their codes works. */
+  challengeIds: string[];
+  step: 'email' | 'code';
 }
 
 export function SignIn(): ReactNode {
   const t = useStrings(signInStrings);
-  const [email, setEmail] = useState('');
-  const [challenge, setChallenge] = useState<Challenge>();
+  // A tablet may reload the page while its owner is away fetching the code.
+  const [progress, setProgress, forget] = useSessionStorage<Progress>({
+    key: 'salon-console-sign-in',
+    defaultValue: { email: '', challengeIds: [], step: 'email' },
+    getInitialValueInEffect: false,
+  });
+  const atCode = progress.step === 'code';
+
+  function sent(email: string, challengeId: string): void {
+    const earlier = email === progress.email ? progress.challengeIds : [];
+    setProgress({ email, challengeIds: [challengeId, ...earlier].slice(0, KEPT_REQUESTS), step: 'code' });
+  }
+
   return (
     <Doorway>
-      <Page title={t.signIn} description={challenge ? t.codeSent(challenge.email) : t.intro}>
-        {challenge ? (
-          <CodeStep challenge={challenge} onBack={() => setChallenge(undefined)} />
+      <Page title={t.signIn} description={atCode ? t.codeSent(progress.email) : t.intro}>
+        {atCode ? (
+          <CodeStep
+            {...progress}
+            onBack={() => setProgress({ ...progress, step: 'email' })}
+            onDone={forget}
+          />
         ) : (
-          <EmailStep email={email} onEmail={setEmail} onSent={setChallenge} />
+          <EmailStep lastEmail={progress.email} onSent={sent} />
         )}
       </Page>
     </Doorway>
@@ -37,18 +61,18 @@ export function SignIn(): ReactNode {
 }
 
 interface EmailStepProps {
-  email: string;
-  onEmail: (email: string) => void;
-  onSent: (challenge: Challenge) => void;
+  lastEmail: string;
+  onSent: (email: string, challengeId: string) => void;
 }
 
-function EmailStep({ email, onEmail, onSent }: EmailStepProps): ReactNode {
+function EmailStep({ lastEmail, onSent }: EmailStepProps): ReactNode {
+  const [email, setEmail] = useState(lastEmail);
   const t = useStrings(signInStrings);
   const language = useLanguage();
   const demo = useService()?.demo;
   const [problem, setProblem] = useState<string>();
   const send = useWrite(requestCode, {
-    onSuccess: ({ challengeId }, { body }) => onSent({ id: challengeId, email: body.email }),
+    onSuccess: ({ challengeId }, { body }) => onSent(body.email, challengeId),
     onError: (error) =>
       setProblem(isRefusal(error, 'unavailable') ? t.unavailable : describeError(error, language)),
   });
@@ -67,7 +91,7 @@ function EmailStep({ email, onEmail, onSent }: EmailStepProps): ReactNode {
         autoFocus
         size="md"
         value={email}
-        onChange={(event) => onEmail(event.currentTarget.value)}
+        onChange={(event) => setEmail(event.currentTarget.value)}
         error={problem}
       />
       <Button type="submit" size="md" loading={send.isPending}>
@@ -77,21 +101,38 @@ function EmailStep({ email, onEmail, onSent }: EmailStepProps): ReactNode {
   );
 }
 
-function CodeStep({ challenge, onBack }: { challenge: Challenge; onBack: () => void }): ReactNode {
+interface CodeStepProps extends Progress {
+  onBack: () => void;
+  onDone: () => void;
+}
+
+function CodeStep({ email, challengeIds, onBack, onDone }: CodeStepProps): ReactNode {
   const t = useStrings(signInStrings);
   const language = useLanguage();
   const demo = useService()?.demo;
   const [code, setCode] = useState('');
   const [problem, setProblem] = useState<string>();
   const verify = useWrite(verifyCode, {
-    onSuccess: ({ accessToken }) => switchSession(accessToken),
-    onError: (error) =>
-      setProblem(isRefusal(error, 'unauthenticated') ? t.wrongCode : describeError(error, language)),
+    onSuccess: ({ accessToken }) => {
+      onDone();
+      void switchSession(accessToken);
+    },
+    onError: async (error) => {
+      // The code may have been taken, and the cookie set, though the rest of the reply was lost.
+      if (error instanceof Unconfirmed && (await api(getOperatorMe).then(Boolean, () => false))) {
+        onDone();
+        return switchSession(null);
+      }
+      const reason =
+        isRefusal(error, 'unauthenticated') && (error.details?.reason as CodeRefusal | undefined);
+      setProblem(reason ? t[reason] : describeError(error, language));
+    },
   });
   function submit(): void {
     const digits = code.normalize('NFKC').replace(/\D/g, '');
+    const [challengeId = '', ...earlierChallengeIds] = challengeIds;
     if (digits.length !== CODE_DIGITS) setProblem(t.shortCode(CODE_DIGITS));
-    else verify.mutate({ body: { challengeId: challenge.id, code: digits, cookie: 'console' } });
+    else verify.mutate({ body: { challengeId, earlierChallengeIds, code: digits, cookie: 'console' } });
   }
   return (
     <Form onSubmit={submit}>
@@ -106,7 +147,7 @@ function CodeStep({ challenge, onBack }: { challenge: Challenge; onBack: () => v
         onChange={(event) => setCode(event.currentTarget.value)}
         error={problem}
       />
-      {demo && <DemoCode email={challenge.email} />}
+      {demo && <DemoCode email={email} />}
       <Stack gap="xs">
         <Button type="submit" size="md" loading={verify.isPending}>
           {t.signIn}

@@ -2,20 +2,22 @@ import type { LegalText } from '@salon/contract/legal';
 import { LEGAL_PAGES, type LegalPage } from '@salon/domain/chain/legal-pages';
 import type { Language } from '@salon/domain/people/profile';
 import { iso } from '@salon/domain/time/dates';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { Db } from '../../../db/database.ts';
 import { lockUntilCommit } from '../../../db/raw.ts';
 import { transact } from '../../../db/transact.ts';
 import type { Deps } from '../../../runtime/deps.ts';
 import { type AuditActor, auditChange } from '../../audit/audit.ts';
-import { CHAIN_TOPIC, currentChain } from '../read-chain.ts';
+import { CHAIN_TOPIC, currentChain, readChain } from '../read-chain.ts';
 import { legalTexts } from '../schema.ts';
 import { draftOf } from './drafts.ts';
 
-/** Whether the chain has published its own privacy notice and terms, in any language. */
+/** Whether the chain has published its own privacy notice and terms, in each of its languages. */
 export async function hasReviewedLegal(db: Db): Promise<boolean> {
-  const published = await db.selectDistinct({ page: legalTexts.page }).from(legalTexts);
-  return ['privacy', 'terms'].every((needed) => published.some(({ page }) => page === needed));
+  const { languages } = await readChain(db);
+  const needed: LegalPage[] = ['privacy', 'terms'];
+  const published = and(inArray(legalTexts.page, needed), inArray(legalTexts.language, languages));
+  return (await db.$count(legalTexts, published)) === needed.length * languages.length;
 }
 
 /** Each page in each of the chain's languages: what it has published, or else the draft. */
