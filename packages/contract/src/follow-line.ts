@@ -11,7 +11,7 @@ const FIRST_EVENT_MS = 4_000;
 /** The part of `fetch` that a stream needs. React Native's own cannot stream, so a phone passes Expo's. */
 export type StreamingFetch = (
   url: string,
-  init: { signal: AbortSignal },
+  init: { signal: AbortSignal; headers: Record<string, string> },
 ) => Promise<{ ok: boolean; body: ReadableStream<Uint8Array> | null }>;
 
 export interface FollowOptions {
@@ -19,6 +19,8 @@ export interface FollowOptions {
   baseUrl: string;
   fetch: StreamingFetch;
   storeCode: string;
+  /** A paired device's stream is outside the limits on phones. */
+  deviceKey?: string;
   /** Polls only. Over HTTP/1.1 a browser has six connections for all its tabs, and streams would use them up. */
   inBackground?: boolean;
   onLine: (line: PublicLine) => void;
@@ -62,7 +64,10 @@ export function followLine(options: FollowOptions): () => void {
     connection = own;
     after(FIRST_EVENT_MS, () => own.abort());
     const url = options.baseUrl + pathOf(streamLine, { params });
-    const { ok, body } = await options.fetch(url, { signal: own.signal });
+    const headers: Record<string, string> = options.deviceKey
+      ? { authorization: `Bearer ${options.deviceKey}` }
+      : {};
+    const { ok, body } = await options.fetch(url, { signal: own.signal, headers });
     if (!ok || !body) return;
     const parser = createParser({
       onEvent: ({ data }) => {

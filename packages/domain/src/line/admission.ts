@@ -1,9 +1,10 @@
-import { admissionEndsAt, DAY_MINUTES, openStateAt } from '../stores/opening-hours.ts';
+import { admissionEndsAt, DAY_MINUTES, hoursOn, openStateAt } from '../stores/opening-hours.ts';
 import { MINUTE_MS } from '../time/duration.ts';
-import { type ClosedReason, isInContact } from './check-in.ts';
+import type { ClosedReason } from './check-in.ts';
+import { isCutShort } from './line-day.ts';
 import { joiningWaits } from './line-waits.ts';
 import { progressOf } from './progress.ts';
-import { type Line, type LineStore, liveCount, MAX_IN_LINE, placesIn } from './store-line.ts';
+import { isTended, type Line, type LineStore, liveCount, MAX_IN_LINE, placesIn } from './store-line.ts';
 
 const KIOSK_OPENS_EARLY_MS = 30 * MINUTE_MS;
 const ON_THE_WAY_A_SEAT = 4;
@@ -16,6 +17,16 @@ export function whyOutOfHours(store: LineStore, atMs: number, earlyMs = 0): Clos
   if (hours.state === 'closed')
     return (hours.opensAtMs ?? Infinity) - atMs <= earlyMs ? null : 'store_closed';
   return atMs >= (admissionEndsAt(store, atMs, 2) ?? Infinity) ? 'past_last_admission' : null;
+}
+
+/** Whether the store's record was changed to say that it has closed, over the heads of those in line. */
+export function isCalledOff(line: Line, nowMs: number): boolean {
+  const { store, day } = line;
+  if (!store.active || isCutShort(store, day)) return true;
+  if (hoursOn(store.hours, day.date)?.length !== 0) return false;
+  return placesIn(line, ['waiting'], nowMs).some(
+    ({ issuedAtMs }) => issuedAtMs <= (store.timesEditedAtMs ?? nowMs),
+  );
 }
 
 function whyDoorsShut(line: Line, nowMs: number, earlyMs: number): ClosedReason | null {
@@ -46,13 +57,15 @@ export interface Newcomers {
   dueAtMs?: number;
   /** The expected wait of the party's last member, if the caller has worked it out. */
   waitMinutes?: number;
+  /** Its half hour's capacity limits a booking, in place of the cap on those who have not arrived. */
+  booked?: boolean;
 }
 
 export function whyCheckInClosed(line: Line, party: Newcomers, nowMs: number): ClosedReason | null {
   if (line.contactAtMs === null) return 'no_counter';
   const shut = whyDoorsShut(line, nowMs, 0);
   if (shut) return shut;
-  if (!isInContact(line.contactAtMs, nowMs)) return 'counter_offline';
+  if (!isTended(line, nowMs)) return 'counter_offline';
   const { partySize, dueAtMs } = party;
   const waitMinutes =
     party.waitMinutes ?? joiningWaits(line, partySize, nowMs, dueAtMs).at(-1)?.expected ?? 0;
@@ -62,5 +75,8 @@ export function whyCheckInClosed(line: Line, party: Newcomers, nowMs: number): C
     (place) => place.fromHome && !progressOf(place, nowMs).here,
   );
   const cap = Math.max(ON_THE_WAY_AT_LEAST, ON_THE_WAY_A_SEAT * line.store.seats);
-  return whyFull(line, partySize, nowMs) ?? (away.length + partySize > cap ? 'too_many_on_the_way' : null);
+  return (
+    whyFull(line, partySize, nowMs) ??
+    (!party.booked && away.length + partySize > cap ? 'too_many_on_the_way' : null)
+  );
 }

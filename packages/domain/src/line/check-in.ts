@@ -43,30 +43,8 @@ export interface Closure {
   serving: boolean;
 }
 
-export interface Admission {
-  hasCounter: boolean;
-  open: boolean;
-  paused: boolean;
-  contactAtMs: number | null;
-  /** Null for a store that does not close. */
-  closesAtMs: number | null;
-  /** The expected wait of the party's last member. */
-  waitMinutes: number;
-  full: boolean;
-}
-
 export function isInContact(contactAtMs: number | null, nowMs: number): boolean {
   return contactAtMs !== null && nowMs - contactAtMs <= CONTACT_LOST_MS;
-}
-
-export function closedReason(store: Admission, nowMs: number): ClosedReason | null {
-  if (!store.hasCounter) return 'no_counter';
-  if (!store.open) return 'store_closed';
-  if (store.paused) return 'paused';
-  if (!isInContact(store.contactAtMs, nowMs)) return 'counter_offline';
-  if (store.closesAtMs !== null && nowMs + store.waitMinutes * MINUTE_MS > store.closesAtMs)
-    return 'past_closing';
-  return store.full ? 'line_full' : null;
 }
 
 const MISSES_ALLOWED = 3;
@@ -75,7 +53,17 @@ const SUSPENSION_MS = 7 * DAY_MS;
 /** No older miss can matter. */
 export const MISS_MEMORY_MS = MISS_WINDOW_MS + SUSPENSION_MS;
 
-/** When an account may check in again, or null if it may now. */
+const EARLY_CALL_MINUTES = 5;
+
+/** A call that came well before the promised range is not the fault of someone who was not there for it. */
+export function missCounts(
+  place: { issuedAtMs: number; promise: WaitRange | null },
+  calledAtMs: number,
+): boolean {
+  return calledAtMs >= place.issuedAtMs + ((place.promise?.low ?? 0) - EARLY_CALL_MINUTES) * MINUTE_MS;
+}
+
+/** When a person may check in again, or null if it may now. */
 export function suspendedUntil(missedAtMs: readonly number[], nowMs: number): number | null {
   const latest = [...missedAtMs].sort((a, b) => b - a);
   const [last, first] = [latest[0], latest[MISSES_ALLOWED - 1]];
@@ -86,6 +74,6 @@ export function suspendedUntil(missedAtMs: readonly number[], nowMs: number): nu
 const ARRIVE_EARLY_MINUTES = 2;
 
 /** Minutes until it is time to set out, so as to be there before the earliest likely turn. Zero is now. */
-export function minutesUntilLeaving(wait: WaitRange, travelMinutes: number): number {
+export function minutesUntilLeaving(wait: Pick<WaitRange, 'low'>, travelMinutes: number): number {
   return Math.max(0, wait.low - travelMinutes - ARRIVE_EARLY_MINUTES);
 }

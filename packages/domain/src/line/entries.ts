@@ -31,6 +31,8 @@ export const NO_ENTRIES: Entries<never> = { tickets: [], taps: [], presses: [] }
 
 /** Enough for a few presses of Undo. */
 const PRESSES_KEPT_A_CHAIR = 8;
+/** Only a machine stuck in a loop reaches this. */
+const MAX_TAPS_A_PLACE = 200;
 
 export function joinEntries<S extends Step>(...all: Partial<Entries<S>>[]): Entries<S> {
   return {
@@ -108,7 +110,7 @@ export function applyEntries<L extends Line>(line: L, entries: Partial<Entries>,
   for (const { barcode, ...tap } of entries.taps ?? []) {
     const place = places.get(barcode) ?? unknownPlace(line, barcode, tap.atMs);
     const taps = withEntry(place.taps, tap);
-    if (taps !== place.taps) put({ ...place, taps });
+    if (taps !== place.taps && taps.length <= MAX_TAPS_A_PLACE) put({ ...place, taps });
   }
   for (const press of entries.presses ?? []) presses = withPress(line, presses, press);
 
@@ -117,7 +119,7 @@ export function applyEntries<L extends Line>(line: L, entries: Partial<Entries>,
 }
 
 /** Those of `taps` that changed nothing in a line that they were applied to. */
-export function unfitTaps<T extends PlaceTap>(line: Line, taps: readonly T[]): T[] {
+export function unfitTaps<T extends Pick<PlaceTap, 'id' | 'barcode'>>(line: Line, taps: readonly T[]): T[] {
   const places = new Map(line.places.map((place) => [place.barcode, place]));
   return taps.filter(({ id, barcode }) => {
     const place = places.get(barcode);

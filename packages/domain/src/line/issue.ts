@@ -1,14 +1,20 @@
 import { readClock } from '../time/zone-clock.ts';
-import { formatBarcode } from '../visits/barcode.ts';
-import { isInContact } from './check-in.ts';
+import { formatBarcode, parseBarcode } from '../visits/barcode.ts';
+
 import { joiningWaits } from './line-waits.ts';
 import { numberAfter, withNumberUsed } from './numbers.ts';
-import type { Line } from './store-line.ts';
+import { isTended, type Line } from './store-line.ts';
 import type { Issued } from './taps.ts';
 
 /** Twelve digits, so that a day's tickets cannot be guessed. `random` is from 0 up to 1, from a secure source. */
 export function newBarcode({ store }: Line, random: number, nowMs: number): string {
   return formatBarcode(store.code, readClock(store.clock, nowMs).date, Math.floor(1e11 + random * 9e11));
+}
+
+/** Whether this is a barcode of the line's store, in the spelling under which it is kept. */
+export function isOwnBarcode({ store }: Line, barcode: string): boolean {
+  const parsed = parseBarcode(barcode);
+  return parsed?.text === barcode && parsed.storeCode === store.code;
 }
 
 export interface Joining {
@@ -22,7 +28,7 @@ export interface Joining {
 /** A party's tickets, for the end of the line. Fewer than were asked for once the series is used up. */
 export function issueTickets(line: Line, { barcodes, series, dueAtMs }: Joining, nowMs: number): Issued[] {
   // Without word from a counter, the line says nothing about the wait. A counter's own series is such word.
-  const tended = series > 0 || isInContact(line.contactAtMs, nowMs);
+  const tended = series > 0 || isTended(line, nowMs);
   const waits = tended ? joiningWaits(line, barcodes.length, nowMs, dueAtMs) : [];
   // A clock that went back must not put a newcomer ahead.
   const issuedAtMs = line.places.reduce(

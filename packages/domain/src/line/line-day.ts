@@ -42,6 +42,7 @@ export function revisedEndOf(store: StoreTimes, day: LineDay, editedAtMs: number
   return calledOff ? earliestMs : Math.max(byHoursMs, earliestMs);
 }
 
-export function lineEndsAt(store: StoreTimes, startedAtMs: number): number {
-  return lineDayAt(store, startedAtMs).endsAtMs;
+/** Whether a day is only running out the hour that it was left after an edit. */
+export function isCutShort(store: StoreTimes, day: LineDay): boolean {
+  return day.endsAtMs !== endOf(store, day.date);
 }

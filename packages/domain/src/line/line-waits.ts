@@ -17,8 +17,8 @@ export interface LineWaits {
 export function waitsOf(line: Line, newcomers: number, nowMs: number, dueAtMs: number = nowMs): LineWaits {
   const order = servingOrder(line, nowMs);
   const readyAtMs = [
-    ...order.map((place) => readyAt(place, nowMs)),
-    ...Array<number>(newcomers).fill(dueAtMs),
+    ...order.map((place) => progressOf(place, nowMs).returnedAtMs ?? readyAt(place, nowMs)),
+    ...Array<number>(newcomers).fill(Math.max(dueAtMs, nowMs)),
   ];
   const cutsStartedAtMs = placesIn(line, ['cutting'], nowMs).map((place) => progressOf(place, nowMs).sinceMs);
   const floor = { stylists: Math.max(1, onDuty(line)), cutsStartedAtMs };

@@ -132,5 +132,6 @@ export function standingTaps(place: Place): Tap[] {
 export function undoableTap(place: Place): (Tap & { step: StaffStep }) | null {
   const tap = historyOf(place).moves.at(-1)?.taps.at(-1);
   const step = STAFF_STEPS.find((staffStep) => staffStep === tap?.step);
-  return tap && step && !place.replaced ? { ...tap, step } : null;
+  // Undoing any other step would put it back in line.
+  return tap && step && (!place.replaced || step === 'finish') ? { ...tap, step } : null;
 }

@@ -1,25 +1,34 @@
 // Small pages use this, so it imports no rule that needs a store's hours.
 import { MINUTE_MS } from '../time/duration.ts';
-import { type Closure, minutesUntilLeaving } from './check-in.ts';
+import { minutesUntilLeaving } from './check-in.ts';
 import { type Ending, hasEnded, type PlaceState } from './states.ts';
 import type { WaitRange } from './wait-estimate.ts';
 
-/** As much of the public line as says where a place stands. */
-export interface ShownLine {
-  day: number;
-  asOf: string;
-  calledOff: boolean;
-  closure: Closure | null;
-  waiting: readonly {
+export interface ShownPlaces {
+  turns: {
+    number: number;
+    state: 'called' | 'cutting';
+    chair: number | null;
+    since: string;
+    fromHome: boolean;
+  }[];
+  waiting: {
     number: number;
     called: boolean;
     wait: WaitRange | null;
+    fromHome: boolean;
     here: boolean;
     dueAt: string | null;
   }[];
-  held: readonly { number: number; until: string }[];
-  turns: readonly { number: number; state: 'called' | 'cutting'; chair: number | null; since: string }[];
-  ended: readonly { number: number; state: PlaceState; ending: Ending | null }[];
+  held: { number: number; until: string }[];
+  ended: { number: number; state: PlaceState; ending: Ending | null }[];
+}
+
+/** As much of the public line as says where a place stands. */
+export interface ShownLine extends ShownPlaces {
+  day: number;
+  asOf: string;
+  calledOff: boolean;
 }
 
 /** A place as the server last described it. The live line overrules its state. */

@@ -1,6 +1,6 @@
 import type { StoreTimes } from '../stores/opening-hours.ts';
 import { DAY_MS } from '../time/duration.ts';
-import type { Closure } from './check-in.ts';
+import { type Closure, isInContact } from './check-in.ts';
 import type { Experience } from './experience.ts';
 import { type LineDay, lineDayAt, revisedEndOf } from './line-day.ts';
 import { progressOf, stateOf } from './progress.ts';
@@ -97,6 +97,11 @@ export function placesIn(line: Line, states: readonly PlaceState[], nowMs: numbe
   return line.places.filter((place) => states.includes(stateOf(place, nowMs))).sort(inOrderOfJoining);
 }
 
+/** Whether a counter is saying who has been served. Without that, the line says nothing about the wait. */
+export function isTended(line: Line, nowMs: number): boolean {
+  return isInContact(line.contactAtMs, nowMs);
+}
+
 export function liveCount(line: Line, nowMs: number): number {
   return line.places.filter((place) => isInLine(stateOf(place, nowMs))).length;
 }
@@ -113,7 +118,7 @@ export function servingOrder(line: Line, nowMs: number): Place[] {
 export function readyAt(place: Place, nowMs: number): number {
   const { state, here, sinceMs, turnAtMs } = progressOf(place, nowMs);
   const arrivedAtMs = turnAtMs ?? (here && state === 'waiting' ? sinceMs : Infinity);
-  return Math.min(place.fromHome?.dueAtMs ?? place.issuedAtMs, arrivedAtMs);
+  return Math.max(place.issuedAtMs, Math.min(place.fromHome?.dueAtMs ?? 0, arrivedAtMs));
 }
 
 /** Others go ahead of such a place, and it keeps its position. */

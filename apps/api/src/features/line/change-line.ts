@@ -1,14 +1,20 @@
-import { joiningWaits, liveCount } from '@salon/domain/line/line';
-import { sql } from 'drizzle-orm';
+import { whyCheckInClosed } from '@salon/domain/line/admission';
+import { type LineWaits, waitsOf } from '@salon/domain/line/line-waits';
+import { stateOf } from '@salon/domain/line/progress';
+import { isTended, lineAt, liveCount } from '@salon/domain/line/store-line';
+import { oneAtATime } from '@salon/toolkit/one-at-a-time';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { Tx } from '../../db/database.ts';
-import { prepared } from '../../db/raw.ts';
-import type { Announce } from '../../db/transact.ts';
-import type { Deps } from '../../runtime/deps.ts';
+import { type Announce, transact } from '../../db/transact.ts';
+import { rowWriter } from '../../db/typed-statements.ts';
+import { type Deps, perServer } from '../../runtime/deps.ts';
 import { setLiveWait } from '../waits/set-live-wait.ts';
-import { loadLine, settle } from './load-line.ts';
-import { affectAccount, tellWhoIsNext } from './remote-effects.ts';
-import { saveLine, type TicketChange } from './save-line.ts';
-import { isTended, LINES_TOPIC, type StoreLine, whyClosed } from './store-line.ts';
+import { lockLine, recentPlaces } from './load-line.ts';
+import { lineRowOf, placeFrom, placeRowOf } from './rows.ts';
+import { lines, type PlaceRow, places } from './schema.ts';
+import { LINES_TOPIC, type StoreLine } from './store-line.ts';
+import { tellHolders } from './tell-holders.ts';
+import { followWithVisits } from './visits.ts';
 
 export interface Writing {
   deps: Deps;
@@ -16,50 +22,92 @@ export interface Writing {
   announce: Announce;
 }
 
-export const lockLine = prepared<{ code: string }>(sql`
-  select from lines where store_id = (select id from stores where code = ${sql.placeholder('code')})
-  for no key update`);
+const turnsOf = perServer(oneAtATime);
 
-async function publishCount({ tx, announce }: Writing, line: StoreLine, nowMs: number): Promise<void> {
+/** One transaction. Those under one name, a store's code, wait here: a stuck store must not use up the pool. */
+export function write<T>(deps: Deps, name: string, work: (writing: Writing) => Promise<T>): Promise<T> {
+  return turnsOf(deps)(name, () => transact(deps, (tx, announce) => work({ deps, tx, announce })));
+}
+
+/** Given the open and lately ended places, picks any others that a change needs. */
+export type OlderPlaces = (recent: readonly PlaceRow[]) => SQL | undefined;
+
+export function withBarcodes(barcodes: readonly string[]): OlderPlaces {
+  return (recent) => {
+    const loaded = new Set(recent.map(({ barcode }) => barcode));
+    const missing = barcodes.filter((barcode) => !loaded.has(barcode));
+    return missing.length > 0 ? inArray(places.barcode, missing) : undefined;
+  };
+}
+
+const writeLines = rowWriter(lines, 'storeId');
+const writePlaces = rowWriter(places, 'barcode');
+
+async function loadPlaces(
+  tx: Tx,
+  storeId: string,
+  nowMs: number,
+  older?: OlderPlaces,
+): Promise<Map<string, PlaceRow>> {
+  const rows = await recentPlaces(tx, storeId, nowMs);
+  const wanted = older?.(rows);
+  if (wanted)
+    rows.push(
+      ...(await tx
+        .select()
+        .from(places)
+        .where(and(eq(places.storeId, storeId), wanted))),
+    );
+  return new Map(rows.map((row) => [row.barcode, row]));
+}
+
+async function publishCount(
+  { tx, announce }: Writing,
+  line: StoreLine,
+  waits: LineWaits,
+  nowMs: number,
+): Promise<void> {
   if (line.contactAtMs === null) return;
-  const [wait] = isTended(line, nowMs) ? joiningWaits(line, 1, nowMs) : [];
+  const [wait] = isTended(line, nowMs) ? waits.joining : [];
   await setLiveWait(tx, announce, {
     storeId: line.store.id,
-    waiting: liveCount(line),
+    storeCode: line.store.code,
+    waiting: liveCount(line, nowMs),
     // While its counter is silent, nobody leaves a store's line, and its count must not look fresh.
     atMs: wait ? nowMs : line.contactAtMs,
     minutes: wait && [wait.low, wait.high],
-    checkIn: whyClosed(line, 1, nowMs) === null,
+    checkIn: whyCheckInClosed(line, { partySize: 1, waitMinutes: wait?.expected }, nowMs) === null,
   });
 }
 
 /**
  * Every change to a line passes through here: it is locked, brought up to the present, changed by a pure function,
- * and stored with all that follows from the change. `number` names a ticket that `change` needs even if it has ended.
+ * and stored with all that follows from the change.
  */
 export async function changeLine(
   writing: Writing,
   code: string,
   change: (line: StoreLine, nowMs: number) => StoreLine,
-  number?: number,
+  older?: OlderPlaces,
 ): Promise<StoreLine> {
   const { deps, tx, announce } = writing;
-  await lockLine(tx, { code });
-  const stored = await loadLine(tx, code, deps.clock.now(), number);
-  // Read again, now that the lock is held, so that a line's changes are in order of time.
+  const stored = await lockLine(tx, code, deps.clock.now());
+  // Read now that the lock is held, so that a line's changes are in order of time.
   const nowMs = deps.clock.now();
-  const { line: current, retired } = settle(stored, nowMs);
-  const line = await tellWhoIsNext(tx, { ...change(current, nowMs), version: stored.version + 1 }, nowMs);
+  const rows = await loadPlaces(tx, stored.store.id, nowMs, older);
+  const loaded = new Set([...rows.values()].map(placeFrom));
+  const changed = change(lineAt({ ...stored, places: [...loaded] }, nowMs), nowMs);
+  const waits = waitsOf(changed, 1, nowMs);
+  const told = await tellHolders(tx, changed, { waits, rows }, nowMs);
+  const line = { ...told, version: stored.version + 1, changedAtMs: nowMs };
 
-  const storedTickets = new Map(stored.tickets.map((ticket) => [ticket.barcode, ticket]));
-  const changes: TicketChange[] = [];
-  for (const after of [...retired, ...line.tickets]) {
-    const before = storedTickets.get(after.barcode);
-    if (before !== after)
-      changes.push({ before, after: await affectAccount(tx, deps, line.store.id, { before, after }) });
-  }
-  await saveLine(tx, line, changes, nowMs);
-  await publishCount(writing, line, nowMs);
+  const saved = line.places
+    .filter((place) => !loaded.has(place) || rows.get(place.barcode)?.state !== stateOf(place, nowMs))
+    .map((place) => placeRowOf(line, place, nowMs));
+  await writeLines(tx, [lineRowOf(line)]);
+  await writePlaces(tx, saved);
+  await followWithVisits(tx, deps, saved, rows);
+  await publishCount(writing, line, waits, nowMs);
   announce(LINES_TOPIC, code);
   return line;
 }

@@ -1,26 +1,27 @@
+import { stateOf } from '@salon/domain/line/progress';
+import { isUnserved } from '@salon/domain/line/states';
 import { and, eq } from 'drizzle-orm';
-import { stores } from '../stores/schema.ts';
 import type { FindPlace } from '../tickets/find-place.ts';
-import { issuesTickets } from './issued-barcodes.ts';
-import { lines, lineTickets } from './schema.ts';
+import { placeFrom } from './rows.ts';
+import { lines, places } from './schema.ts';
 
-export const findPlace: FindPlace = async (tx, storeId, barcode) => {
+/** It holds the line, so that a removal cannot slip past a scan. */
+export const findPlace: FindPlace = async (tx, storeId, barcode, nowMs) => {
   const [line] = await tx
-    .select({ day: lines.day })
+    .select({ issuing: lines.issuing })
     .from(lines)
     .where(eq(lines.storeId, storeId))
     .for('share');
-  const [place] = await tx
-    .select({ day: lineTickets.day, state: lineTickets.state })
-    .from(lineTickets)
-    .where(and(eq(lineTickets.barcode, barcode), eq(lineTickets.storeId, storeId)));
+  const [row] = line
+    ? await tx
+        .select()
+        .from(places)
+        .where(and(eq(places.barcode, barcode), eq(places.storeId, storeId)))
+    : [];
   return {
-    storeIssues: (await tx.$count(stores, and(eq(stores.id, storeId), issuesTickets(stores.id)))) > 0,
-    place: place
-      ? {
-          unserved: place.state === 'cancelled' || place.state === 'missed',
-          dayEnded: place.day !== line?.day,
-        }
+    storeIssues: line?.issuing ?? false,
+    place: row
+      ? { unserved: isUnserved(stateOf(placeFrom(row), nowMs)), dayEnded: nowMs >= row.dayEndsAt }
       : null,
   };
 };

@@ -1,43 +1,34 @@
-// @ts-nocheck
-import { RESPONSE_ALREADY_SENT } from '@hono/node-server/utils/response';
 import {
+  closeCounter,
+  closeStoreNow,
   getCounterQueue,
   issueTicket,
+  pressChairButton,
+  reopenCounter,
+  reopenStore,
   takeCounterStep,
   undoCounterStep,
   updateCounter,
 } from '@salon/contract/counter';
-import {
-  getOwnDevice,
-  getPromiseAccuracy,
-  listDevices,
-  listEquipment,
-  pairDevice,
-  revokeDevice,
-} from '@salon/contract/devices';
-import {
-  cancelCheckIn,
-  createCheckIn,
-  getIssuedTicket,
-  getLatestCheckIn,
-  getLine,
-  streamLine,
-} from '@salon/contract/queue';
+import { syncCounter } from '@salon/contract/counter-line';
+import { subscribeToPlace } from '@salon/contract/push';
+import { getIssuedTicket, getLine, giveUpPlace } from '@salon/contract/queue';
 import { SECOND_MS } from '@salon/domain/time/duration';
 import { publicRead, route } from '../../http/route.ts';
 import type { Feature } from '../../runtime/feature.ts';
+import { followTopics } from '../../runtime/follow-topics.ts';
 import { STORES_TOPIC } from '../stores/find-store.ts';
-import { cancelOwnCheckIn, checkIn, readLatestCheckIn } from './check-in.ts';
-import { changeSettings, readCounterQueue, takeTap } from './counter.ts';
-import { authenticateDevice } from './device-keys.ts';
-import { issueLineTicket } from './issue-ticket.ts';
-import { lineJobs } from './jobs.ts';
-import { pair, revoke } from './pairing.ts';
-import { checkInData } from './personal-data.ts';
-import { findIssuedTicket, readPublicLine } from './public-line.ts';
-import { describeDevice, devicesAt, equipmentOf, promiseAccuracy } from './reports.ts';
+import { setClosure } from './close-now.ts';
+import { changeSettings, readCounterQueue } from './counter-queue.ts';
+import { issueAtStore } from './issue-ticket.ts';
+import { pressButton } from './press-chair.ts';
+import { findIssuedTicket, giveUp, watchPlace } from './printed-ticket.ts';
+import { readPublicLine } from './public-line.ts';
+import { settleLines } from './settle-lines.ts';
 import { LINES_TOPIC } from './store-line.ts';
-import { lineStreams } from './streams.ts';
+import { lineStreams, streamRoute } from './streams.ts';
+import { sync } from './sync.ts';
+import { takeStep } from './take-step.ts';
 
 /** Waits shrink and doors close with no write. */
 const LINE_FRESH_MS = 5 * SECOND_MS;
@@ -53,37 +44,39 @@ export const lineFeature: Feature = {
       sharedMaxAgeSeconds: 1,
       read: ({ deps, params }) => readPublicLine(deps, params.code),
     }),
-    route(streamLine, async ({ deps, params, c }) => {
-      await lineStreams(deps).open(params.code, c.env.outgoing);
-      return RESPONSE_ALREADY_SENT;
-    }),
+    streamRoute,
     route(getIssuedTicket, ({ deps, params }) => findIssuedTicket(deps, params.barcode)),
+    route(giveUpPlace, ({ deps, params }) => giveUp(deps, params.barcode)),
+    route(subscribeToPlace, ({ deps, params, body }) => watchPlace(deps, params.barcode, body)),
 
-    route(createCheckIn, ({ deps, actor, params, body, idempotencyKey }) =>
-      checkIn(deps, actor.userId, params.code, body, idempotencyKey),
+    route(syncCounter, ({ deps, actor, body }) => sync(deps, actor, body)),
+    route(issueTicket, ({ deps, actor, body, idempotencyKey }) =>
+      issueAtStore(deps, actor, body, idempotencyKey),
     ),
-    route(getLatestCheckIn, ({ deps, actor }) => readLatestCheckIn(deps, actor.userId)),
-    route(cancelCheckIn, ({ deps, actor, params }) => cancelOwnCheckIn(deps, actor.userId, params.id)),
-
-    route(getOwnDevice, ({ deps, actor }) => describeDevice(deps.db, actor)),
-    route(issueTicket, ({ deps, actor, idempotencyKey }) => issueLineTicket(deps, actor, idempotencyKey)),
+    route(pressChairButton, ({ deps, actor, params, query, idempotencyKey }) =>
+      pressButton(deps, actor, { ...params, ...query }, idempotencyKey),
+    ),
     route(getCounterQueue, ({ deps, actor }) => readCounterQueue(deps, actor)),
     route(updateCounter, ({ deps, actor, body }) => changeSettings(deps, actor, body)),
     route(takeCounterStep, ({ deps, actor, params, query, idempotencyKey }) =>
-      takeTap(deps, actor, { ...params, at: query.at, undo: false }, idempotencyKey),
+      takeStep(deps, actor, { ...params, at: query.at, undo: false }, idempotencyKey),
     ),
     route(undoCounterStep, ({ deps, actor, params, query, idempotencyKey }) =>
-      takeTap(deps, actor, { ...params, at: query.at, undo: true }, idempotencyKey),
+      takeStep(deps, actor, { ...params, at: query.at, undo: true }, idempotencyKey),
     ),
 
-    route(pairDevice, ({ deps, actor, params, body }) => pair(deps, actor, params.code, body)),
-    route(revokeDevice, ({ deps, actor, params }) => revoke(deps, actor, params.code, params.id)),
-    route(listDevices, ({ deps, params }) => devicesAt(deps.db, params.code)),
-    route(listEquipment, ({ deps, actor }) => equipmentOf(deps.db, actor)),
-    route(getPromiseAccuracy, ({ deps, actor }) => promiseAccuracy(deps, actor)),
+    route(closeCounter, ({ deps, actor, body }) => setClosure(deps, actor, actor.storeCode, body)),
+    route(reopenCounter, ({ deps, actor }) => setClosure(deps, actor, actor.storeCode, null)),
+    route(closeStoreNow, ({ deps, actor, params, body }) => setClosure(deps, actor, params.code, body)),
+    route(reopenStore, ({ deps, actor, params }) => setClosure(deps, actor, params.code, null)),
   ],
-  jobs: lineJobs,
-  authenticators: { device: authenticateDevice },
-  personalData: checkInData,
-  start: (deps) => lineStreams(deps).close,
+  jobs: [{ name: 'settle-lines', cron: '* * * * *', harmless: true, run: (deps) => settleLines(deps) }],
+  start(deps) {
+    const streams = lineStreams(deps);
+    const stopFollowing = followTopics(deps, [STORES_TOPIC], (code) => settleLines(deps, code));
+    return () => {
+      streams.close();
+      return stopFollowing();
+    };
+  },
 };

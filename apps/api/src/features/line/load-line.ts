@@ -1,92 +1,83 @@
-import { closeDay, expireHolds } from '@salon/domain/line/line';
-import { lineEndsAt } from '@salon/domain/line/line-day';
-import { NO_EXPERIENCE } from '@salon/domain/line/wait-estimate';
-import type { StoreTimes } from '@salon/domain/stores/opening-hours';
+import { NO_EXPERIENCE } from '@salon/domain/line/experience';
+import { emptyLine, lineAt } from '@salon/domain/line/store-line';
 import { iso } from '@salon/domain/time/dates';
-import { DAY_MS, MINUTE_MS } from '@salon/domain/time/duration';
-import { type SQL, sql } from 'drizzle-orm';
+import { MINUTE_MS } from '@salon/domain/time/duration';
+import { and, eq, gt, isNull, or, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
-import { prepared } from '../../db/raw.ts';
-import { noSuchStore, timesOf } from '../stores/find-store.ts';
-import type { StoreRow } from '../stores/schema.ts';
-import type { StoreLine, StoreTicket } from './store-line.ts';
+import { builtOnce } from '../../db/typed-statements.ts';
+import { noSuchStore } from '../stores/find-store.ts';
+import { stores } from '../stores/schema.ts';
+import { lineFrom, lineRowOf, placeFrom, STORE_COLUMNS, storeFrom } from './rows.ts';
+import { lines, type PlaceRow, places } from './schema.ts';
+import type { StoreLine } from './store-line.ts';
 
-/** How long a counter is offered Undo on a ticket that has ended. */
+/** How long a counter is offered Undo on a place that has ended. */
 const RECENT_MS = 15 * MINUTE_MS;
 
 const value = sql.placeholder;
-const epochMs = (column: string): SQL => sql.raw(`(extract(epoch from ${column}) * 1000)::float8`);
+const storeAndLine = { store: STORE_COLUMNS, line: lines };
+const [ofStore, withCode] = [eq(lines.storeId, stores.id), eq(stores.code, value('code'))];
 
-/** A `StoreTicket` from a row of `line_tickets t`. */
-export const TICKET_JSON = sql`json_build_object(
-  'barcode', t.barcode, 'day', t.day, 'number', t.number, 'issuedAtMs', ${epochMs('t.issued_at')}, 'steps', t.steps,
-  'promise', case when t.promise_low is not null then json_build_object('low', t.promise_low, 'high', t.promise_high) end,
-  'remote', case when t.user_id is not null then json_build_object(
-    'checkInId', t.check_in_id, 'userId', t.user_id, 'kind', t.kind, 'childAgeBand', t.child_age_band,
-    'travelMinutes', t.travel_minutes, 'toldNext', t.told_next, 'missCounts', t.miss_counts) end)`;
+const selectLine = builtOnce((db) =>
+  db.select(storeAndLine).from(stores).leftJoin(lines, ofStore).where(withCode).prepare('line'),
+);
 
-type StoreColumns = Pick<StoreRow, 'id' | 'code' | 'name' | 'active' | 'hours' | 'timeZone'>;
+const selectLineLocked = builtOnce((db) =>
+  db
+    .select(storeAndLine)
+    .from(stores)
+    .innerJoin(lines, ofStore)
+    .where(withCode)
+    .for('no key update', { of: lines })
+    .prepare('line_locked'),
+);
 
-// One statement, so that the line and its tickets come from one moment.
-const selectLine = prepared<
-  { code: string; since: string; number: number },
-  StoreColumns & { line: Omit<StoreLine, 'store'> | null }
->(sql`
-  select s.id, s.code, s.name, s.active, s.hours, s.time_zone as "timeZone", (
-    select json_build_object(
-      'version', l.version, 'day', l.day, 'dayStartedAtMs', ${epochMs('l.day_started_at')}, 'nextNumber', l.next_number,
-      'stylists', l.stylists, 'paused', l.paused, 'contactAtMs', ${epochMs('l.contact_at')}, 'experience', l.experience,
-      'tickets', (
-        select coalesce(json_agg(${TICKET_JSON} order by t.number), '[]') from line_tickets t
-        where t.store_id = l.store_id and t.day = l.day
-          and (t.ended_at is null or t.ended_at > ${value('since')} or t.number = ${value('number')})))
-    from lines l where l.store_id = s.id) as line
-  from stores s where s.code = ${value('code')}`);
+const selectRecent = builtOnce((db) =>
+  db
+    .select()
+    .from(places)
+    .where(
+      and(
+        eq(places.storeId, value('storeId')),
+        or(isNull(places.endedAt), gt(places.endedAt, value('since'))),
+      ),
+    )
+    .prepare('recent_places'),
+);
 
-const NEVER_USED: Omit<StoreLine, 'store'> = {
-  version: 0,
-  day: 1,
-  dayStartedAtMs: null,
-  nextNumber: 1,
-  stylists: 1,
-  paused: false,
-  contactAtMs: null,
-  experience: NO_EXPERIENCE,
-  tickets: [],
-};
-
-/** A store's clock, right since before its line's day began. */
-export function lineTimes(store: Pick<StoreRow, 'hours' | 'timeZone'>, nowMs: number): StoreTimes {
-  return timesOf(store, nowMs - 2 * DAY_MS);
+/** The store's open and lately ended places. */
+export function recentPlaces(db: Db, storeId: string, nowMs: number): Promise<PlaceRow[]> {
+  return selectRecent(db).execute({ storeId, since: iso(nowMs - RECENT_MS) });
 }
 
-/** The line as stored, with its open and recent tickets, and `number` however long ago that ended. */
-export async function loadLine(db: Db, code: string, nowMs: number, number = 0): Promise<StoreLine> {
-  const [row] = await selectLine(db, { code, since: iso(nowMs - RECENT_MS), number });
-  if (!row) throw noSuchStore(code);
-  const store = { id: row.id, code, name: row.name, active: row.active, ...lineTimes(row, nowMs) };
-  return { ...(row.line ?? NEVER_USED), store };
-}
-
-interface Settled {
-  line: StoreLine;
-  /** The tickets of a day that has ended. */
-  retired: readonly StoreTicket[];
-}
-
-/** Applies what time alone does to a line, so that no answer depends on when the job last ran. */
-export function settle(stored: StoreLine, nowMs: number): Settled {
-  const endsAtMs =
-    stored.dayStartedAtMs === null ? Infinity : lineEndsAt(stored.store, stored.dayStartedAtMs);
-  const line = expireHolds(stored, Math.min(nowMs, endsAtMs));
-  if (nowMs < endsAtMs) return { line, retired: [] };
-  const closed = closeDay(line, endsAtMs);
+async function readBareLine(db: Db, code: string, nowMs: number): Promise<StoreLine> {
+  const [found] = await selectLine(db).execute({ code });
+  if (!found) throw noSuchStore(code);
+  const store = storeFrom(found.store, nowMs);
+  if (found.line) return lineFrom(found.line, store, []);
   return {
-    line: { ...closed, day: line.day + 1, dayStartedAtMs: null, paused: false, tickets: [] },
-    retired: closed.tickets,
+    ...emptyLine(store, NO_EXPERIENCE, nowMs),
+    store,
+    version: 0,
+    changedAtMs: 0,
+    issuing: false,
+    series: [],
   };
 }
 
+/** The line as stored, with no places, and held until the transaction ends. A store's first change makes its line. */
+export async function lockLine(tx: Db, code: string, nowMs: number): Promise<StoreLine> {
+  const [found] = await selectLineLocked(tx).execute({ code });
+  if (found) return lineFrom(found.line, storeFrom(found.store, nowMs), []);
+  await tx
+    .insert(lines)
+    .values(lineRowOf(await readBareLine(tx, code, nowMs)))
+    .onConflictDoNothing();
+  return lockLine(tx, code, nowMs);
+}
+
+/** The line as it is now, whenever it was last written. Its places are never older than its version. */
 export async function readLine(db: Db, code: string, nowMs: number): Promise<StoreLine> {
-  return settle(await loadLine(db, code, nowMs), nowMs).line;
+  const line = await readBareLine(db, code, nowMs);
+  return lineAt({ ...line, places: (await recentPlaces(db, line.store.id, nowMs)).map(placeFrom) }, nowMs);
 }

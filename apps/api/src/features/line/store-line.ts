@@ -1,69 +1,91 @@
-import { randomInt } from 'node:crypto';
-import { type ClosedReason, closedReason, isInContact, type PlaceKind } from '@salon/domain/line/check-in';
-import {
-  join,
-  joiningWaits,
-  type Line,
-  liveCount,
-  MAX_IN_LINE,
-  type PromisedPlace,
-} from '@salon/domain/line/line';
+import { randomInt, randomUUID } from 'node:crypto';
+import { Refusal } from '@salon/contract/errors';
+import type { RefusalReason } from '@salon/domain/line/check-in';
+import { applyEntries, tapOn } from '@salon/domain/line/entries';
+import { issueTickets, newBarcode } from '@salon/domain/line/issue';
+import { SERVER_SERIES } from '@salon/domain/line/numbers';
+import { stateOf } from '@salon/domain/line/progress';
+import { isInLine } from '@salon/domain/line/states';
+import type { Step } from '@salon/domain/line/steps';
+import type { Line, LineStore } from '@salon/domain/line/store-line';
+import type { Place, Stamp } from '@salon/domain/line/taps';
 import type { ChildAgeBand } from '@salon/domain/people/profile';
-import { DAY_MINUTES, openStateAt, type StoreTimes } from '@salon/domain/stores/opening-hours';
-import { readClock } from '@salon/domain/time/zone-clock';
-import { formatBarcode } from '@salon/domain/visits/barcode';
+import { MINUTE_MS } from '@salon/domain/time/duration';
+import type { StoreRow } from '../stores/schema.ts';
+import type { Told } from './schema.ts';
 
 /** Announced with a store's code when its line changes. */
 export const LINES_TOPIC = 'lines';
+/** Announced with a store's code at Close now. */
+export const CLOSURES_TOPIC = 'closures';
 
-/** What a ticket taken by check-in has beyond one taken in the store. */
-export interface RemotePlace {
+/** The account that took a place. */
+export interface Holder {
   checkInId: string;
   userId: string;
-  kind: PlaceKind;
   childAgeBand: ChildAgeBand | null;
-  travelMinutes: number;
-  toldNext: boolean;
-  missCounts: boolean;
 }
 
-export interface StoreTicket extends PromisedPlace {
-  barcode: string;
-  day: number;
-  remote: RemotePlace | null;
+/** What the server alone knows of a place. The domain's rules carry it along. */
+export interface StorePlace extends Place {
+  holder?: Holder;
+  told?: readonly Told[];
+  watched?: boolean;
+  excused?: boolean;
 }
 
-export interface StoreLine extends Line<StoreTicket> {
-  store: StoreTimes & { id: string; code: string; name: string; active: boolean };
+export interface StoreLine extends Line {
+  store: LineStore & Pick<StoreRow, 'id' | 'name' | 'nameTranslations'>;
   version: number;
-  day: number;
-  dayStartedAtMs: number | null;
-  paused: boolean;
-  contactAtMs: number | null;
+  changedAtMs: number;
+  issuing: boolean;
+  series: readonly (string | null)[];
+  places: readonly StorePlace[];
 }
 
-/** Twelve digits, so that a day's tickets cannot be guessed. */
-const BARCODE_NUMBERS = [1e11, 1e12] as const;
-
-/** Adds one ticket for each entry: null for someone in the store. */
-export function addTickets(
+export function changePlaces(
   line: StoreLine,
-  places: readonly (RemotePlace | null)[],
+  which: (place: StorePlace) => boolean,
+  change: Partial<StorePlace>,
+): StoreLine {
+  return { ...line, places: line.places.map((place) => (which(place) ? { ...place, ...change } : place)) };
+}
+
+export function stampNow(nowMs: number, device: string | null = null): Stamp {
+  return { id: randomUUID(), atMs: nowMs, device };
+}
+
+/** Takes a step for the customer or the store, on each of the chosen places that is still in line. */
+export function tapEach(
+  line: StoreLine,
+  which: (place: StorePlace) => boolean,
+  step: Step,
   nowMs: number,
 ): StoreLine {
-  const { date } = readClock(line.store.clock, nowMs);
-  const details = places.map((remote) => ({
-    barcode: formatBarcode(line.store.code, date, randomInt(...BARCODE_NUMBERS)),
-    day: line.day,
-    remote,
-    ...(!isTended(line, nowMs) && { promise: null }),
-  }));
-  return { ...join(line, details, nowMs), dayStartedAtMs: line.dayStartedAtMs ?? nowMs };
+  const chosen = line.places.filter((place) => which(place) && isInLine(stateOf(place, nowMs)));
+  return applyEntries(line, { taps: chosen.map((place) => tapOn(place, step, stampNow(nowMs))) }, nowMs);
 }
 
-/** Whether a counter is saying who has been served. Without that, the line says nothing about the wait. */
-export function isTended(line: StoreLine, nowMs: number): boolean {
-  return isInContact(line.contactAtMs, nowMs);
+const RANDOM_STEPS = 2 ** 47;
+
+export function newBarcodes(line: Line, count: number, nowMs: number): string[] {
+  return Array.from({ length: count }, () => newBarcode(line, randomInt(RANDOM_STEPS) / RANDOM_STEPS, nowMs));
+}
+
+export function withTickets(line: StoreLine, barcodes: readonly string[], nowMs: number): StoreLine {
+  return applyEntries(
+    line,
+    { tickets: issueTickets(line, { barcodes, series: SERVER_SERIES }, nowMs) },
+    nowMs,
+  );
+}
+
+/** Adds people who came one by one. */
+export function withWalkIns(line: StoreLine, count: number, nowMs: number): StoreLine {
+  return newBarcodes(line, count, nowMs).reduce(
+    (longer, barcode) => withTickets(longer, [barcode], nowMs),
+    line,
+  );
 }
 
 /** A request that was under way when the last counter was revoked must not bring it back. */
@@ -71,19 +93,24 @@ export function withContact(line: StoreLine, nowMs: number): StoreLine {
   return line.contactAtMs === null ? line : { ...line, contactAtMs: nowMs };
 }
 
-export function whyClosed(line: StoreLine, partySize: number, nowMs: number): ClosedReason | null {
-  const waitMinutes = joiningWaits(line, partySize, nowMs).at(-1)?.expected ?? 0;
-  const hours = openStateAt(line.store, nowMs, 1 + Math.ceil(waitMinutes / DAY_MINUTES));
-  return closedReason(
-    {
-      hasCounter: line.contactAtMs !== null,
-      open: line.store.active && hours.state !== 'closed',
-      paused: line.paused,
-      contactAtMs: line.contactAtMs,
-      closesAtMs: hours.state === 'open' ? hours.closesAtMs : null,
-      waitMinutes,
-      full: liveCount(line) + partySize > MAX_IN_LINE,
-    },
-    nowMs,
-  );
+const REFUSALS: Record<RefusalReason, string> = {
+  no_counter: 'This store has no counter, and offers no check-in',
+  store_closed: 'The store is closed',
+  closed_now: 'The store has closed early today',
+  past_last_admission: "It is past the store's last admission",
+  paused: 'The store has paused admissions',
+  counter_offline: "The store's counter has not been in contact for 15 minutes",
+  past_closing: 'The wait would run past closing time',
+  line_full: 'The line is full',
+  too_many_on_the_way: 'Too many people are already on their way. Take a ticket in the store',
+  missed_too_often: 'After three missed turns, check-in is paused for a week',
+  time_full: 'This half hour has no room for the party',
+};
+
+/** Refuses, if there is a reason to. */
+export function requireAdmission(reason: RefusalReason | null, details: object = {}): void {
+  if (reason) throw new Refusal('check_in_closed', REFUSALS[reason], { reason, ...details });
 }
+
+/** How far a counter's reckoning of the server's clock may be out, or that clock be set back. */
+export const CLOCK_SLACK_MS = 15 * MINUTE_MS;

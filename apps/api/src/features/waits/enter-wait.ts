@@ -1,10 +1,12 @@
 import type { LiveWait } from '@salon/contract/waits';
 import { iso } from '@salon/domain/time/dates';
+import { eq } from 'drizzle-orm';
 import { transact } from '../../db/transact.ts';
 import type { Operator } from '../../runtime/actors.ts';
 import type { CoreDeps } from '../../runtime/deps.ts';
 import { audit } from '../audit/audit.ts';
 import { requireActiveStore } from '../stores/find-store.ts';
+import { liveWaits } from './schema.ts';
 import { setLiveWait } from './set-live-wait.ts';
 
 export function enterCount(
@@ -16,8 +18,20 @@ export function enterCount(
   return transact(deps, async (tx, announce) => {
     const store = await requireActiveStore(tx, code);
     const atMs = deps.clock.now();
-    await setLiveWait(tx, announce, { storeId: store.id, waiting, atMs });
-    await audit(tx, { actor, action: 'wait.enter', subject: code, details: { waiting }, nowMs: atMs });
+    const [before = null] = await tx
+      .select({ waiting: liveWaits.waiting })
+      .from(liveWaits)
+      .where(eq(liveWaits.storeId, store.id));
+    await setLiveWait(tx, announce, { storeId: store.id, storeCode: code, waiting, atMs });
+    await audit(tx, {
+      actor,
+      action: 'wait.enter',
+      subject: code,
+      storeCodes: [code],
+      before,
+      after: { waiting },
+      nowMs: atMs,
+    });
     return { storeCode: code, waiting, updatedAt: iso(atMs) };
   });
 }

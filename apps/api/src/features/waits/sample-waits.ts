@@ -1,14 +1,16 @@
 import { isFresh } from '@salon/domain/forecast/live-wait';
 import { isOpenAt } from '@salon/domain/stores/opening-hours';
-import { iso } from '@salon/domain/time/dates';
+
 import { MINUTE_MS } from '@salon/domain/time/duration';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { CoreDeps } from '../../runtime/deps.ts';
 import { timesOf } from '../stores/find-store.ts';
 import { stores } from '../stores/schema.ts';
-import { liveWaits } from './schema.ts';
+import { liveWaits, waitSamples } from './schema.ts';
 
 export const SAMPLE_EVERY_MS = 5 * MINUTE_MS;
+/** A statement takes 65,535 values at most. */
+const ROWS_AT_ONCE = 5_000;
 
 /** Records the count of each store that is open and whose count is fresh. */
 export async function sampleWaits({ db, clock }: CoreDeps): Promise<void> {
@@ -22,12 +24,11 @@ export async function sampleWaits({ db, clock }: CoreDeps): Promise<void> {
     .filter((store) => isFresh(store.wait.updatedAt, nowMs) && isOpenAt(timesOf(store, nowMs), nowMs))
     .map(({ wait }) => wait);
   // Dated at the 5-minute mark, so that a second run in the same five minutes adds nothing.
-  await db.execute(sql`
-    insert into wait_samples (store_id, at, waiting)
-    select store_id, ${iso(nowMs - (nowMs % SAMPLE_EVERY_MS))}, waiting
-    from unnest(
-      ${sql.param(due.map(({ storeId }) => storeId))}::uuid[],
-      ${sql.param(due.map(({ waiting }) => waiting))}::smallint[]
-    ) as due (store_id, waiting)
-    on conflict do nothing`);
+  const at = nowMs - (nowMs % SAMPLE_EVERY_MS);
+  const samples = due.map(({ storeId, waiting }) => ({ storeId, at, waiting }));
+  for (let from = 0; from < samples.length; from += ROWS_AT_ONCE)
+    await db
+      .insert(waitSamples)
+      .values(samples.slice(from, from + ROWS_AT_ONCE))
+      .onConflictDoNothing();
 }

@@ -1,0 +1,55 @@
+import { Refusal } from '@salon/contract/errors';
+import type { CheckIn } from '@salon/contract/queue';
+import { iso } from '@salon/domain/time/dates';
+import { desc, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import type { Db, Tx } from '../../db/database.ts';
+import { lockUntilCommit } from '../../db/raw.ts';
+import { users } from '../accounts/schema.ts';
+import { stores } from '../stores/schema.ts';
+import { type BookingRow, bookings } from './schema.ts';
+
+export type Booking = BookingRow & { storeCode: string; storeName: string };
+
+/** Newest first. */
+export function bookingsWhere(db: Db, which: SQL | undefined): Promise<Booking[]> {
+  return db
+    .select({ ...getTableColumns(bookings), storeCode: stores.code, storeName: stores.name })
+    .from(bookings)
+    .innerJoin(stores, eq(stores.id, bookings.storeId))
+    .where(which)
+    .orderBy(desc(bookings.madeAt));
+}
+
+/** Puts one person's check-ins and bookings in one order, across their accounts. Take it before any line. */
+export async function lockCheckIns(tx: Tx, userId: string): Promise<boolean> {
+  const [user] = await tx.select({ personKey: users.personKey }).from(users).where(eq(users.id, userId));
+  if (user) await lockUntilCommit(tx, `check-in ${user.personKey}`);
+  return user !== undefined;
+}
+
+export function noSuchCheckIn(): Refusal {
+  return new Refusal('not_found', 'There is no such check-in');
+}
+
+/** A booking that has not joined the line. */
+export function presentBooking({
+  id,
+  storeCode,
+  storeName,
+  occupants,
+  travelMinutes,
+  arriveAt,
+  outcome,
+}: Booking): CheckIn {
+  return {
+    ...{ id, storeCode, storeName, travelMinutes },
+    numbers: [],
+    places: [],
+    partySize: occupants.length,
+    day: 0,
+    joinedAt: null,
+    arriveAt: iso(arriveAt),
+    dueAt: iso(arriveAt),
+    dropped: outcome === 'joined' ? null : outcome,
+  };
+}

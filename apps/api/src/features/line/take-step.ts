@@ -1,0 +1,88 @@
+import type { CounterQueue } from '@salon/contract/counter';
+import { Refusal } from '@salon/contract/errors';
+import { applyEntries, tapOn, unfitTaps } from '@salon/domain/line/entries';
+import { LATE_TAPS_MS } from '@salon/domain/line/line-day';
+import { stateOf } from '@salon/domain/line/progress';
+import type { PlaceState } from '@salon/domain/line/states';
+import type { CounterStep } from '@salon/domain/line/steps';
+import { LAST_TAP, type Place } from '@salon/domain/line/taps';
+import { utcDate } from '@salon/domain/time/dates';
+import { DAY_MS } from '@salon/domain/time/duration';
+import { and, eq, gte } from 'drizzle-orm';
+import { idempotent } from '../../db/idempotent.ts';
+import type { Device } from '../../runtime/actors.ts';
+import type { Deps } from '../../runtime/deps.ts';
+import { changeLine, type OlderPlaces, write } from './change-line.ts';
+import { presentQueue } from './counter-queue.ts';
+import { readLine } from './load-line.ts';
+import { places } from './schema.ts';
+import { CLOCK_SLACK_MS, type StoreLine, stampNow, withContact } from './store-line.ts';
+
+export interface NumberedStep {
+  number: number;
+  step: CounterStep;
+  at: string | undefined;
+  undo: boolean;
+}
+
+/** Numbers start again each day, so a tap means whoever held the number when it was made. */
+function heldAt(
+  { number, day, issuedAtMs }: Pick<Place, 'number' | 'day' | 'issuedAtMs'>,
+  wanted: number,
+  atMs: number,
+): boolean {
+  return number === wanted && atMs < day.endsAtMs && atMs >= issuedAtMs - CLOCK_SLACK_MS;
+}
+
+function numbered(number: number, atMs: number): OlderPlaces {
+  return (recent) =>
+    recent.some((row) => row.number === number && row.issuedAt <= atMs && atMs < row.dayEndsAt)
+      ? undefined
+      : and(eq(places.number, number), gte(places.date, utcDate(atMs - 3 * DAY_MS)));
+}
+
+/** With a key, a tap is taken once even if its repeat arrives after another counter's Undo. */
+export async function takeStep(
+  deps: Deps,
+  device: Device,
+  request: NumberedStep,
+  key: string | undefined,
+): Promise<CounterQueue> {
+  const { number, step, at, undo } = request;
+  const madeAtMs = at ? Date.parse(at) : Infinity;
+  let changed: StoreLine | undefined;
+  let unfitIn: PlaceState | null = null;
+
+  function change(line: StoreLine, nowMs: number): StoreLine {
+    const atMs = Math.min(madeAtMs, nowMs);
+    const [place] = line.places
+      .filter((each) => heldAt(each, number, atMs))
+      .sort((a, b) => a.day.endsAtMs - b.day.endsAtMs);
+    if (!place || nowMs >= place.day.endsAtMs + LATE_TAPS_MS)
+      throw new Refusal('not_found', `There is no ticket ${number} in today's line`);
+    const tap = {
+      ...tapOn(place, step, stampNow(nowMs, device.deviceId)),
+      ...(atMs < nowMs && { atMs }),
+      ...(undo && { undoes: LAST_TAP }),
+    };
+    const tapped = applyEntries(withContact(line, nowMs), { taps: [tap] }, nowMs);
+    unfitIn = !undo && unfitTaps(tapped, [tap]).length > 0 ? stateOf(place, nowMs) : null;
+    return tapped;
+  }
+
+  const nowMs = deps.clock.now();
+  const state = await write(deps, device.storeCode, (writing) =>
+    idempotent(writing.tx, { key, caller: device, request, nowMs }, async () => {
+      changed = await changeLine(
+        writing,
+        device.storeCode,
+        change,
+        numbered(number, Math.min(madeAtMs, nowMs)),
+      );
+      return unfitIn;
+    }),
+  );
+  // Refused only now that it is stored: an earlier tap that has yet to be heard may still make it fit.
+  if (state) throw new Refusal('conflict', `Ticket ${number} is ${state}`, { state });
+  return presentQueue(changed ?? (await readLine(deps.db, device.storeCode, nowMs)), deps.clock.now());
+}
