@@ -14,6 +14,16 @@ export const Station = v.object({
 });
 export type Station = v.InferOutput<typeof Station>;
 
+export const searchAddress = endpoint({
+  method: 'GET',
+  path: '/operator/positions',
+  summary:
+    "Places that may be at an address, the likeliest first. It shares the station search's request a second",
+  access: 'admin',
+  query: v.object({ address: text(400, 1), language: v.optional(v.picklist(LANGUAGES), 'en') }),
+  reply: v.object({ places: v.array(Station), attribution: v.string() }),
+});
+
 export const searchStations = endpoint({
   method: 'GET',
   path: '/stations',

@@ -1,7 +1,16 @@
 import * as v from 'valibot';
 import { endpoint } from './endpoint.ts';
-import { Latitude, Longitude, StoreCode, StoreParams, text, translations, wholeNumber } from './fields.ts';
-import { MAX_LINE_CHARACTERS, OpeningHours } from './stores.ts';
+import {
+  Day,
+  Latitude,
+  Longitude,
+  StoreCode,
+  StoreParams,
+  text,
+  translations,
+  wholeNumber,
+} from './fields.ts';
+import { MAX_LINE_CHARACTERS, OpeningHours, Periods } from './stores.ts';
 
 export const MAX_SEATS = 99;
 export const STORES_A_PAGE = 20;
@@ -54,7 +63,7 @@ export const StoreRecord = v.object({
 });
 export type StoreRecord = v.InferOutput<typeof StoreRecord>;
 
-export const STORE_FILTERS = ['all', 'active', 'inactive', 'pattern_only'] as const;
+export const STORE_FILTERS = ['all', 'active', 'inactive', 'unplaced', 'pattern_only'] as const;
 export type StoreFilter = (typeof STORE_FILTERS)[number];
 
 export const searchStoreRecords = endpoint({
@@ -101,6 +110,24 @@ export const editStore = endpoint({
   params: StoreParams,
   body: v.object({ version: wholeNumber(1, 2 ** 31 - 1), ...v.partial(StoreFields).entries }),
   reply: StoreRecord,
+});
+
+export const MAX_DATES_AT_ONCE = 62;
+
+export const setSpecialHours = endpoint({
+  method: 'PATCH',
+  path: '/operator/special-hours',
+  summary:
+    'Set or remove the special hours of some dates at many stores, all or nothing. Staff name their own stores',
+  access: 'operator',
+  body: v.object({
+    /** Null for every active store of the operator's. */
+    storeCodes: v.nullable(v.pipe(v.array(StoreCode), v.minLength(1))),
+    dates: v.pipe(v.array(Day), v.minLength(1), v.maxLength(MAX_DATES_AT_ONCE)),
+    /** No periods means closed, and null the usual hours. */
+    periods: v.nullable(Periods),
+  }),
+  reply: v.object({ changed: v.number() }),
 });
 
 export const exportStoresCsv = endpoint({

@@ -34,9 +34,10 @@ function readWholeNumber(text: string, min: number, max: number, cause: Unreadab
   return value;
 }
 
-function readDegrees(text: string, limit: number, cause: UnreadableCause): number {
+function readDegrees(text: string, limit: number, cause: UnreadableCause): number | null {
+  if (!text.trim()) return null;
   const degrees = decimalOf(text.replace(/°$/, ''));
-  if (!(Math.abs(degrees) <= limit)) throw new Unreadable(text ? cause : 'empty', text);
+  if (!(Math.abs(degrees) <= limit)) throw new Unreadable(cause, text);
   return degrees;
 }
 
@@ -47,23 +48,37 @@ export function withinLimits<T>(schema: v.GenericSchema<T>, value: T, text: stri
   throw new Unreadable(result.issues[0].type === 'min_length' ? 'empty' : 'too_long', text);
 }
 
-export type TextField = 'name' | 'address' | 'addressLine2' | 'locality' | 'area' | 'postalCode';
+const NONE = /^(|-|n\/?a|none|なし|無し?)$/i;
 
-export function readLine(field: TextField, text: string): string {
-  return withinLimits(StoreFields.entries[field], text, text);
+function line(
+  field: 'name' | 'address' | 'addressLine2' | 'locality' | 'area' | 'postalCode',
+): (text: string) => string {
+  return (text) => withinLimits(StoreFields.entries[field], text, text);
 }
 
-export function readLatitude(text: string): number {
-  return readDegrees(text, 90, 'latitude_invalid');
+function readContact(field: 'phone' | 'website', value: string, text: string): string {
+  if (NONE.test(plain(text))) return '';
+  if (!v.is(StoreFields.entries[field], value)) throw new Unreadable(`${field}_invalid`, text);
+  return value;
 }
 
-export function readLongitude(text: string): number {
-  return readDegrees(text, 180, 'longitude_invalid');
-}
+/** The fields of a store that are one text each, in a form and in a sheet. */
+export const TYPED_FIELDS = {
+  name: line('name'),
+  address: line('address'),
+  addressLine2: line('addressLine2'),
+  locality: line('locality'),
+  area: line('area'),
+  postalCode: line('postalCode'),
+  phone: (text: string) => readContact('phone', plain(text).replace(/\s+/g, ' '), text),
+  website: (text: string) =>
+    readContact('website', text.trim().replace(/^(?=[\w-]+(\.[\w-]+)+(\/|$))/, 'https://'), text),
+  lat: (text: string) => readDegrees(text, 90, 'latitude_invalid'),
+  lon: (text: string) => readDegrees(text, 180, 'longitude_invalid'),
+  seats: (text: string) => (text.trim() ? readWholeNumber(text, 1, MAX_SEATS, 'seats_invalid') : null),
+} satisfies { [Field in keyof StoreFields]?: (text: string) => StoreFields[Field] };
 
-export function readSeats(text: string): number | null {
-  return text.trim() ? readWholeNumber(text, 1, MAX_SEATS, 'seats_invalid') : null;
-}
+export type TypedField = keyof typeof TYPED_FIELDS;
 
 export function readCount(text: string): number {
   return readWholeNumber(text, 0, MAX_WAITING, 'count_invalid');

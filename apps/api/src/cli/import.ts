@@ -1,14 +1,18 @@
 import { stat } from 'node:fs/promises';
 import { Refusal } from '@salon/contract/errors';
-import type { StoreImportReport, WaitImportReport } from '@salon/contract/imports';
+import { describeRefusal, describeStores, describeWaits } from '../features/imports/describe-report.ts';
+import type { TableSource } from '../features/imports/import-options.ts';
 import { importStores } from '../features/imports/import-stores.ts';
 import { importWaits } from '../features/imports/import-waits.ts';
 import { UserError } from '../runtime/user-error.ts';
 import type { DataOptions } from './options.ts';
 import { withData } from './with-data.ts';
 
-export interface ImportCommandOptions extends DataOptions {
+export interface ImportCommandOptions
+  extends DataOptions,
+    Pick<TableSource, 'encoding' | 'store' | 'skipBadRows'> {
   dryRun?: boolean;
+  column?: TableSource['columns'];
 }
 
 const PROGRESS_EVERY_MS = 2_000;
@@ -22,28 +26,6 @@ function progressPrinter(): (share: number) => void {
   };
 }
 
-function count(value: number): string {
-  return value.toLocaleString('en');
-}
-
-function describeStores({ added, updated, unchanged, changes }: StoreImportReport): string[] {
-  const updates = changes.filter(({ isNew }) => !isNew);
-  return [
-    `Stores: ${count(added)} added, ${count(updated)} updated, ${count(unchanged)} unchanged.`,
-    ...updates.map(({ code, columns }) => `  ${code}: ${columns.join(', ')}`),
-    ...(updates.length < updated ? [`  and ${count(updated - updates.length)} more`] : []),
-  ];
-}
-
-function describeWaits(report: WaitImportReport): string[] {
-  const { added, replaced, unchanged, future, stores, firstAt, lastAt } = report;
-  return [
-    `Samples: ${count(added)} added, ${count(replaced)} replaced, ${count(unchanged)} unchanged.`,
-    ...(firstAt ? [`Stores: ${count(stores)}, from ${firstAt} to ${lastAt}.`] : []),
-    ...(future > 0 ? [`Dated in the future, and ignored until then: ${count(future)}.`] : []),
-  ];
-}
-
 export async function importFile(
   kind: 'stores' | 'waits',
   path: string,
@@ -51,14 +33,15 @@ export async function importFile(
 ): Promise<void> {
   const file = await stat(path).catch(() => undefined);
   if (!file?.isFile()) throw new UserError(`There is no file at ${path}`);
-  const dryRun = options.dryRun ?? false;
+  const { dryRun = false, column: columns, encoding, store, skipBadRows } = options;
+  const source = { path, columns, encoding, store, skipBadRows };
   const lines = await withData(options, async (deps, { timeZone }) => {
-    const run = { path, dryRun, actor: 'command line', onProgress: progressPrinter() } as const;
+    const run = { source, dryRun, actor: 'command line', onProgress: progressPrinter() } as const;
     return kind === 'stores'
       ? describeStores(await importStores(deps, run, timeZone))
       : describeWaits(await importWaits(deps, run));
   }).catch((error: unknown) => {
-    throw error instanceof Refusal ? new UserError(`${error.message}\nNothing was stored.`) : error;
+    throw error instanceof Refusal ? new UserError(describeRefusal(error).join('\n')) : error;
   });
   console.log([...lines, ...(dryRun ? ['This was a dry run: nothing was stored.'] : [])].join('\n'));
 }

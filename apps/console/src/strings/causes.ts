@@ -36,6 +36,10 @@ export const causeStrings = defineStrings({
     en: 'No store has this code. Import the stores first',
     ja: 'このコードの店舗はありません。先に店舗を取り込んでください',
   },
+  store_incomplete: {
+    en: 'No store has this code, and a new store needs a name and an address',
+    ja: 'このコードの店舗はありません。新しい店舗には店名と住所が必要です',
+  },
   latitude_invalid: { en: 'Enter a latitude from -90 to 90', ja: '-90〜90の緯度を入力してください' },
   longitude_invalid: { en: 'Enter a longitude from -180 to 180', ja: '-180〜180の経度を入力してください' },
   position_incomplete: {
@@ -103,7 +107,12 @@ export const causeStrings = defineStrings({
     en: 'This file cannot be read. Save it as CSV or xlsx, with no password',
     ja: 'このファイルは読み取れません。パスワードなしのCSVまたはxlsxで保存してください',
   },
-  columns_missing: { en: 'The header lacks this column', ja: '見出し行にこの列がありません' },
+  file_empty: { en: 'This file is empty', ja: 'このファイルは空です' },
+  column_unknown: { en: 'The file has no such column', ja: 'ファイルにこの列はありません' },
+  columns_missing: {
+    en: 'The header lacks this column. Match it below',
+    ja: '見出し行にこの列がありません。下で対応する列を選んでください',
+  },
   column_repeated: { en: 'The header has this column twice', ja: '見出し行にこの列が2つあります' },
   quote_unclosed: {
     en: 'A quotation mark never closes, or the row is too long',

@@ -1,3 +1,4 @@
+import type { Fact } from '@salon/contract/store-facts';
 import { counted, defineStrings } from '@salon/frontend/strings';
 
 export const importStrings = defineStrings({
@@ -6,12 +7,12 @@ export const importStrings = defineStrings({
   stores: { en: 'Stores', ja: '店舗' },
   waits: { en: 'Wait history', ja: '待ち人数の履歴' },
   storesHint: {
-    en: 'Google Business Profile’s columns: Store code, Business name, Address line 1, Latitude and Longitude, and any hours. A known code updates its store.',
-    ja: 'Googleビジネスプロフィールと同じ列（Store code、Business name、Address line 1、Latitude、Longitude、営業時間）を使います。登録済みのコードは更新されます。',
+    en: 'Your own list or Google Business Profile’s, as it is. A new store needs a code, a name and an address. A known code updates its store.',
+    ja: 'お使いの店舗一覧やGoogleビジネスプロフィールの表をそのまま使えます。新しい店舗にはコード・店名・住所が必要です。登録済みのコードは更新されます。',
   },
   waitsHint: {
-    en: 'The columns store (a code), at and waiting. A time with no offset is in the store’s zone.',
-    ja: 'store（店舗コード）、at（日時）、waiting（人数）の列を使います。時差のない日時は店舗の現地時刻とみなします。',
+    en: 'A store’s code, a date and time, and the number waiting. A time with no offset is in the store’s zone.',
+    ja: '店舗コード・日時・待ち人数の列を使います。時差のない日時は店舗の現地時刻とみなします。',
   },
   file: { en: 'File', ja: 'ファイル' },
   chooseFile: { en: 'Choose a file', ja: 'ファイルを選択' },
@@ -29,7 +30,58 @@ export const importStrings = defineStrings({
   elapsed: { en: (seconds: number) => `${seconds} s`, ja: (seconds: number) => `${seconds}秒` },
   refused: { en: 'Nothing was stored', ja: '何も保存されていません' },
   sheet: { en: (name: string) => `Sheet “${name}”`, ja: (name: string) => `シート「${name}」` },
-  row: { en: (row: number) => `Row ${row}`, ja: (row: number) => `${row}行目` },
+  rows: {
+    en: (rows: string) => `${/\D/.test(rows) ? 'Rows' : 'Row'} ${rows}`,
+    ja: (rows: string) => `${rows}行目`,
+  },
+  encoding: { en: 'Encoding', ja: '文字コード' },
+  detect: { en: 'Detect', ja: '自動判定' },
+  detected: { en: (name: string) => `Detected: ${name}`, ja: (name: string) => `自動判定：${name}` },
+  storeOfLog: { en: 'The store of every row', ja: 'すべての行の店舗' },
+  matchColumns: { en: 'Match the columns', ja: '列の対応を選ぶ' },
+  inFile: { en: 'In the file', ja: 'ファイルの内容' },
+  readAs: { en: 'Read as', ja: '取り込み先' },
+  readOneAs: { en: (name: string) => `Read “${name}” as`, ja: (name: string) => `「${name}」の取り込み先` },
+  notRead: { en: 'Do not read', ja: '取り込まない' },
+  ignoredColumns: {
+    en: (names: string) => `Ignored columns: ${names}`,
+    ja: (names: string) => `取り込まない列：${names}`,
+  },
+  hidden: {
+    en: (name: string) => `Sheet “${name}” is hidden, and is ignored.`,
+    ja: (name: string) => `シート「${name}」は非表示のため、取り込みません。`,
+  },
+  no_header: {
+    en: (name: string) => `Sheet “${name}” lacks our columns, and is ignored.`,
+    ja: (name: string) => `シート「${name}」には必要な列がないため、取り込みません。`,
+  },
+  skipBadRows: { en: 'Skip the bad rows, and store the rest', ja: '問題のある行を飛ばして、残りを取り込む' },
+  skipped: {
+    en: (count: number) => `${counted(count, 'row')} will be skipped`,
+    ja: (count: number) => `${count}行を飛ばします`,
+  },
+  moreBadRows: {
+    en: (count: number) => `And ${counted(count, 'more row')}.`,
+    ja: (count: number) => `ほか${count}行。`,
+  },
+  downloadBadRows: { en: 'Download the list', ja: '一覧をダウンロード' },
+  badRowsHeader: { en: 'Sheet,Row,Column,Value,Cause', ja: 'シート,行,列,値,原因' },
+  unplaced: {
+    en: (count: number) =>
+      `No position, and so hidden from customers: ${counted(count, 'store')}. You can place them after the import.`,
+    ja: (count: number) => `${count}店舗は位置がないため、お客様に表示されません。取り込み後に指定できます。`,
+  },
+  kept: { en: 'Kept', ja: '残す値' },
+  keptHint: {
+    en: 'These changed after this file was exported, and stay as they are now. To undo them, set its “Export check” column to “Do not read”.',
+    ja: '次の項目はこのファイルの書き出し後に変更されたため、現在の値を残します。元に戻すには「Export check」列を「取り込まない」にしてください。',
+  },
+  codeInFile: { en: 'Code in the file', ja: 'ファイルのコード' },
+  onBarcode: { en: 'On barcodes', ja: 'バーコードでの表記' },
+  closed: { en: 'closed', ja: '休業' },
+  yes: { en: 'yes', ja: 'はい' },
+  no: { en: 'no', ja: 'いいえ' },
+  nothing: { en: '(none)', ja: '（なし）' },
   added: { en: 'New', ja: '追加' },
   updated: { en: 'Changed', ja: '変更' },
   unchanged: { en: 'Unchanged', ja: '変更なし' },
@@ -56,3 +108,17 @@ export const importStrings = defineStrings({
     ja: (added: number, changed: number) => `取り込みました（追加${added}件、変更${changed}件）`,
   },
 });
+
+export const factStrings = defineStrings({
+  name: { en: 'Name', ja: '店名' },
+  otherNames: { en: 'Other names', ja: '他言語の店名' },
+  address: { en: 'Address', ja: '住所' },
+  position: { en: 'Position', ja: '位置' },
+  phone: { en: 'Phone', ja: '電話番号' },
+  website: { en: 'Website', ja: 'ウェブサイト' },
+  hours: { en: 'Hours', ja: '営業時間' },
+  specialHours: { en: 'Special hours', ja: '特別営業時間' },
+  timeZone: { en: 'Time zone', ja: 'タイムゾーン' },
+  seats: { en: 'Seats', ja: '席数' },
+  active: { en: 'Active', ja: '公開' },
+}) satisfies Record<Fact, unknown>;

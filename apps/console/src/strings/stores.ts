@@ -1,4 +1,4 @@
-import { defineStrings } from '@salon/frontend/strings';
+import { counted, defineStrings } from '@salon/frontend/strings';
 
 export const storesStrings = defineStrings({
   add: { en: 'Add store', ja: '店舗を追加' },
@@ -9,6 +9,7 @@ export const storesStrings = defineStrings({
   all: { en: 'All stores', ja: 'すべての店舗' },
   active: { en: 'Active', ja: '公開中' },
   inactive: { en: 'Deactivated', ja: '停止中' },
+  unplaced: { en: 'No position', ja: '位置なし' },
   pattern_only: { en: 'Pattern only', ja: '形式のみ確認' },
   issuedOnly: { en: 'Issued only', ja: '発券済みのみ' },
   barcodeCheck: { en: 'Barcode check', ja: 'バーコード確認' },
@@ -44,14 +45,35 @@ export const storesStrings = defineStrings({
   locality: { en: 'City', ja: '市区町村' },
   area: { en: 'Prefecture or state', ja: '都道府県' },
   postalCode: { en: 'Postal code', ja: '郵便番号' },
+  phone: { en: 'Phone', ja: '電話番号' },
+  website: { en: 'Website', ja: 'ウェブサイト' },
+  position: { en: 'Position', ja: '位置' },
+  positionHint: {
+    en: 'Customers do not see a store until it has one. On the map, click the spot or drag the pin.',
+    ja: '位置のない店舗はお客様に表示されません。地図をクリックするか、ピンを動かして指定します。',
+  },
+  placeOnMap: { en: 'Place on the map', ja: '地図で指定' },
+  findFromAddress: { en: 'Find from the address', ja: '住所から検索' },
+  notFound: {
+    en: 'Not found. Place it on the map in its form',
+    ja: '見つかりません。店舗の編集画面の地図で指定してください',
+  },
+  mapFailed: {
+    en: 'This browser cannot draw the map. Type the latitude and longitude.',
+    ja: 'このブラウザでは地図を表示できません。緯度と経度を入力してください。',
+  },
+  noStreets: {
+    en: 'This map has no streets. Turn on the street map in the chain’s settings.',
+    ja: 'この地図には道路がありません。チェーンの設定で道路地図を有効にできます。',
+  },
   lat: { en: 'Latitude', ja: '緯度' },
   lon: { en: 'Longitude', ja: '経度' },
   timeZone: { en: 'Time zone', ja: 'タイムゾーン' },
   seats: { en: 'Seats', ja: '席数' },
   weeklyHours: { en: 'Weekly hours', ja: '通常の営業時間' },
   hoursHint: {
-    en: 'Write 10:00-20:00, with a comma between periods, or X for closed. A day left empty shows “Hours not listed”.',
-    ja: '10:00-20:00の形式で入力します。複数ある場合はカンマで区切り、休業日はXとします。空欄は「営業時間未登録」と表示されます。',
+    en: 'Write 10:00-20:00, with a comma between periods, or X for closed. A last admission goes in brackets: 10:00-20:00 (19:30). A day left empty shows “Hours not listed”.',
+    ja: '10:00-20:00の形式で入力します。複数ある場合はカンマで区切り、休業日はXとします。最終受付は10:00-20:00 (19:30)のように書きます。空欄は「営業時間未登録」と表示されます。',
   },
   sameEveryDay: { en: 'Use Monday’s hours every day', ja: '月曜の時間を全曜日に使う' },
   specialHours: { en: 'Special hours', ja: '特別営業時間' },
@@ -68,6 +90,46 @@ export const storesStrings = defineStrings({
   codeTaken: {
     en: 'This code is taken. A code is never reused.',
     ja: 'このコードは使用済みです。再利用はできません。',
+  },
+  inLine: {
+    en: (people: number, stores: number) =>
+      `${counted(people, 'customer')} in line now${stores > 1 ? `, at ${stores} stores` : ''}`,
+    ja: (people: number, stores: number) =>
+      `${stores > 1 ? `${stores}店舗で` : ''}現在${people}人が順番を待っています`,
+  },
+  inLineBody: {
+    en: 'If this change closes the store, nobody new can join. Those in line keep their places for at least an hour, and those who have booked are told.',
+    ja: 'この変更で閉店になる場合、新しい受付はできなくなります。お待ちの方の順番は少なくとも1時間残り、時間を予約した方には通知されます。',
+  },
+  hidden: {
+    en: (count: number) => `${counted(count, 'store')} hidden from customers`,
+    ja: (count: number) => `${count}店舗がお客様に表示されていません`,
+  },
+  hiddenHint: {
+    en: 'A store needs a position to be shown. Give it one on the map in its form.',
+    ja: '表示するには位置が必要です。店舗の編集画面の地図で指定できます。',
+  },
+  listThem: { en: 'List them', ja: '該当する店舗を表示' },
+  lookUpPositions: { en: 'Look up positions', ja: '位置をまとめて検索' },
+  lookUpHint: {
+    en: (count: number) =>
+      `The addresses of ${counted(count, 'store')} go to the geocoder, about one a second. You check the results on a map before anything is saved.`,
+    ja: (count: number) =>
+      `${count}店舗の住所を、約1秒に1件ずつ位置検索サービスに送ります。保存する前に地図で確認できます。`,
+  },
+  startLookUp: { en: 'Start', ja: '検索を始める' },
+  lookedUp: {
+    en: (done: number, total: number) => `Looked up ${done} of ${total}`,
+    ja: (done: number, total: number) => `${total}件中${done}件を検索しました`,
+  },
+  checkPins: {
+    en: 'Drag a pin that is off, and untick a store that was found in the wrong place.',
+    ja: 'ずれているピンは動かし、場所が違う店舗はチェックを外してください。',
+  },
+  foundAt: { en: 'Found at', ja: '見つかった場所' },
+  savePositions: {
+    en: (count: number) => `Save ${counted(count, 'position')}`,
+    ja: (count: number) => `${count}件の位置を保存`,
   },
   conflictTitle: { en: 'Someone else changed this store', ja: 'ほかの人がこの店舗を変更しました' },
   conflictMerged: {

@@ -1,6 +1,6 @@
 // One opening period as people write it, in text that `tidyHours` has been over.
 import { Unreadable } from '../text/unreadable.ts';
-import { DAY_MINUTES, type Period } from './opening-hours.ts';
+import { DAY_MINUTES, type DayHours, type Period } from './opening-hours.ts';
 
 const NOON = 720;
 const ALL_DAY = /^(open ?)?(24 ?(hours?|hrs?|h|時間(営業)?|\/7)|all day|終日(営業)?)$/;
@@ -84,11 +84,7 @@ function parseSpan(text: string, isOnlyPeriod: boolean): Period {
 }
 
 /** The period with this last admission: a time, or `30 min` before closing. Null if it falls outside the period. */
-export function withLastAdmission(
-  { opens, closes }: Period,
-  text: string,
-  isTwelveHour = false,
-): Period | null {
+function withLastAdmission({ opens, closes }: Period, text: string, isTwelveHour = false): Period | null {
   const bare = text
     .replace(LAST_ADMISSION_WORDS, '')
     .replace(/^[ :-]+/, '')
@@ -115,4 +111,16 @@ export function parsePeriod(text: string, isOnlyPeriod: boolean): Period {
   const limited = brackets === undefined ? period : withLastAdmission(period, brackets, /p|午後/.test(span));
   if (!limited) throw new Unreadable('last_admission_invalid', text);
   return limited;
+}
+
+/** Gives each day's last period this last admission. A day that has closed by then is left without one. */
+export function weekWithLastAdmission(weekly: readonly DayHours[], text: string): DayHours[] {
+  const lastPeriods = weekly
+    .map((day) => day?.at(-1))
+    .map((last) => last && withLastAdmission(last, tidyHours(text)));
+  if (!lastPeriods.some(Boolean)) throw new Unreadable('last_admission_invalid', text);
+  return weekly.map((day, index) => {
+    const last = lastPeriods[index];
+    return day && last ? [...day.slice(0, -1), last] : day;
+  });
 }

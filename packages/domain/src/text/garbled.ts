@@ -9,7 +9,7 @@ const SECOND_BYTE = '[@-~¡-ÿŒ-™]';
 
 const SIGNS = [
   '[\\uFFFD\\u0080-\\u009F\\p{Surrogate}]',
-  `${RARE}(${RARE}|${ACCENTED})|${ACCENTED}(?!ª)${RARE}|[a-z](?!ª)${RARE}[a-z]`,
+  `${RARE}(${RARE}|´|${ACCENTED})|${ACCENTED}(?!ª)${RARE}|[A-Za-z](?!ª)${RARE}[a-z]`,
   `${ACCENTED}{4}`,
   // UTF-8 read as Windows-1252, then as Shift_JIS.
   '[ÃÂ][¡-¿]|â€|[ã-é][¡-¿ŒœŠšŽž‘-•][¡-¿]|[縺繧繝][ｦ-ﾟ]',

@@ -13,6 +13,7 @@ export const UNREADABLE_CAUSES = {
   code_ambiguous: 'could be more than one store, whose codes differ only in leading zeros',
   code_rounded: 'is a long number that the spreadsheet has rounded. Format the column as text',
   store_unknown: 'is not the code of any store. Import the stores first',
+  store_incomplete: 'is not the code of any store, and a new store needs a name and an address',
   latitude_invalid: 'is not a latitude from -90 to 90',
   longitude_invalid: 'is not a longitude from -180 to 180',
   position_incomplete: 'is half a position. Give both latitude and longitude, or neither',
@@ -41,6 +42,10 @@ export type UnreadableCause = keyof typeof UNREADABLE_CAUSES;
 
 const QUOTED_UNITS = 60;
 
+export function explainCause(reason: UnreadableCause, value: string): string {
+  return `${value ? JSON.stringify(value) : 'It'} ${UNREADABLE_CAUSES[reason]}.`;
+}
+
 /** A value that a person typed and that has no one meaning. */
 export class Unreadable extends Error {
   readonly reason: UnreadableCause;
@@ -48,7 +53,7 @@ export class Unreadable extends Error {
 
   constructor(reason: UnreadableCause, value: string) {
     const quoted = value.length > QUOTED_UNITS ? `${value.slice(0, QUOTED_UNITS)}…` : value;
-    super(`${quoted ? JSON.stringify(quoted) : 'It'} ${UNREADABLE_CAUSES[reason]}.`);
+    super(explainCause(reason, quoted));
     this.name = 'Unreadable';
     this.reason = reason;
     this.value = quoted;

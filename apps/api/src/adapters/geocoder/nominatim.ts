@@ -3,7 +3,7 @@ import { distanceMetres } from '@salon/domain/stores/distance';
 import { firstCharacters } from '@salon/domain/text/characters';
 import * as v from 'valibot';
 import { readBody } from '../read-body.ts';
-import { GEOCODER_TIMEOUT_MS, type Geocoder, GeocoderBlocked } from './geocoder.ts';
+import { GEOCODER_TIMEOUT_MS, type Geocoder, GeocoderBlocked, type Region } from './geocoder.ts';
 
 const MAX_REPLY_BYTES = 256 * 1024;
 const MAX_NAME_CHARACTERS = 80;
@@ -26,7 +26,7 @@ const Places = v.array(
 
 export interface NominatimSettings {
   url: string;
-  /** ISO country codes, separated by commas. Without them a name in kanji may find a place in China. */
+  /** ISO country codes, separated by commas. Without them, places in the preferred region come first. */
   countries?: string | undefined;
   /** The installation's public address, by which the service's operators can tell who is calling. */
   publicUrl?: string | undefined;
@@ -48,6 +48,10 @@ function stationsOf(places: v.InferOutput<typeof Places>): Station[] {
   );
 }
 
+function isIn({ west, south, east, north }: Region, { lat, lon }: Station): boolean {
+  return west <= lon && lon <= east && south <= lat && lat <= north;
+}
+
 export function nominatim(
   { url, countries, publicUrl }: NominatimSettings,
   timeoutMs = GEOCODER_TIMEOUT_MS,
@@ -56,13 +60,15 @@ export function nominatim(
   return {
     attribution: '© OpenStreetMap contributors',
     remote: true,
-    async search(q, language): Promise<Station[]> {
+    async search(q, language, preferred): Promise<Station[]> {
+      const region = countries ? undefined : preferred;
       const query = new URLSearchParams({
         q,
         format: 'json',
         limit: '5',
         'accept-language': language,
         ...(countries && { countrycodes: countries }),
+        ...(region && { viewbox: [region.west, region.south, region.east, region.north].join() }),
       });
       const response = await fetch(`${url.replace(/\/$/, '')}/search?${query}`, {
         headers: { 'user-agent': userAgent },
@@ -75,7 +81,9 @@ export function nominatim(
       // The parsers' own errors would quote the reply, and with it the search, in the log.
       const places = v.safeParse(v.pipe(v.string(), v.parseJson(), Places), body.toString());
       if (!places.success) throw new Error('The reply is not a list of places from Nominatim');
-      return stationsOf(places.output);
+      const stations = stationsOf(places.output);
+      // To Nominatim the region is one hint among others, and a city in China outranks a station in Japan.
+      return region ? stations.sort((a, b) => Number(isIn(region, b)) - Number(isIn(region, a))) : stations;
     },
   };
 }

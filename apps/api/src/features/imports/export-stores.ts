@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { CHECK_COLUMN, CODE_COLUMN } from '@salon/contract/import-columns';
 import { exportStoresXlsx } from '@salon/contract/store-records';
 import { oneAtATime } from '@salon/toolkit/one-at-a-time';
 import { gt } from 'drizzle-orm';
@@ -6,9 +7,10 @@ import type { Db } from '../../db/database.ts';
 import { CSV_TYPE, type CsvCell, csvLines, download, toCsv } from '../../http/csv.ts';
 import { startThread } from '../../runtime/start-thread.ts';
 import { stores } from '../stores/schema.ts';
-import { CODE_COLUMN, STORE_COLUMNS } from './store-sheet.ts';
+import { exportCheck } from './export-check.ts';
+import { EXPORTED_COLUMNS } from './store-sheet.ts';
 
-const HEADER = [CODE_COLUMN, ...STORE_COLUMNS.map(({ names }) => names[0])];
+const HEADER = [CODE_COLUMN, ...EXPORTED_COLUMNS.map(([name]) => name), CHECK_COLUMN];
 
 /** Other requests get their turn between batches. */
 export const EXPORT_BATCH = 200;
@@ -21,7 +23,10 @@ async function* storeRows(db: Db): AsyncGenerator<CsvCell[][]> {
       .where(gt(stores.code, after))
       .orderBy(stores.code)
       .limit(EXPORT_BATCH);
-    yield batch.map((store) => [store.code, ...STORE_COLUMNS.map(({ cell }) => cell(store))]);
+    yield batch.map((store) => {
+      const cells = EXPORTED_COLUMNS.map(([name, cell]) => [name, cell(store)] as const);
+      return [store.code, ...cells.map(([, value]) => value), exportCheck(store.code, cells)];
+    });
     after = batch[EXPORT_BATCH - 1]?.code;
   }
 }

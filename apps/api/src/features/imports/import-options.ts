@@ -1,7 +1,19 @@
 import type { AuditActor } from '../audit/audit.ts';
 
-export interface ImportOptions {
+/** A file, and how to read it. */
+export interface TableSource {
   path: string;
+  /** Detected when left out. */
+  encoding?: string | undefined;
+  /** Their column's name for any of ours. An empty name reads none. */
+  columns?: Record<string, string> | undefined;
+  skipBadRows?: boolean | undefined;
+  /** The store of a log that names none. */
+  store?: string | undefined;
+}
+
+export interface ImportOptions {
+  source: TableSource;
   /** Reports what would change, and stores nothing. */
   dryRun: boolean;
   actor: AuditActor;
@@ -11,11 +23,3 @@ export interface ImportOptions {
 
 /** Imports run one at a time, in all processes. */
 export const IMPORT_LOCK = 'import';
-
-const NAMED_STORES = 5;
-
-/** The stores that an import changed, for the audit log. */
-export function subjectOf(codes: readonly string[]): string {
-  const more = codes.length - NAMED_STORES;
-  return codes.slice(0, NAMED_STORES).join(' ') + (more > 0 ? ` +${more}` : '');
-}

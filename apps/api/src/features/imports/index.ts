@@ -20,7 +20,9 @@ async function withUpload<T>(
     const path = join(folder, 'upload');
     await writeFile(path, file);
     const onProgress = (share: number): void => void sharesDone(deps).set(query.progressId, share);
-    return await work({ path, actor, dryRun: query.dryRun === 'true', onProgress });
+    const { dryRun, skipBadRows, progressId: _id, ...reading } = query;
+    const source = { ...reading, path, skipBadRows: skipBadRows === 'true' };
+    return await work({ source, actor, dryRun: dryRun === 'true', onProgress });
   } finally {
     sharesDone(deps).delete(query.progressId);
     await rm(folder, { recursive: true, force: true });

@@ -1,11 +1,13 @@
 import { createReadStream } from 'node:fs';
 import { setImmediate as yieldToReads } from 'node:timers/promises';
+import { Refusal } from '@salon/contract/errors';
 import { CsvError, type Options, parse } from 'csv-parse';
 import { parse as parseAll } from 'csv-parse/sync';
-import iconv from 'iconv-lite';
+import iconv, { type Encoding } from 'iconv-lite';
 import jschardet from 'jschardet';
-import { fileRefusal, HEADER_SEARCH_ROWS, type RowBatch } from './sheet.ts';
+import { fileRefusal, HEADER_SEARCH_ROWS, type OpenedFile, type RowBatch } from './sheet.ts';
 
+/** With more to choose from, a short file is taken for the wrong one, in letters that no check can tell from a name. */
 const ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'SHIFT_JIS', 'windows-1252'];
 const DELIMITERS = [',', ';', '\t', '|'];
 /** About a millisecond of work, which is how long a request may have to wait behind it. */
@@ -18,19 +20,6 @@ const LENIENT: Options = {
   relax_quotes: true,
   ltrim: true,
 };
-
-/**
- * A few kanji, whose first bytes are 0x81 to 0x9F, also pass for Western punctuation (0x92 is the common apostrophe).
- * A file that fits both is read as UTF-8, so that a cell which holds them is refused rather than stored garbled.
- */
-function encodingOf(head: Buffer): string {
-  const encoding = jschardet.detect(head, { detectEncodings: ENCODINGS }).encoding ?? 'UTF-8';
-  const ambiguous =
-    encoding.toLowerCase() === 'windows-1252' &&
-    head.some((byte) => byte > 0x80 && byte < 0xa0 && byte !== 0x92) &&
-    !iconv.getDecoder('SHIFT_JIS').write(head).includes('\uFFFD');
-  return ambiguous ? 'UTF-8' : encoding;
-}
 
 /** The separator under which some row looks most like the header. */
 function delimiterOf(head: string, headerScore: (row: string[]) => number): string {
@@ -46,12 +35,14 @@ function delimiterOf(head: string, headerScore: (row: string[]) => number): stri
   return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ',';
 }
 
-export async function* readCsv(
-  file: { path: string; bytes: number; head: Buffer },
-  headerScore: (row: string[]) => number,
-): AsyncGenerator<RowBatch> {
-  const encoding = encodingOf(file.head);
-  const delimiter = delimiterOf(iconv.decode(file.head, encoding), headerScore);
+interface CsvFile {
+  path: string;
+  bytes: number;
+  head: Buffer;
+  encoding: string | undefined;
+}
+
+async function* readRows(file: CsvFile, encoding: Encoding, delimiter: string): AsyncGenerator<RowBatch> {
   const decoder = iconv.getDecoder(encoding);
   const parser = parse({ ...LENIENT, delimiter, max_record_size: MAX_ROW_BYTES });
   let rows: string[][] = [];
@@ -89,4 +80,16 @@ export async function* readCsv(
   }
   parser.end(decoder.end() ?? '');
   yield* parsed(1);
+}
+
+export function openCsv(file: CsvFile, headerScore: (row: string[]) => number): OpenedFile {
+  const encoding =
+    file.encoding ?? jschardet.detect(file.head, { detectEncodings: ENCODINGS }).encoding ?? 'UTF-8';
+  if (!iconv.encodingExists(encoding))
+    throw new Refusal(
+      'invalid_request',
+      `There is no encoding "${encoding}". Try UTF-8, Shift_JIS or Windows-1252.`,
+    );
+  const delimiter = delimiterOf(iconv.decode(file.head, encoding), headerScore);
+  return { encoding, delimiter, hiddenSheets: [], batches: readRows(file, encoding, delimiter) };
 }

@@ -1,5 +1,7 @@
+import type { FileReport } from '@salon/contract/imports';
+import type { TableSource } from './import-options.ts';
 import { type Run, runOf } from './sample-run.ts';
-import { type KnownStore, readSamples, type Sample } from './wait-sheet.ts';
+import { type KnownStore, openWaitSheet, readSamples, type Sample } from './wait-sheet.ts';
 
 const ROWS_A_BATCH = 5_000;
 
@@ -9,10 +11,12 @@ export interface SampleBatch {
   rows: number;
   future: number;
   progress: number;
+  /** With the last batch. */
+  file?: FileReport;
 }
 
 export interface SampleSource {
-  path: string;
+  source: TableSource;
   stores: KnownStore[];
   nowMs: number;
 }
@@ -32,14 +36,13 @@ function batchOf(samples: readonly Sample[], nowMs: number, progress: number): S
   };
 }
 
-export async function* sampleBatches({ path, stores, nowMs }: SampleSource): AsyncGenerator<SampleBatch> {
+export async function* sampleBatches({ source, stores, nowMs }: SampleSource): AsyncGenerator<SampleBatch> {
+  const file = await openWaitSheet(source);
   const pending: Sample[] = [];
-  for await (const { samples, progress } of readSamples(
-    path,
-    new Map(stores.map((store) => [store.code, store])),
-  )) {
-    pending.push(...samples);
+  for await (const { samples, progress } of readSamples(file, stores)) {
+    // A file that will be refused is read on only to list its bad rows.
+    if (!file.isRefused) pending.push(...samples);
     while (pending.length >= ROWS_A_BATCH) yield batchOf(pending.splice(0, ROWS_A_BATCH), nowMs, progress);
   }
-  yield batchOf(pending, nowMs, 1);
+  yield { file: file.finish(), ...batchOf(pending, nowMs, 1) };
 }

@@ -6,8 +6,18 @@ export interface RowBatch {
   /** The sheet's name, in a workbook that has several. */
   sheet: string | null;
   rows: string[][];
+  /** In a workbook, each row's numbers as they are stored, where a format shows them otherwise. */
+  values?: (string[] | undefined)[];
   /** How much of the file has been read, from 0 to 1. */
   progress: number;
+}
+
+export interface OpenedFile {
+  /** Both null for a workbook. */
+  encoding: string | null;
+  delimiter: string | null;
+  hiddenSheets: string[];
+  batches: AsyncIterable<RowBatch>;
 }
 
 /** The header is looked for among a sheet's first rows. */

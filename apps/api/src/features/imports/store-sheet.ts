@@ -1,53 +1,117 @@
+import { CODE_COLUMN, DAY_COLUMNS, STORE_COLUMN_NAMES } from '@salon/contract/import-columns';
 import { MAX_UPLOAD_BYTES } from '@salon/contract/imports';
 import type { StoreFields } from '@salon/contract/store-records';
 import { OpeningHours } from '@salon/contract/stores';
 import {
   plain,
   readDayHours,
-  readLatitude,
-  readLine,
-  readLongitude,
-  readSeats,
-  type TextField,
+  TYPED_FIELDS,
+  type TypedField,
   withinLimits,
 } from '@salon/contract/typed-values';
+import type { Language } from '@salon/domain/people/profile';
 import { formatDayHours, formatSpecialHours, parseSpecialHours } from '@salon/domain/stores/hours-text';
+import type { DayHours } from '@salon/domain/stores/opening-hours';
+import { weekWithLastAdmission } from '@salon/domain/stores/period-text';
+import { parseWeekdays, parseWeekHours } from '@salon/domain/stores/week-text';
+import { unguardFormula } from '@salon/domain/text/formula';
+import { isGarbled } from '@salon/domain/text/garbled';
 import { Unreadable } from '@salon/domain/text/unreadable';
-import { WEEKDAY_NAMES } from '@salon/domain/time/dates';
-import { type CsvCell, unguardFormula } from '../../http/csv.ts';
+import type { CsvCell } from '../../http/csv.ts';
 import { zoneNamed } from '../stores/store-fields.ts';
-import type { Column } from './header.ts';
-import type { Table } from './read-table.ts';
+import { withoutLeadingZeros } from './store-codes.ts';
+import type { Table } from './table-file.ts';
+import type { TableRow } from './table-row.ts';
 
-/** One column of the sheet: how a cell changes a store, and how the store is written back. */
-export interface StoreColumn extends Column {
-  apply(text: string, store: StoreFields): Partial<StoreFields>;
-  cell(store: StoreFields): CsvCell;
+export const STORE_TABLE: Table = {
+  columns: STORE_COLUMN_NAMES,
+  required: [CODE_COLUMN],
+  maxBytes: MAX_UPLOAD_BYTES,
+  maxRows: 100_000,
+};
+
+/** One column of the sheet: how a cell changes a store, and how an export writes the store back. */
+interface StoreColumn {
+  isQuantity?: true;
+  apply(text: string, store: StoreFields, row: TableRow): Partial<StoreFields>;
+  cell?(store: StoreFields): CsvCell;
 }
 
-const YES = /^(yes|y|true|1)$/i;
-const NO = /^(no|n|false|0)$/i;
+const YES = /^(yes|y|true|1|はい|○|表示)$/i;
+const NO = /^(no|n|false|0|いいえ|×|非表示)$/i;
 
-function textColumn(field: TextField, column: Column): StoreColumn {
+function readText(text: string): string {
+  if (isGarbled(text)) throw new Unreadable('text_damaged', text);
+  return unguardFormula(text);
+}
+
+function textColumn(field: Exclude<TypedField, 'lat' | 'lon' | 'seats'>): StoreColumn {
   return {
-    ...column,
-    apply(text): Partial<StoreFields> {
-      if (/[\uFFFD\p{Surrogate}]/u.test(text)) throw new Unreadable('text_damaged', text);
-      return { [field]: readLine(field, unguardFormula(text)) };
+    apply(text, store): Partial<StoreFields> {
+      // Excel drops the zeros before a postal code or a phone number.
+      const hasLostZeros = /^\d+$/.test(text) && text === withoutLeadingZeros(store[field]);
+      return hasLostZeros ? {} : { [field]: TYPED_FIELDS[field](readText(text)) };
     },
     cell: (store) => store[field],
   };
 }
 
-function weekdayColumn(name: string, weekday: number): StoreColumn {
+function nameColumn(language: Language): StoreColumn {
   return {
-    names: [`${name} hours`],
-    apply: (text, { hours }) => ({
+    apply(text, { nameTranslations: { [language]: _old, ...others } }): Partial<StoreFields> {
+      return {
+        nameTranslations: { ...others, ...(text && { [language]: TYPED_FIELDS.name(readText(text)) }) },
+      };
+    },
+    cell: ({ nameTranslations }) => nameTranslations[language] ?? '',
+  };
+}
+
+const FURTHER_LINES = [
+  'Address line 2',
+  'Address line 3',
+  'Address line 4',
+  'Address line 5',
+  'Sub-locality',
+];
+
+/** Google's further lines are joined onto our second. */
+const furtherLine: StoreColumn = {
+  apply(text, _store, row): Partial<StoreFields> {
+    const lines = FURTHER_LINES.map((column) => unguardFormula(row.text(column))).filter(Boolean);
+    return readText(text) ? { addressLine2: TYPED_FIELDS.addressLine2(lines.join(', ')) } : {};
+  },
+};
+
+/** Google leaves coordinates out, and other systems write 0,0 for none. Neither takes a store off the map. */
+function degreesColumn(field: 'lat' | 'lon', otherColumn: string): StoreColumn {
+  return {
+    isQuantity: true,
+    apply(text, _store, row): Partial<StoreFields> {
+      const [degrees, other] = [TYPED_FIELDS[field](text), row.value(otherColumn)];
+      if (degrees === null && other) throw new Unreadable('position_incomplete', other);
+      return degrees === null || (degrees === 0 && /^-?0([.,]0*)?$/.test(other)) ? {} : { [field]: degrees };
+    },
+    cell: (store) => store[field],
+  };
+}
+
+function weekColumn(change: (text: string, weekly: DayHours[], row: TableRow) => DayHours[]): StoreColumn {
+  return {
+    apply: (text, { hours }, row) => ({
       hours: {
         ...hours,
-        weekly: hours.weekly.with(weekday, readDayHours(text)),
+        weekly: withinLimits(OpeningHours.entries.weekly, change(text, hours.weekly, row), text),
       },
     }),
+  };
+}
+
+function dayColumn(weekday: number): StoreColumn {
+  return {
+    ...weekColumn((text, weekly, row) =>
+      !text && row.text('Opening hours') ? weekly : weekly.with(weekday, readDayHours(text)),
+    ),
     cell: ({ hours }) => formatDayHours(hours.weekly[weekday] ?? null),
   };
 }
@@ -63,58 +127,55 @@ function readYesOrNo(text: string): boolean {
   return YES.test(plain(text));
 }
 
-export const CODE_COLUMN = 'Store code';
-
-/** Google Business Profile's bulk sheet, and three columns of our own. */
-export const STORE_COLUMNS: readonly StoreColumn[] = [
-  textColumn('name', { names: ['Business name', 'name'], required: true }),
-  textColumn('address', { names: ['Address line 1', 'address'], required: true }),
-  textColumn('addressLine2', { names: ['Address line 2'] }),
-  textColumn('locality', { names: ['Locality'] }),
-  textColumn('area', { names: ['Administrative area'] }),
-  textColumn('postalCode', { names: ['Postal code'] }),
-  {
-    names: ['Latitude', 'lat'],
-    required: true,
-    apply: (text) => ({ lat: readLatitude(text) }),
-    cell: ({ lat }) => lat,
-  },
-  {
-    names: ['Longitude', 'lon'],
-    required: true,
-    apply: (text) => ({ lon: readLongitude(text) }),
-    cell: ({ lon }) => lon,
-  },
-  ...WEEKDAY_NAMES.map(weekdayColumn),
-  {
-    names: ['Special hours'],
+/** In the order in which they are applied and exported. */
+export const STORE_COLUMNS: readonly [name: string, column: StoreColumn][] = Object.entries({
+  'Business name': textColumn('name'),
+  'Address line 1': textColumn('address'),
+  'Address line 2': textColumn('addressLine2'),
+  ...Object.fromEntries(FURTHER_LINES.slice(1).map((name) => [name, furtherLine])),
+  Locality: textColumn('locality'),
+  'Administrative area': textColumn('area'),
+  'Postal code': textColumn('postalCode'),
+  Latitude: degreesColumn('lat', 'Longitude'),
+  Longitude: degreesColumn('lon', 'Latitude'),
+  'Opening hours': weekColumn(parseWeekHours),
+  ...Object.fromEntries(DAY_COLUMNS.map((name, weekday) => [name, dayColumn(weekday)])),
+  'Closed days': weekColumn((text, weekly) => {
+    const closed = parseWeekdays(text);
+    return weekly.map((hours, day) => (closed.includes(day) ? [] : hours));
+  }),
+  'Last admission': weekColumn((text, weekly) => (text ? weekWithLastAdmission(weekly, text) : weekly)),
+  'Special hours': {
     apply: (text, { hours }) => ({
       hours: { ...hours, special: withinLimits(OpeningHours.entries.special, parseSpecialHours(text), text) },
     }),
     cell: ({ hours }) => formatSpecialHours(hours.special),
   },
-  {
-    names: ['Time zone'],
+  'Time zone': {
     apply: (text) => (text ? { timeZone: readTimeZone(text) } : {}),
     cell: ({ timeZone }) => timeZone,
   },
-  {
-    names: ['Seats'],
-    apply: (text) => ({ seats: readSeats(text) }),
+  Seats: {
+    isQuantity: true,
+    apply: (text) => ({ seats: TYPED_FIELDS.seats(text) }),
     cell: ({ seats }) => seats,
   },
-  {
-    names: ['Shown in app'],
+  'Shown in app': {
     apply: (text) => (text ? { active: readYesOrNo(text) } : {}),
     cell: ({ active }) => (active ? 'yes' : 'no'),
   },
-];
+  'Primary phone': textColumn('phone'),
+  Website: textColumn('website'),
+  'Name in English': nameColumn('en'),
+  'Name in Japanese': nameColumn('ja'),
+} satisfies Partial<Record<keyof typeof STORE_COLUMN_NAMES, StoreColumn>>);
 
-export const STORE_TABLE: Table<string> = {
-  columns: {
-    [CODE_COLUMN]: { names: [CODE_COLUMN, 'code'], required: true },
-    ...Object.fromEntries(STORE_COLUMNS.map((column) => [column.names[0], column])),
-  },
-  maxBytes: MAX_UPLOAD_BYTES,
-  maxRows: 100_000,
-};
+export const EXPORTED_COLUMNS = STORE_COLUMNS.flatMap(([name, { cell }]) =>
+  cell ? [[name, cell] as const] : [],
+);
+
+export function changedColumns(before: StoreFields, after: StoreFields): string[] {
+  return EXPORTED_COLUMNS.filter(([, cell]) => cell(before) !== cell(after)).map(([name]) => name);
+}
+
+export { CODE_COLUMN };

@@ -1,62 +1,104 @@
-import { Refusal } from '@salon/contract/errors';
+import type { BadRow } from '@salon/contract/imports';
 import { Unreadable } from '@salon/domain/text/unreadable';
-import type { Header } from './header.ts';
-import { fileRefusal } from './sheet.ts';
+import { columnLetters, type Header } from './header.ts';
 
-/** A row below the header. A value that cannot be read becomes a refusal naming the row, the column and the cause. */
-export class TableRow<K extends string> {
-  private readonly header: Header<K>;
+const ERROR_CELL = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|SPILL!|CALC!|ERROR!|#+)$/;
+const TOTAL = /^((grand|sub)[ -]?)?(totals?|sum|average)\b:?$|^(合計|総計|小計|計|平均)$/i;
+
+export interface Sheet {
+  name: string | null;
+  header: Header;
+  /** Null in a workbook. */
+  delimiter: string | null;
+}
+
+export class BadCell extends Error {
+  readonly position: number;
+  override readonly cause: Unreadable;
+
+  constructor(position: number, cause: Unreadable) {
+    super(cause.message);
+    this.position = position;
+    this.cause = cause;
+  }
+}
+
+/** A row below the header. Its columns are named as we name them. */
+export class TableRow {
+  private readonly sheet: Sheet;
+  private readonly number: number;
   private readonly cells: string[];
-  private readonly sheet: string | null;
-  private readonly row: number;
+  private readonly values: string[] | undefined;
 
-  constructor(header: Header<K>, cells: string[], sheet: string | null, row: number) {
-    this.header = header;
-    this.cells = cells;
+  constructor(sheet: Sheet, number: number, cells: string[], values: string[] | undefined) {
     this.sheet = sheet;
-    this.row = row;
+    this.number = number;
+    this.cells = cells;
+    this.values = values;
   }
 
-  has(key: K): boolean {
-    return this.header.positions[key] !== undefined;
+  private positionOf(column: string): number {
+    return this.sheet.header.positions.get(column) ?? -1;
   }
 
-  text(key: K): string {
-    return this.cells[this.header.positions[key] ?? -1]?.trim() ?? '';
+  /** A line of CSV that stops short says nothing about the columns after its end. */
+  has(column: string): boolean {
+    const position = this.positionOf(column);
+    return position >= 0 && (this.sheet.delimiter === null || position < this.cells.length);
   }
 
-  read<T>(key: K, parse: (text: string) => T): T {
+  /** As the cell shows it. */
+  text(column: string): string {
+    return this.cells[this.positionOf(column)]?.trim() ?? '';
+  }
+
+  /** For a quantity: without the rounding and the unit that a workbook may show it with. */
+  value(column: string): string {
+    return this.values?.[this.positionOf(column)] ?? this.text(column);
+  }
+
+  read<T>(column: string, parse: (text: string) => T, text = this.text(column)): T {
     try {
-      return parse(this.text(key));
+      if (text[0] === '#' && ERROR_CELL.test(text)) throw new Unreadable('error_cell', text);
+      return parse(text);
     } catch (error) {
-      throw error instanceof Unreadable ? this.refusal(key, error) : error;
+      throw error instanceof Unreadable ? this.fault(column, error) : error;
     }
   }
 
-  refusal(key: K, { reason, value, message }: Unreadable): Refusal {
-    const { sheet, row } = this;
-    const column = this.header.cells[this.header.positions[key] ?? -1];
-    return new Refusal('import_invalid', `${this.place()}, column "${column}": ${message}`, {
-      reason,
-      sheet,
-      row,
-      column,
-      value,
-    });
+  fault(column: string, cause: Unreadable): BadCell {
+    return new BadCell(this.positionOf(column), cause);
   }
 
-  /** A cell beyond the header means that a separator inside a value has shifted the others. */
-  refuseIfTooWide(): void {
-    const { cells, header, sheet, row } = this;
-    if (cells.length <= header.cells.length || !cells.slice(header.cells.length).join('').trim()) return;
-    throw fileRefusal(
-      'row_too_wide',
-      `${this.place()} has more cells than the header has columns. Put quotation marks around any value that holds the separator.`,
-      { sheet, row },
-    );
+  /** Refuses a line of CSV whose cells are not where its writer meant them. */
+  checkShape(): void {
+    const { delimiter, header } = this.sheet;
+    if (delimiter === null) return;
+    const width = header.cells.length;
+    for (const [position, cell] of this.cells.entries()) {
+      if (cell.length > 4 && hasSwallowedRows(cell, delimiter, width))
+        throw new BadCell(position, new Unreadable('quote_stray', cell));
+      if (position >= width && cell.trim()) throw new BadCell(position, new Unreadable('row_too_wide', cell));
+    }
   }
 
-  private place(): string {
-    return this.sheet === null ? `Row ${this.row}` : `Sheet "${this.sheet}", row ${this.row}`;
+  /** The label of a row of totals, which may stand in any column. */
+  totalLabel(): BadCell | undefined {
+    const position = this.cells.findIndex((cell) => TOTAL.test(cell.trim()));
+    return position < 0
+      ? undefined
+      : new BadCell(position, new Unreadable('total_row', this.cells[position] ?? ''));
   }
+
+  describe({ position, cause: { reason, value } }: BadCell): BadRow {
+    const column = this.sheet.header.labels[position] ?? columnLetters(Math.max(position, 0));
+    return { reason, sheet: this.sheet.name, row: this.number, column, value };
+  }
+}
+
+/** An address or a note may have several lines too, but not with a whole row's separators for each. */
+function hasSwallowedRows(cell: string, delimiter: string, width: number): boolean {
+  if (!cell.includes('\n') && !cell.includes('\r')) return false;
+  const separators = cell.split(delimiter).filter((part, index) => index > 0 && !part.startsWith(' ')).length;
+  return cell.startsWith('"') || separators >= Math.max(1, width - 1);
 }

@@ -1,24 +1,24 @@
 import { Refusal } from '@salon/contract/errors';
-import { plain, readCode, readCount } from '@salon/contract/typed-values';
-import { Unreadable } from '@salon/domain/text/unreadable';
+import { WAIT_COLUMN_NAMES } from '@salon/contract/import-columns';
+import { plain, readCount } from '@salon/contract/typed-values';
+import { causeOf, explainCause, Unreadable } from '@salon/domain/text/unreadable';
 import { type DayOrder, dayOrderOf, parseWrittenTime } from '@salon/domain/text/written-time';
 import { instantsShowing } from '@salon/domain/time/zone-offsets';
-import { readTable, type Table } from './read-table.ts';
+import type { TableSource } from './import-options.ts';
 import type { Reading } from './sample-run.ts';
+import { codeReader } from './store-codes.ts';
+import { TableFile } from './table-file.ts';
 import type { TableRow } from './table-row.ts';
 
-type WaitColumn = 'store' | 'at' | 'waiting';
-
-/** A year of 5-minute samples from 600 stores that never close is 63 million rows, and 2.2 GB. */
-const WAIT_TABLE: Table<WaitColumn> = {
-  columns: {
-    store: { names: ['store', 'Store code', 'code'], required: true },
-    at: { names: ['at'], required: true },
-    waiting: { names: ['waiting'], required: true },
-  },
-  maxBytes: 10_000_000_000,
-  maxRows: 100_000_000,
-};
+export function openWaitSheet(source: TableSource): Promise<TableFile> {
+  return TableFile.open(source, {
+    columns: WAIT_COLUMN_NAMES,
+    required: source.store ? ['at', 'waiting'] : ['store', 'at', 'waiting'],
+    // A year of 5-minute samples from 600 stores that never close is 63 million rows, and 2.2 GB.
+    maxBytes: 10_000_000_000,
+    maxRows: 100_000_000,
+  });
+}
 
 export interface KnownStore {
   id: string;
@@ -30,28 +30,45 @@ export interface Sample extends Reading {
   store: KnownStore;
 }
 
+const YEAR_NOT_FIRST = /^(?!\d{4}).*[-/／]/;
+const TIME_OF_DAY = /\d[:：時]/;
+const MIDNIGHT = /[T ]0?0:00(:00)?$/;
+
 /** The one order that the file's dates prove, if they prove one. */
-async function findDayOrder(path: string): Promise<DayOrder | null> {
+async function findDayOrder(source: TableSource): Promise<DayOrder | null> {
   const orders = new Set<DayOrder | null>();
-  for await (const { rows } of readTable(path, WAIT_TABLE)) {
+  for await (const { rows } of (await openWaitSheet(source)).batches()) {
     for (const row of rows) orders.add(dayOrderOf(row.text('at')));
   }
   orders.delete(null);
   return orders.size === 1 ? ([...orders][0] ?? null) : null;
 }
 
-function sampleReader(
-  stores: ReadonlyMap<string, KnownStore>,
-): (row: TableRow<WaitColumn>, order: DayOrder | null) => Sample {
-  const repeatedTimes = new Set<string>();
+/** The date and the time, from one column or two. Databases write a bare date as its midnight. */
+function writtenTimeOf(row: TableRow): string {
+  const [at, time] = [row.text('at'), row.text('time')];
+  if (!at || !time) return at;
+  const date = at.replace(MIDNIGHT, '');
+  if (TIME_OF_DAY.test(date)) return at;
+  return /\d{4}[-/.年]|[-/.]\d{4} /.test(time) ? time : `${date} ${time}`;
+}
 
-  function readStore(text: string): KnownStore {
-    const store = stores.get(text) ?? stores.get(readCode(text));
+function storeReader(stores: readonly KnownStore[]): (text: string) => KnownStore {
+  const byText = new Map(stores.map((store) => [store.code, store]));
+  const readCode = codeReader([...byText.keys()]);
+  return (text) => {
+    let store = byText.get(text);
+    if (store) return store;
+    store = byText.get(readCode(text));
     if (!store) throw new Unreadable('store_unknown', plain(text));
+    if (byText.size < 2 * stores.length) byText.set(text, store);
     return store;
-  }
+  };
+}
 
-  function readInstant(text: string, store: KnownStore, order: DayOrder | null): number {
+function instantReader(): (text: string, store: KnownStore, order: DayOrder | null) => number {
+  const repeatedTimes = new Set<string>();
+  return (text, store, order) => {
     if (!text) throw new Unreadable('empty', text);
     const { wallMs, offsetMs } = parseWrittenTime(text, order);
     if (offsetMs !== null) return wallMs - offsetMs;
@@ -63,39 +80,32 @@ function sampleReader(
     const seen = repeatedTimes.has(key);
     repeatedTimes.add(key);
     return seen ? secondMs : firstMs;
-  }
-
-  return (row, order) => {
-    const store = row.read('store', readStore);
-    return {
-      store,
-      atMs: row.read('at', (text) => readInstant(text, store, order)),
-      waiting: row.read('waiting', readCount),
-    };
   };
 }
 
-function isAmbiguousDate(error: unknown): boolean {
-  return error instanceof Refusal && error.details?.reason === 'date_ambiguous';
-}
-
 export async function* readSamples(
-  path: string,
-  stores: ReadonlyMap<string, KnownStore>,
+  file: TableFile,
+  stores: readonly KnownStore[],
 ): AsyncGenerator<{ samples: Sample[]; progress: number }> {
-  const readSample = sampleReader(stores);
-  let order: DayOrder | null = null;
-  for await (const { rows, progress } of readTable(path, WAIT_TABLE)) {
-    const samples: Sample[] = [];
-    for (const row of rows) {
-      try {
-        samples.push(readSample(row, order));
-      } catch (error) {
-        if (order || !isAmbiguousDate(error)) throw error;
-        order = await findDayOrder(path);
-        samples.push(readSample(row, order));
-      }
-    }
-    yield { samples, progress };
+  const [readStore, readInstant] = [storeReader(stores), instantReader()];
+  const { store: given = '' } = file.source;
+  let order: DayOrder | null | undefined;
+
+  function readSample(row: TableRow): Sample {
+    const store = row.read('store', readStore, row.has('store') ? row.text('store') : given);
+    return {
+      store,
+      atMs: row.read('at', (text) => readInstant(text, store, order ?? null), writtenTimeOf(row)),
+      waiting: row.read('waiting', readCount, row.value('waiting')),
+    };
+  }
+
+  for await (const { rows, progress } of file.batches()) {
+    const cause = given && causeOf(() => readStore(given));
+    if (cause)
+      throw new Refusal('import_invalid', explainCause(cause, given), { reason: cause, value: given });
+    if (order === undefined && rows.some((row) => YEAR_NOT_FIRST.test(row.text('at'))))
+      order = await findDayOrder(file.source);
+    yield { samples: file.readEach(rows, readSample), progress };
   }
 }

@@ -1,7 +1,7 @@
-import { searchStations } from '@salon/contract/stations';
-import { publicRead } from '../../http/route.ts';
+import { searchAddress, searchStations } from '@salon/contract/stations';
+import { publicRead, route } from '../../http/route.ts';
 import type { Feature } from '../../runtime/feature.ts';
-import { findStations } from './find-stations.ts';
+import { findAddress, findStations } from './find-stations.ts';
 import { forgetOldSearches } from './look-up.ts';
 
 export const stationsFeature: Feature = {
@@ -11,6 +11,7 @@ export const stationsFeature: Feature = {
       sharedMaxAgeSeconds: 3_600,
       read: ({ deps, query }) => findStations(deps, query.q, query.language),
     }),
+    route(searchAddress, ({ deps, query }) => findAddress(deps, query.address, query.language)),
   ],
   jobs: [{ name: 'forget-station-searches', cron: '23 3 * * *', run: forgetOldSearches }],
 };

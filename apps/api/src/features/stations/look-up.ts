@@ -4,7 +4,7 @@ import type { Station } from '@salon/contract/stations';
 import type { Language } from '@salon/domain/people/profile';
 import { DAY_MS } from '@salon/domain/time/duration';
 import { eq, lt } from 'drizzle-orm';
-import { type Geocoder, GeocoderBlocked } from '../../adapters/geocoder/geocoder.ts';
+import { type Geocoder, GeocoderBlocked, type Region } from '../../adapters/geocoder/geocoder.ts';
 import { type Deps, perServer } from '../../runtime/deps.ts';
 import { sha256 } from '../../runtime/sha256.ts';
 import { endTurn, takeTurn } from './geocoder-turn.ts';
@@ -24,6 +24,7 @@ const waitingRoom = perServer(() => ({ waiting: 0 }));
 export interface Search {
   query: string;
   language: Language;
+  region: Region | undefined;
   /** Aborts when it is too late to start a request. */
   patience: AbortSignal;
 }
@@ -35,10 +36,10 @@ export function searchUnavailable(): Refusal {
 async function ask(
   deps: Deps,
   geocoder: Geocoder,
-  { query, language }: Search,
+  { query, language, region }: Search,
   queryHash: string,
 ): Promise<Station[]> {
-  const stations = await geocoder.search(query, language).catch(async (err: unknown) => {
+  const stations = await geocoder.search(query, language, region).catch(async (err: unknown) => {
     deps.log.warn({ err }, 'station search failed');
     await endTurn(deps.db, err instanceof GeocoderBlocked);
     throw searchUnavailable();
@@ -57,7 +58,9 @@ async function ask(
 
 /** From the cache, or else from the geocoder when this request's turn comes. Waiting holds no database connection. */
 export async function lookUp(deps: Deps, geocoder: Geocoder, search: Search): Promise<Station[]> {
-  const queryHash = sha256(`${search.language}\n${search.query.toLowerCase()}`);
+  const queryHash = sha256(
+    `${search.language}\n${search.query.toLowerCase()}\n${JSON.stringify(search.region)}`,
+  );
   const room = waitingRoom(deps);
   while (true) {
     // Read again each time round: whoever had the turn may have asked the same.

@@ -12,10 +12,10 @@ import { salonForFile } from '../../testing/salon.ts';
 import { signInAdmin, signInStaff } from '../../testing/sign-in.ts';
 import { everyDay, makeStore } from '../../testing/stores.ts';
 import { auditLog } from '../audit/schema.ts';
+import { stores } from '../stores/schema.ts';
 import { selectWaits } from '../waits/list-waits.ts';
 import { waitSamples } from '../waits/schema.ts';
 import { setLiveWait } from '../waits/set-live-wait.ts';
-import { stores } from './schema.ts';
 
 const salon = await salonForFile();
 let admin = (await signInAdmin(salon)).call;
@@ -220,7 +220,7 @@ describe('the forecast', () => {
     const { slots, dates, state } = await forecast('F1', '2027-01-12');
     expect(state).toBe('ready');
     expect(slots).toEqual([
-      { time: '09:30', waiting: null, thin: false },
+      { time: '09:30', waiting: null, thin: false, shut: true },
       { time: '10:00', waiting: 3, thin: false },
       { time: '10:30', waiting: 0, thin: true },
     ]);

@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
 import type { StoreFields } from '@salon/contract/store-records';
 import { UNLISTED_HOURS } from '@salon/domain/stores/opening-hours';
 import { isTimeZone } from '@salon/domain/time/calendar';
@@ -25,13 +24,4 @@ export function defaultFields(chainTimeZone: string): Omit<StoreFields, 'name' |
 
 export function zoneNamed(name: string): string | undefined {
   return isTimeZone(name) ? properZoneName(name) : undefined;
-}
-
-/** The fields of `next` that differ from what is stored. */
-export function changedFields(stored: StoreFields, next: Partial<StoreFields>): Partial<StoreFields> {
-  return Object.fromEntries(
-    Object.entries(next).filter(
-      ([key, value]) => !isDeepStrictEqual(value, stored[key as keyof StoreFields]),
-    ),
-  );
 }

@@ -1,64 +1,119 @@
-import { Button, FileInput, Group, NativeSelect, Stack } from '@mantine/core';
+import { Button, Checkbox, FileInput, Group, NativeSelect, Stack } from '@mantine/core';
+import type { CallInput } from '@salon/contract/client';
 import { Refusal } from '@salon/contract/errors';
-import { importStores, importWaits, MAX_UPLOAD_BYTES } from '@salon/contract/imports';
+import { type FileReport, importStores, importWaits, MAX_UPLOAD_BYTES } from '@salon/contract/imports';
 import { MINUTE_MS } from '@salon/domain/time/duration';
 import { useMutation } from '@tanstack/react-query';
 import { FileSpreadsheet } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { api } from '../../data/api.ts';
-import { refresh } from '../../data/queries.ts';
+import { useWrite } from '../../data/queries.ts';
 import { newRequestKey } from '../../data/request-key.ts';
 import { commonStrings } from '../../strings/common.ts';
 import { importStrings } from '../../strings/imports.ts';
 import { useStrings } from '../../strings/language.ts';
 import { Dialog } from '../../ui/Dialog.tsx';
 import { notifyDone } from '../../ui/notify.ts';
-import { changedIn, ImportPreview, ImportRefusal, type ImportReport } from './ImportPreview.tsx';
+import { StorePicker } from '../../ui/StorePicker.tsx';
+import { ImportColumns } from './ImportColumns.tsx';
+import { ImportRefusal, problemIn } from './ImportFaults.tsx';
+import { changedIn, ImportPreview, type ImportReport } from './ImportPreview.tsx';
 import { ImportProgress } from './ImportProgress.tsx';
 import { STORE_READS } from './store-reads.ts';
 
 const ENDPOINTS = { stores: importStores, waits: importWaits };
 const TIMEOUT_MS = 15 * MINUTE_MS;
+const ENCODINGS =
+  'UTF-8 UTF-16LE Shift_JIS EUC-JP Windows-1252 Windows-1250 Windows-1251 Windows-1254 Macintosh Big5 GB18030 EUC-KR';
 
 interface Upload {
   kind: keyof typeof ENDPOINTS;
-  file: File;
-  progressId: string;
+  file: File | null;
+  columns?: Record<string, string>;
+  encoding?: string;
+  store?: string;
+  skipBadRows?: boolean;
 }
 
-async function send({ kind, file, progressId }: Upload, dryRun: 'true' | 'false'): Promise<ImportReport> {
-  if (file.size > MAX_UPLOAD_BYTES) throw new Refusal('too_large', 'The file is over the limit');
-  return api(ENDPOINTS[kind], { file, query: { dryRun, progressId }, timeoutMs: TIMEOUT_MS });
+function inputOf(
+  { file, columns, encoding, store, skipBadRows }: Upload,
+  dryRun: boolean,
+): CallInput<typeof importWaits> {
+  return {
+    file: file ?? '',
+    timeoutMs: TIMEOUT_MS,
+    query: {
+      dryRun: `${dryRun}`,
+      skipBadRows: `${skipBadRows ?? false}`,
+      columns: JSON.stringify(columns),
+      encoding: encoding || undefined,
+      store,
+      progressId: newRequestKey(),
+    },
+  };
 }
 
-/** Choosing a file runs a dry run. Nothing is stored until the operator has seen it. */
+/** Each choice runs a dry run. Nothing is stored until the operator has seen it. */
 export function ImportDialog({ onClose }: { onClose: () => void }): ReactNode {
   const t = useStrings(importStrings);
   const common = useStrings(commonStrings);
-  const [kind, setKind] = useState<Upload['kind']>('stores');
-  const [file, setFile] = useState<File | null>(null);
-  const preview = useMutation({ mutationFn: (upload: Upload) => send(upload, 'true') });
-  const store = useMutation({
-    mutationFn: (upload: Upload) => send(upload, 'false'),
-    async onSuccess(report): Promise<void> {
-      await refresh(...STORE_READS);
+  const [upload, setUpload] = useState<Upload>({ kind: 'stores', file: null });
+  // Kept through the next dry run, so that the select boxes stay where they are.
+  const [reading, setReading] = useState<Partial<FileReport> & { needsMatching?: boolean }>();
+  const { kind, file } = upload;
+  const preview = useMutation({
+    async mutationFn({
+      upload,
+      input,
+    }: {
+      upload: Upload;
+      input: CallInput<typeof importWaits>;
+    }): Promise<ImportReport> {
+      if ((upload.file?.size ?? 0) > MAX_UPLOAD_BYTES)
+        throw new Refusal('too_large', 'The file is over the limit');
+      return api(ENDPOINTS[upload.kind], input);
+    },
+  });
+  const store = useWrite(ENDPOINTS[kind], {
+    refresh: STORE_READS,
+    repeatable: true,
+    onError: () => {},
+    onSuccess(reply): void {
+      // A repeat after a lost reply finds everything already there.
+      const report = reply.added + changedIn(reply) > 0 ? reply : (preview.data ?? reply);
       notifyDone(t.done(report.added, changedIn(report)));
       onClose();
     },
   });
 
-  function choose(nextKind: Upload['kind'], nextFile: File | null): void {
-    setKind(nextKind);
-    setFile(nextFile);
+  function check(next: Upload): void {
+    setUpload(next);
     store.reset();
-    if (nextFile) preview.mutate({ kind: nextKind, file: nextFile, progressId: newRequestKey() });
-    else preview.reset();
+    if (next.file !== file || next.kind !== kind) setReading(undefined);
+    preview.reset();
+    if (!next.file) return;
+    preview.mutate(
+      { upload: next, input: inputOf(next, true) },
+      {
+        onSettled(report, error): void {
+          const problem = problemIn(error);
+          const latest = report ?? problem;
+          const needsMatching = /^column|^store_incomplete/.test(problem?.reason ?? '');
+          if (latest?.columns)
+            setReading((old) => ({ ...latest, needsMatching: needsMatching || old?.needsMatching }));
+        },
+      },
+    );
   }
 
   const error = store.error ?? preview.error;
   const changesSomething = preview.data && preview.data.added + changedIn(preview.data) > 0;
+  const disabled = store.isPending;
+  const running = store.isPending ? store.variables : preview.isPending ? preview.variables.input : undefined;
+  const progressId = running?.query?.progressId;
+  const lacksStore = kind === 'waits' && reading?.columns?.every(({ ours }) => ours !== 'store');
   return (
-    <Dialog title={t.title} size="lg" onClose={onClose}>
+    <Dialog title={t.title} size="xl" onClose={onClose}>
       <Stack>
         <NativeSelect
           label={t.kind}
@@ -66,8 +121,8 @@ export function ImportDialog({ onClose }: { onClose: () => void }): ReactNode {
           inputWrapperOrder={['label', 'input', 'description']}
           data={(['stores', 'waits'] as const).map((value) => ({ value, label: t[value] }))}
           value={kind}
-          disabled={store.isPending}
-          onChange={(event) => choose(event.currentTarget.value as Upload['kind'], file)}
+          disabled={disabled}
+          onChange={(event) => check({ kind: event.currentTarget.value as Upload['kind'], file })}
         />
         <FileInput
           label={t.file}
@@ -79,27 +134,64 @@ export function ImportDialog({ onClose }: { onClose: () => void }): ReactNode {
           // Forgetting the last choice lets a file that was corrected be chosen again.
           fileInputProps={{ onClick: (event) => Object.assign(event.currentTarget, { value: '' }) }}
           value={file}
-          disabled={store.isPending}
-          onChange={(chosen) => choose(kind, chosen)}
+          disabled={disabled}
+          onChange={(chosen) =>
+            check({ kind, file: chosen, ...(chosen?.name === file?.name && { columns: upload.columns }) })
+          }
         />
-        {preview.isPending && (
-          <ImportProgress
-            key={preview.variables.progressId}
-            id={preview.variables.progressId}
-            label={t.checking}
+        {reading?.encoding && (
+          <NativeSelect
+            label={t.encoding}
+            data={[
+              { value: '', label: upload.encoding ? t.detect : t.detected(reading.encoding) },
+              ...ENCODINGS.split(' '),
+            ]}
+            value={upload.encoding ?? ''}
+            disabled={disabled}
+            onChange={(event) => check({ ...upload, encoding: event.currentTarget.value, columns: {} })}
+          />
+        )}
+        {lacksStore && (
+          <StorePicker
+            label={t.storeOfLog}
+            value={upload.store ?? null}
+            onChange={(code) => check({ ...upload, store: code })}
+          />
+        )}
+        {error && <ImportRefusal error={error} />}
+        {reading?.columns?.length ? (
+          <ImportColumns
+            kind={kind}
+            columns={reading.columns}
+            isOpen={reading.needsMatching ?? false}
+            disabled={disabled || preview.isPending}
+            onMatch={(changes) => check({ ...upload, columns: { ...upload.columns, ...changes } })}
+          />
+        ) : null}
+        {(upload.skipBadRows || Boolean(reading?.badRowCount)) && (
+          <Checkbox
+            label={t.skipBadRows}
+            checked={upload.skipBadRows ?? false}
+            disabled={disabled}
+            onChange={(event) => check({ ...upload, skipBadRows: event.currentTarget.checked })}
           />
         )}
         {preview.data && <ImportPreview report={preview.data} />}
-        {store.isPending && <ImportProgress id={store.variables.progressId} label={t.importing} />}
-        {error && <ImportRefusal error={error} />}
+        {progressId && (
+          <ImportProgress
+            key={progressId}
+            id={progressId}
+            label={store.isPending ? t.importing : t.checking}
+          />
+        )}
         <Group justify="end" gap="xs">
-          <Button variant="default" onClick={onClose} disabled={store.isPending}>
+          <Button variant="default" onClick={onClose} disabled={disabled}>
             {common.cancel}
           </Button>
           <Button
             disabled={!changesSomething}
             loading={store.isPending}
-            onClick={() => file && store.mutate({ kind, file, progressId: newRequestKey() })}
+            onClick={() => store.mutate(inputOf(upload, false))}
           >
             {t.confirm}
           </Button>

@@ -6,6 +6,7 @@ import { useStrings } from '../../strings/language.ts';
 import { storesStrings } from '../../strings/stores.ts';
 import { Confirm } from '../../ui/Dialog.tsx';
 import { notifyError } from '../../ui/notify.ts';
+import { LineWarning } from './LineWarning.tsx';
 import { STORE_READS } from './store-reads.ts';
 
 export function StoreActions({ store, onEdit }: { store: StoreRecord; onEdit: () => void }): ReactNode {
@@ -46,6 +47,7 @@ export function StoreActions({ store, onEdit }: { store: StoreRecord; onEdit: ()
           onClose={() => setAsking(false)}
         >
           {t.deactivateWarning}
+          <LineWarning codes={[code]} />
         </Confirm>
       )}
     </Group>

@@ -1,4 +1,4 @@
-import { Alert, Button, Group } from '@mantine/core';
+import { Alert } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { isRefusal } from '@salon/contract/errors';
 import { addStore, editStore, getStoreRecord, type StoreRecord } from '@salon/contract/store-records';
@@ -13,16 +13,19 @@ import { useStrings } from '../../strings/language.ts';
 import { storesStrings } from '../../strings/stores.ts';
 import { FormDialog } from '../../ui/Dialog.tsx';
 import { Form } from '../../ui/Form.tsx';
+import { FormButtons } from '../../ui/FormButtons.tsx';
 import { notifyDone, notifyError } from '../../ui/notify.ts';
+import { LineWarning } from './LineWarning.tsx';
+import { PositionFields } from './PositionFields.tsx';
 import { DetailFields, SpecialHoursFields, WeeklyHoursFields } from './StoreFormFields.tsx';
 import {
-  blankDraft,
   draftOf,
   fieldsOf,
   type Merged,
   mergeDrafts,
   problemsOf,
   type StoreDraft,
+  timesOf,
 } from './store-draft.ts';
 import { STORE_READS } from './store-reads.ts';
 
@@ -53,7 +56,7 @@ export function StoreDialog({ store, chainTimeZone, onClose }: StoreDialogProps)
   const [base, setBase] = useState(store);
   const [clashes, setClashes] = useState<Merged['clashes']>();
   const form = useForm<StoreDraft>({
-    initialValues: store ? draftOf(store) : blankDraft(chainTimeZone),
+    initialValues: draftOf(store ?? { timeZone: chainTimeZone }),
     validate: (draft) =>
       Object.fromEntries(problemsOf(draft).map(([path, problem]) => [path, problems[problem]])),
   });
@@ -107,16 +110,11 @@ export function StoreDialog({ store, chainTimeZone, onClose }: StoreDialogProps)
         <Form onSubmit={submit}>
           {clashes && <ConflictNotice key={base?.version} />}
           <DetailFields {...fields} isNew={!store} />
+          <PositionFields {...fields} />
           <WeeklyHoursFields {...fields} />
           <SpecialHoursFields {...fields} />
-          <Group justify="end" gap="xs">
-            <Button variant="default" onClick={leave}>
-              {common.cancel}
-            </Button>
-            <Button type="submit" loading={add.isPending || edit.isPending}>
-              {common.save}
-            </Button>
-          </Group>
+          {base && timesOf(form.values) !== timesOf(draftOf(base)) && <LineWarning codes={[base.code]} />}
+          <FormButtons busy={add.isPending || edit.isPending} onCancel={leave} />
         </Form>
       )}
     </FormDialog>

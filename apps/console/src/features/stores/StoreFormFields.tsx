@@ -11,16 +11,18 @@ import {
 } from '@mantine/core';
 import type { UseFormReturnType } from '@mantine/form';
 import { randomId } from '@mantine/hooks';
+import { LANGUAGES } from '@salon/domain/people/profile';
 import { Plus, Trash2 } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useFormat } from '../../strings/format.ts';
 import { useStrings } from '../../strings/language.ts';
 import { storesStrings } from '../../strings/stores.ts';
-import { DAYS, type DraftText, type Merged, type StoreDraft } from './store-draft.ts';
+import { TranslatedInput } from '../../ui/TranslatedInput.tsx';
+import { DAYS, type DraftText, type Merged, type StoreDraft, translationsOf } from './store-draft.ts';
 
 const TIME_ZONES = Intl.supportedValuesOf('timeZone');
 
-interface FieldsProps {
+export interface FieldsProps {
   form: UseFormReturnType<StoreDraft>;
   clashes: Merged['clashes'];
 }
@@ -34,7 +36,7 @@ function Clash({ value }: { value: string }): ReactNode {
 }
 
 /** A field's value and error, and below it what someone else set it to meanwhile. */
-function bind({ form, clashes }: FieldsProps, path: string, clashKey = path): object {
+export function bind({ form, clashes }: FieldsProps, path: string, clashKey = path): object {
   const theirs = clashes[clashKey];
   return {
     ...form.getInputProps(path),
@@ -43,7 +45,15 @@ function bind({ form, clashes }: FieldsProps, path: string, clashKey = path): ob
   };
 }
 
-function Section({ title, hint, children }: { title: string; hint: string; children: ReactNode }): ReactNode {
+export function Section({
+  title,
+  hint,
+  children,
+}: {
+  title: string;
+  hint: string;
+  children: ReactNode;
+}): ReactNode {
   return (
     <Stack component="section" gap="xs" pt="md" className="tear-line">
       <Title order={3} size="h5">
@@ -59,6 +69,8 @@ function Section({ title, hint, children }: { title: string; hint: string; child
 
 export function DetailFields({ isNew, ...props }: FieldsProps & { isNew: boolean }): ReactNode {
   const t = useStrings(storesStrings);
+  const { form, clashes } = props;
+  const theirName = ['name', ...LANGUAGES].map((name) => clashes[name]).find(Boolean);
   const field = (name: DraftText & keyof typeof t): object => ({ label: t[name], ...bind(props, name) });
   return (
     <>
@@ -69,7 +81,15 @@ export function DetailFields({ isNew, ...props }: FieldsProps & { isNew: boolean
           readOnly={!isNew}
           data-autofocus={isNew || undefined}
         />
-        <TextInput {...field('name')} data-autofocus={!isNew || undefined} />
+        <TranslatedInput
+          label={t.name}
+          description={theirName && t.theirValue(theirName)}
+          text={form.values.name}
+          translations={translationsOf(form.values)}
+          error={form.errors.name ?? LANGUAGES.map((language) => form.errors[language]).find(Boolean)}
+          autoFocus={!isNew}
+          onChange={(name, translations) => form.setValues({ name, ...translations })}
+        />
         <TextInput {...field('address')} />
         <TextInput {...field('addressLine2')} />
       </SimpleGrid>
@@ -78,13 +98,10 @@ export function DetailFields({ isNew, ...props }: FieldsProps & { isNew: boolean
         <TextInput {...field('area')} />
         <TextInput {...field('postalCode')} />
       </SimpleGrid>
-      <SimpleGrid cols={{ base: 2, sm: 4 }}>
-        <TextInput {...field('lat')} />
-        <TextInput {...field('lon')} />
-        <NativeSelect
-          {...field('timeZone')}
-          data={[...new Set([...TIME_ZONES, props.form.values.timeZone])]}
-        />
+      <SimpleGrid cols={{ base: 1, xs: 2 }}>
+        <TextInput {...field('phone')} type="tel" />
+        <TextInput {...field('website')} inputMode="url" />
+        <NativeSelect {...field('timeZone')} data={[...new Set([...TIME_ZONES, form.values.timeZone])]} />
         <TextInput {...field('seats')} inputMode="numeric" />
       </SimpleGrid>
     </>
@@ -97,7 +114,7 @@ export function WeeklyHoursFields(props: FieldsProps): ReactNode {
   const { form } = props;
   return (
     <Section title={t.weeklyHours} hint={t.hoursHint}>
-      <SimpleGrid cols={{ base: 2, sm: 4 }} verticalSpacing="xs">
+      <SimpleGrid cols={{ base: 1, xs: 2, sm: 3 }} verticalSpacing="xs">
         {DAYS.map((day, weekday) => (
           <TextInput key={day} label={format.shortWeekday(weekday)} {...bind(props, day)} />
         ))}

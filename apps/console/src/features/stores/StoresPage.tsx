@@ -1,4 +1,4 @@
-import { Badge, Button, Group, NativeSelect, Text } from '@mantine/core';
+import { Alert, Badge, Button, Group, NativeSelect, Text } from '@mantine/core';
 import {
   exportStoresCsv,
   exportStoresXlsx,
@@ -9,7 +9,7 @@ import {
   searchStoreRecords,
 } from '@salon/contract/store-records';
 import { fullAddress } from '@salon/domain/stores/address';
-import { Plus, Upload } from 'lucide-react';
+import { MapPinOff, Plus, Upload } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { api } from '../../data/api.ts';
 import { useRead, useService } from '../../data/queries.ts';
@@ -23,6 +23,7 @@ import { type Column, PagedTable } from '../../ui/PagedTable.tsx';
 import { SearchField } from '../../ui/SearchField.tsx';
 import { Empty, Loaded } from '../../ui/states.tsx';
 import { ImportDialog } from './ImportDialog.tsx';
+import { PlaceStoresDialog } from './PlaceStoresDialog.tsx';
 import { StoreActions } from './StoreActions.tsx';
 import { StoreDialog } from './StoreDialog.tsx';
 
@@ -30,10 +31,13 @@ export default function StoresPage(): ReactNode {
   const t = useStrings(storesStrings);
   const common = useStrings(commonStrings);
   const title = useStrings(menuStrings).stores;
-  const chainTimeZone = useService()?.timeZone;
+  const service = useService();
+  const chainTimeZone = service?.timeZone;
   const [view, setView] = useState({ search: '', show: 'all' as StoreFilter, page: 1 });
   const [editing, setEditing] = useState<StoreRecord | 'new'>();
   const [importing, setImporting] = useState(false);
+  const [placing, setPlacing] = useState(0);
+  const unplaced = useRead(searchStoreRecords, { query: { show: 'unplaced' } }).data?.total ?? 0;
   const query = useRead(
     searchStoreRecords,
     { query: { ...view, page: String(view.page) } },
@@ -52,6 +56,7 @@ export default function StoresPage(): ReactNode {
           <Group gap="xs">
             <Text fw={700}>{store.name}</Text>
             {!store.active && <Badge color="ink">{t.inactive}</Badge>}
+            {store.lat === null && <Badge color="warn">{t.unplaced}</Badge>}
           </Group>
           <Text c="dimmed" size="xs">
             {fullAddress(store)}
@@ -88,6 +93,19 @@ export default function StoresPage(): ReactNode {
         </>
       }
     >
+      {unplaced > 0 && (
+        <Alert color="warn" icon={<MapPinOff />} title={t.hidden(unplaced)}>
+          <Text mb="xs">{t.hiddenHint}</Text>
+          <Group gap="xs">
+            {service?.stationSearch && (
+              <Button onClick={() => setPlacing(unplaced)}>{t.lookUpPositions}</Button>
+            )}
+            <Button variant="default" onClick={() => setView({ ...view, show: 'unplaced', page: 1 })}>
+              {t.listThem}
+            </Button>
+          </Group>
+        </Alert>
+      )}
       <Slip>
         <Group>
           <SearchField
@@ -139,6 +157,7 @@ export default function StoresPage(): ReactNode {
           onClose={() => setEditing(undefined)}
         />
       )}
+      {placing > 0 && <PlaceStoresDialog total={placing} onClose={() => setPlacing(0)} />}
       {importing && <ImportDialog onClose={() => setImporting(false)} />}
     </Page>
   );

@@ -1,21 +1,15 @@
 import type { StoreFields, StoreRecord } from '@salon/contract/store-records';
-import {
-  readCode,
-  readDayHours,
-  readLatitude,
-  readLine,
-  readLongitude,
-  readSeats,
-} from '@salon/contract/typed-values';
+import { readCode, readDayHours, TYPED_FIELDS, type TypedField } from '@salon/contract/typed-values';
+import { LANGUAGES } from '@salon/domain/people/profile';
 import { formatDayHours } from '@salon/domain/stores/hours-text';
+import type { Translations } from '@salon/domain/text/translations';
 import { causeOf, type UnreadableCause } from '@salon/domain/text/unreadable';
 import { isIsoDate } from '@salon/domain/time/dates';
 
-const LINES = ['name', 'address', 'addressLine2', 'locality', 'area', 'postalCode'] as const;
+const FIELDS = Object.keys(TYPED_FIELDS) as TypedField[];
 export const DAYS = ['day0', 'day1', 'day2', 'day3', 'day4', 'day5', 'day6'] as const;
-const TEXTS = ['code', ...LINES, 'lat', 'lon', 'timeZone', 'seats', ...DAYS] as const;
 
-export type DraftText = (typeof TEXTS)[number];
+export type DraftText = 'code' | 'timeZone' | TypedField | (typeof DAYS)[number] | (typeof LANGUAGES)[number];
 
 export interface SpecialDate {
   key: string;
@@ -23,40 +17,56 @@ export interface SpecialDate {
   hours: string;
 }
 
-/** A store as the form holds it: all text, as typed. */
+/** A store as the form holds it: all text, as typed. A language's code holds the name in that language. */
 export type StoreDraft = Record<DraftText, string> & { special: SpecialDate[] };
 
-export function blankDraft(timeZone: string): StoreDraft {
-  const texts = Object.fromEntries(TEXTS.map((field) => [field, ''])) as Record<DraftText, string>;
-  return { ...texts, timeZone, special: [] };
+interface DraftField {
+  name: DraftText;
+  of(store: Partial<StoreRecord>): string | number | null | undefined;
+  /** Throws `Unreadable`. */
+  check?(text: string): unknown;
 }
 
-export function draftOf(store: StoreRecord): StoreDraft {
-  const draft = blankDraft(store.timeZone);
-  for (const field of ['code', ...LINES, 'lat', 'lon', 'seats'] as const)
-    draft[field] = String(store[field] ?? '');
-  for (const [weekday, day] of DAYS.entries())
-    draft[day] = formatDayHours(store.hours.weekly[weekday] ?? null);
-  draft.special = Object.entries(store.hours.special).map(([date, periods]) => ({
+const TEXTS: DraftField[] = [
+  { name: 'code', of: (store) => store.code, check: readCode },
+  ...FIELDS.map((name): DraftField => ({ name, of: (store) => store[name], check: TYPED_FIELDS[name] })),
+  ...LANGUAGES.map(
+    (name): DraftField => ({
+      name,
+      of: (store) => store.nameTranslations?.[name],
+      check: TYPED_FIELDS.addressLine2,
+    }),
+  ),
+  { name: 'timeZone', of: (store) => store.timeZone },
+  ...DAYS.map(
+    (name, day): DraftField => ({
+      name,
+      of: ({ hours }) => formatDayHours(hours?.weekly[day] ?? null),
+      check: readDayHours,
+    }),
+  ),
+];
+
+export function draftOf(store: Partial<StoreRecord>): StoreDraft {
+  const texts = Object.fromEntries(TEXTS.map(({ name, of }) => [name, String(of(store) ?? '')]));
+  const special = Object.entries(store.hours?.special ?? {}).map(([date, periods]) => ({
     key: date,
     date,
     hours: formatDayHours(periods),
   }));
-  return draft;
+  return { ...(texts as Record<DraftText, string>), special };
 }
 
 export type Problem = UnreadableCause | 'dateInvalid' | 'dateRepeated';
 
 /** What is wrong with a draft, by the path of each field. */
 export function problemsOf(draft: StoreDraft): [path: string, problem: Problem][] {
-  const checks: [string, Problem | null][] = [
-    ['code', causeOf(() => readCode(draft.code))],
-    ['lat', causeOf(() => readLatitude(draft.lat))],
-    ['lon', causeOf(() => readLongitude(draft.lon))],
-    ['seats', causeOf(() => readSeats(draft.seats))],
-  ];
-  for (const field of LINES) checks.push([field, causeOf(() => readLine(field, draft[field]))]);
-  for (const day of DAYS) checks.push([day, causeOf(() => readDayHours(draft[day]))]);
+  const checks = TEXTS.map(({ name, check }): [string, Problem | null] => [
+    name,
+    causeOf(() => check?.(draft[name])),
+  ]);
+  if (!draft.lat.trim() !== !draft.lon.trim())
+    checks.push([draft.lat.trim() ? 'lon' : 'lat', 'position_incomplete']);
   for (const [index, { date, hours }] of draft.special.entries()) {
     const isRepeat = draft.special.findIndex((other) => other.date === date) < index;
     checks.push(
@@ -67,21 +77,29 @@ export function problemsOf(draft: StoreDraft): [path: string, problem: Problem][
   return checks.filter((check): check is [string, Problem] => check[1] !== null);
 }
 
+export function translationsOf(draft: StoreDraft): Translations {
+  return Object.fromEntries(
+    LANGUAGES.filter((language) => draft[language]).map((language) => [language, draft[language]]),
+  );
+}
+
 /** For a draft with no problems. */
-export function fieldsOf(
-  draft: StoreDraft,
-): Omit<StoreFields, 'active' | 'phone' | 'website' | 'nameTranslations'> {
-  const { name, address, addressLine2, locality, area, postalCode, timeZone } = draft;
+export function fieldsOf(draft: StoreDraft): Omit<StoreFields, 'active'> {
+  const typed = Object.fromEntries(FIELDS.map((name) => [name, TYPED_FIELDS[name](draft[name])]));
   return {
-    ...{ name, address, addressLine2, locality, area, postalCode, timeZone },
-    lat: readLatitude(draft.lat),
-    lon: readLongitude(draft.lon),
-    seats: readSeats(draft.seats),
+    ...(typed as Pick<StoreFields, TypedField>),
+    nameTranslations: translationsOf(draft),
+    timeZone: draft.timeZone,
     hours: {
       weekly: DAYS.map((day) => readDayHours(draft[day])),
       special: Object.fromEntries(draft.special.map(({ date, hours }) => [date, readDayHours(hours) ?? []])),
     },
   };
+}
+
+/** What decides when the store is open, for comparing two drafts. */
+export function timesOf(draft: StoreDraft): string {
+  return JSON.stringify([draft.timeZone, DAYS.map((day) => draft[day]), draft.special]);
 }
 
 export interface Merged {
@@ -101,7 +119,7 @@ export function mergeDrafts(base: StoreDraft, mine: StoreDraft, theirs: StoreDra
   }
 
   const draft = { ...mine };
-  for (const field of TEXTS) draft[field] = choose(field, (each) => each[field]);
+  for (const { name } of TEXTS) draft[name] = choose(name, (each) => each[name]);
   const dates = new Set([...mine.special, ...theirs.special].map(({ date }) => date));
   draft.special = [...dates]
     .sort()
