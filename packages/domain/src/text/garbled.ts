@@ -1,19 +1,20 @@
 // Text that was decoded with the wrong encoding, here or by whatever made the file.
 
-/** Symbols of Windows-1252 that a name never has against an accented letter or another symbol, or inside a word. */
-const RARE = '[¢-¥§¦¨ª¬¯±-³µ¶¸¹¼-¾÷†‡ˆ‰‹›˜ƒ‚]';
-const ACCENTED = '[À-ÖØ-öø-ÿŒœŠšŸŽž]';
-/** Where Shift_JIS has the first byte of a kanji, Windows-1252 has one of these. */
-const FIRST_BYTE = '[ƒ„…†‡ˆ‰Š‹ŒŽ‘’“”•–—˜™š›œžŸ]';
-const SECOND_BYTE = '[@-~¡-ÿŒ-™]';
+/** Symbols of the Latin code pages that a name never has against an accented letter or another symbol, or inside a word. */
+const RARE = '[¢-¥§¦¨ª¬¯±-³µ¶¸¹¼-¾÷†‡ˆ‰‹›˜ƒ‚ˇ˘˙˛˝]';
+const ACCENTED = '[À-ÖØ-öø-İĲ-ž]';
+/** Where Shift_JIS has the first byte of a kanji, they have one of these. */
+const FIRST_BYTE = '[ƒ„…†‡ˆ‰Š‹ŒŽ‘’“”•–—˜™š›œžŸŚśŤťŹź]';
+const SECOND_BYTE = '[@-~¡-™]';
 
 const SIGNS = [
   '[\\uFFFD\\u0080-\\u009F\\p{Surrogate}]',
   `${RARE}(${RARE}|´|${ACCENTED})|${ACCENTED}(?!ª)${RARE}|[A-Za-z](?!ª)${RARE}[a-z]`,
-  `${ACCENTED}{4}`,
+  `[À-ÿ]{4}|${ACCENTED}{5}|(?=${ACCENTED}{2})\\p{Ll}\\p{Lu}`,
+  `${ACCENTED}[´©®«»]${ACCENTED}|[©®]${RARE}|»${ACCENTED}{2}|((?=${ACCENTED})\\p{Lu}){4}`,
   // UTF-8 read as Windows-1252, then as Shift_JIS.
   '[ÃÂ][¡-¿]|â€|[ã-é][¡-¿ŒœŠšŽž‘-•][¡-¿]|[縺繧繝][ｦ-ﾟ]',
-  `(?![‘’]n’|[ŠšŽž].[ŠšŽž])(${FIRST_BYTE}${SECOND_BYTE}){2}`,
+  `(?![‘’]n’|\\p{L}{4})(${FIRST_BYTE}${SECOND_BYTE}){2}`,
   // What a spreadsheet saves for letters that its encoding lacks.
   '\\?{3}|^\\?+$',
 ];

@@ -8,7 +8,16 @@ import jschardet from 'jschardet';
 import { fileRefusal, HEADER_SEARCH_ROWS, type OpenedFile, type RowBatch } from './sheet.ts';
 
 /** With more to choose from, a short file is taken for the wrong one, in letters that no check can tell from a name. */
-const ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'SHIFT_JIS', 'windows-1252'];
+const ENCODINGS = [
+  'ascii',
+  'UTF-8',
+  'UTF-16LE',
+  'UTF-16BE',
+  'SHIFT_JIS',
+  'Windows-1252',
+  'Windows-1250',
+  'Windows-1254',
+];
 const DELIMITERS = [',', ';', '\t', '|'];
 /** About a millisecond of work, which is how long a request may have to wait behind it. */
 const CHUNK_BYTES = 8_192;
@@ -84,7 +93,9 @@ async function* readRows(file: CsvFile, encoding: Encoding, delimiter: string): 
 
 export function openCsv(file: CsvFile, headerScore: (row: string[]) => number): OpenedFile {
   const encoding =
-    file.encoding ?? jschardet.detect(file.head, { detectEncodings: ENCODINGS }).encoding ?? 'UTF-8';
+    file.encoding ??
+    jschardet.detect(file.head, { detectEncodings: ENCODINGS }).encoding?.replace('ascii', 'utf-8') ??
+    'utf-8';
   if (!iconv.encodingExists(encoding))
     throw new Refusal(
       'invalid_request',
