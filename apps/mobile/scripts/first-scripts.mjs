@@ -1,7 +1,5 @@
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-
-const FOLDER = '/_expo/static/js/web';
 
 /**
  * Has the page load the scripts of the layouts and the first tab before the app starts.
@@ -12,10 +10,11 @@ const FOLDER = '/_expo/static/js/web';
 export function addFirstScripts(dist) {
   const page = join(dist, 'index.html');
   const html = readFileSync(page, 'utf8');
-  const tags = readdirSync(join(dist, FOLDER))
-    .filter((file) => /^(_layout|index)-.*\.js$/.test(file))
-    .map((file) => `<script src="${FOLDER}/${file}" defer></script>`);
-  const entryAt = html.indexOf(`<script src="${FOLDER}/entry-`);
-  if (entryAt < 0 || tags.length === 0) throw new Error("Expo's page has other scripts than expected");
-  writeFileSync(page, html.slice(0, entryAt) + tags.join('') + html.slice(entryAt));
+  const [entryTag, entry] = /<script src="([^"]+\/entry-\w+\.js)"/.exec(html) ?? [];
+  // The entry script names each route's.
+  const first =
+    entry && readFileSync(join(dist, entry), 'utf8').match(/\/_expo\/[\w/]+\/(_layout|index)-\w+\.js/g);
+  if (!entryTag || !first) throw new Error("Expo's page has other scripts than expected");
+  const tags = [...new Set(first)].map((path) => `<script src="${path}" defer></script>`);
+  writeFileSync(page, html.replace(entryTag, tags.join('') + entryTag));
 }
