@@ -32,6 +32,14 @@ export default defineConfig({
       },
       {
         test: {
+          name: 'webkit',
+          include: ['e2e/webkit/*.test.ts'],
+          testTimeout: 300_000,
+          hookTimeout: 300_000,
+        },
+      },
+      {
+        test: {
           // The built program and the packed package, as separate processes.
           name: 'system',
           include: ['system/**/*.test.ts'],

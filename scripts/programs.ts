@@ -22,6 +22,10 @@ const PROGRAMS = {
     debian: 'postgresql',
     condaForge: 'postgresql=17',
   },
+  WebKit: {
+    isPresent: () => Boolean(findProgram('WebKitWebDriver') && findProgram('Xvfb')),
+    debian: 'webkit2gtk-driver xvfb',
+  },
   SeaweedFS: { isPresent: () => Boolean(findProgram('weed')), condaForge: 'seaweedfs' },
 } satisfies Record<string, Program>;
 

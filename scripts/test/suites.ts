@@ -65,6 +65,7 @@ export const SUITES: Suite[] = [
     cwd: MOBILE,
     unfiltered: true,
   },
+  vitest('webkit', { needs: ['WebKit'], builds: TARGET_NAMES }),
   vitest('rules'),
   {
     name: 'types',
