@@ -71,7 +71,8 @@ describe.for(['postgres', 'embedded'])('killed half way, on %s', { timeout: TIME
     await chain.withDeps(async ({ db }) => {
       await db.execute(sql`
         with made as (
-          insert into users (auth_id, email) select 'entrant' || n, n || '@faults.example' from generate_series(1, ${ENTRANTS}::int) n
+          insert into users (auth_id, email, mailbox)
+          select 'entrant' || n, n || '@faults.example', n || '@faults.example' from generate_series(1, ${ENTRANTS}::int) n
           returning id)
         insert into draw_entries (month, user_id, first_stamp_at, issued) select '2024-01', id, '2024-01-10', true from made`);
       const prizes = JSON.stringify([{ name: 'A free cut', count: WINNERS }]);

@@ -9,6 +9,9 @@ import { runSalon, spawnSalon } from '../../apps/api/src/testing/salon-process.t
 import { createChain } from '../../bench/harness/chain.ts';
 import { observe, rowCounts } from './observe.ts';
 
+/** Tables of sums, which are now worked out from other tables. */
+const DROPPED = ['promise_tallies'];
+
 const releases = readdirSync(import.meta.dirname).filter((name) => /^\d/.test(name));
 
 describe.for(releases)('what version %s stored', (release) => {
@@ -16,7 +19,9 @@ describe.for(releases)('what version %s stored', (release) => {
   const expected = JSON.parse(readFileSync(fixture('expected.json'), 'utf8'));
 
   async function expectWhole(chain) {
-    const kept = Object.entries(expected.rowCounts).filter(([table]) => !SECRETS.includes(table));
+    const kept = Object.entries(expected.rowCounts).filter(
+      ([table]) => ![...SECRETS, ...DROPPED].includes(table),
+    );
     expect(await rowCounts(chain)).toMatchObject(Object.fromEntries(kept));
     // A demo's clock runs on while it is stopped, and the replies are those of the day that they were recorded.
     const database = await connect(chain);

@@ -7,7 +7,10 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { startSalon } from '../../testing/salon.ts';
 import { signInAdmin } from '../../testing/sign-in.ts';
 import { makeStore } from '../../testing/stores.ts';
+import { readPublicLine } from './public-line.ts';
 import { createLineStreams, MAX_STREAMS } from './streams.ts';
+
+vi.mock('./public-line.ts', { spy: true });
 
 const eventually = (check) => vi.waitFor(check, { timeout: 30_000 });
 
@@ -38,10 +41,10 @@ test('streams share one read, are limited, fall back to polling, and end at shut
   expect((await salon.request('GET', '/stores/NOWHERE/line/events')).status).toBe(404);
   const phones = Array.from({ length: 20 }, () => follow());
   await allSee(phones, 0);
-  const reads = vi.spyOn(salon.deps.db, 'runNamed');
+  readPublicLine.mockClear();
   await issue();
   await allSee(phones, 1);
-  expect(reads.mock.calls.filter(([, text]) => text.includes('from lines l'))).toHaveLength(1);
+  expect(readPublicLine).toHaveBeenCalledOnce();
   await Promise.all([issue(), issue(), issue()]);
   await allSee(phones, 4);
 
