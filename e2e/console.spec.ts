@@ -1,13 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from '@playwright/test';
+import { createClient } from '@salon/contract/client';
+import { editStore, getStoreRecord } from '@salon/contract/store-records';
 import { HOUR_MS } from '@salon/domain/time/duration';
 import { DESKTOP } from './support/chromium.ts';
-import { signInConsole } from './support/console.ts';
+import { goTo, signInConsole } from './support/console.ts';
 import { button } from './support/controls.ts';
 import { ADMIN_EMAIL, expect, inspect, test } from './support/fixtures.ts';
-
-const goTo = (page: Page, name: string) =>
-  page.getByRole('navigation').getByRole('link', { name, exact: true }).click();
 
 async function download(page: Page, control: Locator) {
   const [file] = await Promise.all([page.waitForEvent('download'), control.click()]);
@@ -33,6 +32,11 @@ test('an admin signs in, invites staff, narrows their role and removes them, all
   await page.keyboard.press('Enter');
   await expect(page.getByText('That code is wrong')).toBeVisible();
   await inspect(page, 'console-sign-in');
+  // The first code still works after a second is sent, and after a reload.
+  await button(page, 'Ask for a new code').click();
+  await button(page, 'Send code').click();
+  await inbox.waitFor();
+  await page.reload();
   await page.getByLabel('Code').fill(code);
   await button(page, 'Sign in').click();
   await expect(page.getByRole('heading', { name: 'Operators' })).toBeVisible();
@@ -77,6 +81,24 @@ test('an admin signs in, invites staff, narrows their role and removes them, all
   await expect(tablet.getByRole('table', { name: '店舗の比較' }).locator('tbody tr')).toHaveText([/^D03/]);
   await inspect(tablet, 'console-staff-tablet');
 
+  // A change of stores reaches the open console, and so does a store's deactivation.
+  await button(page, `Edit ${email}`).click();
+  await dialog.getByPlaceholder('Name or code').fill('D05');
+  await page.getByRole('option', { name: /^D05/ }).click();
+  await page.keyboard.press('Tab');
+  await button(dialog, 'Save').click();
+  await expect(tablet.getByRole('table', { name: '店舗の比較' }).locator('tbody tr')).toHaveCount(2, {
+    timeout: 40_000,
+  });
+  const token = await demo.signIn(ADMIN_EMAIL);
+  const admin = createClient({ baseUrl: demo.url, token: () => token });
+  for (const code of ['D03', 'D05']) {
+    const { version } = await admin(getStoreRecord, { params: { code } });
+    await admin(editStore, { params: { code }, body: { version, active: false } });
+  }
+  await tablet.goto('/console/live-wait');
+  await expect(tablet.getByText('担当店舗は休止中です')).toBeVisible();
+
   await button(page, `Remove ${ADMIN_EMAIL}`).click();
   await button(dialog, 'Remove').click();
   await expect(dialog.getByText('The chain needs an admin')).toBeVisible();
@@ -87,20 +109,21 @@ test('an admin signs in, invites staff, narrows their role and removes them, all
   await tablet.reload();
   await expect(tablet.getByRole('heading', { name: 'アクセス権がありません' })).toBeVisible();
 
-  await goTo(page, 'Audit log');
+  await page.getByRole('tab', { name: 'Audit log' }).click();
   await page.getByRole('heading', { name: 'Audit log' }).waitFor();
   await page.getByRole('searchbox').fill(email);
   await expect(page.locator('tbody tr')).toHaveText([
     /Removed an operator/,
-    /Changed an operator/,
+    /Changed an operator.*D03 → D03, D05/,
+    /Changed an operator.*admin → staff/,
     /Invited an operator/,
   ]);
-  await page.getByRole('row', { name: 'Changed an operator' }).getByText('Show').click();
-  await expect(page.getByRole('row', { name: 'Changed an operator' })).toContainText('D03');
-  await inspect(page, 'console-audit');
 
+  const otherTab = await page.context().newPage();
+  await otherTab.goto('/console/operators');
+  await button(otherTab, 'Invite').waitFor();
   await button(page, 'Sign out').click();
-  await expect(page.getByLabel('Email')).toBeVisible();
+  for (const each of [page, otherTab]) await expect(each.getByLabel('Email')).toBeVisible();
   await page.reload();
   await expect(page.getByLabel('Email')).toBeVisible();
 });
@@ -120,6 +143,10 @@ test('an admin finds the store whose score has dropped, reads its trend and comm
   await expect(compared.first()).toContainText('D01');
   await button(page, 'Page 2').click();
   await expect(compared.first()).toContainText('D21');
+  await page.emulateMedia({ colorScheme: 'dark' });
+  // axe passes over a text of one character.
+  await expect(button(page, 'Page 2')).toHaveCSS('color', 'rgb(34, 0, 15)');
+  await page.emulateMedia({ colorScheme: null });
   await page.getByRole('searchbox').fill('d07');
   await expect(compared).toHaveText([/^D07/]);
   expect(await download(page, button(page, 'Export CSV').last())).toMatch(
@@ -155,22 +182,35 @@ test('an admin finds the store whose score has dropped, reads its trend and comm
   await expect(page.getByRole('table', { name: '点数が下がった店舗' })).toContainText(name);
 });
 
-test('a store is typed only once the stores have come, so that their arrival replaces no text', async ({
+test('in the store picker, a name that arrives late never joins or replaces what is typed', async ({
   consolePage: page,
   demo,
 }) => {
   let release = () => {};
-  const held = new Promise<void>((resolve) => {
-    release = resolve;
-  });
+  const hold = () =>
+    new Promise<void>((resolve) => {
+      release = resolve;
+    });
+  let held = hold();
   await page.route('**/api/v1/stores', (route) => held.then(() => route.continue()));
-  await signInConsole(page, demo, ADMIN_EMAIL, 'busy-hours');
+  await signInConsole(page, demo, ADMIN_EMAIL, 'busy-hours?store=D03');
   const picker = page.getByPlaceholder('Name or code');
-  await expect(picker).toBeVisible();
-  const typing = picker.fill('D02');
-  await page.waitForTimeout(200);
+
+  await picker.focus();
   release();
-  await typing;
-  await expect(page.getByText(/^Busiest: /)).toBeVisible();
+  await expect(picker).toHaveValue('D03 Ikebukuro');
+  await page.keyboard.type('D02');
   await expect(picker).toHaveValue('D02');
+
+  held = hold();
+  await page.reload();
+  await picker.fill('D0');
+  release();
+  await page.getByRole('option', { name: /^D02/ }).waitFor();
+  await page.keyboard.type('2');
+  await page.keyboard.press('ArrowDown');
+  await page.keyboard.press('Enter');
+  await expect(picker).toHaveValue('D02 Shinjuku West');
+  await page.keyboard.type('D05');
+  await expect(page.getByRole('option')).toHaveText(['D05 Shinagawa']);
 });

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { requestCode, verifyCode } from '@salon/contract/auth';
 import { pathOf } from '@salon/contract/client';
 import { ADMIN_EMAIL, type Demo } from './demo.ts';
@@ -12,4 +12,17 @@ export async function signInConsole(page: Page, demo: Demo, email = ADMIN_EMAIL,
     failOnStatusCode: true,
   });
   await page.goto(`/console/${path}`);
+}
+
+export function goTo(page: Page, name: string): Promise<void> {
+  return page.getByRole('navigation').getByRole('link', { name, exact: true }).click();
+}
+
+/** Presses a button that opens the file dialog, and picks these files. */
+export async function chooseFiles(
+  control: Locator,
+  files: { name: string; buffer: Buffer }[],
+): Promise<void> {
+  const [chooser] = await Promise.all([control.page().waitForEvent('filechooser'), control.click()]);
+  await chooser.setFiles(files.map((file) => ({ ...file, mimeType: 'application/octet-stream' })));
 }
