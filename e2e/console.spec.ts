@@ -212,5 +212,5 @@ test('in the store picker, a name that arrives late never joins or replaces what
   await page.keyboard.press('Enter');
   await expect(picker).toHaveValue('D02 Shinjuku West');
   await page.keyboard.type('D05');
-  await expect(page.getByRole('option')).toHaveText(['D05 Shinagawa']);
+  await expect(page.getByRole('listbox').getByRole('option')).toHaveText(['D05 Shinagawa']);
 });
