@@ -24,6 +24,7 @@ export const PAGE_GROUPS: OperatorPage[][] = [
     { path: 'messages', menu: ['messages', icons.Mail], load: () => import('./features/messages/MessagesPage.tsx') },
   ], [
     { path: 'notices', menu: ['notices', icons.Megaphone], load: () => import('./features/notices/NoticesPage.tsx') },
+    { path: 'special-hours', menu: ['specialHours', icons.CalendarOff], load: () => import('./features/stores/SpecialHoursPage.tsx') },
   ], [
     { path: 'stores', menu: ['stores', icons.Store], adminOnly: true, load: () => import('./features/stores/StoresPage.tsx') },
     { path: 'prices', menu: ['prices', icons.Tag], adminOnly: true, load: () => import('./features/chain/PricesPage.tsx') },

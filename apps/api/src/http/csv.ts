@@ -1,20 +1,9 @@
+import { guardFormula } from '@salon/domain/text/formula';
 import { type Options, stringify } from 'csv-stringify/sync';
 
 export type CsvCell = string | number | null;
 
 export const CSV_TYPE = 'text/csv; charset=utf-8';
-
-/** What a spreadsheet would run as a formula, behind any apostrophes that already guard it. */
-const FORMULA = /^'*[=+\-@\t\r＝＋－＠]/;
-
-export function guardFormula(text: string): string {
-  return FORMULA.test(text) ? `'${text}` : text;
-}
-
-/** Undoes `guardFormula`, so that an export imports back unchanged. */
-export function unguardFormula(text: string): string {
-  return text.startsWith("'") && FORMULA.test(text) ? text.slice(1) : text;
-}
 
 const OPTIONS: Options = {
   record_delimiter: 'windows',
