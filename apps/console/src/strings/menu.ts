@@ -6,7 +6,7 @@ export const menuStrings = defineStrings({
   staffing: { en: 'Staffing plan', ja: '人員計画' },
   messages: { en: 'Messages', ja: 'メッセージ' },
   notices: { en: 'Notices', ja: 'お知らせ' },
-  specialHours: { en: 'Special hours', ja: '臨時営業時間' },
+  specialHours: { en: 'Special hours', ja: '特別営業時間' },
   prices: { en: 'Prices', ja: '料金' },
   chain: { en: 'Chain', ja: 'チェーン設定' },
   legal: { en: 'Legal pages', ja: '規約類' },

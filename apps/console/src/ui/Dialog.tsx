@@ -1,9 +1,10 @@
 import { Button, Group, Modal, type ModalProps, Stack } from '@mantine/core';
 import { useWindowEvent } from '@mantine/hooks';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useBlocker } from 'react-router';
 import { commonStrings } from '../strings/common.ts';
 import { useStrings } from '../strings/language.ts';
+import { dismissDone } from './notify.ts';
 
 /** A modal that is open while it is rendered. A stray tap outside loses nothing typed in it. */
 export function Dialog(props: Omit<ModalProps, 'opened'> & { title: string }): ReactNode {
@@ -91,6 +92,7 @@ interface FormDialogProps extends Pick<ModalProps, 'size' | 'onClose'> {
 
 /** A dialog that asks before it drops what was typed. */
 export function FormDialog({ dirty, onClose, children, ...dialog }: FormDialogProps): ReactNode {
+  useEffect(dismissDone, []);
   const [leaving, setLeaving] = useState(false);
   const leave = (): void => (dirty ? setLeaving(true) : onClose());
   return (

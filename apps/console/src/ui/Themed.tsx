@@ -13,8 +13,8 @@ export function Themed({ children }: { children: ReactNode }): ReactNode {
   const variables = useMemo(() => cssVariablesOf(paletteFor(accent)), [accent]);
   return (
     <MantineProvider theme={theme} cssVariablesResolver={variables} defaultColorScheme="auto">
-      {/* A form's buttons are at its foot, and a page's at the top right. */}
-      <Notifications position="top-center" limit={2} containerWidth={380} />
+      {/* A form's buttons are at its foot. */}
+      <Notifications position="top-right" containerWidth={340} />
       {children}
     </MantineProvider>
   );

@@ -3,13 +3,21 @@ import { commonStrings } from '../strings/common.ts';
 import { currentLanguage } from '../strings/language.ts';
 import { describeError } from '../strings/refusals.ts';
 
-function show(message: string, color: string, autoClose: number | false): void {
+let lastDone = '';
+
+function show(message: string, color: string, autoClose: number | false): string {
   const closeButtonProps = { 'aria-label': commonStrings.close[currentLanguage()] };
-  notifications.show({ message, color, autoClose, closeButtonProps });
+  return notifications.show({ message, color, autoClose, closeButtonProps });
+}
+
+/** "Saved" above the next form would seem to speak of that one. */
+export function dismissDone(): void {
+  notifications.hide(lastDone);
 }
 
 export function notifyDone(message: string): void {
-  show(message, 'good', 4_000);
+  dismissDone();
+  lastDone = show(message, 'good', 4_000);
 }
 
 export function notifyError(error: unknown): void {

@@ -15,11 +15,22 @@ import { useAuditWording } from './wording.ts';
 
 const SHOWN_CHANGES = 2;
 
+function TwoLines({ first, second }: { first: string; second: string }): ReactNode {
+  return (
+    <Box miw={150} style={{ overflowWrap: 'anywhere' }}>
+      <Text>{first}</Text>
+      <Text size="xs" c="dimmed">
+        {second}
+      </Text>
+    </Box>
+  );
+}
+
 function Summary({ entry: { changes, changeCount } }: { entry: AuditEntry }): ReactNode {
   const t = useStrings(auditStrings);
   const word = useAuditWording();
   return (
-    <Box flex={1} miw={180} maw={340} fz="xs">
+    <Box flex={1} miw={180} maw={400} fz="xs">
       {changes.slice(0, SHOWN_CHANGES).map(({ field, from, to }) => (
         <Text key={field} inherit lineClamp={1} style={{ overflowWrap: 'anywhere' }}>
           {word.field(field)}: {from !== null && `${word.value(from)} → `}
@@ -46,10 +57,14 @@ export default function AuditPage(): ReactNode {
   const query = useRead(readAuditLog, { query: { search, before: trail.at(-1) } }, { keepPrevious: true });
   const older = query.isPlaceholderData ? null : query.data?.older;
   const columns: Column<AuditEntry>[] = [
-    { header: t.when, cell: ({ at }) => format.fullDateTime(at) },
-    { header: t.who, cell: word.actor },
-    { header: t.what, cell: word.action },
-    { header: t.subject, cell: ({ subject }) => word.store(subject) },
+    {
+      header: t.what,
+      cell: (entry) => <TwoLines first={word.action(entry)} second={word.store(entry.subject)} />,
+    },
+    {
+      header: t.when,
+      cell: (entry) => <TwoLines first={format.fullDateTime(entry.at)} second={word.actor(entry)} />,
+    },
     {
       header: t.details,
       cell: (entry) => (

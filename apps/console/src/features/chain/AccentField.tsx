@@ -29,7 +29,7 @@ export function AccentField({ value, error, onChange }: AccentFieldProps): React
   return (
     <Group align="end" gap="xs">
       <TextInput
-        flex="1 1 16rem"
+        w="100%"
         label={t.accent}
         description={t.accentHint}
         value={value}

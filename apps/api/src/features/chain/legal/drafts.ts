@@ -29,5 +29,5 @@ export function draftOf(
     mapHost: mapStyle && new URL(mapStyle).host,
     pictureHost: bucket && new URL(bucket.origin).host,
   });
-  return lines.filter(Boolean).join('\n');
+  return lines.filter(Boolean).join('\n').replaceAll('\n# ', '\n\n# ');
 }
