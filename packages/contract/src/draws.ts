@@ -61,9 +61,11 @@ export const listDraws = endpoint({
 export const setDrawTerms = endpoint({
   method: 'PUT',
   path: '/operator/draws/:month',
-  summary: "Set a month's details and prizes. A month that is already drawn gets 409",
+  summary:
+    "Set a month's details and prizes. A month that is already drawn keeps its own, so only later months change; with `ifDrawn=refuse` it gets 409",
   access: 'admin',
   params: MonthParams,
+  query: v.object({ ifDrawn: v.optional(v.picklist(['later-months', 'refuse']), 'later-months') }),
   idempotent: true,
   body: DrawTerms,
   reply: v.object({ month: Month, ...DrawTerms.entries }),

@@ -6,7 +6,7 @@ import { type DoubleReply, type ServiceDouble, startServiceDouble } from './serv
 export interface CourierMessage {
   to: { user_id: string; expo: { token: string } };
   content: { title: string; body: string };
-  data: { route: string | null };
+  providers: { expo: { override: Record<string, unknown> } };
 }
 
 export interface CourierDouble extends ServiceDouble {
@@ -17,6 +17,8 @@ export interface CourierDouble extends ServiceDouble {
   keys: string[];
   delivered: CourierMessage[];
   deletedProfiles: string[];
+  /** What `GET /messages` lists, one to a page. */
+  undeliverable: { recipient: string; enqueued: number; error: string }[];
 }
 
 export async function startCourierDouble(): Promise<CourierDouble> {
@@ -27,6 +29,19 @@ export async function startCourierDouble(): Promise<CourierDouble> {
     if (method === 'DELETE' && url.pathname.startsWith('/profiles/')) {
       courier.deletedProfiles.push(url.pathname.slice('/profiles/'.length));
       return [204];
+    }
+    if (
+      method === 'GET' &&
+      url.pathname === '/messages' &&
+      url.searchParams.get('status') === 'UNDELIVERABLE'
+    ) {
+      const sinceMs = Date.parse(url.searchParams.get('enqueued_after') ?? '');
+      const listed = courier.undeliverable.filter(({ enqueued }) => enqueued > sinceMs);
+      const next = Number(url.searchParams.get('cursor')) + 1;
+      return [
+        200,
+        { results: listed.slice(next - 1, next), paging: { more: next < listed.length, cursor: `${next}` } },
+      ];
     }
     if (method !== 'POST' || url.pathname !== '/send') return [404, { message: 'Not found' }];
     if (typeof body.message?.to?.expo?.token !== 'string') return [400, { message: 'No token' }];
@@ -49,6 +64,7 @@ export async function startCourierDouble(): Promise<CourierDouble> {
     keys: [],
     delivered: [],
     deletedProfiles: [],
+    undeliverable: [],
   });
   return courier;
 }

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type IncomingHttpHeaders } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { text } from 'node:stream/consumers';
+import { buffer } from 'node:stream/consumers';
 
 /** The ways in which an outside service goes wrong. */
 export const FAULTS = ['hang', 'refuse', 'rubbish'] as const;
@@ -12,6 +12,7 @@ export interface DoubleRequest {
   method: string;
   url: URL;
   headers: IncomingHttpHeaders;
+  bytes: Buffer;
   // biome-ignore lint/suspicious/noExplicitAny: a double reads whatever it was sent
   body: any;
 }
@@ -24,7 +25,7 @@ export interface ServiceDouble {
   stop(): Promise<void>;
 }
 
-/** A JSON service on loopback that can be made to misbehave. */
+/** A service on loopback that can be made to misbehave. */
 export async function startServiceDouble(
   handle: (request: DoubleRequest) => DoubleReply | Promise<DoubleReply>,
 ): Promise<ServiceDouble> {
@@ -32,12 +33,13 @@ export async function startServiceDouble(
     if (double.fault === 'hang') return;
     if (double.fault === 'refuse') return void request.socket.destroy();
     if (double.fault === 'rubbish') return void response.end('<html>Under maintenance</html>');
-    const sent = await text(request);
+    const bytes = await buffer(request);
     const reply = await handle({
       method: request.method ?? '',
       url: new URL(request.url ?? '', double.url),
       headers: request.headers,
-      body: sent ? JSON.parse(sent) : undefined,
+      bytes,
+      body: request.headers['content-type']?.includes('json') ? JSON.parse(bytes.toString()) : undefined,
     });
     if (reply === 'hang') return;
     const [status, json] = reply;

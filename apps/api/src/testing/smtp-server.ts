@@ -1,57 +1,69 @@
 import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
-import { text } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
+import type { AddressInfo, Socket } from 'node:net';
+import { buffer } from 'node:stream/consumers';
+import PostalMime, { type Email } from 'postal-mime';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import type { Fault } from './service-double.ts';
 
 export interface TestSmtpServer {
   url: string;
+  /** Setting one also breaks the connections that are open. */
   fault: Fault | null;
-  /** Each mail's decoded text, oldest first. */
-  textsTo(email: string): string[];
+  /** Mail is taken at once, and acknowledged when this resolves. */
+  acknowledged: Promise<void> | null;
+  /** Oldest first. `secure` says whether it came over TLS. */
+  mailsTo(email: string): (Email & { secure: boolean })[];
   lastCode(email: string): string;
   stop(): Promise<void>;
 }
 
-function textOf(mime: string): string {
-  const split = mime.indexOf('\r\n\r\n');
-  const body = mime.slice(split + 4);
-  return /encoding: base64/i.test(mime.slice(0, split))
-    ? Buffer.from(body, 'base64').toString()
-    : body.replaceAll('=\r\n', '');
-}
-
-/** A real SMTP server on loopback. */
-export async function startSmtpServer(): Promise<TestSmtpServer> {
-  const mails: { to: string[]; text: string }[] = [];
+/** A real SMTP server on loopback. With a certificate among its options, it offers STARTTLS. */
+export async function startSmtpServer(options: SMTPServerOptions = {}): Promise<TestSmtpServer> {
+  const mails: { to: string[]; mail: Email & { secure: boolean } }[] = [];
+  const sockets = new Set<Socket>();
+  let fault: Fault | null = null;
   const server = new SMTPServer({
     authOptional: true,
-    disabledCommands: ['STARTTLS'],
+    disabledCommands: options.cert ? [] : ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
     onConnect(_session, accept) {
-      if (smtp.fault !== 'hang') accept();
+      if (fault !== 'hang') accept();
     },
     onRcptTo({ address }, _session, accept) {
-      accept(smtp.fault === 'refuse' ? new Error(`No mail for ${address} today`) : undefined);
+      const notToday = Object.assign(new Error(`No mail for ${address} today`), { responseCode: 451 });
+      accept(
+        fault === 'refuse' ? notToday : address.startsWith('nobody@') ? new Error('No such user') : undefined,
+      );
     },
-    async onData(stream, { envelope }, accept) {
-      mails.push({ to: envelope.rcptTo.map(({ address }) => address), text: textOf(await text(stream)) });
+    async onData(stream, { envelope, secure }, accept) {
+      const mail = { ...(await PostalMime.parse(await buffer(stream))), secure };
+      mails.push({ to: envelope.rcptTo.map(({ address }) => address), mail });
+      await smtp.acknowledged;
       accept();
     },
+    ...options,
   });
   server.on('error', () => undefined);
   const listener = server.listen(0, '127.0.0.1');
-  listener.prependListener('connection', (socket) => {
-    if (smtp.fault === 'rubbish') socket.write('<html>Under maintenance</html>\r\n');
+  listener.prependListener('connection', (socket: Socket) => {
+    sockets.add(socket.on('close', () => sockets.delete(socket)));
+    if (fault === 'rubbish') socket.write('<html>Under maintenance</html>\r\n');
   });
   await once(listener, 'listening');
 
   const smtp: TestSmtpServer = {
     url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
-    fault: null,
-    textsTo: (email) => mails.filter(({ to }) => to.includes(email)).map((mail) => mail.text),
-    lastCode: (email) => /\d{6}/.exec(smtp.textsTo(email).at(-1) ?? '')?.[0] ?? 'none mailed',
+    get fault() {
+      return fault;
+    },
+    set fault(next) {
+      fault = next;
+      if (next) for (const socket of sockets) socket.destroy();
+    },
+    acknowledged: null,
+    mailsTo: (email) => mails.filter(({ to }) => to.includes(email)).map(({ mail }) => mail),
+    lastCode: (email) => /\d{6}/.exec(smtp.mailsTo(email).at(-1)?.text ?? '')?.[0] ?? 'none mailed',
     stop: () => new Promise((resolve) => server.close(resolve)),
   };
   return smtp;

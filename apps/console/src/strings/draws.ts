@@ -2,13 +2,14 @@ import { counted, defineStrings } from '@salon/frontend/strings';
 
 export const drawsStrings = defineStrings({
   intro: {
-    en: 'Each account with a stamp in a month has one entry. A month is drawn shortly after it ends.',
-    ja: 'その月にスタンプを獲得したアカウントが1口ずつ参加します。抽選は月末の直後に自動で行われます。',
+    en: 'Each person with a stamp in a month has one entry. A month is drawn shortly after it ends.',
+    ja: 'その月にスタンプを獲得したお客様が1口ずつ参加します。抽選は月末の直後に自動で行われます。',
   },
   month: { en: 'Month', ja: '月' },
   upcoming: { en: 'Upcoming', ja: '開始前' },
   open: { en: 'Under way', ja: '受付中' },
   due: { en: 'Not drawn', ja: '未抽選' },
+  noEntries: { en: 'No entries', ja: '参加者なし' },
   drawn: { en: 'Drawn', ja: '抽選済み' },
   undrawn: {
     en: (months: string) => `Over and not drawn yet: ${months}. Entrants are waiting for their results.`,
@@ -18,14 +19,13 @@ export const drawsStrings = defineStrings({
   noPrizes: { en: 'No prizes set', ja: '賞品は未設定です' },
   inherited: { en: (month: string) => `As set for ${month}`, ja: (month: string) => `${month}の設定を継続` },
   entries: { en: 'Entries', ja: '参加数' },
-  unissued: { en: 'Unverified', ja: '未確認' },
+  unissued: { en: (count: string) => `${count} unverified`, ja: (count: string) => `未確認 ${count}` },
   unissuedMeaning: {
     en: 'Unverified entries rest only on tickets that no counter or ticket machine issued. Pair a device in a store to have its tickets checked.',
     ja: '「未確認」は、カウンターや発券機が発行していないチケットだけによる参加です。店舗に端末を登録すると、チケットが照合されます。',
   },
   winners: { en: 'Winners', ja: '当選数' },
-  redeemed: { en: 'Redeemed', ja: '引換済み' },
-  actions: { en: 'Actions', ja: '操作' },
+  redeemed: { en: (count: string) => `${count} redeemed`, ja: (count: string) => `引換済み ${count}` },
   edit: { en: 'Edit prizes', ja: '賞品を編集' },
   editTitle: { en: (month: string) => `Prizes for ${month}`, ja: (month: string) => `${month}の賞品` },
   details: { en: 'Details', ja: '抽選の案内' },
@@ -37,8 +37,14 @@ export const drawsStrings = defineStrings({
   prizeCount: { en: (n: number) => `Winners of prize ${n}`, ja: (n: number) => `賞品${n}の当選数` },
   addPrize: { en: 'Add a prize', ja: '賞品を追加' },
   removePrize: { en: (n: number) => `Remove prize ${n}`, ja: (n: number) => `賞品${n}を削除` },
-  badDetails: { en: 'At most 2,000 characters', ja: '2,000文字以内で入力してください' },
-  badName: { en: 'Name it, in at most 200 characters', ja: '200文字以内で入力してください' },
+  noDraw: {
+    en: 'With no prizes there is no draw, and the app does not mention one.',
+    ja: '賞品がない月は抽選を行わず、アプリにも抽選の案内を表示しません。',
+  },
+  drawnMeanwhile: {
+    en: 'Not saved. This month has been drawn meanwhile, with the prizes that it had. You can still edit a later month.',
+    ja: '保存していません。編集中に、この月の抽選が元の賞品で行われました。翌月以降の賞品は編集できます。',
+  },
   badCount: { en: 'From 1 to 1,000,000', ja: '1〜1,000,000' },
   run: { en: 'Run draw', ja: '抽選を実行' },
   runTitle: { en: (month: string) => `Draw ${month}`, ja: (month: string) => `${month}の抽選` },
@@ -72,22 +78,4 @@ export const drawsStrings = defineStrings({
     ja: (places: number, entries: number) =>
       `抽選後に記録が変更されています。現在の参加数は${entries}口で、${places}件の当選が一致しません。`,
   },
-});
-
-export const voucherStrings = defineStrings({
-  intro: {
-    en: "Scan the QR on the customer's phone with a hand scanner, or type the code under it.",
-    ja: 'お客様の画面のQRコードをスキャナーで読み取るか、その下のコードを入力してください。',
-  },
-  code: { en: 'Voucher code', ja: '引換コード' },
-  redeem: { en: 'Redeem', ja: '引き換える' },
-  badCode: { en: 'A code has 16 letters and digits.', ja: 'コードは英数字16桁です。' },
-  unknown: {
-    en: 'No voucher has this code. Check it and try again.',
-    ja: 'このコードの引換券はありません。確認してください。',
-  },
-  redeemedAt: { en: (at: string) => `Redeemed on ${at}`, ja: (at: string) => `${at}に引換` },
-  expiredAt: { en: (at: string) => `Expired on ${at}`, ja: (at: string) => `${at}に期限切れ` },
-  handOver: { en: 'Redeemed. Hand over', ja: '引換完了。お渡しする賞品' },
-  fromDraw: { en: (month: string) => `From the draw of ${month}`, ja: (month: string) => `${month}の抽選` },
 });

@@ -9,7 +9,6 @@ export const operatorsStrings = defineStrings({
   inviteTitle: { en: 'Invite an operator', ja: 'メンバーを招待' },
   role: { en: 'Role', ja: '権限' },
   stores: { en: 'Stores', ja: '担当店舗' },
-  allStores: { en: 'All stores', ja: '全店舗' },
   moreStores: {
     en: (count: number) => `and ${counted(count, 'other')}`,
     ja: (count: number) => `ほか${count}店舗`,
@@ -31,7 +30,6 @@ export const operatorsStrings = defineStrings({
     ja: (email: string) =>
       `${email} はログインできますが、招待メールを送れませんでした。直接お伝えください。`,
   },
-  edit: { en: 'Edit', ja: '編集' },
   editOne: { en: (email: string) => `Edit ${email}`, ja: (email: string) => `${email} を編集` },
   remove: { en: 'Remove', ja: '削除' },
   removeOne: { en: (email: string) => `Remove ${email}`, ja: (email: string) => `${email} を削除` },

@@ -12,6 +12,9 @@ export interface Mail {
   code?: string;
 }
 
+/** The mail server will never take mail for this address. */
+export class UnknownRecipient extends Error {}
+
 export interface Mailer {
   /** Mail with a code has connections of its own, so it never waits behind other mail. */
   send(mail: Mail): Promise<void>;

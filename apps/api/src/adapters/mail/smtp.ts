@@ -1,27 +1,20 @@
 import { MINUTE_MS, SECOND_MS } from '@salon/domain/time/duration';
 import { createTransport, type Transporter } from 'nodemailer';
 import addressparser from 'nodemailer/lib/addressparser';
-import type { Mailer } from './mail.ts';
+import { type Mailer, UnknownRecipient } from './mail.ts';
 
 export interface SmtpSettings {
   url: string;
   from: string;
   /** To connect, and to be greeted. Below the apps' 8 seconds, so that they get our 503. */
   timeoutMs?: number;
-  /** The authority that signed a private server's certificate. */
-  ca?: string;
 }
 
 /** Mail servers take few connections from one client, and a chain may run several processes. */
 const CONNECTIONS = { codes: 3, others: 1 };
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 
-/** Codes and the password must not cross a network in the clear. */
-export function needsTls(url: string): boolean {
-  return !LOOPBACK.test(new URL(url).hostname);
-}
-
-export function smtpMailer({ url, from, timeoutMs = 5 * SECOND_MS, ca }: SmtpSettings): Mailer {
+export function smtpMailer({ url, from, timeoutMs = 5 * SECOND_MS }: SmtpSettings): Mailer {
   const pool = (maxConnections: number): Transporter =>
     createTransport({
       url,
@@ -29,8 +22,8 @@ export function smtpMailer({ url, from, timeoutMs = 5 * SECOND_MS, ca }: SmtpSet
       maxConnections,
       // A mail whose connection broke may have arrived. Whether to send it again is the caller's to say.
       maxRequeues: 0,
-      requireTLS: needsTls(url),
-      tls: { ca },
+      // Codes and the password must not cross a network in the clear.
+      requireTLS: !LOOPBACK.test(new URL(url).hostname),
       dnsTimeout: timeoutMs,
       connectionTimeout: timeoutMs,
       greetingTimeout: timeoutMs,
@@ -56,8 +49,13 @@ export function smtpMailer({ url, from, timeoutMs = 5 * SECOND_MS, ca }: SmtpSet
         });
       } catch (error) {
         // The server's own words often quote the address, which must stay out of the logs.
-        const { code, responseCode } = error as { code?: string; responseCode?: number };
-        throw new Error(`The SMTP server did not take the mail (${[code, responseCode].join(' ').trim()})`);
+        const { code, command, responseCode } = error as {
+          code?: string;
+          command?: string;
+          responseCode?: number;
+        };
+        const Failure = command === 'RCPT TO' && Number(responseCode) >= 500 ? UnknownRecipient : Error;
+        throw new Failure(`The SMTP server did not take the mail (${[code, responseCode].join(' ').trim()})`);
       }
     },
     async check() {

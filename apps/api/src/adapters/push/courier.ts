@@ -54,7 +54,7 @@ export function courierPush(settings: CourierSettings): Push {
     needsToken: true,
 
     async send(to, { idempotencyKey, title, body, route, tag, urgent, lifetimeSeconds }) {
-      // Courier hands an override to Expo as it is. `message.data` would only fill in a template's variables.
+      // An override replaces the fields of Courier's request to Expo, so the app finds `data` exactly as it is here.
       const override = {
         data: { route, tag },
         sound: 'default',
@@ -66,7 +66,6 @@ export function courierPush(settings: CourierSettings): Push {
       const message = {
         to: { user_id: to.userId, expo: { token: to.pushToken } },
         content: { title, body },
-        data: override.data,
         routing: { method: 'single', channels: ['push'] },
         providers: { expo: { override } },
       };

@@ -66,6 +66,15 @@ test("a deleted account's token is refused by a process that had verified it", a
   await expect.poll(status, { timeout: 10_000 }).toBe(401);
 });
 
+test("a sign-out ends an operator's token at once, also on a process that had verified it", async () => {
+  const { token, refreshToken, email } = await signInAdmin(one);
+  const status = async () => (await two.request('GET', '/operator/me', { token })).status;
+  expect(await status()).toBe(200);
+  await one.request('POST', '/auth/sign-out', { body: { refreshToken } });
+  expect(await status()).toBe(401);
+  await one.deps.db.delete(operators).where(eq(operators.email, email));
+});
+
 test('admins who are all removed at once leave one, and the rest are refused by both processes', async () => {
   const admins = await Promise.all(Array.from({ length: 8 }, () => signInAdmin(one)));
   const { db } = one.deps;
@@ -73,13 +82,14 @@ test('admins who are all removed at once leave one, and the rest are refused by 
     for (const { email } of admins) await makeAdmin(one.deps, email);
     const all = await db.select().from(operators);
     await Promise.allSettled(
-      all.map(({ id }, at) => removeRole((at % 2 ? one : two).deps, 'command line', id)),
+      all.map(({ id }, at) => removeRole((at % 2 ? one : two).deps, { actor: 'command line' }, id, 'keep')),
     );
     expect(await db.$count(operators)).toBe(1);
   }
+  const again = await Promise.all(admins.map(({ email }) => signIn(one, email)));
   for (const server of [one, two]) {
     const replies = await Promise.all(
-      admins.map(({ token }) => server.request('GET', '/operator/me', { token })),
+      again.map(({ token }) => server.request('GET', '/operator/me', { token })),
     );
     expect(replies.map(({ status }) => status).sort()).toEqual([200, ...Array(7).fill(403)]);
   }
@@ -90,7 +100,9 @@ test('two processes that send at once deliver each reminder once', async () => {
   const due = { remindAt: one.clock.now(), reminderDueOn: '2027-01-05' };
   await db
     .insert(users)
-    .values(Array.from({ length: 400 }, (_, at) => ({ authId: `${at}`, email: `${at}`, ...due })));
+    .values(
+      Array.from({ length: 400 }, (_, at) => ({ authId: `${at}`, email: `${at}`, mailbox: `${at}`, ...due })),
+    );
   for (const send of [sendDueReminders, sendDuePushes])
     await Promise.all([one, two, one, two].map(({ deps }) => send(deps)));
   const pushed = await db.select().from(demoInbox).where(eq(demoInbox.channel, 'push'));

@@ -1,23 +1,28 @@
 import { requestCode } from '@salon/contract/auth';
 import { getInbox } from '@salon/contract/demo';
-import { getMe, updateMe } from '@salon/contract/me';
+import { forgetPushToken, getMe, updateMe } from '@salon/contract/me';
 import { iso } from '@salon/domain/time/dates';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@salon/domain/time/duration';
-import { describe, expect, test } from 'vitest';
-import { rateLimitKey } from '../../db/rate-limit.ts';
-import { rateLimits } from '../../db/schema.ts';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { identitySessions } from '../../adapters/identity/schema.ts';
+import { addressList } from '../../http/client-address.ts';
+import { sha256 } from '../../runtime/sha256.ts';
 import { salonForFile } from '../../testing/salon.ts';
 import { signIn } from '../../testing/sign-in.ts';
-import { challenges, identitySessions } from './schema.ts';
-import { CODES_PER_CLIENT } from './send-code.ts';
+import { makeAdmin } from '../operators/roles.ts';
+import { accessTokens, challenges, sessions } from './schema.ts';
 
-const salon = await salonForFile({ config: { publicUrl: 'https://salon.example' } });
+const reviewSignIn = { email: 'review@example.com', code: '246810' };
+const salon = await salonForFile({
+  config: { publicUrl: 'https://salon.example', trustedProxies: addressList(['127.0.0.1']), reviewSignIn },
+});
 const { db } = salon.deps;
 const post = (path: string, body: object, headers = {}) => salon.request('POST', path, { body, headers });
 
 describe('limits', () => {
-  test('an address gets 5 codes an hour, and is told how long to wait', async () => {
-    const ask = () => post('/auth/code', { email: 'eager@example.com' });
+  test('a mailbox gets 5 codes an hour, and is told how long to wait', async () => {
+    let tag = 0;
+    const ask = () => post('/auth/code', { email: `eager+${tag++}@example.com` });
     for (let sent = 0; sent < 5; sent++) {
       expect((await ask()).status).toBe(200);
       salon.clock.advance(MINUTE_MS);
@@ -29,15 +34,28 @@ describe('limits', () => {
     expect([(await ask()).status, (await ask()).status]).toEqual([200, 429]);
   });
 
-  test('one IP address has room for thousands of customers, and no more', async () => {
-    const keyHash = rateLimitKey(CODES_PER_CLIENT, '127.0.0.1');
-    const window = { hits: 4_999, resetsAt: salon.clock.now() + HOUR_MS };
-    await db
-      .insert(rateLimits)
-      .values({ keyHash, ...window })
-      .onConflictDoUpdate({ target: rateLimits.keyHash, set: window });
-    expect((await post('/auth/code', { email: 'last@example.com' })).status).toBe(200);
-    expect((await post('/auth/code', { email: 'over@example.com' })).status).toBe(429);
+  const askFrom = async (address: string, email: string) =>
+    (await post('/auth/code', { email }, { 'x-forwarded-for': address })).status;
+
+  test("a stranger's requests leave the owner theirs, up to 20 codes from everywhere", async () => {
+    const accepted = [];
+    for (const host of [1, 2, 3, 4, 5]) {
+      const statuses = await Promise.all(
+        Array.from({ length: 7 }, () => askFrom(`192.0.2.${host}`, 'owner@example.com')),
+      );
+      accepted.push(statuses.filter((status) => status === 200).length);
+    }
+    expect(accepted).toEqual([5, 5, 5, 5, 0]);
+  });
+
+  test('one IP address has room for thousands of customers, which refused requests do not use up', async () => {
+    const carrier = '192.0.2.99';
+    const other = { email: 'other', mailbox: 'other', client: sha256(carrier), language: 'en' } as const;
+    await db.insert(challenges).values(Array(4_994).fill({ ...other, createdAt: salon.clock.now() }));
+    for (let sent = 0; sent < 10; sent++) await askFrom(carrier, 'pest@example.com');
+    expect([await askFrom(carrier, 'last@example.com'), await askFrom(carrier, 'over@example.com')]).toEqual([
+      200, 429,
+    ]);
     salon.clock.advance(HOUR_MS);
   });
 
@@ -77,6 +95,18 @@ describe('the cookie', () => {
     expect([await who('app'), await who('console')]).toEqual(['customer@example.com', undefined]);
   });
 
+  test('is Secure behind HTTPS with no public address set, and not on plain HTTP', async () => {
+    const { config } = salon.deps;
+    const { publicUrl } = config;
+    config.publicUrl = salon.url;
+    onTestFinished(() => void Object.assign(config, { publicUrl }));
+    const isSecure = async (headers: object) =>
+      /Secure/.test((await verify('proxy@example.com', 'app', headers)).setCookie);
+    expect(await isSecure({ origin: salon.url })).toBe(false);
+    expect(await isSecure({ origin: 'https://salon.example', 'sec-fetch-site': 'same-origin' })).toBe(true);
+    expect(await isSecure({ 'x-forwarded-proto': 'https' })).toBe(true);
+  });
+
   test('CSRF: another site can neither use it nor set it, and it opens no other route', async () => {
     const { pair: cookie } = await verify('target@example.com', 'app');
     const foreign = [
@@ -104,6 +134,20 @@ describe('the cookie', () => {
   });
 });
 
+test("an app store's reviewer signs in with the set code and no mail, and is never an operator", async () => {
+  const { email, code } = reviewSignIn;
+  await makeAdmin(salon.deps, email);
+  async function verify(email: string) {
+    const { challengeId } = await salon.call(requestCode, { body: { email } });
+    return (await post('/auth/verify', { challengeId, code })).json;
+  }
+  const { accessToken: token } = await verify(email);
+  expect((await salon.call(getInbox, { query: { to: email } })).messages).toEqual([]);
+  expect((await salon.request('GET', '/me', { token })).status).toBe(200);
+  expect((await salon.request('GET', '/operator/me', { token })).status).toBe(403);
+  expect((await verify('review+other@example.com')).error.code).toBe('unauthenticated');
+});
+
 describe('the profile', () => {
   test('starts empty, and shows nothing that links to survey answers', async () => {
     const { call, userId, email } = await signIn(salon);
@@ -112,6 +156,7 @@ describe('the profile', () => {
       ...{ gender: 'unstated', ageBand: null, preferredStyle: null, language: 'en' },
       ...{ stationName: null, stationLat: null, stationLon: null, timeZone: null, pushToken: null },
       ...{ cutIntervalDays: 30, reminderOn: false, lastCutAt: null },
+      ...{ favouriteStores: [], lastVisitedStore: null, lastOpenedResult: null },
       ...{ remindAt: null, remindedFor: null, reminderScheduledFor: null },
     });
   });
@@ -119,7 +164,14 @@ describe('the profile', () => {
   test('changes the fields given, clears those that are null, and takes no others', async () => {
     const { call, token, userId, email } = await signIn(salon);
     const station = { stationName: '渋谷', stationLat: 35.658, stationLon: 139.701 };
-    const body = { nickname: '👩‍👩‍👧'.repeat(40), ageBand: '70+', cutIntervalDays: 120, ...station } as const;
+    const body = {
+      nickname: '👩‍👩‍👧'.repeat(40),
+      ageBand: '70+',
+      cutIntervalDays: 120,
+      favouriteStores: ['S02', 'S01'],
+      lastOpenedResult: '2026-12',
+      ...station,
+    } as const;
     expect(await call(updateMe, { body })).toMatchObject(body);
     await salon.request('PATCH', '/me', {
       token,
@@ -165,8 +217,18 @@ describe('the profile', () => {
 
     await post('/auth/sign-out', { pushToken: 'ExponentPushToken[older-phone]' });
     expect((await second.call(getMe)).pushToken).toBe(pushToken);
+    const elsewhere = await signIn(salon, second.email);
     await post('/auth/sign-out', { refreshToken: second.refreshToken, pushToken });
-    expect((await second.call(getMe)).pushToken).toBeNull();
+    expect((await elsewhere.call(getMe)).pushToken).toBeNull();
+  });
+
+  test("a phone that may no longer show alerts drops its own token, and no other phone's", async () => {
+    const { call } = await signIn(salon);
+    await call(updateMe, { body: { pushToken: 'newer' } });
+    await call(forgetPushToken, { body: { pushToken: 'older' } });
+    expect((await call(getMe)).pushToken).toBe('newer');
+    await call(forgetPushToken, { body: { pushToken: 'newer' } });
+    expect((await call(getMe)).pushToken).toBeNull();
   });
 });
 
@@ -178,5 +240,10 @@ test('a session ends after 400 days without use, and old sign-ins are forgotten'
   }
   await expect(idle.renew()).rejects.toMatchObject({ code: 'unauthenticated' });
   await salon.runJob('forget-old-sign-ins');
-  expect([await db.$count(challenges), await db.$count(identitySessions)]).toEqual([0, 1]);
+  expect([
+    await db.$count(challenges),
+    await db.$count(identitySessions),
+    await db.$count(sessions),
+    await db.$count(accessTokens),
+  ]).toEqual([0, 1, 1, 1]);
 });

@@ -92,7 +92,7 @@ beforeAll(async () => {
   salon.clock.advance(3 * DAY_MS);
   await send(admin, 'POST', '/operator/draws/2027-01/run');
   salon.clock.set('2027-02-03T11:00:00+09:00');
-  await salon.runJob('push');
+  for (const job of ['announce-draws', 'push']) await salon.runJob(job);
   await visit(leaver, 'S01-20270203-1');
   const { months } = await send(leaver, 'GET', '/stamps');
   traces.voucher = months.find(({ month }: { month: string }) => month === '2027-01').voucher.code;
@@ -128,7 +128,7 @@ test("the download holds the customer's records from every feature, and nobody e
   const text = JSON.stringify(data);
   for (const own of [traces.comment, traces.voucher]) expect(text).toContain(own);
   const [user] = await db.select().from(users).where(eq(users.id, leaver.userId));
-  for (const foreign of ['Fine', user?.respondentKey, ...others.map(({ userId }) => userId)])
+  for (const foreign of ['Fine', user?.respondentKey, user?.personKey, ...others.map(({ userId }) => userId)])
     expect(text).not.toContain(foreign);
 });
 
@@ -141,7 +141,15 @@ test('after deletion no table holds a trace of the customer, and faces and draws
   expect(new Set(Object.values(held).flat())).toEqual(new Set(Object.keys(traces)));
   expect(Object.keys(held)).toEqual(
     expect.arrayContaining([
-      ...['users', 'challenges', 'identity_accounts', 'identity_sessions', 'idempotency_keys', 'demo_inbox'],
+      ...[
+        'users',
+        'challenges',
+        'identity_accounts',
+        'identity_sessions',
+        'sessions',
+        'idempotency_keys',
+        'demo_inbox',
+      ],
       ...['tickets', 'answers', 'draw_entries', 'vouchers', 'line_tickets', 'push_outbox'],
     ]),
   );

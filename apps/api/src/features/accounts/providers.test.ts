@@ -1,6 +1,7 @@
 import { refreshSession, requestCode, signOut, verifyCode } from '@salon/contract/auth';
 import { deleteMe, getMe } from '@salon/contract/me';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@salon/domain/time/duration';
+import { isNull } from 'drizzle-orm';
 import {
   decodeJwt,
   decodeProtectedHeader,
@@ -13,14 +14,15 @@ import {
 import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
 import { builtInIdentity } from '../../adapters/identity/built-in.ts';
 import { fusionAuthIdentity } from '../../adapters/identity/fusionauth.ts';
+import { identityAccounts, identityKeys } from '../../adapters/identity/schema.ts';
 import { smtpMailer } from '../../adapters/mail/smtp.ts';
 import { startFusionAuthDouble } from '../../testing/fusionauth-double.ts';
 import { salonForFile } from '../../testing/salon.ts';
 import { FAULTS } from '../../testing/service-double.ts';
 import { startSmtpServer } from '../../testing/smtp-server.ts';
-import { erasures, identityAccounts, identityKeys } from './schema.ts';
+import { erasures } from './schema.ts';
 
-const timeoutMs = 2_000;
+const timeoutMs = 1_500;
 const salon = await salonForFile();
 const { db, adapters } = salon.deps;
 const now = salon.clock.now;
@@ -32,10 +34,11 @@ afterEach(() => {
   fusionAuth.fault = null;
 });
 
+adapters.mailer = smtpMailer({ url: smtp.url, from: 'salon@example.com', timeoutMs });
 const builtIn = {
   name: 'built-in, over SMTP',
   service: smtp,
-  identity: builtInIdentity(db, smtpMailer({ url: smtp.url, from: 'salon@example.com', timeoutMs }), now),
+  identity: builtInIdentity(db, adapters.mailer, now),
   async sign(claims: JWTPayload) {
     const [key] = await db.select().from(identityKeys);
     return new SignJWT(claims)
@@ -59,7 +62,7 @@ function use(chosen: typeof provider) {
 }
 
 let count = 0;
-const newAddress = () => `person+${++count}@example.com`;
+const newAddress = () => `person-${++count}@example.com`;
 
 async function challenge(email = newAddress()) {
   const { challengeId } = await salon.call(requestCode, { body: { email } });
@@ -102,9 +105,25 @@ describe.each([builtIn, hosted])('$name', (tested) => {
     [5, 401],
   ])('after %i wrong guesses, the right code gets %i', async (guesses, status) => {
     const body = await challenge();
-    for (let guess = 0; guess < guesses; guess++)
-      expect((await post('/auth/verify', { ...body, code: otherThan(body.code) })).status).toBe(401);
+    for (let guess = 1; guess <= guesses; guess++)
+      expect((await post('/auth/verify', { ...body, code: otherThan(body.code) })).json.error).toMatchObject({
+        code: 'unauthenticated',
+        details: { reason: guess < 5 ? 'code_wrong' : 'too_many_guesses' },
+      });
     expect((await post('/auth/verify', body)).status).toBe(status);
+  });
+
+  test("a device's first code outlives its second and a stranger's, and signing in uses up both of its own", async () => {
+    const email = newAddress();
+    const [first, second, strangers] = [
+      await challenge(email),
+      await challenge(email),
+      await challenge(email),
+    ];
+    expect((await post('/auth/verify', { ...strangers, code: first.code })).status).toBe(401);
+    const body = { ...second, earlierChallengeIds: [first.challengeId] };
+    expect((await post('/auth/verify', { ...body, code: first.code })).status).toBe(200);
+    expect((await post('/auth/verify', body)).json.error.details.reason).toBe('code_expired');
   });
 
   test('a code lasts 10 minutes', async () => {
@@ -131,6 +150,7 @@ describe.each([builtIn, hosted])('$name', (tested) => {
     await salon.call(signOut, { body });
     await salon.call(signOut, { body });
     expect((await post('/auth/refresh', body)).status).toBe(401);
+    expect(await statusOfMe(renewed.accessToken)).toBe(401);
   });
 
   test('a token is refused for a wrong issuer, audience, algorithm or key', async () => {
@@ -161,7 +181,10 @@ describe.each([builtIn, hosted])('$name', (tested) => {
     expect(await tested.addresses()).not.toContain(user.email);
 
     expect((await signIn(user.email)).user.id).not.toBe(user.id);
-    expect(await statusOfMe(accessToken)).toBe(401);
+    expect((await salon.request('DELETE', '/me', { token: accessToken })).json.error).toMatchObject({
+      code: 'unauthenticated',
+      details: { reason: 'account_deleted' },
+    });
     expect((await post('/auth/refresh', { refreshToken })).status).toBe(401);
   });
 
@@ -243,7 +266,34 @@ describe('FusionAuth alone', () => {
     expect(await hosted.addresses()).not.toContain(waited.user.email);
     expect(await hosted.addresses()).toContain(returned.user.email);
     expect([await statusOfMe(returned.accessToken), await statusOfMe(accessToken)]).toEqual([401, 200]);
-    expect(await db.$count(erasures)).toBe(0);
+    expect(await db.$count(erasures, isNull(erasures.graceUntil))).toBe(0);
+  });
+
+  test('a sign-out during an outage holds, though FusionAuth would still renew the session', async () => {
+    const { accessToken, refreshToken } = await signIn();
+    fusionAuth.fault = 'refuse';
+    expect((await post('/auth/sign-out', { refreshToken })).status).toBe(503);
+    fusionAuth.fault = null;
+    expect([await statusOfMe(accessToken), (await post('/auth/refresh', { refreshToken })).status]).toEqual([
+      401, 401,
+    ]);
+    await salon.call(signOut, { body: { refreshToken } });
+    expect(await hosted.identity.refresh(refreshToken)).toBeNull();
+  });
+
+  test("an address that never signs in is removed after an hour, unless it is another application's user", async () => {
+    const [idle, id, foreign] = [newAddress(), crypto.randomUUID(), newAddress()];
+    fusionAuth.users.set(id, { id, email: foreign, active: true, registrations: [] });
+    for (const email of [idle, foreign]) await challenge(email);
+    const { user } = await signIn();
+    async function remainingAfter(ms: number) {
+      salon.clock.advance(ms);
+      await salon.runJob('retry-erasures');
+      const addresses = await hosted.addresses();
+      return [idle, foreign, user.email].filter((email) => addresses.includes(email));
+    }
+    expect(await remainingAfter(HOUR_MS - 1)).toEqual([idle, foreign, user.email]);
+    expect(await remainingAfter(1)).toEqual([foreign, user.email]);
   });
 
   test('customers keep their accounts when a chain moves to it', async () => {
@@ -258,7 +308,9 @@ test("the built-in mail is in the customer's language", async () => {
   use(builtIn);
   const email = newAddress();
   await salon.call(requestCode, { body: { email, language: 'ja' } });
-  expect(smtp.textsTo(email)).toEqual([expect.stringMatching(/^ログインコードは \d{6} です/)]);
+  expect(smtp.mailsTo(email).map(({ text }) => text)).toEqual([
+    expect.stringMatching(/^ログインコードは \d{6} です/),
+  ]);
 });
 
 test('with no provider, sign-in is a 503', async () => {

@@ -35,7 +35,12 @@ const setPrizes = (month: string, prizes: Record<string, number>) =>
     params: { month },
     body: {
       details: `Details of ${month}`,
-      prizes: Object.entries(prizes).map(([name, count]) => ({ name, count })),
+      detailsTranslations: { ja: `${month}の案内` },
+      prizes: Object.entries(prizes).map(([name, count]) => ({
+        name,
+        nameTranslations: { ja: `${name}賞` },
+        count,
+      })),
     },
   });
 const run = (month: string) => admin.call(runDraw, { params: { month } });
@@ -45,6 +50,9 @@ const resultOf = async (customer: SignedIn, month: string) =>
   (await customer.call(getStamps)).months.find((sheet) => sheet.month === month);
 const pushesTo = async ({ email }: SignedIn) =>
   (await salon.call(getInbox, { query: { to: email } })).messages.filter(({ channel }) => channel === 'push');
+async function sendPushes() {
+  for (const job of ['announce-draws', 'push']) await salon.runJob(job);
+}
 const winnersOf = (month: string) =>
   db.select().from(drawWinners).where(eq(drawWinners.month, month)).orderBy(drawWinners.place);
 
@@ -76,11 +84,12 @@ describe('January', async () => {
   });
 
   test('a month without prizes of its own takes the latest earlier ones', async () => {
-    expect(await salon.call(getCurrentDraw)).toMatchObject({ month: '2027-02', prizes: [] });
+    expect(await salon.call(getCurrentDraw)).toMatchObject({ month: '2027-02', details: '', prizes: [] });
     await setPrizes('2027-01', { Trip: 1, Comb: 2 });
     expect(await salon.call(getCurrentDraw)).toMatchObject({
       month: '2027-02',
       details: 'Details of 2027-01',
+      detailsTranslations: { ja: '2027-01の案内' },
       prizes: [{ name: 'Trip' }, { name: 'Comb' }],
     });
   });
@@ -130,10 +139,10 @@ describe('January', async () => {
     const loser = others.find(({ userId }) => won.every((voucher) => voucher.userId !== userId)) as SignedIn;
 
     clock.set('2027-02-01T09:59:00+09:00');
-    await salon.runJob('push');
+    await sendPushes();
     expect(await pushesTo(winner)).toEqual([]);
     clock.set('2027-02-01T10:00:00+09:00');
-    await salon.runJob('push');
+    await sendPushes();
 
     async function received(customer: SignedIn) {
       const token = await customer.renew();
@@ -160,6 +169,13 @@ describe('January', async () => {
   });
 
   test('a later stamp reveals each result, with the prize text that it was drawn with', async () => {
+    const late = {
+      params: { month: '2027-01' },
+      query: { ifDrawn: 'refuse' },
+      body: { details: '', prizes: [] },
+    };
+    expect(await outcomeOf(admin.call(setDrawTerms, late))).toBe('conflict');
+    expect((await salon.call(getCurrentDraw)).prizes).toHaveLength(2);
     await setPrizes('2027-01', { Renamed: 9 });
     clock.set('2027-03-10T11:00:00+09:00');
     await earnStamps(salon, entrants);
@@ -172,6 +188,7 @@ describe('January', async () => {
       'lost',
       'lost',
     ]);
+    expect(results.find((result) => result?.prize === 'Trip')?.prizeTranslations).toEqual({ ja: 'Trip賞' });
     expect(results.filter((result) => result?.voucher)).toHaveLength(3);
   });
 
@@ -187,7 +204,15 @@ describe('January', async () => {
     const typed = { code: formatVoucherCode(String(first?.code)).toLowerCase() };
     expect(await redeem(staff.call, typed, 'lost reply')).toBe('ok');
     expect(await redeem(staff.call, typed, 'lost reply')).toBe('ok');
-    expect(await redeem(counter, first)).toBe('voucher_already_redeemed');
+    await expect(counter(redeemVoucher, { params: typed })).rejects.toMatchObject({
+      code: 'voucher_already_redeemed',
+      details: {
+        prize: 'Comb',
+        prizeTranslations: { ja: 'Comb賞' },
+        at: iso(clock.now()),
+        storeName: 'Store S01',
+      },
+    });
 
     clock.advance(90 * DAY_MS - 1);
     expect(await redeem(counter, second)).toBe('ok');

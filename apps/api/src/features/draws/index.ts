@@ -33,8 +33,8 @@ export const drawsFeature: Feature = {
       months: await stampMonthsOf(db, actor.userId, clock.now()),
     })),
     route(contract.listDraws, async ({ deps }) => ({ draws: await listDraws(deps) })),
-    route(contract.setDrawTerms, async ({ deps, actor, params: { month }, body, idempotencyKey }) => {
-      await setTerms(deps, actor, month, body, idempotencyKey);
+    route(contract.setDrawTerms, async ({ deps, actor, params: { month }, query, body, idempotencyKey }) => {
+      await setTerms(deps, actor, { month, ...query }, body, idempotencyKey);
       return { month, ...body };
     }),
     route(contract.runDraw, async ({ deps, actor, params: { month } }) => {

@@ -31,14 +31,14 @@ export async function termsFor(db: Db, month: IsoMonth): Promise<DrawTerms & { t
 export function setTerms(
   deps: Deps,
   operator: Operator,
-  month: IsoMonth,
+  { month, ifDrawn }: { month: IsoMonth; ifDrawn: 'later-months' | 'refuse' },
   terms: DrawTerms,
   key: string | undefined,
 ): Promise<void> {
   const nowMs = deps.clock.now();
   return transact(deps, (tx, announce) =>
     idempotent(tx, { key, caller: operator, request: ['prizes', month, terms], nowMs }, async () => {
-      if (!(await isStillUndrawn(tx, month)))
+      if (!(await isStillUndrawn(tx, month)) && ifDrawn === 'refuse')
         throw new Refusal('conflict', 'This month is already drawn, and keeps its prizes', {
           reason: 'already_drawn',
         });

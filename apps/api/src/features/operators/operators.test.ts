@@ -53,6 +53,23 @@ test('an operator is invited, changed and removed: each holds at once and is aud
   expect(log.map(({ actor, action }) => `${actor} ${action}`)).toEqual(
     ['invite', 'update', 'remove'].map((verb) => `admin@example.com operator.${verb}`),
   );
+  expect(JSON.stringify(log[1]?.changes)).toMatch(/staff.*admin|admin.*staff/);
+});
+
+test('a new invitation revives no session from before a removal', async () => {
+  const body = { email: 'again@example.com', role: 'staff', storeCodes: ['S01'] } as const;
+  const { id } = await admin.call(inviteOperator, { body });
+  const old = await signIn(salon, body.email);
+  await admin.call(removeOperator, { params: { id } });
+  const invited = await admin.call(inviteOperator, { body, idempotencyKey: 'lost reply' });
+  expect(await admin.call(inviteOperator, { body, idempotencyKey: 'lost reply' })).toEqual(invited);
+
+  await old.renew();
+  await expect(old.call(getOperatorMe)).rejects.toMatchObject({
+    code: 'forbidden',
+    details: { reason: 'sign_in_again' },
+  });
+  expect((await (await signIn(salon, body.email)).call(getOperatorMe)).role).toBe('staff');
 });
 
 test.each([
@@ -77,8 +94,11 @@ test('the last admin can be neither removed nor demoted', async () => {
 });
 
 test('a role holds when its invitation cannot be mailed', async () => {
-  salon.deps.adapters.mailer = null;
+  const { adapters } = salon.deps;
+  const { mailer } = adapters;
+  adapters.mailer = null;
   const body = { email: 'second@example.com', role: 'admin' } as const;
   expect((await admin.call(inviteOperator, { body })).mailed).toBe(false);
+  adapters.mailer = mailer;
   expect((await (await signIn(salon, body.email)).call(getOperatorMe)).role).toBe('admin');
 });

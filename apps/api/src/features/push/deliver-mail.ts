@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import { UnknownRecipient } from '../../adapters/mail/mail.ts';
 import type { Deps } from '../../runtime/deps.ts';
 import { sendMail } from '../mail/send-mail.ts';
 import { claim, LANE_RULES, retryLater } from './lanes.ts';
@@ -9,7 +10,7 @@ async function deliver(deps: Deps, row: OutboxRow): Promise<boolean> {
     if (row.mail && deps.adapters.mailer) await sendMail(deps, row.mail);
   } catch (err) {
     deps.log.warn({ err, pushId: row.id, attempt: row.attempts }, 'mail not sent');
-    if (await retryLater(deps, row)) return false;
+    if (!(err instanceof UnknownRecipient) && (await retryLater(deps, row))) return false;
   }
   await deps.db.delete(pushOutbox).where(eq(pushOutbox.id, row.id));
   return true;

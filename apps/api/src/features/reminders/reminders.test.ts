@@ -5,7 +5,8 @@ import { DAY_MS } from '@salon/domain/time/duration';
 import { expect, test } from 'vitest';
 import { salonForFile } from '../../testing/salon.ts';
 import { type SignedIn, signIn } from '../../testing/sign-in.ts';
-import { recordCut } from './record-cut.ts';
+import { makeStore } from '../../testing/stores.ts';
+import { freshBarcode, scan } from '../../testing/visits.ts';
 
 // The tests share a clock that only moves forward, so they are in order of time.
 const salon = await salonForFile({ now: '2027-01-05T09:00:00+09:00' });
@@ -66,7 +67,8 @@ test('the server pushes only when the toggle is on and no phone has scheduled th
 
 test('a new cut moves the reminder', async () => {
   const regular = await customer({ lastCutAt: daysAgo(29) });
-  await recordCut(salon.deps.db, salon.deps, regular.userId, salon.clock.now());
+  await makeStore(salon.deps, 'S01');
+  await scan(regular, freshBarcode(salon));
   expect(await pushesAt('2027-02-07T09:59:00+09:00', regular)).toEqual([0]);
   expect(await pushesAt('2027-02-07T10:00:00+09:00', regular)).toEqual([1]);
 });

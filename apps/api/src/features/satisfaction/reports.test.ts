@@ -186,8 +186,8 @@ test('among 600 stores, the one whose scores were made to fall tops the list', a
         select id, day, array(select least(5, greatest(1, round(mood + 2 * (random() - 0.5))))::smallint from generate_series(1, 5)) as s
         from visits
       )
-      insert into answers (store_id, day, respondent_key, scores, score_total)
-      select id, day, gen_random_uuid(), s, s[1] + s[2] + s[3] + s[4] + s[5] from scored`);
+      insert into answers (store_id, day, respondent_key, person_key, scores, score_total)
+      select id, day, gen_random_uuid(), gen_random_uuid(), s, s[1] + s[2] + s[3] + s[4] + s[5] from scored`);
   });
   await salon.runJob('survey-periods');
 

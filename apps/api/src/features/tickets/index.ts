@@ -1,7 +1,6 @@
 import * as contract from '@salon/contract/tickets';
 import { route } from '../../http/route.ts';
 import type { Feature } from '../../runtime/feature.ts';
-import { findPlace as findInLine } from '../line/find-place.ts';
 import { correctTicket } from './correct-ticket.ts';
 import { expireTickets } from './expire-tickets.ts';
 import type { FindPlace } from './find-place.ts';
@@ -25,5 +24,3 @@ export function ticketsFeatureOn(findPlace: FindPlace): Feature {
     personalData: { export: async (db, userId, nowMs) => ({ tickets: await ticketsOf(db, userId, nowMs) }) },
   };
 }
-
-export const ticketsFeature: Feature = ticketsFeatureOn(findInLine);

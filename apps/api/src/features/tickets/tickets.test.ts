@@ -2,7 +2,7 @@ import { issueTicket } from '@salon/contract/counter';
 import { pairDevice } from '@salon/contract/devices';
 import { deleteMe, exportMe, getMe, updateMe } from '@salon/contract/me';
 import { getStamps } from '@salon/contract/stamps';
-import { answerSurvey, listTickets, scanTicket } from '@salon/contract/tickets';
+import { answerSurvey, correctTicket, listTickets, scanTicket } from '@salon/contract/tickets';
 import { iso } from '@salon/domain/time/dates';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@salon/domain/time/duration';
 import { eq } from 'drizzle-orm';
@@ -14,6 +14,7 @@ import { answer, freshBarcode, outcomeOf, scan } from '../../testing/visits.ts';
 import { answers } from '../surveys/schema.ts';
 import { recordStartedCut, withdrawStartedCut } from './record-visit.ts';
 import { tickets } from './schema.ts';
+import { restoreTickets, withdrawTickets } from './withdraw.ts';
 
 const salon = await salonForFile({ now: '2027-01-05T08:30:00+09:00' });
 const { clock, deps } = salon;
@@ -263,4 +264,63 @@ test('after a deletion the answer stays without its comment, and the barcode sta
   expect(await kept()).toEqual([{ ...before, comment: null }]);
   expect(await deps.db.$count(tickets, eq(tickets.id, id))).toBe(0);
   expect(await outcomeOf(scan(await signIn(salon), barcode))).toBe('ticket_already_used');
+});
+
+const habitsOf = async ({ call }) => {
+  const { lastCutAt, lastVisitedStore } = await call(getMe);
+  return [lastCutAt, lastVisitedStore];
+};
+
+test('whose cut it was can be corrected until the answer, and the last cut follows', async () => {
+  const customer = await signIn(salon);
+  const earlier = iso(clock.now() - 20 * DAY_MS);
+  await customer.call(updateMe, { body: { lastCutAt: earlier } });
+  const { id, scannedAt } = await scan(customer, freshBarcode(salon));
+  const correct = (body, who = customer) => who.call(correctTicket, { params: { id }, body });
+
+  expect(await outcomeOf(correct({ forChild: true }))).toBe('invalid_request');
+  expect(await outcomeOf(correct({ forChild: false }, await signIn(salon)))).toBe('not_found');
+  expect(await correct({ forChild: true, childAgeBand: '10s' })).toMatchObject({ id, forChild: true });
+  expect(await habitsOf(customer)).toEqual([earlier, 'S01']);
+  clock.advance(HOUR_MS);
+  expect(await correct({ forChild: false })).toMatchObject({ childAgeBand: null, state: 'open' });
+  expect(await habitsOf(customer)).toEqual([scannedAt, 'S01']);
+  await answer(customer, { id });
+  expect(await outcomeOf(correct({ forChild: true, childAgeBand: 'child' }))).toBe('already_answered');
+});
+
+test('a withdrawn ticket earns nothing and frees the cap, and comes back with its place', async () => {
+  const customer = await signIn(salon);
+  const [stamped, first] = [
+    await scan(customer, freshBarcode(salon, 'Q01')),
+    await scan(customer, freshBarcode(salon)),
+  ];
+  clock.advance(HOUR_MS);
+  await answer(customer, stamped);
+  const second = await scan(customer, freshBarcode(salon));
+  const barcodes = [stamped, first, second].map(({ barcode }) => barcode);
+  await deps.database.transaction((tx) => withdrawTickets(tx, deps, barcodes));
+  expect(await statesOf(customer)).toEqual(['answered']);
+  expect(await outcomeOf(answer(customer, first))).toBe('ticket_not_served');
+  expect(await habitsOf(customer)).toEqual([stamped.scannedAt, 'Q01']);
+
+  await deps.database.transaction((tx) => restoreTickets(tx, deps, [first.barcode]));
+  expect(await outcomeOf(answer(customer, first))).toBe('ok');
+  await scan(customer, freshBarcode(salon));
+  await deps.database.transaction((tx) => restoreTickets(tx, deps, [second.barcode]));
+  expect(await statesOf(customer)).toHaveLength(3);
+});
+
+test('a cut that is heard of late is timed from its tap, and does not displace a later one', async () => {
+  const customer = await signIn(salon);
+  const { scannedAt } = await scan(customer, freshBarcode(salon, 'Q01'));
+  const visit = {
+    userId: customer.userId,
+    storeId: store.id,
+    barcode: freshBarcode(salon),
+    childAgeBand: null,
+  };
+  await deps.database.transaction((tx) => recordStartedCut(tx, deps, visit, clock.now() - 72 * MINUTE_MS));
+  expect(await statesOf(customer)).toEqual(['waiting', 'open']);
+  expect(await habitsOf(customer)).toEqual([scannedAt, 'Q01']);
 });

@@ -1,4 +1,4 @@
-import { Alert, Badge, Box, Button, Stack, Text } from '@mantine/core';
+import { Alert, Badge, Box, Button, Group, Stack, Text } from '@mantine/core';
 import { type DrawSummary, listDraws } from '@salon/contract/draws';
 import { TriangleAlert } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
@@ -15,7 +15,29 @@ import { PrizesDialog } from './PrizesDialog.tsx';
 import { ResultDialog } from './ResultDialog.tsx';
 import { RunDialog } from './RunDialog.tsx';
 
-const STATUS_COLORS = { upcoming: 'ink', open: 'accent', due: 'warn', drawn: 'good' } as const;
+const STATUS_COLORS = {
+  upcoming: 'ink',
+  open: 'accent',
+  due: 'warn',
+  drawn: 'good',
+  noEntries: 'ink',
+} as const;
+
+/** A month that ended with no entries has nobody to draw. */
+function statusOf({ status, entries }: DrawSummary): keyof typeof STATUS_COLORS {
+  return status === 'due' && entries === 0 ? 'noEntries' : status;
+}
+
+function Count({ count, ofWhich }: { count: string; ofWhich: string }): ReactNode {
+  return (
+    <>
+      {count}
+      <Text size="xs" c="dimmed" ff="text">
+        {ofWhich}
+      </Text>
+    </>
+  );
+}
 
 export default function DrawsPage(): ReactNode {
   const t = useStrings(drawsStrings);
@@ -23,65 +45,65 @@ export default function DrawsPage(): ReactNode {
   const format = useFormat();
   const query = useRead(listDraws);
   const [opened, open] = useState<{ Dialog: typeof RunDialog; draw: DrawSummary }>();
-  const due = query.data?.draws.filter(({ status }) => status === 'due') ?? [];
+  const due = query.data?.draws.filter((draw) => statusOf(draw) === 'due') ?? [];
 
   const columns: Column<DrawSummary>[] = [
     {
       header: t.month,
-      cell: ({ month, status }) => (
+      cell: (draw) => (
         <Stack gap={4} w="max-content">
-          <Text fw={700}>{format.month(month)}</Text>
-          <Badge color={STATUS_COLORS[status]}>{t[status]}</Badge>
+          <Text fw={700}>{format.month(draw.month)}</Text>
+          <Badge color={STATUS_COLORS[statusOf(draw)]}>{t[statusOf(draw)]}</Badge>
         </Stack>
       ),
     },
     {
       header: t.prizes,
-      cell: ({ prizes, month, termsFrom, result }) => (
-        <Box miw={180}>
-          <PrizeList prizes={prizes} />
-          {!result && termsFrom && termsFrom !== month && (
+      cell: (draw) => (
+        <Box miw={150}>
+          <PrizeList prizes={draw.prizes} />
+          {!draw.result && draw.termsFrom && draw.termsFrom !== draw.month && (
             <Text size="xs" c="dimmed">
-              {t.inherited(format.month(termsFrom))}
+              {t.inherited(format.month(draw.termsFrom))}
             </Text>
           )}
+          <Group gap="xs" mt="xs">
+            <Button
+              variant="default"
+              size="xs"
+              onClick={() => open({ Dialog: draw.result ? ResultDialog : PrizesDialog, draw })}
+            >
+              {draw.result ? t.result : t.edit}
+            </Button>
+            {statusOf(draw) === 'due' && (
+              <Button
+                size="xs"
+                disabled={draw.prizes.length === 0}
+                onClick={() => open({ Dialog: RunDialog, draw })}
+              >
+                {t.run}
+              </Button>
+            )}
+          </Group>
         </Box>
       ),
     },
-    { header: t.entries, numeric: true, cell: ({ entries }) => format.number(entries) },
-    { header: t.unissued, numeric: true, cell: ({ unissuedEntries }) => format.number(unissuedEntries) },
+    {
+      header: t.entries,
+      numeric: true,
+      cell: ({ entries, unissuedEntries }) => (
+        <Count count={format.number(entries)} ofWhich={t.unissued(format.number(unissuedEntries))} />
+      ),
+    },
     {
       header: t.winners,
       numeric: true,
-      cell: ({ result }) => (result ? format.number(result.winners) : '–'),
-    },
-    {
-      header: t.redeemed,
-      numeric: true,
-      cell: ({ result }) => (result ? format.number(result.redeemed) : '–'),
-    },
-    {
-      header: t.actions,
-      cell: (draw) => (
-        <Stack gap="xs" w="max-content">
-          <Button
-            variant="default"
-            size="xs"
-            onClick={() => open({ Dialog: draw.result ? ResultDialog : PrizesDialog, draw })}
-          >
-            {draw.result ? t.result : t.edit}
-          </Button>
-          {draw.status === 'due' && (
-            <Button
-              size="xs"
-              disabled={draw.prizes.length === 0}
-              onClick={() => open({ Dialog: RunDialog, draw })}
-            >
-              {t.run}
-            </Button>
-          )}
-        </Stack>
-      ),
+      cell: ({ result }) =>
+        result ? (
+          <Count count={format.number(result.winners)} ofWhich={t.redeemed(format.number(result.redeemed))} />
+        ) : (
+          '–'
+        ),
     },
   ];
 

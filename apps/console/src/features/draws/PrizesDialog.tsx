@@ -1,24 +1,30 @@
-import { ActionIcon, Button, Group, NumberInput, Textarea, TextInput } from '@mantine/core';
+import { ActionIcon, Alert, Button, Group, NumberInput, Text } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import {
+  DETAILS_CHARACTERS,
   type DrawSummary,
-  DrawTerms,
+  type DrawTerms,
   listDraws,
   MAX_PRIZE_KINDS,
+  PRIZE_CHARACTERS,
   Prize,
   setDrawTerms,
 } from '@salon/contract/draws';
+import { isRefusal } from '@salon/contract/errors';
 import { Plus, Trash2 } from 'lucide-react';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
-import { useWrite } from '../../data/queries.ts';
+import { refresh, useWrite } from '../../data/queries.ts';
 import { commonStrings } from '../../strings/common.ts';
 import { drawsStrings } from '../../strings/draws.ts';
 import { useFormat } from '../../strings/format.ts';
 import { useStrings } from '../../strings/language.ts';
 import { FormDialog } from '../../ui/Dialog.tsx';
 import { Form } from '../../ui/Form.tsx';
-import { notifyDone } from '../../ui/notify.ts';
+import { FormButtons } from '../../ui/FormButtons.tsx';
+import { notifyDone, notifyError } from '../../ui/notify.ts';
+import { TranslatedInput } from '../../ui/TranslatedInput.tsx';
+import { textProblem } from '../../ui/text-rules.ts';
 
 const BLANK_PRIZE = { name: '', count: 1 };
 
@@ -27,11 +33,17 @@ export function PrizesDialog({ draw, onClose }: { draw: DrawSummary; onClose: ()
   const common = useStrings(commonStrings);
   const format = useFormat();
   const form = useForm<DrawTerms>({
-    initialValues: { details: draw.details, prizes: draw.prizes.length > 0 ? draw.prizes : [BLANK_PRIZE] },
+    initialValues: {
+      details: draw.details,
+      detailsTranslations: draw.detailsTranslations,
+      prizes: draw.prizes.length > 0 ? draw.prizes : [BLANK_PRIZE],
+    },
     validate: {
-      details: (details) => (v.is(DrawTerms.entries.details, details) ? null : t.badDetails),
+      details: (details, { detailsTranslations = {} }) =>
+        textProblem(details, detailsTranslations, DETAILS_CHARACTERS, { optional: true }),
       prizes: {
-        name: (name) => (v.is(Prize.entries.name, name) ? null : t.badName),
+        name: (name, { prizes }, path) =>
+          textProblem(name, prizes[Number(path.split('.')[1])]?.nameTranslations ?? {}, PRIZE_CHARACTERS),
         count: (count) => (v.is(Prize.entries.count, count) ? null : t.badCount),
       },
     },
@@ -42,6 +54,7 @@ export function PrizesDialog({ draw, onClose }: { draw: DrawSummary; onClose: ()
       notifyDone(common.saved);
       onClose();
     },
+    onError: (error) => (isRefusal(error, 'conflict') ? void refresh(listDraws) : notifyError(error)),
   });
 
   return (
@@ -52,24 +65,37 @@ export function PrizesDialog({ draw, onClose }: { draw: DrawSummary; onClose: ()
       onClose={onClose}
     >
       {(leave) => (
-        <Form onSubmit={form.onSubmit((body) => save.mutate({ params: { month: draw.month }, body }))}>
-          <Textarea
+        <Form
+          onSubmit={form.onSubmit((body) =>
+            save.mutate({ params: { month: draw.month }, query: { ifDrawn: 'refuse' }, body }),
+          )}
+        >
+          <TranslatedInput
             label={t.details}
             description={t.detailsHint}
-            rows={3}
-            data-autofocus
-            {...form.getInputProps('details')}
+            multiline
+            autoFocus
+            text={form.values.details}
+            translations={form.values.detailsTranslations ?? {}}
+            error={form.errors.details}
+            onChange={(details, detailsTranslations) => form.setValues({ details, detailsTranslations })}
           />
-          {form.values.prizes.map((_, index) => (
+          {form.values.prizes.map((prize, index) => (
             // biome-ignore lint/suspicious/noArrayIndexKey: the form names a prize's fields by its place
             <Group key={index} gap="xs" align="start" wrap="nowrap">
-              <TextInput
-                flex={1}
+              <TranslatedInput
                 label={t.prizeName(index + 1)}
-                {...form.getInputProps(`prizes.${index}.name`)}
+                text={prize.name}
+                translations={prize.nameTranslations ?? {}}
+                error={form.errors[`prizes.${index}.name`]}
+                onChange={(name, translations) => {
+                  form.setFieldValue(`prizes.${index}.name`, name);
+                  form.setFieldValue(`prizes.${index}.nameTranslations`, translations);
+                }}
               />
               <NumberInput
-                w={160}
+                w={{ base: 76, xs: 160 }}
+                flex="none"
                 label={t.prizeCount(index + 1)}
                 allowDecimal={false}
                 allowNegative={false}
@@ -87,23 +113,18 @@ export function PrizesDialog({ draw, onClose }: { draw: DrawSummary; onClose: ()
               </ActionIcon>
             </Group>
           ))}
-          <Group gap="xs">
-            <Button
-              variant="default"
-              mr="auto"
-              leftSection={<Plus size={16} />}
-              disabled={form.values.prizes.length >= MAX_PRIZE_KINDS}
-              onClick={() => form.insertListItem('prizes', { ...BLANK_PRIZE })}
-            >
-              {t.addPrize}
-            </Button>
-            <Button variant="default" onClick={leave}>
-              {common.cancel}
-            </Button>
-            <Button type="submit" loading={save.isPending}>
-              {common.save}
-            </Button>
-          </Group>
+          {form.values.prizes.length === 0 && <Text c="dimmed">{t.noDraw}</Text>}
+          <Button
+            variant="default"
+            mr="auto"
+            leftSection={<Plus size={16} />}
+            disabled={form.values.prizes.length >= MAX_PRIZE_KINDS}
+            onClick={() => form.insertListItem('prizes', { ...BLANK_PRIZE })}
+          >
+            {t.addPrize}
+          </Button>
+          {isRefusal(save.error, 'conflict') && <Alert color="danger">{t.drawnMeanwhile}</Alert>}
+          <FormButtons busy={save.isPending} onCancel={leave} />
         </Form>
       )}
     </FormDialog>

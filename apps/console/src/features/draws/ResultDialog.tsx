@@ -20,7 +20,7 @@ function Fact({ label, children }: { label: string; children: ReactNode }): Reac
 export function ResultDialog({ draw, onClose }: { draw: DrawSummary; onClose: () => void }): ReactNode {
   const t = useStrings(drawsStrings);
   const format = useFormat();
-  const recompute = useWrite(recomputeDraw);
+  const recompute = useWrite(recomputeDraw, { repeatable: true });
   const { month, result } = draw;
   const check = recompute.data;
   if (!result) return null;

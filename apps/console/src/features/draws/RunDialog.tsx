@@ -13,6 +13,7 @@ export function RunDialog({ draw, onClose }: { draw: DrawSummary; onClose: () =>
   const t = useStrings(drawsStrings);
   const format = useFormat();
   const run = useWrite(runDraw, {
+    repeatable: true,
     refresh: [listDraws],
     onSuccess: ({ winners, entries }) => {
       notifyDone(t.ran(winners, entries));

@@ -1,4 +1,4 @@
-import { Button, Group, NativeSelect, TextInput } from '@mantine/core';
+import { NativeSelect, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { isRefusal } from '@salon/contract/errors';
 import { Email } from '@salon/contract/fields';
@@ -20,6 +20,7 @@ import { operatorsStrings } from '../../strings/operators.ts';
 import { signInStrings } from '../../strings/sign-in.ts';
 import { FormDialog } from '../../ui/Dialog.tsx';
 import { Form } from '../../ui/Form.tsx';
+import { FormButtons } from '../../ui/FormButtons.tsx';
 import { notifyDone, notifyError, notifyWarning } from '../../ui/notify.ts';
 import { StoresPicker } from '../../ui/StorePicker.tsx';
 
@@ -94,14 +95,11 @@ export function OperatorDialog({
               error={form.errors.storeCodes}
             />
           )}
-          <Group justify="end" gap="xs">
-            <Button variant="default" onClick={leave}>
-              {common.cancel}
-            </Button>
-            <Button type="submit" loading={invite.isPending || update.isPending}>
-              {operator ? common.save : t.invite}
-            </Button>
-          </Group>
+          <FormButtons
+            action={operator ? undefined : t.invite}
+            busy={invite.isPending || update.isPending}
+            onCancel={leave}
+          />
         </Form>
       )}
     </FormDialog>

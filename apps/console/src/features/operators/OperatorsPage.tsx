@@ -1,9 +1,11 @@
 import { Badge, Button, Group, Text } from '@mantine/core';
 import { listOperators, type Operator } from '@salon/contract/operators';
+import { matching } from '@salon/domain/text/search';
 import { UserPlus } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { useRead } from '../../data/queries.ts';
 import { useOperator } from '../../data/session.ts';
+import { commonStrings } from '../../strings/common.ts';
 import { useFormat } from '../../strings/format.ts';
 import { frameStrings } from '../../strings/frame.ts';
 import { useStrings } from '../../strings/language.ts';
@@ -19,14 +21,11 @@ import { RemoveOperator } from './RemoveOperator.tsx';
 
 const SHOWN_STORES = 4;
 
-function matches({ email, storeCodes }: Operator, search: string): boolean {
-  return email.includes(search.toLowerCase()) || storeCodes.includes(search.toUpperCase());
-}
-
 export default function OperatorsPage(): ReactNode {
   const t = useStrings(operatorsStrings);
   const title = useStrings(menuStrings).operators;
   const roles = useStrings(frameStrings);
+  const common = useStrings(commonStrings);
   const format = useFormat();
   const me = useOperator();
   const query = useRead(listOperators);
@@ -49,7 +48,7 @@ export default function OperatorsPage(): ReactNode {
       header: t.stores,
       cell: ({ role, storeCodes }) =>
         role === 'admin' ? (
-          t.allStores
+          common.allStores
         ) : (
           <>
             <Text span ff="monospace">
@@ -70,7 +69,7 @@ export default function OperatorsPage(): ReactNode {
             aria-label={t.editOne(operator.email)}
             onClick={() => setEditing(operator)}
           >
-            {t.edit}
+            {common.edit}
           </Button>
           <Button
             variant="subtle"
@@ -104,7 +103,7 @@ export default function OperatorsPage(): ReactNode {
               key={search}
               label={title}
               columns={columns}
-              rows={operators.filter((operator) => matches(operator, search))}
+              rows={matching(operators, search, ({ email, storeCodes }) => [email, ...storeCodes].join(' '))}
               rowKey={({ id }) => id}
               empty={<Empty title={t.noneFound} />}
             />
