@@ -37,5 +37,10 @@ export const operatorsStrings = defineStrings({
     en: 'They lose the console at once. What they did stays in the audit log.',
     ja: 'すぐにコンソールを使えなくなります。これまでの操作は履歴に残ります。',
   },
+  revokeDevices: { en: 'Revoke the devices that they paired', ja: 'このメンバーが登録した端末も解除する' },
+  revokeDevicesHint: {
+    en: 'They may have kept a link that opens one. Those counters, kiosks and boards stop until they are paired again.',
+    ja: '端末用のリンクが手元に残っている可能性があります。解除したカウンター・発券機・案内ボードは、登録し直すまで使えません。',
+  },
   removed: { en: (email: string) => `Removed ${email}`, ja: (email: string) => `${email} を削除しました` },
 });

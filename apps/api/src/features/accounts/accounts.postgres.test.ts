@@ -14,7 +14,7 @@ import { signIn, signInAdmin } from '../../testing/sign-in.ts';
 import { makeStore } from '../../testing/stores.ts';
 import { earnStamps, outcomeOf } from '../../testing/visits.ts';
 import { freezeEntries } from '../draws/entries.ts';
-import { lockLine } from '../line/change-line.ts';
+import { lockLine } from '../line/load-line.ts';
 import { makeAdmin, removeRole } from '../operators/roles.ts';
 import { operators } from '../operators/schema.ts';
 import { sendDuePushes } from '../push/sender.ts';
@@ -82,7 +82,7 @@ test('admins who are all removed at once leave one, and the rest are refused by 
     for (const { email } of admins) await makeAdmin(one.deps, email);
     const all = await db.select().from(operators);
     await Promise.allSettled(
-      all.map(({ id }, at) => removeRole((at % 2 ? one : two).deps, { actor: 'command line' }, id, 'keep')),
+      all.map(({ id }, at) => removeRole((at % 2 ? one : two).deps, { actor: all[at] }, id, 'keep')),
     );
     expect(await db.$count(operators)).toBe(1);
   }
@@ -137,7 +137,7 @@ test('a deletion that crosses its cut, its check-in or its draw deadlocks with n
   const { deviceKey } = await admin.call(pairDevice, { params: { code: 'S01' }, body: { name: 'Front' } });
   const join = { params: { code: 'S01' }, body: { partySize: 1 } };
   for (const customer of [inLine, joining]) await customer.call(createCheckIn, join);
-  const line = (tx: Tx) => lockLine(tx, { code: 'S01' });
+  const line = (tx: Tx) => lockLine(tx, 'S01', one.clock.now());
   const start = () => two.as(deviceKey)(takeCounterStep, { params: { number: '1', step: 'start' } });
   expect(await behind(line, start, () => inLine.call(deleteMe))).toEqual(['ok', 'ok']);
   const joinAgain = () => joining.call(createCheckIn, { ...join, idempotencyKey: 'again' });

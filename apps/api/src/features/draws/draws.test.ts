@@ -16,6 +16,7 @@ import { type SignedIn, signIn, signInAdmin, signInStaff } from '../../testing/s
 import { makeStore } from '../../testing/stores.ts';
 import { answer, earnStamps, freshBarcode, outcomeOf, scan } from '../../testing/visits.ts';
 import { auditLog } from '../audit/schema.ts';
+import { stores } from '../stores/schema.ts';
 import { drawEntries, draws, drawWinners, vouchers } from './schema.ts';
 
 // One chain lives through these months in order.
@@ -215,6 +216,10 @@ describe('January', async () => {
     });
 
     clock.advance(90 * DAY_MS - 1);
+    const activate = (active: boolean) => db.update(stores).set({ active }).where(eq(stores.code, 'K01'));
+    await activate(false);
+    expect(await redeem(counter, second)).toBe('forbidden');
+    await activate(true);
     expect(await redeem(counter, second)).toBe('ok');
     clock.advance(1);
     expect(await redeem(admin.call, third)).toBe('voucher_expired');

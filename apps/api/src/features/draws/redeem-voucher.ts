@@ -22,6 +22,11 @@ function storeCodeOf(staff: Operator | Device): string | undefined {
 }
 
 async function redeem(tx: Tx, staff: Operator | Device, code: string, nowMs: number): Promise<Redemption> {
+  const storeCode = storeCodeOf(staff);
+  const store = storeCode ? await findStore(tx, storeCode) : undefined;
+  if ('deviceId' in staff && !store?.active)
+    throw new Refusal('forbidden', 'This store is deactivated', { reason: 'store_inactive' });
+
   const [found] = await tx
     .select({
       voucher: vouchers,
@@ -39,10 +44,10 @@ async function redeem(tx: Tx, staff: Operator | Device, code: string, nowMs: num
   const { prize, month, redeemedAt, redeemedStoreId } = found.voucher;
   const won = prizeOf(prize, found.prizes);
   if (redeemedAt !== null) {
-    const [store] = redeemedStoreId
+    const [where] = redeemedStoreId
       ? await tx.select().from(stores).where(eq(stores.id, redeemedStoreId))
       : [];
-    const details: AlreadyRedeemed = { ...won, at: iso(redeemedAt), storeName: store?.name ?? null };
+    const details: AlreadyRedeemed = { ...won, at: iso(redeemedAt), storeName: where?.name ?? null };
     throw new Refusal('voucher_already_redeemed', 'This voucher was already redeemed', details);
   }
   if (voucherState(revealedMs, null, nowMs) === 'expired')
@@ -50,8 +55,6 @@ async function redeem(tx: Tx, staff: Operator | Device, code: string, nowMs: num
       at: iso(voucherExpiresAtMs(revealedMs)),
     });
 
-  const storeCode = storeCodeOf(staff);
-  const store = storeCode ? await findStore(tx, storeCode) : undefined;
   await tx
     .update(vouchers)
     .set({ redeemedAt: nowMs, redeemedStoreId: store?.id })

@@ -1,4 +1,5 @@
 import { getInbox } from '@salon/contract/demo';
+import { pairDevice } from '@salon/contract/devices';
 import { getMe } from '@salon/contract/me';
 import {
   getOperatorMe,
@@ -10,7 +11,7 @@ import {
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { salonForFile } from '../../testing/salon.ts';
-import { signIn, signInAdmin } from '../../testing/sign-in.ts';
+import { signIn, signInAdmin, signInStaff } from '../../testing/sign-in.ts';
 import { makeStore } from '../../testing/stores.ts';
 import { auditLog } from '../audit/schema.ts';
 
@@ -70,6 +71,21 @@ test('a new invitation revives no session from before a removal', async () => {
     details: { reason: 'sign_in_again' },
   });
   expect((await (await signIn(salon, body.email)).call(getOperatorMe)).role).toBe('staff');
+});
+
+test.each([
+  [undefined, 401],
+  ['keep', 200],
+] as const)('with devices=%s, the counter of a removed operator gets %i', async (devices, status) => {
+  const staff = await signInStaff(salon, ['S01']);
+  const pair = ({ call }) => call(pairDevice, { params: { code: 'S01' }, body: { name: 'Front' } });
+  const keys = [(await pair(staff)).deviceKey, (await pair(admin)).deviceKey];
+  await admin.call(removeOperator, {
+    params: { id: (await staff.call(getOperatorMe)).id },
+    query: { devices },
+  });
+  const replies = await Promise.all(keys.map((token) => salon.request('GET', '/counter/queue', { token })));
+  expect(replies.map((reply) => reply.status)).toEqual([status, 200]);
 });
 
 test.each([

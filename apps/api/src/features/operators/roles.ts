@@ -9,9 +9,10 @@ import { idempotent } from '../../db/idempotent.ts';
 import { lockUntilCommit } from '../../db/raw.ts';
 import { type Announce, transact } from '../../db/transact.ts';
 import type { Operator as OperatorActor } from '../../runtime/actors.ts';
-import type { CoreDeps } from '../../runtime/deps.ts';
+import type { CoreDeps, Deps } from '../../runtime/deps.ts';
 import { users } from '../accounts/schema.ts';
 import { type AuditActor, audit } from '../audit/audit.ts';
+import { revokeDevicesPairedBy } from '../devices/revoke.ts';
 import { stores } from '../stores/schema.ts';
 import { findOperator, findOperatorById } from './queries.ts';
 import { operatorStores, operators } from './schema.ts';
@@ -144,13 +145,14 @@ export function changeRole(deps: CoreDeps, asker: Asker, id: string, grant: Gran
 
 /** The sessions that they have now stay signed in as a customer's, and no later invitation gives those a role. */
 export function removeRole(
-  deps: CoreDeps,
-  asker: Asker,
+  deps: Deps,
+  asker: Asker & { actor: OperatorActor },
   id: string,
   devices: 'revoke' | 'keep',
 ): Promise<void> {
-  return changingRoles(deps, asker, ['remove role', id, devices], async (tx) => {
+  return changingRoles(deps, asker, ['remove role', id, devices], async (tx, announce) => {
     const removed = await requireKnown(tx, id);
+    if (devices === 'revoke') await revokeDevicesPairedBy({ deps, tx, announce }, asker.actor, removed.email);
     await tx.delete(operators).where(eq(operators.id, id));
     await tx
       .update(users)

@@ -123,16 +123,14 @@ test.each(FAULTS)(
 
 test('a broadcast reaches each member who has a token, once, behind other pushes and within the rate', async () => {
   const members = Array.from({ length: 160 }, (_, at) => `member-${at}`);
-  await db
-    .insert(users)
-    .values(
-      members.map((name, at) => ({
-        authId: name,
-        email: name,
-        mailbox: name,
-        pushToken: at < 150 ? name : null,
-      })),
-    );
+  await db.insert(users).values(
+    members.map((name, at) => ({
+      authId: name,
+      email: name,
+      mailbox: name,
+      pushToken: at < 150 ? name : null,
+    })),
+  );
   const audience = {
     name: 'members',
     members: (tx, prefix) =>

@@ -324,3 +324,31 @@ test('a cut that is heard of late is timed from its tap, and does not displace a
   expect(await statesOf(customer)).toEqual(['waiting', 'open']);
   expect(await habitsOf(customer)).toEqual([scannedAt, 'Q01']);
 });
+
+test("an issued ticket scans past midnight while its line's day lasts, and only while its place stands", async () => {
+  await makeStore(deps, 'LATE');
+  const admin = await signInAdmin(salon);
+  const { deviceKey: token } = await admin.call(pairDevice, {
+    params: { code: 'LATE' },
+    body: { name: 'Front' },
+  });
+  clock.set('2027-02-10T23:50:00+09:00');
+  const issue = () => salon.as(token)(issueTicket, {});
+  const [scanned, removed, forgotten] = [await issue(), await issue(), await issue()];
+  const tap = async (method: string, { number }) =>
+    expect((await salon.request(method, `/counter/tickets/${number}/remove`, { token })).status).toBeLessThan(
+      300,
+    );
+
+  clock.set('2027-02-11T00:10:00+09:00');
+  const customer = await signIn(salon);
+  await scan(customer, scanned.barcode);
+  for (const place of [scanned, removed]) await tap('POST', place);
+  expect(await outcomeOf(scan(customer, removed.barcode))).toBe('ticket_not_served');
+  expect(await statesOf(customer)).toEqual([]);
+  await tap('DELETE', scanned);
+  expect(await statesOf(customer)).toEqual(['waiting']);
+
+  clock.set('2027-02-11T04:00:00+09:00');
+  expect(await outcomeOf(scan(customer, forgotten.barcode))).toBe('ticket_wrong_day');
+});

@@ -1,4 +1,4 @@
-import { ActionIcon, Alert, Button, Group, NumberInput, Text } from '@mantine/core';
+import { ActionIcon, Alert, Box, Button, Group, NumberInput, Text } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import {
   DETAILS_CHARACTERS,
@@ -82,20 +82,21 @@ export function PrizesDialog({ draw, onClose }: { draw: DrawSummary; onClose: ()
           />
           {form.values.prizes.map((prize, index) => (
             // biome-ignore lint/suspicious/noArrayIndexKey: the form names a prize's fields by its place
-            <Group key={index} gap="xs" align="start" wrap="nowrap">
-              <TranslatedInput
-                label={t.prizeName(index + 1)}
-                text={prize.name}
-                translations={prize.nameTranslations ?? {}}
-                error={form.errors[`prizes.${index}.name`]}
-                onChange={(name, translations) => {
-                  form.setFieldValue(`prizes.${index}.name`, name);
-                  form.setFieldValue(`prizes.${index}.nameTranslations`, translations);
-                }}
-              />
+            <Group key={index} gap="xs" align="start">
+              <Box flex="1 1 240px">
+                <TranslatedInput
+                  label={t.prizeName(index + 1)}
+                  text={prize.name}
+                  translations={prize.nameTranslations ?? {}}
+                  error={form.errors[`prizes.${index}.name`]}
+                  onChange={(name, translations) => {
+                    form.setFieldValue(`prizes.${index}.name`, name);
+                    form.setFieldValue(`prizes.${index}.nameTranslations`, translations);
+                  }}
+                />
+              </Box>
               <NumberInput
-                w={{ base: 76, xs: 160 }}
-                flex="none"
+                w={160}
                 label={t.prizeCount(index + 1)}
                 allowDecimal={false}
                 allowNegative={false}
