@@ -28,7 +28,7 @@ import { noteCutDay } from './last-cut';
 import { PhotoArea } from './photos/PhotoArea';
 import { releasePhotos } from './photos/release-photos';
 import { usePhotoIntake } from './photos/use-photo-intake';
-import { Tile } from './Tile';
+import { Tile, Tiles } from './Tile';
 
 const DAYS_OFFERED = 120;
 
@@ -103,7 +103,7 @@ export function AfterCutScreen({ id }: { id: string }): ReactNode {
                 {sayZone(chart, zone, language).instruction}
               </Text>
             </Inline>
-            <Inline align="stretch">
+            <Tiles>
               {VERDICTS.map((verdict) => {
                 const selected = verdicts[zone] === verdict;
                 const next = selected ? undefined : verdict;
@@ -116,7 +116,7 @@ export function AfterCutScreen({ id }: { id: string }): ReactNode {
                   />
                 );
               })}
-            </Inline>
+            </Tiles>
           </Column>
         ))}
       </Slip>

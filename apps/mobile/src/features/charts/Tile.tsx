@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { Inline, useIsCramped } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { RADIUS, SPACE, TOUCH, useColors } from '../../ui/theme';
@@ -19,6 +20,7 @@ interface Props {
 /** One of a row of equally wide choices. */
 export function Tile({ label, selected, disabled, inline, onPress, children }: Props): ReactNode {
   const colors = useColors();
+  const cramped = useIsCramped();
   return (
     <Touchable
       role="button"
@@ -31,7 +33,8 @@ export function Tile({ label, selected, disabled, inline, onPress, children }: P
         styles.tile,
         // Choices keep their pictures level, however their labels wrap.
         (!children || inline || selected === undefined) && styles.centred,
-        inline && styles.inline,
+        (inline || cramped) && styles.inline,
+        !cramped && styles.even,
         selected
           ? [styles.selected, { borderColor: colors.accent, backgroundColor: colors.accentWash }]
           : { borderColor: colors.edge, backgroundColor: colors.paper },
@@ -45,10 +48,17 @@ export function Tile({ label, selected, disabled, inline, onPress, children }: P
   );
 }
 
+/** Tiles side by side, or one above the other when their words would break. */
+export function Tiles({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Inline align="stretch" style={useIsCramped() && { flexDirection: 'column' }}>
+      {children}
+    </Inline>
+  );
+}
+
 const styles = StyleSheet.create({
   tile: {
-    flexGrow: 1,
-    flexBasis: 0,
     minHeight: TOUCH,
     alignItems: 'center',
     gap: SPACE.xs,
@@ -56,6 +66,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS,
   },
+  even: { flex: 1 },
   centred: { justifyContent: 'center' },
   inline: { flexDirection: 'row' },
   label: { flexShrink: 1 },

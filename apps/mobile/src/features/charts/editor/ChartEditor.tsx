@@ -14,7 +14,7 @@ import { Button } from '../../../ui/Button';
 import { Callout } from '../../../ui/Callout';
 import { confirm } from '../../../ui/confirm';
 import { confirmDiscard } from '../../../ui/confirm-discard';
-import { Column, Inline } from '../../../ui/layout';
+import { Column, Split } from '../../../ui/layout';
 import { Row } from '../../../ui/Row';
 import { goBack, Screen } from '../../../ui/Screen';
 import { Rows } from '../../../ui/Slip';
@@ -109,10 +109,10 @@ export function ChartEditor({ opened }: { opened: OpenedDraft }): ReactNode {
       footer={
         <>
           {writing.failed && <Callout tone="danger" text={common.notSaved} />}
-          <Inline align="stretch">
-            <Button label={common.save} busy={writing.busy} onPress={saveAndLeave} style={styles.save} />
-            <Button label={t.show} kind="primary" onPress={show} style={styles.show} />
-          </Inline>
+          <Split shares={[2, 5]}>
+            <Button label={common.save} busy={writing.busy} onPress={saveAndLeave} />
+            <Button label={t.show} kind="primary" onPress={show} />
+          </Split>
         </>
       }
     >
@@ -164,6 +164,4 @@ export function ChartEditor({ opened }: { opened: OpenedDraft }): ReactNode {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.xl, gap: SPACE.l },
-  save: { flexGrow: 1 },
-  show: { flexGrow: 2, flexShrink: 1 },
 });

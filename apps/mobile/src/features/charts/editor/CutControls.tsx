@@ -64,7 +64,7 @@ function ZoneControl({ request, zone, change, onDragging }: Props & { zone: Zone
 
 function Ends({ low, high }: { low: string; high: string }): ReactNode {
   return (
-    <Inline justify="space-between">
+    <Inline gap="xs" justify="space-between">
       {[low, high].map((end) => (
         <Text key={end} variant="caption" color="inkSoft">
           {end}
@@ -84,7 +84,7 @@ export function CutSlip(props: Props): ReactNode {
   return (
     <Slip bare>
       <View style={styles.overall}>
-        <Split>
+        <Split shares={[9, 8]}>
           <View style={styles.dial}>
             <Dial
               label={label}

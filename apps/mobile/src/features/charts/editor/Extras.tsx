@@ -17,7 +17,7 @@ import { Rows } from '../../../ui/Slip';
 import { useColors } from '../../../ui/theme';
 import { DETAIL_PICTURES } from '../head/detail-pictures';
 import { Print } from '../head/Print';
-import { Tile } from '../Tile';
+import { Tile, Tiles } from '../Tile';
 import { Disclosure } from './Disclosure';
 import type { ChangeChart } from './use-draft';
 
@@ -46,7 +46,7 @@ export const Extras = memo(function Extras({ details, comforts, change }: Props)
       <Disclosure title={t.details} count={DETAIL_KINDS.filter((kind) => details[kind]).length}>
         {DETAIL_KINDS.map((kind) => (
           <Section key={kind} title={say(kind, language)}>
-            <Inline align="stretch">
+            <Tiles>
               {DETAILS[kind].map((detail) => {
                 const selected = details[kind] === detail;
                 return (
@@ -62,7 +62,7 @@ export const Extras = memo(function Extras({ details, comforts, change }: Props)
                   </Tile>
                 );
               })}
-            </Inline>
+            </Tiles>
           </Section>
         ))}
       </Disclosure>

@@ -17,10 +17,10 @@ import { useLanguage, useStrings } from '../../../strings/language';
 import { IconButton } from '../../../ui/Button';
 import { Callout } from '../../../ui/Callout';
 import { Icon } from '../../../ui/Icon';
-import { Column, Inline } from '../../../ui/layout';
+import { Column } from '../../../ui/layout';
 import { Slip } from '../../../ui/Slip';
 import { RADIUS, SPACE, useColors } from '../../../ui/theme';
-import { Tile } from '../Tile';
+import { Tile, Tiles } from '../Tile';
 import { type Origin, PhotoSources } from './PhotoSources';
 import { StoredPhoto } from './StoredPhoto';
 import type { PhotoIntake } from './use-photo-intake';
@@ -75,7 +75,7 @@ export const PhotoArea = memo(function PhotoArea({ photos, intake, ofResult, onL
         <Callout tone="danger" text={intake.failed === 'model' ? t.modelFailed : t.photoFailed} />
       )}
       {photo && !ofResult && (
-        <Inline align="stretch">
+        <Tiles>
           {PHOTO_MARKS.map((mark) => (
             <Tile
               key={mark}
@@ -85,10 +85,10 @@ export const PhotoArea = memo(function PhotoArea({ photos, intake, ofResult, onL
             />
           ))}
           {remove}
-        </Inline>
+        </Tiles>
       )}
       {(listPhotos(photos).length > 0 || view !== 'front') && (
-        <Inline align="stretch">
+        <Tiles>
           {PHOTO_VIEWS.map((each) => (
             <Tile
               key={each}
@@ -105,7 +105,7 @@ export const PhotoArea = memo(function PhotoArea({ photos, intake, ofResult, onL
             </Tile>
           ))}
           {ofResult && remove}
-        </Inline>
+        </Tiles>
       )}
     </Slip>
   );

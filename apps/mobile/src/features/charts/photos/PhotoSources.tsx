@@ -9,10 +9,9 @@ import { editorStrings } from '../../../strings/chart-editor';
 import { useStrings } from '../../../strings/language';
 import { Callout } from '../../../ui/Callout';
 import { Icon } from '../../../ui/Icon';
-import { Inline, useIsCramped } from '../../../ui/layout';
 import { SettingsLink } from '../../../ui/SettingsLink';
 import { ModelPicker } from '../../cut-models/ModelPicker';
-import { Tile } from '../Tile';
+import { Tile, Tiles } from '../Tile';
 import { CameraScreen } from './CameraScreen';
 
 export type Origin = Pick<Photo, 'source' | 'modelId'>;
@@ -29,7 +28,6 @@ interface Props {
 export function PhotoSources({ children, withModels, onLeaving, onChoose }: Props): ReactNode {
   const t = useStrings(editorStrings);
   const camera = useCameraPermission();
-  const cramped = useIsCramped();
   const [open, setOpen] = useState<'camera' | 'model'>();
 
   function choose(uri: string, origin: Origin): void {
@@ -51,20 +49,20 @@ export function PhotoSources({ children, withModels, onLeaving, onChoose }: Prop
 
   return (
     <>
-      <Inline align="stretch" style={cramped && { flexDirection: 'column' }}>
+      <Tiles>
         {children}
-        <Tile label={t.camera} inline={cramped} disabled={camera.denied} onPress={openCamera}>
+        <Tile label={t.camera} disabled={camera.denied} onPress={openCamera}>
           <Icon icon={Camera} />
         </Tile>
         {withModels && (
-          <Tile label={t.models} inline={cramped} onPress={() => setOpen('model')}>
+          <Tile label={t.models} onPress={() => setOpen('model')}>
             <Icon icon={LayoutGrid} />
           </Tile>
         )}
-        <Tile label={t.library} inline={cramped} onPress={openLibrary}>
+        <Tile label={t.library} onPress={openLibrary}>
           <Icon icon={Images} />
         </Tile>
-      </Inline>
+      </Tiles>
       {camera.denied && (
         <Callout tone="warn" text={t.cameraDenied}>
           <SettingsLink />
