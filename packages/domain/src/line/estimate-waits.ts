@@ -1,120 +1,75 @@
 import { MINUTE_MS } from '../time/duration.ts';
+import { chairsIn, type Floor, type Opening, openingsOf, SETTLING_MS } from './chair-openings.ts';
 import type { Experience } from './experience.ts';
-import { P, type Pace, paceOf, SHOW_RATE } from './pace.ts';
+import { paceOf } from './pace.ts';
 import type { WaitEstimate } from './wait-estimate.ts';
 
-/** What the counter shows of the floor. Both are hints: staff may have left either as it was. */
-export interface Floor {
-  stylists: number;
-  /** The start of each cut that has not been finished. */
-  cutsStartedAtMs: readonly number[];
+export type { Floor };
+
+/** A turn is as likely as not to have come once this much of a chair has opened for it. */
+const LIKELY_SHARE = 0.42;
+/** A free chair is promised only when this sure of one. */
+const SURE_SHARE = 0.85;
+/** Breaks and changes of staff make an error that grows in proportion to the wait. */
+const DRIFT = 0.15;
+/** If more than these have been passed over, someone was taken out of turn, and the rest are still there. */
+const MAX_PASSED_OVER = 2;
+
+/** Whoever was ready before this and is still listed has been passed over: they have left, or their Start was forgotten. */
+function passedOverBefore(readyAtMs: readonly number[], { turns }: Experience): number {
+  const last = turns.at(-1);
+  const beforeMs = last ? Math.min(last.readyAtMs, last.turnAtMs) : -Infinity;
+  return readyAtMs.filter((atMs) => atMs < beforeMs).length <= MAX_PASSED_OVER ? beforeMs : -Infinity;
 }
 
-/** A share of a chair, which comes free in so many minutes and again after every turn. */
-interface Opening {
-  minutes: number;
-  share: number;
+/** The minutes until the first turn, the second, and so on. */
+function* turnsFrom(openings: readonly Opening[], turnMinutes: number): Generator<number, never> {
+  const coming = openings.map((opening) => ({ ...opening }));
+  for (let owed = LIKELY_SHARE; ; ) {
+    const next = coming.reduce((soonest, each) => (each.minutes < soonest.minutes ? each : soonest));
+    for (owed -= next.share; owed <= 0; owed++) yield next.minutes;
+    next.minutes += turnMinutes;
+  }
 }
 
-const THIRDS = [1 / 6, 1 / 2, 5 / 6];
-
-function sum(openings: readonly Opening[]): number {
-  return openings.reduce((total, { share }) => total + share, 0);
-}
-
-function cutOpenings(elapsed: number, untapped: number, pace: Pace): Opening[] {
-  const shape = (P.sharp * 1.81) / pace.variation;
-  const median = pace.cycleMinutes / Math.sqrt(1 + pace.variation ** 2);
-  const lasts = 1 / (1 + (Math.max(0, elapsed) / median) ** shape);
-  const share = lasts / (lasts + (1 - lasts) * untapped) / THIRDS.length;
-  return THIRDS.map((third) => ({
-    minutes: Math.min(2 * median, median * (1 / (lasts * third) - 1) ** (1 / shape) - elapsed),
-    share,
-  }));
-}
-
+/**
+ * The wait of each place, given in serving order by when it can first be called. Each turn goes to the first who is
+ * there by then.
+ */
 export function estimateWaits(
   readyAtMs: readonly number[],
   floor: Floor,
   experience: Experience,
   nowMs: number,
 ): WaitEstimate[] {
-  const stylists = Math.max(1, floor.stylists);
-  const pace = paceOf(experience, stylists);
-  const settledMs = nowMs - P.settle * MINUTE_MS;
-  const lastReadyMs = Math.min(
-    experience.turns.at(-1)?.readyAtMs ?? 0,
-    experience.turns.at(-1)?.turnAtMs ?? 0,
-  );
-  const passedBeforeMs = readyAtMs.filter((atMs) => atMs < lastReadyMs).length <= P.ghosts ? lastReadyMs : 0;
-  const busy = readyAtMs.some((atMs) => atMs < settledMs && atMs >= passedBeforeMs);
-  const untapped = busy
-    ? Math.max(pace.untappedWhenBusy, P.idleBreak * pace.untappedWhenIdle)
-    : pace.untappedWhenIdle;
-  let openings = floor.cutsStartedAtMs.flatMap((atMs) =>
-    cutOpenings((nowMs - atMs) / MINUTE_MS, Math.max(P.minUntapped, untapped), pace),
-  );
-  const ended = experience.turns.flatMap(({ finishedAtMs }) =>
-    finishedAtMs !== null && finishedAtMs > settledMs ? [finishedAtMs] : [],
-  );
-  const since = Math.min(...ended) - 5000;
-  const between = Math.max(0, ended.length - floor.cutsStartedAtMs.filter((atMs) => atMs >= since).length);
-  const hinted = stylists * pace.chairsPerStylist;
-  const seen = sum(openings);
-  let free: number;
-  const expectedChairs =
-    (P.wHint * hinted +
-      P.wRecent * pace.recentChairs +
-      Math.max(0, 1 - P.wNow - P.wHint - P.wRecent) * pace.usualChairs) /
-    Math.max(1 - P.wNow, P.wHint + P.wRecent);
-  if (busy) {
-    free = Math.min(between, Math.max(0, Math.max(stylists, hinted) - seen));
-    const trust = 1 - P.seenTrust * pace.untappedWhenBusy;
-    const scale = seen > 0.05 ? trust + ((1 - trust) * expectedChairs) / seen : 1;
-    openings = openings.map((each) => ({ ...each, share: each.share * scale }));
-  } else {
-    const snapped = Math.abs(pace.chairsPerStylist - 1) < P.hintTol ? stylists : hinted;
-    free = Math.max(between, Math.max(1, snapped) - seen);
-  }
-  openings.push({ minutes: busy ? 0.5 : 0, share: free });
-  const now = sum(openings);
-  const later = P.wNow * now + (1 - P.wNow) * expectedChairs;
-  for (const third of THIRDS) openings.push({ minutes: 2 * third * P.back, share: (later - now) / 3 });
+  const pace = paceOf(experience, Math.max(1, floor.stylists));
+  const passedMs = passedOverBefore(readyAtMs, experience);
+  const busy = readyAtMs.some((atMs) => atMs >= passedMs && atMs < nowMs - SETTLING_MS);
+  const openings = openingsOf({ floor, experience, pace, busy, nowMs });
+  const chairs = chairsIn(openings);
 
-  const turn = pace.cycleMinutes * SHOW_RATE;
-  const left = readyAtMs.map((atMs, index) => ({ index, due: (atMs - nowMs) / MINUTE_MS }));
+  function waitOf(ahead: number, minutes: number, dueMinutes: number): WaitEstimate {
+    const expected = Math.max(minutes, dueMinutes);
+    if (expected < 1 && openings[0].share >= ahead + SURE_SHARE) return { expected: 0, low: 0, high: 1 };
+    const fromCuts = ((pace.variation * pace.cycleMinutes) / chairs) ** 2 * (ahead + (chairs + 1) / 2);
+    const deviation = Math.sqrt(fromCuts + (DRIFT * minutes) ** 2);
+    const low = Math.max(0, Math.round(Math.max(dueMinutes, minutes - experience.reachBelow * deviation)));
+    // Someone who is due later finds the chairs as anyone then would.
+    const high = Math.max(low + 2, Math.round(expected + experience.reachAbove * deviation));
+    return { expected, low, high };
+  }
+
+  const turns = turnsFrom(openings, pace.turnMinutes);
+  const left = readyAtMs.map((atMs, index) => ({ index, atMs, dueMinutes: (atMs - nowMs) / MINUTE_MS }));
   const waits: WaitEstimate[] = [];
-  let [freed, minutes] = [0, 0];
-  for (let ahead = 0, skip = false; left.length > 0; ahead += skip ? 0 : 1) {
-    while (freed < ahead + P.level) {
-      const next = openings.reduce((a, b) => (b.minutes < a.minutes ? b : a));
-      minutes = next.minutes;
-      freed += next.share;
-      next.minutes += turn;
-    }
-    const from = Math.max(
-      minutes,
-      left.reduce((a, b) => Math.min(a, b.due), Infinity),
-    );
-    const [place] = left.splice(
-      left.findIndex(({ due }) => due <= from),
-      1,
-    );
-    if (!place) break;
-    skip = (readyAtMs[place.index] ?? 0) < passedBeforeMs;
-    if (from <= 0.5 && free >= ahead + 0.85) {
-      waits[place.index] = { expected: 0, low: 0, high: 1 };
-      continue;
-    }
-    const fromCuts =
-      ((pace.variation * pace.cycleMinutes) ** 2 * (ahead + P.floorDev * later + 0.5)) / later ** 2;
-    const deviation = Math.sqrt(fromCuts + (P.drift * minutes) ** 2);
-    const low = Math.max(0, Math.round(Math.max(place.due, minutes - experience.reachBelow * deviation)));
-    waits[place.index] = {
-      expected: from,
-      low,
-      high: Math.max(low + 2, Math.round(minutes + experience.reachAbove * deviation)),
-    };
+  let [ahead, minutes] = [0, turns.next().value];
+  while (left.length > 0) {
+    const place =
+      left.find(({ dueMinutes }) => dueMinutes <= minutes) ??
+      left.reduce((soonest, each) => (each.atMs < soonest.atMs ? each : soonest));
+    left.splice(left.indexOf(place), 1);
+    waits[place.index] = waitOf(ahead, minutes, place.dueMinutes);
+    if (place.atMs >= passedMs) [ahead, minutes] = [ahead + 1, turns.next().value];
   }
   return waits;
 }

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { MINUTE_MS } from '../time/duration.ts';
+import { CHANGEOVER_MINUTES, endOfCut, hadToWait, LONGEST_CUT_MS } from './cut-time.ts';
 import { isNoWait, type PromiseOutcome, promiseOutcome, type WaitRange } from './wait-estimate.ts';
 
 /** One place's way through the line, as far as it has come. */
@@ -26,7 +27,7 @@ const Turn = v.object({
   /** The headcount that the counter gave at the time. */
   stylists: v.number(),
 });
-export type Turn = v.InferOutput<typeof Turn>;
+type Turn = v.InferOutput<typeof Turn>;
 
 /** Sums over turns, in which each counts a little less than the one after it. */
 const Totals = v.object({
@@ -43,7 +44,7 @@ const Totals = v.object({
   promptEnds: v.number(),
   lateEnds: v.number(),
 });
-export type Totals = v.InferOutput<typeof Totals>;
+type Totals = v.InferOutput<typeof Totals>;
 
 /** What a store has learnt about itself. */
 export const Experience = v.object({
@@ -74,28 +75,17 @@ export const NO_EXPERIENCE: Experience = { turns: [], totals: NO_TOTALS, reachBe
 const TOTALS = Object.keys(NO_TOTALS) as (keyof Totals)[];
 const TURNS_KEPT = 24;
 const FADING = 1 - 1 / 150;
-/** Outside these, a cut's time is a slip of the finger or a forgotten tap. */
-const SHORTEST_CUT_MS = 2 * MINUTE_MS;
-const LONGEST_CUT_MS = 60 * MINUTE_MS;
-/** Taps closer than this are one gesture. */
-const AT_ONCE_MS = 0.4 * MINUTE_MS;
+/** A handover that took this many usual cuts had a break in it. */
+const BREAK_FROM_CUTS = 2.5;
+/** A little over one in ten, since free chairs, which are not learnt from, are nearly always as promised. */
 const MISS_RATE_PER_SIDE = 0.11;
 const LEARNING_RATE = 0.04;
 
 /** A new store is taken to have made this many usual cuts. */
 export const USUAL = { cuts: 2, minutes: 12, variation: 0.35 };
-export const CHANGEOVER_MINUTES = 1;
 
 export function meanCutMinutes({ cuts, cutMinutes }: Totals): number {
   return (cutMinutes + USUAL.cuts * USUAL.minutes) / (cuts + USUAL.cuts);
-}
-
-export function isPlausibleCut(durationMs: number): boolean {
-  return durationMs >= SHORTEST_CUT_MS && durationMs <= LONGEST_CUT_MS;
-}
-
-function hadToWait(turn: Turn): boolean {
-  return turn.turnAtMs - turn.readyAtMs > AT_ONCE_MS;
 }
 
 /** The time until the next turn shows the store's pace only if every chair was taken and someone was waiting. */
@@ -108,23 +98,16 @@ function addGap(totals: Totals, turn: Turn, next: Turn | undefined): void {
   totals.stylistMinutes += (gapMs / MINUTE_MS) * ((turn.stylists + next.stylists) / 2);
 }
 
-function addCut(totals: Totals, { startedAtMs, finishedAtMs }: Turn, later: readonly Turn[]): void {
-  if (startedAtMs === null) return;
-  if (finishedAtMs === null) {
-    if ((later.at(-1)?.turnAtMs ?? 0) - startedAtMs > LONGEST_CUT_MS / 2) totals.openEnds++;
-    return;
-  }
-  const next = later.find(({ turnAtMs }) => turnAtMs > finishedAtMs - AT_ONCE_MS);
-  const endedByNext = next !== undefined && next.turnAtMs < finishedAtMs + AT_ONCE_MS;
-  if (endedByNext && !hadToWait(next)) {
-    // The chair may have stood empty for most of that time.
-    totals.lateEnds++;
-    return;
-  }
-  if (next && !endedByNext && !hadToWait(next)) totals.promptEnds++;
-  const minutes = (finishedAtMs - startedAtMs) / MINUTE_MS - (endedByNext ? CHANGEOVER_MINUTES : 0);
-  const tookInABreak = endedByNext && minutes > 2.5 * meanCutMinutes(totals);
-  if (tookInABreak || !isPlausibleCut(finishedAtMs - startedAtMs)) return;
+function addCut(totals: Totals, turn: Turn, later: readonly Turn[]): void {
+  const end = endOfCut(turn, later);
+  const ageMs = (later.at(-1)?.turnAtMs ?? 0) - (turn.startedAtMs ?? Infinity);
+  if (!end && ageMs > LONGEST_CUT_MS / 2) totals.openEnds++;
+  if (end?.tapped === 'late') totals.lateEnds++;
+  if (end?.tapped === 'prompt') totals.promptEnds++;
+  if (!end?.durationMs) return;
+  const isHandover = end.tapped === 'handover';
+  const minutes = end.durationMs / MINUTE_MS - (isHandover ? CHANGEOVER_MINUTES : 0);
+  if (isHandover && minutes > BREAK_FROM_CUTS * meanCutMinutes(totals)) return;
   totals.cuts++;
   totals.cutMinutes += minutes;
   totals.cutMinutesSquared += minutes ** 2;
@@ -172,7 +155,8 @@ export function learn(experience: Experience, passage: Passage, stylists: number
     totals: addTurns(experience.totals, turns, surplus),
   };
   // A free chair is an easy promise. Learning from it would narrow a quiet store's ranges for its busy hours.
-  return !known && promise && !isNoWait(promise)
+  // Nor does a turn that waited for its holder's arrival say anything about the estimate.
+  return !known && promise && !isNoWait(promise) && readyAtMs <= joinedAtMs
     ? learnFromPromise(learnt, promiseOutcome(promise, turnAtMs - joinedAtMs))
     : learnt;
 }

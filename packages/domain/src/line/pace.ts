@@ -1,76 +1,61 @@
-import {
-  addTurns,
-  CHANGEOVER_MINUTES,
-  type Experience,
-  meanCutMinutes,
-  NO_TOTALS,
-  USUAL,
-} from './experience.ts';
-
-export const P = {
-  usualTurns: 4,
-  recentFade: 0.92,
-  recentPrior: 4,
-  hintTol: 0.1,
-  idleBreak: 0.05,
-  back: 15,
-  wNow: 0.2,
-  wHint: 0.2,
-  wRecent: 0.25,
-  seenTrust: 0.6,
-  settle: 3,
-  level: 0.45,
-  drift: 0.15,
-  floorDev: 0.5,
-  sharp: 1,
-  ghosts: 2.1,
-  minUntapped: 0.005,
-};
+import { CHANGEOVER_MINUTES } from './cut-time.ts';
+import { addTurns, type Experience, meanCutMinutes, NO_TOTALS, USUAL } from './experience.ts';
 
 /** How fast a store works, and how far its taps can be trusted. */
 export interface Pace {
   /** From one start to the next at a chair that has people waiting. */
   cycleMinutes: number;
+  /** The same for each person in line, some of whom will not show. */
+  turnMinutes: number;
   /** The standard deviation of a cut, as a share of its mean. */
   variation: number;
-  /** How many chairs really work while people wait: as a rule, and over the last few turns. */
+  /** How many chairs it takes to move the line as fast as it really moves: as a rule, and over the last few turns. */
   usualChairs: number;
   recentChairs: number;
-  /** Working chairs for each stylist in the headcount. */
-  chairsPerStylist: number;
+  /** How many the headcount stands for, going by how it has compared with the line's speed. */
+  hintedChairs: number;
   /** The chance that a cut which is over still shows as under way: with people waiting, and with nobody. */
   untappedWhenBusy: number;
   untappedWhenIdle: number;
 }
 
-export const SHOW_RATE = 0.95;
+const SHOW_RATE = 0.95;
+/** How many turns a first guess is worth. */
+const GUESS_TURNS = 4;
+const RECENT_FADING = 0.93;
+/** A new store is taken to leave this share of Finishes until the next start. */
+const USUAL_LATENESS = 0.3;
+/** A headcount that has been this close to the truth is taken as it is. */
+const HEADCOUNT_TOLERANCE = 0.1;
+const LEAST_VARIATION = 0.1;
 
-/** The pace comes from the rate at which people left the line. `stylists` stands in until some have. */
+/** The pace comes from the rate at which people left the line. The headcount stands in until some have. */
 export function paceOf({ totals: earlier, turns }: Experience, stylists: number): Pace {
   const totals = addTurns(earlier, turns, turns.length);
-  const recent = addTurns(NO_TOTALS, turns, turns.length, P.recentFade);
+  const recent = addTurns(NO_TOTALS, turns, turns.length, RECENT_FADING);
 
-  const cuts = totals.cuts + USUAL.cuts;
   const cutMinutes = meanCutMinutes(totals);
-  const squares = totals.cutMinutesSquared + USUAL.cuts * USUAL.minutes ** 2 * (1 + USUAL.variation ** 2);
+  const usualSquares = USUAL.cuts * USUAL.minutes ** 2 * (1 + USUAL.variation ** 2);
+  const meanSquare = (totals.cutMinutesSquared + usualSquares) / (totals.cuts + USUAL.cuts);
   const cycleMinutes = cutMinutes + CHANGEOVER_MINUTES;
   const turnMinutes = cycleMinutes * SHOW_RATE;
 
-  const queuedTurns = totals.queuedTurns + P.usualTurns;
-  const usualGap = (totals.queuedMinutes + (P.usualTurns * turnMinutes) / stylists) / queuedTurns;
-  const recentGap = (recent.queuedMinutes + P.recentPrior * usualGap) / (recent.queuedTurns + P.recentPrior);
-  const chairsPerStylist = (turnMinutes * queuedTurns) / (totals.stylistMinutes + P.usualTurns * turnMinutes);
+  const perTurn = (minutes: number, count: number, guess: number): number =>
+    (minutes + GUESS_TURNS * guess) / (count + GUESS_TURNS);
+  const usualGap = perTurn(totals.queuedMinutes, totals.queuedTurns, turnMinutes / stylists);
+  const chairsPerStylist = turnMinutes / perTurn(totals.stylistMinutes, totals.queuedTurns, turnMinutes);
 
-  const untappedWhenBusy = totals.openEnds / (totals.openEnds + totals.cuts + totals.lateEnds + 1);
-  const late = (totals.lateEnds + 0.3) / (totals.lateEnds + totals.promptEnds + 1);
+  const neverTapped = totals.openEnds / (totals.openEnds + totals.cuts + totals.lateEnds + 1);
+  const tappedLate = (totals.lateEnds + USUAL_LATENESS) / (totals.lateEnds + totals.promptEnds + 1);
   return {
     cycleMinutes,
-    variation: Math.max(0.1, Math.sqrt(Math.max(0, squares / cuts - cutMinutes ** 2)) / cutMinutes),
+    turnMinutes,
+    variation: Math.sqrt(Math.max(LEAST_VARIATION ** 2, meanSquare / cutMinutes ** 2 - 1)),
     usualChairs: turnMinutes / usualGap,
-    recentChairs: turnMinutes / recentGap,
-    chairsPerStylist,
-    untappedWhenBusy,
-    untappedWhenIdle: untappedWhenBusy + (1 - untappedWhenBusy) * late,
+    recentChairs: turnMinutes / perTurn(recent.queuedMinutes, recent.queuedTurns, usualGap),
+    hintedChairs: stylists * (Math.abs(chairsPerStylist - 1) < HEADCOUNT_TOLERANCE ? 1 : chairsPerStylist),
+    untappedWhenBusy: neverTapped,
+    untappedWhenIdle: neverTapped + (1 - neverTapped) * tappedLate,
   };
 }
 
