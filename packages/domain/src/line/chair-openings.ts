@@ -46,7 +46,9 @@ function cutOpenings(elapsedMinutes: number, untapped: number, pace: Pace): Open
 
 /** Chairs whose cut has just been finished, and whose next has not been started. */
 function changingOver({ turns }: Experience, floor: Floor, nowMs: number): number {
-  const ends = turns.map(({ finishedAtMs }) => finishedAtMs ?? 0).filter((atMs) => atMs > nowMs - SETTLING_MS);
+  const ends = turns
+    .map(({ finishedAtMs }) => finishedAtMs ?? 0)
+    .filter((atMs) => atMs > nowMs - SETTLING_MS);
   const firstEndMs = Math.min(...ends);
   return Math.max(0, ends.length - floor.cutsStartedAtMs.filter((atMs) => atMs >= firstEndMs).length);
 }
@@ -71,7 +73,10 @@ export function openingsOf({ floor, experience, pace, busy, nowMs }: Situation):
   const cutting = chairsIn(cuts);
   const between = changingOver(experience, floor, nowMs);
   const free = busy
-    ? { minutes: 0.5, share: Math.min(between, Math.max(0, Math.max(floor.stylists, pace.hintedChairs) - cutting)) }
+    ? {
+        minutes: 0.5,
+        share: Math.min(between, Math.max(0, Math.max(floor.stylists, pace.hintedChairs) - cutting)),
+      }
     : { minutes: 0, share: Math.max(between, Math.max(1, pace.hintedChairs) - cutting) };
 
   const now = cutting + free.share;

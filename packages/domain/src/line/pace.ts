@@ -58,8 +58,3 @@ export function paceOf({ totals: earlier, turns }: Experience, stylists: number)
     untappedWhenIdle: neverTapped + (1 - neverTapped) * tappedLate,
   };
 }
-
-/** From one start to the next at a busy chair. */
-export function cutMinutes(experience: Experience): number {
-  return paceOf(experience, 1).cycleMinutes;
-}
