@@ -2,8 +2,8 @@ import { defineStrings } from '@salon/frontend/strings';
 
 export const busyHoursStrings = defineStrings({
   intro: {
-    en: 'The mean number of people waiting, by weekday and hour, over the last 8 weeks. Use it to plan staff.',
-    ja: '直近8週間の、曜日・時間帯ごとの平均待ち人数です。シフトの計画にお使いください。',
+    en: 'The mean number of people waiting, by weekday and hour, over the last 8 weeks.',
+    ja: '直近8週間の、曜日・時間帯ごとの平均待ち人数です。',
   },
   weekday: { en: 'Day', ja: '曜日' },
   busiest: {
@@ -17,6 +17,4 @@ export const busyHoursStrings = defineStrings({
     en: 'Keep its live wait up to date, or import its wait history.',
     ja: '現在の待ち人数を入力し続けるか、過去の待ち人数を取り込んでください。',
   },
-  noStores: { en: 'No stores yet', ja: '店舗がまだありません' },
-  noStoresHint: { en: 'An admin can add them under Stores.', ja: '管理者が「店舗」から追加できます。' },
 });

@@ -1,0 +1,24 @@
+import { addDays, utcDate } from '@salon/domain/time/dates';
+import { and, eq, isNotNull, lt } from 'drizzle-orm';
+import type { CoreDeps } from '../../runtime/deps.ts';
+import { places } from '../line/schema.ts';
+import { rollUp } from './roll-up.ts';
+import { reportDays, reportMarks } from './schema.ts';
+
+const PLACES_KEPT_DAYS = 90;
+
+/** Deletes old places, a whole day at a time, and only once they are in the figures. */
+export async function forgetOldPlaces(deps: CoreDeps): Promise<void> {
+  await rollUp(deps);
+  const { db, clock } = deps;
+  const before = addDays(utcDate(clock.now()), -PLACES_KEPT_DAYS);
+  for (const { storeId } of await db.select({ storeId: reportMarks.storeId }).from(reportMarks)) {
+    await db.delete(places).where(and(eq(places.storeId, storeId), lt(places.date, before)));
+    await db
+      .update(reportDays)
+      .set({ workload: null })
+      .where(
+        and(eq(reportDays.storeId, storeId), lt(reportDays.date, before), isNotNull(reportDays.workload)),
+      );
+  }
+}

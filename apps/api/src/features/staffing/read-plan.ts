@@ -1,0 +1,38 @@
+import { setImmediate } from 'node:timers/promises';
+import type { StaffingPlan } from '@salon/contract/staffing';
+import { MAX_CHAIRS } from '@salon/domain/line/store-line';
+import { HISTORY_DAYS, planWeekday, type Target } from '@salon/domain/reports/staffing-plan';
+import { addDays, weekdayOf } from '@salon/domain/time/dates';
+import { and, between, eq } from 'drizzle-orm';
+import type { CoreDeps } from '../../runtime/deps.ts';
+import { reportDate } from '../reports/report-date.ts';
+import { rollUp } from '../reports/roll-up.ts';
+import { reportDays } from '../reports/schema.ts';
+import { requireKnownStore } from '../stores/find-store.ts';
+import { stores } from '../stores/schema.ts';
+
+export async function readPlan(deps: CoreDeps, code: string, target: Target): Promise<StaffingPlan> {
+  const store = await requireKnownStore(deps.db, code);
+  await rollUp(deps, eq(stores.id, store.id));
+  const today = reportDate(store, deps.clock.now());
+  const [from, to] = [addDays(today, -HISTORY_DAYS), addDays(today, -1)];
+  const found = await deps.db
+    .select({ date: reportDays.date, workload: reportDays.workload })
+    .from(reportDays)
+    .where(and(eq(reportDays.storeId, store.id), between(reportDays.date, from, to)))
+    .orderBy(reportDays.date);
+  const history = found.flatMap(({ date, workload }) =>
+    workload?.arrivals.length ? { date, ...workload } : [],
+  );
+  const chairSeconds = history.flatMap((day) => day.chairSeconds);
+
+  const weekdays: StaffingPlan['weekdays'] = [];
+  for (const [weekday, open] of store.hours.weekly.entries()) {
+    // A day with special hours says little about the usual ones.
+    const days = history.filter(({ date }) => weekdayOf(date) === weekday && !store.hours.special[date]);
+    weekdays.push(planWeekday({ open, days, chairSeconds, seats: store.seats ?? MAX_CHAIRS }, target));
+    // Each takes tens of milliseconds, and taps must not wait for all seven.
+    await setImmediate();
+  }
+  return { from, to, seats: store.seats, timedCuts: chairSeconds.length, weekdays };
+}

@@ -1,0 +1,21 @@
+import { Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+
+/** A number that leads, under its label. It holds only spans, so that it can fill a button. */
+export function Figure({ label, value, note }: { label: string; value: string; note?: string }): ReactNode {
+  return (
+    <span>
+      <Text span display="block" size="xs" c="dimmed" fw={600}>
+        {label}
+      </Text>{' '}
+      <Text span display="block" ff="monospace" fz={{ base: 22, sm: 28 }} fw={700} lh={1.25}>
+        {value}
+      </Text>{' '}
+      {note && (
+        <Text span display="block" size="xs" c="dimmed">
+          {note}
+        </Text>
+      )}
+    </span>
+  );
+}
