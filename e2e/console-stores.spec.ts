@@ -1,4 +1,6 @@
 import { readFile } from 'node:fs/promises';
+import { issueTicket } from '@salon/contract/counter';
+import { pairDevice } from '@salon/contract/devices';
 import { getForecast } from '@salon/contract/forecast';
 import { inviteOperator } from '@salon/contract/operators';
 import { editStore } from '@salon/contract/store-records';
@@ -27,7 +29,8 @@ test('an admin adds, edits, imports, exports and deactivates stores', async ({ c
       .locator('input[type=file]')
       .setInputFiles({ name: 'sheet.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
   const listed = async () => (await demo.call(listStores)).stores;
-  await signInConsole(page, demo, ADMIN_EMAIL, 'stores');
+  await signInConsole(page, demo, ADMIN_EMAIL, 'prices');
+  await page.getByRole('tab', { name: 'Stores' }).click();
   await expect(page.getByText('No stores yet')).toBeVisible();
 
   await test.step('add, with a mistake first', async () => {
@@ -42,12 +45,18 @@ test('an admin adds, edits, imports, exports and deactivates stores', async ({ c
     };
     for (const [name, value] of Object.entries(typed)) await field(name).fill(value);
     await press('Save');
-    await expect(field('Mon')).toHaveAccessibleDescription(/24-hour clock/);
+    await expect(field('Mon')).toHaveAccessibleDescription(/before or after noon/);
+    await page.goBack();
+    await page
+      .getByRole('dialog', { name: /Discard/ })
+      .getByRole('button', { name: 'Cancel' })
+      .click();
     await field('Mon').fill('9am-5pm');
     await press('Use Monday’s hours every day');
     await press('Add a date');
     await field('Date').fill('2027-03-12');
     await expectAccessible(page);
+    await page.route('**/operator/stores', (route) => route.fetch().then(() => route.abort()), { times: 1 });
     await press('Save');
     await expect(page.getByRole('row', { name: /K1 Koenji.*Pattern only/ })).toBeVisible();
     expect((await listed())[0]?.hours).toEqual({
@@ -81,7 +90,7 @@ test('an admin adds, edits, imports, exports and deactivates stores', async ({ c
     await choose(sheet.replace('35.7138', 'north'));
     await expect(dialog.getByRole('alert')).toContainText('Row 3 › Latitude › north');
     await choose(sheet);
-    await expect(dialog.getByRole('row', { name: 'S02 Ueno New store' })).toBeVisible();
+    await expect(dialog.getByRole('row', { name: /S02 Ueno New store.*7-1-1 Ueno/ })).toBeVisible();
     expect(await listed()).toHaveLength(1);
     await expectAccessible(page);
     await screenshot(page, 'console-import');
@@ -129,6 +138,81 @@ test('an admin adds, edits, imports, exports and deactivates stores', async ({ c
   });
 });
 
+test("a chain's own sheet is matched, imported and placed, and staff close for a day", async ({
+  consolePage: page,
+  demo,
+}) => {
+  const dialog = page.getByRole('dialog');
+  const press = (name: string) => dialog.getByRole('button', { name, exact: true }).click();
+  const listed = async () => (await demo.call(listStores)).stores;
+  await signInConsole(page, demo, ADMIN_EMAIL, 'stores');
+
+  await test.step('match a column, and skip a bad row', async () => {
+    const sheet = [
+      'Filiale,Shop name,Street,Hours,Manager',
+      'N-1,East,1 Ueno,"Mon-Fri 9am-8pm, Sat 9am-6pm",A',
+      'N-2,West,2 Nowhere,24/7,B',
+      'N-3,South,3 Nakano,=10-10,C',
+    ];
+    await page.getByRole('button', { name: 'Import' }).click();
+    await dialog
+      .locator('input[type=file]')
+      .setInputFiles({ name: 'own.csv', mimeType: 'text/csv', buffer: Buffer.from(sheet.join('\n')) });
+    await expect(dialog.getByRole('row', { name: /Filiale N-1 · N-2 · N-3/ })).toBeVisible();
+    await dialog.getByLabel('Read “Filiale” as').selectOption('Store code');
+    await expect(dialog.getByRole('alert')).toContainText('Row 4 › Hours');
+    await expectAccessible(page);
+    await screenshot(page, 'console-import-matching');
+    const [download] = await Promise.all([page.waitForEvent('download'), press('Download the list')]);
+    expect(await readFile(await download.path(), 'utf8')).toContain(`"4","Hours","'=10-10"`);
+    await dialog.getByLabel('Skip the bad rows').check();
+    await expect(dialog.getByText('Ignored columns: Manager')).toBeVisible();
+    await expect(
+      dialog.getByRole('row', { name: /N1 East.*Mon-Fri 09:00-20:00; Sat 09:00-18:00; Sun closed/ }),
+    ).toBeVisible();
+    await press('Import');
+    await expect(page.getByText('2 stores hidden from customers')).toBeVisible();
+  });
+
+  await test.step('look one up, and place the other on the map', async () => {
+    await page.getByRole('button', { name: 'Look up positions' }).click();
+    await press('Start');
+    await expect(dialog.getByText('Looked up 2 of 2')).toBeVisible();
+    await expect(dialog.getByTitle('N1')).toBeVisible();
+    expect(await listed()).toEqual([]);
+    await screenshot(page, 'console-positions');
+    await press('Save 1 position');
+    await page.getByRole('button', { name: 'Edit West' }).click();
+    await press('Place on the map');
+    await dialog.locator('canvas').click();
+    await expect(dialog.getByLabel('Latitude')).toHaveValue(/^35\./);
+    await screenshot(page, 'console-store-map');
+    await press('Save');
+    await expect(dialog).toBeHidden();
+    expect(await listed()).toMatchObject([{ code: 'N1', lat: 35.714 }, { code: 'N2' }]);
+  });
+
+  await test.step('staff close today, and are warned of their line', async () => {
+    const admin = demo.as(await demo.signIn(ADMIN_EMAIL));
+    const email = 'staff@demo.example';
+    await admin(inviteOperator, { body: { email, role: 'staff', storeCodes: ['N1'] } });
+    const { deviceKey } = await admin(pairDevice, { params: { code: 'N1' }, body: { name: 'Counter' } });
+    await demo.as(deviceKey)(issueTicket, { body: {} });
+    await signInConsole(page, demo, email, 'special-hours');
+    await page.getByRole('button', { name: 'Add special hours' }).click();
+    await dialog.getByLabel('Date').fill('2027-03-10');
+    await dialog.getByLabel('Until').fill('2027-03-11');
+    await expect(dialog.getByText('1 customer in line now')).toBeVisible();
+    await expectAccessible(page);
+    await screenshot(page, 'console-special-hours');
+    await press('Save');
+    await page.getByRole('button', { name: /^Remove .* 11 Mar/ }).click();
+    await press('Remove');
+    await expect(page.getByRole('row', { name: /Closed N1 East/ })).toHaveCount(1);
+    expect((await listed())[0]?.hours.special).toEqual({ '2027-03-10': [] });
+  });
+});
+
 test('staff enter a count in one tap, and see which of their stores have gone stale', async ({
   consolePage: page,
   demo,
@@ -138,7 +222,7 @@ test('staff enter a count in one tap, and see which of their stores have gone st
   const email = 'staff@demo.example';
   await demo.as(token)(inviteOperator, { body: { email, role: 'staff', storeCodes: ['S01', 'S02', 'S03'] } });
   const row = (name: string) => page.getByRole('row', { name });
-  await signInConsole(page, demo, email);
+  await signInConsole(page, demo, email, 'live-wait');
   await expect(page.getByRole('tab', { name: 'All stores (3)' })).toBeVisible();
   await expect(row('Shibuya')).toContainText('No count');
   await expect(row('Nakano')).toContainText('Closed');

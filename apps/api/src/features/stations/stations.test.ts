@@ -1,4 +1,4 @@
-import { searchStations } from '@salon/contract/stations';
+import { searchAddress, searchStations } from '@salon/contract/stations';
 import { listStores } from '@salon/contract/stores';
 import { DAY_MS } from '@salon/domain/time/duration';
 import { sql } from 'drizzle-orm';
@@ -8,6 +8,8 @@ import { rows } from '../../db/raw.ts';
 import { demoGeocoder } from '../../demo/stations.ts';
 import { salonForFile, startSalon } from '../../testing/salon.ts';
 import { FAULTS, startServiceDouble } from '../../testing/service-double.ts';
+import { signInAdmin } from '../../testing/sign-in.ts';
+import { makeStore } from '../../testing/stores.ts';
 
 const place = (name, more = {}) => ({
   name,
@@ -67,6 +69,19 @@ test('three spellings find a station, and two of them share one request', async 
     { ...always, q: 'Shibuya station', 'accept-language': 'en' },
     { ...always, q: '渋谷 station', 'accept-language': 'ja' },
   ]);
+});
+
+test("with no countries set, places near the chain's stores are asked for and come first", async () => {
+  await makeStore(salon.deps, 'NEAR');
+  adapters.geocoder = nominatim({ url: service.url });
+  answer = () => [200, [place('Far', { lat: '31.2', lon: '121.4' }), place('Near')]];
+  expect(await names('中山')).toEqual(['Near', 'Far']);
+  await skipGap();
+  const { places } = await (await signInAdmin(salon)).call(searchAddress, {
+    query: { address: '1 Road, Town' },
+  });
+  expect(places[0].name).toBe('Near');
+  expect(requests).toMatchObject([{ viewbox: '138,34,141,37' }, { q: '1 Road, Town' }]);
 });
 
 test("a search's text is only ever a query value", async () => {

@@ -1,6 +1,12 @@
 import { getForecast, getOutlook, getWaitHeatMap } from '@salon/contract/forecast';
 import { importWaits } from '@salon/contract/imports';
-import { addStore, editStore, getStoreRecord, searchStoreRecords } from '@salon/contract/store-records';
+import {
+  addStore,
+  editStore,
+  getStoreRecord,
+  searchStoreRecords,
+  setSpecialHours,
+} from '@salon/contract/store-records';
 import { listStores } from '@salon/contract/stores';
 import { enterWait, listWaits } from '@salon/contract/waits';
 import { MINUTE_MS } from '@salon/domain/time/duration';
@@ -12,6 +18,7 @@ import { salonForFile } from '../../testing/salon.ts';
 import { signInAdmin, signInStaff } from '../../testing/sign-in.ts';
 import { everyDay, makeStore } from '../../testing/stores.ts';
 import { auditLog } from '../audit/schema.ts';
+import { findStore } from '../stores/find-store.ts';
 import { stores } from '../stores/schema.ts';
 import { selectWaits } from '../waits/list-waits.ts';
 import { waitSamples } from '../waits/schema.ts';
@@ -98,6 +105,58 @@ describe('store records', () => {
     await expect(admin(addStore, { body: { code: 'A3', ...PLACE, ...field } })).rejects.toMatchObject({
       code: 'invalid_request',
     });
+  });
+
+  test('an Add that is repeated under its key gets the store, not "taken"', async () => {
+    const add = () => admin(addStore, { body: { code: 'K1', ...PLACE }, idempotencyKey: 'add-k1' });
+    expect(await add()).toEqual(await add());
+    expect(await actionsOn('K1')).toEqual(['store.add']);
+  });
+
+  test('a store is hidden until it has a position, and then shows its contact details and names', async () => {
+    const details = {
+      phone: '03-0000-0000',
+      website: 'https://example.com',
+      nameTranslations: { ja: 'シブヤ店' },
+    };
+    await admin(addStore, { body: { code: 'U1', ...PLACE, ...details, lat: 0, lon: 0 } });
+    expect(await listed('U1')).toBeUndefined();
+    const found = await admin(searchStoreRecords, { query: { show: 'unplaced', search: 'しぶや' } });
+    expect(found.stores).toMatchObject([{ code: 'U1', lat: null }]);
+    for (const bad of [{ lat: 35 }, { website: 'javascript:alert(1)' }])
+      await expect(edit('U1', { version: 1, ...bad })).rejects.toMatchObject({ code: 'invalid_request' });
+    await edit('U1', { version: 1, lat: 35, lon: 139 });
+    expect(await listed('U1')).toMatchObject(details);
+  });
+
+  test('a holiday is set for many stores at once, and by staff only for their own', async () => {
+    await Promise.all(['H1', 'H2'].map((code) => makeStore(salon.deps, code)));
+    const staff = (await signInStaff(salon, ['H1'])).call;
+    const set = (who, storeCodes, dates, periods) =>
+      who(setSpecialHours, { body: { storeCodes, dates, periods } });
+    const dates = ['2027-05-03', '2027-05-04'];
+    await expect(set(staff, ['H1', 'H2'], dates, [])).rejects.toMatchObject({ code: 'forbidden' });
+    await expect(set(admin, ['H1', 'NONE'], dates, [])).rejects.toMatchObject({ code: 'not_found' });
+    expect(await set(admin, ['H1', 'H2'], dates, [])).toEqual({ changed: 2 });
+    expect(await set(staff, null, ['2027-05-04'], null)).toEqual({ changed: 1 });
+    expect((await listed('H1')).hours.special).toEqual({ '2027-05-03': [] });
+    expect(Object.keys((await listed('H2')).hours.special)).toEqual(dates);
+    const [entry] = await salon.deps.db.select().from(auditLog).where(eq(auditLog.subject, 'H1 H2'));
+    expect(entry.changes[1]).toEqual({
+      field: 'H2.specialHours',
+      from: '',
+      to: '2027-05-03: closed, 2027-05-04: closed',
+    });
+  });
+
+  test('only an edit of hours, zone or activity is timed for the line', async () => {
+    await makeStore(salon.deps, 'T1');
+    const editedAt = async () => (await findStore(salon.deps.db, 'T1')).timesEditedAt;
+    await edit('T1', { version: 1, name: 'Renamed' });
+    expect(await editedAt()).toBeNull();
+    await edit('T1', { version: 2, timeZone: 'Asia/Seoul' });
+    await edit('T1', { version: 3, seats: 9 });
+    expect(await editedAt()).toBeCloseTo(salon.clock.now(), -4);
   });
 
   test('search takes every word literally, in any width or case, and pages', async () => {
