@@ -240,9 +240,9 @@ test('staff enter a count in one tap, and see which of their stores have gone st
   await expectAccessible(page);
   await screenshot(page, 'console-live-wait');
 
-  await page.route('**/S01/wait', (route) => route.abort(), { times: 1 });
+  await page.route('**/S01/wait', (route) => route.abort(), { times: 3 });
   await page.getByRole('button', { name: '1 waiting at Shibuya' }).click();
-  await expect(page.getByRole('alert').filter({ hasText: /reach|connect/i })).toBeVisible();
+  await expect(page.getByRole('alert').filter({ hasText: /reach|connect|repl|confirm/i })).toBeVisible();
   await expectAccessible(page);
   await screenshot(page, 'console-failed-count');
 

@@ -1,4 +1,3 @@
-import type { Fact } from '@salon/contract/store-facts';
 import { counted, defineStrings } from '@salon/frontend/strings';
 
 export const importStrings = defineStrings({
@@ -108,17 +107,3 @@ export const importStrings = defineStrings({
     ja: (added: number, changed: number) => `取り込みました（追加${added}件、変更${changed}件）`,
   },
 });
-
-export const factStrings = defineStrings({
-  name: { en: 'Name', ja: '店名' },
-  otherNames: { en: 'Other names', ja: '他言語の店名' },
-  address: { en: 'Address', ja: '住所' },
-  position: { en: 'Position', ja: '位置' },
-  phone: { en: 'Phone', ja: '電話番号' },
-  website: { en: 'Website', ja: 'ウェブサイト' },
-  hours: { en: 'Hours', ja: '営業時間' },
-  specialHours: { en: 'Special hours', ja: '特別営業時間' },
-  timeZone: { en: 'Time zone', ja: 'タイムゾーン' },
-  seats: { en: 'Seats', ja: '席数' },
-  active: { en: 'Active', ja: '公開' },
-}) satisfies Record<Fact, unknown>;

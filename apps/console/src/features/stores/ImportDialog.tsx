@@ -12,7 +12,7 @@ import { newRequestKey } from '../../data/request-key.ts';
 import { commonStrings } from '../../strings/common.ts';
 import { importStrings } from '../../strings/imports.ts';
 import { useStrings } from '../../strings/language.ts';
-import { Dialog } from '../../ui/Dialog.tsx';
+import { FormDialog } from '../../ui/Dialog.tsx';
 import { notifyDone } from '../../ui/notify.ts';
 import { StorePicker } from '../../ui/StorePicker.tsx';
 import { ImportColumns } from './ImportColumns.tsx';
@@ -113,90 +113,92 @@ export function ImportDialog({ onClose }: { onClose: () => void }): ReactNode {
   const progressId = running?.query?.progressId;
   const lacksStore = kind === 'waits' && reading?.columns?.every(({ ours }) => ours !== 'store');
   return (
-    <Dialog title={t.title} size="xl" onClose={onClose}>
-      <Stack>
-        <NativeSelect
-          label={t.kind}
-          description={kind === 'stores' ? t.storesHint : t.waitsHint}
-          inputWrapperOrder={['label', 'input', 'description']}
-          data={(['stores', 'waits'] as const).map((value) => ({ value, label: t[value] }))}
-          value={kind}
-          disabled={disabled}
-          onChange={(event) => check({ kind: event.currentTarget.value as Upload['kind'], file })}
-        />
-        <FileInput
-          label={t.file}
-          placeholder={t.chooseFile}
-          description={t.limit(MAX_UPLOAD_BYTES / 1e6)}
-          inputWrapperOrder={['label', 'input', 'description']}
-          leftSection={<FileSpreadsheet size={16} />}
-          accept=".csv,.tsv,.txt,.xlsx"
-          // Forgetting the last choice lets a file that was corrected be chosen again.
-          fileInputProps={{ onClick: (event) => Object.assign(event.currentTarget, { value: '' }) }}
-          value={file}
-          disabled={disabled}
-          onChange={(chosen) =>
-            check({ kind, file: chosen, ...(chosen?.name === file?.name && { columns: upload.columns }) })
-          }
-        />
-        {reading?.encoding && (
+    <FormDialog title={t.title} size="xl" dirty={file !== null} onClose={onClose}>
+      {(leave) => (
+        <Stack>
           <NativeSelect
-            label={t.encoding}
-            data={[
-              { value: '', label: upload.encoding ? t.detect : t.detected(reading.encoding) },
-              ...ENCODINGS.split(' '),
-            ]}
-            value={upload.encoding ?? ''}
+            label={t.kind}
+            description={kind === 'stores' ? t.storesHint : t.waitsHint}
+            inputWrapperOrder={['label', 'input', 'description']}
+            data={(['stores', 'waits'] as const).map((value) => ({ value, label: t[value] }))}
+            value={kind}
             disabled={disabled}
-            onChange={(event) => check({ ...upload, encoding: event.currentTarget.value, columns: {} })}
+            onChange={(event) => check({ kind: event.currentTarget.value as Upload['kind'], file })}
           />
-        )}
-        {lacksStore && (
-          <StorePicker
-            label={t.storeOfLog}
-            value={upload.store ?? null}
-            onChange={(code) => check({ ...upload, store: code })}
-          />
-        )}
-        {error && <ImportRefusal error={error} />}
-        {reading?.columns?.length ? (
-          <ImportColumns
-            kind={kind}
-            columns={reading.columns}
-            isOpen={reading.needsMatching ?? false}
-            disabled={disabled || preview.isPending}
-            onMatch={(changes) => check({ ...upload, columns: { ...upload.columns, ...changes } })}
-          />
-        ) : null}
-        {(upload.skipBadRows || Boolean(reading?.badRowCount)) && (
-          <Checkbox
-            label={t.skipBadRows}
-            checked={upload.skipBadRows ?? false}
+          <FileInput
+            label={t.file}
+            placeholder={t.chooseFile}
+            description={t.limit(MAX_UPLOAD_BYTES / 1e6)}
+            inputWrapperOrder={['label', 'input', 'description']}
+            leftSection={<FileSpreadsheet size={16} />}
+            accept=".csv,.tsv,.txt,.xlsx"
+            // Forgetting the last choice lets a file that was corrected be chosen again.
+            fileInputProps={{ onClick: (event) => Object.assign(event.currentTarget, { value: '' }) }}
+            value={file}
             disabled={disabled}
-            onChange={(event) => check({ ...upload, skipBadRows: event.currentTarget.checked })}
+            onChange={(chosen) =>
+              check({ kind, file: chosen, ...(chosen?.name === file?.name && { columns: upload.columns }) })
+            }
           />
-        )}
-        {preview.data && <ImportPreview report={preview.data} />}
-        {progressId && (
-          <ImportProgress
-            key={progressId}
-            id={progressId}
-            label={store.isPending ? t.importing : t.checking}
-          />
-        )}
-        <Group justify="end" gap="xs">
-          <Button variant="default" onClick={onClose} disabled={disabled}>
-            {common.cancel}
-          </Button>
-          <Button
-            disabled={!changesSomething}
-            loading={store.isPending}
-            onClick={() => store.mutate(inputOf(upload, false))}
-          >
-            {t.confirm}
-          </Button>
-        </Group>
-      </Stack>
-    </Dialog>
+          {reading?.encoding && (
+            <NativeSelect
+              label={t.encoding}
+              data={[
+                { value: '', label: upload.encoding ? t.detect : t.detected(reading.encoding) },
+                ...ENCODINGS.split(' '),
+              ]}
+              value={upload.encoding ?? ''}
+              disabled={disabled}
+              onChange={(event) => check({ ...upload, encoding: event.currentTarget.value, columns: {} })}
+            />
+          )}
+          {lacksStore && (
+            <StorePicker
+              label={t.storeOfLog}
+              value={upload.store ?? null}
+              onChange={(code) => check({ ...upload, store: code })}
+            />
+          )}
+          {error && <ImportRefusal error={error} />}
+          {reading?.columns?.length ? (
+            <ImportColumns
+              kind={kind}
+              columns={reading.columns}
+              isOpen={reading.needsMatching ?? false}
+              disabled={disabled || preview.isPending}
+              onMatch={(changes) => check({ ...upload, columns: { ...upload.columns, ...changes } })}
+            />
+          ) : null}
+          {(upload.skipBadRows || Boolean(reading?.badRowCount)) && (
+            <Checkbox
+              label={t.skipBadRows}
+              checked={upload.skipBadRows ?? false}
+              disabled={disabled}
+              onChange={(event) => check({ ...upload, skipBadRows: event.currentTarget.checked })}
+            />
+          )}
+          {preview.data && <ImportPreview report={preview.data} />}
+          {progressId && (
+            <ImportProgress
+              key={progressId}
+              id={progressId}
+              label={store.isPending ? t.importing : t.checking}
+            />
+          )}
+          <Group justify="end" gap="xs">
+            <Button variant="default" onClick={leave} disabled={disabled}>
+              {common.cancel}
+            </Button>
+            <Button
+              disabled={!changesSomething}
+              loading={store.isPending}
+              onClick={() => store.mutate(inputOf(upload, false))}
+            >
+              {t.confirm}
+            </Button>
+          </Group>
+        </Stack>
+      )}
+    </FormDialog>
   );
 }

@@ -1,10 +1,11 @@
 import { SimpleGrid, Stack, Text } from '@mantine/core';
 import type { StoreImportReport, WaitImportReport } from '@salon/contract/imports';
 import { changedFacts } from '@salon/contract/store-facts';
+import { fieldStrings } from '@salon/frontend/audit-words';
 import type { ReactNode } from 'react';
 import { commonStrings } from '../../strings/common.ts';
 import { useFormat } from '../../strings/format.ts';
-import { factStrings, importStrings } from '../../strings/imports.ts';
+import { importStrings } from '../../strings/imports.ts';
 import { useLanguage, useStrings } from '../../strings/language.ts';
 import { PagedTable } from '../../ui/PagedTable.tsx';
 import { columnLabel } from './ImportColumns.tsx';
@@ -19,7 +20,7 @@ export function changedIn(report: ImportReport): number {
 
 function Facts({ change }: { change: StoreImportReport['changes'][number] }): ReactNode {
   const t = useStrings(importStrings);
-  const labels = useStrings(factStrings);
+  const labels = useStrings(fieldStrings);
   const words = { weekday: useFormat().shortWeekday, closed: t.closed, yes: t.yes, no: t.no };
   return changedFacts(change, words).map(([fact, old, now]) => (
     <Text key={fact} size="sm" style={{ overflowWrap: 'anywhere' }}>
