@@ -1,4 +1,10 @@
+import { MINUTE_MS } from '@salon/domain/time/duration';
+import { startChangingServer } from './support/changing-server.ts';
+import { DESKTOP } from './support/chromium.ts';
+import { signInConsole } from './support/console.ts';
+import { button } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
+import { offlineCopyReady, openStore, press, TABLET } from './support/tablets.ts';
 
 test.use({ empty: true });
 
@@ -22,4 +28,89 @@ test('the app and the console open under a policy that runs no foreign script', 
   }
   await expect.poll(() => problems.length).toBe(2);
   expect(problems.splice(0).join()).toContain('script-src');
+});
+
+const isUpgraded = (page) =>
+  page
+    .locator('script[src*="/assets/next/"]')
+    .count()
+    .then(Boolean, () => false);
+
+/** Lets minutes pass on the page, for as long as it takes to find the new release and reload. */
+async function idleUntilUpgraded(page) {
+  await expect
+    .poll(async () => {
+      await page.clock.fastForward(MINUTE_MS).catch(() => {});
+      return isUpgraded(page);
+    })
+    .toBe(true);
+}
+
+test('the console with no offline copy survives a page first opened offline, and one renamed by an upgrade', async ({
+  consolePage: page,
+  demo,
+}) => {
+  const server = await startChangingServer(demo.url);
+  const open = (path) =>
+    page.evaluate((to) => {
+      history.pushState(null, '', to);
+      dispatchEvent(new PopStateEvent('popstate'));
+    }, `/console/${path}`);
+  await signInConsole(page, demo);
+  await page.goto(`${server.url}/console/live-wait`);
+  await expect(page.getByRole('heading', { name: 'Live wait' })).toBeVisible();
+
+  await page.context().setOffline(true);
+  await open('vouchers');
+  await expect(page.getByText('This page could not be shown')).toBeVisible();
+  await expect(page.getByRole('navigation')).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(page.getByLabel('Voucher code')).toBeVisible();
+
+  server.upgrade();
+  await open('devices');
+  await expect(page.getByRole('heading', { name: 'Devices' })).toBeVisible();
+  expect(await isUpgraded(page)).toBe(true);
+  server.close();
+});
+
+test('a counter and the console take a new release by themselves, losing no tap and nothing typed', async ({
+  demo,
+  openPhone,
+}) => {
+  const server = await startChangingServer(demo.url);
+  const store = await openStore(demo);
+  const ticket = await store.issue();
+  const counter = await openPhone({ ...TABLET, serviceWorkers: 'allow' });
+  await counter.clock.install();
+  await counter.goto(server.url + (await store.pair('counter')));
+  await offlineCopyReady(counter);
+  const desk = await openPhone({ ...DESKTOP, serviceWorkers: 'allow' });
+  await desk.clock.install();
+  await signInConsole(desk, demo);
+  await desk.goto(`${server.url}/console/vouchers`);
+  await offlineCopyReady(desk);
+  await desk.getByLabel('Voucher code').fill('half a code');
+
+  await counter.context().route('**/counter/sync', (route) => route.abort());
+  await press(counter.getByRole('region', { name: 'Chair 1' }), 'Next');
+  server.upgrade();
+  const looked = desk.waitForResponse('**/console/vouchers');
+  await desk.clock.fastForward(10 * MINUTE_MS);
+  await looked;
+  await idleUntilUpgraded(counter);
+  await expect(counter.getByText('1 tap will be sent')).toBeVisible();
+  await counter.context().unrouteAll();
+  await expect.poll(() => store.stateOf(ticket)).toBe('cutting');
+
+  // The new release is on the tablet whole.
+  await counter.context().setOffline(true);
+  await counter.reload();
+  await expect(button(counter, 'New ticket')).toBeVisible();
+  expect(await isUpgraded(counter)).toBe(true);
+
+  await expect(desk.getByLabel('Voucher code')).toHaveValue('half a code');
+  await desk.getByLabel('Voucher code').clear();
+  await idleUntilUpgraded(desk);
+  server.close();
 });

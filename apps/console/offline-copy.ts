@@ -7,6 +7,8 @@ export async function writeOfflineCopy(folder: string, tabletPages: readonly str
     swDest: join(folder, 'sw.js'),
     globDirectory: folder,
     globPatterns: ['index.html', 'icon.svg', 'assets/*'],
+    // The stores' map is as large as all the rest, and of no use offline.
+    globIgnores: ['assets/{StoreMap,maplibre}*'],
     dontCacheBustURLsMatching: /^assets\//,
     // A tablet never waits for a network that may be half dead.
     templatedURLs: Object.fromEntries(tabletPages.map((page) => [`${page}/`, [`${page}/index.html`]])),

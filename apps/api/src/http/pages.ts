@@ -14,7 +14,8 @@ export function mountPages(app: Hono<HttpEnv>, { config, adapters }: Deps): void
   const site = (base: string, name: string, outsideOrigins: string[]): void => {
     app.get(`${base}/*`, serveWebFiles({ base, folder: join(PACKAGE_ROOT, 'dist', name), outsideOrigins }));
   };
-  site('/console', 'console', images);
+  const outside = [...images, ...map.map((url) => new URL(url).origin)];
+  site('/console', 'console', outside);
   site('/t', 'console/ticket', []);
-  site('', 'app', [...images, ...map.map((url) => new URL(url).origin)]);
+  site('', 'app', outside);
 }

@@ -48,9 +48,9 @@ export const closingStrings = defineStrings({
     ja: '再開するか営業日が終わるまで、発券機とアプリの受付を止めます。',
   },
   reason: { en: 'Reason, shown to customers', ja: '理由（お客様に表示されます）' },
-  inLine: { en: (count: number) => `The ${count} in line`, ja: (count: number) => `お待ちの${count}人` },
-  serve: { en: 'Still get their cut', ja: 'カットする' },
-  tell: { en: 'Are cancelled, and told why', ja: '取り消して、理由をお知らせする' },
+  inLine: { en: (count: number) => `${count} in line`, ja: (count: number) => `お待ちの${count}人` },
+  serve: { en: 'Serve them', ja: 'カットする' },
+  tell: { en: 'Cancel their places, and tell them why', ja: '取り消して、理由をお知らせする' },
   closed: { en: (reason: string) => `Closed: ${reason}`, ja: (reason: string) => `閉店中：${reason}` },
 });
 

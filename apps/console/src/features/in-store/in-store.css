@@ -19,7 +19,10 @@ dialog:has(.tickets) {
 
   & .buttons {
     position: sticky;
-    bottom: 0;
+    bottom: -24px;
+    margin: -16px 0 -24px;
+    padding: 16px 0 24px;
+    background: var(--salon-paper);
   }
 }
 

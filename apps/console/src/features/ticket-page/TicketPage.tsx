@@ -1,4 +1,6 @@
 /** @jsxImportSource preact */
+import { getIcon } from '@salon/contract/chain';
+import { pathOf } from '@salon/contract/client';
 import type { Reply } from '@salon/contract/endpoint';
 import { getService } from '@salon/contract/service';
 import {
@@ -18,6 +20,8 @@ import { headlineOf, Stub } from './Stub.tsx';
 import { api, barcode, useTicket } from './ticket.ts';
 import { useAlerts } from './use-alerts.ts';
 
+/** The logo itself can outweigh the whole page. */
+const SMALL_LOGO = pathOf(getIcon, { params: { name: 'icon-192.png' } });
 const LANGUAGE_KEY = 'salon-ticket-language';
 /** Only Safari on an iPhone or iPad has this. */
 const IS_IOS = 'standalone' in navigator && !('PushManager' in window);
@@ -97,7 +101,7 @@ export function TicketPage(): ComponentChildren {
     <main className="stack">
       <header>
         <div className="store-heading">
-          {chain?.logoUrl && <img src={chain.logoUrl} alt="" />}
+          {chain?.logoUrl && <img src={SMALL_LOGO} alt="" />}
           <strong>{chain && operatorText(chain.name, chain.nameTranslations, language)}</strong>
         </div>
         <select

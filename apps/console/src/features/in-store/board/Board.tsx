@@ -20,7 +20,7 @@ export function Board({ api, device }: DeviceProps): ReactNode {
   const shared = useStrings(inStoreStrings);
   const language = useLanguage();
   const say = sayIn({ ...LINE_PHRASES, ...KIOSK_PHRASES }, language);
-  const { line, lost } = useLine(api, device.storeCode);
+  const { line, lost } = useLine(api, device);
   const soundAllowed = useSoundAllowed();
   useAnnouncements(line);
 
@@ -58,12 +58,12 @@ export function Board({ api, device }: DeviceProps): ReactNode {
             <Numbers
               title={t.nowCalling}
               entries={called}
-              share={serving.length > 0 ? 0.6 : 1}
+              share={serving.length > 0 ? 0.65 : 1}
               look="calling"
             />
           )}
           {(serving.length > 0 || called.length === 0) && (
-            <Numbers title={t.nowServing} entries={serving} share={called.length > 0 ? 0.4 : 1} />
+            <Numbers title={t.nowServing} entries={serving} share={called.length > 0 ? 0.35 : 1} />
           )}
         </div>
         <div>

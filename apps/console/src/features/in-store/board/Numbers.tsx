@@ -9,7 +9,7 @@ const MOST_SHOWN = 9;
 const DIGIT_WIDTH = 0.61;
 const HOME_WIDTH = 0.45;
 const CHAIR = { width: 1.3, height: 0.4 };
-const GAP = 0.6;
+const GAP = 0.9;
 const LINE_HEIGHT = 1.05;
 
 interface Entry {

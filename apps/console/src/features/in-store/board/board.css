@@ -87,6 +87,7 @@
 }
 
 .board > footer {
+  flex-wrap: wrap;
   font: 700 calc(5 * var(--unit)) / 1.05 var(--mono);
   white-space: nowrap;
 

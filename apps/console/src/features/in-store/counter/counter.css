@@ -140,7 +140,7 @@ html {
     margin-right: auto;
   }
 
-  & label {
+  & > label {
     display: flex;
     align-items: center;
     gap: 8px;
@@ -251,6 +251,7 @@ html {
     flex: none;
     width: 24px;
     min-width: 0;
+    margin: 0;
     accent-color: var(--salon-accent);
   }
 }

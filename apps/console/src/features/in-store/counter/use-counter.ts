@@ -25,14 +25,15 @@ export interface RunningCounter extends Saved {
   sync: () => Promise<void>;
 }
 
-export function useCounter(api: Call, { id, storeCode }: OwnDevice): RunningCounter {
+export function useCounter(api: Call, device: OwnDevice): RunningCounter {
+  const { id, storeCode } = device;
   const log = useMemo(() => createCounterLog(api, storeCode), [api, storeCode]);
   const saved = useSyncExternalStore(log.subscribe, log.saved);
   const nowMs = useNow(5 * SECOND_MS);
   const [failure, setFailure] = useState<unknown>();
   const sync = useCallback(() => log.sync().then(() => setFailure(undefined), setFailure), [log]);
 
-  const { line: live, lost } = useLine(api, storeCode);
+  const { line: live, lost } = useLine(api, device);
   const liveVersion = lost ? undefined : live?.version;
   const failing = failure !== undefined;
   useEffect(() => {

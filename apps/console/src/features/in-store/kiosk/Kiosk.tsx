@@ -26,7 +26,7 @@ export function Kiosk({ api, device }: DeviceProps): ReactNode {
   const [visitors, setVisitors] = usePassing<CardLanguage>(VISITOR_LANGUAGE_MS);
   const language = visitors ?? usual;
   const say = sayIn({ ...LINE_PHRASES, ...KIOSK_PHRASES }, language);
-  const { line, lost } = useLine(api, device.storeCode);
+  const { line, lost } = useLine(api, device);
   const { tickets, failed, busy, issue, clear } = useTicketIssue(api);
   const [refusal, advice] = lost
     ? [say('toCounter'), say('offline')]

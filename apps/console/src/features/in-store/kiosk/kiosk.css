@@ -38,7 +38,12 @@
     margin: 0 auto 4px;
   }
 
+  & .buttons {
+    flex-wrap: wrap;
+  }
+
   & .buttons button {
+    min-width: 7rem;
     min-height: 4.5rem;
     padding: 0 4px;
     font-size: clamp(0.9375rem, 2.2vw, 1.375rem);
@@ -78,7 +83,7 @@
 .prices {
   display: grid;
   flex: 0 0 17rem;
-  align-content: start;
+  align-self: start;
   gap: 8px;
   padding: 16px;
   border: 1px solid var(--salon-rule);
@@ -117,5 +122,6 @@
 
   .prices {
     flex: none;
+    align-self: stretch;
   }
 }

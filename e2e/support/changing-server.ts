@@ -3,15 +3,18 @@ import { createServer, request } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 
-export interface UpgradingProxy {
+export interface ChangingServer {
   url: string;
   /** From now on, the console's scripts and styles have other names, and the old ones are gone. */
   upgrade(): void;
+  /** Drops every connection, and sends all later requests to another server. */
+  replaceWith(url: string): void;
   close(): void;
 }
 
-/** Stands in front of a running server, and plays its next release. */
-export async function startUpgradingProxy(serverUrl: string): Promise<UpgradingProxy> {
+/** One address in front of a running server, behind which that server can be upgraded or replaced. */
+export async function startChangingServer(firstUrl: string): Promise<ChangingServer> {
+  let serverUrl = firstUrl;
   let upgraded = false;
   const proxy = createServer((incoming, outgoing) => {
     const path = incoming.url ?? '/';
@@ -26,9 +29,10 @@ export async function startUpgradingProxy(serverUrl: string): Promise<UpgradingP
       const { 'content-length': _length, ...rest } = reply.headers;
       outgoing.writeHead(reply.statusCode ?? 502, rest);
       if (!upgraded || !path.startsWith('/console/')) return void reply.pipe(outgoing);
-      const body = await text(reply);
+      const body = await text(reply).catch(() => '');
       outgoing.end(body.replaceAll('assets/', 'assets/next/').replaceAll('revision:"', 'revision:"next'));
     });
+    outgoing.on('close', () => forwarded.destroy());
     incoming.pipe(forwarded);
   });
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
@@ -36,6 +40,10 @@ export async function startUpgradingProxy(serverUrl: string): Promise<UpgradingP
     url: `http://127.0.0.1:${(proxy.address() as AddressInfo).port}`,
     upgrade() {
       upgraded = true;
+    },
+    replaceWith(url) {
+      serverUrl = url;
+      proxy.closeAllConnections();
     },
     close: () => proxy.close().closeAllConnections(),
   };
