@@ -14,7 +14,7 @@ import {
   useMutation,
   useQuery,
 } from '@tanstack/react-query';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo, useRef } from 'react';
 import { api } from './api.ts';
 import { createWriter, intentOf, Unconfirmed } from './writer.ts';
 
@@ -80,7 +80,7 @@ interface WriteOptions<E extends Endpoint> {
   repeatable?: boolean;
 }
 
-/** `mutate` ignores an input that it is already sending. A write whose reply never comes fails as `Unconfirmed`. */
+/** `mutate` ignores a repeat of the input that it is sending. A write whose reply never comes fails as `Unconfirmed`. */
 export function useWrite<E extends Endpoint>(
   endpoint: E,
   { refresh: changed = [], onSuccess, onError, repeatable }: WriteOptions<E> = {},
@@ -89,7 +89,7 @@ export function useWrite<E extends Endpoint>(
     () => createWriter(endpoint, (input) => call(endpoint, input), repeatable),
     [endpoint, repeatable],
   );
-  const [sending] = useState(() => new Set<string>());
+  const latest = useRef<CallInput<E>>(undefined);
   const mutation = useMutation({
     mutationFn: (input: CallInput<E>) => write(input ?? {}) as Promise<Reply<E>>,
     meta: { unhandled: !onError },
@@ -102,17 +102,18 @@ export function useWrite<E extends Endpoint>(
       if (error instanceof Unconfirmed || isRefusal(error, 'not_found')) void refresh(...changed);
       onError?.(error);
     },
-    onSettled: (_reply, _error, input) => void sending.delete(intentOf(input)),
+    onSettled: (_reply, _error, input) => {
+      if (latest.current === input) latest.current = undefined;
+    },
   });
   const send = mutation.mutate as (input: CallInput<E>, options?: object) => void;
   const mutate = useCallback(
     (input: CallInput<E>, options?: object) => {
-      const intent = intentOf(input);
-      if (sending.has(intent)) return;
-      sending.add(intent);
+      if (latest.current && intentOf(latest.current) === intentOf(input)) return;
+      latest.current = input;
       send(input, options);
     },
-    [send, sending],
+    [send],
   );
   return { ...mutation, mutate: mutate as typeof mutation.mutate };
 }

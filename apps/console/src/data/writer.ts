@@ -1,6 +1,7 @@
 import type { CallOptions } from '@salon/contract/client';
 import type { Endpoint } from '@salon/contract/endpoint';
 import { isRefusal, isTemporary, Refusal, Unreachable } from '@salon/contract/errors';
+import { oneAtATime } from '@salon/toolkit/one-at-a-time';
 import { newRequestKey } from './request-key.ts';
 
 const RETRY_DELAYS_MS = [300, 1_200];
@@ -22,6 +23,7 @@ export function intentOf(input: unknown): string {
  * again unasked wherever a repeat is harmless.
  */
 export function createWriter(endpoint: Endpoint, send: Send, repeatable = false): Send {
+  const inTurn = oneAtATime();
   const unanswered = new Map<string, string>();
   const delaysMs = repeatable || endpoint.idempotent || endpoint.method !== 'POST' ? RETRY_DELAYS_MS : [];
 
@@ -50,6 +52,7 @@ export function createWriter(endpoint: Endpoint, send: Send, repeatable = false)
     // The server would refuse it too, but only after the browser had begun to send it.
     if ('file' in input && input.file instanceof Blob && input.file.size > (endpoint.upload?.maxBytes ?? 0))
       throw new Refusal('too_large', 'The file is too large');
-    return attempt(input);
+    // A repeat of an earlier write must not land on top of a later one.
+    return inTurn('write', () => attempt(input));
   };
 }
