@@ -14,6 +14,7 @@ import { markMessage, sendMessage } from '@salon/contract/messages';
 import { postNotice, removeNotice, updateNotice } from '@salon/contract/notices';
 import { inviteOperator, removeOperator, updateOperator } from '@salon/contract/operators';
 import { removeStorePrices, setChainPrices, setStorePrices } from '@salon/contract/prices';
+import { setWeeklyMail } from '@salon/contract/reports';
 import { getStamps } from '@salon/contract/stamps';
 import { addStore, editStore, setSpecialHours } from '@salon/contract/store-records';
 import { redeemVoucher } from '@salon/contract/vouchers';
@@ -65,7 +66,9 @@ async function makeEveryWrite(page: Page, demo: Demo, { tap, dropsReplies }: Tro
       const sent = watch.sent.slice(sentBefore).filter((name) => name !== nameOf(refreshSession));
       expect(dropsReplies ? [...new Set(sent)] : sent).toEqual([nameOf(endpoint)]);
       const added = (await latestEntries()).filter(({ id }) => id > last.id);
-      expect(added).toHaveLength(NOT_AUDITED.includes(endpoint) ? 0 : 1);
+      // Entering a count again is an event of its own, which makes it fresh.
+      const changes = added.filter(({ changeCount }) => endpoint !== enterWait || changeCount > 0);
+      expect(changes).toHaveLength(NOT_AUDITED.includes(endpoint) ? 0 : 1);
       await expect(
         page.getByText(/No answer|could not be reached|went wrong|not found|Not added/),
       ).toHaveCount(0);
@@ -210,6 +213,14 @@ async function makeEveryWrite(page: Page, demo: Demo, { tap, dropsReplies }: Tro
   await write(setStorePrices, button(dialog, 'Save'), button(page, 'Edit S02'));
   await tap(button(page, "Use the chain's"));
   await write(removeStorePrices, button(dialog, "Use the chain's"), text('Every store has'));
+
+  await open('reports');
+  const weeklyMail = { name: /^Mail me last week/ };
+  await write(
+    setWeeklyMail,
+    page.getByRole('checkbox', weeklyMail),
+    page.getByRole('checkbox', { ...weeklyMail, checked: true }),
+  );
 
   await open('legal');
   await tap(button(page, 'Review').first());

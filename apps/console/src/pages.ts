@@ -19,6 +19,8 @@ export interface OperatorPage {
 // biome-ignore format: one line a page
 export const PAGE_GROUPS: OperatorPage[][] = [
   [
+    { path: 'today', menu: ['today', icons.Sun], load: () => import('./features/today/TodayPage.tsx') },
+  ], [
     { path: 'live-wait', menu: ['liveWait', icons.Timer], load: () => import('./features/live-wait/LiveWaitPage.tsx') },
   ], [
     { path: 'messages', menu: ['messages', icons.Mail], load: () => import('./features/messages/MessagesPage.tsx') },
@@ -32,7 +34,8 @@ export const PAGE_GROUPS: OperatorPage[][] = [
     { path: 'devices', menu: ['devices', icons.Tablet], load: () => import('./features/devices/DevicesPage.tsx') },
     { path: 'devices/:code', load: () => import('./features/devices/StoreDevicesPage.tsx') },
   ], [
-    { path: 'promises', menu: ['promises', icons.Target], load: () => import('./features/promises/PromisesPage.tsx') },
+    { path: 'reports', menu: ['reports', icons.ChartColumn], load: () => import('./features/reports/ReportsPage.tsx') },
+    { path: 'staffing', menu: ['staffing', icons.UsersRound], load: () => import('./features/staffing/StaffingPage.tsx') },
     { path: 'busy-hours', menu: ['busyHours', icons.CalendarClock], load: () => import('./features/busy-hours/BusyHoursPage.tsx') },
   ], [
     { path: 'surveys', menu: ['surveys', icons.ChartLine], load: () => import('./features/surveys/SurveysPage.tsx') },

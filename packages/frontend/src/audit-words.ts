@@ -88,6 +88,7 @@ export const fieldStrings = defineStrings({
   position: { en: 'Position', ja: '位置' },
   reason: { en: 'Reason', ja: '理由' },
   serving: { en: 'Serving those in line', ja: 'お待ちの方は対応' },
+  weeklyMail: { en: 'Weekly mail', ja: '週次メール' },
   role: { en: 'Role', ja: '権限' },
   kind: { en: 'Kind', ja: '種類' },
   waiting: { en: 'Waiting', ja: '待ち人数' },

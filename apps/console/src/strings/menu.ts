@@ -13,7 +13,6 @@ export const menuStrings = defineStrings({
   liveWait: { en: 'Live wait', ja: '現在の待ち人数' },
   stores: { en: 'Stores', ja: '店舗' },
   devices: { en: 'Devices', ja: '端末' },
-  promises: { en: 'Wait promises', ja: '待ち時間の精度' },
   draws: { en: 'Draws', ja: '抽選' },
   vouchers: { en: 'Vouchers', ja: '引換券' },
   surveys: { en: 'Surveys', ja: 'アンケート' },

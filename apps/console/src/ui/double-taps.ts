@@ -1,6 +1,6 @@
 const DOUBLE_TAP_MS = 500;
 const REACH_PX = 24;
-const CONTROL = 'button, a[href], [role="tab"], [role="option"], [role="menuitem"]';
+const CONTROL = 'button, a[href], [type="checkbox"], [role="tab"], [role="option"], [role="menuitem"]';
 /** Controls that people tap again and again on purpose. */
 const REPEATABLE = '[data-repeatable]';
 

@@ -49,6 +49,8 @@ html:root .mantine-Modal-content {
 }
 
 html:root .mantine-Modal-title {
+  min-width: 0;
+  overflow-wrap: anywhere;
   font-size: var(--mantine-font-size-lg);
   font-weight: 800;
 }
