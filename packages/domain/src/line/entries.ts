@@ -52,17 +52,16 @@ export function undoOn(place: Place, stamp: Stamp): PlaceTap<StaffStep> | null {
   return last && { ...tapOn(place, last.step, stamp), undoes: last.id };
 }
 
-function newPlace(line: Line, ticket: Entries['tickets'][number]): Place {
-  return { fromHome: null, ...ticket, day: dayOf(line, ticket.issuedAtMs), replaced: false, taps: [] };
+function newPlace(line: Line, ticket: Entries['tickets'][number], nowMs: number): Place {
+  return { fromHome: null, ...ticket, day: dayOf(line, ticket.issuedAtMs, nowMs), replaced: false, taps: [] };
 }
 
 /** A place for a ticket that another tablet issued offline, which stands in until that tablet is heard. */
-export function unknownPlace(line: Line, barcode: string, atMs: number): Place {
-  return newPlace(line, { barcode, number: UNKNOWN_NUMBER, issuedAtMs: atMs, promise: null, party: null });
+export function unknownPlace(line: Line, barcode: string, atMs: number, nowMs: number = atMs): Place {
+  return newPlace(line, { barcode, number: UNKNOWN_NUMBER, issuedAtMs: atMs, promise: null, party: null }, nowMs);
 }
 
-function withPress(line: Line, presses: readonly Press[], press: Press): readonly Press[] {
-  if (dayOf(line, press.atMs) !== line.day) return presses;
+function withPress(presses: readonly Press[], press: Press): readonly Press[] {
   const all = withEntry(presses, press);
   const surplus = all.filter(({ chair }) => chair === press.chair).slice(0, -PRESSES_KEPT_A_CHAIR);
   return all.filter((kept) => !surplus.includes(kept));
@@ -103,16 +102,16 @@ export function applyEntries<L extends Line>(line: L, entries: Partial<Entries>,
     const known = places.get(ticket.barcode);
     if (known?.number === ticket.number || known?.fromHome) continue;
     // A known barcode takes the number that was printed, as when the reply to an online issue was lost.
-    const place = { ...known, ...newPlace(line, ticket), taps: known?.taps ?? [] };
+    const place = { ...known, ...newPlace(line, ticket, nowMs), taps: known?.taps ?? [] };
     if (place.day === line.day) lastNumbers = withNumberUsed(lastNumbers, place.number);
     put(place);
   }
   for (const { barcode, ...tap } of entries.taps ?? []) {
-    const place = places.get(barcode) ?? unknownPlace(line, barcode, tap.atMs);
+    const place = places.get(barcode) ?? unknownPlace(line, barcode, tap.atMs, nowMs);
     const taps = withEntry(place.taps, tap);
     if (taps !== place.taps && taps.length <= MAX_TAPS_A_PLACE) put({ ...place, taps });
   }
-  for (const press of entries.presses ?? []) presses = withPress(line, presses, press);
+  for (const press of entries.presses ?? []) if (dayOf(line, press.atMs, nowMs) === line.day) presses = withPress(presses, press);
 
   const applied = { ...line, lastNumbers, presses, places: [...places.values()] };
   return { ...applied, experience: learnFrom(applied, changed.values(), nowMs) };

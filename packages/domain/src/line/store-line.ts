@@ -84,9 +84,9 @@ export function lineAt<L extends Line>(stored: L, nowMs: number): L {
 }
 
 /** The line's day, or an earlier one for something that a tablet did before that began. */
-export function dayOf({ store, day }: Line, atMs: number): LineDay {
+export function dayOf({ store, day }: Line, atMs: number, nowMs: number): LineDay {
   const then = lineDayAt(store, atMs);
-  return then.date < day.date ? { number: day.number - 1, ...then } : day;
+  return then.date < day.date && then.endsAtMs <= nowMs ? { number: day.number - 1, ...then } : day;
 }
 
 function inOrderOfJoining(a: Place, b: Place): number {

@@ -10,7 +10,7 @@ import type { Step } from '@salon/domain/line/steps';
 import type { Line, LineStore } from '@salon/domain/line/store-line';
 import type { Place, Stamp } from '@salon/domain/line/taps';
 import type { ChildAgeBand } from '@salon/domain/people/profile';
-import { MINUTE_MS } from '@salon/domain/time/duration';
+
 import type { StoreRow } from '../stores/schema.ts';
 import type { Told } from './schema.ts';
 
@@ -111,6 +111,3 @@ const REFUSALS: Record<RefusalReason, string> = {
 export function requireAdmission(reason: RefusalReason | null, details: object = {}): void {
   if (reason) throw new Refusal('check_in_closed', REFUSALS[reason], { reason, ...details });
 }
-
-/** How far a counter's reckoning of the server's clock may be out, or that clock be set back. */
-export const CLOCK_SLACK_MS = 15 * MINUTE_MS;

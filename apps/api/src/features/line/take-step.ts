@@ -5,7 +5,8 @@ import { LATE_TAPS_MS } from '@salon/domain/line/line-day';
 import { stateOf } from '@salon/domain/line/progress';
 import type { PlaceState } from '@salon/domain/line/states';
 import type { CounterStep } from '@salon/domain/line/steps';
-import { LAST_TAP, type Place } from '@salon/domain/line/taps';
+import { dayOf } from '@salon/domain/line/store-line';
+import { LAST_TAP, type Place, UNKNOWN_NUMBER } from '@salon/domain/line/taps';
 import { utcDate } from '@salon/domain/time/dates';
 import { DAY_MS } from '@salon/domain/time/duration';
 import { and, eq, gte } from 'drizzle-orm';
@@ -16,7 +17,7 @@ import { changeLine, type OlderPlaces, write } from './change-line.ts';
 import { presentQueue } from './counter-queue.ts';
 import { readLine } from './load-line.ts';
 import { places } from './schema.ts';
-import { CLOCK_SLACK_MS, type StoreLine, stampNow, withContact } from './store-line.ts';
+import {  type StoreLine, stampNow, withContact } from './store-line.ts';
 
 export interface NumberedStep {
   number: number;
@@ -26,12 +27,12 @@ export interface NumberedStep {
 }
 
 /** Numbers start again each day, so a tap means whoever held the number when it was made. */
-function heldAt(
-  { number, day, issuedAtMs }: Pick<Place, 'number' | 'day' | 'issuedAtMs'>,
-  wanted: number,
-  atMs: number,
-): boolean {
-  return number === wanted && atMs < day.endsAtMs && atMs >= issuedAtMs - CLOCK_SLACK_MS;
+function holderOf(line: StoreLine, number: number, atMs: number, nowMs: number): Place | undefined {
+  const { date } = dayOf(line, atMs, nowMs);
+  return line.places
+    .filter(({ day }) => atMs < day.endsAtMs && nowMs < day.endsAtMs + LATE_TAPS_MS)
+    .sort((a, b) => a.day.endsAtMs - b.day.endsAtMs)
+    .find((place) => place.number === number && (place.day.date === date || place.issuedAtMs <= atMs));
 }
 
 function numbered(number: number, atMs: number): OlderPlaces {
@@ -55,10 +56,8 @@ export async function takeStep(
 
   function change(line: StoreLine, nowMs: number): StoreLine {
     const atMs = Math.min(madeAtMs, nowMs);
-    const [place] = line.places
-      .filter((each) => heldAt(each, number, atMs))
-      .sort((a, b) => a.day.endsAtMs - b.day.endsAtMs);
-    if (!place || nowMs >= place.day.endsAtMs + LATE_TAPS_MS)
+    const place = holderOf(line, number, atMs, nowMs);
+    if (!place || number === UNKNOWN_NUMBER)
       throw new Refusal('not_found', `There is no ticket ${number} in today's line`);
     const tap = {
       ...tapOn(place, step, stampNow(nowMs, device.deviceId)),

@@ -34,8 +34,8 @@ afterAll(async () => {
 const either = (index) => servers[index % 2];
 const admin = await signIn(servers[0], 'admin@demo.example');
 const sheet = [
-  'code,name,address,lat,lon',
-  ...['S01', 'S02', 'S03'].map((code) => `${code},Store,Street,35,139`),
+  'code,name,address,lat,lon,seats',
+  ...['S01', 'S02', 'S03'].map((code) => `${code},Store,Street,35,139,20`),
 ];
 await servers[0].request('POST', '/operator/imports/stores', { token: admin.token, body: sheet.join('\n') });
 const counterAt = async (code) =>
