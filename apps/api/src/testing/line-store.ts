@@ -66,9 +66,13 @@ export async function lineTests(salon: TestSalon): Promise<LineTests> {
 
   async function pair(code: string, kind?: DeviceKind): Promise<TestDevice> {
     const path = `/operator/stores/${code}/devices`;
-    const { json } = await salon.request('POST', path, { token: await admin.renew(), body: { name: 'Front', kind } });
+    const { json } = await salon.request('POST', path, {
+      token: await admin.renew(),
+      body: { name: 'Front', kind },
+    });
     const token = json.deviceKey;
-    const send: TestDevice['send'] = (method, to, options) => salon.request(method, `/counter${to}`, { token, ...options });
+    const send: TestDevice['send'] = (method, to, options) =>
+      salon.request(method, `/counter${to}`, { token, ...options });
     const tap = (method: string) => (number: number, step: string, minute?: number) =>
       send(method, `/tickets/${number}/${step}${minute === undefined ? '' : `?at=${at(minute)}`}`);
     return {
@@ -79,7 +83,8 @@ export async function lineTests(salon: TestSalon): Promise<LineTests> {
       step: tap('POST'),
       undo: tap('DELETE'),
       press: async (chair, action) => (await send('POST', `/chairs/${chair}/${action}`)).json.number,
-      order: async () => (await send('GET', '/queue')).json.waiting.map(({ number }: { number: number }) => number),
+      order: async () =>
+        (await send('GET', '/queue')).json.waiting.map(({ number }: { number: number }) => number),
     };
   }
 

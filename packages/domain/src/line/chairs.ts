@@ -1,10 +1,10 @@
 import { type Entries, joinEntries, type PlaceTap, tapOn, undoOn, unknownPlace } from './entries.ts';
 import { lastPressAt } from './presses.ts';
 import { progressOf, stateOf, undoableTap } from './progress.ts';
-import { isInLine } from './states.ts';
+import { isInLine, wasCut } from './states.ts';
 import type { StaffStep } from './steps.ts';
 import { type ChairAction, isOnTheWay, type Line, type Press, placesIn, servingOrder } from './store-line.ts';
-import { following, type Place, type Stamp } from './taps.ts';
+import { following, type Place, type Stamp, UNKNOWN_NUMBER } from './taps.ts';
 
 export interface Chair {
   number: number;
@@ -88,7 +88,9 @@ export function startInChair(
   stamp: Stamp,
 ): Entries<StaffStep> | null {
   const known = line.places.find((place) => place.barcode === barcode);
-  if (known && !isInLine(stateOf(known, stamp.atMs))) return null;
+  const state = known ? stateOf(known, stamp.atMs) : 'waiting';
+  // A stand-in for an unheard ticket is never shown as waiting, but can be scanned again after an Undo.
+  if (known?.number === UNKNOWN_NUMBER ? wasCut(state) : !isInLine(state)) return null;
   const place = known ?? unknownPlace(line, barcode, stamp.atMs);
   return changeOver(line, pressAt(line, chair, 'next', stamp), stamp, place);
 }

@@ -58,7 +58,11 @@ function newPlace(line: Line, ticket: Entries['tickets'][number], nowMs: number)
 
 /** A place for a ticket that another tablet issued offline, which stands in until that tablet is heard. */
 export function unknownPlace(line: Line, barcode: string, atMs: number, nowMs: number = atMs): Place {
-  return newPlace(line, { barcode, number: UNKNOWN_NUMBER, issuedAtMs: atMs, promise: null, party: null }, nowMs);
+  return newPlace(
+    line,
+    { barcode, number: UNKNOWN_NUMBER, issuedAtMs: atMs, promise: null, party: null },
+    nowMs,
+  );
 }
 
 function withPress(presses: readonly Press[], press: Press): readonly Press[] {
@@ -111,7 +115,8 @@ export function applyEntries<L extends Line>(line: L, entries: Partial<Entries>,
     const taps = withEntry(place.taps, tap);
     if (taps !== place.taps && taps.length <= MAX_TAPS_A_PLACE) put({ ...place, taps });
   }
-  for (const press of entries.presses ?? []) if (dayOf(line, press.atMs, nowMs) === line.day) presses = withPress(presses, press);
+  for (const press of entries.presses ?? [])
+    if (dayOf(line, press.atMs, nowMs) === line.day) presses = withPress(presses, press);
 
   const applied = { ...line, lastNumbers, presses, places: [...places.values()] };
   return { ...applied, experience: learnFrom(applied, changed.values(), nowMs) };

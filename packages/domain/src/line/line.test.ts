@@ -37,14 +37,32 @@ describe('three tablets', () => {
     tablet: fc.nat(2),
     // No time passes between many taps, so that ties are common.
     seconds: fc.constantFrom(0, 0, 1, 45, 400),
-    what: fc.constantFrom(...STAFF_STEPS, ...CHAIR_ACTIONS.map((action) => `chair ${action}`), 'undo', 'undo', 'chair undo', 'scan', 'issue', 'sync', 'sync'),
+    what: fc.constantFrom(
+      ...STAFF_STEPS,
+      ...CHAIR_ACTIONS.map((action) => `chair ${action}`),
+      'undo',
+      'undo',
+      'chair undo',
+      'scan',
+      'issue',
+      'sync',
+      'sync',
+    ),
     pick: fc.nat(20),
   });
 
   function entriesOf({ what, pick, tablet }, line, stamp, allBarcodes) {
     const [place, chair] = [line.places[pick % line.places.length], 1 + (pick % 2)];
-    if (what === 'issue') return { tickets: issueTickets(line, { barcodes: [`S01-20270105-9${stamp.id}`], series: tablet + 1 }, stamp.atMs) };
-    if (what === 'scan') return startInChair(line, chair, allBarcodes[pick % allBarcodes.length], stamp) ?? {};
+    if (what === 'issue')
+      return {
+        tickets: issueTickets(
+          line,
+          { barcodes: [`S01-20270105-9${stamp.id}`], series: tablet + 1 },
+          stamp.atMs,
+        ),
+      };
+    if (what === 'scan')
+      return startInChair(line, chair, allBarcodes[pick % allBarcodes.length], stamp) ?? {};
     if (what === 'chair undo') return undoChair(line, chair, stamp);
     if (what.startsWith('chair')) return pressChair(line, chair, what.slice(6), stamp);
     return { taps: [what === 'undo' ? undoOn(place, stamp) : tapOn(place, what, stamp)].filter(Boolean) };
@@ -62,32 +80,45 @@ describe('three tablets', () => {
       if (made !== all) all = joinEntries(all, made);
       views[each.tablet] = applyEntries(views[each.tablet], made, nowMs);
     }
-    return { nowMs, singles: Object.entries(all).flatMap(([kind, list]) => list.map((entry) => ({ [kind]: [entry] }))) };
+    return {
+      nowMs,
+      singles: Object.entries(all).flatMap(([kind, list]) => list.map((entry) => ({ [kind]: [entry] }))),
+    };
   }
 
   function picture(deliveries, nowMs) {
     const line = deliveries.reduce((sofar, entries) => applyEntries(sofar, entries, nowMs), lineOf(3));
     return {
-      places: Object.fromEntries(line.places.map((place) => [place.barcode, { number: place.number, ...progressOf(place, nowMs) }])),
+      places: Object.fromEntries(
+        line.places.map((place) => [place.barcode, { number: place.number, ...progressOf(place, nowMs) }]),
+      ),
       order: servingOrder(line, nowMs).map(({ barcode }) => barcode),
-      chairs: chairsOf(line, nowMs).map(({ state, place, lastPress }) => [state, place?.barcode, lastPress?.id]),
+      chairs: chairsOf(line, nowMs).map(({ state, place, lastPress }) => [
+        state,
+        place?.barcode,
+        lastPress?.id,
+      ]),
       lastNumbers: line.lastNumbers,
     };
   }
 
   test('give the same line in any order of delivery, with repeats, and never the same number twice', () => {
     fc.assert(
-      fc.property(fc.array(act, { minLength: 10, maxLength: 50 }), fc.infiniteStream(fc.nat()), (acts, luck) => {
-        const { singles, nowMs } = play(acts);
-        const shuffled = [...singles, ...singles.filter(() => luck.next().value % 3 === 0)]
-          .map((entries) => [luck.next().value, entries])
-          .sort(([a], [b]) => a - b)
-          .map(([, entries]) => entries);
-        const inOrder = picture(singles, nowMs);
-        expect(picture(shuffled, nowMs)).toEqual(inOrder);
-        const numbers = Object.values(inOrder.places).map(({ number }) => number);
-        expect(new Set(numbers).size).toBe(numbers.length);
-      }),
+      fc.property(
+        fc.array(act, { minLength: 10, maxLength: 50 }),
+        fc.infiniteStream(fc.nat()),
+        (acts, luck) => {
+          const { singles, nowMs } = play(acts);
+          const shuffled = [...singles, ...singles.filter(() => luck.next().value % 3 === 0)]
+            .map((entries) => [luck.next().value, entries])
+            .sort(([a], [b]) => a - b)
+            .map(([, entries]) => entries);
+          const inOrder = picture(singles, nowMs);
+          expect(picture(shuffled, nowMs)).toEqual(inOrder);
+          const numbers = Object.values(inOrder.places).map(({ number }) => number);
+          expect(new Set(numbers).size).toBe(numbers.length);
+        },
+      ),
       { seed: 13, numRuns: 300 },
     );
   });
@@ -100,7 +131,11 @@ describe('a place', () => {
       const [at, step, device = 'A'] = tap.split(' ');
       const stamp = { id: String(index), atMs: START + at * MINUTE_MS, device };
       const made = tapOn(sofar.places[0], step.replace('-', ''), stamp);
-      return applyEntries(sofar, { taps: [step.startsWith('-') ? { ...made, undoes: 'last' } : made] }, stamp.atMs);
+      return applyEntries(
+        sofar,
+        { taps: [step.startsWith('-') ? { ...made, undoes: 'last' } : made] },
+        stamp.atMs,
+      );
     }, lineOf(1));
     return stateOf(line.places[0], START + minute * MINUTE_MS);
   }
@@ -129,7 +164,15 @@ describe('a place', () => {
 describe('the day', () => {
   test.each([
     ['10:00-20:00', [{ opens: 600, closes: 1200 }], '01-05T10:00', '01-05T21:00'],
-    ['a lunch break', [{ opens: 600, closes: 720 }, { opens: 840, closes: 1200 }], '01-05T10:00', '01-05T21:00'],
+    [
+      'a lunch break',
+      [
+        { opens: 600, closes: 720 },
+        { opens: 840, closes: 1200 },
+      ],
+      '01-05T10:00',
+      '01-05T21:00',
+    ],
     ['overnight', [{ opens: 1080, closes: 1560 }], '01-05T18:00', '01-06T03:00'],
     ['overnight, after midnight', [{ opens: 1080, closes: 1560 }], '01-06T01:00', '01-06T03:00'],
     ['never closed', [{ opens: 0, closes: 1440 }], '01-05T03:59', '01-05T04:00'],
@@ -145,8 +188,15 @@ describe('the day', () => {
   });
 
   test("has numbers that never run into another series'", () => {
-    expect([numberAfter({}, 0), numberAfter({ 0: 7 }, 2), numberAfter({ 2: 2998 }, 2), numberAfter({ 2: 2999 }, 2)]).toEqual([1, 2001, 2999, null]);
-    expect([999, 101_000, 101_999].map((last) => numberAfter({ 0: last }, 0))).toEqual([101_000, 101_001, 102_000]);
+    expect([
+      numberAfter({}, 0),
+      numberAfter({ 0: 7 }, 2),
+      numberAfter({ 2: 2998 }, 2),
+      numberAfter({ 2: 2999 }, 2),
+    ]).toEqual([1, 2001, 2999, null]);
+    expect([999, 101_000, 101_999].map((last) => numberAfter({ 0: last }, 0))).toEqual([
+      101_000, 101_001, 102_000,
+    ]);
     expect([101_000, 100_999].map(seriesOf)).toEqual([0, 100]);
   });
 });
@@ -177,7 +227,9 @@ describe('check-in', () => {
 
   test("a booking's half hour is on the store's clock, and takes half its cuts, or one", () => {
     const kathmandu = { clock: { offsetMinutes: 345, nextChange: null } };
-    expect(slotStartOf(kathmandu, Date.parse('2027-01-05T10:29:59+05:45'))).toBe(Date.parse('2027-01-05T10:00+05:45'));
+    expect(slotStartOf(kathmandu, Date.parse('2027-01-05T10:29:59+05:45'))).toBe(
+      Date.parse('2027-01-05T10:00+05:45'),
+    );
     expect([slotCapacity(4, 12), slotCapacity(1, 20)]).toEqual([5, 1]);
   });
 });

@@ -1,20 +1,14 @@
-import { salonForFile } from '../../testing/salon.ts';
-import { codeOf, lineTests } from '../../testing/line-store.ts';
-import { everyDay, makeStore } from '../../testing/stores.ts';
-import { signIn, signInStaff } from '../../testing/sign-in.ts';
-import { describe, expect, test, vi } from 'vitest';
-import { arriveAtStore, cancelCheckIn, createCheckIn, getIssuedTicket, getLatestCheckIn, giveUpPlace } from '@salon/contract/queue';
-import { listTickets } from '@salon/contract/tickets';
-import { DAY_MS, MINUTE_MS } from '@salon/domain/time/duration';
-import { partyStanding } from '@salon/domain/line/standing';
-import { eq } from 'drizzle-orm';
-import { auditLog } from '../audit/schema.ts';
-import { deleteMe, exportMe, getMe } from '@salon/contract/me';
-import { listDevices, listEquipment, revokeDevice } from '@salon/contract/devices';
 import { getBookableTimes, moveBooking } from '@salon/contract/bookings';
+import { deleteMe, exportMe } from '@salon/contract/me';
+import { arriveAtStore, cancelCheckIn, getLatestCheckIn } from '@salon/contract/queue';
+import { expect, test, vi } from 'vitest';
+import { codeOf, lineTests } from '../../testing/line-store.ts';
+import { salonForFile } from '../../testing/salon.ts';
+import { signIn } from '../../testing/sign-in.ts';
+import { everyDay, makeStore } from '../../testing/stores.ts';
 
 const salon = await salonForFile();
-const { admin, at, pass, openStore, pushes } = await lineTests(salon);
+const { at, pass, openStore, pushes } = await lineTests(salon);
 const DAYTIME = { seats: 2, hours: everyDay('10:00-20:00 (19:30)') };
 const latest = async (person) => (await person.call(getLatestCheckIn)).checkIn;
 
@@ -40,9 +34,8 @@ test('at an empty store, a booking is told when to leave, joins at its time and 
   await runTo(store, 97);
   expect(await pushes(person)).toEqual([]);
   await runTo(store, 98);
-  await runTo(store, 118);
-  expect((await latest(person)).numbers).toEqual([]);
   expect(await pushes(person)).toEqual([expect.stringContaining('Leave now')]);
+await runTo(store, 118); expect((await latest(person)).numbers).toEqual([]);
   await runTo(store, 120);
   await runTo(store, 121);
   expect(await latest(person)).toMatchObject({ ...person.params, numbers: [1, 2], arriveAt: at(120) });
@@ -93,12 +86,14 @@ test("it can be moved or cancelled until it joins, and joins at once on I'm here
 test('a time is within the hours of the next 7 days, and can be booked while the store is closed', async () => {
   const store = await openStore(DAYTIME);
   const attempt = async (minute) => codeOf((await booker(store, minute)).reply);
-  expect([await attempt(-5), await attempt(7 * 24 * 60 + 1), await attempt(510), await attempt(540)]).toEqual([
-    '400 invalid_request',
-    '400 invalid_request',
-    '409 check_in_closed past_last_admission',
-    '409 check_in_closed store_closed',
-  ]);
+  expect([await attempt(-5), await attempt(7 * 24 * 60 + 1), await attempt(510), await attempt(540)]).toEqual(
+    [
+      '400 invalid_request',
+      '400 invalid_request',
+      '409 check_in_closed past_last_admission',
+      '409 check_in_closed store_closed',
+    ],
+  );
   pass(11 * 60);
   const person = await booker(store, 23 * 60);
   await runTo(store, 23 * 60 - 0.5);
@@ -112,12 +107,22 @@ test('a time is within the hours of the next 7 days, and can be booked while the
 
 test("a half hour takes half the store's cuts, also when people book at once", async () => {
   const store = await openStore(DAYTIME);
-  const today = async () => (await salon.call(getBookableTimes, { params: { code: store.code }, query: { date: at(0).slice(0, 10) } })).times;
+  const today = async () =>
+    (
+      await salon.call(getBookableTimes, {
+        params: { code: store.code },
+        query: { date: at(0).slice(0, 10) },
+      })
+    ).times;
   const times = await today();
   expect([times.length, times[0].time, times.at(-1).time]).toEqual([16, '11:30', '19:00']);
 
   const people = await Promise.all([60, 60, 70, 89].map((minute) => booker(store, minute)));
-  expect(people.map(({ reply }) => codeOf(reply)).sort()).toEqual(['200', '200', ...Array(2).fill('409 check_in_closed time_full')]);
+  expect(people.map(({ reply }) => codeOf(reply)).sort()).toEqual([
+    '200',
+    '200',
+    ...Array(2).fill('409 check_in_closed time_full'),
+  ]);
   expect((await today()).slice(0, 3).map(({ room }) => room)).toEqual([5, 0, 5]);
   const first = people.find(({ reply }) => reply.status === 200);
   await first.call(moveBooking, { params: first.params, body: { arriveAt: at(75) } });
@@ -142,8 +147,13 @@ test.each([
 
 test('a closure tells those whose time it covers, at once, and no others', async () => {
   const store = await openStore(DAYTIME);
-  const [today, tomorrow, later] = [await booker(store, 400), await booker(store, 24 * 60), await booker(store, 72 * 60)];
-  const told = (person, why) => vi.waitFor(async () => expect(await pushes(person)).toEqual([expect.stringMatching(why)]), 20_000);
+  const [today, tomorrow, later] = [
+    await booker(store, 400),
+    await booker(store, 24 * 60),
+    await booker(store, 72 * 60),
+  ];
+  const told = (person, why) =>
+    vi.waitFor(async () => expect(await pushes(person)).toEqual([expect.stringMatching(why)]), 20_000);
   await store.send('PUT', '/closure', { body: { reason: 'weather', serving: true } });
   await told(today, /booked time is cancelled.*closed early/s);
   await store.edit({ hours: everyDay('10:00-20:00', `${at(72 * 60).slice(0, 10)}: X`) });

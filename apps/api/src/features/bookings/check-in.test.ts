@@ -1,16 +1,12 @@
-import { salonForFile } from '../../testing/salon.ts';
-import { codeOf, lineTests } from '../../testing/line-store.ts';
-import { everyDay, makeStore } from '../../testing/stores.ts';
-import { signIn, signInStaff } from '../../testing/sign-in.ts';
-import { describe, expect, test, vi } from 'vitest';
-import { arriveAtStore, cancelCheckIn, createCheckIn, getIssuedTicket, getLatestCheckIn, giveUpPlace } from '@salon/contract/queue';
+import { deleteMe, exportMe, getMe } from '@salon/contract/me';
+import { arriveAtStore, cancelCheckIn, createCheckIn, getLatestCheckIn } from '@salon/contract/queue';
 import { listTickets } from '@salon/contract/tickets';
 import { DAY_MS, MINUTE_MS } from '@salon/domain/time/duration';
-import { partyStanding } from '@salon/domain/line/standing';
-import { eq } from 'drizzle-orm';
-import { auditLog } from '../audit/schema.ts';
-import { deleteMe, exportMe, getMe } from '@salon/contract/me';
-import { listDevices, listEquipment, revokeDevice } from '@salon/contract/devices';
+import { describe, expect, test } from 'vitest';
+import { codeOf, lineTests } from '../../testing/line-store.ts';
+import { salonForFile } from '../../testing/salon.ts';
+import { signIn } from '../../testing/sign-in.ts';
+import { everyDay } from '../../testing/stores.ts';
 import { places } from '../line/schema.ts';
 
 const salon = await salonForFile();
@@ -19,11 +15,17 @@ const customer = (email) => signIn(salon, email);
 const latest = (person) => person.call(getLatestCheckIn);
 const visits = async (person) => (await person.call(listTickets)).tickets;
 const scan = async (person, barcode) =>
-  codeOf(await salon.request('POST', '/tickets', { token: person.token, body: { barcode, forChild: false } }));
+  codeOf(
+    await salon.request('POST', '/tickets', { token: person.token, body: { barcode, forChild: false } }),
+  );
 
 test('takes a party of up to five, and one check-in a person', async () => {
   const [store, other] = [await openStore(), await openStore()];
-  const [person, alias, stranger] = [await customer('one@example.com'), await customer('one+2@example.com'), await customer()];
+  const [person, alias, stranger] = [
+    await customer('one@example.com'),
+    await customer('one+2@example.com'),
+    await customer(),
+  ];
   const own = { kind: 'own' };
   for (const body of [
     ...[0, 6, 1.5, '2'].map((partySize) => ({ partySize })),
@@ -32,17 +34,24 @@ test('takes a party of up to five, and one check-in a person', async () => {
     { partySize: 1, places: [{ kind: 'child' }] },
   ])
     expect(codeOf(await store.checkIn(person, body))).toBe('400 invalid_request');
-  await expect(person.call(createCheckIn, { params: { code: 'NOWHERE' }, body: { partySize: 1 } })).rejects.toMatchObject({ code: 'not_found' });
+  await expect(
+    person.call(createCheckIn, { params: { code: 'NOWHERE' }, body: { partySize: 1 } }),
+  ).rejects.toMatchObject({ code: 'not_found' });
 
   const key = { 'idempotency-key': 'join' };
   const first = await store.checkIn(person, { partySize: 5 }, key);
   expect((await store.checkIn(person, { partySize: 5 }, key)).json).toEqual(first.json);
-  expect(first.json.places.map(({ kind, barcode }) => [kind, barcode])).toEqual([['own', null], ...Array(4).fill(['guest', null])]);
-  for (const again of [person, alias]) expect(codeOf(await other.checkIn(again))).toBe('409 already_checked_in');
+  expect(first.json.places.map(({ kind, barcode }) => [kind, barcode])).toEqual([
+    ['own', null],
+    ...Array(4).fill(['guest', null]),
+  ]);
+  for (const again of [person, alias])
+    expect(codeOf(await other.checkIn(again))).toBe('409 already_checked_in');
   expect((await latest(alias)).checkIn).toBeNull();
 
   const cancel = ({ call }) => call(cancelCheckIn, { params: { id: first.json.id } });
-  for (const another of [stranger, alias]) await expect(cancel(another)).rejects.toMatchObject({ code: 'not_found' });
+  for (const another of [stranger, alias])
+    await expect(cancel(another)).rejects.toMatchObject({ code: 'not_found' });
   await cancel(person);
   await cancel(person);
   await store.undo(1, 'remove');
@@ -73,7 +82,9 @@ test('closes, and says why', async () => {
   const pause = (paused) => store.send('PATCH', '/queue', { body: { paused } });
   await pause(true);
   expect(await attempt()).toBe('409 check_in_closed paused');
-  expect(codeOf(await (await store.pair('kiosk')).send('POST', '/tickets'))).toBe('409 check_in_closed paused');
+  expect(codeOf(await (await store.pair('kiosk')).send('POST', '/tickets'))).toBe(
+    '409 check_in_closed paused',
+  );
   expect(await store.wait()).toMatchObject({ checkIn: false });
   await pause(false);
   expect([await attempt(5), await attempt(2)]).toEqual(['409 check_in_closed past_closing', '200']);
@@ -97,7 +108,9 @@ describe('a place on its way', () => {
     expect(await store.order()).toEqual([2, 4, 1]);
     for (const _ of [1, 2]) await early.call(arriveAtStore, { params: { id } });
     expect(await store.order()).toEqual([1, 2, 4]);
-    await expect(punctual.call(arriveAtStore, { params: { id } })).rejects.toMatchObject({ code: 'not_found' });
+    await expect(punctual.call(arriveAtStore, { params: { id } })).rejects.toMatchObject({
+      code: 'not_found',
+    });
   });
 
   test.each([
@@ -152,7 +165,10 @@ test("an own or a child's cut becomes a visit ticket at its start, and a guest's
   expect(Date.parse(await lastCut())).toBe(salon.clock.now());
 
   const [, own, guest] = (await latest(person)).checkIn.places;
-  expect([await scan(friend, own.barcode), await scan(friend, guest.barcode)]).toEqual(['409 ticket_already_used', '200']);
+  expect([await scan(friend, own.barcode), await scan(friend, guest.barcode)]).toEqual([
+    '409 ticket_already_used',
+    '200',
+  ]);
 
   await store.checkIn(person, { partySize: 2, places: party.slice(0, 2) });
   for (const number of [4, 5]) expect((await store.step(number, 'start')).status).toBe(200);
@@ -184,7 +200,8 @@ test("three misses pause a person's check-in for a week, with or without a push,
 test('is limited to 30 a day', async () => {
   const store = await openStore();
   const person = await customer();
-  for (let joined = 0; joined < 30; joined++) await store.step((await store.checkIn(person)).json.numbers[0], 'remove');
+  for (let joined = 0; joined < 30; joined++)
+    await store.step((await store.checkIn(person)).json.numbers[0], 'remove');
   expect(codeOf(await store.checkIn(person))).toBe('429 rate_limited');
 });
 

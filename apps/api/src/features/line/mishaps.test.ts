@@ -1,17 +1,12 @@
-import { salonForFile } from '../../testing/salon.ts';
-import { codeOf, lineTests } from '../../testing/line-store.ts';
-import { everyDay, makeStore } from '../../testing/stores.ts';
-import { signIn, signInStaff } from '../../testing/sign-in.ts';
-import { describe, expect, test, vi } from 'vitest';
-import { arriveAtStore, cancelCheckIn, createCheckIn, getIssuedTicket, getLatestCheckIn, giveUpPlace } from '@salon/contract/queue';
+import { getIssuedTicket, getLatestCheckIn } from '@salon/contract/queue';
 import { listTickets } from '@salon/contract/tickets';
-import { DAY_MS, MINUTE_MS } from '@salon/domain/time/duration';
 import { partyStanding } from '@salon/domain/line/standing';
-import { eq } from 'drizzle-orm';
-import { auditLog } from '../audit/schema.ts';
-import { deleteMe, exportMe, getMe } from '@salon/contract/me';
-import { listDevices, listEquipment, revokeDevice } from '@salon/contract/devices';
 import { supersedes } from '@salon/domain/line/versions';
+import { describe, expect, test, vi } from 'vitest';
+import { codeOf, lineTests } from '../../testing/line-store.ts';
+import { salonForFile } from '../../testing/salon.ts';
+import { signIn } from '../../testing/sign-in.ts';
+import { everyDay } from '../../testing/stores.ts';
 import { lines } from './schema.ts';
 
 const salon = await salonForFile();
@@ -20,7 +15,12 @@ const DAYTIME = { hours: everyDay('10:00-20:00') };
 const visits = async (person) => (await person.call(listTickets)).tickets;
 const stateOf = async ({ barcode }) => (await salon.call(getIssuedTicket, { params: { barcode } })).state;
 const scan = async (person, { barcode }) =>
-  codeOf(await salon.request('POST', '/tickets', { token: await person.renew(), body: { barcode, forChild: false } }));
+  codeOf(
+    await salon.request('POST', '/tickets', {
+      token: await person.renew(),
+      body: { barcode, forChild: false },
+    }),
+  );
 
 /** What a phone says that read its check-in once, and has only followed the line since. */
 async function phoneOf(person, store) {
@@ -49,15 +49,18 @@ describe('taps that are heard late', () => {
     expect(await visits(person)).toEqual(before);
   });
 
-  test.each([3, 15])('an offline hold does not hold again someone who arrived %i minutes later', async (minutes) => {
-    const a = await openStore();
-    const b = await a.pair();
-    for (const _ of [1, 2]) await a.issue();
-    pass(minutes);
-    for (const step of ['call', 'absent', 'arrive']) await b.step(2, step);
-    for (const step of ['call', 'absent']) await a.step(2, step, 1);
-    expect((await a.line()).waiting.map(({ number }) => number)).toEqual([2, 1]);
-  });
+  test.each([3, 15])(
+    'an offline hold does not hold again someone who arrived %i minutes later',
+    async (minutes) => {
+      const a = await openStore();
+      const b = await a.pair();
+      for (const _ of [1, 2]) await a.issue();
+      pass(minutes);
+      for (const step of ['call', 'absent', 'arrive']) await b.step(2, step);
+      for (const step of ['call', 'absent']) await a.step(2, step, 1);
+      expect((await a.line()).waiting.map(({ number }) => number)).toEqual([2, 1]);
+    },
+  );
 
   test('a hold that was undone offline never ran out', async () => {
     const store = await openStore();
@@ -209,7 +212,11 @@ describe("a store's hours", () => {
     expect(await phone()).toBe('leave_at');
     await store.edit({ hours: everyDay('10:00-20:00', `${at(0).slice(0, 10)}: X`) });
     expect(await phone()).toBe('store_closed');
-    await vi.waitFor(async () => expect(await pushes(person)).toEqual([expect.stringMatching(/has closed.*hours have changed/s)]), 20_000);
+    await vi.waitFor(
+      async () =>
+        expect(await pushes(person)).toEqual([expect.stringMatching(/has closed.*hours have changed/s)]),
+      20_000,
+    );
     pass(59);
     expect(await store.order()).toHaveLength(5);
     pass(1);

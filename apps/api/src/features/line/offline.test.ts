@@ -37,14 +37,20 @@ async function tabletOn(device) {
     },
     async make(entriesFor) {
       await tablet.sync();
-      unsent = joinEntries(unsent, entriesFor(tablet.shown(), { id: randomUUID(), atMs: now(), device: snapshot.deviceId }));
+      unsent = joinEntries(
+        unsent,
+        entriesFor(tablet.shown(), { id: randomUUID(), atMs: now(), device: snapshot.deviceId }),
+      );
       await tablet.sync();
     },
     async issue() {
       const barcodes = [newBarcode(tablet.shown(), Math.random(), now())];
       if (tablet.network !== 'down') await device.send('POST', '/tickets', { body: { barcodes } });
       if (tablet.network === 'up') await tablet.sync();
-      else await tablet.make((line) => ({ tickets: issueTickets(line, { barcodes, series: snapshot.series }, now()) }));
+      else
+        await tablet.make((line) => ({
+          tickets: issueTickets(line, { barcodes, series: snapshot.series }, now()),
+        }));
       return tablet.shown().places.find(({ barcode }) => barcode === barcodes[0]);
     },
   };
@@ -58,56 +64,95 @@ async function shop() {
 }
 
 async function storedDay({ store, barcodes }) {
-  const found = await salon.deps.db.select({ row: places }).from(places).innerJoin(stores, eq(stores.id, places.storeId)).where(eq(stores.code, store.code));
-  return found.map(({ row }) => ({ ...row, person: barcodes.indexOf(row.barcode) })).sort((a, b) => a.person - b.person);
+  const found = await salon.deps.db
+    .select({ row: places })
+    .from(places)
+    .innerJoin(stores, eq(stores.id, places.storeId))
+    .where(eq(stores.code, store.code));
+  return found
+    .map(({ row }) => ({ ...row, person: barcodes.indexOf(row.barcode) }))
+    .sort((a, b) => a.person - b.person);
 }
 
-test.each([1, 2])('a day on two tablets whose network is cut at random is the same day online (seed %i)', async (seed) => {
-  const random = seededRandom(seed);
-  const [steady, shaky] = [await shop(), await shop()];
-  const both = (act) => Promise.all([steady, shaky].map(act));
-  // What happens in the shop is the same in both. Each stylist scans the ticket of whoever has waited longest.
-  const waiting = [];
-  const seated = [false, false];
-  for (let minute = 0; minute < 530; minute += 4) {
-    salon.clock.set(at(minute));
-    for (const tablet of shaky.tablets) if (random() < 0.15) tablet.network = ['up', 'down', 'down', 'losing replies'][Math.floor(random() * 4)];
-    if (random() < 0.5) {
-      const source = Math.floor(random() * 3);
-      waiting.push(steady.barcodes.length);
-      await both(async ({ tablets, kiosk, barcodes }) => barcodes.push((await (tablets[source] ?? kiosk).issue()).barcode));
+test.each([1, 2])(
+  'a day on two tablets whose network is cut at random is the same day online (seed %i)',
+  async (seed) => {
+    const random = seededRandom(seed);
+    const [steady, shaky] = [await shop(), await shop()];
+    const both = (act) => Promise.all([steady, shaky].map(act));
+    // What happens in the shop is the same in both. Each stylist scans the ticket of whoever has waited longest.
+    const waiting = [];
+    const seated = [false, false];
+    for (let minute = 0; minute < 530; minute += 4) {
+      salon.clock.set(at(minute));
+      for (const tablet of shaky.tablets)
+        if (random() < 0.15)
+          tablet.network = ['up', 'down', 'down', 'losing replies'][Math.floor(random() * 4)];
+      if (random() < 0.5) {
+        const source = Math.floor(random() * 3);
+        waiting.push(steady.barcodes.length);
+        await both(async ({ tablets, kiosk, barcodes }) =>
+          barcodes.push((await (tablets[source] ?? kiosk).issue()).barcode),
+        );
+      }
+      pass(1);
+      const side = Math.floor(random() * 2);
+      const press = (entriesFor) =>
+        both(({ tablets, barcodes }) =>
+          tablets[side].make((line, stamp) => entriesFor(line, stamp, barcodes)),
+        );
+      const [luck, person] = [random(), waiting[0]];
+      if (person !== undefined && luck < 0.6) {
+        await press((line, stamp, barcodes) => startInChair(line, side + 1, barcodes[person], stamp));
+        if (luck < 0.08) await press((line, stamp) => undoChair(line, side + 1, stamp));
+        else if (luck < 0.14)
+          await press((line, stamp, barcodes) => ({
+            taps: [
+              tapOn(
+                line.places.find(({ barcode }) => barcode === barcodes[person]),
+                'not_here',
+                stamp,
+                side + 1,
+              ),
+            ],
+          }));
+        if (luck >= 0.08) [seated[side]] = [luck >= 0.14, waiting.shift()];
+      } else if (seated[side] && luck > 0.8) {
+        await press((line, stamp) => pressChair(line, side + 1, luck > 0.95 ? 'break' : 'done', stamp));
+        seated[side] = false;
+      }
     }
-    pass(1);
-    const side = Math.floor(random() * 2);
-    const press = (entriesFor) => both(({ tablets, barcodes }) => tablets[side].make((line, stamp) => entriesFor(line, stamp, barcodes)));
-    const [luck, person] = [random(), waiting[0]];
-    if (person !== undefined && luck < 0.6) {
-      await press((line, stamp, barcodes) => startInChair(line, side + 1, barcodes[person], stamp));
-      if (luck < 0.08) await press((line, stamp) => undoChair(line, side + 1, stamp));
-      else if (luck < 0.14) await press((line, stamp, barcodes) => ({ taps: [tapOn(line.places.find(({ barcode }) => barcode === barcodes[person]), 'not_here', stamp, side + 1)] }));
-      if (luck >= 0.08) [seated[side]] = [luck >= 0.14, waiting.shift()];
-    } else if (seated[side] && luck > 0.8) {
-      await press((line, stamp) => pressChair(line, side + 1, luck > 0.95 ? 'break' : 'done', stamp));
-      seated[side] = false;
-    }
-  }
 
-  salon.clock.set(at(12 * 60));
-  for (const tablet of shaky.tablets) {
-    tablet.network = 'up';
-    await tablet.sync();
-  }
-  await salon.runJob('settle-lines');
-  const [online, offline] = await both(storedDay);
-  const story = ({ person, issuedAt, state, ending, chair, startedAt, finishedAt, endedAt }) => ({ person, issuedAt, state, ending, chair, startedAt, finishedAt, endedAt });
-  expect(offline.map(story)).toEqual(online.map(story));
-  expect(online.filter(({ state }) => state === 'done').length).toBeGreaterThan(40);
-  expect(new Set(offline.map(({ number }) => Math.floor(number / 1000)))).toEqual(new Set([0, 1, 2]));
-  expect(new Set(offline.map(({ number }) => number)).size).toBe(online.length);
-});
+    salon.clock.set(at(12 * 60));
+    for (const tablet of shaky.tablets) {
+      tablet.network = 'up';
+      await tablet.sync();
+    }
+    await salon.runJob('settle-lines');
+    const [online, offline] = await both(storedDay);
+    const story = ({ person, issuedAt, state, ending, chair, startedAt, finishedAt, endedAt }) => ({
+      person,
+      issuedAt,
+      state,
+      ending,
+      chair,
+      startedAt,
+      finishedAt,
+      endedAt,
+    });
+    expect(offline.map(story)).toEqual(online.map(story));
+    expect(online.filter(({ state }) => state === 'done').length).toBeGreaterThan(40);
+    expect(new Set(offline.map(({ number }) => Math.floor(number / 1000)))).toEqual(new Set([0, 1, 2]));
+    expect(new Set(offline.map(({ number }) => number)).size).toBe(online.length);
+  },
+);
 
 test('a counter runs a day that began offline, and its tickets then fall into the line by time, and scan', async () => {
-  const { store, tablets: [tablet], kiosk } = await shop();
+  const {
+    store,
+    tablets: [tablet],
+    kiosk,
+  } = await shop();
   await tablet.issue();
   tablet.network = 'down';
   pass(24 * 60);
@@ -119,7 +164,13 @@ test('a counter runs a day that began offline, and its tickets then fall into th
   await tablet.make((line, stamp) => pressChair(line, 1, 'next', stamp));
   expect(chairsOf(tablet.shown(), now())[0].place.number).toBe(1001);
   const { token } = await signIn(salon);
-  const scan = async () => codeOf(await salon.request('POST', '/tickets', { token, body: { barcode: tickets[0].barcode, forChild: false } }));
+  const scan = async () =>
+    codeOf(
+      await salon.request('POST', '/tickets', {
+        token,
+        body: { barcode: tickets[0].barcode, forChild: false },
+      }),
+    );
   expect(await scan()).toBe('409 ticket_not_issued');
 
   tablet.network = 'up';
@@ -149,11 +200,24 @@ test('of two tablets that took the same person offline, the later is told', asyn
 test("a counter cannot hand in another series' numbers or another store's barcodes", async () => {
   const [{ store }, other] = [await shop(), await openStore()];
   const foreign = await other.issue();
-  const ticket = { barcode: foreign.barcode.replace(other.code, store.code), issuedAtMs: now(), promise: null, party: null };
-  const tickets = [{ ...ticket, number: 5 }, { ...ticket, number: 2001 }, { ...ticket, number: 1001, barcode: foreign.barcode }];
+  const ticket = {
+    barcode: foreign.barcode.replace(other.code, store.code),
+    issuedAtMs: now(),
+    promise: null,
+    party: null,
+  };
+  const tickets = [
+    { ...ticket, number: 5 },
+    { ...ticket, number: 2001 },
+    { ...ticket, number: 1001, barcode: foreign.barcode },
+  ];
   const taps = [{ id: 'tap', atMs: now(), seen: 0, step: 'remove', barcode: foreign.barcode }];
   expect((await store.send('POST', '/sync', { body: { tickets, taps } })).json.unfit).toHaveLength(4);
   expect([await store.order(), await other.order()]).toEqual([[], [1]]);
-  expect(codeOf(await store.send('POST', '/tickets', { body: { barcodes: [foreign.barcode] } }))).toBe('400 invalid_request');
-  expect(codeOf(await store.send('POST', '/sync', { body: { taps: Array(301).fill(taps[0]) } }))).toBe('400 invalid_request');
+  expect(codeOf(await store.send('POST', '/tickets', { body: { barcodes: [foreign.barcode] } }))).toBe(
+    '400 invalid_request',
+  );
+  expect(codeOf(await store.send('POST', '/sync', { body: { taps: Array(301).fill(taps[0]) } }))).toBe(
+    '400 invalid_request',
+  );
 });

@@ -2,6 +2,7 @@ import { Refusal } from '@salon/contract/errors';
 import { chairsOf, pressChair, startInChair, undoChair } from '@salon/domain/line/chairs';
 import { applyEntries, type Entries, NO_ENTRIES } from '@salon/domain/line/entries';
 import { progressOf } from '@salon/domain/line/progress';
+import { dayOf } from '@salon/domain/line/store-line';
 import type { Stamp } from '@salon/domain/line/taps';
 import { parseBarcode } from '@salon/domain/visits/barcode';
 import { idempotent } from '../../db/idempotent.ts';
@@ -41,7 +42,9 @@ export function pressButton(
     throw new Refusal('barcode_invalid', 'Next takes a barcode written storeCode-yyyymmdd-number');
 
   function change(line: StoreLine, nowMs: number): StoreLine {
-    const stamp = stampNow(Math.min(at ? Date.parse(at) : nowMs, nowMs), device.deviceId);
+    const stamp = stampNow(at ? Math.min(Math.max(0, Date.parse(at)), nowMs) : nowMs, device.deviceId);
+    if (dayOf(line, stamp.atMs, nowMs) !== line.day)
+      throw new Refusal('conflict', "This press is from before today's line, so whom it meant is not known");
     const entries = barcode
       ? startScanned(line, chair, barcode, stamp)
       : action === 'undo'

@@ -9,7 +9,7 @@ import type { Device } from '../../runtime/actors.ts';
 import type { Deps } from '../../runtime/deps.ts';
 import { changeLine, withBarcodes, write } from './change-line.ts';
 import { readAsCounter } from './heartbeat.ts';
-import {  type StoreLine, withContact } from './store-line.ts';
+import { type StoreLine, withContact } from './store-line.ts';
 
 /** How far a counter's reckoning of the server's clock may be ahead of it, as when that is set back. */
 const CLOCK_SLACK_MS = 15 * MINUTE_MS;

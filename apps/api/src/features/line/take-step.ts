@@ -17,7 +17,7 @@ import { changeLine, type OlderPlaces, write } from './change-line.ts';
 import { presentQueue } from './counter-queue.ts';
 import { readLine } from './load-line.ts';
 import { places } from './schema.ts';
-import {  type StoreLine, stampNow, withContact } from './store-line.ts';
+import { type StoreLine, stampNow, withContact } from './store-line.ts';
 
 export interface NumberedStep {
   number: number;
@@ -50,7 +50,7 @@ export async function takeStep(
   key: string | undefined,
 ): Promise<CounterQueue> {
   const { number, step, at, undo } = request;
-  const madeAtMs = at ? Date.parse(at) : Infinity;
+  const madeAtMs = at ? Math.max(0, Date.parse(at)) : Infinity;
   let changed: StoreLine | undefined;
   let unfitIn: PlaceState | null = null;
 
