@@ -35,7 +35,8 @@ test('at an empty store, a booking is told when to leave, joins at its time and 
   expect(await pushes(person)).toEqual([]);
   await runTo(store, 98);
   expect(await pushes(person)).toEqual([expect.stringContaining('Leave now')]);
-await runTo(store, 118); expect((await latest(person)).numbers).toEqual([]);
+  await runTo(store, 118);
+  expect((await latest(person)).numbers).toEqual([]);
   await runTo(store, 120);
   await runTo(store, 121);
   expect(await latest(person)).toMatchObject({ ...person.params, numbers: [1, 2], arriveAt: at(120) });

@@ -96,7 +96,7 @@ test("a deactivated store's devices stay listed and can see its line out, but do
   expect((await store.send('POST', '/sync', { body: { tickets: [offline] } })).json.unfit).toMatchObject([
     { number: 1001 },
   ]);
-  
+
   expect(await store.press(1, 'next')).toBe(1);
   expect((await admin.call(listEquipment)).stores).toContainEqual(
     expect.objectContaining({ code: store.code, active: false, kinds: ['counter', 'kiosk'] }),

@@ -10,13 +10,12 @@ import { signIn, signInStaff } from '../../testing/sign-in.ts';
 import { everyDay } from '../../testing/stores.ts';
 import { auditLog } from '../audit/schema.ts';
 
-
 const toBrowsers = [];
 const webPush = {
   accepts: () => true,
   async send(_subscription, message) {
     toBrowsers.push(message);
-    return 'sent';
+    return 'accepted';
   },
 };
 const salon = await salonForFile({ adapters: () => ({ webPush }) });
@@ -199,7 +198,7 @@ describe('chairs', () => {
     expect([(await next()).json, (await next()).json]).toEqual([{ number: 3 }, { number: 3 }]);
     expect([await store.press(1, 'next'), await store.press(1, 'next')]).toEqual([4, null]);
     expect(codeOf(await store.send('POST', `/chairs/1/next?at=${at(-24 * 60)}`))).toBe('409 conflict');
-for (const chair of [0, 31, 'x'])
+    for (const chair of [0, 31, 'x'])
       expect(codeOf(await store.send('POST', `/chairs/${chair}/next`))).toBe('400 invalid_request');
   });
 

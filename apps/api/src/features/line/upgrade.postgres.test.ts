@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { getIssuedTicket, getLatestCheckIn, getLine } from '@salon/contract/queue';
-import { listTickets } from '@salon/contract/tickets';
+import { getIssuedTicket, getLine } from '@salon/contract/queue';
 import { sql } from 'drizzle-orm';
 import { afterAll, expect, test } from 'vitest';
 import { knownMigrations, migrate } from '../../db/migrate.ts';
@@ -10,7 +9,6 @@ import { codeOf } from '../../testing/line-store.ts';
 import { startSalon } from '../../testing/salon.ts';
 import { scratchDatabase, scratchFolder } from '../../testing/scratch.ts';
 import { everyDay } from '../../testing/stores.ts';
-import { suspensionOf, partiesOf } from './parties.ts';
 import { places } from './schema.ts';
 
 const tokyo = (time) => `2027-01-${time}+09:00`;
@@ -32,14 +30,42 @@ function ticket(day, number, state, taken, more) {
 }
 
 function checkIn(id, more) {
-  return { check_in_id: id, user_id: userId, kind: 'own', travel_minutes: 10, told_next: false, miss_counts: false, ...more };
+  return {
+    check_in_id: id,
+    user_id: userId,
+    kind: 'own',
+    travel_minutes: 10,
+    told_next: false,
+    miss_counts: false,
+    ...more,
+  };
 }
 
 const party = randomUUID();
 const stored = {
-  stores: [{ id: storeId, code: 'S01', name: 'Made up', address: 'Street', lat: 35, lon: 139, time_zone: 'Asia/Tokyo', hours: everyDay('10:00-20:00') }],
+  stores: [
+    {
+      id: storeId,
+      code: 'S01',
+      name: 'Made up',
+      address: 'Street',
+      lat: 35,
+      lon: 139,
+      time_zone: 'Asia/Tokyo',
+      hours: everyDay('10:00-20:00'),
+    },
+  ],
   users: [{ id: userId, auth_id: 'made-up', email: 'old@example.com' }],
-  devices: [{ id: deviceId, store_id: storeId, name: 'Front', kind: 'counter', key_hash: sha256(token), paired_at: tokyo('01T10:00') }],
+  devices: [
+    {
+      id: deviceId,
+      store_id: storeId,
+      name: 'Front',
+      kind: 'counter',
+      key_hash: sha256(token),
+      paired_at: tokyo('01T10:00'),
+    },
+  ],
   lines: [
     {
       ...{ store_id: storeId, version: 40, day: 2, next_number: 8, stylists: 2, paused: false },
@@ -64,12 +90,23 @@ const stored = {
   ],
   // The tablet never got the reply to this tap, and still holds it.
   idempotency_keys: [
-    { caller_id: deviceId, key: 'heard', created_at: tokyo('05T11:58'), request_hash: sha256(JSON.stringify({ number: 3, step: 'start', at: '2027-01-05T02:58:00.000Z', undo: false })) },
+    {
+      caller_id: deviceId,
+      key: 'heard',
+      created_at: tokyo('05T11:58'),
+      request_hash: sha256(
+        JSON.stringify({ number: 3, step: 'start', at: '2027-01-05T02:58:00.000Z', undo: false }),
+      ),
+    },
   ],
 };
 
 const [database, folder] = [await scratchDatabase(), scratchFolder()];
-const location = { url: database.url, dataDir: folder.path, remove: () => database.drop().then(folder.remove) };
+const location = {
+  url: database.url,
+  dataDir: folder.path,
+  remove: () => database.drop().then(folder.remove),
+};
 const old = await connect(location);
 await old.transaction(async (tx) => {
   await migrate(tx, knownMigrations().slice(0, 1));
@@ -86,25 +123,49 @@ afterAll(salon.stop);
 const lookUp = (day, number) => salon.call(getIssuedTicket, { params: { barcode: barcodeOf(day, number) } });
 
 test("0.1.0's open and ended tickets keep their states, order and times", async () => {
-  for (const { day, number, state } of stored.line_tickets) expect(await lookUp(day, number)).toMatchObject({ day, number, state });
+  for (const { day, number, state } of stored.line_tickets)
+    expect(await lookUp(day, number)).toMatchObject({ day, number, state });
   expect([(await lookUp(1, 3)).ending, (await lookUp(1, 4)).ending]).toEqual(['removed', 'day_ended']);
   const line = await salon.call(getLine, { params: { code: 'S01' } });
-  expect(line).toMatchObject({ day: 2, version: 40, closed: null, calledOff: false, cutting: [1], held: [{ number: 2 }] });
+  expect(line).toMatchObject({
+    day: 2,
+    version: 40,
+    closed: null,
+    calledOff: false,
+    cutting: [1],
+    held: [{ number: 2 }],
+  });
   expect(line.waiting.map(({ number }) => number)).toEqual([5, 4, 3, 6, 7]);
   expect(line.wait.low).toBeGreaterThan(0);
 
   const rows = await salon.deps.db.select().from(places).orderBy(places.day, places.number);
-  expect(rows[0]).toMatchObject({ date: '2027-01-04', turnAt: Date.parse(tokyo('04T11:10:03')), finishedAt: Date.parse(tokyo('04T11:22:03')) });
+  expect(rows[0]).toMatchObject({
+    date: '2027-01-04',
+    turnAt: Date.parse(tokyo('04T11:10:03')),
+    finishedAt: Date.parse(tokyo('04T11:22:03')),
+  });
   expect(rows[1]).toMatchObject({ excused: true });
-  expect(rows.at(-1)).toMatchObject({ party: 6, childAgeBand: '10s', dayEndsAt: Date.parse(tokyo('05T21:00')) });
+  expect(rows.at(-1)).toMatchObject({
+    party: 6,
+    childAgeBand: '10s',
+    dayEndsAt: Date.parse(tokyo('05T21:00')),
+  });
 });
 
 test('taps that still wait in a 0.1.0 tablet are taken, once, and the numbers go on', async () => {
-  const send = (method, path, key) => salon.request(method, `/counter/tickets${path}`, { token, headers: { 'idempotency-key': key } });
+  const send = (method, path, key) =>
+    salon.request(method, `/counter/tickets${path}`, { token, headers: { 'idempotency-key': key } });
   expect(codeOf(await send('POST', '/3/start?at=2027-01-05T02:58:00.000Z', 'heard'))).toBe('200');
   await send('POST', '/4/start?at=2027-01-04T10:50:00.000Z', 'yesterday');
   await send('DELETE', '/5/call?at=2027-01-05T02:59:00.000Z', 'undo');
-  const states = await Promise.all([[2, 3], [1, 4], [2, 4], [2, 5]].map(async (place) => (await lookUp(...place)).state));
+  const states = await Promise.all(
+    [
+      [2, 3],
+      [1, 4],
+      [2, 4],
+      [2, 5],
+    ].map(async (place) => (await lookUp(...place)).state),
+  );
   expect(states).toEqual(['waiting', 'done', 'waiting', 'waiting']);
   expect((await send('POST', '', 'new')).json.number).toBe(8);
 });
