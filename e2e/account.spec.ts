@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { getMe, updateMe } from '@salon/contract/me';
 import { DAY_MS } from '@salon/domain/time/duration';
 import { button, select } from './support/controls.ts';
-import { expect, expectAccessible, screenshot, test } from './support/fixtures.ts';
+import { expect, expectAccessible, inspect, screenshot, test } from './support/fixtures.ts';
 import { signInApp } from './support/sign-in.ts';
 
 const EMAIL = 'customer@example.com';
@@ -97,18 +97,27 @@ test.describe('with no stores', () => {
       await expect(page.getByText('That code is wrong')).toBeVisible();
       await expectAccessible(page);
       await screenshot(page, 'sign-in-code');
+      await page.getByRole('link', { name: 'Send a new code' }).click();
+      await expect(page.getByText('A new code is on its way')).toBeVisible();
+      // As when a phone comes back from its mail app.
+      await page.reload();
       await code.fill(mailed);
       await button(page, 'Sign in').click();
     });
 
     await test.step('the two profiles merge', async () => {
+      await expect(page.getByRole('dialog')).toContainText('Your account: LongThis device: Short');
+      await inspect(page, 'me-which-settings');
+      await dialogButton(page, "Use this device's").click();
       await expect(chosen(page, 'Age band')).toHaveText('40s');
-      expect(await otherPhone(getMe)).toMatchObject({
-        nickname: 'Kei M',
-        ageBand: '40s',
-        preferredStyle: 'short',
-        timeZone: 'Asia/Tokyo',
-      });
+      await expect
+        .poll(() => otherPhone(getMe))
+        .toMatchObject({
+          nickname: 'Kei M',
+          ageBand: '40s',
+          preferredStyle: 'short',
+          timeZone: 'Asia/Tokyo',
+        });
       expect(await context.cookies()).toMatchObject([
         { name: 'salon_app', httpOnly: true, sameSite: 'Strict' },
       ]);

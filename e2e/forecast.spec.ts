@@ -43,6 +43,7 @@ test('acceptance 5: next Tuesday shows the medians of eight weeks, with the chos
   await page.getByRole('searchbox', { name: 'Search stores' }).fill('shib');
   await expectAccessible(page);
   await page.getByRole('button', { name: /Shibuya/ }).click();
+  await expect(page.getByText('so choose another date')).toBeVisible();
   await select('Date').selectOption('2027-03-15');
   await expect(page.getByRole('heading', { name: 'Closed' })).toBeVisible();
 
@@ -58,6 +59,20 @@ test('acceptance 5: next Tuesday shows the medians of eight weeks, with the chos
   await expect(highlighted).toHaveAccessibleName('11:00, 8 waiting');
   await expectAccessible(page);
   await screenshot(page, 'forecast');
+
+  await page.addStyleTag({
+    content: '[role=group] [dir=auto] { font-size: 40px !important; line-height: 48px !important }',
+  });
+  const hourLabels = () =>
+    chart
+      .getByRole('img')
+      .getByText(/:00$/)
+      .evaluateAll((all) => all.map((label) => [label.getBoundingClientRect().left, label.scrollWidth]));
+  await expect
+    .poll(async () =>
+      (await hourLabels()).every(([left, width], at, all) => left + width <= (all[at + 1]?.[0] ?? 390)),
+    )
+    .toBe(true);
 
   await context.route('**/api/**', (route) => route.abort());
   await page.reload();

@@ -2,6 +2,7 @@ import { listStores } from '@salon/contract/stores';
 import { seededRandom } from '@salon/toolkit/random';
 import { button, select } from './support/controls.ts';
 import { expect, expectAccessible, inspect, screenshot, test } from './support/fixtures.ts';
+import { openMap } from './support/map.ts';
 
 /** Pins in view that are cut off by an edge, touch another pin or a control, or are out of the Tab key's reach. */
 function spoiltPins() {
@@ -48,7 +49,7 @@ test('wherever the map rests, each pin in view is a whole target', async ({ open
     await expect.poll(() => page.evaluate(spoiltPins)).toEqual([]);
   }
 
-  await page.goto('/map');
+  await openMap(page);
   await pins.first().waitFor();
   for (const [tab, width, height] of [
     ['Stores', 360, 640],
@@ -82,7 +83,7 @@ test.describe('in Japanese', () => {
 
   test("the map's filters show each option whole, and at 200% they move into a sheet", async ({ page }) => {
     const filters = page.getByRole('combobox');
-    await page.goto('/map');
+    await openMap(page);
     await page.getByRole('tab', { name: '満足度' }).click();
     await select(page, '髪型').selectOption('ミディアム');
     expect(await filters.evaluateAll(clippedOptions)).toEqual([]);

@@ -4,6 +4,7 @@ import { enterWait } from '@salon/contract/waits';
 import { MINUTE_MS } from '@salon/domain/time/duration';
 import { ADMIN_EMAIL, expect, expectAccessible, screenshot, test } from './support/fixtures.ts';
 import { importSheet } from './support/import-sheet.ts';
+import { openMap } from './support/map.ts';
 
 test.use({ empty: true });
 
@@ -41,7 +42,7 @@ test('acceptance 10: a filter that leaves a store 3 answers turns its marker gre
     });
   await demo.advanceClock(61 * MINUTE_MS);
 
-  await page.goto('/map');
+  await openMap(page);
   await page.getByRole('tab', { name: 'Satisfaction' }).click();
   const face = (name) => page.getByRole('button', { name: `Shibuya, ${name}` }).locator('circle');
   await expect(face('Big smile')).toHaveAttribute('fill', '#FFFFFF');
@@ -57,7 +58,7 @@ test('acceptance 12: Store detail says that a count from 20 minutes ago may be o
 }) => {
   const admin = await importStores(demo);
   await admin(enterWait, { params: { code: 'S01' }, body: { waiting: 4 } });
-  await page.goto('/map');
+  await openMap(page);
   await page.getByRole('button', { name: 'Shibuya, 4 waiting' }).click();
   const detail = page.getByRole('main');
   await expect(detail.getByText('Open until 20:00')).toBeVisible();
@@ -84,7 +85,7 @@ test('acceptance 12: Store detail says that a count from 20 minutes ago may be o
 test('a map with little height still opens on the stores', async ({ page, demo }) => {
   await importStores(demo);
   await page.setViewportSize({ width: 640, height: 270 });
-  await page.goto('/map');
+  await openMap(page);
   await expect(page.getByRole('button', { name: /^(Shibuya|\d stores)/ }).first()).toBeInViewport();
   await expect(page.locator('.maplibregl-ctrl-scale')).toHaveText(/^\d{1,2}\skm$/);
 });
@@ -100,7 +101,7 @@ test('every store is reachable, the position is never sent, and the list stands 
   });
   const sent = [];
   page.on('request', (request) => sent.push(request.url(), request.postData()));
-  await page.goto('/map');
+  await openMap(page);
   await expect(page.getByRole('img', { name: 'You are here' })).toBeInViewport();
   await expectAccessible(page);
   await screenshot(page, 'map');
@@ -121,6 +122,8 @@ test('every store is reachable, the position is never sent, and the list stands 
   await expectAccessible(page);
   await screenshot(page, 'map-list');
   await page.getByRole('button', { name: 'Favourites' }).click();
+  await expect(rows).toHaveText([/Ueno East/]);
+  await page.reload();
   await expect(rows).toHaveText([/Ueno East/]);
   expect(sent.join()).not.toMatch(/35\.69|139\.75/);
 

@@ -2,13 +2,14 @@ import type { Page } from '@playwright/test';
 import { setDrawTerms } from '@salon/contract/draws';
 import { exportMe } from '@salon/contract/me';
 import { getStamps } from '@salon/contract/stamps';
-import { listTickets } from '@salon/contract/tickets';
+import { answerSurvey, listTickets, scanTicket } from '@salon/contract/tickets';
 import { HOUR_MS, MINUTE_MS } from '@salon/domain/time/duration';
 import { signIn } from '../apps/api/src/testing/sign-in.ts';
 import { button } from './support/controls.ts';
 import { expect, expectAccessible, inspect, screenshot, test } from './support/fixtures.ts';
 import { signInApp } from './support/sign-in.ts';
 import { earnStamps, openStore, scanAtS01 } from './support/visits.ts';
+import { watchWrites } from './support/writes.ts';
 
 const EMAIL = 'customer@example.com';
 const BARCODE = 'S01-20270310-7';
@@ -17,17 +18,6 @@ async function answerAll(page: Page) {
   await button(page, 'Start survey').click();
   for (let question = 0; question < 5; question++) await button(page, /, 5 of 5$/).click();
   await button(page, 'Submit').click();
-}
-
-/** The server gets the next such request, and the page never hears back. */
-async function loseNextReply(page: Page, url: string) {
-  let lost = false;
-  await page.route(url, async (route) => {
-    if (lost || route.request().method() !== 'POST') return route.fallback();
-    lost = true;
-    await route.fetch();
-    await route.abort('connectionreset');
-  });
 }
 
 /** Collects each element's transforms. One that jumps has a start and an end, and one that moves has more. */
@@ -51,7 +41,8 @@ test.describe('in a chain of one store', () => {
     const page = await openScanner('S01-20270310-007', 'code128');
     await signInApp(page, demo, EMAIL);
     await page.getByRole('tab', { name: 'Survey' }).click();
-    await expect(page.getByText('Your scores have no effect on the draw')).toBeVisible();
+    await expect(page.getByText('0 stamps this month')).toBeVisible();
+    await expect(page.getByText(/draw/i), 'with no prizes, no draw is advertised').toHaveCount(0);
     await button(page, 'Scan ticket').click();
     await expect(page.getByText(BARCODE)).toBeVisible();
     await inspect(page, 'scan-who');
@@ -156,6 +147,7 @@ test.describe('in a chain of one store', () => {
       const page = await openPhone();
       await signInApp(page, demo, customer.email);
       await page.getByRole('tab', { name: 'Survey' }).click();
+      await expect(page.getByText('Your scores have no effect on the draw')).toBeVisible();
       await page.getByRole('link', { name: /^Stamp sheet/ }).click();
       await expect(page.getByText('Pending', { exact: true })).toBeVisible();
       await expect(page.getByText('Your next stamp opens the result.')).toBeVisible();
@@ -229,15 +221,16 @@ test.describe('in a chain of one store', () => {
     await expect(page.getByText(`${BARCODE} is saved`)).toBeVisible();
     await screenshot(page, 'survey-home-offline');
 
-    await loseNextReply(page, '**/api/v1/tickets');
+    const writes = await watchWrites(page);
+    writes.dropNextReply(scanTicket);
     await page.context().setOffline(false);
     await expect.poll(async () => (await customer.call(listTickets)).tickets.length).toBe(1);
     await page.reload();
-    await expect(page.getByRole('group', { name: BARCODE })).toContainText('For a child');
+    await expect(page.getByRole('group', { name: BARCODE })).toContainText('For Haruki');
     await expect(page.getByText(/is saved|already used/)).toBeHidden();
 
     await button(page, 'Skip an hour').click();
-    await loseNextReply(page, '**/answer');
+    writes.dropNextReply(answerSurvey);
     await answerAll(page);
     await expect(page).toHaveURL(/\/survey$/);
     await page.reload();

@@ -312,16 +312,19 @@ test('after five wrong tries the code is said to be dead, and the first of two c
 test('an account whose deletion gets no reply is said to be deleted once the server confirms it', async () => {
   await startSignedIn({ nickname: 'Kei' });
   await openApp('/me');
-  network.loseReplies(deleteMe);
+  network.setReachable(false);
   await press('Delete account');
   await screen.findByText('Delete your account?');
   await press('Delete account');
   await screen.findByText(/^No answer came/);
 
-  network.mend();
+  network.setReachable(true);
+  network.loseReplies(deleteMe);
   await press('Delete account');
   await screen.findByText('Delete your account?');
   await press('Delete account');
+  network.mend();
+  returnToApp();
   await screen.findByText('Your account has been deleted.');
   expect(getSession().status).toBe('signed-out');
   expect(settings.get().nickname).toBeNull();

@@ -39,5 +39,4 @@ export const standingStrings = defineStrings({
   equipment: { en: 'It has a fault with its equipment.', ja: '設備に不具合が生じました。' },
   weather: { en: 'The weather is too bad.', ja: '悪天候のため休業します。' },
   emergency: { en: 'It has an emergency.', ja: '緊急の事情が生じました。' },
-  other: { en: '', ja: '' },
 });

@@ -17,7 +17,7 @@ export const storeDetailStrings = defineStrings({
     ja: 'ふだんの混み具合は混雑予報で確認できます。',
   },
   inMinutes: { en: (count: number) => `In ${count} min`, ja: (count: number) => `${count}分後` },
-  about: { en: (count: number) => `about ${count}`, ja: (count: number) => `約${count}人` },
+  about: { en: (count: number) => `about ${count} waiting`, ja: (count: number) => `約${count}人待ち` },
   hours: { en: 'Opening hours', ja: '営業時間' },
   hoursNotListed: { en: 'Hours not listed', ja: '営業時間の登録なし' },
   allDay: { en: 'Open 24 hours', ja: '24時間営業' },

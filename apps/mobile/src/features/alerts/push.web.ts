@@ -23,9 +23,8 @@ function base64Url(bytes: ArrayBuffer | null): string {
 export async function pushAddress(): Promise<PushAddress | null> {
   const { publicKey } = await api(getPushKey);
   if (!publicKey) return null;
-  // Unlike `ready`, this settles also where no worker was installed.
-  if (!(await navigator.serviceWorker.getRegistration()))
-    throw new Error('No service worker is registered yet');
+  // Without a worker, `ready` would never settle.
+  if (!(await navigator.serviceWorker.getRegistration())) throw new Error('No service worker is registered');
   const { pushManager } = await navigator.serviceWorker.ready;
   // A restored server has new keys, and a browser keeps one subscription.
   const known = await pushManager.getSubscription();

@@ -24,8 +24,6 @@ interface Props {
   chosen: ForecastSlot | undefined;
   fromTime: string;
   onChoose: (time: string) => void;
-  /** The way to book the chosen time. */
-  book: ReactNode;
 }
 
 function QuietTimes({ forecast, chosen, fromTime, onChoose }: Props): ReactNode {
@@ -66,7 +64,7 @@ function QuietTimes({ forecast, chosen, fromTime, onChoose }: Props): ReactNode 
 }
 
 export function DayForecast(props: Props): ReactNode {
-  const { forecast, chosen, onChoose, book } = props;
+  const { forecast, chosen, onChoose } = props;
   const t = useStrings(forecastStrings);
   const words = useStrings(storeStrings);
   const formats = useFormats();
@@ -75,14 +73,11 @@ export function DayForecast(props: Props): ReactNode {
   if (forecast.state === 'not_enough_data') {
     const otherDates = forecast.dates.some(({ hasData, closed }) => hasData && !closed);
     return (
-      <>
-        <EmptyState
-          icon={Hourglass}
-          title={t.notEnough}
-          message={otherDates ? t.otherDateAdvice : t.notEnoughAdvice}
-        />
-        {book}
-      </>
+      <EmptyState
+        icon={Hourglass}
+        title={t.notEnough}
+        message={otherDates ? t.otherDateAdvice : t.notEnoughAdvice}
+      />
     );
   }
 
@@ -106,7 +101,6 @@ export function DayForecast(props: Props): ReactNode {
           {t.basis(weekday)}
           {forecast.slots.some(({ thin }) => thin) && `\n${t.thinNote}`}
         </Text>
-        {book}
       </Slip>
       <QuietTimes {...props} />
     </>

@@ -20,7 +20,7 @@ import { Screen } from '../../ui/Screen';
 import { Select } from '../../ui/Select';
 import { Rows } from '../../ui/Slip';
 import { Pending, QueryState } from '../../ui/states';
-import { BookButton } from '../line/BookButton';
+import { useBookButton } from '../line/use-book-button';
 import { NoStores } from '../stores/NoStores';
 import { whereText } from '../stores/store-words';
 import { useMyStore } from '../stores/use-my-store';
@@ -32,21 +32,21 @@ import { chooseSlot, planDay } from './plan';
 // A type, since the router wants an index signature.
 type Wanted = { store?: string; date?: string; time?: string };
 
-function StoreForecast({
-  store,
-  wanted,
-  storeSelect,
-}: {
+interface Props {
   store: Store;
   wanted: Wanted;
+  header: { title: string; actions: ReactNode };
   storeSelect: ReactNode;
-}): ReactNode {
+}
+
+function StoreForecast({ store, wanted, header, storeSelect }: Props): ReactNode {
   const t = useStrings(forecastStrings);
   const formats = useFormats();
   const { dates, date, fromTime } = planDay(store, useNow(MINUTE_MS), wanted.date);
   const query = useApiQuery(getForecast, { params: { code: store.code }, query: { date } });
   const slots = query.data?.slots ?? [];
   const chosen = chooseSlot(slots, fromTime, wanted.time);
+  const book = useBookButton(store.code, { date, time: chosen?.time });
   const chooseTime = (time: string): void => router.setParams({ time });
 
   const dateOptions = dates.map((each, index) => {
@@ -58,7 +58,7 @@ function StoreForecast({
   });
 
   return (
-    <>
+    <Screen {...header} footer={book}>
       <Column gap="s">
         {storeSelect}
         <Split align="flex-end" shares={[2, 1]}>
@@ -80,19 +80,13 @@ function StoreForecast({
       </Column>
       <QueryState query={query}>
         {(forecast) => (
-          <DayForecast
-            forecast={forecast}
-            chosen={chosen}
-            fromTime={fromTime}
-            onChoose={chooseTime}
-            book={<BookButton storeCode={store.code} date={date} time={chosen?.time} />}
-          />
+          <DayForecast forecast={forecast} chosen={chosen} fromTime={fromTime} onChoose={chooseTime} />
         )}
       </QueryState>
       <Rows>
         <Row icon={MapPin} title={t.liveCount} href={`/map?store=${store.code}`} />
       </Rows>
-    </>
+    </Screen>
   );
 }
 
@@ -119,34 +113,28 @@ export function ForecastScreen(): ReactNode {
   const mine = useMyStore();
   const store = useStore(wanted.store) ?? mine ?? nearest[0];
 
+  const header = {
+    title: common.tabForecast,
+    actions: location === 'unasked' && (
+      <IconButton label={words.useLocation} icon={LocateFixed} onPress={askPosition} />
+    ),
+  };
+
+  if (!store) return <Screen {...header}>{stores ? <NoStores /> : <Pending query={query} />}</Screen>;
   return (
-    <Screen
-      title={common.tabForecast}
-      actions={
-        location === 'unasked' && (
-          <IconButton label={words.useLocation} icon={LocateFixed} onPress={askPosition} />
-        )
-      }
-    >
-      {store ? (
-        <StoreForecast
-          store={store}
-          wanted={wanted}
-          storeSelect={
-            <Select
-              label={words.store}
-              searchLabel={words.searchStores}
-              value={store.code}
-              options={options}
-              onChange={(code) => router.setParams({ store: code })}
-            />
-          }
+    <StoreForecast
+      store={store}
+      wanted={wanted}
+      header={header}
+      storeSelect={
+        <Select
+          label={words.store}
+          searchLabel={words.searchStores}
+          value={store.code}
+          options={options}
+          onChange={(code) => router.setParams({ store: code })}
         />
-      ) : stores ? (
-        <NoStores />
-      ) : (
-        <Pending query={query} />
-      )}
-    </Screen>
+      }
+    />
   );
 }

@@ -35,15 +35,15 @@ export function MyPlace(latest: LatestCheckIn): ReactNode {
   return (
     <>
       <CheckInRow {...latest} />
-      <Column gap="xs" style={{ paddingHorizontal: SPACE.l, paddingBottom: SPACE.s }}>
+      <Column gap="s" style={{ paddingHorizontal: SPACE.l, paddingBottom: SPACE.m }}>
         <LostCallout failure={failure} />
         <HereButton {...latest} compact />
-        <Inline justify="space-between" wrap>
+        <Inline gap="l" wrap>
           {store && (!standing || isAway(standing)) && (
             <Link icon={Navigation} label={words.directions} href={directionsUrl(store)} />
           )}
           {chart && hasCard && (
-            <ShowCardButton compact kind="plain" icon={Scissors} chart={chart} label={t.cutCard} />
+            <ShowCardButton compact icon={Scissors} chart={chart} label={t.cutCard} style={{ flexGrow: 1 }} />
           )}
         </Inline>
       </Column>

@@ -7,7 +7,7 @@ import { useNow } from '../../data/clock';
 import { homeStrings } from '../../strings/home';
 import { useStrings } from '../../strings/language';
 import { storeStrings } from '../../strings/stores';
-import { Column, Inline } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { Row } from '../../ui/Row';
 import { Perforation } from '../../ui/Slip';
 import { LastValueCallout } from '../../ui/states';
@@ -46,9 +46,9 @@ export function MyStore({ store }: { store: Store }): ReactNode {
               : waitText(waitDisplay(store, live, nowMs), words)}
           </Text>
         )}
-        <Inline gap="xs" wrap>
+        <Column style={{ marginTop: SPACE.xs }}>
           <Doors store={store} nowMs={nowMs} />
-        </Inline>
+        </Column>
       </Row>
       <Column
         gap="s"

@@ -58,7 +58,10 @@ function messageOf(
     case 'cancelled':
       if (standing.ending !== 'closed_now' && standing.ending !== 'day_ended')
         return { headline: t.cancelled };
-      return { headline: t.store_closed, advice: t.closedOnYou(closure ? t[closure.reason] : '') };
+      return {
+        headline: t.store_closed,
+        advice: t.closedOnYou(closure && closure.reason !== 'other' ? t[closure.reason] : ''),
+      };
     default:
       return { headline: t[standing.is] };
   }

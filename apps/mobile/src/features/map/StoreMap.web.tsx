@@ -1,3 +1,4 @@
+import { coastlineStyle, DOTS, dotImage } from '@salon/frontend/coastline-style';
 import { PALETTE } from '@salon/frontend/palette';
 import type * as MapLibre from 'maplibre-gl';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
@@ -5,7 +6,6 @@ import { useService } from '../../data/service';
 import { useStrings } from '../../strings/language';
 import { mapStrings } from '../../strings/map';
 import { useScheme } from '../../ui/theme';
-import { coastlineStyle, DOTS, dotImage } from './coastline-style';
 import { FRAME_PADDING, MAP_LOAD_TIMEOUT_MS, type StoreMapProps } from './map-types';
 import { type OpenedMap, WebMapPins } from './WebMapPins';
 

@@ -64,15 +64,13 @@ export function AccountSection(): ReactNode {
     if (await confirm({ ...question, destructive: true })) mutate(deleteAccount);
   }
 
-  if (!user) return isSuccess && running === deleteAccount && <Callout tone="good" text={t.deleted} />;
+  const unanswered = running === deleteAccount && error instanceof Unreachable;
+  // After a deletion with no answer, it is the server's refusal of the next request that ends the session.
+  const deleted = running === deleteAccount && (isSuccess || unanswered);
+  if (!user) return deleted && <Callout tone="good" text={t.deleted} />;
   return (
     <Section title={t.account}>
-      {error && (
-        <Callout
-          tone="danger"
-          text={running === deleteAccount && error instanceof Unreachable ? t.deleteUnsure : errorText(error)}
-        />
-      )}
+      {error && <Callout tone="danger" text={unanswered ? t.deleteUnsure : errorText(error)} />}
       <Rows>
         <Row icon={UserRound} title={t.signedInAs} detail={user.email} />
         <Row

@@ -21,7 +21,6 @@ import { JoiningWait } from '../line/JoiningWait';
 import { lineFailureText } from '../line/refusals';
 import { useCheckIn } from '../line/use-check-in';
 import { useLine } from '../line/use-line';
-import { Doors } from '../stores/Doors';
 import { timeAt, waitText } from '../stores/store-words';
 import { POLL_MS, useWaits } from '../stores/use-waits';
 
@@ -50,7 +49,7 @@ function Outlook({ store }: { store: Store }): ReactNode {
             <Text variant="label" color="inkSoft">
               {t.inMinutes(minutes)}
             </Text>
-            <Text variant="figure">{t.about(waiting)}</Text>
+            <Text variant="strong">{t.about(waiting)}</Text>
           </Column>
         ))}
       </Inline>
@@ -70,20 +69,20 @@ export function LiveWaitSlip({ store, nowMs }: Props): ReactNode {
   const { line, failure } = useLine(useIsFocused() ? store.code : undefined);
   const checkedIn = useCheckIn().live;
   const hasCounter = line ? line.closed !== 'no_counter' : live?.checkIn !== undefined;
+  const joining = line?.wait && !failure && wait.state !== 'closed' && line;
   const obstacle = failure ? hasCounter && lineFailureText(failure) : line?.closed && queue[line.closed];
   return (
     <>
       <CheckInBanner />
       <LastValueCallout query={query} />
       <Slip>
-        <Inline justify="space-between" wrap>
+        {!joining && (
           <Text variant="label" color="inkSoft" level={2}>
             {t.liveWait}
           </Text>
-          <Doors store={store} nowMs={nowMs} />
-        </Inline>
-        {line?.wait && !failure && wait.state !== 'closed' ? (
-          <JoiningWait line={line} />
+        )}
+        {joining ? (
+          <JoiningWait line={joining} />
         ) : wait.state === 'count' ? (
           <Column gap="xs">
             <Text variant="display" color={wait.fresh ? 'ink' : 'inkSoft'}>

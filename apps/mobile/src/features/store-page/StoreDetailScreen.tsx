@@ -18,6 +18,7 @@ import { Callout } from '../../ui/Callout';
 import { Badge } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
 import { Face } from '../../ui/Face';
+import { Column } from '../../ui/layout';
 import { goTo } from '../../ui/link-props';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
@@ -26,6 +27,7 @@ import { Pending } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { Notices } from '../chain/Notices';
 import { ReplyRow } from '../messages/ReplyRow';
+import { Doors } from '../stores/Doors';
 import { setFavourite, useFavourites } from '../stores/favourites';
 import { directionsUrl, distanceText, faceLevel } from '../stores/store-words';
 import { useOrigin } from '../stores/use-origin';
@@ -66,9 +68,12 @@ function StoreDetail({ store }: { store: Store }): ReactNode {
       }
     >
       {saveFailed && <Callout tone="danger" text={common.notSaved} />}
-      <Text variant="small" color="inkSoft" selectable>
-        {store.address}
-      </Text>
+      <Column gap="s">
+        <Text variant="small" color="inkSoft" selectable>
+          {store.address}
+        </Text>
+        <Doors store={store} nowMs={nowMs} />
+      </Column>
       <Notices storeCode={store.code} />
       <LiveWaitSlip store={store} nowMs={nowMs} />
       <Rows>

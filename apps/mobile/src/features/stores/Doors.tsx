@@ -7,6 +7,7 @@ import { useFormats } from '../../strings/format';
 import { useStrings } from '../../strings/language';
 import { storeStrings } from '../../strings/stores';
 import { Badge } from '../../ui/Chip';
+import { Inline } from '../../ui/layout';
 import { timeAt } from './store-words';
 
 /** Until when a store is open and admits people, or when it opens. */
@@ -20,7 +21,7 @@ export function Doors({ store, nowMs }: { store: Store; nowMs: number }): ReactN
     if (closesAtMs === null || closesAtMs - nowMs >= DAY_MS) return <Badge color="good" label={t.open} />;
     const lastAtMs = admissionEndsAt(store, nowMs) ?? closesAtMs;
     return (
-      <>
+      <Inline gap="xs" wrap>
         <Badge color="good" label={t.openUntil(timeAt(store, closesAtMs))} />
         {lastAtMs < closesAtMs && (
           <Badge
@@ -28,7 +29,7 @@ export function Doors({ store, nowMs }: { store: Store; nowMs: number }): ReactN
             label={t.lastAdmission(timeAt(store, lastAtMs))}
           />
         )}
-      </>
+      </Inline>
     );
   }
   if (doors.opensAtMs === null) return null;

@@ -7,8 +7,8 @@ import { goTo } from '../../ui/link-props';
 import type { WantedTime } from './TimeFields';
 import { useBookableTimes } from './use-bookable-times';
 
-/** Leads to booking this time, or another where this one cannot be had. A store that takes no bookings has none. */
-export function BookButton({ storeCode, date, time }: WantedTime & { storeCode: string }): ReactNode {
+/** Leads to booking this time, or another where this one cannot be had. Null at a store that takes no bookings. */
+export function useBookButton(storeCode: string, { date, time }: WantedTime): ReactNode {
   const t = useStrings(bookingStrings);
   const free = useBookableTimes(storeCode).data?.times.filter(({ room }) => room > 0) ?? [];
   if (free.length === 0) return null;
