@@ -2,7 +2,7 @@ import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import type { Readable } from 'node:stream';
 import { setTimeout } from 'node:timers/promises';
-import { Builder, By, until, type WebDriver, type WebElement } from 'selenium-webdriver';
+import { Builder, By, type Condition, until, type WebDriver, type WebElement } from 'selenium-webdriver';
 import { freePort } from '../../scripts/local-postgres.ts';
 
 const PATIENCE_MS = 30_000;
@@ -47,18 +47,23 @@ export async function openWebKit(): Promise<WebKit> {
     .withCapabilities({ browserName: 'MiniBrowser' })
     .build();
 
+  const shown = (): Promise<string> => driver.executeScript('return document.body.innerText');
+
+  async function waitFor<T>(condition: Condition<T> | (() => Promise<T>), wanted: string): Promise<T> {
+    return driver
+      .wait(condition, PATIENCE_MS)
+      .catch(async () => Promise.reject(new Error(`${wanted} is not on this page:\n${await shown()}`)));
+  }
+
   async function find(locator: By): Promise<WebElement> {
-    return driver.wait(until.elementLocated(locator), PATIENCE_MS);
+    return waitFor(until.elementLocated(locator), String(locator));
   }
 
   return {
     driver,
     find,
     async sees(text) {
-      const shown = (): Promise<string> => driver.executeScript('return document.body.innerText');
-      await driver
-        .wait(async () => (await shown()).includes(text), PATIENCE_MS)
-        .catch(async () => Promise.reject(new Error(`"${text}" is not on this page:\n${await shown()}`)));
+      await waitFor(async () => (await shown()).includes(text), text);
     },
     async press(name) {
       const control = `(self::button or self::a or @role="button" or @role="link") and not(@disabled or @aria-disabled="true")`;

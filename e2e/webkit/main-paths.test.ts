@@ -61,6 +61,7 @@ test('a customer checks in, follows the line live, and answers the survey for a 
   await sees(email);
 
   await open('/check-in/S01');
+  await sees('Kanda West Exit');
   await press('Join the line');
   await labelled('Ahead of you: 1');
   await counter('/counter/chairs/1/next');
