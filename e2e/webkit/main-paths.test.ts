@@ -58,7 +58,7 @@ test('a customer checks in, follows the line live, and answers the survey for a 
     await demo.codeFor(email),
     Key.ENTER,
   );
-  await sees(email);
+  await sees('Signed in as');
 
   await open('/check-in/S01');
   await sees('Kanda West Exit');

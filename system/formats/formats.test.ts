@@ -28,8 +28,19 @@ describe.for(releases)('what version %s stored', (release) => {
     await database.db.delete(demoClock).finally(() => database.close());
     const args = ['demo', '--empty', '--now', expected.now, '--data', chain.dataDir];
     const salon = await spawnSalon(chain.url ? [...args, '--database', chain.url] : args);
-    const replies = await observe(salon, expected).finally(() => salon.stop());
-    expect(replies).toMatchObject(expected.replies);
+    onTestFinished(() => salon.stop());
+    expect(await observe(salon, expected)).toMatchObject(expected.replies);
+
+    // The line that was left open goes on, and its day is in the reports.
+    const asCounter = (method, path) => salon.request(method, path, { token: expected.deviceKey });
+    expect((await asCounter('POST', '/counter/chairs/1/next')).json).toEqual({ number: 1 });
+    expect((await asCounter('POST', '/counter/tickets')).json.number).toBe(4);
+    const body = { refreshToken: expected.refreshTokens.admin };
+    const token = (await salon.request('POST', '/auth/refresh', { body })).json.accessToken;
+    const report = await salon.request('GET', '/operator/reports/days?from=2027-02-01&to=2027-02-01', {
+      token,
+    });
+    expect(report.json.rows).toMatchObject([{ storeCode: 'S01', issued: 4, served: 1 }]);
   }
 
   async function emptyChain(database) {

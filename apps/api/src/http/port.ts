@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type IncomingMessage, type RequestListener, type ServerResponse } from 'node:http';
-import { type AddressInfo, isIPv6 } from 'node:net';
+import { type AddressInfo, isIPv6, type Socket } from 'node:net';
 import { UserError } from '../runtime/user-error.ts';
 
 const DRAIN_MS = 25_000;
@@ -29,6 +29,8 @@ export interface Port {
 export async function openPort({ host, port }: Address): Promise<Port> {
   const early: [IncomingMessage, ServerResponse][] = [];
   const server = createServer(LIMITS, (...exchange) => early.push(exchange));
+  const sockets = new Set<Socket>();
+  server.on('connection', (socket) => sockets.add(socket.once('close', () => sockets.delete(socket))));
   await once(server.listen({ port, host, backlog: 4_096 }), 'listening').catch((error: Error) => {
     throw new UserError(
       `Cannot listen on ${host}:${port} (${error.message}). Choose another --port or --host.`,
@@ -43,7 +45,11 @@ export async function openPort({ host, port }: Address): Promise<Port> {
     async close(): Promise<void> {
       for (const [request] of early) request.destroy();
       server.prependListener('request', (_, response) => response.setHeader('connection', 'close'));
-      const idle = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_MS);
+      const idle = setInterval(() => {
+        server.closeIdleConnections();
+        // Node counts a connection that has yet to send a request, as a browser opens ahead, as busy.
+        for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
+      }, IDLE_CHECK_MS);
       const deadline = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
       await once(server.close(), 'close');
       clearInterval(idle);

@@ -7,6 +7,7 @@ import { clientAddress } from '../../http/client-address.ts';
 import { API_HEADERS } from '../../http/headers.ts';
 import { type Route, route } from '../../http/route.ts';
 import { type Deps, perServer } from '../../runtime/deps.ts';
+import { STORES_TOPIC } from '../stores/find-store.ts';
 import { readPublicLine } from './public-line.ts';
 import { LINES_TOPIC } from './store-line.ts';
 
@@ -114,9 +115,11 @@ export function createLineStreams(deps: Deps, limits: typeof MAX_STREAMS = MAX_S
     });
   }
 
-  const stopListening = deps.events.on(LINES_TOPIC, (code) => {
-    for (const changed of code === null ? audiences.keys() : [code]) refresh(changed);
-  });
+  const listening = [LINES_TOPIC, STORES_TOPIC].map((topic) =>
+    deps.events.on(topic, (code) => {
+      for (const changed of code === null ? audiences.keys() : [code]) refresh(changed);
+    }),
+  );
 
   return {
     async open(code, response, watcher = { address: '' }): Promise<void> {
@@ -136,7 +139,7 @@ export function createLineStreams(deps: Deps, limits: typeof MAX_STREAMS = MAX_S
     },
     close(): void {
       closed = true;
-      stopListening();
+      for (const stop of listening) stop();
       for (const { members } of audiences.values())
         for (const member of members) if (member.headersSent) member.end();
     },
