@@ -1,3 +1,4 @@
+import type { actionStrings } from '@salon/frontend/audit-words';
 import type { Db } from '../../db/database.ts';
 import type { Device, Operator } from '../../runtime/actors.ts';
 import { changesBetween } from './changes.ts';
@@ -7,8 +8,8 @@ export type AuditActor = Operator | Device | 'command line' | 'scheduled job';
 
 export interface AuditEntry {
   actor: AuditActor;
-  /** `thing.verb`, such as `store.update`. */
-  action: string;
+  /** `thing.verb`, such as `store.update`. A new one needs its words in `actionStrings` first. */
+  action: keyof typeof actionStrings;
   /** A store's code, a month, an operator's address. Never anything of a customer's. */
   subject: string;
   /** Every store that the change touched. */

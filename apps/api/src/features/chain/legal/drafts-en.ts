@@ -11,7 +11,7 @@ export const englishDrafts: Drafts = {
     '- Your position. Distances to stores are worked out on your device.',
     '# What we keep, and why',
     'You can see stores and waiting times without an account. With one, we keep:',
-    '- Your email address, to sign you in and to write to you, until you delete the account.',
+    '- Your email address, to sign you in and to send you reminders and replies, and a record of each device that is signed in, until you delete the account.',
     '- What you choose to tell us (nickname, gender, age band, style, station, favourite stores, last cut and reminder), your language and your time zone, to suit the app to you, until you delete the account.',
     '- Your check-ins and booked times, to hold your place in the line, for 90 days. For a child we keep only an age band.',
     '- Your visit tickets, stamps, draw entries and vouchers, to run the survey and the draw, until you delete the account.',
