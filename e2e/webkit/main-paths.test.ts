@@ -64,6 +64,7 @@ test('a customer checks in, follows the line live, and answers the survey for a 
   await sees('Kanda West Exit');
   await press('Join the line');
   await labelled('Ahead of you: 1');
+  await press("I'm here");
   await counter('/counter/chairs/1/next');
   await sees("You're next");
   await counter('/counter/chairs/1/next');
