@@ -21,6 +21,8 @@ export const reportsStrings = defineStrings({
     ja: (days: string, before: string) => `${days}（比較：${before}）`,
   },
   before: { en: (value: string) => `before: ${value}`, ja: (value: string) => `前の期間：${value}` },
+  todaySoFar: { en: '. Today is not over yet.', ja: '。本日分は途中の数値です。' },
+  oneStore: { en: 'One store (optional)', ja: '店舗（任意）' },
   thisPeriod: { en: 'This period', ja: 'この期間' },
   periodBefore: { en: 'Period before', ja: '前の期間' },
   smallFigures: {

@@ -1,6 +1,9 @@
 import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 
+/** More would not fit the narrowest column. */
+const LARGE_CHARACTERS = 7;
+
 /** A number that leads, under its label. It holds only spans, so that it can fill a button. */
 export function Figure({ label, value, note }: { label: string; value: string; note?: string }): ReactNode {
   return (
@@ -8,7 +11,14 @@ export function Figure({ label, value, note }: { label: string; value: string; n
       <Text span display="block" size="xs" c="dimmed" fw={600}>
         {label}
       </Text>{' '}
-      <Text span display="block" ff="monospace" fz={{ base: 22, sm: 28 }} fw={700} lh={1.25}>
+      <Text
+        span
+        display="block"
+        ff="monospace"
+        fz={{ base: 22, sm: value.length > LARGE_CHARACTERS ? 22 : 28 }}
+        fw={700}
+        lh={1.25}
+      >
         {value}
       </Text>{' '}
       {note && (

@@ -24,16 +24,16 @@ export interface StoreNow {
   active: boolean;
   times: StoreTimes;
   count: { waiting: number; atMs: number; range: WaitRange | null } | null;
-  hasCounter: boolean;
-  /** The last word from any of its counters, and from any of its kiosks, for each kind that it has. */
-  tabletsSeenAtMs: readonly (number | null)[];
+  /** The last word from any of its counters, and from any of its kiosks. Null where it has none. */
+  counterSeenAtMs: number | null;
+  kioskSeenAtMs: number | null;
   paused: boolean;
   closedNow: boolean;
   openMessages: number;
 }
 
 export function concernsOf(store: StoreNow, nowMs: number): Concern[] {
-  const { count, times } = store;
+  const { count, times, counterSeenAtMs, kioskSeenAtMs } = store;
   const open = store.active && isOpenAt(times, nowMs);
   const working = open && !store.closedNow && isOpenAt(times, nowMs - OPENING_GRACE_MS);
   const fresh = count !== null && isFresh(count.atMs, nowMs);
@@ -41,13 +41,14 @@ export function concernsOf(store: StoreNow, nowMs: number): Concern[] {
     ? minutesToChair({ distanceKm: null, wait: count.range, waiting: count.waiting })
     : null;
   const holds: Record<Concern, boolean> = {
-    silent_tablet: working && store.tabletsSeenAtMs.some((atMs) => !isInContact(atMs, nowMs)),
+    silent_tablet:
+      working && [counterSeenAtMs, kioskSeenAtMs].some((atMs) => atMs !== null && !isInContact(atMs, nowMs)),
     long_wait: open && (minutes ?? 0) >= LONG_WAIT_MINUTES,
     closed_now: open && store.closedNow,
     paused: open && store.paused,
     new_message: store.openMessages > 0,
     // A counter's count goes stale only when the counter is silent.
-    stale_count: working && !store.hasCounter && !fresh,
+    stale_count: working && counterSeenAtMs === null && !fresh,
   };
   return CONCERNS.filter((concern) => holds[concern]);
 }

@@ -2,8 +2,7 @@ import type { StoreToday } from '@salon/contract/today';
 import { onDuty } from '@salon/domain/line/presses';
 import { concernsOf } from '@salon/domain/reports/concerns';
 import { isOpenAt } from '@salon/domain/stores/opening-hours';
-import { groupBy } from '@salon/toolkit/group-by';
-import { and, eq, inArray, max, ne } from 'drizzle-orm';
+import { and, eq, inArray, max } from 'drizzle-orm';
 import type { Operator } from '../../runtime/actors.ts';
 import type { CoreDeps } from '../../runtime/deps.ts';
 import { devices } from '../devices/schema.ts';
@@ -24,7 +23,7 @@ export async function storesToday(deps: CoreDeps, operator: Operator): Promise<S
   const nowMs = deps.clock.now();
   const { id, code, name, active, hours, timeZone } = stores;
   const { dayEndsAt, contactAt, paused, closure, presses, stylists } = lines;
-  const [found, waits, messages, tablets] = await Promise.all([
+  const [found, waits, messages, kiosks] = await Promise.all([
     db
       .select({
         store: { id, code, name, active, hours, timeZone },
@@ -36,12 +35,12 @@ export async function storesToday(deps: CoreDeps, operator: Operator): Promise<S
       .orderBy(code),
     selectWaits(db),
     openMessagesByStore(db, operator),
-    // A board reads the public line, and so is not heard from.
+    // A board reads only the public line, so nothing says whether it is on.
     db
       .select({ storeId: devices.storeId, seenAt: max(devices.seenAt) })
       .from(devices)
-      .where(ne(devices.kind, 'board'))
-      .groupBy(devices.storeId, devices.kind),
+      .where(eq(devices.kind, 'kiosk'))
+      .groupBy(devices.storeId),
   ]);
   const dates = new Map(found.map(({ store }) => [store.id, reportDate(store, nowMs)]));
   const days = await db
@@ -59,7 +58,7 @@ export async function storesToday(deps: CoreDeps, operator: Operator): Promise<S
   );
   const waitOf = new Map(waits.map((wait) => [wait.storeCode, wait]));
   const messagesOf = new Map(messages.map(({ storeCode, count }) => [storeCode, count]));
-  const tabletsOf = groupBy(tablets, ({ storeId }) => storeId);
+  const kioskSeenAt = new Map(kiosks.map(({ storeId, seenAt }) => [storeId, seenAt]));
 
   return found
     .filter(({ store }) => store.active || messagesOf.has(store.code))
@@ -76,8 +75,8 @@ export async function storesToday(deps: CoreDeps, operator: Operator): Promise<S
         active: store.active,
         times,
         count: wait ? { waiting: wait.waiting, atMs: Date.parse(wait.updatedAt), range } : null,
-        hasCounter,
-        tabletsSeenAtMs: (tabletsOf.get(store.id) ?? []).map(({ seenAt }) => seenAt),
+        counterSeenAtMs: line?.contactAt ?? null,
+        kioskSeenAtMs: kioskSeenAt.get(store.id) ?? null,
         paused: running?.paused ?? false,
         closedNow: Boolean(running?.closure),
         openMessages: messagesOf.get(store.code) ?? 0,

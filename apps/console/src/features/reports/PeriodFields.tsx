@@ -53,6 +53,7 @@ export function PeriodFields({
       />
       <Group align="end" gap="xs" maw="100%">
         <StorePicker
+          label={t.oneStore}
           key={Number(!store)}
           value={store ?? null}
           onChange={(code) => onChange({ store: code })}

@@ -22,10 +22,11 @@ import { Totals } from './Totals.tsx';
 
 interface ReportViewProps {
   query: ReportQuery;
+  today: string;
   onChange: (changes: Partial<ReportQuery>) => void;
 }
 
-export function ReportView({ query, onChange }: ReportViewProps): ReactNode {
+export function ReportView({ query, today, onChange }: ReportViewProps): ReactNode {
   const t = useStrings(reportsStrings);
   const format = useFormat();
   const [measure, setMeasure] = useState<Measure>('served');
@@ -49,6 +50,7 @@ export function ReportView({ query, onChange }: ReportViewProps): ReactNode {
                   format.days(report.from, report.to),
                   format.days(report.periodBefore.from, report.periodBefore.to),
                 )}
+                {report.to >= today && t.todaySoFar}
               </Text>
               <Totals total={report.total} charted={measure} onChart={setMeasure} />
             </Slip>

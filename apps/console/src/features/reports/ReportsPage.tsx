@@ -36,7 +36,7 @@ function Reports({ timeZone }: { timeZone: string }): ReactNode {
   return (
     <>
       <PeriodFields period={query} today={today} error={isValid ? undefined : t.badDates} onChange={change} />
-      {isValid && <ReportView query={query} onChange={change} />}
+      {isValid && <ReportView query={query} today={today} onChange={change} />}
     </>
   );
 }
