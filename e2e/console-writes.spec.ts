@@ -14,7 +14,7 @@ import { markMessage, sendMessage } from '@salon/contract/messages';
 import { postNotice, removeNotice, updateNotice } from '@salon/contract/notices';
 import { inviteOperator, removeOperator, updateOperator } from '@salon/contract/operators';
 import { removeStorePrices, setChainPrices, setStorePrices } from '@salon/contract/prices';
-import { setWeeklyMail } from '@salon/contract/reports';
+import { getWeeklyMail, setWeeklyMail } from '@salon/contract/reports';
 import { getStamps } from '@salon/contract/stamps';
 import { addStore, editStore, setSpecialHours } from '@salon/contract/store-records';
 import { redeemVoucher } from '@salon/contract/vouchers';
@@ -215,12 +215,17 @@ async function makeEveryWrite(page: Page, demo: Demo, { tap, dropsReplies }: Tro
   await write(removeStorePrices, button(dialog, "Use the chain's"), text('Every store has'));
 
   await open('reports');
-  const weeklyMail = { name: /^Mail me last week/ };
-  await write(
-    setWeeklyMail,
-    page.getByRole('checkbox', weeklyMail),
-    page.getByRole('checkbox', { ...weeklyMail, checked: true }),
-  );
+  const weeklyMail = page.getByRole('checkbox', { name: /^Mail me last week/, disabled: false });
+  // The box is ticked before the server has answered, and read again afterwards.
+  async function tickWeeklyMail(): Promise<void> {
+    await weeklyMail.waitFor();
+    const readAgain = page.waitForResponse(
+      (reply) => reply.url().endsWith(getWeeklyMail.path) && reply.request().method() === 'GET',
+    );
+    await tap(weeklyMail);
+    await readAgain;
+  }
+  await write(setWeeklyMail, tickWeeklyMail, weeklyMail.and(page.locator(':checked')));
 
   await open('legal');
   await tap(button(page, 'Review').first());

@@ -1,5 +1,5 @@
 import { Stack, Textarea, TextInput } from '@mantine/core';
-import { LANGUAGE_OPTIONS, type Language } from '@salon/domain/people/profile';
+import { LANGUAGE_OPTIONS, LANGUAGES, type Language } from '@salon/domain/people/profile';
 import type { Translations } from '@salon/domain/text/translations';
 import type { ReactNode } from 'react';
 import { useService } from '../data/queries.ts';
@@ -35,7 +35,9 @@ export function TranslatedInput({
   autoFocus,
 }: TranslatedInputProps): ReactNode {
   const t = useStrings(commonStrings);
-  const languages = useService()?.languages ?? [];
+  const offered = useService()?.languages ?? [];
+  // A translation outlives its language's removal, and must stay within reach.
+  const languages = LANGUAGES.filter((language) => offered.includes(language) || language in translations);
   const operatorLanguage = useLanguage();
   const seemsIn = text ? (JAPANESE.test(text) ? 'ja' : 'en') : operatorLanguage;
   const untranslated = languages.filter((language) => !(language in translations));

@@ -1,5 +1,6 @@
 import { Box, Button, Group, Text } from '@mantine/core';
 import { type AuditEntry, readAuditLog } from '@salon/contract/audit';
+import { MINUTE_MS } from '@salon/domain/time/duration';
 import { type ReactNode, useState } from 'react';
 import { useRead } from '../../data/queries.ts';
 import { auditStrings } from '../../strings/audit.ts';
@@ -14,6 +15,8 @@ import { EntryDialog } from './EntryDialog.tsx';
 import { useAuditWording } from './wording.ts';
 
 const SHOWN_CHANGES = 2;
+/** A search that finds little reads the whole log. */
+const SEARCH_TIMEOUT_MS = MINUTE_MS;
 
 function TwoLines({ first, second }: { first: string; second: string }): ReactNode {
   return (
@@ -54,7 +57,11 @@ export default function AuditPage(): ReactNode {
   const format = useFormat();
   // `trail` holds where each page after the first began.
   const [{ search, trail }, setView] = useState({ search: '', trail: [] as number[] });
-  const query = useRead(readAuditLog, { query: { search, before: trail.at(-1) } }, { keepPrevious: true });
+  const query = useRead(
+    readAuditLog,
+    { query: { search, before: trail.at(-1) }, timeoutMs: SEARCH_TIMEOUT_MS },
+    { keepPrevious: true },
+  );
   const older = query.isPlaceholderData ? null : query.data?.older;
   const columns: Column<AuditEntry>[] = [
     {

@@ -13,7 +13,7 @@ export const englishDrafts: Drafts = {
     'You can see stores and waiting times without an account. With one, we keep:',
     '- Your email address, to sign you in and to send you reminders and replies, and a record of each device that is signed in, until you delete the account.',
     '- What you choose to tell us (nickname, gender, age band, style, station, favourite stores, last cut and reminder), your language and your time zone, to suit the app to you, until you delete the account.',
-    '- Your check-ins and booked times, to hold your place in the line, for 90 days. For a child we keep only an age band.',
+    '- Your check-ins and booked times, to hold your place in the line, for up to 90 days. For a child we keep only an age band.',
     '- Your visit tickets, stamps, draw entries and vouchers, to run the survey and the draw, until you delete the account.',
     '- Your survey answers, with the store, the day, and your gender, age band and style, to improve our stores. Staff see scores and comments with no name, time or profile, and only once five people have answered.',
     '- Any message in which you ask for a reply. The store and head office see it with your address, and it is never joined to your scores. We delete it a year after it is dealt with.',

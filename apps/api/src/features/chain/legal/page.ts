@@ -1,6 +1,7 @@
 import type { Chain } from '@salon/contract/chain';
 import { Refusal } from '@salon/contract/errors';
 import type { LegalText } from '@salon/contract/legal';
+import { offeredLanguage } from '@salon/domain/chain/chain';
 import { LEGAL_PAGES, LEGAL_TITLES, legalPath } from '@salon/domain/chain/legal-pages';
 import { LANGUAGE_OPTIONS } from '@salon/domain/people/profile';
 import { translated } from '@salon/domain/text/translations';
@@ -8,7 +9,6 @@ import { createFormats } from '@salon/frontend/formats';
 import { type Colors, paletteFor } from '@salon/frontend/palette';
 import { defineStrings, stringsIn } from '@salon/frontend/strings';
 import type { Context } from 'hono';
-import { accepts } from 'hono/accepts';
 import { html, raw } from 'hono/html';
 import type { Deps } from '../../../runtime/deps.ts';
 import { currentChain, untilChainChanges } from '../read-chain.ts';
@@ -94,20 +94,17 @@ const currentTexts = untilChainChanges<Deps, void, LegalText[]>(allLegalTexts);
 
 export async function sendLegalPage(deps: Deps, c: Context): Promise<Response> {
   const chain = await currentChain(deps);
-  const { languages } = chain;
-  const wanted =
-    languages.find((language) => language === c.req.query('lang')) ??
-    accepts(c, {
-      header: 'Accept-Language',
-      supports: languages,
-      default: '',
-      match: (offers) =>
-        offers
-          .map(({ type }) => languages.find((language) => language === type.split('-')[0]))
-          .find(Boolean) ?? '',
-    });
-  const texts = (await currentTexts(deps)).filter(({ page }) => page === c.req.param('page'));
-  const text = texts.find(({ language }) => language === wanted) ?? texts[0];
+  // Browsers list their languages in order of preference.
+  const wishes = `${c.req.query('lang')},${c.req.header('accept-language')}`.split(',');
+  const language = offeredLanguage(
+    chain.languages,
+    wishes
+      .map((tag) => tag.trim().split(/[-;]/)[0])
+      .find((tag) => chain.languages.some((own) => own === tag)),
+  );
+  const text = (await currentTexts(deps)).find(
+    (each) => each.page === c.req.param('page') && each.language === language,
+  );
   if (!text) throw new Refusal('not_found', 'There is no such page');
   return c.html(render(chain, text, deps.config.timeZone), 200, HEADERS);
 }
