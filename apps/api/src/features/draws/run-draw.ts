@@ -47,14 +47,13 @@ export async function runDraw(deps: Deps, month: IsoMonth, actor: AuditActor): P
   });
 }
 
-/** Every finished month with entries, so that one missed while the server was down is made up. */
+/** Every finished month with entries and prizes, so that one missed while the server was down is made up. */
 export async function runDueDraws(deps: Deps): Promise<void> {
   const current = localMonth(deps.clock.now(), deps.config.timeZone);
   for (const month of await undrawnMonths(deps.db)) {
     if (month >= current) return;
     await runDraw(deps, month, 'scheduled job').catch((error: unknown) => {
       if (!isRefusal(error, 'no_prizes')) throw error;
-      deps.log.warn({ month }, 'a finished month has entries and no prizes, so it was not drawn');
     });
   }
 }

@@ -12,13 +12,15 @@ import type { Lane } from './schema.ts';
 const RUN_BUDGET_MS = 50 * SECOND_MS;
 
 /** Expo takes 600 a second. One process at a time sends the ordinary lane, and the rest is left for urgent pushes. */
-export const ORDINARY_PUSHES_A_SECOND = 500;
+const ORDINARY_PUSHES_A_SECOND = 500;
 
-/** The lanes that every process watches. Rounds overlap while a service stalls, but beyond `rounds` that would not help. */
-const WATCHED = [
-  { lane: 'urgent', everyMs: 500, rounds: 12 },
-  { lane: 'mail', everyMs: SECOND_MS, rounds: 1 },
-] as const;
+/** The lanes that every process watches. Rounds overlap while a service stalls, up to where more would not help. */
+const WATCHED = {
+  urgent: { everyMs: 500, maxRounds: 12 },
+  mail: { everyMs: SECOND_MS, maxRounds: 1 },
+};
+
+type WatchedLane = keyof typeof WATCHED;
 
 const senderOf = perServer(() => ({
   stopping: false,
@@ -34,31 +36,39 @@ async function sendBatch(deps: Deps, lane: Lane): Promise<boolean> {
   return more;
 }
 
-async function drain(deps: Deps, lane: Lane, endsAtMs = performance.now() + RUN_BUDGET_MS): Promise<void> {
+async function drain(deps: Deps, lane: Lane): Promise<void> {
+  const endsAtMs = performance.now() + RUN_BUDGET_MS;
   while (await sendBatch(deps, lane)) if (senderOf(deps).stopping || performance.now() >= endsAtMs) return;
 }
 
+function startRound(deps: Deps, lane: WatchedLane): void {
+  const { stopping, rounds } = senderOf(deps);
+  if (stopping || rounds[lane].size >= WATCHED[lane].maxRounds) return;
+  const round: Promise<void> = drain(deps, lane)
+    .catch((err: unknown) => deps.log[isOutage(err) ? 'debug' : 'error']({ err, lane }, 'the outbox waits'))
+    .finally(() => rounds[lane].delete(round));
+  rounds[lane].add(round);
+}
+
+/** Resolves once whatever is due now has been tried. A round under way may have looked too early. */
+async function flush(deps: Deps, lane: WatchedLane): Promise<void> {
+  const rounds = senderOf(deps).rounds[lane];
+  await Promise.all(rounds);
+  startRound(deps, lane);
+  await Promise.all(rounds);
+}
+
+/** It sees the watched lanes through too, but a stalled mail server must not keep the next run from starting. */
 export async function sendDuePushes(deps: Deps): Promise<void> {
-  const endsAtMs = performance.now() + RUN_BUDGET_MS;
-  const { urgent, mail } = senderOf(deps).rounds;
-  await Promise.all([drain(deps, 'urgent', endsAtMs), ...urgent]);
-  await drain(deps, 'ordinary', endsAtMs);
-  await Promise.all([drain(deps, 'mail', endsAtMs), ...mail]);
+  const outOfTime = setTimeout(RUN_BUDGET_MS, undefined, { ref: false });
+  await drain(deps, 'ordinary');
+  await Promise.race([Promise.all([flush(deps, 'urgent'), flush(deps, 'mail')]), outOfTime]);
 }
 
 export function watchLanes(deps: Deps): Stop {
   const sender = senderOf(deps);
-  const timers = WATCHED.map(({ lane, everyMs, rounds: most }) =>
-    setInterval(() => {
-      const rounds = sender.rounds[lane];
-      if (rounds.size >= most) return;
-      const round: Promise<void> = drain(deps, lane)
-        .catch((err: unknown) =>
-          deps.log[isOutage(err) ? 'debug' : 'error']({ err, lane }, 'the outbox waits'),
-        )
-        .finally(() => rounds.delete(round));
-      rounds.add(round);
-    }, everyMs),
+  const timers = (['urgent', 'mail'] as const).map((lane) =>
+    setInterval(() => startRound(deps, lane), WATCHED[lane].everyMs),
   );
   return async () => {
     sender.stopping = true;

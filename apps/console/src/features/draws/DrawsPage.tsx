@@ -45,7 +45,8 @@ export default function DrawsPage(): ReactNode {
   const format = useFormat();
   const query = useRead(listDraws);
   const [opened, open] = useState<{ Dialog: typeof RunDialog; draw: DrawSummary }>();
-  const due = query.data?.draws.filter((draw) => statusOf(draw) === 'due') ?? [];
+  // With no prizes, customers were told of no draw.
+  const due = query.data?.draws.filter((draw) => statusOf(draw) === 'due' && draw.prizes.length > 0) ?? [];
 
   const columns: Column<DrawSummary>[] = [
     {
