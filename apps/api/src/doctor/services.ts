@@ -74,7 +74,7 @@ export async function examineServices(settings: Settings, dataDir: string): Prom
       subject: 'Push',
       check: push && (() => push.check()),
       works: 'Courier takes the key',
-      unset: 'local notifications only (COURIER_API_KEY)',
+      unset: 'phones get local notifications only, and browsers Web Push (COURIER_API_KEY)',
       settings: 'COURIER_API_KEY',
     },
     {

@@ -95,6 +95,12 @@ describe('the cookie', () => {
     expect([await who('app'), await who('console')]).toEqual(['customer@example.com', undefined]);
   });
 
+  test('takes with it the session that it replaces', async () => {
+    const first = await verify('first@example.com', 'console');
+    await verify('second@example.com', 'console', { cookie: first.pair });
+    expect((await salon.request('GET', '/me', { token: first.json.accessToken })).status).toBe(401);
+  });
+
   test('is Secure behind HTTPS with no public address set, and not on plain HTTP', async () => {
     const { config } = salon.deps;
     const { publicUrl } = config;
@@ -179,6 +185,7 @@ describe('the profile', () => {
     });
     const expected = { ...body, nickname: null, lastCutAt: '2027-01-02T00:00:00.000Z', email, id: userId };
     expect(await call(getMe)).toMatchObject(expected);
+    expect(await call(updateMe, { body: { lastOpenedResult: '2026-11' } })).toMatchObject(expected);
     expect(await call(updateMe, { body: {} })).toMatchObject(expected);
   });
 

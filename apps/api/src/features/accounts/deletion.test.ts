@@ -1,8 +1,12 @@
 import { exportMe } from '@salon/contract/me';
+import { iso } from '@salon/domain/time/dates';
 import { DAY_MS, HOUR_MS } from '@salon/domain/time/duration';
 import { eq, sql } from 'drizzle-orm';
-import { beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { webPush } from '../../adapters/push/web-push.ts';
 import { rows } from '../../db/raw.ts';
+import { emptyInbox } from '../../demo/inbox.ts';
+import { startPushService } from '../../testing/push-service.ts';
 import { salonForFile } from '../../testing/salon.ts';
 import { type SignedIn, signIn, signInAdmin } from '../../testing/sign-in.ts';
 import { makeStore } from '../../testing/stores.ts';
@@ -10,10 +14,15 @@ import { enqueuePush } from '../push/outbox.ts';
 import { answers } from '../surveys/schema.ts';
 import { users } from './schema.ts';
 
-const salon = await salonForFile({ now: '2027-01-30T11:00:00+09:00' });
+const service = await startPushService();
+afterAll(service.stop);
+const salon = await salonForFile({
+  now: '2027-01-30T11:00:00+09:00',
+  adapters: ({ db }) => ({ webPush: webPush(db, service.settings) }),
+});
 const { db } = salon.deps;
 const admin = await signInAdmin(salon);
-const leaver = await signIn(salon, 'leaver@example.com');
+const leaver = await signIn(salon, 'leaver+hair@example.com');
 const others = await Promise.all([1, 2, 3, 4].map(() => signIn(salon)));
 
 /** Everything by which a row could be tied to the customer. */
@@ -24,6 +33,8 @@ const traces: Record<string, string> = {
   station: 'Station-of-the-leaver',
   pushToken: 'ExponentPushToken[leaver]',
   comment: 'Comment-of-the-leaver',
+  message: 'Message-of-the-leaver',
+  mailbox: 'leaver@example.com',
   idempotencyKey: 'key-of-the-leaver',
 };
 
@@ -103,9 +114,16 @@ beforeAll(async () => {
   for (const step of ['start', 'finish'])
     await send(deviceKey, 'POST', `/counter/tickets/${served.numbers[0]}/${step}`);
   traces.servedCheckIn = served.id;
+  const arriveAt = iso(salon.clock.now() + DAY_MS);
+  traces.booking = (await send(leaver, 'POST', '/stores/S02/check-ins', { partySize: 1, arriveAt })).id;
+  await send(leaver, 'DELETE', `/check-ins/${traces.booking}`);
+  await send(leaver, 'POST', '/stores/S02/messages', { text: traces.message });
+  const browser = service.subscribe('unused');
+  traces.browser = browser.subscription.endpoint;
   traces.liveCheckIn = (await send(leaver, 'POST', '/stores/S02/check-ins', { partySize: 2 })).id;
 
   await salon.runJob('push');
+  await send(leaver, 'PUT', '/me/push-subscription', browser.subscription);
   const words = { title: 'Later', body: 'Not sent yet' };
   await enqueuePush(db, {
     userId: leaver.userId,
@@ -126,7 +144,8 @@ test("the download holds the customer's records from every feature, and nobody e
     checkIns: { length: 2 },
   });
   const text = JSON.stringify(data);
-  for (const own of [traces.comment, traces.voucher]) expect(text).toContain(own);
+  for (const own of [traces.comment, traces.voucher, traces.message, traces.browser])
+    expect(text).toContain(own);
   const [user] = await db.select().from(users).where(eq(users.id, leaver.userId));
   for (const foreign of ['Fine', user?.respondentKey, user?.personKey, ...others.map(({ userId }) => userId)])
     expect(text).not.toContain(foreign);
@@ -154,6 +173,8 @@ test('after deletion no table holds a trace of the customer, and faces and draws
     ]),
   );
 
+  // It stands for the staff's own mailbox, which is beyond our reach.
+  await emptyInbox(db, admin.email);
   await send(leaver, 'DELETE', '/me');
 
   expect(await tracesByTable()).toEqual({});

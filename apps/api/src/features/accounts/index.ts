@@ -13,7 +13,7 @@ import { redeemCode } from './redeem-code.ts';
 import { users } from './schema.ts';
 import { forgetOldCodes, sendCode } from './send-code.ts';
 import { tokenKeeper } from './session-cookie.ts';
-import { endSession, forgetOldSessions, renewSession } from './sessions.ts';
+import { closeSession, endSession, forgetOldSessions, renewSession } from './sessions.ts';
 
 /** Export and deletion reach into every feature, of which this is one. */
 export function accountsFeature(everyFeature: () => readonly Feature[]): Feature {
@@ -26,9 +26,10 @@ export function accountsFeature(everyFeature: () => readonly Feature[]): Feature
       ),
       route(verifyCode, async ({ deps, body, c }) => {
         const keeper = tokenKeeper(c, deps.config.publicUrl, body);
-        return keeper.handOver(
-          await redeemCode(deps, [body.challengeId, ...body.earlierChallengeIds], body.code),
-        );
+        const tokens = await redeemCode(deps, [body.challengeId, ...body.earlierChallengeIds], body.code);
+        // Once its cookie is replaced, nothing could sign the earlier session out.
+        if (keeper.refreshToken) await closeSession(deps, keeper.refreshToken);
+        return keeper.handOver(tokens);
       }),
       route(refreshSession, async ({ deps, body, c }) => {
         const keeper = tokenKeeper(c, deps.config.publicUrl, body);

@@ -1,4 +1,4 @@
-import { eq, type SQLWrapper } from 'drizzle-orm';
+import { eq, type Placeholder, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Db } from '../../db/database.ts';
 import { type User, users } from './schema.ts';
@@ -13,12 +13,12 @@ export interface Person {
 
 const asked = alias(users, 'asked');
 
-function personKeyOf(db: Db, userId: string): SQLWrapper {
+function personKeyOf(db: Db, userId: string | Placeholder): SQLWrapper {
   return db.select({ personKey: asked.personKey }).from(asked).where(eq(asked.id, userId));
 }
 
 /** A subquery: the ids of this account and the others of its mailbox. */
-export function accountsOfPerson(db: Db, userId: string): SQLWrapper {
+export function accountsOfPerson(db: Db, userId: string | Placeholder): SQLWrapper {
   return db
     .select({ id: users.id })
     .from(users)

@@ -66,6 +66,9 @@ export async function changeProfile(deps: Deps, userId: string, changes: MeChang
     }
     const [before] = await tx.select().from(users).where(eq(users.id, userId)).for('no key update');
     if (!before) throw notSignedIn();
+    // A device that is behind must not have a result played again.
+    if (edits.lastOpenedResult && edits.lastOpenedResult < (before.lastOpenedResult ?? ''))
+      edits.lastOpenedResult = before.lastOpenedResult;
     const after = { ...before, ...edits };
     if ((after.stationLat === null) !== (after.stationLon === null))
       throw invalid('stationLat', 'A station needs both stationLat and stationLon');

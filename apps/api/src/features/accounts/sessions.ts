@@ -56,14 +56,9 @@ export async function renewSession(deps: Deps, presented: string | undefined): P
   });
 }
 
-/** Safe to repeat. Our own records go first, so access and pushes stop even while the provider is down. */
-export async function endSession(
-  deps: Deps,
-  { refreshToken, pushToken }: { refreshToken?: string; pushToken?: string },
-): Promise<void> {
-  if (pushToken) await dropPushToken(deps.db, eq(users.pushToken, pushToken));
-  if (!refreshToken) return;
-  await transact(deps, async (tx, announce) => {
+/** Its access tokens and its browser's alerts stop with it. */
+export function closeSession(deps: Deps, refreshToken: string): Promise<void> {
+  return transact(deps, async (tx, announce) => {
     const [ended] = await tx
       .update(sessions)
       .set({ endedAt: deps.clock.now() })
@@ -71,6 +66,16 @@ export async function endSession(
       .returning();
     if (ended) announce(SIGNED_OUT, ended.userId);
   });
+}
+
+/** Safe to repeat. Our own records go first, so access and pushes stop even while the provider is down. */
+export async function endSession(
+  deps: Deps,
+  { refreshToken, pushToken }: { refreshToken?: string; pushToken?: string },
+): Promise<void> {
+  if (pushToken) await dropPushToken(deps.db, eq(users.pushToken, pushToken));
+  if (!refreshToken) return;
+  await closeSession(deps, refreshToken);
   await askProvider(deps, (identity) => identity.revoke(refreshToken));
 }
 

@@ -3,7 +3,7 @@ import { publicRead, route } from '../../http/route.ts';
 import type { Feature } from '../../runtime/feature.ts';
 import { dropDeadTokens } from './dead-tokens.ts';
 import { sendDuePushes, watchLanes } from './sender.ts';
-import { forgetOldSubscriptions, subscribeSession, unsubscribeSession } from './subscriptions.ts';
+import { browsersOf, forgetOldSubscriptions, subscribeSession, unsubscribeSession } from './subscriptions.ts';
 
 export const pushFeature: Feature = {
   routes: [
@@ -21,5 +21,6 @@ export const pushFeature: Feature = {
     // Five seconds into each minute, after the jobs that queue pushes on the minute.
     { name: 'push', cron: '5 * * * * *', harmless: true, run: sendDuePushes },
   ],
+  personalData: { export: async (db, userId) => ({ browsers: await browsersOf(db, userId) }) },
   start: watchLanes,
 };

@@ -34,18 +34,6 @@ export async function enqueuePush(tx: Db, { urgent, ...push }: OutgoingPush): Pr
   await tx.insert(pushOutbox).values({ ...push, lane: urgent ? 'urgent' : 'ordinary' });
 }
 
-/** Changes a push that has not left. One that has is not sent again. */
-export async function movePush(
-  tx: Db,
-  tag: string,
-  changes: Pick<OutgoingPush, 'sendAt' | 'expiresAt'> & { wording?: Wording },
-): Promise<void> {
-  await tx
-    .update(pushOutbox)
-    .set(changes)
-    .where(and(eq(pushOutbox.tag, tag), eq(pushOutbox.attempts, 0)));
-}
-
 export async function withdrawPush(tx: Db, tag: string): Promise<void> {
   await tx.delete(pushOutbox).where(eq(pushOutbox.tag, tag));
 }

@@ -1,5 +1,6 @@
 import { Refusal } from '@salon/contract/errors';
 import type { PlaceSubscription, Subscription } from '@salon/contract/push';
+import { iso } from '@salon/domain/time/dates';
 import { DAY_MS } from '@salon/domain/time/duration';
 import { and, desc, eq, exists, inArray, isNotNull, isNull, lt, or, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
@@ -31,24 +32,15 @@ async function subscribe(
   if (!webPush.accepts(subscription))
     throw new Refusal('invalid_request', "This is not a subscription at a browser's known push service");
   const row = { ...subscription, ...listener, createdAt: deps.clock.now() };
-  const stored = await tx
+  await tx
     .insert(subscriptions)
     .values(row)
-    .onConflictDoUpdate({ target: [subscriptions.endpoint, subscriptions.barcode], set: row })
-    .returning({ id: subscriptions.id });
+    .onConflictDoUpdate({ target: [subscriptions.endpoint, subscriptions.barcode], set: row });
   const surplus = tx
     .select({ id: subscriptions.id })
     .from(subscriptions)
     .where(peers)
-    .orderBy(
-      desc(
-        inArray(
-          subscriptions.id,
-          stored.map(({ id }) => id),
-        ),
-      ),
-      desc(subscriptions.createdAt),
-    )
+    .orderBy(desc(subscriptions.createdAt))
     .offset(MAX_BROWSERS);
   await tx.delete(subscriptions).where(inArray(subscriptions.id, surplus));
 }
@@ -80,15 +72,6 @@ export function subscribePlace(
   return subscribe(tx, deps, subscription, { barcode, language }, eq(subscriptions.barcode, barcode));
 }
 
-/** Those of the places that a browser listens for. */
-export async function subscribedPlaces(db: Db, barcodes: readonly string[]): Promise<Set<string>> {
-  const found = await db
-    .select({ barcode: subscriptions.barcode })
-    .from(subscriptions)
-    .where(inArray(subscriptions.barcode, [...barcodes]));
-  return new Set(found.flatMap(({ barcode }) => barcode ?? []));
-}
-
 /** A condition on `users`: a push would reach a phone or a browser of theirs. */
 export function hasDevice(db: Db, { adapters }: Deps): SQL | undefined {
   const browser = db
@@ -101,6 +84,19 @@ export function hasDevice(db: Db, { adapters }: Deps): SQL | undefined {
 
 export async function canPushReach(db: Db, deps: Deps, userId: string): Promise<boolean> {
   return (await db.$count(users, and(eq(users.id, userId), hasDevice(db, deps)))) > 0;
+}
+
+export async function browsersOf(
+  db: Db,
+  userId: string,
+): Promise<{ endpoint: string; subscribedAt: string }[]> {
+  const found = await db
+    .select({ endpoint: subscriptions.endpoint, createdAt: subscriptions.createdAt })
+    .from(subscriptions)
+    .innerJoin(sessions, ofLiveSession)
+    .where(eq(sessions.userId, userId))
+    .orderBy(subscriptions.createdAt);
+  return found.map(({ endpoint, createdAt }) => ({ endpoint, subscribedAt: iso(createdAt) }));
 }
 
 export async function forgetOldSubscriptions({ db, clock }: Deps): Promise<void> {

@@ -1,6 +1,6 @@
 import { signOut } from '@salon/contract/auth';
 import { runDraw, setDrawTerms } from '@salon/contract/draws';
-import { updateMe } from '@salon/contract/me';
+import { exportMe, updateMe } from '@salon/contract/me';
 import { getPushKey, subscribeToPush, unsubscribeFromPush } from '@salon/contract/push';
 import { nextMorningMs } from '@salon/domain/people/morning';
 import { calendarOf } from '@salon/domain/time/calendar';
@@ -12,7 +12,7 @@ import { salonForFile } from '../../testing/salon.ts';
 import { signIn, signInAdmin } from '../../testing/sign-in.ts';
 import { makeStore } from '../../testing/stores.ts';
 import { answer, freshBarcode, outcomeOf, scan } from '../../testing/visits.ts';
-import { canPushReach, enqueuePush, movePush, withdrawPush } from './outbox.ts';
+import { canPushReach, enqueuePush, withdrawPush } from './outbox.ts';
 import { pushOutbox, webPushSubscriptions } from './schema.ts';
 import { subscribePlace } from './subscriptions.ts';
 
@@ -88,18 +88,18 @@ test('the survey, the reminder and the draw each reach a browser once', async ()
   ]);
 });
 
-test('a pending alert follows its changes, and one that has gone never comes again', async () => {
+test('a pending alert gives way to a later one with its tag, and can be withdrawn', async () => {
   const { userId, titles } = await listener();
-  const inMinutes = (minutes: number) => ({ sendAt: clock.now() + minutes * MINUTE_MS });
-  for (const tag of ['leave', 'leave', 'gone'])
-    await enqueuePush(db, { userId, wording, tag, ...inMinutes(5) });
+  for (const [tag, minutes] of [
+    ['leave', 5],
+    ['leave', 20],
+    ['gone', 5],
+  ] as const)
+    await enqueuePush(db, { userId, wording, tag, sendAt: clock.now() + minutes * MINUTE_MS });
   await withdrawPush(db, 'gone');
-  await movePush(db, 'leave', inMinutes(20));
   await sendAfter(19 * MINUTE_MS);
   expect(titles()).toEqual([]);
   await sendAfter(MINUTE_MS);
-  await movePush(db, 'leave', inMinutes(1));
-  await sendAfter(HOUR_MS);
   expect(titles()).toEqual(['Hello']);
 });
 
@@ -129,6 +129,9 @@ test("a browser's alerts end with its session, on request, or when another accou
     reachable.push(await canPushReach(db, deps, userId));
   }
   await sendAfter(0);
+  expect((await next.call(exportMe)).browsers).toMatchObject([
+    { endpoint: former.browser.subscription.endpoint },
+  ]);
   expect(reachable).toEqual([false, false, false, true]);
   expect([leaver.titles(), quiet.titles(), former.titles()]).toEqual([[], [], [next.userId]]);
 });

@@ -58,7 +58,7 @@ export async function recordStartedCut(
   tx: Db,
   deps: Deps,
   visit: Visit,
-  startedAtMs = deps.clock.now(),
+  startedAtMs: number,
 ): Promise<boolean> {
   const recorded = await recordVisit(tx, deps, { ...visit, issued: true, fromCheckIn: true }, startedAtMs);
   return typeof recorded !== 'string';

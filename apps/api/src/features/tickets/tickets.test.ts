@@ -146,7 +146,7 @@ test('a started cut is a ticket under the same cap, and an undo puts everything 
     barcode: freshBarcode(salon),
     childAgeBand: null,
   });
-  const start = (visit) => deps.database.transaction((tx) => recordStartedCut(tx, deps, visit));
+  const start = (visit) => deps.database.transaction((tx) => recordStartedCut(tx, deps, visit, clock.now()));
 
   const first = cut();
   expect(await start(first)).toBe(true);

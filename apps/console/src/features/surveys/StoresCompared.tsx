@@ -13,6 +13,7 @@ import { commonStrings } from '../../strings/common.ts';
 import { useStrings } from '../../strings/language.ts';
 import { surveysStrings } from '../../strings/surveys.ts';
 import { DownloadButton } from '../../ui/DownloadButton.tsx';
+import { NoStores } from '../../ui/NoStores.tsx';
 import { Slip } from '../../ui/Page.tsx';
 import { type Column, PagedTable } from '../../ui/PagedTable.tsx';
 import { SearchField } from '../../ui/SearchField.tsx';
@@ -68,7 +69,7 @@ export function StoresCompared(): ReactNode {
             columns={columns}
             rows={stores}
             rowKey={({ storeCode }) => storeCode}
-            empty={<Empty title={common.noStoreFound} />}
+            empty={view.search ? <Empty title={common.noStoreFound} /> : <NoStores />}
             paging={{ page, pageSize: COMPARISON_PAGE_SIZE, total, onPage: setPage }}
           />
         )}
