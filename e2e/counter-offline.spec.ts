@@ -2,12 +2,13 @@ import { readFileSync } from 'node:fs';
 import { getCounterQueue, pressChairButton, takeCounterStep } from '@salon/contract/counter';
 import { getDemoDevices } from '@salon/contract/demo';
 import { getLine } from '@salon/contract/queue';
+import { listReportDays } from '@salon/contract/reports';
 import { scanTicket } from '@salon/contract/tickets';
 import { HOUR_MS, MINUTE_MS } from '@salon/domain/time/duration';
 import { seededRandom } from '@salon/toolkit/random';
 import { startChangingServer } from './support/changing-server.ts';
 import { button } from './support/controls.ts';
-import { DEMO_NOW, startDemo } from './support/demo.ts';
+import { ADMIN_EMAIL, DEMO_NOW, startDemo } from './support/demo.ts';
 import { expect, inspect, test } from './support/fixtures.ts';
 import {
   inChair,
@@ -120,6 +121,13 @@ test.describe('in a store of its own', () => {
     expect(new Set(tickets.map(({ number }) => number)).size).toBe(tickets.length);
     expect(Math.min(...Object.values(done)), JSON.stringify(done)).toBeGreaterThan(0);
     for (const { page } of tablets) await expect(page.getByText('changed nothing')).toHaveCount(0);
+
+    const day = DEMO_NOW.slice(0, 10);
+    const { rows } = await demo.as(await demo.signIn(ADMIN_EMAIL))(listReportDays, {
+      query: { from: day, to: day },
+    });
+    const counts = rows.map(({ issued, served, missed }) => ({ issued, served, missed }));
+    expect(counts).toEqual([{ ...counts[0], issued: tickets.length }, counts[0]]);
 
     const { barcode } = tickets.find(({ number }, index) => number > 1000 && states[index] === 'done');
     const customer = demo.as(await demo.signIn('walk-in@example.com'));

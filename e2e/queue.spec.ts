@@ -80,7 +80,8 @@ test("a kiosk, a counter, a stylist's phone and a board run a line on one tap a 
   await inspect(kiosk, 'kiosk');
 
   await kiosk.getByLabel('Language').selectOption('ko');
-  await kiosk.route('**/counter/tickets', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  // The reply is lost, and so are those to both tries that the kiosk makes by itself.
+  await kiosk.route('**/counter/tickets', (route) => route.fetch().then(() => route.abort()), { times: 3 });
   await press(kiosk, '3명');
   await expect(kiosk.getByRole('alert')).toContainText('번호표가 나오지 않았습니다');
   await press(kiosk, '3명');

@@ -7,6 +7,13 @@
     <meta name="robots" content="noindex" />
     <link rel="icon" href="/api/v1/chain/icons/icon-192.png" />
     <title>Ticket</title>
+    <script>
+      // The ticket is fetched beside the page's script rather than after it, which saves a round trip.
+      const href = `/api/v1/line-tickets/${location.pathname.split('/')[2]}`;
+      document.head.append(
+        Object.assign(document.createElement('link'), { rel: 'preload', as: 'fetch', crossOrigin: '', href }),
+      );
+    </script>
   </head>
   <body>
     <div id="root"></div>

@@ -1,4 +1,4 @@
-import { counted, defineStrings } from '@salon/frontend/strings';
+import { defineStrings } from '@salon/frontend/strings';
 
 export const devicesStrings = defineStrings({
   intro: {
@@ -58,27 +58,5 @@ export const devicesStrings = defineStrings({
   revokeWarning: {
     en: 'Its key stops working at once. Without a counter, the store takes no check-ins.',
     ja: 'キーはすぐに使えなくなります。カウンターがない店舗ではアプリ受付ができません。',
-  },
-});
-
-export const promisesStrings = defineStrings({
-  intro: {
-    en: (days: number) =>
-      `How often a turn came within the wait that was promised on joining, in the last ${days} days. The aim is 80%.`,
-    ja: (days: number) =>
-      `過去${days}日間に、受付時に案内した待ち時間の範囲内で順番が来た割合です。目標は80%です。`,
-  },
-  overall: {
-    en: (turns: number) => `within the range, over ${counted(turns, 'turn')}`,
-    ja: (turns: number) => `が範囲内（${turns.toLocaleString('ja')}件）`,
-  },
-  turns: { en: 'Turns', ja: '件数' },
-  early: { en: 'Earlier', ja: '早かった' },
-  kept: { en: 'Within range', ja: '範囲内' },
-  late: { en: 'Later', ja: '遅かった' },
-  none: { en: 'No promise to judge yet', ja: 'まだ記録がありません' },
-  noneHint: {
-    en: 'A store appears here once its counter has called a ticket.',
-    ja: 'カウンターで呼び出しを行った店舗が表示されます。',
   },
 });

@@ -4,8 +4,8 @@ import { type AlreadyRedeemed, redeemVoucher } from '@salon/contract/vouchers';
 import { translated } from '@salon/domain/text/translations';
 import { normaliseVoucherCode, VOUCHER_CODE_LENGTH } from '@salon/domain/visits/voucher';
 import type { Formats } from '@salon/frontend/formats';
-import { type RefObject, useRef, useState } from 'react';
-import { newRequestKey } from '../../data/request-key.ts';
+import { type RefObject, useMemo, useRef, useState } from 'react';
+import { writerOn } from '../../data/writer-on.ts';
 import { useLanguage, useStrings } from '../../strings/language.ts';
 import { describeError } from '../../strings/refusals.ts';
 import { voucherStrings } from '../../strings/vouchers.ts';
@@ -32,8 +32,7 @@ export function useRedemption(api: Call, format: Formats): Redeeming {
   const field = useRef<HTMLInputElement>(null);
   const [busy, setBusy] = useState(false);
   const [outcome, setOutcome] = useState<Outcome>();
-  // A try after a lost reply keeps its key, so that staff are not told that their own redemption came first.
-  const unanswered = useRef(new Map<string, string>()).current;
+  const write = useMemo(() => writerOn(api, redeemVoucher), [api]);
 
   function refused(error: unknown, typed: string): Outcome {
     const headline = describeError(error, language);
@@ -49,18 +48,12 @@ export function useRedemption(api: Call, format: Formats): Redeeming {
   async function redeem(input: HTMLInputElement, typed: string): Promise<Outcome> {
     const code = normaliseVoucherCode(typed);
     if (code.length !== VOUCHER_CODE_LENGTH) return { headline: t.badCode, detail: t.entered(typed) };
-    const idempotencyKey = unanswered.get(code) ?? newRequestKey();
-    unanswered.delete(code);
     try {
-      const { prize, prizeTranslations, month } = await api(redeemVoucher, {
-        params: { code },
-        idempotencyKey,
-      });
+      const { prize, prizeTranslations, month } = await write({ params: { code } });
       const headline = translated(prize, prizeTranslations, language);
       return { headline, detail: t.fromDraw(format.month(month)), redeemed: true };
     } catch (error) {
       if (isTemporary(error)) {
-        unanswered.set(code, idempotencyKey);
         // Selected, it can be sent again as it is, and the next scan replaces it.
         input.value ||= typed;
         input.select();

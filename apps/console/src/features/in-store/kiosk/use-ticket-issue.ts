@@ -1,14 +1,15 @@
 import type { Call } from '@salon/contract/client';
 import { issueTicket } from '@salon/contract/counter';
-import { isTemporary } from '@salon/contract/errors';
 import { MINUTE_MS, SECOND_MS } from '@salon/domain/time/duration';
 import { useRef, useState } from 'react';
-import { newRequestKey } from '../../../data/request-key.ts';
+import { type Writer, writerOn } from '../../../data/writer-on.ts';
 import type { ShownTicket } from '../TicketDialog.tsx';
 import { usePassing } from '../use-passing.ts';
 
 /** After this, a ticket whose reply was lost may have been called already, and is not worth handing over. */
 const RETRY_WINDOW_MS = 2 * MINUTE_MS;
+/** For each of the writer's tries. */
+const PATIENCE_MS = 4 * SECOND_MS;
 const FAILURE_SHOWN_MS = 20 * SECOND_MS;
 
 interface TicketIssue {
@@ -19,27 +20,25 @@ interface TicketIssue {
   clear: () => void;
 }
 
-/** A tap after a lost reply repeats the same request, and so gets the tickets that were already issued. */
+/** A try after a lost reply repeats the same request, and so gets the tickets that were already issued. */
 export function useTicketIssue(api: Call): TicketIssue {
   const [tickets, setTickets] = useState<ShownTicket[]>();
   const [busy, setBusy] = useState(false);
   const [failed = false, setFailed] = usePassing<boolean>(FAILURE_SHOWN_MS);
-  const unanswered = useRef<{ key: string; partySize: number; untilMs: number }>(undefined);
+  const writer = useRef<{ write: Writer<typeof issueTicket>; untilMs: number }>(undefined);
 
   async function issue(partySize: number): Promise<void> {
-    if (unanswered.current?.partySize !== partySize || unanswered.current.untilMs < Date.now())
-      unanswered.current = { key: newRequestKey(), partySize, untilMs: Date.now() + RETRY_WINDOW_MS };
+    const write =
+      writer.current && Date.now() < writer.current.untilMs
+        ? writer.current.write
+        : writerOn(api, issueTicket);
+    writer.current = { write, untilMs: Date.now() + RETRY_WINDOW_MS };
     setBusy(true);
     setFailed(false);
-    try {
-      setTickets(
-        (await api(issueTicket, { body: { partySize }, idempotencyKey: unanswered.current.key })).tickets,
-      );
-      unanswered.current = undefined;
-    } catch (error) {
-      setFailed(true);
-      if (!isTemporary(error)) unanswered.current = undefined;
-    }
+    await write({ body: { partySize }, timeoutMs: PATIENCE_MS }).then(
+      (reply) => setTickets(reply.tickets),
+      () => setFailed(true),
+    );
     setBusy(false);
   }
 
