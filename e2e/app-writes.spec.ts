@@ -1,4 +1,4 @@
-import { requestCode, verifyCode } from '@salon/contract/auth';
+import { requestCode, signOut, verifyCode } from '@salon/contract/auth';
 import { moveBooking } from '@salon/contract/bookings';
 import { issueTicket } from '@salon/contract/counter';
 import { pairDevice } from '@salon/contract/devices';
@@ -10,6 +10,7 @@ import { HOUR_MS } from '@salon/domain/time/duration';
 import { signIn } from '../apps/api/src/testing/sign-in.ts';
 import { button, select } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
+import { signInApp } from './support/sign-in.ts';
 import { openStore } from './support/visits.ts';
 import { contractWrites, doubleTap, nameOf, watchWrites } from './support/writes.ts';
 
@@ -131,6 +132,9 @@ for (const mishap of ['is tapped twice', 'loses its reply'])
     });
 
     await page.goto('/me');
+    await button(page, 'Sign out').click();
+    await write(signOut, inDialog('Sign out'), button(page, 'Sign in'));
+    await signInApp(page, demo, EMAIL);
     await button(page, 'Delete account').click();
     await write(deleteMe, inDialog('Delete account'), page.getByText('Your account has been deleted.'));
 

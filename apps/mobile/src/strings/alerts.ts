@@ -19,8 +19,8 @@ export const alertStrings = defineStrings({
   },
   turnOn: { en: 'Turn on alerts', ja: '通知をオンにする' },
   needsInstall: {
-    en: 'On an iPhone, alerts need the installed app. Tap Share, then "Add to Home Screen", and sign in there. Until then, keep this page open while you wait.',
-    ja: 'iPhoneで通知を受け取るには、共有ボタンから「ホーム画面に追加」し、そのアプリでログインしてください。それまでは、このページを開いたままお待ちください。',
+    en: 'On an iPhone, alerts need the installed app. Tap Share, then "Add to Home Screen", and sign in there. It starts with no charts, so export yours first. Until then, keep this page open while you wait.',
+    ja: 'iPhoneで通知を受け取るには、共有ボタンから「ホーム画面に追加」し、そのアプリでログインしてください。カルテは引き継がれないため、先に書き出してください。それまでは、このページを開いたままお待ちください。',
   },
   blocked: {
     en: 'Alerts are turned off for this app, so keep it open while you wait.',

@@ -110,7 +110,7 @@ export function ForecastScreen(): ReactNode {
       })),
     [nearest, origin],
   );
-  const mine = useMyStore();
+  const mine = useMyStore().store;
   const store = useStore(wanted.store) ?? mine ?? nearest[0];
 
   const header = {

@@ -4,6 +4,7 @@ import { homeStrings } from '../../strings/home';
 import { useStrings } from '../../strings/language';
 import { Row } from '../../ui/Row';
 import { Perforation, Slip } from '../../ui/Slip';
+import { Loading } from '../../ui/states';
 import { Notices } from '../chain/Notices';
 import { CheckInRow } from '../line/CheckInRow';
 import { type LatestCheckIn, useCheckIn } from '../line/use-check-in';
@@ -23,13 +24,21 @@ function endedUnasked({ checkIn, standing }: LatestCheckIn): boolean {
 export function VisitSlip(): ReactNode {
   const t = useStrings(homeStrings);
   const latest = useCheckIn();
-  const mine = useMyStore();
+  const { store: mine, loading } = useMyStore();
   const surveys = useOpenTickets();
   const underWay = latest.live || latest.standing?.is === 'in_chair';
   return (
     <>
       <Slip bare role="group" aria-label={t.myStore}>
-        {underWay ? <MyPlace {...latest} /> : mine ? <MyStore store={mine} /> : <Newcomer />}
+        {underWay ? (
+          <MyPlace {...latest} />
+        ) : mine ? (
+          <MyStore store={mine} />
+        ) : loading ? (
+          <Loading />
+        ) : (
+          <Newcomer />
+        )}
         {!underWay && endedUnasked(latest) && (
           <>
             <Perforation />

@@ -1,5 +1,6 @@
 import { cancelCheckIn } from '@salon/contract/queue';
 import { wasCut } from '@salon/domain/line/states';
+import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Ticket from 'lucide-react-native/icons/ticket';
@@ -75,7 +76,11 @@ function PlaceInLine(latest: LatestCheckIn): ReactNode {
       )}
       {hasSurvey && <Button label={t.toSurvey} kind="primary" onPress={() => goTo('/survey')} />}
       {dropped && (
-        <Button label={booking.bookAgain} kind="primary" onPress={() => goTo(`/book/${storeCode}`)} />
+        <Button
+          label={booking.bookAgain}
+          kind="primary"
+          onPress={() => router.replace(`/book/${storeCode}`)}
+        />
       )}
       {live ? (
         <GiveUpButton

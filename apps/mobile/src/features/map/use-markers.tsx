@@ -49,7 +49,7 @@ export function useMarkers({ stores, view, layer, origin, selected, onCluster }:
           name={name}
           shown={counted ? wait.waiting : text}
           stale={counted && !wait.fresh}
-          selected={store === selected}
+          selected={store.code === selected?.code}
         />
       ),
     };
