@@ -130,8 +130,8 @@ export function partyStanding(
     .sort((a, b) => URGENCY.indexOf(a.is) - URGENCY.indexOf(b.is))[0];
 }
 
-/** Whether the live line no longer shows a place that was last known to be open, so that the server must be asked. */
+/** Whether the server must be asked again, since what it last said would be wrong once the line stops showing the place. */
 export function isOutdated(place: KnownPlace, line: ShownLine): boolean {
-  const shown = line.day === place.day && byLine(place.number, line, 0, 0);
-  return !shown && !hasEnded(place.state);
+  const shown = line.day === place.day ? byLine(place.number, line, 0, 0) : undefined;
+  return shown ? hasEnded(place.state) && shown.is !== place.state : !hasEnded(place.state);
 }

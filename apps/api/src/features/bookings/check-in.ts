@@ -5,18 +5,14 @@ import { whyCheckInClosed } from '@salon/domain/line/admission';
 import { LATE_TAPS_MS } from '@salon/domain/line/line-day';
 import { iso } from '@salon/domain/time/dates';
 import { DAY_MS, MINUTE_MS } from '@salon/domain/time/duration';
-import { inArray } from 'drizzle-orm';
 import { idempotent } from '../../db/idempotent.ts';
 import type { Deps } from '../../runtime/deps.ts';
-import { accountsOfPerson } from '../accounts/person.ts';
 import { changeLine, type Writing, write } from '../line/change-line.ts';
-import { isLive, partiesWhere, partyIn, presentParty, suspensionOf } from '../line/parties.ts';
+import { isLive, partiesOfPerson, partyIn, presentParty, suspensionOf } from '../line/parties.ts';
 import { alreadyCheckedIn, type NewParty, replaceParty, withParty } from '../line/party-changes.ts';
-import { places } from '../line/schema.ts';
 import { requireAdmission } from '../line/store-line.ts';
 import { book } from './book.ts';
-import { bookingsWhere, lockCheckIns } from './queries.ts';
-import { bookings } from './schema.ts';
+import { lockCheckIns, unjoinedOfPerson } from './queries.ts';
 
 /** Joining and cancelling without end would use up a store's numbers and flood its screens. */
 const MAX_CHECK_INS_A_DAY = 30;
@@ -31,15 +27,15 @@ export interface CheckInRequest {
 /** A person has one live check-in or booking, whichever of their accounts took it. */
 async function makeWayFor(writing: Writing, userId: string, nowMs: number): Promise<void> {
   const { tx } = writing;
-  const parties = await partiesWhere(tx, inArray(places.userId, accountsOfPerson(tx, userId)), nowMs);
-  const booked = await bookingsWhere(tx, inArray(bookings.userId, accountsOfPerson(tx, userId)));
+  const parties = await partiesOfPerson(tx, userId, nowMs);
+  const booked = await unjoinedOfPerson(tx, userId);
   if (parties.some((party) => isLive(party, nowMs)) || booked.some(({ outcome }) => outcome === null))
     throw alreadyCheckedIn();
   const untilMs = suspensionOf(parties, nowMs);
   if (untilMs !== null) requireAdmission('missed_too_often', { until: iso(untilMs) });
   const madeAtMs = [
     ...parties.map(({ places: [first] }) => first.issuedAtMs),
-    ...booked.filter(({ outcome }) => outcome !== 'joined').map(({ madeAt }) => madeAt),
+    ...booked.map(({ madeAt }) => madeAt),
   ];
   if (madeAtMs.filter((atMs) => atMs > nowMs - DAY_MS).length >= MAX_CHECK_INS_A_DAY)
     throw new Refusal('rate_limited', `You can check in ${MAX_CHECK_INS_A_DAY} times a day`);

@@ -3,29 +3,40 @@ import { Refusal } from '@salon/contract/errors';
 import type { CheckIn, getLatestCheckIn } from '@salon/contract/queue';
 import { whyCheckInClosed } from '@salon/domain/line/admission';
 import { iso } from '@salon/domain/time/dates';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Deps } from '../../runtime/deps.ts';
-import { accountsOfPerson } from '../accounts/person.ts';
 import { type Writing, write } from '../line/change-line.ts';
-import { isLive, type Party, partiesOf, partiesWhere, presentParty, suspensionOf } from '../line/parties.ts';
+import {
+  isHeldBy,
+  isLive,
+  type Party,
+  partiesOf,
+  partiesOfPerson,
+  presentParty,
+  suspensionOf,
+} from '../line/parties.ts';
 import { leaveLine, markPartyHere } from '../line/party-changes.ts';
-import { places } from '../line/schema.ts';
 import { requireAdmission } from '../line/store-line.ts';
 import { canPushReach } from '../push/outbox.ts';
 import { book } from './book.ts';
 import { holdLine, joinLine, updateBooking } from './keep-booking.ts';
-import { type Booking, bookingsWhere, lockCheckIns, noSuchCheckIn, presentBooking } from './queries.ts';
+import {
+  type Booking,
+  bookingsWhere,
+  lockCheckIns,
+  noSuchCheckIn,
+  presentBooking,
+  unjoinedOfPerson,
+} from './queries.ts';
 import { bookings } from './schema.ts';
 
 export async function readLatestCheckIn(deps: Deps, userId: string): Promise<Reply<typeof getLatestCheckIn>> {
   const { db, clock } = deps;
   const nowMs = clock.now();
   // Bookings first: one that joins in between is then still found, among the parties.
-  const unjoined = (await bookingsWhere(db, eq(bookings.userId, userId))).filter(
-    ({ outcome }) => outcome !== 'joined',
-  );
-  const persons = await partiesWhere(db, inArray(places.userId, accountsOfPerson(db, userId)), nowMs);
-  const own = persons.filter(({ places: [first] }) => first.holder.userId === userId);
+  const unjoined = (await unjoinedOfPerson(db, userId)).filter((each) => each.userId === userId);
+  const persons = await partiesOfPerson(db, userId, nowMs);
+  const own = persons.filter(isHeldBy(userId));
   const booking = unjoined.find(({ outcome }) => outcome === null) ?? unjoined[0];
   const party = own.find((each) => isLive(each, nowMs)) ?? own[0];
   const partyIsLatest =

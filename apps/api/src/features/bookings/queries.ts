@@ -1,28 +1,50 @@
 import { Refusal } from '@salon/contract/errors';
 import type { CheckIn } from '@salon/contract/queue';
 import { iso } from '@salon/domain/time/dates';
-import { desc, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { desc, eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
 import type { Db, Tx } from '../../db/database.ts';
 import { lockUntilCommit } from '../../db/raw.ts';
+import { builtOnce } from '../../db/typed-statements.ts';
+import { accountsOfPerson } from '../accounts/person.ts';
 import { users } from '../accounts/schema.ts';
 import { stores } from '../stores/schema.ts';
 import { type BookingRow, bookings } from './schema.ts';
 
 export type Booking = BookingRow & { storeCode: string; storeName: string };
 
-/** Newest first. */
+const BOOKING = { ...getTableColumns(bookings), storeCode: stores.code, storeName: stores.name };
+const atStore = eq(stores.id, bookings.storeId);
+
 export function bookingsWhere(db: Db, which: SQL | undefined): Promise<Booking[]> {
-  return db
-    .select({ ...getTableColumns(bookings), storeCode: stores.code, storeName: stores.name })
-    .from(bookings)
-    .innerJoin(stores, eq(stores.id, bookings.storeId))
-    .where(which)
-    .orderBy(desc(bookings.madeAt));
+  return db.select(BOOKING).from(bookings).innerJoin(stores, atStore).where(which).orderBy(bookings.madeAt);
 }
+
+const ofPerson = builtOnce((db) =>
+  db
+    .select(BOOKING)
+    .from(bookings)
+    .innerJoin(stores, atStore)
+    .where(inArray(bookings.userId, accountsOfPerson(db, sql.placeholder('userId'))))
+    .orderBy(desc(bookings.madeAt))
+    .prepare('bookings_of_person'),
+);
+
+/** Those of all the accounts of this one's mailbox that have not joined a line, newest first. */
+export async function unjoinedOfPerson(db: Db, userId: string): Promise<Booking[]> {
+  return (await ofPerson(db).execute({ userId })).filter(({ outcome }) => outcome !== 'joined');
+}
+
+const personKeyOf = builtOnce((db) =>
+  db
+    .select({ personKey: users.personKey })
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId')))
+    .prepare('person_key'),
+);
 
 /** Puts one person's check-ins and bookings in one order, across their accounts. Take it before any line. */
 export async function lockCheckIns(tx: Tx, userId: string): Promise<boolean> {
-  const [user] = await tx.select({ personKey: users.personKey }).from(users).where(eq(users.id, userId));
+  const [user] = await personKeyOf(tx).execute({ userId });
   if (user) await lockUntilCommit(tx, `check-in ${user.personKey}`);
   return user !== undefined;
 }

@@ -4,8 +4,10 @@ import { progressOf, stateOf } from '@salon/domain/line/progress';
 import { isInLine, wasCut } from '@salon/domain/line/states';
 import type { FromHome } from '@salon/domain/line/taps';
 import { iso } from '@salon/domain/time/dates';
-import { and, desc, eq, gt, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
+import { builtOnce } from '../../db/typed-statements.ts';
+import { accountsOfPerson } from '../accounts/person.ts';
 import { stores } from '../stores/schema.ts';
 import { placeFrom } from './rows.ts';
 import { places } from './schema.ts';
@@ -21,19 +23,29 @@ export interface Party {
   places: [PartyPlace, ...PartyPlace[]];
 }
 
-/** The parties of the accounts that `whose` picks, newest first: by default, as far back as any rule looks. */
-export async function partiesWhere(
-  db: Db,
-  whose: SQL,
-  nowMs: number,
-  sinceMs: number = nowMs - MISS_MEMORY_MS,
-): Promise<Party[]> {
-  const found = await db
+const ofPerson = builtOnce((db) =>
+  db
     .select({ storeCode: stores.code, storeName: stores.name, row: places })
     .from(places)
     .innerJoin(stores, eq(stores.id, places.storeId))
-    .where(and(whose, gt(places.issuedAt, sinceMs)))
-    .orderBy(desc(places.issuedAt), desc(places.number));
+    .where(
+      and(
+        inArray(places.userId, accountsOfPerson(db, sql.placeholder('userId'))),
+        gt(places.issuedAt, sql.placeholder('since')),
+      ),
+    )
+    .orderBy(desc(places.issuedAt), desc(places.number))
+    .prepare('places_of_person'),
+);
+
+/** The parties of all the accounts of this one's mailbox, newest first: by default, as far back as any rule looks. */
+export async function partiesOfPerson(
+  db: Db,
+  userId: string,
+  nowMs: number,
+  sinceMs: number = nowMs - MISS_MEMORY_MS,
+): Promise<Party[]> {
+  const found = await ofPerson(db).execute({ userId, since: iso(sinceMs) });
   const parties = new Map<string, Party>();
   for (const { row, ...store } of found) {
     const place = placeFrom(row) as PartyPlace;
@@ -43,8 +55,12 @@ export async function partiesWhere(
   return [...parties.values()];
 }
 
-export function partiesOf(db: Db, userId: string, nowMs: number, sinceMs?: number): Promise<Party[]> {
-  return partiesWhere(db, eq(places.userId, userId), nowMs, sinceMs);
+export function isHeldBy(userId: string): (party: Party) => boolean {
+  return (party) => party.places[0].holder.userId === userId;
+}
+
+export async function partiesOf(db: Db, userId: string, nowMs: number, sinceMs?: number): Promise<Party[]> {
+  return (await partiesOfPerson(db, userId, nowMs, sinceMs)).filter(isHeldBy(userId));
 }
 
 export function isOfParty(id: string): (place: StorePlace) => boolean {
