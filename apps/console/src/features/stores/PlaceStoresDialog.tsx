@@ -76,6 +76,7 @@ export function PlaceStoresDialog({ total, onClose }: { total: number; onClose: 
           label={`${store.code} ${store.name}`}
           description={fullAddress(store)}
           disabled={!place}
+          styles={{ label: { color: 'inherit' } }}
           checked={isTicked && Boolean(place)}
           onChange={() => change(store.code, () => ({ isTicked: !isTicked }))}
         />

@@ -55,8 +55,16 @@ export default function StoresPage(): ReactNode {
         <>
           <Group gap="xs">
             <Text fw={700}>{store.name}</Text>
-            {!store.active && <Badge color="ink">{t.inactive}</Badge>}
-            {store.lat === null && <Badge color="warn">{t.unplaced}</Badge>}
+            {!store.active && (
+              <Badge color="ink" miw="max-content">
+                {t.inactive}
+              </Badge>
+            )}
+            {store.lat === null && (
+              <Badge color="warn" miw="max-content">
+                {t.unplaced}
+              </Badge>
+            )}
           </Group>
           <Text c="dimmed" size="xs">
             {fullAddress(store)}
