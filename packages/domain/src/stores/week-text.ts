@@ -1,4 +1,4 @@
-// A whole week's hours in one text. The opening_hours package reads only OpenStreetMap's own notation.
+// A whole week's hours in one text. The opening_hours package reads 2-6PM as 02:00-18:00, and no Japanese.
 import { Unreadable } from '../text/unreadable.ts';
 import { WEEKDAY_NAMES } from '../time/dates.ts';
 import { parseDayHours } from './hours-text.ts';

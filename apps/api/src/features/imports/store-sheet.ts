@@ -49,8 +49,8 @@ function textColumn(field: Exclude<TypedField, 'lat' | 'lon' | 'seats'>): StoreC
   return {
     apply(text, store): Partial<StoreFields> {
       // Excel drops the zeros before a postal code or a phone number.
-      const hasLostZeros = /^\d+$/.test(text) && text === withoutLeadingZeros(store[field]);
-      return hasLostZeros ? {} : { [field]: TYPED_FIELDS[field](readText(text)) };
+      const isAsStored = text !== '' && [store[field], withoutLeadingZeros(store[field])].includes(text);
+      return isAsStored ? {} : { [field]: TYPED_FIELDS[field](readText(text)) };
     },
     cell: (store) => store[field],
   };
@@ -177,5 +177,3 @@ export const EXPORTED_COLUMNS = STORE_COLUMNS.flatMap(([name, { cell }]) =>
 export function changedColumns(before: StoreFields, after: StoreFields): string[] {
   return EXPORTED_COLUMNS.filter(([, cell]) => cell(before) !== cell(after)).map(([name]) => name);
 }
-
-export { CODE_COLUMN };

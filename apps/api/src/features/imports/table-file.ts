@@ -81,7 +81,7 @@ export class TableFile {
 
   private findHeader({ sheet: name, rows }: RowBatch): FoundSheet | undefined {
     const top = rows.slice(0, HEADER_SEARCH_ROWS);
-    if (top.every(isBlank)) return undefined;
+    if (top.length < HEADER_SEARCH_ROWS && top.every(isBlank)) return undefined;
     const scores = top.map(this.matcher.score);
     const index = scores.indexOf(Math.max(...scores));
     const { delimiter } = this.opened;

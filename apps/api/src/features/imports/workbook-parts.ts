@@ -1,4 +1,5 @@
-// The parts of an xlsx file, each streamed through an XML parser.
+// The parts of an xlsx file, each streamed through an XML parser. Of the streaming xlsx readers that run on Node 20,
+// ExcelJS's passes over merged cells, and xlstream turns a shown 007 back into 7.
 import type { Readable } from 'node:stream';
 import { Refusal } from '@salon/contract/errors';
 import { SaxesParser } from 'saxes';
