@@ -71,12 +71,11 @@ export function openingsOf({ floor, experience, pace, busy, nowMs }: Situation):
     cutOpenings(Math.max(0, nowMs - atMs) / MINUTE_MS, Math.max(LEAST_UNTAPPED, untapped), pace),
   );
   const cutting = chairsIn(cuts);
-  const between = changingOver(experience, floor, nowMs);
+  // A stylist who finished and then went on a break has left the headcount.
+  const spare = Math.max(0, Math.max(floor.stylists, pace.hintedChairs) - cutting);
+  const between = Math.min(spare, changingOver(experience, floor, nowMs));
   const free = busy
-    ? {
-        minutes: 0.5,
-        share: Math.min(between, Math.max(0, Math.max(floor.stylists, pace.hintedChairs) - cutting)),
-      }
+    ? { minutes: 0.5, share: between }
     : { minutes: 0, share: Math.max(between, Math.max(1, pace.hintedChairs) - cutting) };
 
   const now = cutting + free.share;

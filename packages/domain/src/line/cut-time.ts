@@ -11,7 +11,7 @@ export interface TurnTimes {
 /** From the end of a cut to the start of the next, at a chair that has people waiting. */
 export const CHANGEOVER_MINUTES = 1;
 /** Outside these, a cut's time is a slip of the finger or a forgotten tap. */
-const SHORTEST_CUT_MS = 2 * MINUTE_MS;
+export const SHORTEST_CUT_MS = 2 * MINUTE_MS;
 export const LONGEST_CUT_MS = 60 * MINUTE_MS;
 /** Taps closer than this are one gesture. */
 const AT_ONCE_MS = 0.4 * MINUTE_MS;

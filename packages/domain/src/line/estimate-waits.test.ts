@@ -43,6 +43,30 @@ describe('a wait', () => {
     expect(waits.map(({ high }) => high <= 1)).toEqual([true, true, false]);
   });
 
+  test('is not none when the only idle chair has gone on a break, or a queue at the door has just filled every chair', () => {
+    const finished = learn(NO_EXPERIENCE, passage(1, 30, { finishedAtMs: ms(42) }), 2);
+    const [afterBreak] = estimateWaits(
+      [ms(43)],
+      { stylists: 1, cutsStartedAtMs: [ms(42) - 1] },
+      finished,
+      ms(43),
+    );
+    expect(afterBreak.expected).toBeGreaterThan(5);
+
+    const opened = [1, 2, 3, 4].reduce(
+      (learnt, number) => learn(learnt, passage(number, 30), 4),
+      NO_EXPERIENCE,
+    );
+    const waits = (learnt) =>
+      estimateWaits(
+        Array(9).fill(ms(31)),
+        { stylists: 4, cutsStartedAtMs: Array(4).fill(ms(30)) },
+        learnt,
+        ms(31),
+      );
+    expect(waits(opened)).toEqual(waits(NO_EXPERIENCE));
+  });
+
   test('leaves out those who are not yet due, and someone who has been passed over', () => {
     const { waits } = startsOnly(6, 2);
     const alone = waits([990, 1_000]).at(-1);

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { MINUTE_MS } from '../time/duration.ts';
-import { CHANGEOVER_MINUTES, endOfCut, hadToWait, LONGEST_CUT_MS } from './cut-time.ts';
+import { CHANGEOVER_MINUTES, endOfCut, hadToWait, LONGEST_CUT_MS, SHORTEST_CUT_MS } from './cut-time.ts';
 import { isNoWait, type PromiseOutcome, promiseOutcome, type WaitRange } from './wait-estimate.ts';
 
 /** One place's way through the line, as far as it has come. */
@@ -26,6 +26,8 @@ const Turn = v.object({
   finishedAtMs: v.nullable(v.number()),
   /** The headcount that the counter gave at the time. */
   stylists: v.number(),
+  /** Whether it was one of those that fill the empty chairs, as at opening. */
+  first: v.boolean(),
 });
 type Turn = v.InferOutput<typeof Turn>;
 
@@ -90,7 +92,7 @@ export function meanCutMinutes({ cuts, cutMinutes }: Totals): number {
 
 /** The time until the next turn shows the store's pace only if every chair was taken and someone was waiting. */
 function addGap(totals: Totals, turn: Turn, next: Turn | undefined): void {
-  if (!next || !hadToWait(turn) || next.readyAtMs > turn.turnAtMs) return;
+  if (!next || turn.first || !hadToWait(turn) || next.readyAtMs > turn.turnAtMs) return;
   const gapMs = next.turnAtMs - turn.turnAtMs;
   if (gapMs > LONGEST_CUT_MS) return;
   totals.queuedTurns++;
@@ -144,7 +146,12 @@ export function learn(experience: Experience, passage: Passage, stylists: number
   const isInTotals = others.length === TURNS_KEPT && others.every((turn) => turn.turnAtMs >= turnAtMs);
   if (isInTotals) return experience;
 
-  const turn = { number, joinedAtMs, readyAtMs, turnAtMs, startedAtMs, finishedAtMs };
+  const first =
+    known?.first ??
+    !others.some(
+      ({ turnAtMs: atMs }) => turnAtMs - atMs >= SHORTEST_CUT_MS && turnAtMs - atMs <= LONGEST_CUT_MS,
+    );
+  const turn = { first, number, joinedAtMs, readyAtMs, turnAtMs, startedAtMs, finishedAtMs };
   const turns = [...others, { ...turn, stylists: known?.stylists ?? stylists }].sort(
     (a, b) => a.turnAtMs - b.turnAtMs || a.number - b.number,
   );

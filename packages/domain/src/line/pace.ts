@@ -25,8 +25,8 @@ const GUESS_TURNS = 4;
 const RECENT_FADING = 0.93;
 /** A new store is taken to leave this share of Finishes until the next start. */
 const USUAL_LATENESS = 0.3;
-/** A headcount that has been this close to the truth is taken as it is. */
-const HEADCOUNT_TOLERANCE = 0.1;
+/** A headcount is taken as it is, unless the line has moved slower than this share of it, or clearly faster for long. */
+const HEADCOUNT_DOUBTED = { below: 0.9, above: 1.25, aboveAfterTurns: 15 };
 const LEAST_VARIATION = 0.1;
 
 /** The pace comes from the rate at which people left the line. The headcount stands in until some have. */
@@ -44,6 +44,9 @@ export function paceOf({ totals: earlier, turns }: Experience, stylists: number)
     (minutes + GUESS_TURNS * guess) / (count + GUESS_TURNS);
   const usualGap = perTurn(totals.queuedMinutes, totals.queuedTurns, turnMinutes / stylists);
   const chairsPerStylist = turnMinutes / perTurn(totals.stylistMinutes, totals.queuedTurns, turnMinutes);
+  const { below, above, aboveAfterTurns } = HEADCOUNT_DOUBTED;
+  const isDoubted =
+    chairsPerStylist < below || (chairsPerStylist > above && totals.queuedTurns > aboveAfterTurns);
 
   const neverTapped = totals.openEnds / (totals.openEnds + totals.cuts + totals.lateEnds + 1);
   const tappedLate = (totals.lateEnds + USUAL_LATENESS) / (totals.lateEnds + totals.promptEnds + 1);
@@ -53,7 +56,7 @@ export function paceOf({ totals: earlier, turns }: Experience, stylists: number)
     variation: Math.sqrt(Math.max(LEAST_VARIATION ** 2, meanSquare / cutMinutes ** 2 - 1)),
     usualChairs: turnMinutes / usualGap,
     recentChairs: turnMinutes / perTurn(recent.queuedMinutes, recent.queuedTurns, usualGap),
-    hintedChairs: stylists * (Math.abs(chairsPerStylist - 1) < HEADCOUNT_TOLERANCE ? 1 : chairsPerStylist),
+    hintedChairs: stylists * (isDoubted ? chairsPerStylist : 1),
     untappedWhenBusy: neverTapped,
     untappedWhenIdle: neverTapped + (1 - neverTapped) * tappedLate,
   };
