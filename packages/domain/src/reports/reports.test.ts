@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { daysShapedLike } from './alike-days.ts';
 import { figuresOf } from './figures.ts';
 import { replay } from './replay.ts';
 import { planWeekday, USUAL_TARGET } from './staffing-plan.ts';
@@ -65,6 +66,7 @@ describe('a staffing plan', () => {
   const history = {
     open: [{ opens: 600, closes: 900 }],
     days: Array(8).fill(day),
+    otherWeekdays: [],
     chairSeconds: Array(30).fill(720),
     seats: 6,
   };
@@ -81,6 +83,12 @@ describe('a staffing plan', () => {
     expect(noon.waitWithOneMore).toBeLessThan(noon.wait);
     expect(noon.waitWithOneFewer).toBeGreaterThan(noon.wait);
     expect(total(planWeekday(history, { percent: 95, minutes: 5 }))).toBeGreaterThan(total(plan));
+  });
+
+  test('borrows arrival times only from weekdays that have the same shape', () => {
+    const shifted = (minutes) => Array(8).fill({ ...day, arrivals: day.arrivals.map((at) => at + minutes) });
+    const [alike, earlier] = [shifted(1), shifted(-90)];
+    expect(daysShapedLike(history.days, [earlier, alike])).toEqual([...history.days, ...alike]);
   });
 
   test.each([

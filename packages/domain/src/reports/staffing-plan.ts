@@ -1,5 +1,6 @@
 import { seededRandom } from '@salon/toolkit/random';
 import type { DayHours } from '../stores/opening-hours.ts';
+import { daysShapedLike } from './alike-days.ts';
 import { type Arrival, type Roster, replay, type Workload } from './replay.ts';
 
 export const HISTORY_DAYS = 56;
@@ -42,6 +43,7 @@ export interface WeekdayPlan {
 export interface WeekdayHistory {
   open: DayHours;
   days: readonly Workload[];
+  otherWeekdays: readonly (readonly Workload[])[];
   /** From every weekday: cuts take as long on any. */
   chairSeconds: readonly number[];
   seats: number;
@@ -50,11 +52,9 @@ export interface WeekdayHistory {
 /** Enough that a share is steady to about a point. */
 const REPLAYED_PEOPLE = 4_000;
 const MAX_REPLAYED_DAYS = 120;
-const JITTER_MINUTES = 20;
+const JITTER_MINUTES = 10;
 /** A few weeks misjudge the next ones, so a plan leaves unused this much of the share who may wait longer, on 8 days. */
-const MARGIN = 0.37;
-/** Of two plans with as many long waits, the one whose long waits are shorter is better. */
-const WEIGHT_OF_AN_HOUR_LATE = 1;
+const MARGIN = 0.33;
 
 function openHours({ open, days }: WeekdayHistory): number[] {
   const seen = days.flatMap(({ arrivals }) => arrivals);
@@ -68,8 +68,11 @@ function openHours({ open, days }: WeekdayHistory): number[] {
   return [...new Set(hours)];
 }
 
-/** Days like the store's own: each has one real day's number of people, drawn from all its arrivals and cuts. */
-function likelyDays({ days, chairSeconds }: WeekdayHistory, hours: readonly number[]): Arrival[][] {
+/** Days like the store's own: each has one real day's number of people, drawn from the arrivals of all that are shaped like it. */
+function likelyDays(
+  { days, otherWeekdays, chairSeconds }: WeekdayHistory,
+  hours: readonly number[],
+): Arrival[][] {
   const random = seededRandom(1);
   const pick = (values: readonly number[]): number => values[Math.floor(random() * values.length)] ?? 0;
   const slotAt = (minute: number): number => hours.indexOf(Math.floor(minute / 60));
@@ -77,8 +80,8 @@ function likelyDays({ days, chairSeconds }: WeekdayHistory, hours: readonly numb
   const inHours = (minute: number): number[] =>
     slotAt(minute) >= 0 ? [minute] : slotAt(minute + 60) >= 0 ? [60 * Math.ceil(minute / 60)] : [];
   const real = days.map(({ arrivals }) => arrivals.flatMap(inHours));
-  const pool = real.flat();
-  const rounds = Math.ceil(Math.min(REPLAYED_PEOPLE / pool.length, MAX_REPLAYED_DAYS / days.length));
+  const pool = daysShapedLike(days, otherWeekdays).flatMap(({ arrivals }) => arrivals.flatMap(inHours));
+  const rounds = Math.ceil(Math.min(REPLAYED_PEOPLE / real.flat().length, MAX_REPLAYED_DAYS / days.length));
 
   function arrival(): Arrival {
     const seen = pick(pool);
@@ -162,7 +165,8 @@ export function planWeekday(history: WeekdayHistory, target: Target): WeekdayPla
         late++;
         minutesLate += minutes - target.minutes;
       });
-    return { stylists, late: late / people.length, cost: late + (WEIGHT_OF_AN_HOUR_LATE * minutesLate) / 60 };
+    // Of two plans with as many long waits, the one whose long waits are shorter is better.
+    return { stylists, late: late / people.length, cost: late + minutesLate / 60 };
   }
   const least = hours.map((_, slot) => {
     const minutes = people.reduce((sum, each) => sum + (each.slot === slot ? each.chairMinutes : 0), 0);

@@ -3,6 +3,7 @@ import type { StaffingPlan } from '@salon/contract/staffing';
 import { MAX_CHAIRS } from '@salon/domain/line/store-line';
 import { HISTORY_DAYS, planWeekday, type Target } from '@salon/domain/reports/staffing-plan';
 import { addDays, weekdayOf } from '@salon/domain/time/dates';
+import { groupBy } from '@salon/toolkit/group-by';
 import { and, between, eq } from 'drizzle-orm';
 import type { CoreDeps } from '../../runtime/deps.ts';
 import { reportDate } from '../reports/report-date.ts';
@@ -26,11 +27,19 @@ export async function readPlan(deps: CoreDeps, code: string, target: Target): Pr
   );
   const chairSeconds = history.flatMap((day) => day.chairSeconds);
 
+  // A day with special hours says little about the usual ones.
+  const usual = groupBy(
+    history.filter(({ date }) => !store.hours.special[date]),
+    ({ date }) => weekdayOf(date),
+  );
+
   const weekdays: StaffingPlan['weekdays'] = [];
   for (const [weekday, open] of store.hours.weekly.entries()) {
-    // A day with special hours says little about the usual ones.
-    const days = history.filter(({ date }) => weekdayOf(date) === weekday && !store.hours.special[date]);
-    weekdays.push(planWeekday({ open, days, chairSeconds, seats: store.seats ?? MAX_CHAIRS }, target));
+    const days = usual.get(weekday) ?? [];
+    const otherWeekdays = [...usual.values()].filter((other) => other !== days);
+    weekdays.push(
+      planWeekday({ open, days, otherWeekdays, chairSeconds, seats: store.seats ?? MAX_CHAIRS }, target),
+    );
     // Each takes tens of milliseconds, and taps must not wait for all seven.
     await setImmediate();
   }
