@@ -80,17 +80,3 @@ export const getOwnDevice = endpoint({
   access: DEVICE_KINDS,
   reply: OwnDevice,
 });
-
-export const PROMISE_REPORT_DAYS = 30;
-
-export const getPromiseAccuracy = endpoint({
-  method: 'GET',
-  path: '/operator/promises',
-  summary: 'How many turns came before, within and after the promised range in the last 30 days',
-  access: 'operator',
-  reply: v.object({
-    stores: v.array(
-      v.object({ code: StoreCode, name: v.string(), early: v.number(), kept: v.number(), late: v.number() }),
-    ),
-  }),
-});

@@ -184,7 +184,8 @@ describe('the day', () => {
 
   test('that a fast clock began gives way to the true one', () => {
     const line = lineAt(lineAt(lineOf(1), START + 40 * DAY_MS), START + HOUR_MS);
-    expect(line.day).toEqual({ number: 3, date: '2027-01-05', endsAtMs: tokyo('01-05T21:00') });
+    expect(line).toMatchObject({ day: lineOf(1).day, lastNumbers: { 0: 1 } });
+    expect(servingOrder(line, START + HOUR_MS)).toHaveLength(1);
   });
 
   test("has numbers that never run into another series'", () => {

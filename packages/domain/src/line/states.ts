@@ -19,7 +19,7 @@ export function hasEnded(state: PlaceState): boolean {
   return !isInLine(state) && state !== 'cutting';
 }
 
-/** Ended with no cut. */
-export function isUnserved(state: PlaceState): boolean {
-  return state === 'missed' || state === 'cancelled';
+/** Known to have had no cut. One left at the day's end may have: staff skip taps, and a store may have only a kiosk. */
+export function isUnserved({ state, ending }: { state: PlaceState; ending: Ending | null }): boolean {
+  return state === 'missed' || (state === 'cancelled' && ending !== 'day_ended');
 }

@@ -10,8 +10,7 @@ export interface WaitEstimate extends WaitRange {
   expected: number;
 }
 
-export const PROMISE_OUTCOMES = ['early', 'kept', 'late'] as const;
-export type PromiseOutcome = (typeof PROMISE_OUTCOMES)[number];
+export type PromiseOutcome = 'early' | 'kept' | 'late';
 
 /** A range that promises a free chair, rather than a wait. */
 export function isNoWait(range: WaitRange): boolean {

@@ -146,6 +146,15 @@ test.each([
   expect(await pushes(person)).toEqual([expect.stringMatching(why)]);
 });
 
+test('one whose time passed while the server was down is dropped, and never joins late', async () => {
+  const store = await openStore(DAYTIME);
+  const person = await booker(store, 60);
+  await runTo(store, 91);
+  expect(await latest(person)).toMatchObject({ numbers: [], dropped: null });
+  await salon.runJob('drop-overdue-bookings');
+  expect(await latest(person)).toMatchObject({ numbers: [], dropped: 'counter_offline' });
+});
+
 test('a closure tells those whose time it covers, at once, and no others', async () => {
   const store = await openStore(DAYTIME);
   const [today, tomorrow, later] = [

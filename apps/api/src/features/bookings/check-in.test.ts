@@ -130,6 +130,19 @@ describe('a place on its way', () => {
     expect(codeOf(await store.checkIn(late))).toBe('200');
   });
 
+  test('is told to leave by its promise while the counter is silent', async () => {
+    const store = await openStore();
+    const person = await customer();
+    for (const _ of [1, 2, 3, 4, 5, 6]) await store.issue();
+    const [{ promise }] = (await store.checkIn(person, { partySize: 1, travelMinutes: 10 })).json.places;
+    pass(promise.low - 13);
+    await salon.runJob('settle-lines');
+    expect(await pushes(person)).toEqual([]);
+    pass(1);
+    await salon.runJob('settle-lines');
+    expect(await pushes(person)).toEqual([expect.stringContaining('Leave now')]);
+  });
+
   test('is told once to leave, when the line says so, and once that it is next', async () => {
     const store = await openStore();
     const person = await customer();

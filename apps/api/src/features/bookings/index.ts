@@ -7,7 +7,7 @@ import { followTopics } from '../../runtime/follow-topics.ts';
 import { CLOSURES_TOPIC } from '../line/store-line.ts';
 import { STORES_TOPIC } from '../stores/find-store.ts';
 import { checkIn } from './check-in.ts';
-import { forgetOldBookings, keepBookings } from './keep-booking.ts';
+import { dropOverdueBookings, forgetOldBookings, keepBookings } from './keep-booking.ts';
 import { arrive, cancelOwn, move, readLatestCheckIn } from './own-check-ins.ts';
 import { checkInData } from './personal-data.ts';
 import { BOOKINGS_TOPIC, bookableTimes, comingBookings } from './slots.ts';
@@ -33,6 +33,7 @@ export const bookingsFeature: Feature = {
   ],
   jobs: [
     { name: 'keep-bookings', cron: '* * * * *', harmless: true, run: (deps) => keepBookings(deps) },
+    { name: 'drop-overdue-bookings', cron: '*/5 * * * *', run: dropOverdueBookings },
     { name: 'forget-bookings', cron: '40 4 * * *', run: forgetOldBookings },
   ],
   personalData: checkInData,

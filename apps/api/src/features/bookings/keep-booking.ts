@@ -1,9 +1,9 @@
 import type { CheckIn } from '@salon/contract/queue';
-import { type BookingMove, bookingMove } from '@salon/domain/line/booking';
+import { type BookingMove, bookingMove, SLOT_MS } from '@salon/domain/line/booking';
 import { MISS_MEMORY_MS } from '@salon/domain/line/check-in';
 import { HOUR_MS } from '@salon/domain/time/duration';
 import { tryEach } from '@salon/toolkit/try-each';
-import { and, eq, gte, inArray, isNotNull, isNull, lt, or } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNotNull, isNull, lt, or, type SQL } from 'drizzle-orm';
 import type { Deps } from '../../runtime/deps.ts';
 import { changeLine, type Writing, write } from '../line/change-line.ts';
 import { lockLine, readLine } from '../line/load-line.ts';
@@ -109,22 +109,8 @@ async function keepAtStore(deps: Deps, code: string, coming: Booking[]): Promise
   for (const booking of due) await write(deps, code, (writing) => keep(writing, booking));
 }
 
-/** Joins the bookings that are due, and tells those who should set out or whom their store cannot take. */
-export async function keepBookings(deps: Deps, code: string | null = null): Promise<void> {
-  const { db, clock } = deps;
-  const shut = db
-    .select({ id: lines.storeId })
-    .from(lines)
-    .where(or(isNotNull(lines.closure), isNull(lines.contactAt)));
-  const mayBeAffected = or(
-    lt(bookings.arriveAt, clock.now() + LOOK_AHEAD_MS),
-    gte(stores.timesEditedAt, bookings.madeAt),
-    inArray(bookings.storeId, shut),
-  );
-  const coming = await bookingsWhere(
-    db,
-    and(isNull(bookings.outcome), code === null ? mayBeAffected : eq(stores.code, code)),
-  );
+async function keepWhere(deps: Deps, which: SQL | undefined): Promise<void> {
+  const coming = await bookingsWhere(deps.db, and(isNull(bookings.outcome), which));
   await tryEach(new Set(coming.map(({ storeCode }) => storeCode)), (storeCode) =>
     keepAtStore(
       deps,
@@ -132,6 +118,29 @@ export async function keepBookings(deps: Deps, code: string | null = null): Prom
       coming.filter((booking) => booking.storeCode === storeCode),
     ),
   );
+}
+
+/** Joins the bookings that are due, and tells those who should set out or whom their store cannot take. */
+export function keepBookings(deps: Deps, code: string | null = null): Promise<void> {
+  const nowMs = deps.clock.now();
+  const shut = deps.db
+    .select({ id: lines.storeId })
+    .from(lines)
+    .where(or(isNotNull(lines.closure), isNull(lines.contactAt)));
+  const mayBeAffected = or(
+    lt(bookings.arriveAt, nowMs + LOOK_AHEAD_MS),
+    gte(stores.timesEditedAt, bookings.madeAt),
+    inArray(bookings.storeId, shut),
+  );
+  return keepWhere(
+    deps,
+    and(gte(bookings.arriveAt, nowMs - SLOT_MS), code === null ? mayBeAffected : eq(stores.code, code)),
+  );
+}
+
+/** A job of its own, which waits while the clock is in doubt: a fast clock would find every booking overdue. */
+export function dropOverdueBookings(deps: Deps): Promise<void> {
+  return keepWhere(deps, lt(bookings.arriveAt, deps.clock.now() - SLOT_MS));
 }
 
 export async function forgetOldBookings({ db, clock }: Deps): Promise<void> {

@@ -1,4 +1,4 @@
-import { stateOf } from '@salon/domain/line/progress';
+import { progressOf } from '@salon/domain/line/progress';
 import { isUnserved } from '@salon/domain/line/states';
 import { and, eq } from 'drizzle-orm';
 import type { FindPlace } from '../tickets/find-place.ts';
@@ -21,7 +21,7 @@ export const findPlace: FindPlace = async (tx, storeId, barcode, nowMs) => {
   return {
     storeIssues: line?.issuing ?? false,
     place: row
-      ? { unserved: isUnserved(stateOf(placeFrom(row), nowMs)), dayEnded: nowMs >= row.dayEndsAt }
+      ? { unserved: isUnserved(progressOf(placeFrom(row), nowMs)), dayEnded: nowMs >= row.dayEndsAt }
       : null,
   };
 };

@@ -164,6 +164,17 @@ describe('a scan', () => {
     expect(await visits(person)).toHaveLength(1);
   });
 
+  test('stands when the day ends with its ticket never tapped, as at a store with only a kiosk', async () => {
+    const store = await openStore(DAYTIME);
+    const person = await signIn(salon);
+    const [early, late] = [await store.issue(), await store.issue()];
+    await scan(person, early);
+    pass(601);
+    await salon.runJob('settle-lines');
+    expect(await scan(person, late)).toBe('200');
+    expect(await visits(person)).toHaveLength(2);
+  });
+
   test('at 00:10 takes a ticket from 23:50 that is still in line', async () => {
     const store = await openStore();
     pass(770);

@@ -38,15 +38,21 @@ function isUp(place: StorePlace, { order }: LineWaits, nowMs: number): boolean {
   );
 }
 
-function shouldLeave(place: StorePlace, { order, waits }: LineWaits, nowMs: number): boolean {
-  const wait = waits[order.indexOf(place)];
-  const travelMinutes = place.fromHome?.travelMinutes;
-  return (
-    !!wait &&
-    !!travelMinutes &&
-    !progressOf(place, nowMs).here &&
-    minutesUntilLeaving(wait, travelMinutes) === 0
-  );
+function shouldLeave(
+  line: StoreLine,
+  place: StorePlace,
+  { order, waits }: LineWaits,
+  nowMs: number,
+): boolean {
+  const { fromHome, promise, issuedAtMs, holder } = place;
+  if (!fromHome?.travelMinutes || !order.includes(place)) return false;
+  const party = line.places.filter((other) => other.holder?.checkInId === holder?.checkInId);
+  if (party.some((member) => progressOf(member, nowMs).here)) return false;
+  // While its counter is silent the line seems to stand still, so the promise is the better guide.
+  const wait = isTended(line, nowMs)
+    ? waits[order.indexOf(place)]
+    : promise && { low: promise.low - (nowMs - issuedAtMs) / MINUTE_MS };
+  return !!wait && minutesUntilLeaving(wait, fromHome.travelMinutes) === 0;
 }
 
 function newsFor(
@@ -68,7 +74,7 @@ function newsFor(
     return { alert: 'open_after_all', told: told.filter((what) => what !== 'called_off') };
   if (told.includes('next')) return undefined;
   if (isUp(place, waits, nowMs)) return { alert: 'next', told: [...told, 'next'] };
-  if (told.includes('leave') || !isTended(line, nowMs) || !shouldLeave(place, waits, nowMs)) return undefined;
+  if (told.includes('leave') || !shouldLeave(line, place, waits, nowMs)) return undefined;
   // Someone who checks in this moment reads it on the screen.
   return { alert: stored || place.fromHome?.booked ? 'leave' : undefined, told: [...told, 'leave'] };
 }

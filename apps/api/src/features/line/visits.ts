@@ -1,9 +1,13 @@
-import { isUnserved, type PlaceState, wasCut } from '@salon/domain/line/states';
+import { isUnserved, wasCut } from '@salon/domain/line/states';
 import type { Tx } from '../../db/database.ts';
 import type { Deps } from '../../runtime/deps.ts';
 import { recordStartedCut, withdrawStartedCut } from '../tickets/record-visit.ts';
 import { restoreTickets, withdrawTickets } from '../tickets/withdraw.ts';
 import type { PlaceRow } from './schema.ts';
+
+type Outcome = Pick<PlaceRow, 'state' | 'ending'>;
+
+const JUST_ISSUED: Outcome = { state: 'waiting', ending: null };
 
 /** Keeps customers' survey tickets true to the places that they stand for. */
 export async function followWithVisits(
@@ -12,18 +16,17 @@ export async function followWithVisits(
   saved: readonly PlaceRow[],
   before: ReadonlyMap<string, PlaceRow>,
 ): Promise<void> {
-  const flipped = (test: (state: PlaceState) => boolean, to: boolean): PlaceRow[] =>
-    saved.filter(
-      ({ barcode, state }) => test(state) === to && test(before.get(barcode)?.state ?? 'waiting') !== to,
-    );
+  const flipped = (test: (place: Outcome) => boolean, to: boolean): PlaceRow[] =>
+    saved.filter((row) => test(row) === to && test(before.get(row.barcode) ?? JUST_ISSUED) !== to);
+  const hadCut = ({ state }: Outcome): boolean => wasCut(state);
   const barcodesOf = (rows: PlaceRow[]): string[] => rows.map(({ barcode }) => barcode);
 
   const restored = flipped(isUnserved, false);
   if (restored.length > 0) await restoreTickets(tx, deps, barcodesOf(restored));
-  for (const { userId, kind, barcode } of flipped(wasCut, false))
+  for (const { userId, kind, barcode } of flipped(hadCut, false))
     if (userId && kind !== 'guest') await withdrawStartedCut(tx, deps, { userId, barcode });
   for (const { userId, kind, storeId, barcode, childAgeBand, startedAt, finishedAt } of flipped(
-    wasCut,
+    hadCut,
     true,
   )) {
     const cutAtMs = Math.min(startedAt ?? finishedAt ?? Infinity, deps.clock.now());
