@@ -148,7 +148,7 @@ test.describe('in a store of its own', () => {
     const stored = readFileSync(new URL('support/counter-storage-0.1.0.json', import.meta.url), 'utf8');
     const [path, key] = (await store.pair('counter')).split('#');
     const counter = await openPhone(TABLET);
-    await counter.goto('/console/icon.svg');
+    await counter.goto('/api/v1/service');
     await counter.evaluate(
       (items) => void Object.assign(localStorage, items),
       JSON.parse(stored.replace('DEVICE_KEY', key)),

@@ -226,6 +226,8 @@ test('a kiosk prints each ticket once, and says why it gives none: offline, paus
   ]);
 
   await demo.moveClockTo('2027-03-10T21:10:00+09:00');
+  // With its stream blocked, a tablet polls.
+  await kiosk.route('**/line/events', (route) => route.abort());
   await kiosk.reload();
   await expect(kiosk.getByText(/We open Thu,? 11 Mar,? 10:00/)).toBeVisible();
   await inspect(kiosk, 'kiosk-closed');

@@ -6,7 +6,7 @@ export async function writeOfflineCopy(folder: string, tabletPages: readonly str
   const { warnings } = await generateSW({
     swDest: join(folder, 'sw.js'),
     globDirectory: folder,
-    globPatterns: ['index.html', 'icon.svg', 'assets/*'],
+    globPatterns: ['index.html', 'assets/*'],
     // The stores' map is as large as all the rest, and of no use offline.
     globIgnores: ['assets/{StoreMap,maplibre}*'],
     dontCacheBustURLsMatching: /^assets\//,
