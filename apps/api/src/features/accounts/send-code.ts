@@ -15,7 +15,7 @@ import { askProvider } from './provider.ts';
 import { challenges } from './schema.ts';
 
 /** A stranger who uses up the first leaves the owner the second. The third suits a carrier's shared address. */
-export const CODES_AN_HOUR = { mailboxFromClient: 5, mailbox: 20, client: 5_000 };
+const CODES_AN_HOUR = { mailboxFromClient: 5, mailbox: 20, client: 5_000 };
 
 interface CodeRequest {
   email: string;

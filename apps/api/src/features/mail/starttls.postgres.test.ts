@@ -2,6 +2,7 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { requestCode, verifyCode } from '@salon/contract/auth';
 import { getOperatorMe, inviteOperator } from '@salon/contract/operators';
+import { getPushKey } from '@salon/contract/push';
 import { generate } from 'selfsigned';
 import { expect, onTestFinished, test } from 'vitest';
 import { testLocation } from '../../testing/location.ts';
@@ -55,5 +56,6 @@ test('an admin signs in and invites another, through a mail server with STARTTLS
     },
     { ...sent, subject: expect.stringContaining('is your sign-in code') },
   ]);
+  expect((await salon.call(getPushKey)).publicKey, 'browsers need no setting').toHaveLength(87);
   expect((await salon.stop()).status).toBe(0);
 }, 180_000);

@@ -16,7 +16,7 @@ interface Words {
 export type Wording = Record<Language, Words> & Partial<Record<CardLanguage, Words>>;
 
 /** Each has a sender of its own, so that a slow one holds up no other. */
-export const LANES = ['urgent', 'ordinary', 'mail'] as const;
+const LANES = ['urgent', 'ordinary', 'mail'] as const;
 export type Lane = (typeof LANES)[number];
 
 /** Pushes and mail that have yet to be accepted. A row goes once it is sent or given up. */
