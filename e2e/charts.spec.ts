@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { chooseFile, importCharts, madeUpChart, madeUpPhoto, portrait, storedIn } from './support/charts.ts';
 import { button, select } from './support/controls.ts';
 import { ADMIN_EMAIL, expect, expectAccessible, screenshot, test } from './support/fixtures.ts';
+import { doubleTap } from './support/writes.ts';
 
 test.use({ empty: true });
 
@@ -73,8 +74,8 @@ test('acceptance 1: a chart with a camera photo and 20/40/60/80 reopens with the
 
   await test.step('the dial turns under a finger, and stops at its end', async () => {
     await drag(page, slider(page, 'Overall'), [
-      [0.2, 0.2],
-      [0.35, 0.15],
+      [0.25, 0.35],
+      [0.26, 0.15],
       [0.5, 0.1],
     ]);
     await expectLevels(page, { Overall: 50 });
@@ -277,7 +278,7 @@ test('photos are stored upright without EXIF, and files follow drafts, cancels a
   });
 
   await button(page, 'Delete').click();
-  await button(page.getByLabel('Delete this chart?'), 'Delete').click();
+  await doubleTap(button(page.getByLabel('Delete this chart?'), 'Delete'));
   await expect(page.getByText('No charts yet')).toBeVisible();
   expect(await storedPhotos(page)).toEqual({});
 });
@@ -350,7 +351,7 @@ test('offline: a child’s chart gets feedback, is used again, and moves to a ne
   await button(page, 'Family').click();
   await button(page, 'Add a person').click();
   await field(page, 'Name').fill('Haru');
-  await button(page, 'Save').click();
+  await doubleTap(button(page, 'Save'));
   await expect(page.getByRole('heading', { name: 'Haru' })).toBeVisible();
   await expectAccessible(page);
   await screenshot(page, 'charts-family');
@@ -364,26 +365,22 @@ test('offline: a child’s chart gets feedback, is used again, and moves to a ne
   await field(page, 'Title').fill('School cut');
   await button(page, 'Exact lengths').click();
   await page.getByLabel('Sides length').selectOption('leave-6');
-  await button(page, 'Save').click();
+  await doubleTap(button(page, 'Save'));
   await expect(page.getByRole('heading', { name: 'Family' })).toBeVisible();
   await button(page, 'Back').click();
   await expect(button(page, 'Haru')).toHaveAttribute('aria-pressed', 'true');
   await expect(button(page, /^W+$/).getByText('W')).toBeInViewport({ ratio: 1 });
 
   await page.getByRole('link', { name: 'How was the cut?' }).click();
-  await button(page.getByRole('group', { name: 'Sides' }), 'Too short').click();
+  await doubleTap(button(page.getByRole('group', { name: 'Sides' }), 'Too short'));
   await button(page.getByRole('group', { name: 'Fringe' }), 'Too long').click();
   await chooseFile(page, 'Library', await portrait(400).jpeg().toBuffer());
   await expect(photo(page)).toBeAttached();
   await page.getByLabel('Day of the cut').selectOption({ index: 36 });
   await expectAccessible(page);
   await screenshot(page, 'charts-after-cut');
-  await button(page, 'Done').click();
-  const again = await button(page, 'Use again').boundingBox();
-  for (const _tap of [1, 2]) {
-    await page.touchscreen.tap(again.x + 20, again.y + 20);
-    await slider(page, 'Overall').waitFor();
-  }
+  await doubleTap(button(page, 'Done'));
+  await doubleTap(button(page, 'Use again'));
   await expect(page.getByText('Made from your last cut. 5 weeks ago.')).toBeVisible();
   await expectLevels(page, { Overall: 30, Fringe: 50, Sides: 10, Top: 30, Back: 30 });
   await expectControlsInView(page);
@@ -427,7 +424,7 @@ test('a chart starts in the chain’s language, and no edit is saved unasked or 
   await field(page, 'Note').press('ControlOrMeta+Home');
   await page.keyboard.type('X');
   await expect(field(page, 'Note')).toHaveValue(`${'a'.repeat(199)}z`);
-  await button(page, 'Show to stylist').click();
+  await doubleTap(button(page, 'Show to stylist'));
   await expect(page.getByLabel('Cut card').getByText('앞머리')).toBeVisible();
   await button(page, 'Close').click();
   await expect(page.getByRole('heading', { name: 'Edit chart' })).toBeVisible();

@@ -257,10 +257,11 @@ test('the dial and sliders follow a drag and let a swipe scroll, and the phoneâ€
     ).toBe(true);
     expect(slider(name)).toHaveAccessibilityValue({ now: 30 });
   }
+  // The pointer turns whichever way the finger starts.
   expect(
     drag('Overall', [
-      [30, 20],
-      [64, 10],
+      [30, 40],
+      [31, 10],
       [120, 64],
     ]),
   ).toBe(false);

@@ -7,8 +7,13 @@ export const DIAL_SWEEP_DEGREES = 270;
 
 const TICK_LEVELS = Array.from({ length: 21 }, (_, index) => index * 5);
 
+/** Clockwise from straight up. */
+export function pointerRadians(level: number): number {
+  return ((level / 100 - 0.5) * DIAL_SWEEP_DEGREES * Math.PI) / 180;
+}
+
 function spoke(level: number, from: number, to: number): string {
-  const radians = ((level / 100 - 0.5) * DIAL_SWEEP_DEGREES * Math.PI) / 180;
+  const radians = pointerRadians(level);
   const at = (radius: number): string =>
     `${(radius * Math.sin(radians)).toFixed(1)} ${(-radius * Math.cos(radians)).toFixed(1)}`;
   return `M${at(from)}L${at(to)}`;

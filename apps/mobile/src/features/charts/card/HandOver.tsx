@@ -23,10 +23,12 @@ const QR_CAPACITY_BYTES = 2331;
 export default function HandOver({ card, onClose }: { card: Card; onClose: () => void }): ReactNode {
   const t = useStrings(cardStrings);
   const { width } = useWindowDimensions();
-  const origin = useService()?.publicUrl ?? (Platform.OS === 'web' ? location.origin : API_URL);
+  const service = useService();
+  const ownOrigin = Platform.OS === 'web' ? location.origin : API_URL;
+  const origin = service?.publicUrlSet ? service.publicUrl : ownOrigin;
   const packing = usePacking();
   const [outcome, setOutcome] = useState<'shared' | 'copied' | 'copyByHand'>();
-  const url = packing && `${origin.replace(/\/$/, '')}/card#${packing.encodeCard(card)}`;
+  const url = packing && `${origin}/card#${packing.encodeCard(card)}`;
   return (
     <Sheet title={t.handOver} onClose={onClose}>
       {url ? (

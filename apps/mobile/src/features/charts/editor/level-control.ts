@@ -68,8 +68,12 @@ function sliderRole({ label, level, band, onChange }: LevelProps): ViewProps {
 /** The level under a point of the control. `previous` is the one that this drag last gave. */
 export type LevelAt = (x: number, y: number, previous?: number) => number | undefined;
 
-/** A tap, or a drag that starts sideways, sets the level. A finger that starts up or down is scrolling. */
-export function useLevelControl(props: LevelProps, levelAt: LevelAt): ViewProps {
+/** A tap, or a drag that starts sideways or on the handle, sets the level. Any other finger is scrolling. */
+export function useLevelControl(
+  props: LevelProps,
+  levelAt: LevelAt,
+  isHandle?: (x: number, y: number) => boolean,
+): ViewProps {
   const { onChange, onDragging } = props;
   const touch = useRef({ left: 0, top: 0, x: 0, y: 0, kind: 'tap' as 'tap' | 'drag' | 'scroll' });
   const previous = useRef<number>(undefined);
@@ -87,8 +91,12 @@ export function useLevelControl(props: LevelProps, levelAt: LevelAt): ViewProps 
     onResponderGrant({ nativeEvent }) {
       const { pageX: x, pageY: y, locationX, locationY } = nativeEvent;
       const byMouse = 'type' in nativeEvent && nativeEvent.type === 'mousedown';
-      touch.current = { left: x - locationX, top: y - locationY, x, y, kind: byMouse ? 'drag' : 'tap' };
+      const grabs = byMouse || Boolean(isHandle?.(locationX, locationY));
+      touch.current = { left: x - locationX, top: y - locationY, x, y, kind: grabs ? 'drag' : 'tap' };
       previous.current = undefined;
+      onDragging(grabs);
+      // This keeps Android's scroll view from taking the touch.
+      return grabs;
     },
     onResponderMove(event) {
       const across = Math.abs(event.nativeEvent.pageX - touch.current.x);
