@@ -1,6 +1,6 @@
 import type { Call } from '@salon/contract/client';
 import { takeCounterStep, undoCounterStep } from '@salon/contract/counter';
-import { isRefusal } from '@salon/contract/errors';
+import { isRefusal, isTemporary } from '@salon/contract/errors';
 import type { CounterStep } from '@salon/domain/line/steps';
 
 /** As release 0.1.0 stored them. They name a ticket by its number, so they go by the routes that do. */
@@ -32,7 +32,8 @@ export async function sendEarlierTaps(
         idempotencyKey: key,
       });
     } catch (error) {
-      if (!isRefusal(error, 'not_found') && !isRefusal(error, 'conflict')) throw error;
+      if (isTemporary(error) || isRefusal(error, 'unauthenticated') || isRefusal(error, 'rate_limited'))
+        throw error;
       onUnfit(number);
     }
     const rest = earlierTaps(storeCode).filter((tap) => tap.key !== key);
