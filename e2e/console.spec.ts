@@ -177,6 +177,11 @@ test('an admin finds the store whose score has dropped, reads its trend and comm
   await page.route('**/operator/surveys/drops', (route) => route.abort());
   await goTo(page, 'アンケート');
   await expect(page.getByText('サーバーに接続できません')).toBeVisible({ timeout: 15_000 });
+  await page.route('**/operator/surveys/drops', (route) =>
+    route.fulfill({ status: 500, json: { error: { code: 'internal', message: 'Failed' } } }),
+  );
+  await button(page, '再試行').click();
+  await expect(page.getByText('サーバーでエラーが発生しました')).toBeVisible();
   await page.unrouteAll();
   await button(page, '再試行').click();
   await expect(page.getByRole('table', { name: '点数が下がった店舗' })).toContainText(name);

@@ -1,5 +1,5 @@
-import type { CallOptions } from '@salon/contract/client';
-import type { Endpoint } from '@salon/contract/endpoint';
+import type { Call, CallInput, CallOptions } from '@salon/contract/client';
+import type { Endpoint, Reply } from '@salon/contract/endpoint';
 import { isRefusal, isTemporary, Refusal, Unreachable } from '@salon/contract/errors';
 import { oneAtATime } from '@salon/toolkit/one-at-a-time';
 import { newRequestKey } from './request-key.ts';
@@ -55,4 +55,11 @@ export function createWriter(endpoint: Endpoint, send: Send, repeatable = false)
     // A repeat of an earlier write must not land on top of a later one.
     return inTurn('write', () => attempt(input));
   };
+}
+
+export type Writer<E extends Endpoint> = (input: CallInput<E>) => Promise<Reply<E>>;
+
+export function writerOn<E extends Endpoint>(api: Call, endpoint: E, repeatable = false): Writer<E> {
+  const call = api as (endpoint: E, input: unknown) => Promise<unknown>;
+  return createWriter(endpoint, (input) => call(endpoint, input), repeatable) as Writer<E>;
 }
