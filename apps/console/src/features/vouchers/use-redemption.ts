@@ -5,7 +5,7 @@ import { translated } from '@salon/domain/text/translations';
 import { normaliseVoucherCode, VOUCHER_CODE_LENGTH } from '@salon/domain/visits/voucher';
 import type { Formats } from '@salon/frontend/formats';
 import { type RefObject, useMemo, useRef, useState } from 'react';
-import { writerOn } from '../../data/writer-on.ts';
+import { writerOn } from '../../data/writer.ts';
 import { useLanguage, useStrings } from '../../strings/language.ts';
 import { describeError } from '../../strings/refusals.ts';
 import { voucherStrings } from '../../strings/vouchers.ts';

@@ -2,7 +2,7 @@ import type { Call } from '@salon/contract/client';
 import { issueTicket } from '@salon/contract/counter';
 import { MINUTE_MS, SECOND_MS } from '@salon/domain/time/duration';
 import { useRef, useState } from 'react';
-import { type Writer, writerOn } from '../../../data/writer-on.ts';
+import { type Writer, writerOn } from '../../../data/writer.ts';
 import type { ShownTicket } from '../TicketDialog.tsx';
 import { usePassing } from '../use-passing.ts';
 
