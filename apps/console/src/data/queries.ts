@@ -16,7 +16,7 @@ import {
 } from '@tanstack/react-query';
 import { useCallback, useMemo, useRef } from 'react';
 import { api } from './api.ts';
-import { createWriter, intentOf, Unconfirmed } from './writer.ts';
+import { intentOf, Unconfirmed, writerOn } from './writer.ts';
 
 /** A refusal is the first sign that the operator's role or stores have changed. */
 function recheckRole(error: Error): void {
@@ -85,13 +85,10 @@ export function useWrite<E extends Endpoint>(
   endpoint: E,
   { refresh: changed = [], onSuccess, onError, repeatable }: WriteOptions<E> = {},
 ): UseMutationResult<Reply<E>, Error, CallInput<E>> {
-  const write = useMemo(
-    () => createWriter(endpoint, (input) => call(endpoint, input), repeatable),
-    [endpoint, repeatable],
-  );
+  const write = useMemo(() => writerOn(api, endpoint, repeatable), [endpoint, repeatable]);
   const latest = useRef<CallInput<E>>(undefined);
   const mutation = useMutation({
-    mutationFn: (input: CallInput<E>) => write(input ?? {}) as Promise<Reply<E>>,
+    mutationFn: write,
     meta: { unhandled: !onError },
     onSuccess: async (reply, input) => {
       await refresh(...changed);

@@ -3,7 +3,7 @@ import { text } from 'node:stream/consumers';
 import { createClient } from '@salon/contract/client';
 import { Unreachable } from '@salon/contract/errors';
 import { afterAll, beforeEach, expect, test, vi } from 'vitest';
-import { createWriter, Unconfirmed } from './writer.ts';
+import { Unconfirmed, writerOn } from './writer.ts';
 
 let heard: { key?: string; body: string }[];
 /** What the server does with each request in turn. After these it says 204. */
@@ -22,7 +22,7 @@ const call = createClient({ baseUrl: `http://127.0.0.1:${server.address().port}`
 
 function writerOf(method, idempotent = false) {
   const endpoint = { method, path: '/thing', access: 'public', body: {}, idempotent };
-  return createWriter(endpoint, (input) => call(endpoint, input));
+  return writerOn(call, endpoint);
 }
 
 beforeEach(() => {

@@ -9,7 +9,7 @@ const RETRY_DELAYS_MS = [300, 1_200];
 /** A write was sent and no reply came, so it may or may not have happened. */
 export class Unconfirmed extends Unreachable {}
 
-type Send = (input: CallOptions) => Promise<unknown>;
+export type Writer<E extends Endpoint> = (input: CallInput<E>) => Promise<Reply<E>>;
 
 /** Two writes with the same intent are one wish, expressed twice. */
 export function intentOf(input: unknown): string {
@@ -22,24 +22,26 @@ export function intentOf(input: unknown): string {
  * Sends one endpoint's writes. An intent keeps its `Idempotency-Key` until the server has answered it, and is sent
  * again unasked wherever a repeat is harmless.
  */
-export function createWriter(endpoint: Endpoint, send: Send, repeatable = false): Send {
+export function writerOn<E extends Endpoint>(api: Call, endpoint: E, repeatable = false): Writer<E> {
+  const call = api as (endpoint: E, input: CallOptions) => Promise<Reply<E>>;
   const inTurn = oneAtATime();
   const unanswered = new Map<string, string>();
   const delaysMs = repeatable || endpoint.idempotent || endpoint.method !== 'POST' ? RETRY_DELAYS_MS : [];
 
-  async function attempt(input: CallOptions, retries = 0): Promise<unknown> {
+  async function attempt(input: CallOptions, retries = 0): Promise<Reply<E>> {
     const intent = intentOf(input);
     const isRepeat = unanswered.has(intent);
     const idempotencyKey = unanswered.get(intent) ?? newRequestKey();
     const wasOnline = navigator.onLine;
     try {
-      const reply = await send({ ...(endpoint.idempotent && { idempotencyKey }), ...input });
+      const reply = await call(endpoint, { ...(endpoint.idempotent && { idempotencyKey }), ...input });
       unanswered.delete(intent);
       return reply;
     } catch (error) {
       if (isTemporary(error)) unanswered.set(intent, idempotencyKey);
       else unanswered.delete(intent);
-      if (isRepeat && endpoint.method === 'DELETE' && isRefusal(error, 'not_found')) return undefined;
+      if (isRepeat && endpoint.method === 'DELETE' && isRefusal(error, 'not_found'))
+        return undefined as Reply<E>;
       if (!(error instanceof Unreachable) || (!wasOnline && retries === 0)) throw error;
       const delayMs = delaysMs[retries];
       if (delayMs === undefined) throw new Unconfirmed(error.cause);
@@ -55,11 +57,4 @@ export function createWriter(endpoint: Endpoint, send: Send, repeatable = false)
     // A repeat of an earlier write must not land on top of a later one.
     return inTurn('write', () => attempt(input));
   };
-}
-
-export type Writer<E extends Endpoint> = (input: CallInput<E>) => Promise<Reply<E>>;
-
-export function writerOn<E extends Endpoint>(api: Call, endpoint: E, repeatable = false): Writer<E> {
-  const call = api as (endpoint: E, input: unknown) => Promise<unknown>;
-  return createWriter(endpoint, (input) => call(endpoint, input), repeatable) as Writer<E>;
 }

@@ -1,6 +1,6 @@
 import type { LegalPage } from '@salon/domain/chain/legal-pages';
 
-export interface DraftFacts {
+interface DraftFacts {
   name: string;
   company: string;
   timeZone: string;
