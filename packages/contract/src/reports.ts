@@ -6,7 +6,7 @@ import { endpoint } from './endpoint.ts';
 import { Day, StoreCode } from './fields.ts';
 
 /** Five years. */
-export const MAX_REPORT_DAYS = 1_827;
+const MAX_REPORT_DAYS = 1_827;
 export const MAX_DAY_ROWS = 250_000;
 export const PROMISE_REPORT_DAYS = 30;
 
@@ -17,7 +17,7 @@ const FIGURES = {
 const Figures = v.object(FIGURES);
 
 /** Both dates are included. With no `store`, it is all of the caller's. */
-const PERIOD = { from: Day, to: Day, store: v.optional(StoreCode) };
+const PERIOD = { from: Day, to: v.pipe(Day, v.maxValue('2999-12-31')), store: v.optional(StoreCode) };
 export type Period = v.InferOutput<v.ObjectSchema<typeof PERIOD, undefined>>;
 
 function inOrder<T extends Period>(): v.CheckAction<T, string> {

@@ -16,7 +16,7 @@ export const CONCERNS = [
 ] as const;
 export type Concern = (typeof CONCERNS)[number];
 
-export const LONG_WAIT_MINUTES = 30;
+const LONG_WAIT_MINUTES = 30;
 /** Staff have this long after opening to wake the tablets and give a count. */
 const OPENING_GRACE_MS = 15 * MINUTE_MS;
 

@@ -34,7 +34,7 @@ export const reportsFeature: Feature = {
   ],
   jobs: [
     // Every read rolls up what it shows. This only keeps that short.
-    { name: 'reports', cron: '*/5 * * * *', harmless: true, run: (deps) => rollUp(deps) },
+    { name: 'reports', cron: '* * * * *', harmless: true, run: (deps) => rollUp(deps) },
     { name: 'weekly-mail', cron: '15 * * * *', run: sendWeeklyMails },
     { name: 'forget-line-tickets', cron: '40 4 * * *', run: forgetOldPlaces },
   ],

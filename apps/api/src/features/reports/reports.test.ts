@@ -148,6 +148,7 @@ test('staff see only their own stores, and impossible periods are refused', asyn
     expect((await staff.call(getReport, { query: { ...period, by } })).total.figures.issued).toBe(2);
   expect(await outcomeOf(staff.call(getReport, { query: { ...period, store: 'S01' } }))).toBe('forbidden');
   expect(await outcomeOf(days('2027-01-06', '2027-01-05'))).toBe('invalid_request');
+  expect(await outcomeOf(days('9999-12-31'))).toBe('invalid_request');
   expect(await outcomeOf(days('2020-01-01', '2027-01-05'))).toBe('invalid_request');
   expect(await outcomeOf(days('2027-01-05', '2027-01-05', 'S99'))).toBe('not_found');
   expect((await report('1000-01-01', '1000-01-02', 'store')).rows).toEqual([]);

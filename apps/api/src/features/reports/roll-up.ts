@@ -13,7 +13,7 @@ import { lockReports, type StoreDayTally, saveDays } from './save-days.ts';
 import { reportDays, reportMarks } from './schema.ts';
 
 /** Few enough that a transaction takes milliseconds. A store's days are never split, as its mark covers them all. */
-const DAYS_AT_ONCE = 20;
+const DAYS_AT_ONCE = 10;
 
 type StoreDate = Pick<ChangedDay, 'storeId' | 'date'>;
 

@@ -7,6 +7,7 @@ import { hasReviewedLegal } from '../chain/legal/texts.ts';
 import { hasPrices } from '../chain/prices.ts';
 import { currentChain } from '../chain/read-chain.ts';
 import { devices } from '../devices/schema.ts';
+import { places } from '../line/schema.ts';
 import { operators } from '../operators/schema.ts';
 import { reportChainDays } from '../reports/schema.ts';
 import { shownToCustomers } from '../stores/find-store.ts';
@@ -23,7 +24,7 @@ export async function stepsDone(deps: CoreDeps): Promise<GoLiveStep[]> {
     legal: await hasReviewedLegal(db),
     staff: (await db.$count(operators)) > 1,
     counter: await has(devices, eq(devices.kind, 'counter')),
-    customer: await has(reportChainDays),
+    customer: (await has(places)) || (await has(reportChainDays)),
   };
   return GO_LIVE_STEPS.filter((step) => done[step]);
 }

@@ -1,16 +1,15 @@
 import type { StoreToday } from '@salon/contract/today';
 import { onDuty } from '@salon/domain/line/presses';
+import { PLACE_STATES, wasCut } from '@salon/domain/line/states';
 import { concernsOf } from '@salon/domain/reports/concerns';
 import { isOpenAt } from '@salon/domain/stores/opening-hours';
-import { and, eq, inArray, max } from 'drizzle-orm';
+import { and, count, eq, inArray, max } from 'drizzle-orm';
 import type { Operator } from '../../runtime/actors.ts';
 import type { CoreDeps } from '../../runtime/deps.ts';
 import { devices } from '../devices/schema.ts';
-import { lines } from '../line/schema.ts';
+import { lines, places } from '../line/schema.ts';
 import { openMessagesByStore, toStoresOf } from '../messages/queries.ts';
 import { reportDate } from '../reports/report-date.ts';
-import { rollUp } from '../reports/roll-up.ts';
-import { reportDays } from '../reports/schema.ts';
 import { timesOf } from '../stores/find-store.ts';
 import { stores } from '../stores/schema.ts';
 import { selectWaits } from '../waits/list-waits.ts';
@@ -19,7 +18,6 @@ import { selectWaits } from '../waits/list-waits.ts';
 export async function storesToday(deps: CoreDeps, operator: Operator): Promise<StoreToday[]> {
   const { db } = deps;
   const scope = toStoresOf(operator);
-  await rollUp(deps, scope);
   const nowMs = deps.clock.now();
   const { id, code, name, active, hours, timeZone } = stores;
   const { dayEndsAt, contactAt, paused, closure, presses, stylists } = lines;
@@ -43,21 +41,24 @@ export async function storesToday(deps: CoreDeps, operator: Operator): Promise<S
       .groupBy(devices.storeId),
   ]);
   const dates = new Map(found.map(({ store }) => [store.id, reportDate(store, nowMs)]));
+  // Not from the reports, which would have to recount every store's day for each look.
   const days = await db
-    .select({ storeId: reportDays.storeId, date: reportDays.date, tally: reportDays.tally })
-    .from(reportDays)
+    .select({ storeId: places.storeId, date: places.date, cuts: count() })
+    .from(places)
     .where(
       and(
-        inArray(reportDays.storeId, [...dates.keys()]),
-        inArray(reportDays.date, [...new Set(dates.values())]),
+        inArray(places.storeId, [...dates.keys()]),
+        inArray(places.date, [...new Set(dates.values())]),
+        inArray(places.state, PLACE_STATES.filter(wasCut)),
       ),
-    );
+    )
+    .groupBy(places.storeId, places.date);
 
   const cuts = new Map(
-    days.filter((day) => dates.get(day.storeId) === day.date).map((day) => [day.storeId, day.tally.served]),
+    days.filter((day) => dates.get(day.storeId) === day.date).map((day) => [day.storeId, day.cuts]),
   );
   const waitOf = new Map(waits.map((wait) => [wait.storeCode, wait]));
-  const messagesOf = new Map(messages.map(({ storeCode, count }) => [storeCode, count]));
+  const messagesOf = new Map(messages.map((open) => [open.storeCode, open.count]));
   const kioskSeenAt = new Map(kiosks.map(({ storeId, seenAt }) => [storeId, seenAt]));
 
   return found
