@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { getIssuedTicket, getLine } from '@salon/contract/queue';
+import { listReportDays } from '@salon/contract/reports';
 import { sql } from 'drizzle-orm';
 import { afterAll, expect, test } from 'vitest';
 import { knownMigrations, migrate } from '../../db/migrate.ts';
@@ -8,8 +9,9 @@ import { sha256 } from '../../runtime/sha256.ts';
 import { codeOf } from '../../testing/line-store.ts';
 import { startSalon } from '../../testing/salon.ts';
 import { scratchDatabase, scratchFolder } from '../../testing/scratch.ts';
+import { signInAdmin } from '../../testing/sign-in.ts';
 import { everyDay } from '../../testing/stores.ts';
-import { places } from './schema.ts';
+import { lines, places } from './schema.ts';
 
 const tokyo = (time) => `2027-01-${time}+09:00`;
 const [storeId, userId, deviceId] = [randomUUID(), randomUUID(), randomUUID()];
@@ -150,6 +152,15 @@ test("0.1.0's open and ended tickets keep their states, order and times", async 
     childAgeBand: '10s',
     dayEndsAt: Date.parse(tokyo('05T21:00')),
   });
+});
+
+test("0.1.0's learnt pace is kept, and its days are in the reports", async () => {
+  const [{ experience }] = await salon.deps.db.select().from(lines);
+  expect(experience).toMatchObject({ totals: { cuts: 3, cutMinutes: 33 }, reachBelow: 1, reachAbove: 1.3 });
+  const query = { from: '2027-01-04', to: '2027-01-04' };
+  expect((await (await signInAdmin(salon)).call(listReportDays, { query })).rows).toMatchObject([
+    { issued: 5, served: 1, missed: 1, cancelled: 3, medianWaitMinutes: 10, cutMinutes: 11 },
+  ]);
 });
 
 test('taps that still wait in a 0.1.0 tablet are taken, once, and the numbers go on', async () => {
