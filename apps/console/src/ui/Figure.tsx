@@ -17,7 +17,7 @@ export function Figure({ label, value, note }: { label: string; value: string; n
         ff="monospace"
         fz={{ base: 22, sm: value.length > LARGE_CHARACTERS ? 22 : 28 }}
         fw={700}
-        lh={1.25}
+        lh={{ base: '28px', sm: '35px' }}
       >
         {value}
       </Text>{' '}
