@@ -3,6 +3,7 @@ import { deleteMe, getMe, updateMe } from '@salon/contract/me';
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { getItemAsync } from 'expo-secure-store';
+import { BackHandler, Platform } from 'react-native';
 import { api } from '../src/data/api';
 import { noteServerTime, toServerTime } from '../src/data/clock';
 import { changeSettings, settings } from '../src/data/settings';
@@ -281,6 +282,17 @@ test('a phone that can get no push token says so', async () => {
   fakeNotifications.setPushToken('ExponentPushToken[late]');
   await press('Try again', 'link');
   await waitFor(() => expect(storedProfile().pushToken).toBe('ExponentPushToken[late]'));
+});
+
+test('Back leads from the code to the address, which is still filled in', async () => {
+  const listeners = jest.spyOn(BackHandler, 'addEventListener');
+  await openApp('/sign-in');
+  fireEvent.changeText(await screen.findByLabelText('Email'), EMAIL);
+  await press('Send code');
+  await screen.findByLabelText('Code');
+  if (Platform.OS === 'android') await act(async () => expect(listeners.mock.calls.at(-1)[1]()).toBe(true));
+  else await press('Back');
+  await screen.findByDisplayValue(EMAIL);
 });
 
 test('after five wrong tries the code is said to be dead, and the first of two codes works', async () => {
