@@ -1,5 +1,7 @@
 import { createECDH, randomBytes } from 'node:crypto';
+import { updateMe } from '@salon/contract/me';
 import { subscribeToPush } from '@salon/contract/push';
+import { DAY_MS } from '@salon/domain/time/duration';
 import { expect, inspect, test } from './support/fixtures.ts';
 import { signInApp } from './support/sign-in.ts';
 
@@ -90,4 +92,20 @@ test("an iPhone's browser is told that alerts need the installed app", async ({ 
   });
   await signInApp(page, demo, 'customer@example.com');
   await expect(page.getByText('On an iPhone, alerts need the installed app')).toBeVisible();
+});
+
+test('a reminder that was opened from its push is not shown again in the page', async ({
+  page,
+  context,
+  demo,
+}) => {
+  const lastCutAt = new Date((await demo.nowMs()) - 30 * DAY_MS).toISOString();
+  await demo.as(await demo.signIn('customer@example.com'))(updateMe, { body: { lastCutAt } });
+  await signInApp(page, demo, 'customer@example.com');
+  await expect(page.getByRole('combobox', { name: 'Last cut' })).toHaveValue('2027-02-08');
+  await page.getByRole('switch', { name: 'Reminder' }).click();
+  const banner = page.getByRole('button', { name: /^Time for a cut/ });
+  await expect(banner).toBeVisible();
+  await (await context.newPage()).goto('/forecast#push');
+  await expect(banner).toBeHidden();
 });

@@ -249,7 +249,7 @@ test.describe('in a chain of one store', () => {
 test("the demo's panel leads a Japanese visitor from sign-in to a won voucher", async ({ openPhone }) => {
   const page = await openPhone({ locale: 'ja-JP', permissions: [] });
   await page.goto('/survey');
-  await expect(page.getByText('Hair wax')).toBeVisible();
+  await expect(page.getByText('ヘアワックス')).toBeVisible();
   await inspect(page, 'ja-survey-home-signed-out');
   await button(page, 'ログイン').click();
   await page.getByLabel('メールアドレス').fill(EMAIL);

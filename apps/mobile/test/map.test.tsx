@@ -123,7 +123,7 @@ test('two stores at one point are both reachable, and Store detail has the old c
   expect(listed()).toMatch(/^(EF|FE)$/);
   fireEvent.press(screen.getByRole('button', { name: /Store E/ }));
   await screen.findByText('This count may be out of date');
-  await screen.findAllByText('about 5');
+  await screen.findAllByText('about 5 waiting');
   await screen.findByText('Big smile');
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   fireEvent.press(screen.getByRole('link', { name: /Directions/ }));

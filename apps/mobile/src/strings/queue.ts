@@ -94,6 +94,10 @@ export const queueStrings = defineStrings({
     en: 'Keep the app open: no alert from the store can reach this device.',
     ja: 'この端末には店舗からの通知が届かないため、アプリを開いたままお待ちください。',
   },
+  lookHere: {
+    en: 'No alert from the store can reach this device, so look here before you set out.',
+    ja: 'この端末には店舗からの通知が届かないため、出発の前にこの画面をご確認ください。',
+  },
   lateAlarms: {
     en: 'Android may hold "Leave now" back by up to an hour, unless this app may set alarms.',
     ja: '「アラームとリマインダー」を許可しないと、出発のお知らせが最大1時間遅れることがあります。',

@@ -9,9 +9,6 @@ export const NOTIFIES_WHEN_CLOSED: boolean = false;
 
 const SHOWN_FOR_MS = 60 * DAY_MS;
 
-/** The service worker marks the address that it opens. */
-const OPENED_BY_PUSH = location.hash === '#push' && location.pathname;
-
 const alerts = deviceValue('notices', v.array(Alert), []);
 
 export async function alertPermission(): Promise<AlertPermission> {
@@ -44,7 +41,8 @@ export function watchAlerts(onOpen: (route: string) => void): () => void {
     settle(data.route);
     onOpen(data.route);
   }
-  if (OPENED_BY_PUSH) settle(OPENED_BY_PUSH);
+  // The service worker marks the address that it opens.
+  if (location.hash === '#push') settle(location.pathname);
   navigator.serviceWorker?.addEventListener('message', onMessage);
   return () => navigator.serviceWorker?.removeEventListener('message', onMessage);
 }

@@ -60,9 +60,6 @@ function PlaceInLine(latest: LatestCheckIn): ReactNode {
         <BookingStub checkIn={checkIn} nowMs={nowMs} />
       )}
       <HereButton {...latest} />
-      <Notices storeCode={storeCode} />
-      {live && <ReachCallouts travelling={away && travelMinutes > 0} />}
-      <PartyPlaces {...latest} />
       {away && store && (
         <Rows>
           {booked && <Row icon={CalendarClock} title={booking.move} href={`/book/${storeCode}`} />}
@@ -74,6 +71,9 @@ function PlaceInLine(latest: LatestCheckIn): ReactNode {
           />
         </Rows>
       )}
+      <Notices storeCode={storeCode} />
+      {live && <ReachCallouts booked={booked} travelling={away && travelMinutes > 0} />}
+      <PartyPlaces {...latest} />
       {hasSurvey && <Button label={t.toSurvey} kind="primary" onPress={() => goTo('/survey')} />}
       {dropped && (
         <Button

@@ -13,12 +13,12 @@ const ANDROID_12 = 31;
 const ALARM_SETTINGS = 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM';
 
 /** What someone who waits must know, or can do, when the server's pushes do not come to this device. */
-export function ReachCallouts({ travelling }: { travelling: boolean }): ReactNode {
+export function ReachCallouts({ booked, travelling }: { booked: boolean; travelling: boolean }): ReactNode {
   const t = useStrings(queueStrings);
   if (usePushArrives()) return null;
   return (
     <>
-      <PushOffer otherwise={<Callout text={t.keepOpen} />} />
+      <PushOffer otherwise={<Callout text={booked ? t.lookHere : t.keepOpen} />} />
       {travelling && Platform.OS === 'android' && Platform.Version >= ANDROID_12 && (
         <Callout icon={AlarmClock} text={t.lateAlarms}>
           <Link label={t.allowAlarms} onPress={() => Linking.sendIntent(ALARM_SETTINGS)} />

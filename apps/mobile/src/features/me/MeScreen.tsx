@@ -12,6 +12,7 @@ import { PushOffer } from '../account/PushOffer';
 import { SignInGate } from '../account/SignInGate';
 import { ChainMark } from '../chain/ChainMark';
 import { LegalLinks } from '../chain/LegalLinks';
+import { useDraw } from '../stamps/use-draw';
 import { AccountSection } from './AccountSection';
 import { DeviceSection } from './DeviceSection';
 import { NextCutStub } from './NextCutStub';
@@ -21,6 +22,7 @@ import { ProfileSection } from './ProfileSection';
 export function MeScreen(): ReactNode {
   const t = useStrings(commonStrings);
   const me = useStrings(meStrings);
+  const draw = useDraw();
   const { mutate: change, isError } = useMutation({ mutationFn: changeSettings });
   return (
     <Screen title={t.tabMe} footer={isError && <Callout tone="danger" text={t.notSaved} />}>
@@ -32,7 +34,7 @@ export function MeScreen(): ReactNode {
       <AccountSection />
       <Column gap="none">
         <ChainMark />
-        <LegalLinks pages={LEGAL_PAGES} />
+        <LegalLinks pages={LEGAL_PAGES.filter((page) => page !== 'draw-rules' || draw)} />
       </Column>
     </Screen>
   );
