@@ -460,6 +460,7 @@ test('Save waits for a model’s picture, and a slow one never replaces a later 
     query: { name: 'made-up.jpg', gender: 'female', length: 'short' },
     file: await portrait(400).jpeg().toBuffer(),
   });
+  await page.clock.install();
   const held = [];
   async function chooseModel() {
     await button(page, 'Models').click();
@@ -491,4 +492,13 @@ test('Save waits for a model’s picture, and a slow one never replaces a later 
   await row(page, 'Like the model').click();
   await expect(photo(page)).toHaveJSProperty('naturalHeight', 400);
   await expect.poll(async () => Object.keys(await storedPhotos(page))).toHaveLength(2);
+
+  await test.step('one that never comes is given up, and the Save that waited for it says so', async () => {
+    await chooseModel();
+    await button(page, 'Save').click();
+    await page.clock.fastForward('00:16');
+    await expect(page.getByRole('alert')).toContainText('could not be fetched');
+    await expect(button(page, 'Save')).toBeEnabled();
+    await expect(button(page, 'Models')).toBeEnabled();
+  });
 });
