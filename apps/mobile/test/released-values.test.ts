@@ -11,8 +11,6 @@ const definitions = new Map();
 const definers = readdirSync(SOURCE, { recursive: true })
   .map((path) => join(SOURCE, path))
   .filter((path) => /\.tsx?$/.test(path) && /= deviceValue[(<]/.test(readFileSync(path, 'utf8')));
-// One of them is a browser's, and reads the page's address.
-globalThis.location ??= { hash: '' };
 jest.isolateModules(() => {
   jest.doMock('../src/data/device-value', () => ({
     deviceValue(...definition) {
