@@ -1,6 +1,7 @@
 import addressparser from 'nodemailer/lib/addressparser';
-import type { Config, CoreDeps } from '../runtime/deps.ts';
-import type { Settings } from '../runtime/settings.ts';
+import type { Config } from '../base/config.ts';
+import type { Settings } from '../base/settings.ts';
+import type { CoreDeps } from '../db/core.ts';
 import { builtInIdentity } from './identity/built-in.ts';
 import { fusionAuthIdentity } from './identity/fusionauth.ts';
 import type { Identity } from './identity/identity.ts';

@@ -1,5 +1,6 @@
-import type { Config, CoreDeps } from '../runtime/deps.ts';
-import type { Settings } from '../runtime/settings.ts';
+import type { Config } from '../base/config.ts';
+import type { Settings } from '../base/settings.ts';
+import type { CoreDeps } from '../db/core.ts';
 import { type AccountAdapters, accountAdapters } from './account-adapters.ts';
 import type { Geocoder } from './geocoder/geocoder.ts';
 import { nominatim } from './geocoder/nominatim.ts';

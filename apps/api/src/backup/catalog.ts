@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
+import { PACKAGE_ROOT } from '../base/package-root.ts';
 import type { Db } from '../db/database.ts';
 import { rows } from '../db/raw.ts';
-import { PACKAGE_ROOT } from '../runtime/package-root.ts';
 
 export function quoted(...names: string[]): string {
   return names.map((name) => `"${name.replaceAll('"', '""')}"`).join(', ');

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { UserError } from '../runtime/user-error.ts';
+import { UserError } from '../base/user-error.ts';
 import { type Entry, readArchive } from './archive.ts';
 
 // A backup is a .tar.gz of, in this order:

@@ -1,7 +1,7 @@
 import { Email } from '@salon/contract/fields';
 import * as v from 'valibot';
+import { UserError } from '../base/user-error.ts';
 import { makeAdmin } from '../features/operators/roles.ts';
-import { UserError } from '../runtime/user-error.ts';
 import type { DataOptions } from './options.ts';
 import { withData } from './with-data.ts';
 

@@ -3,6 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 import { backUp, type Totals, type Transfer, writeWhole } from '../backup/back-up.ts';
 import { restore as restoreBackup } from '../backup/restore.ts';
+import { UserError } from '../base/user-error.ts';
 import {
   type DatabaseLocation,
   describeLocation,
@@ -11,7 +12,6 @@ import {
   markAsMoved,
 } from '../db/location.ts';
 import { connect } from '../db/open.ts';
-import { UserError } from '../runtime/user-error.ts';
 import { askRunningServer, TOTALS_HEADER } from './control.ts';
 import type { DataOptions } from './options.ts';
 

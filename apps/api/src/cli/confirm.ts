@@ -1,7 +1,7 @@
 import { json } from 'node:stream/consumers';
+import { UserError } from '../base/user-error.ts';
 import { describeLocation, locate } from '../db/location.ts';
 import { changeTimeZone, trustClock } from '../features/installation/confirm.ts';
-import { UserError } from '../runtime/user-error.ts';
 import { askRunningServer } from './control.ts';
 import type { DataOptions } from './options.ts';
 import { withData } from './with-data.ts';

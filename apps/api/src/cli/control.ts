@@ -11,15 +11,14 @@ import { text } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { oneAtATime } from '@salon/toolkit/one-at-a-time';
 import { backUp } from '../backup/back-up.ts';
+import { sha256 } from '../base/sha256.ts';
+import { UserError } from '../base/user-error.ts';
 import { driverError } from '../db/errors.ts';
 import { isFolderInUse } from '../db/folder-lock.ts';
 import { type DatabaseLocation, hasEmbeddedData } from '../db/location.ts';
 import { trustClock } from '../features/installation/confirm.ts';
 import { readHealth } from '../jobs/health.ts';
-import type { Deps } from '../runtime/deps.ts';
-import type { Stop } from '../runtime/feature.ts';
-import { sha256 } from '../runtime/sha256.ts';
-import { UserError } from '../runtime/user-error.ts';
+import type { Deps, Stop } from '../runtime/deps.ts';
 
 const CONTROL_FILE = 'control';
 export const TOTALS_HEADER = 'x-totals';

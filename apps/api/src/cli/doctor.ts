@@ -1,12 +1,12 @@
 import { json } from 'node:stream/consumers';
 import type { Health } from '@salon/contract/health';
+import { usableSettings, wrongSettings } from '../base/settings.ts';
+import { UserError } from '../base/user-error.ts';
 import { type DatabaseLocation, describeLocation, isDemoFolder, locate } from '../db/location.ts';
 import { examineDatabase } from '../doctor/database.ts';
 import type { Finding } from '../doctor/finding.ts';
 import { examineHealth } from '../doctor/health.ts';
 import { examineServices } from '../doctor/services.ts';
-import { usableSettings, wrongSettings } from '../runtime/settings.ts';
-import { UserError } from '../runtime/user-error.ts';
 import { askRunningServer } from './control.ts';
 import type { DataOptions } from './options.ts';
 

@@ -1,10 +1,10 @@
 import { stat } from 'node:fs/promises';
 import { Refusal } from '@salon/contract/errors';
+import { UserError } from '../base/user-error.ts';
 import { describeRefusal, describeStores, describeWaits } from '../features/imports/describe-report.ts';
 import type { TableSource } from '../features/imports/import-options.ts';
 import { importStores } from '../features/imports/import-stores.ts';
 import { importWaits } from '../features/imports/import-waits.ts';
-import { UserError } from '../runtime/user-error.ts';
 import type { DataOptions } from './options.ts';
 import { withData } from './with-data.ts';
 

@@ -1,11 +1,11 @@
 import type { Database } from '../db/database.ts';
 import type { DatabaseLocation } from '../db/location.ts';
 import { connect } from '../db/open.ts';
+import type { Feature } from '../http/feature.ts';
 import { openPort } from '../http/port.ts';
+import { startServer } from '../http/server.ts';
 import { startScheduler } from '../jobs/scheduler.ts';
 import type { Deps } from '../runtime/deps.ts';
-import type { Feature } from '../runtime/feature.ts';
-import { startServer } from '../runtime/server.ts';
 import { openControl } from './control.ts';
 import type { ServerOptions } from './options.ts';
 

@@ -1,11 +1,11 @@
 import { createAdapters } from '../adapters/index.ts';
+import { realConfig } from '../base/config.ts';
+import { readSettings } from '../base/settings.ts';
+import { startCore } from '../db/core.ts';
 import { locate, markAsMoved } from '../db/location.ts';
 import { claim, describeOpened } from '../db/open.ts';
 import { features } from '../features/index.ts';
-import { startCore } from '../runtime/core.ts';
 import { createLog } from '../runtime/log.ts';
-import { realConfig } from '../runtime/real-config.ts';
-import { readSettings } from '../runtime/settings.ts';
 import type { ServerOptions } from './options.ts';
 import { runServer } from './run-server.ts';
 

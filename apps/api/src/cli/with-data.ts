@@ -1,14 +1,14 @@
 import { isTimeZone } from '@salon/domain/time/calendar';
+import { UserError } from '../base/user-error.ts';
+import type { CoreDeps } from '../db/core.ts';
+import { startCore } from '../db/core.ts';
 import type { Database } from '../db/database.ts';
 import { locate } from '../db/location.ts';
 import { claim, connect, describeOpened, type Installation } from '../db/open.ts';
 import { installation } from '../db/schema.ts';
 import { openDemoClock } from '../demo/clock.ts';
 import { auditLog } from '../features/audit/schema.ts';
-import { startCore } from '../runtime/core.ts';
-import type { CoreDeps } from '../runtime/deps.ts';
 import { createLog } from '../runtime/log.ts';
-import { UserError } from '../runtime/user-error.ts';
 import type { DataOptions } from './options.ts';
 
 /** Every change that a command makes is audited. After a dry run or a refusal, a new folder still suits a demo. */

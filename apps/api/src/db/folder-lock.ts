@@ -1,7 +1,7 @@
 import { closeSync, mkdirSync, openSync } from 'node:fs';
 import { join } from 'node:path';
 import { tryLock } from 'fs-native-extensions';
-import { UserError } from '../runtime/user-error.ts';
+import { UserError } from '../base/user-error.ts';
 
 function tryLockFolder(dataDir: string): (() => void) | undefined {
   const fd = openSync(join(dataDir, 'lock'), 'a');

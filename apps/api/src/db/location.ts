@@ -1,6 +1,6 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { UserError } from '../runtime/user-error.ts';
+import { UserError } from '../base/user-error.ts';
 import { isFolderInUse } from './folder-lock.ts';
 
 export interface DatabaseLocation {

@@ -1,8 +1,8 @@
 import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
 import { type MigrationMeta, readMigrationFiles } from 'drizzle-orm/migrator';
-import { PACKAGE_ROOT } from '../runtime/package-root.ts';
-import { UserError } from '../runtime/user-error.ts';
+import { PACKAGE_ROOT } from '../base/package-root.ts';
+import { UserError } from '../base/user-error.ts';
 import type { Db, Tx } from './database.ts';
 import { allowLongWork, lockUntilCommit, rows } from './raw.ts';
 

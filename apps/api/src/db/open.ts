@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { UserError } from '../runtime/user-error.ts';
+import { UserError } from '../base/user-error.ts';
 import type { Database } from './database.ts';
 import { type DatabaseLocation, describeLocation, requireNotMoved } from './location.ts';
 import { lockForMigration, migrate, publicRelations } from './migrate.ts';

@@ -1,7 +1,7 @@
 import { Refusal } from '@salon/contract/errors';
 import { iso } from '@salon/domain/time/dates';
 import { sql } from 'drizzle-orm';
-import { sha256 } from '../runtime/sha256.ts';
+import { sha256 } from '../base/sha256.ts';
 import type { Db, Tx } from './database.ts';
 import { lockUntilCommit, prepared } from './raw.ts';
 

@@ -1,6 +1,6 @@
-import type { Deps } from '../runtime/deps.ts';
-import type { Change } from '../runtime/events.ts';
+import type { CoreDeps } from './core.ts';
 import type { Tx } from './database.ts';
+import type { Change } from './events.ts';
 
 /** Says that something under `topic` changed: the one thing named by `key`, or any of them. */
 export type Announce = (topic: string, key?: string) => void;
@@ -10,7 +10,7 @@ export type Announce = (topic: string, key?: string) => void;
  * promise resolves, and in the others through Postgres.
  */
 export async function transact<T>(
-  { database, events }: Pick<Deps, 'database' | 'events'>,
+  { database, events }: Pick<CoreDeps, 'database' | 'events'>,
   work: (tx: Tx, announce: Announce) => Promise<T>,
 ): Promise<T> {
   // Stays empty when the work throws.

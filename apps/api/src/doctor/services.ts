@@ -4,11 +4,11 @@ import { dirname } from 'node:path';
 import * as v from 'valibot';
 import { createAdapters } from '../adapters/index.ts';
 import { checkMedia } from '../adapters/media/media.ts';
-import { systemClock } from '../runtime/core.ts';
-import type { CoreDeps } from '../runtime/deps.ts';
+import { realConfig } from '../base/config.ts';
+import type { Settings } from '../base/settings.ts';
+import type { CoreDeps } from '../db/core.ts';
+import { systemClock } from '../db/core.ts';
 import { createLog } from '../runtime/log.ts';
-import { realConfig } from '../runtime/real-config.ts';
-import type { Settings } from '../runtime/settings.ts';
 import { examine, type Finding } from './finding.ts';
 
 const MapStyle = v.object({ version: v.literal(8), layers: v.array(v.unknown()) });

@@ -1,4 +1,4 @@
-import type { Feature } from '../runtime/feature.ts';
+import type { Feature } from '../http/feature.ts';
 import { accountsFeature } from './accounts/index.ts';
 import { appFilesFeature } from './app-files/index.ts';
 import { auditFeature } from './audit/index.ts';

@@ -11,7 +11,7 @@ import {
 } from '../runtime/actors.ts';
 import type { Deps } from '../runtime/deps.ts';
 import { perServer } from '../runtime/deps.ts';
-import type { Authenticators, Feature } from '../runtime/feature.ts';
+import type { Authenticators, Feature } from './feature.ts';
 import type { HttpEnv } from './route.ts';
 
 /** `Authorization` headers that were accepted before. They earn a request priority, never access. */

@@ -1,25 +1,9 @@
-import { BlockList, isIP, isIPv6 } from 'node:net';
+import { isIP, isIPv6 } from 'node:net';
 import type { Context } from 'hono';
 import { expandIPv6 } from 'hono/utils/ipaddr';
+import { familyOf } from '../base/address-list.ts';
 import type { Deps } from '../runtime/deps.ts';
 import type { HttpEnv } from './route.ts';
-
-export const LOOPBACK = ['127.0.0.0/8', '::1'];
-
-function familyOf(address: string): 'ipv4' | 'ipv6' {
-  return isIPv6(address) ? 'ipv6' : 'ipv4';
-}
-
-/** Addresses and CIDR ranges. It throws on anything else. */
-export function addressList(entries: readonly string[]): BlockList {
-  const list = new BlockList();
-  for (const entry of entries) {
-    const [address = '', bits] = entry.split('/');
-    if (bits === undefined) list.addAddress(address, familyOf(address));
-    else list.addSubnet(address, Number.parseInt(bits, 10), familyOf(address));
-  }
-  return list;
-}
 
 /**
  * Whom a limit per address counts. X-Forwarded-For is read from its end, and only while the hop that wrote the

@@ -5,11 +5,12 @@ import { endpoint } from '@salon/contract/endpoint';
 import { Hono } from 'hono';
 import * as v from 'valibot';
 import { expect, onTestFinished, test } from 'vitest';
+import { addressList } from '../base/address-list.ts';
 import { salonForFile } from '../testing/salon.ts';
 import { scratchFolder } from '../testing/scratch.ts';
 import { signIn, signInAdmin, signInStaff } from '../testing/sign-in.ts';
 import { makeStore } from '../testing/stores.ts';
-import { addressList, clientAddress } from './client-address.ts';
+import { clientAddress } from './client-address.ts';
 import { route } from './route.ts';
 import { serveWebFiles } from './web-files.ts';
 

@@ -1,8 +1,8 @@
 import { join } from 'node:path';
 import { FREE_MAP_STYLE_URL } from '@salon/domain/chain/chain';
 import type { Hono } from 'hono';
+import { PACKAGE_ROOT } from '../base/package-root.ts';
 import type { Deps } from '../runtime/deps.ts';
-import { PACKAGE_ROOT } from '../runtime/package-root.ts';
 import type { HttpEnv } from './route.ts';
 import { serveWebFiles } from './web-files.ts';
 

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type IncomingMessage, type RequestListener, type ServerResponse } from 'node:http';
 import { type AddressInfo, isIPv6, type Socket } from 'node:net';
-import { UserError } from '../runtime/user-error.ts';
+import { UserError } from '../base/user-error.ts';
 
 const DRAIN_MS = 25_000;
 const IDLE_CHECK_MS = 50;

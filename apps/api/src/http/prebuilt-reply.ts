@@ -1,7 +1,7 @@
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
-import { sha256 } from '../runtime/sha256.ts';
+import { sha256 } from '../base/sha256.ts';
 import { API_HEADERS, JSON_TYPE } from './headers.ts';
 
 const MIN_COMPRESSED_BYTES = 1_024;

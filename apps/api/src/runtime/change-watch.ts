@@ -1,4 +1,4 @@
-import type { Events } from './events.ts';
+import type { Events } from '../db/events.ts';
 
 export type Dependency = string | readonly [topic: string, key: string];
 

@@ -1,6 +1,5 @@
 import { driverError } from '../db/errors.ts';
-import type { Deps } from './deps.ts';
-import type { Stop } from './feature.ts';
+import type { Deps, Stop } from './deps.ts';
 
 /** Does a periodic job's work for one thing as soon as that changes. What fails here is left to the job. */
 export function followTopics(

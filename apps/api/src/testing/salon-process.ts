@@ -1,7 +1,7 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
-import { PACKAGE_ROOT } from '../runtime/package-root.ts';
+import { PACKAGE_ROOT } from '../base/package-root.ts';
 import { type Api, apiAt } from './request.ts';
 
 export interface Finished {

@@ -1,17 +1,19 @@
 import { afterAll } from 'vitest';
 import type { Adapters } from '../adapters/index.ts';
+import type { Config } from '../base/config.ts';
+import type { CoreDeps } from '../db/core.ts';
+import { startCore } from '../db/core.ts';
 import { connect, type DatabaseLocation } from '../db/open.ts';
 import { demoAdapters } from '../demo/adapters.ts';
 import type { DemoClock } from '../demo/clock.ts';
 import { DEMO_TIME_ZONE, demoFeatures } from '../demo/demo.ts';
 import { demoParts } from '../demo/parts.ts';
+import type { Feature } from '../http/feature.ts';
 import { openPort } from '../http/port.ts';
+import { startServer } from '../http/server.ts';
 import { runJob } from '../jobs/job.ts';
-import { startCore } from '../runtime/core.ts';
-import type { Config, CoreDeps, Deps } from '../runtime/deps.ts';
-import type { Feature } from '../runtime/feature.ts';
+import type { Deps } from '../runtime/deps.ts';
 import { createLog } from '../runtime/log.ts';
-import { startServer } from '../runtime/server.ts';
 import { type TestLocation, testLocation } from './location.ts';
 import { type Api, apiAt } from './request.ts';
 

@@ -1,9 +1,9 @@
 import { parseDayHours, parseSpecialHours } from '@salon/domain/stores/hours-text';
 import type { OpeningHours } from '@salon/domain/stores/opening-hours';
+import type { CoreDeps } from '../db/core.ts';
 import { transact } from '../db/transact.ts';
 import { STORES_TOPIC } from '../features/stores/find-store.ts';
 import { type StoreRow, stores } from '../features/stores/schema.ts';
-import type { CoreDeps } from '../runtime/deps.ts';
 
 /** The same hours on all seven days, such as `10:00-20:00`, and special hours as a sheet writes them. */
 export function everyDay(hours: string, special = ''): OpeningHours {

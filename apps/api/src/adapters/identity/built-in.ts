@@ -1,8 +1,8 @@
 import { randomBytes, randomInt } from 'node:crypto';
 import { CODE_DIGITS } from '@salon/contract/auth';
 import { and, eq, gt } from 'drizzle-orm';
+import { sha256 } from '../../base/sha256.ts';
 import type { Db } from '../../db/database.ts';
-import { sha256 } from '../../runtime/sha256.ts';
 import type { Mailer } from '../mail/mail.ts';
 import { type Identity, SESSION_LIFETIME_MS } from './identity.ts';
 import { identityAccounts, identitySessions } from './schema.ts';

@@ -1,4 +1,4 @@
-import type { Settings } from '../../runtime/settings.ts';
+import type { Settings } from '../../base/settings.ts';
 import { folderMedia } from './folder.ts';
 import type { Media } from './media.ts';
 import { s3Media } from './s3.ts';

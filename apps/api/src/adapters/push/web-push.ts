@@ -2,8 +2,8 @@ import { createECDH } from 'node:crypto';
 import type { PushPayload, Subscription } from '@salon/contract/push';
 import { DAY_MS, SECOND_MS } from '@salon/domain/time/duration';
 import { generateRequestDetails, generateVAPIDKeys, type VapidKeys } from 'web-push';
+import { sha256 } from '../../base/sha256.ts';
 import type { Db } from '../../db/database.ts';
-import { sha256 } from '../../runtime/sha256.ts';
 import type { PushMessage, PushOutcome } from './push.ts';
 import { webPushKeys } from './schema.ts';
 

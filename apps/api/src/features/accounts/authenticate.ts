@@ -2,9 +2,9 @@ import { Refusal } from '@salon/contract/errors';
 import { MINUTE_MS } from '@salon/domain/time/duration';
 import { eq } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
+import { sha256 } from '../../base/sha256.ts';
 import type { Customer } from '../../runtime/actors.ts';
 import { type Deps, perServer } from '../../runtime/deps.ts';
-import { sha256 } from '../../runtime/sha256.ts';
 import { askProvider } from './provider.ts';
 import { accessTokens, sessions, users } from './schema.ts';
 

@@ -2,8 +2,8 @@ import { refreshSession, requestCode, signOut, verifyCode } from '@salon/contrac
 import { deleteMe, exportMe, forgetPushToken, getMe, updateMe } from '@salon/contract/me';
 import { eq } from 'drizzle-orm';
 import { clientAddress } from '../../http/client-address.ts';
+import type { Feature, PersonalData } from '../../http/feature.ts';
 import { route } from '../../http/route.ts';
-import type { Feature, PersonalData } from '../../runtime/feature.ts';
 import { authenticateCustomer } from './authenticate.ts';
 import { retryErasures } from './erasures.ts';
 import { deleteAccount, exportAccount } from './personal-data.ts';

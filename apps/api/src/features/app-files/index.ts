@@ -1,4 +1,4 @@
-import type { Feature } from '../../runtime/feature.ts';
+import type { Feature } from '../../http/feature.ts';
 import { sendAppleAssociation, sendAssetLinks } from './app-links.ts';
 import { sendManifest } from './manifest.ts';
 

@@ -1,8 +1,8 @@
 import { getIcon, type IconName } from '@salon/contract/chain';
 import { pathOf } from '@salon/contract/client';
 import { paletteFor } from '@salon/frontend/palette';
+import { sha256 } from '../../base/sha256.ts';
 import type { PageHandler } from '../../http/route.ts';
-import { sha256 } from '../../runtime/sha256.ts';
 import { currentChain } from '../chain/read-chain.ts';
 
 /** What a browser installs the web app as. */

@@ -2,8 +2,8 @@ import { type AuditEntry, getAuditEntry, readAuditLog } from '@salon/contract/au
 import { Refusal } from '@salon/contract/errors';
 import { iso } from '@salon/domain/time/dates';
 import { and, desc, eq, lt } from 'drizzle-orm';
+import type { Feature } from '../../http/feature.ts';
 import { route } from '../../http/route.ts';
-import type { Feature } from '../../runtime/feature.ts';
 import { auditLog } from './schema.ts';
 import { searchCondition } from './search.ts';
 

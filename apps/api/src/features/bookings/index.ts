@@ -1,8 +1,8 @@
 import { getBookableTimes, listComingBookings, moveBooking } from '@salon/contract/bookings';
 import { arriveAtStore, cancelCheckIn, createCheckIn, getLatestCheckIn } from '@salon/contract/queue';
 import { MINUTE_MS } from '@salon/domain/time/duration';
+import type { Feature } from '../../http/feature.ts';
 import { publicRead, route } from '../../http/route.ts';
-import type { Feature } from '../../runtime/feature.ts';
 import { followTopics } from '../../runtime/follow-topics.ts';
 import { CLOSURES_TOPIC } from '../line/store-line.ts';
 import { STORES_TOPIC } from '../stores/find-store.ts';

@@ -1,7 +1,7 @@
 import { stateOf } from '@salon/domain/line/progress';
 import { iso } from '@salon/domain/time/dates';
 import { eq } from 'drizzle-orm';
-import type { PersonalData } from '../../runtime/feature.ts';
+import type { PersonalData } from '../../http/feature.ts';
 import { lockLine } from '../line/load-line.ts';
 import { partiesOf } from '../line/parties.ts';
 import { leaveLine } from '../line/party-changes.ts';

@@ -1,8 +1,8 @@
 import type { Chain, ChainSettings } from '@salon/contract/chain';
 import { redraw } from '../../adapters/media/pictures.ts';
+import { sha256 } from '../../base/sha256.ts';
 import { transact } from '../../db/transact.ts';
 import type { Deps } from '../../runtime/deps.ts';
-import { sha256 } from '../../runtime/sha256.ts';
 import { type AuditActor, auditChange } from '../audit/audit.ts';
 import { CHAIN_TOPIC, readChain } from './read-chain.ts';
 import { chain } from './schema.ts';

@@ -8,8 +8,8 @@ import {
   setStorePrices,
 } from '@salon/contract/prices';
 import { readPicture } from '../../adapters/media/pictures.ts';
+import type { Feature } from '../../http/feature.ts';
 import { publicRead, route } from '../../http/route.ts';
-import type { Feature } from '../../runtime/feature.ts';
 import { STORES_TOPIC } from '../stores/find-store.ts';
 import { changeLogo, changeSettings } from './change-chain.ts';
 import { sendLegalPage } from './legal/page.ts';

@@ -2,8 +2,8 @@ import type { IconName } from '@salon/contract/chain';
 import { Refusal } from '@salon/contract/errors';
 import { paletteFor } from '@salon/frontend/palette';
 import { loadSharp } from '../../adapters/media/pictures.ts';
+import { sha256 } from '../../base/sha256.ts';
 import type { Deps } from '../../runtime/deps.ts';
-import { sha256 } from '../../runtime/sha256.ts';
 import { currentChain, untilChainChanges } from './read-chain.ts';
 import { chain } from './schema.ts';
 

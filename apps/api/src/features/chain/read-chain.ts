@@ -1,9 +1,10 @@
 import { type Chain, getLogo } from '@salon/contract/chain';
 import { pathOf } from '@salon/contract/client';
 import { DEFAULT_ACCENT, DEFAULT_CHAIN_NAME, defaultLanguages } from '@salon/domain/chain/chain';
+import type { CoreDeps } from '../../db/core.ts';
 import type { Db } from '../../db/database.ts';
 import { installation } from '../../db/schema.ts';
-import { type CoreDeps, perServer } from '../../runtime/deps.ts';
+import { perServer } from '../../runtime/deps.ts';
 import { chain } from './schema.ts';
 
 /** Announced when the chain's settings or logo change. */

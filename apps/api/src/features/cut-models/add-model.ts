@@ -1,9 +1,9 @@
 import { hash, randomUUID } from 'node:crypto';
 import type { ModelGender, ModelLength } from '@salon/contract/cut-models';
 import { redraw } from '../../adapters/media/pictures.ts';
+import { sha256 } from '../../base/sha256.ts';
 import { transact } from '../../db/transact.ts';
 import type { Deps } from '../../runtime/deps.ts';
-import { sha256 } from '../../runtime/sha256.ts';
 import { type AuditActor, audit } from '../audit/audit.ts';
 import { mediaFailed } from './images.ts';
 import { MODELS_TOPIC, requireModel } from './queries.ts';

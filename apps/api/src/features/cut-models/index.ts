@@ -6,8 +6,8 @@ import {
   uploadCutModel,
 } from '@salon/contract/cut-models';
 import { readPicture } from '../../adapters/media/pictures.ts';
+import type { Feature } from '../../http/feature.ts';
 import { publicRead, route } from '../../http/route.ts';
-import type { Feature } from '../../runtime/feature.ts';
 import { addModel } from './add-model.ts';
 import { changeModel } from './change-model.ts';
 import { sendImage } from './images.ts';

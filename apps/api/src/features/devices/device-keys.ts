@@ -2,10 +2,10 @@ import { createHmac, randomBytes } from 'node:crypto';
 import { Refusal } from '@salon/contract/errors';
 import { MINUTE_MS } from '@salon/domain/time/duration';
 import { eq, sql } from 'drizzle-orm';
+import { sha256 } from '../../base/sha256.ts';
 import { builtOnce } from '../../db/typed-statements.ts';
 import { DEVICE_KEY_PREFIX, type Device } from '../../runtime/actors.ts';
 import type { Deps } from '../../runtime/deps.ts';
-import { sha256 } from '../../runtime/sha256.ts';
 import { stores } from '../stores/schema.ts';
 import { devices } from './schema.ts';
 

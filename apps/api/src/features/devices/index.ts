@@ -1,6 +1,6 @@
 import { getOwnDevice, listDevices, listEquipment, pairDevice, revokeDevice } from '@salon/contract/devices';
+import type { Feature } from '../../http/feature.ts';
 import { route } from '../../http/route.ts';
-import type { Feature } from '../../runtime/feature.ts';
 import { write } from '../line/change-line.ts';
 import { authenticateDevice } from './device-keys.ts';
 import { describeDevice, devicesAt, equipmentOf } from './list-devices.ts';

@@ -4,11 +4,10 @@ import type { DeviceKind } from '@salon/contract/endpoint';
 import { Refusal } from '@salon/contract/errors';
 import { MAX_SERIES } from '@salon/domain/line/numbers';
 import { eq } from 'drizzle-orm';
+import { sha256 } from '../../base/sha256.ts';
 import { idempotent } from '../../db/idempotent.ts';
-
 import type { Operator } from '../../runtime/actors.ts';
 import type { Deps } from '../../runtime/deps.ts';
-import { sha256 } from '../../runtime/sha256.ts';
 import { audit } from '../audit/audit.ts';
 import { changeLine, type Writing, write } from '../line/change-line.ts';
 import { requireActiveStore } from '../stores/find-store.ts';

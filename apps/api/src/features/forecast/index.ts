@@ -1,7 +1,7 @@
 import { getForecast, getOutlook, getWaitHeatMap } from '@salon/contract/forecast';
 import { MINUTE_MS } from '@salon/domain/time/duration';
+import type { Feature } from '../../http/feature.ts';
 import { publicRead, route } from '../../http/route.ts';
-import type { Feature } from '../../runtime/feature.ts';
 import { WAITS_TOPIC } from '../waits/topics.ts';
 import { historyDependencies } from './history.ts';
 import { readForecast } from './read-forecast.ts';

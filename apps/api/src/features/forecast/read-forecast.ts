@@ -2,7 +2,7 @@ import { Refusal } from '@salon/contract/errors';
 import type { Forecast } from '@salon/contract/forecast';
 import { forecastDates, forecastDay, usualWeek } from '@salon/domain/forecast/forecast';
 import { type IsoDate, localDate } from '@salon/domain/time/calendar';
-import type { CoreDeps } from '../../runtime/deps.ts';
+import type { CoreDeps } from '../../db/core.ts';
 import { requireActiveStore } from '../stores/find-store.ts';
 import { fromHistory } from './history.ts';
 

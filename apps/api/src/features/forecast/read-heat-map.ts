@@ -2,7 +2,7 @@ import type { WaitHeatMap } from '@salon/contract/forecast';
 import { hourlyMeans, WINDOW_DAYS } from '@salon/domain/forecast/forecast';
 import { localDate } from '@salon/domain/time/calendar';
 import { addDays } from '@salon/domain/time/dates';
-import type { CoreDeps } from '../../runtime/deps.ts';
+import type { CoreDeps } from '../../db/core.ts';
 import { requireKnownStore } from '../stores/find-store.ts';
 import { readWindow } from './history.ts';
 

@@ -5,7 +5,7 @@ import { learnBlend, OUTLOOK_MINUTES, outlookAt } from '@salon/domain/forecast/o
 import { isOpenAt } from '@salon/domain/stores/opening-hours';
 import { MINUTE_MS } from '@salon/domain/time/duration';
 import { wallMinuteAt } from '@salon/domain/time/zone-offsets';
-import type { CoreDeps } from '../../runtime/deps.ts';
+import type { CoreDeps } from '../../db/core.ts';
 import { requireActiveStore, timesOf } from '../stores/find-store.ts';
 import { selectWaits } from '../waits/list-waits.ts';
 import { fromHistory } from './history.ts';

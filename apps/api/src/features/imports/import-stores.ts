@@ -1,7 +1,7 @@
 import { MAX_LISTED, type StoreImportReport } from '@salon/contract/imports';
+import type { CoreDeps } from '../../db/core.ts';
 import { allowLongWork } from '../../db/raw.ts';
 import { transact } from '../../db/transact.ts';
-import type { CoreDeps } from '../../runtime/deps.ts';
 import { lockStores, writeStores } from '../store-records/write-stores.ts';
 import { IMPORT_LOCK, type ImportOptions } from './import-options.ts';
 import { readStores } from './read-stores.ts';

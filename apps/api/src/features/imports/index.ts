@@ -3,9 +3,9 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { getImportProgress, importStores, importWaits } from '@salon/contract/imports';
 import { exportStoresCsv, exportStoresXlsx } from '@salon/contract/store-records';
+import type { Feature } from '../../http/feature.ts';
 import { type RouteInput, route } from '../../http/route.ts';
 import { perServer } from '../../runtime/deps.ts';
-import type { Feature } from '../../runtime/feature.ts';
 import type { ImportOptions } from './import-options.ts';
 
 const sharesDone = perServer(() => new Map<string | undefined, number>());

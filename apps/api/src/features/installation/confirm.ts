@@ -1,7 +1,7 @@
 import { iso } from '@salon/domain/time/dates';
+import type { CoreDeps } from '../../db/core.ts';
 import { installation } from '../../db/schema.ts';
 import { readClock, saveClock } from '../../jobs/clock-watch.ts';
-import type { CoreDeps } from '../../runtime/deps.ts';
 import { type AuditActor, audit } from '../audit/audit.ts';
 
 /** Whether there was a leap to confirm. */

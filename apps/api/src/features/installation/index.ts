@@ -1,6 +1,6 @@
 import { confirmClock } from '@salon/contract/health';
+import type { Feature } from '../../http/feature.ts';
 import { route } from '../../http/route.ts';
-import type { Feature } from '../../runtime/feature.ts';
 import { trustClock } from './confirm.ts';
 
 export const installationFeature: Feature = {

@@ -1,8 +1,8 @@
 import { listMessages, markMessage, sendMessage } from '@salon/contract/messages';
 import { DAY_MS } from '@salon/domain/time/duration';
 import { lt } from 'drizzle-orm';
+import type { Feature } from '../../http/feature.ts';
 import { route } from '../../http/route.ts';
-import type { Feature } from '../../runtime/feature.ts';
 import { setDealtWith } from './mark-message.ts';
 import { messagesFrom, readInbox } from './queries.ts';
 import { messages } from './schema.ts';

@@ -1,7 +1,7 @@
 import { getNotices, listNotices, postNotice, removeNotice, updateNotice } from '@salon/contract/notices';
 import { lt } from 'drizzle-orm';
+import type { Feature } from '../../http/feature.ts';
 import { publicRead, route } from '../../http/route.ts';
-import type { Feature } from '../../runtime/feature.ts';
 import { currentNotices, KEEP_ENDED_MS, NOTICES_TOPIC, noticesOf } from './queries.ts';
 import { addNotice, changeNotice, deleteNotice } from './save-notice.ts';
 import { notices } from './schema.ts';

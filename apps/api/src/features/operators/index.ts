@@ -5,8 +5,8 @@ import {
   removeOperator,
   updateOperator,
 } from '@salon/contract/operators';
+import type { Feature } from '../../http/feature.ts';
 import { route } from '../../http/route.ts';
-import type { Feature } from '../../runtime/feature.ts';
 import { authenticateOperator, requireOperator } from './authenticate.ts';
 import { mailInvitation } from './invitation.ts';
 import { allOperators } from './queries.ts';

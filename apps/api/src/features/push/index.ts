@@ -1,6 +1,6 @@
 import { getPushKey, subscribeToPush, unsubscribeFromPush } from '@salon/contract/push';
+import type { Feature } from '../../http/feature.ts';
 import { publicRead, route } from '../../http/route.ts';
-import type { Feature } from '../../runtime/feature.ts';
 import { dropDeadTokens } from './dead-tokens.ts';
 import { sendDuePushes, watchLanes } from './sender.ts';
 import { browsersOf, forgetOldSubscriptions, subscribeSession, unsubscribeSession } from './subscriptions.ts';

@@ -1,8 +1,8 @@
 import { setTimeout } from 'node:timers/promises';
 import { SECOND_MS } from '@salon/domain/time/duration';
 import { isOutage } from '../../db/errors.ts';
+import type { Stop } from '../../runtime/deps.ts';
 import { type Deps, perServer } from '../../runtime/deps.ts';
-import type { Stop } from '../../runtime/feature.ts';
 import { deliverBatch } from './deliver.ts';
 import { deliverMailBatch } from './deliver-mail.ts';
 import { LANE_RULES } from './lanes.ts';

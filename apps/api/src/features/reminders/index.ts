@@ -1,6 +1,6 @@
 import { askToUnsubscribe, unsubscribe } from '@salon/contract/reminders';
+import type { Feature } from '../../http/feature.ts';
 import { route } from '../../http/route.ts';
-import type { Feature } from '../../runtime/feature.ts';
 import { sendDueReminders } from './send-reminders.ts';
 import { turnReminderOff, unsubscribePage } from './unsubscribe.ts';
 

@@ -1,6 +1,6 @@
 import { addDays, utcDate } from '@salon/domain/time/dates';
 import { and, eq, isNotNull, lt } from 'drizzle-orm';
-import type { CoreDeps } from '../../runtime/deps.ts';
+import type { CoreDeps } from '../../db/core.ts';
 import { places } from '../line/schema.ts';
 import { rollUp } from './roll-up.ts';
 import { reportDays, reportMarks } from './schema.ts';

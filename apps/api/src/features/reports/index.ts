@@ -8,8 +8,8 @@ import {
   setWeeklyMail,
 } from '@salon/contract/reports';
 import { csvDownload } from '../../http/csv.ts';
+import type { Feature } from '../../http/feature.ts';
 import { route } from '../../http/route.ts';
-import type { Feature } from '../../runtime/feature.ts';
 import { forgetOldPlaces } from './forget-places.ts';
 import { promiseAccuracy } from './promises.ts';
 import { readDays } from './read-days.ts';

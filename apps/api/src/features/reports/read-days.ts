@@ -4,8 +4,8 @@ import { type listReportDays, MAX_DAY_ROWS, type Period } from '@salon/contract/
 import { figuresOf } from '@salon/domain/reports/figures';
 import { addDays, daysBetween } from '@salon/domain/time/dates';
 import { and, between, count, eq } from 'drizzle-orm';
+import type { CoreDeps } from '../../db/core.ts';
 import type { Operator } from '../../runtime/actors.ts';
-import type { CoreDeps } from '../../runtime/deps.ts';
 import { stores } from '../stores/schema.ts';
 import { scopeOf } from './read-report.ts';
 import { rollUp } from './roll-up.ts';

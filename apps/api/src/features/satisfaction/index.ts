@@ -11,8 +11,8 @@ import {
   listScoreDrops,
 } from '@salon/contract/survey-reports';
 import { csvDownload } from '../../http/csv.ts';
+import type { Feature } from '../../http/feature.ts';
 import { publicRead, route } from '../../http/route.ts';
-import type { Feature } from '../../runtime/feature.ts';
 import { readHeatMap } from '../forecast/read-heat-map.ts';
 import { comparedStores, comparisonPage, droppedStores } from './compare-stores.ts';
 import { readFaces } from './read-faces.ts';

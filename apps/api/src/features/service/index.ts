@@ -1,9 +1,9 @@
 import { getService } from '@salon/contract/service';
 import { iso } from '@salon/domain/time/dates';
 import manifest from '../../../../../package.json' with { type: 'json' };
+import type { Feature } from '../../http/feature.ts';
 import { route } from '../../http/route.ts';
 import { housekeepingJobs } from '../../jobs/housekeeping.ts';
-import type { Feature } from '../../runtime/feature.ts';
 import { mapStyleOf } from '../chain/map-style.ts';
 import { currentChain } from '../chain/read-chain.ts';
 

@@ -1,8 +1,8 @@
 import { exportStaffingPlan, getStaffingPlan, type StaffingPlan } from '@salon/contract/staffing';
 import { WEEKDAY_NAMES } from '@salon/domain/time/dates';
 import { type CsvCell, csvDownload } from '../../http/csv.ts';
+import type { Feature } from '../../http/feature.ts';
 import { route } from '../../http/route.ts';
-import type { Feature } from '../../runtime/feature.ts';
 import { readPlan } from './read-plan.ts';
 
 function planSheet({ weekdays }: StaffingPlan): CsvCell[][] {

@@ -5,7 +5,7 @@ import { HISTORY_DAYS, planWeekday, type Target } from '@salon/domain/reports/st
 import { addDays, weekdayOf } from '@salon/domain/time/dates';
 import { groupBy } from '@salon/toolkit/group-by';
 import { and, between, eq } from 'drizzle-orm';
-import type { CoreDeps } from '../../runtime/deps.ts';
+import type { CoreDeps } from '../../db/core.ts';
 import { reportDate } from '../reports/report-date.ts';
 import { rollUp } from '../reports/roll-up.ts';
 import { reportDays } from '../reports/schema.ts';

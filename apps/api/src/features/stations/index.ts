@@ -1,6 +1,6 @@
 import { searchAddress, searchStations } from '@salon/contract/stations';
+import type { Feature } from '../../http/feature.ts';
 import { publicRead, route } from '../../http/route.ts';
-import type { Feature } from '../../runtime/feature.ts';
 import { findAddress, findStations } from './find-stations.ts';
 import { forgetOldSearches } from './look-up.ts';
 

@@ -5,8 +5,8 @@ import type { Language } from '@salon/domain/people/profile';
 import { DAY_MS } from '@salon/domain/time/duration';
 import { eq, lt } from 'drizzle-orm';
 import { type Geocoder, GeocoderBlocked, type Region } from '../../adapters/geocoder/geocoder.ts';
+import { sha256 } from '../../base/sha256.ts';
 import { type Deps, perServer } from '../../runtime/deps.ts';
-import { sha256 } from '../../runtime/sha256.ts';
 import { endTurn, takeTurn } from './geocoder-turn.ts';
 import { stationSearches } from './schema.ts';
 

@@ -5,8 +5,8 @@ import {
   searchStoreRecords,
   setSpecialHours,
 } from '@salon/contract/store-records';
+import type { Feature } from '../../http/feature.ts';
 import { route } from '../../http/route.ts';
-import type { Feature } from '../../runtime/feature.ts';
 import { changeStore, createStore } from './save-store.ts';
 import { changeSpecialHours } from './special-hours.ts';
 import { readRecord, searchRecords } from './store-records.ts';

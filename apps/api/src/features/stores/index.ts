@@ -1,6 +1,6 @@
 import { listStores } from '@salon/contract/stores';
+import type { Feature } from '../../http/feature.ts';
 import { publicRead } from '../../http/route.ts';
-import type { Feature } from '../../runtime/feature.ts';
 import { STORES_TOPIC } from './find-store.ts';
 import { listShownStores } from './list-stores.ts';
 

@@ -2,7 +2,7 @@ import type { Store } from '@salon/contract/stores';
 import { fullAddress } from '@salon/domain/stores/address';
 import { addDays, iso } from '@salon/domain/time/dates';
 import { zoneClockAt } from '@salon/domain/time/zone-offsets';
-import type { CoreDeps } from '../../runtime/deps.ts';
+import type { CoreDeps } from '../../db/core.ts';
 import { shownToCustomers } from './find-store.ts';
 import { stores } from './schema.ts';
 

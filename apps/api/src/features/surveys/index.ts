@@ -1,6 +1,6 @@
 import * as contract from '@salon/contract/tickets';
+import type { Feature } from '../../http/feature.ts';
 import { route } from '../../http/route.ts';
-import type { Feature } from '../../runtime/feature.ts';
 import { answerSurvey } from './answer-survey.ts';
 import { answersData } from './personal-data.ts';
 

@@ -1,7 +1,7 @@
 import { and, eq, isNotNull, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Db } from '../../db/database.ts';
-import type { PersonalData } from '../../runtime/feature.ts';
+import type { PersonalData } from '../../http/feature.ts';
 import { users } from '../accounts/schema.ts';
 import { stores } from '../stores/schema.ts';
 import { answers } from './schema.ts';

@@ -1,6 +1,6 @@
 import * as contract from '@salon/contract/tickets';
+import type { Feature } from '../../http/feature.ts';
 import { route } from '../../http/route.ts';
-import type { Feature } from '../../runtime/feature.ts';
 import { correctTicket } from './correct-ticket.ts';
 import { expireTickets } from './expire-tickets.ts';
 import type { FindPlace } from './find-place.ts';

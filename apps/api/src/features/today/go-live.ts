@@ -2,7 +2,7 @@ import { GO_LIVE_STEPS, type GoLiveStep } from '@salon/contract/today';
 import { DEFAULT_CHAIN_NAME } from '@salon/domain/chain/chain';
 import { eq, type SQL, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
-import type { CoreDeps } from '../../runtime/deps.ts';
+import type { CoreDeps } from '../../db/core.ts';
 import { hasReviewedLegal } from '../chain/legal/texts.ts';
 import { hasPrices } from '../chain/prices.ts';
 import { currentChain } from '../chain/read-chain.ts';

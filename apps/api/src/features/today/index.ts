@@ -1,8 +1,8 @@
 import { getToday, type Today } from '@salon/contract/today';
+import type { Feature } from '../../http/feature.ts';
 import { route } from '../../http/route.ts';
 import { readHealth } from '../../jobs/health.ts';
 import type { Deps } from '../../runtime/deps.ts';
-import type { Feature } from '../../runtime/feature.ts';
 import { failingDeliveries } from '../push/failing.ts';
 import { stepsDone } from './go-live.ts';
 import { storesToday } from './stores-today.ts';

@@ -1,9 +1,9 @@
 import type { LiveWait } from '@salon/contract/waits';
 import { iso } from '@salon/domain/time/dates';
 import { eq } from 'drizzle-orm';
+import type { CoreDeps } from '../../db/core.ts';
 import { transact } from '../../db/transact.ts';
 import type { Operator } from '../../runtime/actors.ts';
-import type { CoreDeps } from '../../runtime/deps.ts';
 import { audit } from '../audit/audit.ts';
 import { requireActiveStore } from '../stores/find-store.ts';
 import { liveWaits } from './schema.ts';

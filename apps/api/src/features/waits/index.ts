@@ -1,6 +1,6 @@
 import { enterWait, listWaits } from '@salon/contract/waits';
+import type { Feature } from '../../http/feature.ts';
 import { publicRead, route } from '../../http/route.ts';
-import type { Feature } from '../../runtime/feature.ts';
 import { STORES_TOPIC } from '../stores/find-store.ts';
 import { enterCount } from './enter-wait.ts';
 import { selectWaits } from './list-waits.ts';

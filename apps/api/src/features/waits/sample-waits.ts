@@ -3,7 +3,7 @@ import { isOpenAt } from '@salon/domain/stores/opening-hours';
 
 import { MINUTE_MS } from '@salon/domain/time/duration';
 import { eq } from 'drizzle-orm';
-import type { CoreDeps } from '../../runtime/deps.ts';
+import type { CoreDeps } from '../../db/core.ts';
 import { timesOf } from '../stores/find-store.ts';
 import { stores } from '../stores/schema.ts';
 import { liveWaits, waitSamples } from './schema.ts';

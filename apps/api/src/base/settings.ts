@@ -1,7 +1,7 @@
 import { Email, wholeNumber } from '@salon/contract/fields';
 import { isTimeZone } from '@salon/domain/time/calendar';
 import * as v from 'valibot';
-import { addressList, LOOPBACK } from '../http/client-address.ts';
+import { addressList, LOOPBACK } from './address-list.ts';
 import { UserError } from './user-error.ts';
 
 // Messages never quote a value: it may hold a password.

@@ -1,9 +1,9 @@
 import type { Db, Tx } from '../db/database.ts';
 import type { Announce } from '../db/transact.ts';
-import type { PageHandler, Route } from '../http/route.ts';
 import type { Job } from '../jobs/job.ts';
-import type { Customer, Device, Operator } from './actors.ts';
-import type { Deps } from './deps.ts';
+import type { Customer, Device, Operator } from '../runtime/actors.ts';
+import type { Deps, Stop } from '../runtime/deps.ts';
+import type { PageHandler, Route } from './route.ts';
 
 /** Each turns a bearer token into its holder, or throws `unauthenticated`, `forbidden` or `unavailable`. */
 export interface Authenticators {
@@ -20,8 +20,6 @@ export interface PersonalData {
   /** Runs in the deletion's transaction, before the user's row goes and takes its dependants with it. */
   erase?(tx: Tx, userId: string, announce: Announce, deps: Deps): Promise<void>;
 }
-
-export type Stop = () => void | Promise<void>;
 
 export interface Feature {
   routes?: readonly Route[];

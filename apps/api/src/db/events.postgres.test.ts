@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { afterAll, expect, test } from 'vitest';
-import { transact } from '../db/transact.ts';
 import { salonForFile, startSalon } from '../testing/salon.ts';
+import { transact } from './transact.ts';
 
 const writer = await salonForFile();
 const reader = await startSalon({ beside: writer });

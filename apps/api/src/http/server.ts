@@ -1,7 +1,7 @@
-import { createListener } from '../http/listener.ts';
-import type { Port } from '../http/port.ts';
-import type { Deps } from './deps.ts';
-import type { Feature, Stop } from './feature.ts';
+import type { Deps, Stop } from '../runtime/deps.ts';
+import type { Feature } from './feature.ts';
+import { createListener } from './listener.ts';
+import type { Port } from './port.ts';
 
 /** Starts the features and answers requests. Stopping lets requests under way finish, and leaves the database open. */
 export async function startServer(deps: Deps, features: readonly Feature[], port: Port): Promise<Stop> {

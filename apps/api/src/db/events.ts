@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
-import type { Database, Db } from '../db/database.ts';
-import { prepared } from '../db/raw.ts';
+import type { Database, Db } from './database.ts';
+import { prepared } from './raw.ts';
 
 export type Change = readonly [topic: string, key: string | null];
 
