@@ -7,7 +7,3 @@ export const instant = customType<{ data: number; driverData: string }>({
   toDriver: iso,
   fromDriver: (text) => Date.parse(text),
 });
-
-export function parseInstant(text: string | null): number | null {
-  return text === null ? null : Date.parse(text);
-}

@@ -9,7 +9,7 @@ import type { Deps } from '../runtime/deps.ts';
 import { readClock } from './clock-watch.ts';
 import { jobRuns } from './schema.ts';
 
-export const OVERDUE_MS = 15 * MINUTE_MS;
+const OVERDUE_MS = 15 * MINUTE_MS;
 
 export async function readHealth(db: Db): Promise<Health> {
   const nowMs = Date.now();
