@@ -72,3 +72,15 @@ export const listStores = endpoint({
   access: 'public',
   reply: v.object({ stores: v.array(Store) }),
 });
+
+/** A store as its operators see it, which they do before it has a position. */
+export const MyStore = v.pick(Store, ['code', 'name', 'timeZone', 'hours', 'clock']);
+export type MyStore = v.InferOutput<typeof MyStore>;
+
+export const listMyStores = endpoint({
+  method: 'GET',
+  path: '/operator/me/stores',
+  summary: 'The active stores that the operator works for, with a position or not',
+  access: 'operator',
+  reply: v.object({ stores: v.array(MyStore) }),
+});

@@ -7,7 +7,7 @@ import {
   searchStoreRecords,
   setSpecialHours,
 } from '@salon/contract/store-records';
-import { listStores } from '@salon/contract/stores';
+import { listMyStores, listStores } from '@salon/contract/stores';
 import { enterWait, listWaits } from '@salon/contract/waits';
 import { MINUTE_MS } from '@salon/domain/time/duration';
 import { seededRandom } from '@salon/toolkit/random';
@@ -351,4 +351,15 @@ test('a poll of 600 stores with counters is under 8 kB on the wire', async () =>
   const { headers, json } = await salon.request('GET', '/waits');
   expect(json.waits.length).toBeGreaterThan(600);
   expect(Number(headers.get('content-length'))).toBeLessThan(7_500);
+});
+
+test('operators can choose a store that has no position yet, staff among their own only', async () => {
+  const unplaced = { name: 'Soon', address: '1 New Road' };
+  for (const code of ['SOON1', 'SOON2']) await admin(addStore, { body: { code, ...unplaced } });
+  await admin(addStore, { body: { code: 'SOON3', ...unplaced, active: false } });
+  const codesFor = async (call) =>
+    (await call(listMyStores)).stores.map(({ code }) => code).filter((code) => code.startsWith('SOON'));
+  expect(await codesFor(admin)).toEqual(['SOON1', 'SOON2']);
+  expect(await codesFor((await signInStaff(salon, ['SOON2'])).call)).toEqual(['SOON2']);
+  expect(await listed('SOON1')).toBeUndefined();
 });

@@ -1,8 +1,8 @@
-import { listStores } from '@salon/contract/stores';
+import { listMyStores, listStores } from '@salon/contract/stores';
 import type { Feature } from '../../http/feature.ts';
-import { publicRead } from '../../http/route.ts';
+import { publicRead, route } from '../../http/route.ts';
 import { STORES_TOPIC } from './find-store.ts';
-import { listShownStores } from './list-stores.ts';
+import { listShownStores, listStoresOf } from './list-stores.ts';
 
 export const storesFeature: Feature = {
   routes: [
@@ -11,5 +11,6 @@ export const storesFeature: Feature = {
       sharedMaxAgeSeconds: 60,
       read: async ({ deps }) => ({ stores: await listShownStores(deps) }),
     }),
+    route(listMyStores, async ({ deps, actor }) => ({ stores: await listStoresOf(deps, actor) })),
   ],
 };
