@@ -2,11 +2,13 @@ import { MINUTE_MS } from '../time/duration.ts';
 import type { Experience } from './experience.ts';
 import type { Pace } from './pace.ts';
 
-/** What the counter shows of the floor. Both are hints: staff may have left either as it was. */
+/** What the counter shows of the floor. The headcount and the cuts are hints: staff may have left either as it was. */
 export interface Floor {
   stylists: number;
   /** The start of each cut that has not been finished. */
   cutsStartedAtMs: readonly number[];
+  /** Both come from the chairs' own buttons, so no other chair can be free, however fast the line has moved. */
+  byChairs?: boolean;
 }
 
 /** A share of a chair, which comes free in so many minutes, and again after every turn. */
@@ -71,12 +73,13 @@ export function openingsOf({ floor, experience, pace, busy, nowMs }: Situation):
     cutOpenings(Math.max(0, nowMs - atMs) / MINUTE_MS, Math.max(LEAST_UNTAPPED, untapped), pace),
   );
   const cutting = chairsIn(cuts);
+  const staffed = Math.min(pace.hintedChairs, floor.byChairs ? floor.stylists : Infinity);
   // A stylist who finished and then went on a break has left the headcount.
-  const spare = Math.max(0, Math.max(floor.stylists, pace.hintedChairs) - cutting);
+  const spare = Math.max(0, Math.max(floor.stylists, staffed) - cutting);
   const between = Math.min(spare, changingOver(experience, floor, nowMs));
   const free = busy
     ? { minutes: 0.5, share: between }
-    : { minutes: 0, share: Math.max(between, Math.max(1, pace.hintedChairs) - cutting) };
+    : { minutes: 0, share: Math.max(between, Math.max(1, staffed) - cutting) };
 
   const now = cutting + free.share;
   const later =

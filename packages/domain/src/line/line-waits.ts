@@ -20,8 +20,12 @@ export function waitsOf(line: Line, newcomers: number, nowMs: number, dueAtMs: n
     ...order.map((place) => progressOf(place, nowMs).returnedAtMs ?? readyAt(place, nowMs)),
     ...Array<number>(newcomers).fill(Math.max(dueAtMs, nowMs)),
   ];
-  const cutsStartedAtMs = placesIn(line, ['cutting'], nowMs).map((place) => progressOf(place, nowMs).sinceMs);
-  const floor = { stylists: Math.max(1, onDuty(line)), cutsStartedAtMs };
+  const cuts = placesIn(line, ['cutting'], nowMs).map((place) => progressOf(place, nowMs));
+  const floor = {
+    stylists: Math.max(1, onDuty(line)),
+    cutsStartedAtMs: cuts.map(({ sinceMs }) => sinceMs),
+    byChairs: line.presses.length > 0 && cuts.every(({ chair }) => chair !== null),
+  };
   const all = estimateWaits(readyAtMs, floor, line.experience, nowMs);
   return { order, waits: all.slice(0, order.length), joining: all.slice(order.length) };
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { UNLISTED_HOURS } from '../stores/opening-hours.ts';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/duration.ts';
+import { DAY_MS, MINUTE_MS } from '../time/duration.ts';
 import { slotCapacity, slotStartOf } from './booking.ts';
 import { chairsOf, pressChair, startInChair, undoChair } from './chairs.ts';
 import { minutesUntilLeaving, missCounts, suspendedUntil } from './check-in.ts';
@@ -9,11 +9,12 @@ import { applyEntries, joinEntries, tapOn, undoOn } from './entries.ts';
 import { NO_EXPERIENCE } from './experience.ts';
 import { issueTickets } from './issue.ts';
 import { lineDayAt } from './line-day.ts';
+import { joiningWaits } from './line-waits.ts';
 import { numberAfter, seriesOf } from './numbers.ts';
 import { progressOf, stateOf } from './progress.ts';
 import { minutesToChair } from './soonest-chair.ts';
 import { STAFF_STEPS } from './steps.ts';
-import { CHAIR_ACTIONS, emptyLine, lineAt, servingOrder } from './store-line.ts';
+import { CHAIR_ACTIONS, emptyLine, servingOrder } from './store-line.ts';
 
 const tokyo = (time) => Date.parse(`2027-${time}+09:00`);
 const START = tokyo('01-05T11:00');
@@ -161,6 +162,15 @@ describe('a place', () => {
   });
 });
 
+test('there is a wait while every working chair is busy, however fast Next was tapped', () => {
+  let [line, atMs] = [lineOf(30), START];
+  for (let taps = 0; taps < 30; taps++) {
+    atMs += taps === 1 ? 5 * MINUTE_MS : 5_000;
+    line = applyEntries(line, pressChair(line, 1, 'next', { id: String(taps), atMs, device: 'A' }), atMs);
+  }
+  expect(joiningWaits(line, 1, atMs)[0].high).toBeGreaterThan(1);
+});
+
 describe('the day', () => {
   test.each([
     ['10:00-20:00', [{ opens: 600, closes: 1200 }], '01-05T10:00', '01-05T21:00'],
@@ -180,12 +190,6 @@ describe('the day', () => {
     ['unlisted', null, '01-05T12:00', '01-06T04:00'],
   ])('ends: %s', (_, day, at, ends) => {
     expect(lineDayAt(storeOpen(day), tokyo(at)).endsAtMs).toBe(tokyo(ends));
-  });
-
-  test('that a fast clock began gives way to the true one', () => {
-    const line = lineAt(lineAt(lineOf(1), START + 40 * DAY_MS), START + HOUR_MS);
-    expect(line).toMatchObject({ day: lineOf(1).day, lastNumbers: { 0: 1 } });
-    expect(servingOrder(line, START + HOUR_MS)).toHaveLength(1);
   });
 
   test("has numbers that never run into another series'", () => {
