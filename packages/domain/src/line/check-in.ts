@@ -47,9 +47,9 @@ export function isInContact(contactAtMs: number | null, nowMs: number): boolean 
   return contactAtMs !== null && nowMs - contactAtMs <= CONTACT_LOST_MS;
 }
 
-const MISSES_ALLOWED = 3;
-const MISS_WINDOW_MS = 30 * DAY_MS;
-const SUSPENSION_MS = 7 * DAY_MS;
+export const MISSES_ALLOWED = 3;
+export const MISS_WINDOW_MS = 30 * DAY_MS;
+export const SUSPENSION_MS = 7 * DAY_MS;
 /** No older miss can matter. */
 export const MISS_MEMORY_MS = MISS_WINDOW_MS + SUSPENSION_MS;
 
