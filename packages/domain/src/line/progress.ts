@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '../time/duration.ts';
-import { isInLine, type PlaceState } from './states.ts';
+import { isInLine, type PlaceState, wasCut } from './states.ts';
 import { type Progress, STAFF_STEPS, STEP_RULES, type StaffStep } from './steps.ts';
 import { LAST_TAP, type Place, type Tap, UNKNOWN_NUMBER } from './taps.ts';
 
@@ -59,8 +59,7 @@ function take(moves: Move[], tap: Tap, place: Place): boolean {
   const last = moves.at(-1);
   const now = lapse(last?.after ?? justIssued(place), place, tap.atMs);
   const { from, to, settledIn, outranksMiss } = STEP_RULES[tap.step];
-  const inAnotherChair =
-    now.state === 'cutting' && (tap.chair ?? now.chair) !== (now.chair ?? tap.chair ?? null);
+  const inAnotherChair = wasCut(now.state) && (tap.chair ?? now.chair) !== (now.chair ?? tap.chair ?? null);
   if (inAnotherChair || tap.atMs >= place.day.endsAtMs) return false;
 
   const isOwn = last?.taps.some(({ device }) => device === tap.device);

@@ -180,22 +180,32 @@ test('a counter runs a day that began offline, and its tickets then fall into th
   expect([await scan(), tablet.unfit]).toEqual(['200', []]);
 });
 
-test('of two tablets that took the same person offline, the later is told', async () => {
-  const { store, tablets } = await shop();
-  await store.issue();
-  for (const [side, tablet] of tablets.entries()) {
-    await tablet.sync();
-    tablet.network = 'down';
-    pass(1);
-    await tablet.make((line, stamp) => pressChair(line, side + 1, 'next', stamp));
-  }
-  for (const tablet of tablets) {
-    tablet.network = 'up';
-    await tablet.sync();
-  }
-  expect(tablets.map(({ unfit }) => unfit)).toMatchObject([[], [{ number: 1 }]]);
-  expect((await store.line()).turns).toMatchObject([{ number: 1, chair: 1 }]);
-});
+test.each([
+  ['is in a chair', [], [1, 2]],
+  ['has had their cut', ['done'], [undefined, 2]],
+])(
+  'an offline Next that took someone who %s is reported, and Not here after it stands',
+  async (_, more, seated) => {
+    const { store, tablets } = await shop();
+    for (const _ of [1, 2, 3]) await store.issue();
+    for (const [side, tablet] of tablets.entries()) {
+      await tablet.sync();
+      tablet.network = 'down';
+      for (const action of ['next', ...(side ? ['not_here'] : more)]) {
+        pass(1);
+        await tablet.make((line, stamp) => pressChair(line, side + 1, action, stamp));
+      }
+    }
+    for (const tablet of [...tablets, ...tablets]) {
+      tablet.network = 'up';
+      await tablet.sync();
+    }
+    expect(tablets.map(({ unfit }) => unfit.map(({ number }) => number))).toEqual([[], [1, 1]]);
+    for (const { shown } of tablets)
+      expect(chairsOf(shown(), now()).map(({ place }) => place?.number)).toEqual(seated);
+    expect(await store.order()).toEqual([3]);
+  },
+);
 
 test("a counter cannot hand in another series' numbers or another store's barcodes", async () => {
   const [{ store }, other] = [await shop(), await openStore()];
