@@ -1,9 +1,7 @@
 import type { StoreTimes } from '../stores/opening-hours.ts';
-import { DAY_MS } from '../time/duration.ts';
 import { type Closure, isInContact } from './check-in.ts';
 import type { Experience } from './experience.ts';
 import { type LineDay, lineDayAt, revisedEndOf } from './line-day.ts';
-import { withNumberUsed } from './numbers.ts';
 import { progressOf, stateOf } from './progress.ts';
 import { isInLine, type PlaceState } from './states.ts';
 import type { Logged, Place } from './taps.ts';
@@ -72,19 +70,15 @@ function withDayEnd<L extends Line>(line: L, endsAtMs: number): L {
   return { ...line, day, places };
 }
 
-/** A day cannot end further ahead than this, unless it was begun by a clock that ran fast. */
-const LONGEST_DAY_MS = 3 * DAY_MS;
-
 /** The line on the day that `nowMs` falls in. Call it before any other rule. */
 export function lineAt<L extends Line>(stored: L, nowMs: number): L {
-  const revisedMs = revisedEndOf(stored.store, stored.day, stored.store.timesEditedAtMs ?? nowMs);
-  const line = withDayEnd(stored, revisedMs - nowMs > LONGEST_DAY_MS ? nowMs : revisedMs);
+  const line = withDayEnd(
+    stored,
+    revisedEndOf(stored.store, stored.day, stored.store.timesEditedAtMs ?? nowMs),
+  );
   if (nowMs < line.day.endsAtMs) return line;
-  const next = { number: line.day.number + 1, ...lineDayAt(line.store, nowMs) };
-  // Once a fast clock is put right, the day that it cut short goes on.
-  const resumed = line.places.filter(({ day }) => day.date === next.date && day.endsAtMs > nowMs);
-  const lastNumbers = resumed.reduce((used, { number }) => withNumberUsed(used, number), {});
-  return { ...line, day: resumed[0]?.day ?? next, lastNumbers, paused: false, closure: null, presses: [] };
+  const day = { number: line.day.number + 1, ...lineDayAt(line.store, nowMs) };
+  return { ...line, day, lastNumbers: {}, paused: false, closure: null, presses: [] };
 }
 
 /** The line's day, or an earlier one for something that a tablet did before that began. */

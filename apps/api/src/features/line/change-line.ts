@@ -1,7 +1,7 @@
 import { whyCheckInClosed } from '@salon/domain/line/admission';
 import { type LineWaits, waitsOf } from '@salon/domain/line/line-waits';
 import { stateOf } from '@salon/domain/line/progress';
-import { isTended, lineAt, liveCount } from '@salon/domain/line/store-line';
+import { isTended, liveCount } from '@salon/domain/line/store-line';
 import { oneAtATime } from '@salon/toolkit/one-at-a-time';
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { Tx } from '../../db/database.ts';
@@ -9,7 +9,7 @@ import { type Announce, transact } from '../../db/transact.ts';
 import { rowWriter } from '../../db/typed-statements.ts';
 import { type Deps, perServer } from '../../runtime/deps.ts';
 import { setLiveWait } from '../waits/set-live-wait.ts';
-import { lockLine, recentPlaces } from './load-line.ts';
+import { lineNow, lockLine, recentPlaces } from './load-line.ts';
 import { lineRowOf, placeFrom, placeRowOf } from './rows.ts';
 import { lines, type PlaceRow, places } from './schema.ts';
 import { LINES_TOPIC, type StoreLine } from './store-line.ts';
@@ -45,18 +45,18 @@ const writePlaces = rowWriter(places, 'barcode');
 
 async function loadPlaces(
   tx: Tx,
-  storeId: string,
+  line: StoreLine,
   nowMs: number,
   older?: OlderPlaces,
 ): Promise<Map<string, PlaceRow>> {
-  const rows = await recentPlaces(tx, storeId, nowMs);
+  const rows = await recentPlaces(tx, line, nowMs);
   const wanted = older?.(rows);
   if (wanted)
     rows.push(
       ...(await tx
         .select()
         .from(places)
-        .where(and(eq(places.storeId, storeId), wanted))),
+        .where(and(eq(places.storeId, line.store.id), wanted))),
     );
   return new Map(rows.map((row) => [row.barcode, row]));
 }
@@ -94,9 +94,9 @@ export async function changeLine(
   const stored = await lockLine(tx, code, deps.clock.now());
   // Read now that the lock is held, so that a line's changes are in order of time.
   const nowMs = deps.clock.now();
-  const rows = await loadPlaces(tx, stored.store.id, nowMs, older);
+  const rows = await loadPlaces(tx, stored, nowMs, older);
   const loaded = new Set([...rows.values()].map(placeFrom));
-  const changed = change(lineAt({ ...stored, places: [...loaded] }, nowMs), nowMs);
+  const changed = change(lineNow(stored, [...loaded], nowMs), nowMs);
   const waits = waitsOf(changed, 1, nowMs);
   const told = await tellHolders(tx, changed, { waits, rows }, nowMs);
   const line = { ...told, version: stored.version + 1, changedAtMs: nowMs };

@@ -70,7 +70,7 @@ export const lineFeature: Feature = {
     route(closeStoreNow, ({ deps, actor, params, body }) => setClosure(deps, actor, params.code, body)),
     route(reopenStore, ({ deps, actor, params }) => setClosure(deps, actor, params.code, null)),
   ],
-  jobs: [{ name: 'settle-lines', cron: '* * * * *', harmless: true, run: (deps) => settleLines(deps) }],
+  jobs: [{ name: 'settle-lines', cron: '* * * * *', run: (deps) => settleLines(deps) }],
   start(deps) {
     const streams = lineStreams(deps);
     const stopFollowing = followTopics(deps, [STORES_TOPIC], (code) => settleLines(deps, code));

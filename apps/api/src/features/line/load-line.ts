@@ -1,7 +1,8 @@
 import { NO_EXPERIENCE } from '@salon/domain/line/experience';
+import { CLOCK_SLACK_MS, setBack } from '@salon/domain/line/set-back';
 import { emptyLine, lineAt } from '@salon/domain/line/store-line';
 import { iso } from '@salon/domain/time/dates';
-import { MINUTE_MS } from '@salon/domain/time/duration';
+import { DAY_MS, MINUTE_MS } from '@salon/domain/time/duration';
 import { and, eq, gt, isNull, or, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
 import { builtOnce } from '../../db/typed-statements.ts';
@@ -9,10 +10,12 @@ import { noSuchStore } from '../stores/find-store.ts';
 import { stores } from '../stores/schema.ts';
 import { lineFrom, lineRowOf, placeFrom, STORE_COLUMNS, storeFrom } from './rows.ts';
 import { lines, type PlaceRow, places } from './schema.ts';
-import type { StoreLine } from './store-line.ts';
+import type { StoreLine, StorePlace } from './store-line.ts';
 
 /** How long a counter is offered Undo on a place that has ended. */
 const RECENT_MS = 15 * MINUTE_MS;
+/** No line's day began longer ago. */
+const WHOLE_DAY_MS = 2 * DAY_MS;
 
 const value = sql.placeholder;
 const storeAndLine = { store: STORE_COLUMNS, line: lines };
@@ -45,9 +48,20 @@ const selectRecent = builtOnce((db) =>
     .prepare('recent_places'),
 );
 
+function wasSetBack({ changedAtMs }: StoreLine, nowMs: number): boolean {
+  return changedAtMs > nowMs + CLOCK_SLACK_MS;
+}
+
 /** The store's open and lately ended places. */
-export function recentPlaces(db: Db, storeId: string, nowMs: number): Promise<PlaceRow[]> {
-  return selectRecent(db).execute({ storeId, since: iso(nowMs - RECENT_MS) });
+export function recentPlaces(db: Db, line: StoreLine, nowMs: number): Promise<PlaceRow[]> {
+  const sinceMs = nowMs - (wasSetBack(line, nowMs) ? WHOLE_DAY_MS : RECENT_MS);
+  return selectRecent(db).execute({ storeId: line.store.id, since: iso(sinceMs) });
+}
+
+/** A stored line with its places, brought to the present. */
+export function lineNow(stored: StoreLine, loaded: readonly StorePlace[], nowMs: number): StoreLine {
+  const line = { ...stored, places: loaded };
+  return lineAt(wasSetBack(line, nowMs) ? setBack(line, nowMs) : line, nowMs);
 }
 
 async function readBareLine(db: Db, code: string, nowMs: number): Promise<StoreLine> {
@@ -79,5 +93,5 @@ export async function lockLine(tx: Db, code: string, nowMs: number): Promise<Sto
 /** The line as it is now, whenever it was last written. Its places are never older than its version. */
 export async function readLine(db: Db, code: string, nowMs: number): Promise<StoreLine> {
   const line = await readBareLine(db, code, nowMs);
-  return lineAt({ ...line, places: (await recentPlaces(db, line.store.id, nowMs)).map(placeFrom) }, nowMs);
+  return lineNow(line, (await recentPlaces(db, line, nowMs)).map(placeFrom), nowMs);
 }

@@ -283,4 +283,30 @@ describe('a step back in time', () => {
     await store.step(2, 'arrive');
     expect([await stateOf(first), await stateOf(second)]).toEqual(['cutting', 'waiting']);
   });
+
+  test.each([3, 23, 48, 40 * 24])(
+    'after the clock ran %i hours fast goes on with the true day, its numbers and everyone in line',
+    async (hours) => {
+      const store = await openStore(DAYTIME);
+      for (const _ of [1, 2]) await store.issue();
+      const person = await checkedIn(store);
+      const phone = await phoneOf(person, store);
+      for (const _ of [4, 5]) await store.issue();
+      for (const number of [1, 5]) await store.step(number, 'remove');
+      await store.press(1, 'next');
+      pass(20 + hours * 60);
+      const meanwhile = await store.issue();
+      await store.press(2, 'done');
+
+      salon.clock.set(at(25));
+      expect(await store.order()).toEqual([3, 4, meanwhile.number]);
+      const { number, wait } = await store.issue();
+      expect(number).toBe(Math.max(5, meanwhile.number) + 1);
+      expect(wait.high).toBeLessThan(90);
+      expect(await phone()).toBe('next');
+      expect(/still stands/.test((await pushes(person)).at(-1))).toBe(hours > 3);
+      await store.step(meanwhile.number, 'start');
+      expect([await stateOf(meanwhile), await store.press(1, 'next')]).toEqual(['cutting', 3]);
+    },
+  );
 });

@@ -2,17 +2,14 @@ import type { CounterBatch, CounterSnapshot } from '@salon/contract/counter-line
 import { applyEntries, type Entries, unfitTaps } from '@salon/domain/line/entries';
 import { isOwnBarcode } from '@salon/domain/line/issue';
 import { seriesOf } from '@salon/domain/line/numbers';
+import { CLOCK_SLACK_MS } from '@salon/domain/line/set-back';
 import type { Line } from '@salon/domain/line/store-line';
 import { iso } from '@salon/domain/time/dates';
-import { MINUTE_MS } from '@salon/domain/time/duration';
 import type { Device } from '../../runtime/actors.ts';
 import type { Deps } from '../../runtime/deps.ts';
 import { changeLine, withBarcodes, write } from './change-line.ts';
 import { readAsCounter } from './heartbeat.ts';
 import { type StoreLine, withContact } from './store-line.ts';
-
-/** How far a counter's reckoning of the server's clock may be ahead of it, as when that is set back. */
-const CLOCK_SLACK_MS = 15 * MINUTE_MS;
 
 function seriesHeldBy({ series }: StoreLine, deviceId: string): number {
   return series.indexOf(deviceId) + 1;

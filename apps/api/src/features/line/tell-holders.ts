@@ -70,7 +70,7 @@ function newsFor(
       : { alert: ending === 'day_ended' ? ending : (line.closure?.reason ?? 'other'), told };
   if (isInLine(state) && isCalledOff(line, nowMs))
     return told.includes('called_off') ? undefined : { alert: 'called_off', told: [...told, 'called_off'] };
-  if (isInLine(state) && told.includes('called_off'))
+  if (isInLine(state) && (told.includes('called_off') || stored?.ending === 'day_ended'))
     return { alert: 'open_after_all', told: told.filter((what) => what !== 'called_off') };
   if (told.includes('next')) return undefined;
   if (isUp(place, waits, nowMs)) return { alert: 'next', told: [...told, 'next'] };
