@@ -1,7 +1,7 @@
 import { Button, NativeSelect, Radio, Stack, Text } from '@mantine/core';
 import { closeStoreNow, reopenStore } from '@salon/contract/counter';
 import { getLine, type PublicLine } from '@salon/contract/queue';
-import type { Store } from '@salon/contract/stores';
+import type { MyStore } from '@salon/contract/stores';
 import { listWaits } from '@salon/contract/waits';
 import { CLOSURE_REASONS, type ClosureReason } from '@salon/domain/line/check-in';
 import { type ReactNode, useState } from 'react';
@@ -64,7 +64,7 @@ function ClosureForm({ line, onDone }: { line: PublicLine; onDone: () => void })
   );
 }
 
-function ClosureDialog({ store, onClose }: { store: Store; onClose: () => void }): ReactNode {
+function ClosureDialog({ store, onClose }: { store: MyStore; onClose: () => void }): ReactNode {
   const query = useRead(getLine, { params: { code: store.code } });
   return (
     <Dialog title={store.name} onClose={onClose}>
@@ -73,7 +73,7 @@ function ClosureDialog({ store, onClose }: { store: Store; onClose: () => void }
   );
 }
 
-export function CloseNow({ store }: { store: Store }): ReactNode {
+export function CloseNow({ store }: { store: MyStore }): ReactNode {
   const t = useStrings(liveWaitStrings);
   const [open, setOpen] = useState(false);
   return (

@@ -1,6 +1,6 @@
 import { Button, Group, TextInput } from '@mantine/core';
 import { useField } from '@mantine/form';
-import type { Store } from '@salon/contract/stores';
+import type { MyStore } from '@salon/contract/stores';
 import { readCount } from '@salon/contract/typed-values';
 import { enterWait, listWaits } from '@salon/contract/waits';
 import { causeOf } from '@salon/domain/text/unreadable';
@@ -17,7 +17,7 @@ import { Form } from '../../ui/Form.tsx';
 const ONE_TAP_COUNTS = [0, 1, 2, 3, 4, 5, 6, 7, 8];
 
 interface OtherCountProps {
-  store: Store;
+  store: MyStore;
   busy: boolean;
   onEnter: (waiting: number) => void;
   onClose: () => void;
@@ -46,7 +46,7 @@ function OtherCount({ store, busy, onEnter, onClose }: OtherCountProps): ReactNo
   );
 }
 
-export function CountButtons({ store, current }: { store: Store; current: number | undefined }): ReactNode {
+export function CountButtons({ store, current }: { store: MyStore; current: number | undefined }): ReactNode {
   const t = useStrings(liveWaitStrings);
   const [typing, setTyping] = useState(false);
   const write = useWrite(enterWait, { refresh: [listWaits], onSuccess: () => setTyping(false) });

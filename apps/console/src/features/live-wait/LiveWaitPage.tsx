@@ -1,6 +1,6 @@
 import { Group, Stack, Tabs, Text } from '@mantine/core';
 import { useMediaQuery } from '@mantine/hooks';
-import type { Store } from '@salon/contract/stores';
+import type { MyStore } from '@salon/contract/stores';
 import { type LiveWait, listWaits } from '@salon/contract/waits';
 import { type WaitDisplay, waitDisplay } from '@salon/domain/forecast/live-wait';
 import { matching } from '@salon/domain/text/search';
@@ -25,14 +25,14 @@ import { CountButtons } from './CountButtons.tsx';
 const REFRESH_MS = 15 * SECOND_MS;
 
 interface Row {
-  store: Store;
+  store: MyStore;
   display: WaitDisplay;
   hasCounter: boolean;
   /** The store is open, and customers see no fresh count. */
   isStale: boolean;
 }
 
-function rowsOf(stores: Store[], waits: LiveWait[], nowMs: number): Row[] {
+function rowsOf(stores: MyStore[], waits: LiveWait[], nowMs: number): Row[] {
   const byCode = new Map(waits.map((wait) => [wait.storeCode, wait]));
   return stores.map((store) => {
     const wait = byCode.get(store.code);
@@ -71,7 +71,7 @@ function StoreCell({
   );
 }
 
-function Counts({ stores, waits }: { stores: Store[]; waits: LiveWait[] }): ReactNode {
+function Counts({ stores, waits }: { stores: MyStore[]; waits: LiveWait[] }): ReactNode {
   const t = useStrings(liveWaitStrings);
   const common = useStrings(commonStrings);
   const nowMs = useNow(REFRESH_MS);
