@@ -43,3 +43,6 @@ UPDATE "lines" SET "experience" = jsonb_build_object(
 	'reachBelow', "experience" -> 'reachBelow',
 	'reachAbove', "experience" -> 'reachAbove'
 ) WHERE "experience" -> 'cutSeconds' IS NOT NULL;
+--> statement-breakpoint
+UPDATE "tickets" t SET "withdrawn_at" = coalesce(p."ended_at", t."scanned_at") FROM "line_tickets" p
+WHERE p."barcode" = t."barcode" AND t."answered_at" IS NULL AND (p."state" = 'missed' OR p."ending" IN ('removed', 'gave_up'));
