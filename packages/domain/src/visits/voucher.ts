@@ -1,6 +1,6 @@
 import { DAY_MS } from '../time/duration.ts';
 
-const VOUCHER_LIFETIME_MS = 90 * DAY_MS;
+export const VOUCHER_LIFETIME_MS = 90 * DAY_MS;
 /** Hexadecimal digits: 64 random bits. */
 export const VOUCHER_CODE_LENGTH = 16;
 
