@@ -29,13 +29,15 @@ export function smtpMailer({ url, from, timeoutMs = 5 * SECOND_MS }: SmtpSetting
       greetingTimeout: timeoutMs,
       socketTimeout: MINUTE_MS,
     });
-  const [codes, others] = [pool(CONNECTIONS.codes), pool(CONNECTIONS.others)];
+  const pools = { codes: pool(CONNECTIONS.codes), others: pool(CONNECTIONS.others) };
   const [sender] = addressparser(from, { flatten: true });
 
   return {
     async send({ to, subject, text, html, fromName = '', replyTo, unsubscribeUrl, code }) {
+      const kind = code ? 'codes' : 'others';
+      const used = pools[kind];
       try {
-        await (code ? codes : others).sendMail({
+        await used.sendMail({
           from: { name: sender?.name || fromName, address: sender?.address ?? from },
           to: { name: '', address: to },
           replyTo: replyTo && { name: '', address: replyTo },
@@ -48,22 +50,26 @@ export function smtpMailer({ url, from, timeoutMs = 5 * SECOND_MS }: SmtpSetting
           }),
         });
       } catch (error) {
-        // The server's own words often quote the address, which must stay out of the logs.
         const { code, command, responseCode } = error as {
           code?: string;
           command?: string;
           responseCode?: number;
         };
+        // Mail that queues behind a hung server fails now, while its senders can still be told.
+        if (code === 'ETIMEDOUT' && used === pools[kind]) {
+          pools[kind] = pool(CONNECTIONS[kind]);
+          used.close();
+        }
+        // The server's own words often quote the address, which must stay out of the logs.
         const Failure = command === 'RCPT TO' && Number(responseCode) >= 500 ? UnknownRecipient : Error;
         throw new Failure(`The SMTP server did not take the mail (${[code, responseCode].join(' ').trim()})`);
       }
     },
     async check() {
-      await codes.verify();
+      await pools.codes.verify();
     },
     close() {
-      codes.close();
-      others.close();
+      for (const each of Object.values(pools)) each.close();
     },
   };
 }

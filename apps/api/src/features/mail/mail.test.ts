@@ -4,7 +4,7 @@ import { getPushKey, subscribeToPush } from '@salon/contract/push';
 import { iso } from '@salon/domain/time/dates';
 import { DAY_MS, MINUTE_MS } from '@salon/domain/time/duration';
 import sharp from 'sharp';
-import { afterAll, afterEach, expect, test } from 'vitest';
+import { afterAll, afterEach, expect, onTestFinished, test } from 'vitest';
 import { smtpMailer } from '../../adapters/mail/smtp.ts';
 import { webPush } from '../../adapters/push/web-push.ts';
 import { startPushService } from '../../testing/push-service.ts';
@@ -130,7 +130,26 @@ test('a code that the server is slow to acknowledge works, and counts towards th
   const [challengeId = '', ...earlierChallengeIds] = asked.map((each) => each.challengeId);
   const body = { challengeId, earlierChallengeIds, code: smtp.lastCode(email) };
   expect((await salon.call(verifyCode, { body })).user.email).toBe(email);
+
+  // The connections break before any acknowledgement, so the three mails that they carried go again.
+  Object.assign(smtp, { acknowledged: null, fault: 'refuse' }).fault = null;
+  await expect.poll(() => smtp.mailsTo(email).length, { timeout: 30_000 }).toBe(3 + 5);
   acknowledge();
+});
+
+test('when the server hangs, codes that queue behind the first are refused too', async () => {
+  const { mailer } = adapters;
+  adapters.mailer = smtpMailer({ url: smtp.url, from, timeoutMs: 1_000 });
+  onTestFinished(() => {
+    adapters.mailer.close();
+    adapters.mailer = mailer;
+  });
+  smtp.fault = 'hang';
+  const asked = Array.from({ length: 21 }, (_, index) => outcomeOf(askForCode(`queue-${index}@example.com`)));
+  expect(new Set(await Promise.all(asked))).toEqual(new Set(['unavailable']));
+  smtp.fault = null;
+  await askForCode('queue-0@example.com');
+  expect(smtp.mailsTo('queue-0@example.com')).toHaveLength(1);
 });
 
 test('a server that offers no TLS gets nothing, unless its address is a loopback one', async () => {

@@ -25,9 +25,15 @@ export async function sendMail(deps: Deps, { language, ...mail }: PlainMail): Pr
   });
 }
 
-/** For a request that waits on a mail. A slow server has most likely taken it, so only a quick failure is thrown. */
+/**
+ * For a request that waits on a mail. A slow server has most likely taken it, so only a quick failure is thrown.
+ * After a late one, of which nobody can be told, it is sent once more.
+ */
 export async function sendMailPatiently(deps: Deps, mail: PlainMail): Promise<void> {
   const sending = sendMail(deps, mail);
   const slow = await Promise.race([sending, setTimeout(PATIENCE_MS, true, { ref: false })]);
-  if (slow) sending.catch((err: unknown) => deps.log.warn({ err }, 'mail not confirmed'));
+  if (slow)
+    sending
+      .catch(() => sendMail(deps, mail))
+      .catch((err: unknown) => deps.log.warn({ err }, 'mail not confirmed'));
 }
