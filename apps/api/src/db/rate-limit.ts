@@ -1,9 +1,10 @@
 import { Refusal } from '@salon/contract/errors';
 import { iso } from '@salon/domain/time/dates';
-import { sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import { sha256 } from '../base/sha256.ts';
 import type { Db, Tx } from './database.ts';
 import { lockUntilCommit, prepared } from './raw.ts';
+import { rateLimits } from './schema.ts';
 
 /** At most `hits` in a window. Counted in the database, by the server's own clock. */
 export interface RateLimit {
@@ -41,7 +42,7 @@ const replaceOldestFailure = prepared<{ keyHash: string; hits: number; resetsAt:
   on conflict (key_hash) do update set resets_at = excluded.resets_at`);
 
 /** Subjects are addresses and account ids, which should not outlive an account here. */
-export function rateLimitKey(limit: RateLimit, subject: string): string {
+export function rateLimitKey(limit: Pick<RateLimit, 'name'>, subject: string): string {
   return sha256(`${limit.name}\n${subject}`);
 }
 
@@ -84,4 +85,28 @@ export async function requireFewFailures(
     now: iso(nowMs),
   });
   if (window && window.hits >= limit.hits) throw refusal(window, nowMs);
+}
+
+/** A count that is kept for a while under a hash, and tied to no other row. */
+export interface Mark {
+  name: string;
+  subject: string;
+}
+
+export async function addToMark(db: Db, mark: Mark, hits: number, untilMs: number): Promise<void> {
+  await db
+    .insert(rateLimits)
+    .values({ keyHash: rateLimitKey(mark, mark.subject), hits, resetsAt: untilMs })
+    .onConflictDoUpdate({
+      target: rateLimits.keyHash,
+      set: { hits: sql`${rateLimits.hits} + ${hits}`, resetsAt: untilMs },
+    });
+}
+
+export async function readMark(db: Db, mark: Mark, nowMs: number): Promise<number> {
+  const [kept] = await db
+    .select({ hits: rateLimits.hits })
+    .from(rateLimits)
+    .where(and(eq(rateLimits.keyHash, rateLimitKey(mark, mark.subject)), gt(rateLimits.resetsAt, nowMs)));
+  return kept?.hits ?? 0;
 }

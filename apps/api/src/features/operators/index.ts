@@ -17,10 +17,10 @@ export const operatorsFeature: Feature = {
   routes: [
     route(getOperatorMe, ({ deps, actor }) => requireOperator(deps, actor.email)),
     route(listOperators, async ({ deps }) => ({ operators: await allOperators(deps.db) })),
-    route(inviteOperator, async ({ deps, actor, body, idempotencyKey }) => ({
-      ...(await addOperator(deps, actor, body.email, body, idempotencyKey)),
-      mailed: await mailInvitation(deps, body.email, body.language),
-    })),
+    route(inviteOperator, async ({ deps, actor, body, idempotencyKey }) => {
+      const invited = await addOperator(deps, actor, body.email, body, idempotencyKey);
+      return { ...invited, mailed: await mailInvitation(deps, invited, body.language) };
+    }),
     route(updateOperator, ({ deps, actor, params, body, idempotencyKey: key }) =>
       changeRole(deps, { actor, key }, params.id, body),
     ),

@@ -64,6 +64,8 @@ test('a new invitation revives no session from before a removal', async () => {
   await admin.call(removeOperator, { params: { id } });
   const invited = await admin.call(inviteOperator, { body, idempotencyKey: 'lost reply' });
   expect(await admin.call(inviteOperator, { body, idempotencyKey: 'lost reply' })).toEqual(invited);
+  const { messages } = await salon.call(getInbox, { query: { to: body.email } });
+  expect(messages.filter(({ code }) => !code)).toHaveLength(2);
 
   await old.renew();
   await expect(old.call(getOperatorMe)).rejects.toMatchObject({
