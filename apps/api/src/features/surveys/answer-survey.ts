@@ -36,7 +36,7 @@ export function answerSurvey(
         firstStampAt: nowMs,
       });
       await tx.update(tickets).set({ answeredAt: nowMs, stampMonth: month }).where(eq(tickets.id, ticketId));
-      await saveAnswer(tx, person, ticket, answer, day);
+      await saveAnswer(tx, person, ticket, answer, { day, nowMs });
       await cancelSurveyAlert(tx, ticketId);
       return { id: ticketId, state: 'answered', month };
     }),

@@ -99,3 +99,28 @@ test("3 of a person's answers at a store count in a month, and every one earns i
   await visit('GOOD', grumblers, WORST);
   expect((await shownOf('GOOD')).face).toBe('neutral');
 });
+
+test('deleting the account and signing up again makes no new person', async () => {
+  await makeStore(deps, 'AGAIN');
+  await visit('AGAIN', await strangers(1));
+  for (const _ of [1, 2, 3, 4]) {
+    const account = await signIn(salon, 'phoenix@example.com');
+    await visit('AGAIN', [account]);
+    await account.call(deleteMe);
+  }
+  expect(await shownOf('AGAIN')).toEqual({ face: null, answers: 0 });
+  await visit('AGAIN', await strangers(3));
+  expect(await shownOf('AGAIN')).toEqual({ face: 'big_smile', answers: 5 });
+
+  const outcomes = [];
+  for (const tag of [1, 2, 3, 4]) {
+    const account = await signIn(salon, `phoenix+${tag}@example.com`);
+    outcomes.push(await outcomeOf(scan(account, freshBarcode(salon, 'AGAIN'))));
+    await account.call(deleteMe);
+  }
+  expect(outcomes).toEqual(['ok', 'ok', 'ok', 'daily_limit_reached']);
+
+  clock.advance(180 * DAY_MS);
+  await visit('AGAIN', [await signIn(salon, 'phoenix@example.com'), ...(await strangers(4))], WORST);
+  expect((await shownOf('AGAIN')).face).toBe('frown');
+});

@@ -4,6 +4,7 @@ import type { Db } from '../../db/database.ts';
 import type { PersonalData } from '../../http/feature.ts';
 import { users } from '../accounts/schema.ts';
 import { stores } from '../stores/schema.ts';
+import { markLeaver } from './leavers.ts';
 import { answers } from './schema.ts';
 
 function givenBy(db: Db, userId: string): SQL | undefined {
@@ -28,7 +29,8 @@ export const answersData: PersonalData = {
   },
 
   // The scores stay. The respondent key leads nowhere once the user's row is gone.
-  async erase(tx, userId) {
+  async erase(tx, userId, _announce, deps) {
+    await markLeaver(tx, deps, userId);
     await tx
       .update(answers)
       .set({ comment: null })

@@ -7,16 +7,18 @@ import type { Db } from '../../db/database.ts';
 import type { Person } from '../accounts/person.ts';
 import { operators } from '../operators/schema.ts';
 import type { TicketRow } from '../tickets/schema.ts';
+import { hasLeftAnswers } from './leavers.ts';
 import { answers } from './schema.ts';
 
 /** Whether it counts is settled now, while the person is locked and still known. */
 export async function saveAnswer(
   tx: Db,
-  { user, personKey }: Person,
+  person: Person,
   { storeId, childAgeBand }: TicketRow,
   { scores, comment }: Answer,
-  day: IsoDate,
+  { day, nowMs }: { day: IsoDate; nowMs: number },
 ): Promise<void> {
+  const { user, personKey } = person;
   const thisMonth = between(answers.day, `${day.slice(0, 7)}-01`, day);
   const earlier = await tx.$count(
     answers,
@@ -28,7 +30,7 @@ export async function saveAnswer(
     day,
     respondentKey,
     personKey,
-    counted: earlier < ANSWERS_COUNTED_A_MONTH,
+    counted: earlier < ANSWERS_COUNTED_A_MONTH && !(await hasLeftAnswers(tx, person, nowMs)),
     byOperator: (await tx.$count(operators, eq(operators.mailbox, user.mailbox))) > 0,
     scores,
     scoreTotal: scoreTotal(scores),

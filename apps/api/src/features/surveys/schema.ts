@@ -14,7 +14,7 @@ export const answers = pgTable(
     day: date().notNull(),
     respondentKey: uuid().notNull(),
     personKey: uuid().notNull(),
-    /** Whether its scores count: it is among the person's first of the month at this store. */
+    /** Whether its scores count: it is among the person's first of the month at this store, and see leavers.ts. */
     counted: boolean().notNull().default(true),
     /** An operator knows their own answers, so these hide nobody and count towards no floor. */
     byOperator: boolean().notNull().default(false),

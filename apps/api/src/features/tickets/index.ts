@@ -2,6 +2,7 @@ import * as contract from '@salon/contract/tickets';
 import type { Feature } from '../../http/feature.ts';
 import { route } from '../../http/route.ts';
 import { correctTicket } from './correct-ticket.ts';
+import { keepTodaysCount } from './daily-cap.ts';
 import { expireTickets } from './expire-tickets.ts';
 import type { FindPlace } from './find-place.ts';
 import { ticketsOf } from './list-tickets.ts';
@@ -21,6 +22,9 @@ export function ticketsFeatureOn(findPlace: FindPlace): Feature {
       })),
     ],
     jobs: [{ name: 'expire-tickets', cron: '17 * * * *', run: expireTickets }],
-    personalData: { export: async (db, userId, nowMs) => ({ tickets: await ticketsOf(db, userId, nowMs) }) },
+    personalData: {
+      export: async (db, userId, nowMs) => ({ tickets: await ticketsOf(db, userId, nowMs) }),
+      erase: (tx, userId, _announce, deps) => keepTodaysCount(tx, deps, userId),
+    },
   };
 }

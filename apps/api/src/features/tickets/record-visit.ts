@@ -1,10 +1,10 @@
 import type { ChildAgeBand } from '@salon/domain/people/profile';
-import { type IsoDate, localDate } from '@salon/domain/time/calendar';
-import { DAILY_TICKET_CAP } from '@salon/domain/visits/ticket';
-import { and, eq, inArray, isNull } from 'drizzle-orm';
+import { localDate } from '@salon/domain/time/calendar';
+import { and, eq, isNull } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
 import type { Deps } from '../../runtime/deps.ts';
-import { lockPerson, type Person } from '../accounts/person.ts';
+import { lockPerson } from '../accounts/person.ts';
+import { isAtDailyCap } from './daily-cap.ts';
 import { countCut, discountCut } from './last-cut.ts';
 import { type TicketRow, tickets, usedBarcodes } from './schema.ts';
 import { cancelSurveyAlert, scheduleSurveyAlert } from './survey-alert.ts';
@@ -20,12 +20,6 @@ export interface Visit {
 
 type Recorded = TicketRow | 'unauthenticated' | 'ticket_already_used' | 'daily_limit_reached';
 
-/** It holds for as long as the person is locked. */
-export async function isAtDailyCap(tx: Db, { userIds }: Person, day: IsoDate): Promise<boolean> {
-  const taken = and(inArray(tickets.userId, userIds), eq(tickets.day, day), isNull(tickets.withdrawnAt));
-  return (await tx.$count(tickets, taken)) >= DAILY_TICKET_CAP;
-}
-
 /** The one way that a ticket comes to be. A refusal has written nothing. */
 export async function recordVisit(
   tx: Db,
@@ -37,7 +31,7 @@ export async function recordVisit(
   if (!person) return 'unauthenticated';
   const { barcode } = visit;
   const day = localDate(atMs, deps.config.timeZone);
-  if (await isAtDailyCap(tx, person, day)) {
+  if (await isAtDailyCap(tx, deps, person, day)) {
     const used = await tx.$count(usedBarcodes, eq(usedBarcodes.barcode, barcode));
     return used ? 'ticket_already_used' : 'daily_limit_reached';
   }

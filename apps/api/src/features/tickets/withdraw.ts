@@ -2,8 +2,8 @@ import { and, eq, inArray, isNotNull, isNull, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
 import type { Deps } from '../../runtime/deps.ts';
 import { lockPerson } from '../accounts/person.ts';
+import { isAtDailyCap } from './daily-cap.ts';
 import { countCut, discountCut } from './last-cut.ts';
-import { isAtDailyCap } from './record-visit.ts';
 import { type TicketRow, tickets } from './schema.ts';
 import { cancelSurveyAlert, scheduleSurveyAlert } from './survey-alert.ts';
 
@@ -38,7 +38,7 @@ export async function withdrawTickets(tx: Db, deps: Deps, barcodes: readonly str
 export async function restoreTickets(tx: Db, deps: Deps, barcodes: readonly string[]): Promise<void> {
   for (const { id, userId, day } of await ticketsFor(tx, barcodes, withdrawn)) {
     const person = await lockPerson(tx, userId);
-    if (!person || (await isAtDailyCap(tx, person, day))) continue;
+    if (!person || (await isAtDailyCap(tx, deps, person, day))) continue;
     const [ticket] = await tx
       .update(tickets)
       .set({ withdrawnAt: null })
