@@ -71,6 +71,8 @@ async function scheduleAllAgain(): Promise<void> {
 
 /** Shows alerts while the app is open too, and reports a tap, the one that started the app included. */
 export function watchAlerts(onOpen: (route: string) => void): () => void {
+  // A push may name a channel before this phone has scheduled anything.
+  openChannels().catch(console.warn);
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,
