@@ -1,7 +1,7 @@
 import { Checkbox, SimpleGrid, Text, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { MAX_DATES_AT_ONCE, setSpecialHours } from '@salon/contract/store-records';
-import type { Store } from '@salon/contract/stores';
+import type { MyStore } from '@salon/contract/stores';
 import { readDayHours } from '@salon/contract/typed-values';
 import { causeOf } from '@salon/domain/text/unreadable';
 import { addDays, daysBetween, isIsoDate } from '@salon/domain/time/dates';
@@ -23,7 +23,7 @@ import { LineWarning } from './LineWarning.tsx';
 import { STORE_READS } from './store-reads.ts';
 
 /** The stores for which one of these dates is today. */
-export function codesOnDates(stores: readonly Store[], dates: readonly string[], nowMs: number): string[] {
+export function codesOnDates(stores: readonly MyStore[], dates: readonly string[], nowMs: number): string[] {
   return stores.filter(({ clock }) => dates.includes(readClock(clock, nowMs).date)).map(({ code }) => code);
 }
 
@@ -33,7 +33,13 @@ function datesFrom(first: string, last: string): string[] {
   return count > MAX_DATES_AT_ONCE ? [] : Array.from({ length: count }, (_, day) => addDays(first, day));
 }
 
-export function SpecialHoursDialog({ stores, onClose }: { stores: Store[]; onClose: () => void }): ReactNode {
+export function SpecialHoursDialog({
+  stores,
+  onClose,
+}: {
+  stores: MyStore[];
+  onClose: () => void;
+}): ReactNode {
   const t = useStrings(specialHoursStrings);
   const common = useStrings(commonStrings);
   const causes = useStrings(causeStrings);

@@ -1,6 +1,6 @@
 import { Button, Text } from '@mantine/core';
 import { setSpecialHours } from '@salon/contract/store-records';
-import type { Store } from '@salon/contract/stores';
+import type { MyStore } from '@salon/contract/stores';
 import { formatDayHours } from '@salon/domain/stores/hours-text';
 import { MINUTE_MS } from '@salon/domain/time/duration';
 import { readClock } from '@salon/domain/time/zone-clock';
@@ -28,10 +28,10 @@ const NAMED_STORES = 3;
 interface SpecialDay {
   date: string;
   hours: string;
-  stores: Store[];
+  stores: MyStore[];
 }
 
-function comingDays(stores: readonly Store[], nowMs: number): SpecialDay[] {
+function comingDays(stores: readonly MyStore[], nowMs: number): SpecialDay[] {
   const days = new Map<string, SpecialDay>();
   for (const store of stores) {
     for (const [date, periods] of Object.entries(store.hours.special)) {

@@ -1,6 +1,6 @@
 import type { Endpoint } from '@salon/contract/endpoint';
 import { searchStoreRecords } from '@salon/contract/store-records';
-import { listStores } from '@salon/contract/stores';
+import { listMyStores, listStores } from '@salon/contract/stores';
 
 /** The reads that any change to a store outdates. */
-export const STORE_READS: Endpoint[] = [searchStoreRecords, listStores];
+export const STORE_READS: Endpoint[] = [searchStoreRecords, listMyStores, listStores];
