@@ -54,6 +54,9 @@ describe('reading hours', () => {
     ['9am-8pm (last cut 7:45)', '09:00-20:00 (19:45)'],
     ['18:00-02:00 (30 min before closing)', '18:00-02:00 (01:30)'],
     ['9am-11pm (10:30)', '09:00-23:00 (22:30)'],
+    ['AM10:00～PM8:00', '10:00-20:00'],
+    ['10:00-14:00 15:00-20:00', '10:00-14:00, 15:00-20:00'],
+    ['10:00～20:00 ※最終受付19:30', '10:00-20:00 (19:30)'],
     ['休業日', 'X'],
     ['x', 'X'],
     ['Closed', 'X'],
@@ -97,6 +100,8 @@ describe('reading hours', () => {
     ['9:00-18:00 (closed Mondays)', ['X', DAY, DAY, DAY, DAY, DAY, DAY]],
     ['Mon-Sat 9am-6pm, closed Sun', [DAY, DAY, DAY, DAY, DAY, DAY, 'X']],
     ['平日 9:00～20:00 / 土日祝 9時～18時', [LATE, LATE, LATE, LATE, LATE, DAY, DAY]],
+    ['平日 9:00～20:00 休日 9:00～18:00', [LATE, LATE, LATE, LATE, LATE, DAY, DAY]],
+    ['M-F 9am-8pm, Sa 9am-6pm', [LATE, LATE, LATE, LATE, LATE, DAY, 'X']],
     ['【月～金】9:00～20:00【土曜日】9:00～18:00', [LATE, LATE, LATE, LATE, LATE, DAY, 'X']],
     ['9:00～18:00（火曜定休）', [DAY, 'X', DAY, DAY, DAY, DAY, DAY]],
     ['9:00～18:00 定休日：月・火', ['X', 'X', DAY, DAY, DAY, DAY, DAY]],
@@ -105,10 +110,15 @@ describe('reading hours', () => {
     ['Closed Mondays', ['X', '', '', '', '', '', '']],
   ])('the week %j', (text, days) => expect(parseWeekHours(text).map(formatDayHours)).toEqual(days));
 
-  test.each(['Mon-Fri 9-5', 'Mon-Fri', 'closed Sun, Mon-Sat 9am-5pm', '10:00-20:00 第3月曜定休', 'ask us'])(
-    'the week %j is refused',
-    (text) => expect(causeOf(() => parseWeekHours(text))).not.toBeNull(),
-  );
+  test.each([
+    'Mon-Fri 9-5',
+    'Mon-Fri',
+    'closed Sun, Mon-Sat 9am-5pm',
+    '10:00-20:00 第3月曜定休',
+    'ask us',
+    'Weekdays 10am-8pm, Holidays 10am-6pm',
+    '月～土 10:00～20:00 休日 10:00～18:00',
+  ])('the week %j is refused', (text) => expect(causeOf(() => parseWeekHours(text))).not.toBeNull());
 
   const time = fc
     .tuple(fc.nat(27), fc.constantFrom(':00', ':30', ':75', ''), fc.constantFrom('', '', '', '', 'pm', ' AM'))

@@ -5,7 +5,7 @@ import { DAY_MINUTES, type DayHours, type Period } from './opening-hours.ts';
 const NOON = 720;
 const ALL_DAY = /^(open ?)?(24 ?(hours?|hrs?|h|時間(営業)?|\/7)|all day|終日(営業)?)$/;
 const TIME =
-  /^(翌日?朝?|深夜)? ?(午前|午後)? ?(\d{1,2})(?:[:.h時]?(\d\d)分?(?::00)?|時(半)|時|h)? ?(?:([ap])\.?(?:m\.?)?|uhr)?$/;
+  /^(翌日?朝?|深夜)? ?(午前|午後|[ap]m)? ?(\d{1,2})(?:[:.h時]?(\d\d)分?(?::00)?|時(半)|時|h)? ?(?:([ap])\.?(?:m\.?)?|uhr)?$/;
 const BRACKETS = /^([^()]*)\(([^()]*)\)$/;
 const LAST_ADMISSION_WORDS =
   /last (admission|entry|cut|order|check-?in|walk-?in|customer)s?( at)?|\bl\.?o\b\.?|最終|受け?付け?(終了|締切|は)?|カット|まで/g;
@@ -19,6 +19,7 @@ export function tidyHours(text: string): string {
     .replace(/[‐-―−~〜ー]| (to|till?|until|through|thru) |から/g, '-')
     .replace(/[[【]/g, '(')
     .replace(/[\]】]/g, ')')
+    .replace(/※([^※()\n]+)$/, '($1)')
     .replace(/(12 ?)?noon|正午/g, '12pm')
     .replace(/(12 ?)?midnight/g, '12am')
     .trim();
@@ -31,12 +32,12 @@ interface Time {
 }
 
 function parseTime(text: string): Time | null {
-  const [, nextDay, japanese, hourText, minuteText = '0', andAHalf, latin] = TIME.exec(text.trim()) ?? [];
+  const [, nextDay, before, hourText, minuteText = '0', andAHalf, after] = TIME.exec(text.trim()) ?? [];
   if (!hourText) return null;
   const [hour, minute] = [Number(hourText), andAHalf ? 30 : Number(minuteText)];
-  const named = latin ?? japanese;
-  if (minute > 59 || (named && hour > 12) || (latin && hour < 1)) return null;
-  const isPm = named === 'p' || named === '午後';
+  const named = after ?? before;
+  if (minute > 59 || (named && hour > 12) || (after && hour < 1)) return null;
+  const isPm = /p|午後/.test(named ?? '');
   const minutes = (named ? (hour % 12) + (isPm ? 12 : 0) : hour) * 60 + minute;
   if (nextDay) return { minutes: (minutes % DAY_MINUTES) + DAY_MINUTES, half: 'next-day' };
   if (named) return { minutes, half: isPm ? 'pm' : 'am' };

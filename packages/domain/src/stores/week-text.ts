@@ -23,6 +23,8 @@ const DAY = `(?<![a-z])(?:${GROUPS.map(([pattern]) => pattern).join('|')}|${ENGL
 const DAYS = `${DAY}(?: ?(?:[-,、・&/]|and)? ?${DAY})*`;
 
 const CLOSED_ON = new RegExp(`(?:closed(?: on)?|定休日?|休業日):? ?(${DAYS})(?= ?(?:[);\\n]|$))`, 'g');
+/** Set against 平日 alone, 休日 means every other day. */
+const DAYS_OFF = /(?<=^[( ]*平日[^土日週定店]*)休日(?![^土週]*[土週])/;
 const NEVER_CLOSED = /年中無休|無休|不定休/g;
 /** What stands between two parts. A bracket counts only if its other half is in another part. */
 const EDGES = /^[\s,;、。/:|)-]+|[\s,;、。/|(.]+$|(?<=^[^(]*)\)$/g;
@@ -81,6 +83,8 @@ export function parseWeekHours(text: string): DayHours[] {
   const clauses = clausesOf(
     tidyHours(text)
       .replace(NEVER_CLOSED, '')
+      .replace(DAYS_OFF, '週末')
+      .replace(/\bm ?- ?(?=f\b|th|sa|su)(f?)/g, (_, friday) => (friday ? 'mon-fri' : 'mon-'))
       .replace(/^open |\(\)/g, ''),
   );
   if (clauses.length === 0) return UNLISTED_HOURS.weekly;
@@ -93,6 +97,9 @@ export function parseWeekHours(text: string): DayHours[] {
     if (!weekdays) usual = periods;
     for (const day of weekdays ?? []) named[day] = laidOver(named[day] ?? [], periods);
   }
+  // In `Weekdays 10-20, holidays 10-18`, holidays may well include Sundays.
+  const opensOnHolidays = clauses.some(([days, hours]) => days?.length === 0 && parseDayHours(hours)?.length);
+  if (opensOnHolidays && !usual && !named[6]) throw new Unreadable('week_invalid', text);
   // `Closed Mondays` alone says nothing of the other days.
   const otherDays = usual ?? (named.some((periods) => periods?.length) ? [] : null);
   return EVERY_DAY.map((day) => named[day] ?? otherDays);
