@@ -15,6 +15,10 @@ const SIGNS = [
   // UTF-8 read as Windows-1252, then as Shift_JIS.
   '[ÃÂ][¡-¿]|â€|[ã-é][¡-¿ŒœŠšŽž‘-•][¡-¿]|[縺繧繝][ｦ-ﾟ]',
   `(?![‘’]n’|\\p{L}{4})(${FIRST_BYTE}${SECOND_BYTE}){2}`,
+  // Short words of other scripts in a Latin code page.
+  `(?<!\\p{L})[À-ÖØ-öø-ÿ]{3}(?!\\p{L})|${RARE}[@-z]${RARE}`,
+  // Windows-1252 read as Windows-1250, and Excel for Mac's own encoding read as either.
+  'ń[aeiou]|ăo|(?<!\\p{L})Ĺ|\\p{Ll}[ŽŸŐÕ]|\\p{L}[ŽŸŐÕ]\\p{Ll}|ƒ\\p{L}',
   // What a spreadsheet saves for letters that its encoding lacks.
   '\\?{3}|^\\?+$',
 ];
