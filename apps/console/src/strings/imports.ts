@@ -72,8 +72,8 @@ export const importStrings = defineStrings({
   },
   kept: { en: 'Kept', ja: '残す値' },
   keptHint: {
-    en: 'These changed after this file was exported, and stay as they are now. To undo them, set its “Export check” column to “Do not read”.',
-    ja: '次の項目はこのファイルの書き出し後に変更されたため、現在の値を残します。元に戻すには「Export check」列を「取り込まない」にしてください。',
+    en: 'These changed after this file was exported, and stay as they are now. To undo one, edit the store. To undo all, set the file’s “Export check” column, if it has one, to “Do not read”.',
+    ja: '次の項目はこのファイルの書き出し後に変更されたため、現在の値を残します。元に戻すには店舗を編集するか、「Export check」列があれば「取り込まない」にしてください。',
   },
   codeInFile: { en: 'Code in the file', ja: 'ファイルのコード' },
   onBarcode: { en: 'On barcodes', ja: 'バーコードでの表記' },

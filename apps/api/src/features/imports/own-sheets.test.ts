@@ -1,3 +1,4 @@
+import { DAY_COLUMNS } from '@salon/contract/import-columns';
 import { importStores, importWaits } from '@salon/contract/imports';
 import { editStore, exportStoresCsv, exportStoresXlsx, getStoreRecord } from '@salon/contract/store-records';
 import { listStores } from '@salon/contract/stores';
@@ -110,6 +111,22 @@ describe('a list as a chain keeps it', () => {
     }
     await sendStores(text, { columns: { 'Export check': '' } });
     expect(await record('OLD')).toMatchObject({ name: 'Store OLD', active: true });
+  });
+
+  test('an export from before there were checks brings no deactivated store back', async () => {
+    await makeStore(salon.deps, 'GONE');
+    await admin(editStore, { params: { code: 'GONE' }, body: { version: 1, active: false } });
+    const file = lines(
+      `Store code,Business name,Address line 1,Address line 2,Locality,Administrative area,Postal code,Latitude,Longitude,${DAY_COLUMNS},Special hours,Time zone,Seats,Shown in app`,
+      'GONE,Edited,1 Road,,,,,35,139,,,,,,,,,Asia/Tokyo,,yes',
+    );
+    expect((await sendStores(file)).kept).toEqual([
+      { code: 'GONE', column: 'Shown in app', inFile: 'yes', stored: 'no' },
+    ]);
+    expect(await record('GONE')).toMatchObject({ name: 'Edited', active: false });
+    const reactivates = { changes: [{ columns: ['Shown in app'] }], kept: [] };
+    expect(await preview(file, { columns: { 'Export check': '' } })).toMatchObject(reactivates);
+    expect(await preview('code,Shown in app\nGONE,yes')).toMatchObject(reactivates);
   });
 
   test('a refusal lists every bad row by cause, and the others can be stored without them', async () => {
@@ -230,6 +247,7 @@ describe('a log as a store keeps it', () => {
       'LOG,2026-12-09 10:00,#N/A',
       'LOG,2026-12-09 11:00,1',
       ',合計,2',
+      'LOG,2026-12-09 10:00-10:30,1',
     );
     const { added, badRows } = await sendWaits(file, { skipBadRows: 'true' });
     expect([added, ...badRows.map(({ reason }) => reason)]).toEqual([
@@ -237,6 +255,7 @@ describe('a log as a store keeps it', () => {
       'date_serial',
       'error_cell',
       'total_row',
+      'date_invalid',
     ]);
   });
 });

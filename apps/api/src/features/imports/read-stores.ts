@@ -19,12 +19,11 @@ export interface ReadStore {
   kept: Kept;
 }
 
-/** `check` is the row's export check, if it is to be heeded. */
 function applyRow(
   row: TableRow,
   code: string,
   start: StoreFields,
-  check: string,
+  keepsChanges: boolean,
 ): Omit<ReadStore, 'codeInFile'> {
   let fields = start;
   const kept: Kept = [];
@@ -32,7 +31,7 @@ function applyRow(
     if (!row.has(column)) continue;
     const text = isQuantity ? row.value(column) : row.text(column);
     const next = { ...fields, ...row.read(column, () => apply(text, fields, row), text) };
-    if (check && cell && cell(next) !== cell(fields) && isAsExported(check, code, column, cell(next)))
+    if (keepsChanges && cell && cell(next) !== cell(fields) && isAsExported(row, code, column, cell(next)))
       kept.push({ code, column, inFile: String(cell(next) ?? ''), stored: String(cell(fields) ?? '') });
     else fields = next;
   }
@@ -68,7 +67,7 @@ export async function readStores(
       row,
       code,
       earlier?.fields ?? stored ?? blank,
-      stored ? row.text(CHECK_COLUMN) : '',
+      stored !== undefined && !file.isLeftOut(CHECK_COLUMN),
     );
     requireWhole(row, store.fields);
     const codeInFile = plain(row.text(CODE_COLUMN));

@@ -79,6 +79,11 @@ export class TableFile {
     return this.bad.badRowCount > 0 && !this.source.skipBadRows;
   }
 
+  /** Whether the operator asked for this column of ours not to be read. */
+  isLeftOut(column: string): boolean {
+    return this.matcher.chosen.get(column) === '';
+  }
+
   private findHeader({ sheet: name, rows }: RowBatch): FoundSheet | undefined {
     const top = rows.slice(0, HEADER_SEARCH_ROWS);
     if (top.length < HEADER_SEARCH_ROWS && top.every(isBlank)) return undefined;

@@ -3,6 +3,7 @@ import { WAIT_COLUMN_NAMES } from '@salon/contract/import-columns';
 import { plain, readCount } from '@salon/contract/typed-values';
 import { causeOf, explainCause, Unreadable } from '@salon/domain/text/unreadable';
 import { type DayOrder, dayOrderOf, parseWrittenTime } from '@salon/domain/text/written-time';
+import { DAY_MS } from '@salon/domain/time/duration';
 import { instantsShowing } from '@salon/domain/time/zone-offsets';
 import type { TableSource } from './import-options.ts';
 import type { Reading } from './sample-run.ts';
@@ -32,6 +33,8 @@ export interface Sample extends Reading {
 
 const YEAR_NOT_FIRST = /^(?!\d{4}).*[-/／]/;
 const TIME_OF_DAY = /\d[:：時]/;
+/** `10:00-10:30` reads as a time with an offset too. */
+const TIME_SLOT = / \d\d?:\d\d-\d\d?:\d\d$/;
 const MIDNIGHT = /[T ]0?0:00(:00)?$/;
 
 /** The one order that the file's dates prove, if they prove one. */
@@ -71,7 +74,12 @@ function instantReader(): (text: string, store: KnownStore, order: DayOrder | nu
   return (text, store, order) => {
     if (!text) throw new Unreadable('empty', text);
     const { wallMs, offsetMs } = parseWrittenTime(text, order);
-    if (offsetMs !== null) return wallMs - offsetMs;
+    if (offsetMs !== null) {
+      const isSlot = offsetMs < 0 && -offsetMs > wallMs % DAY_MS && TIME_SLOT.test(text);
+      if (isSlot && !instantsShowing(wallMs, store.timeZone).includes(wallMs - offsetMs))
+        throw new Unreadable('date_invalid', text);
+      return wallMs - offsetMs;
+    }
     const [firstMs, secondMs] = instantsShowing(wallMs, store.timeZone);
     if (firstMs === undefined) throw new Unreadable('time_skipped', text);
     if (secondMs === undefined) return firstMs;
