@@ -1,5 +1,5 @@
 import { mailboxOf } from '@salon/domain/people/mailbox';
-import { sql } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 import { expect, onTestFinished, test } from 'vitest';
 import { identityKeys } from '../../adapters/identity/schema.ts';
 import { knownMigrations, migrate } from '../../db/migrate.ts';
@@ -8,6 +8,7 @@ import { scratchDatabase } from '../../testing/scratch.ts';
 import { drawEntries } from '../draws/schema.ts';
 import { pushOutbox } from '../push/schema.ts';
 import { answers } from '../surveys/schema.ts';
+import { tickets } from '../tickets/schema.ts';
 import { users } from './schema.ts';
 
 const EMAILS = [
@@ -31,13 +32,19 @@ const STORED_BY_FIRST_RELEASE = `
     select id, '2027-01-03', gen_random_uuid(), '{3,3,3,3,3}', 15 from stores;
   insert into tickets (user_id, store_id, barcode, issued, scanned_at, day)
     select users.id, stores.id, email, false, now(), '2027-01-02' from stores, users;
+  insert into lines (store_id, stylists, experience) select id, 1, '{}' from stores;
+  insert into line_tickets (barcode, store_id, day, number, issued_at, steps, state, ended_at)
+    select barcode, id, 1, number, now(), jsonb_build_array(jsonb_build_object('step', step, 'atMs', 0)), state, now()
+    from stores, (values ('${EMAILS[0]}', 1, 'remove', 'cancelled'), ('${EMAILS[1]}', 2, 'miss', 'missed'),
+      ('${EMAILS[2]}', 3, 'finish', 'done'), ('${EMAILS[3]}', 4, 'remove', 'cancelled')) place(barcode, number, step, state);
+  update tickets set answered_at = now() where barcode = '${EMAILS[3]}';
   insert into draw_entries (month, user_id, first_stamp_at, issued)
     select month, id, now(), email like 'kei@%' from users, unnest('{2026-12,2027-01}'::text[]) month;
   insert into draws values ('2026-12', now(), '00', '2026-12', '', '[]', 5, 4);
   insert into push_outbox (user_id, wording, urgent, send_at) select id, '{}', true, now() from users limit 1;
   insert into identity_keys values ('1', '{}')`;
 
-test("version 0.1.0's accounts become people, and its past draws stay as they were", async () => {
+test("version 0.1.0's accounts become people, its scans with no cut are withdrawn, and its past draws stay", async () => {
   const { url, drop } = await scratchDatabase();
   const database = await connect({ url, dataDir: '' });
   onTestFinished(() => database.close().then(drop));
@@ -66,6 +73,9 @@ test("version 0.1.0's accounts become people, and its past draws stay as they we
   expect(given.filter(({ byOperator }) => byOperator)).toMatchObject(
     Array(4).fill({ personKey: accounts[3].personKey }),
   );
+
+  const withdrawn = await db.select().from(tickets).where(isNotNull(tickets.withdrawnAt));
+  expect(withdrawn.map(({ barcode }) => barcode).sort()).toEqual(EMAILS.slice(0, 2));
 
   const entries = await db.select().from(drawEntries);
   expect(entries.filter(({ duplicate }) => duplicate)).toMatchObject([
