@@ -29,7 +29,7 @@ import { contractWrites, doubleTap, nameOf, watchWrites } from './support/writes
 
 test.use({ empty: true });
 
-/** Its button shows only after a leap of the server's clock, which a demo's clock is never taken for. */
+/** Its button shows only after a leap of the server's clock, which a demo's is never taken for. reports.spec.ts presses it. */
 const OUT_OF_REACH: Endpoint[] = [confirmClock];
 const NOT_AUDITED: Endpoint[] = [requestCode, verifyCode, signOut, recomputeDraw];
 

@@ -52,5 +52,25 @@ test.describe('an empty installation', () => {
     await inspect(page, 'console-go-live');
     await page.getByRole('link', { name: 'Add or import your stores' }).click();
     await expect(page.getByRole('heading', { level: 1 })).toHaveText('Stores');
+
+    // Nothing fails in a demo, and its clock is meant to leap, so the replies are made to say otherwise.
+    let clockLeap = { from: '2027-03-01T00:00:00Z', to: '2027-03-10T02:00:00Z' };
+    const alter = (path, change) =>
+      page.route(`**/api/v1${path}`, async (route) =>
+        route.fulfill({ json: change(await (await route.fetch()).json()) }),
+      );
+    await alter('/service', (service) => ({ ...service, demo: false }));
+    await alter('/operator/today', ({ stores, installation }) => ({
+      stores,
+      installation: { ...installation, failingJobs: ['draws'], failingServices: ['mail'], clockLeap },
+    }));
+    await page.goto('/console/today');
+    await expect(page.getByRole('alert')).toHaveText([/draws/, /^Mail is not/, /from 1 Mar 2027, 09:00 to/]);
+    await inspect(page, 'console-today-faults');
+    clockLeap = null;
+    const confirmed = page.waitForResponse('**/operator/clock/confirmation');
+    await page.getByRole('button', { name: 'The clock is right' }).click();
+    expect((await confirmed).ok()).toBe(true);
+    await expect(page.getByRole('alert')).toHaveCount(2);
   });
 });

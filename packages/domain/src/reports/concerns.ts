@@ -24,16 +24,17 @@ export interface StoreNow {
   active: boolean;
   times: StoreTimes;
   count: { waiting: number; atMs: number; range: WaitRange | null } | null;
-  /** The last word from any of its counters, and from any of its kiosks. Null where it has none. */
+  /** The last word from any of its counters. Null where it has none. */
   counterSeenAtMs: number | null;
-  kioskSeenAtMs: number | null;
+  /** The same for its kiosks and for its wall boards. It goes by kind, so that a spare in a drawer alarms nobody. */
+  othersSeenAtMs: (number | null)[];
   paused: boolean;
   closedNow: boolean;
   openMessages: number;
 }
 
 export function concernsOf(store: StoreNow, nowMs: number): Concern[] {
-  const { count, times, counterSeenAtMs, kioskSeenAtMs } = store;
+  const { count, times, counterSeenAtMs, othersSeenAtMs } = store;
   const open = store.active && isOpenAt(times, nowMs);
   const working = open && !store.closedNow && isOpenAt(times, nowMs - OPENING_GRACE_MS);
   const fresh = count !== null && isFresh(count.atMs, nowMs);
@@ -42,7 +43,8 @@ export function concernsOf(store: StoreNow, nowMs: number): Concern[] {
     : null;
   const holds: Record<Concern, boolean> = {
     silent_tablet:
-      working && [counterSeenAtMs, kioskSeenAtMs].some((atMs) => atMs !== null && !isInContact(atMs, nowMs)),
+      working &&
+      [counterSeenAtMs, ...othersSeenAtMs].some((atMs) => atMs !== null && !isInContact(atMs, nowMs)),
     long_wait: open && (minutes ?? 0) >= LONG_WAIT_MINUTES,
     closed_now: open && store.closedNow,
     paused: open && store.paused,

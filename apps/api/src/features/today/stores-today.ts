@@ -3,7 +3,8 @@ import { onDuty } from '@salon/domain/line/presses';
 import { PLACE_STATES, wasCut } from '@salon/domain/line/states';
 import { concernsOf } from '@salon/domain/reports/concerns';
 import { isOpenAt } from '@salon/domain/stores/opening-hours';
-import { and, count, eq, inArray, max } from 'drizzle-orm';
+import { groupBy } from '@salon/toolkit/group-by';
+import { and, count, eq, inArray, max, ne } from 'drizzle-orm';
 import type { CoreDeps } from '../../db/core.ts';
 import type { Operator } from '../../runtime/actors.ts';
 import { devices } from '../devices/schema.ts';
@@ -21,7 +22,7 @@ export async function storesToday(deps: CoreDeps, operator: Operator): Promise<S
   const nowMs = deps.clock.now();
   const { id, code, name, active, hours, timeZone } = stores;
   const { dayEndsAt, contactAt, paused, closure, presses, stylists } = lines;
-  const [found, waits, messages, kiosks] = await Promise.all([
+  const [found, waits, messages, tablets] = await Promise.all([
     db
       .select({
         store: { id, code, name, active, hours, timeZone },
@@ -33,12 +34,11 @@ export async function storesToday(deps: CoreDeps, operator: Operator): Promise<S
       .orderBy(code),
     selectWaits(db),
     openMessagesByStore(db, operator),
-    // A board reads only the public line, so nothing says whether it is on.
     db
       .select({ storeId: devices.storeId, seenAt: max(devices.seenAt) })
       .from(devices)
-      .where(eq(devices.kind, 'kiosk'))
-      .groupBy(devices.storeId),
+      .where(ne(devices.kind, 'counter'))
+      .groupBy(devices.storeId, devices.kind),
   ]);
   const dates = new Map(found.map(({ store }) => [store.id, reportDate(store, nowMs)]));
   // Not from the reports, which would have to recount every store's day for each look.
@@ -59,7 +59,7 @@ export async function storesToday(deps: CoreDeps, operator: Operator): Promise<S
   );
   const waitOf = new Map(waits.map((wait) => [wait.storeCode, wait]));
   const messagesOf = new Map(messages.map((open) => [open.storeCode, open.count]));
-  const kioskSeenAt = new Map(kiosks.map(({ storeId, seenAt }) => [storeId, seenAt]));
+  const tabletsOf = groupBy(tablets, ({ storeId }) => storeId);
 
   return found
     .filter(({ store }) => store.active || messagesOf.has(store.code))
@@ -77,7 +77,7 @@ export async function storesToday(deps: CoreDeps, operator: Operator): Promise<S
         times,
         count: wait ? { waiting: wait.waiting, atMs: Date.parse(wait.updatedAt), range } : null,
         counterSeenAtMs: line?.contactAt ?? null,
-        kioskSeenAtMs: kioskSeenAt.get(store.id) ?? null,
+        othersSeenAtMs: tabletsOf.get(store.id)?.map(({ seenAt }) => seenAt) ?? [],
         paused: running?.paused ?? false,
         closedNow: Boolean(running?.closure),
         openMessages: messagesOf.get(store.code) ?? 0,

@@ -1,11 +1,15 @@
+import { confirmClock } from '@salon/contract/health';
 import { sendMessage } from '@salon/contract/messages';
 import { getToday } from '@salon/contract/today';
-import { MINUTE_MS } from '@salon/domain/time/duration';
+import { DAY_MS, MINUTE_MS } from '@salon/domain/time/duration';
 import { expect, test } from 'vitest';
+import { saveClock } from '../../jobs/clock-watch.ts';
+import { jobRuns } from '../../jobs/schema.ts';
 import { storeWithCounter } from '../../testing/counter-day.ts';
 import { salonForFile } from '../../testing/salon.ts';
 import { signIn, signInAdmin, signInStaff } from '../../testing/sign-in.ts';
 import { everyDay, makeStore } from '../../testing/stores.ts';
+import { pushOutbox } from '../push/schema.ts';
 
 const salon = await salonForFile({ now: '2027-01-05T09:00:00+09:00' });
 const admin = await signInAdmin(salon);
@@ -53,4 +57,36 @@ test('an empty installation ticks off its steps, and then shows each store and w
     { open: false, wait: null, cuts: 2, chairs: null, concerns: [] },
     { concerns: ['new_message'] },
   ]);
+});
+
+test.each(['kiosk', 'board'])('a silent %s is noticed beside devices that answer', async (silent) => {
+  const code = silent.toUpperCase();
+  await makeStore(salon.deps, code);
+  const keys = {};
+  for (const kind of ['counter', 'kiosk', 'board']) {
+    const pairing = { token: await admin.renew(), body: { name: kind, kind } };
+    keys[kind] = (await salon.request('POST', `/operator/stores/${code}/devices`, pairing)).json.deviceKey;
+  }
+  const hear = (kind) =>
+    salon.request('GET', kind === 'counter' ? '/counter/queue' : '/counter/device', { token: keys[kind] });
+  await hear(silent);
+  salon.clock.advance(16 * MINUTE_MS);
+  for (const kind of Object.keys(keys)) if (kind !== silent) await hear(kind);
+  expect((await concerns())[code]).toEqual(['silent_tablet']);
+  await hear(silent);
+  expect((await concerns())[code]).toEqual([]);
+});
+
+test('admins hear of a failed job, of mail that is stuck, and of a leap of the clock until they confirm it', async () => {
+  const { db } = salon.deps;
+  await db.insert(jobRuns).values({ name: 'draws', dueAt: Date.now(), failed: true });
+  await db.insert(pushOutbox).values({ lane: 'mail', attempts: 2, sendAt: salon.clock.now() + DAY_MS });
+  await saveClock(db, { trustedAt: Date.now() - 2 * DAY_MS, leapAt: null });
+  expect((await admin.call(getToday)).installation).toMatchObject({
+    failingJobs: ['draws'],
+    failingServices: ['mail'],
+    clockLeap: { to: expect.any(String) },
+  });
+  await admin.call(confirmClock);
+  expect((await admin.call(getToday)).installation.clockLeap).toBeNull();
 });
