@@ -83,10 +83,12 @@ test('an admin makes the chain their own, tells customers, and hears from one', 
   await button(page, 'New notice').click();
   await field(page, 'Text').fill('Closed for painting');
   await field(page, 'Text (日本語)').fill('改装のため休業します');
-  await dialog.getByLabel('Ends').fill('2027-03-01T18:00');
+  await dialog.getByLabel('Ends').selectOption('2027-03-10');
+  await dialog.getByLabel('End time').selectOption('09:00');
   await button(dialog, 'Post').click();
   await expect(dialog.getByText('The end must come after the start')).toBeVisible();
-  await dialog.getByLabel('Ends').fill('2027-03-12T18:00');
+  await dialog.getByLabel('Ends').selectOption('2027-03-12');
+  await dialog.getByLabel('End time').selectOption('18:00');
   await dialog.getByLabel('Where').selectOption('All stores');
   await page.goBack();
   await button(page.getByRole('dialog', { name: 'Discard your changes?' }), 'Cancel').click();

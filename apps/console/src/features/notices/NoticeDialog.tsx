@@ -1,4 +1,4 @@
-import { Group, NativeSelect, Text, TextInput } from '@mantine/core';
+import { NativeSelect, Text } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import {
   listNotices,
@@ -8,8 +8,7 @@ import {
   updateNotice,
 } from '@salon/contract/notices';
 import { instantAt, wallClock } from '@salon/domain/time/calendar';
-import { iso } from '@salon/domain/time/dates';
-import { DAY_MS } from '@salon/domain/time/duration';
+import { addDays, iso } from '@salon/domain/time/dates';
 import type { ReactNode } from 'react';
 import { serverNow } from '../../data/clock.ts';
 import { useWrite } from '../../data/queries.ts';
@@ -24,19 +23,17 @@ import { notifyDone } from '../../ui/notify.ts';
 import { StoresPicker } from '../../ui/StorePicker.tsx';
 import { TranslatedInput } from '../../ui/TranslatedInput.tsx';
 import { textProblem } from '../../ui/text-rules.ts';
+import { LAST_MINUTE, type LocalTime, MomentSelects } from './MomentSelects.tsx';
 
-const USUAL_LENGTH_MS = 7 * DAY_MS;
-/** What a `datetime-local` field holds, in a year that the server takes. */
-const LOCAL_TIME = /^2\d{3}-\d\d-\d\dT\d\d:\d\d$/;
+const USUAL_DAYS = 7;
 
-function toLocal(atMs: number, timeZone: string): string {
+function toLocal(atMs: number, timeZone: string): LocalTime {
   const { date, minuteOfDay } = wallClock(atMs, timeZone);
-  return `${date}T${iso(minuteOfDay * 60_000).slice(11, 16)}`;
+  return { date, minuteOfDay };
 }
 
-function fromLocal(local: string, timeZone: string): string {
-  const minuteOfDay = Number(local.slice(11, 13)) * 60 + Number(local.slice(14, 16));
-  return iso(instantAt(local.slice(0, 10), minuteOfDay, timeZone));
+function fromLocal({ date, minuteOfDay }: LocalTime, timeZone: string): number {
+  return instantAt(date, minuteOfDay, timeZone);
 }
 
 interface NoticeDialogProps {
@@ -49,21 +46,23 @@ export function NoticeDialog({ notice, timeZone, onClose }: NoticeDialogProps): 
   const t = useStrings(noticesStrings);
   const common = useStrings(commonStrings);
   const { role, storeCodes: ownStores } = useOperator();
+  const now = toLocal(serverNow(), timeZone);
   const form = useForm({
     initialValues: {
       text: notice?.text ?? '',
       textTranslations: notice?.textTranslations ?? {},
       where: notice?.storeCodes === null ? 'all' : 'some',
       storeCodes: notice?.storeCodes ?? (ownStores.length === 1 ? ownStores : []),
-      starts: toLocal(notice ? Date.parse(notice.startsAt) : serverNow(), timeZone),
-      ends: toLocal(notice ? Date.parse(notice.endsAt) : serverNow() + USUAL_LENGTH_MS, timeZone),
+      starts: notice ? toLocal(Date.parse(notice.startsAt), timeZone) : now,
+      ends: notice
+        ? toLocal(Date.parse(notice.endsAt), timeZone)
+        : { date: addDays(now.date, USUAL_DAYS), minuteOfDay: LAST_MINUTE },
     },
     validate: {
       text: (text, { textTranslations }) => textProblem(text, textTranslations, NOTICE_CHARACTERS),
       storeCodes: (codes, { where }) => (where === 'some' && codes.length === 0 ? t.noStore : null),
-      starts: (starts) => (LOCAL_TIME.test(starts) ? null : t.badTime),
       ends: (ends, { starts }) =>
-        LOCAL_TIME.test(ends) ? (ends > starts ? null : t.endsTooSoon) : t.badTime,
+        fromLocal(ends, timeZone) > fromLocal(starts, timeZone) ? null : t.endsTooSoon,
     },
   });
   const options = {
@@ -79,8 +78,8 @@ export function NoticeDialog({ notice, timeZone, onClose }: NoticeDialogProps): 
     const body = {
       ...texts,
       storeCodes: where === 'all' ? null : storeCodes,
-      startsAt: fromLocal(starts, timeZone),
-      endsAt: fromLocal(ends, timeZone),
+      startsAt: iso(fromLocal(starts, timeZone)),
+      endsAt: iso(fromLocal(ends, timeZone)),
     };
     if (notice) update.mutate({ params: { id: notice.id }, body });
     else post.mutate({ body });
@@ -122,20 +121,19 @@ export function NoticeDialog({ notice, timeZone, onClose }: NoticeDialogProps): 
               onChange={(codes) => form.setFieldValue('storeCodes', codes)}
             />
           )}
-          <Group gap="xs" align="start">
-            <TextInput
-              type="datetime-local"
-              flex="1 1 14rem"
-              label={t.starts}
-              {...form.getInputProps('starts')}
-            />
-            <TextInput
-              type="datetime-local"
-              flex="1 1 14rem"
-              label={t.ends}
-              {...form.getInputProps('ends')}
-            />
-          </Group>
+          <MomentSelects
+            labels={[t.starts, t.startTime]}
+            today={now.date}
+            value={form.values.starts}
+            onChange={(starts) => form.setFieldValue('starts', starts)}
+          />
+          <MomentSelects
+            labels={[t.ends, t.endTime]}
+            today={now.date}
+            value={form.values.ends}
+            error={form.errors.ends}
+            onChange={(ends) => form.setFieldValue('ends', ends)}
+          />
           <Text size="xs" c="dimmed">
             {t.inZone(timeZone)}
           </Text>
