@@ -37,6 +37,10 @@ export const reportsStrings = defineStrings({
   hourOfDay: { en: 'Hour', ja: '時間帯' },
   chartOf: { en: (name: string) => `Chart: ${name}`, ja: (name: string) => `グラフ：${name}` },
   highest: { en: (count: number) => `the ${count} highest`, ja: (count: number) => `上位${count}店舗` },
+  tooManyRows: {
+    en: 'That is too many rows for one file. Choose fewer dates, or one store.',
+    ja: '1つのファイルには行数が多すぎます。期間を短くするか、店舗を1つ選んでください。',
+  },
   exportDays: { en: 'CSV by store and day', ja: '店舗・日別のCSV' },
   none: { en: 'No customers on these dates', ja: 'この期間の受付はありません' },
   noneHint: {

@@ -1,10 +1,11 @@
 import { Button } from '@mantine/core';
+import { isRefusal } from '@salon/contract/errors';
 import { useMutation } from '@tanstack/react-query';
 import { Download } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { commonStrings } from '../strings/common.ts';
 import { useStrings } from '../strings/language.ts';
-import { notifyError } from './notify.ts';
+import { notifyError, notifyWarning } from './notify.ts';
 
 const KEEP_LINK_MS = 60_000;
 
@@ -13,9 +14,11 @@ interface DownloadButtonProps {
   /** A call to an endpoint that produces a file. A plain link could not carry the token. */
   fetchFile: () => Promise<Response>;
   label?: string;
+  /** What to do when the server refuses the file as too large. */
+  tooLarge?: string;
 }
 
-export function DownloadButton({ fileName, fetchFile, label }: DownloadButtonProps): ReactNode {
+export function DownloadButton({ fileName, fetchFile, label, tooLarge }: DownloadButtonProps): ReactNode {
   const t = useStrings(commonStrings);
   const download = useMutation({
     mutationFn: async () => {
@@ -23,7 +26,8 @@ export function DownloadButton({ fileName, fetchFile, label }: DownloadButtonPro
       Object.assign(document.createElement('a'), { href, download: fileName }).click();
       setTimeout(() => URL.revokeObjectURL(href), KEEP_LINK_MS);
     },
-    onError: notifyError,
+    onError: (error) =>
+      tooLarge && isRefusal(error, 'too_large') ? notifyWarning(tooLarge) : notifyError(error),
   });
   return (
     <Button

@@ -77,6 +77,7 @@ export function ReportView({ query, today, onChange }: ReportViewProps): ReactNo
                   />
                   <DownloadButton
                     label={t.exportDays}
+                    tooLarge={t.tooManyRows}
                     fileName={fileName('days')}
                     fetchFile={() => api(exportReportDays, { query: period })}
                   />
