@@ -120,6 +120,7 @@ describe('legal pages', () => {
       'run by Cut and Go Ltd',
       'Apple and Google are not sponsors',
       'Asia/Tokyo',
+      'within 90 days',
       'mailto:help@example.com',
     ])
       expect(rules).toContain(words);

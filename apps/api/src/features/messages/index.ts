@@ -1,4 +1,5 @@
 import { listMessages, markMessage, sendMessage } from '@salon/contract/messages';
+import { MESSAGES_KEPT_DAYS } from '@salon/domain/chain/retention';
 import { DAY_MS } from '@salon/domain/time/duration';
 import { lt } from 'drizzle-orm';
 import type { Feature } from '../../http/feature.ts';
@@ -7,9 +8,6 @@ import { setDealtWith } from './mark-message.ts';
 import { messagesFrom, readInbox } from './queries.ts';
 import { messages } from './schema.ts';
 import { addMessage } from './send-message.ts';
-
-/** The privacy notice's draft promises this. */
-const KEEP_DEALT_WITH_MS = 365 * DAY_MS;
 
 export const messagesFeature: Feature = {
   routes: [
@@ -26,7 +24,7 @@ export const messagesFeature: Feature = {
       name: 'forget-old-messages',
       cron: '45 3 * * *',
       run: ({ db, clock }) =>
-        db.delete(messages).where(lt(messages.dealtWithAt, clock.now() - KEEP_DEALT_WITH_MS)),
+        db.delete(messages).where(lt(messages.dealtWithAt, clock.now() - MESSAGES_KEPT_DAYS * DAY_MS)),
     },
   ],
   personalData: { export: async (db, userId) => ({ messages: await messagesFrom(db, userId) }) },

@@ -1,11 +1,10 @@
+import { PLACES_KEPT_DAYS } from '@salon/domain/chain/retention';
 import { addDays, utcDate } from '@salon/domain/time/dates';
 import { and, eq, isNotNull, lt } from 'drizzle-orm';
 import type { CoreDeps } from '../../db/core.ts';
 import { places } from '../line/schema.ts';
 import { rollUp } from './roll-up.ts';
 import { reportDays, reportMarks } from './schema.ts';
-
-const PLACES_KEPT_DAYS = 90;
 
 /** Deletes old places, a whole day at a time, and only once they are in the figures. */
 export async function forgetOldPlaces(deps: CoreDeps): Promise<void> {

@@ -1,6 +1,4 @@
-import { MESSAGES_A_DAY } from '@salon/contract/messages';
-import { DAILY_TICKET_CAP } from '@salon/domain/visits/ticket';
-import type { Drafts } from './draft-facts.ts';
+import { type Drafts, RULES } from './draft-facts.ts';
 
 export const englishDrafts: Drafts = {
   privacy: ({ name, company, phonePush, stationSearch, mapHost, pictureHost }) => [
@@ -13,12 +11,11 @@ export const englishDrafts: Drafts = {
     'You can see stores and waiting times without an account. With one, we keep:',
     '- Your email address, to sign you in and to send you reminders and replies, and a record of each device that is signed in, until you delete the account.',
     '- What you choose to tell us (nickname, gender, age band, style, station, favourite stores, last cut and reminder), your language and your time zone, to suit the app to you, until you delete the account.',
-    '- Your check-ins and booked times, to hold your place in the line, for up to 90 days. For a child we keep only an age band.',
+    `- Your check-ins and booked times, with your travel time in minutes, to hold your place in the line. A nightly job deletes those that are over ${RULES.placeDays} days old. For a child we keep only an age band.`,
     '- Your visit tickets, stamps, draw entries and vouchers, to run the survey and the draw, until you delete the account.',
-    '- Your survey answers, with the store, the day, and your gender, age band and style, to improve our stores. Staff see scores and comments with no name, time or profile, and only once five people have answered.',
-    '- Any message in which you ask for a reply. The store and head office see it with your address, and it is never joined to your scores. We delete it a year after it is dealt with.',
-    '- An address for alerts on each device where you allow them.',
-    'To stop abuse, we count requests under a hash of your address or IP address, for a day at most.',
+    `- Your survey answers, with the store, the day, and your gender, age band and style, to improve our stores. Staff see scores and comments with no name, time or profile, and only once ${RULES.people} people have answered. Scores are kept for good, and comments until you delete the account.`,
+    `- Any message in which you ask for a reply. The store and head office see it with your address, and it is never joined to your scores. We delete it ${RULES.messageDays} days after it is dealt with.`,
+    'With or without an account, we keep an address for alerts on each device where you allow them. To stop abuse, we count requests under a hash of your address or IP address, for about a day.',
     '# Who else receives data',
     '- The services that host our server, sign you in and carry our mail handle your address, and the mail itself, on our behalf.',
     "- If you allow alerts in a browser, its maker's push service carries them, encrypted.",
@@ -42,10 +39,10 @@ export const englishDrafts: Drafts = {
     '# Waiting times and check-in',
     '- Waiting times are estimates, not appointments.',
     '- A check-in takes the next number in the line. A booked time is a promise to join the line for you at the right moment, and passes nobody.',
-    '- If you are not there when called, we hold your place for 10 minutes. After three missed check-ins in 30 days, you cannot check in for a week.',
+    `- If you are not there when called, we hold your place for ${RULES.holdMinutes} minutes. After ${RULES.misses} missed check-ins in ${RULES.missDays} days, you cannot check in for ${RULES.pauseDays} days.`,
     '- A store may pause check-in or close early. If that ends your place or booking, we tell you.',
     '# Surveys and messages',
-    `Record only tickets for your own or your child's cuts, at most ${DAILY_TICKET_CAP} a day. You can send ${MESSAGES_A_DAY} messages a day. Write nothing unlawful or abusive. The monthly draw has its own rules.`,
+    `Record only tickets for your own or your child's cuts, at most ${RULES.ticketsADay} a day. You can send ${RULES.messagesADay} messages a day. Write nothing unlawful or abusive. The monthly draw has its own rules.`,
     '# Your charts',
     'Charts and photos are kept on your device, so we cannot restore them. Export them to keep a copy.',
     '# Changes',
@@ -63,7 +60,7 @@ export const englishDrafts: Drafts = {
     '- Winners are drawn at random by computer after the month ends. Every entry has the same chance, which depends on the number of entries. One person wins at most one prize a month.',
     '# Your result',
     '- Your result opens in the app once the month is drawn and you have a stamp from any later month.',
-    '- A win is a voucher in the app. Show it in a store within 90 days of its opening. It can be used once.',
+    `- A win is a voucher in the app. Show it in a store within ${RULES.voucherDays} days of its opening. It can be used once.`,
     '- Deleting your account withdraws your entries and ends your vouchers.',
   ],
 
