@@ -197,7 +197,7 @@ test('in the store picker, a name that arrives late never joins or replaces what
       release = resolve;
     });
   let held = hold();
-  await page.route('**/api/v1/stores', (route) => held.then(() => route.continue()));
+  await page.route('**/api/v1/operator/me/stores', (route) => held.then(() => route.continue()));
   await signInConsole(page, demo, ADMIN_EMAIL, 'busy-hours?store=D03');
   const picker = page.getByPlaceholder('Name or code');
 
