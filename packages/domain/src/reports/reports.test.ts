@@ -72,8 +72,8 @@ describe('a staffing plan', () => {
   };
   const total = ({ hours }) => hours.reduce((sum, { stylists }) => sum + stylists, 0);
 
-  test('puts stylists where the customers are, and says what one more or fewer would do', () => {
-    const plan = planWeekday(history, USUAL_TARGET);
+  test('puts stylists where the customers are, and says what one more or fewer would do', async () => {
+    const plan = await planWeekday(history, USUAL_TARGET);
     const [first, , noon] = plan.hours;
     expect(plan.state).toBe('ready');
     expect(plan.percent).toBeGreaterThanOrEqual(80);
@@ -82,7 +82,7 @@ describe('a staffing plan', () => {
     expect(noon.stylists).toBeGreaterThanOrEqual(3);
     expect(noon.waitWithOneMore).toBeLessThan(noon.wait);
     expect(noon.waitWithOneFewer).toBeGreaterThan(noon.wait);
-    expect(total(planWeekday(history, { percent: 95, minutes: 5 }))).toBeGreaterThan(total(plan));
+    expect(total(await planWeekday(history, { percent: 95, minutes: 5 }))).toBeGreaterThan(total(plan));
   });
 
   test('borrows arrival times only from weekdays that have the same shape', () => {
@@ -98,8 +98,8 @@ describe('a staffing plan', () => {
     ['too_little_history', { open: [{ opens: 1_200, closes: 1_320 }] }],
     ['closed', { open: [] }],
     ['ready', { open: null }],
-  ])('is %s with %j', (state, change) => {
-    const plan = planWeekday({ ...history, ...change }, USUAL_TARGET);
+  ])('is %s with %j', async (state, change) => {
+    const plan = await planWeekday({ ...history, ...change }, USUAL_TARGET);
     expect(plan.state).toBe(state);
     for (const { stylists } of plan.hours) expect(stylists).toBeLessThanOrEqual(change.seats ?? 6);
   });

@@ -106,28 +106,30 @@ function changed(stylists: readonly number[], slot: number, by: number): number[
 }
 
 /** From the least that could do the work, adds the hour that helps most until the target is met, then sheds what it can. */
-function fewestStylists(
+async function fewestStylists(
   least: readonly number[],
   seats: number,
   mayBeLate: number,
-  attempt: (stylists: readonly number[]) => Trial,
-): Trial {
-  function bestStep({ stylists }: Trial, by: number, suits: (trial: Trial) => boolean): Trial | undefined {
-    return stylists
-      .flatMap((count, slot) =>
-        count + by >= 1 && count + by <= seats ? attempt(changed(stylists, slot, by)) : [],
-      )
-      .filter(suits)
-      .sort((a, b) => a.cost - b.cost)[0];
+  attempt: (stylists: readonly number[]) => Promise<Trial>,
+): Promise<Trial> {
+  async function bestStep(
+    { stylists }: Trial,
+    by: number,
+    suits: (trial: Trial) => boolean,
+  ): Promise<Trial | undefined> {
+    const trials: Trial[] = [];
+    for (const [slot, count] of stylists.entries())
+      if (count + by >= 1 && count + by <= seats) trials.push(await attempt(changed(stylists, slot, by)));
+    return trials.filter(suits).sort((a, b) => a.cost - b.cost)[0];
   }
-  let plan = attempt(least);
+  let plan = await attempt(least);
   while (plan.late > mayBeLate) {
-    const better = bestStep(plan, 1, ({ cost }) => cost < plan.cost);
+    const better = await bestStep(plan, 1, ({ cost }) => cost < plan.cost);
     if (!better) return plan;
     plan = better;
   }
   for (;;) {
-    const leaner = bestStep(plan, -1, ({ late }) => late <= mayBeLate);
+    const leaner = await bestStep(plan, -1, ({ late }) => late <= mayBeLate);
     if (!leaner) return plan;
     plan = leaner;
   }
@@ -145,8 +147,15 @@ function waitInHour(
   return wait === undefined ? null : Math.round(wait);
 }
 
-/** The fewest stylists in each hour of one weekday with which the day as a whole meets the target. */
-export function planWeekday(history: WeekdayHistory, target: Target): WeekdayPlan {
+/**
+ * The fewest stylists in each hour of one weekday with which the day as a whole meets the target. A big store's takes
+ * up to seconds, so a server passes a `pause`, which is awaited between replays.
+ */
+export async function planWeekday(
+  history: WeekdayHistory,
+  target: Target,
+  pause?: () => Promise<void>,
+): Promise<WeekdayPlan> {
   const { open, days, chairSeconds, seats } = history;
   const none = { days: days.length, percent: null, hours: [] };
   if (open?.length === 0) return { state: 'closed', ...none };
@@ -157,7 +166,8 @@ export function planWeekday(history: WeekdayHistory, target: Target): WeekdayPla
   const people = likely.flat();
   if (people.length === 0) return { state: 'too_little_history', ...none };
 
-  function attempt(stylists: readonly number[]): Trial {
+  async function attempt(stylists: readonly number[]): Promise<Trial> {
+    await pause?.();
     let [late, minutesLate] = [0, 0];
     for (const day of likely)
       replay(day, { hours, stylists }, (minutes) => {
@@ -174,27 +184,30 @@ export function planWeekday(history: WeekdayHistory, target: Target): WeekdayPla
   });
   const allowed = 1 - target.percent / 100;
   const margin = MARGIN * Math.sqrt(HISTORY_DAYS / 7 / days.length);
-  const { stylists, late } = fewestStylists(least, seats, allowed * (1 - margin), attempt);
+  const { stylists, late } = await fewestStylists(least, seats, allowed * (1 - margin), attempt);
 
+  const planned: PlannedHour[] = [];
+  for (const [slot, hour] of hours.entries()) {
+    await pause?.();
+    const count = stylists[slot] ?? 1;
+    const waitWith = (by: number): number | null =>
+      count + by < 1 || count + by > seats
+        ? null
+        : waitInHour(likely, { hours, stylists: changed(stylists, slot, by) }, slot, target.percent);
+    const worked = days.reduce((sum, { chairs }) => sum + (chairs[hour] ?? 0), 0) / days.length;
+    planned.push({
+      hour,
+      stylists: count,
+      worked: Math.round(10 * worked) / 10,
+      wait: waitWith(0),
+      waitWithOneMore: waitWith(1),
+      waitWithOneFewer: waitWith(-1),
+    });
+  }
   return {
     state: late <= allowed ? 'ready' : 'too_few_seats',
     days: days.length,
     percent: Math.floor(100 * (1 - late)),
-    hours: hours.map((hour, slot) => {
-      const count = stylists[slot] ?? 1;
-      const waitWith = (by: number): number | null =>
-        count + by < 1 || count + by > seats
-          ? null
-          : waitInHour(likely, { hours, stylists: changed(stylists, slot, by) }, slot, target.percent);
-      const worked = days.reduce((sum, { chairs }) => sum + (chairs[hour] ?? 0), 0) / days.length;
-      return {
-        hour,
-        stylists: count,
-        worked: Math.round(10 * worked) / 10,
-        wait: waitWith(0),
-        waitWithOneMore: waitWith(1),
-        waitWithOneFewer: waitWith(-1),
-      };
-    }),
+    hours: planned,
   };
 }

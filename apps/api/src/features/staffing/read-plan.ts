@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import type { StaffingPlan } from '@salon/contract/staffing';
 import { MAX_CHAIRS } from '@salon/domain/line/store-line';
+import { byListedHours } from '@salon/domain/reports/small-hours';
 import { HISTORY_DAYS, planWeekday, type Target } from '@salon/domain/reports/staffing-plan';
 import { addDays, weekdayOf } from '@salon/domain/time/dates';
 import { groupBy } from '@salon/toolkit/group-by';
@@ -20,16 +21,15 @@ export async function readPlan(deps: CoreDeps, code: string, target: Target): Pr
   const found = await deps.db
     .select({ date: reportDays.date, workload: reportDays.workload })
     .from(reportDays)
-    .where(and(eq(reportDays.storeId, store.id), between(reportDays.date, from, to)))
+    .where(and(eq(reportDays.storeId, store.id), between(reportDays.date, addDays(from, -1), to)))
     .orderBy(reportDays.date);
-  const history = found.flatMap(({ date, workload }) =>
-    workload?.arrivals.length ? { date, ...workload } : [],
-  );
+  const worked = found.flatMap(({ date, workload }) => (workload ? { date, ...workload } : []));
+  const history = byListedHours(worked, store.hours).filter(({ date }) => date >= from);
   const chairSeconds = history.flatMap((day) => day.chairSeconds);
 
   // A day with special hours says little about the usual ones.
   const usual = groupBy(
-    history.filter(({ date }) => !store.hours.special[date]),
+    history.filter(({ date, arrivals }) => arrivals.length > 0 && !store.hours.special[date]),
     ({ date }) => weekdayOf(date),
   );
 
@@ -37,11 +37,10 @@ export async function readPlan(deps: CoreDeps, code: string, target: Target): Pr
   for (const [weekday, open] of store.hours.weekly.entries()) {
     const days = usual.get(weekday) ?? [];
     const otherWeekdays = [...usual.values()].filter((other) => other !== days);
+    const seats = store.seats ?? MAX_CHAIRS;
     weekdays.push(
-      planWeekday({ open, days, otherWeekdays, chairSeconds, seats: store.seats ?? MAX_CHAIRS }, target),
+      await planWeekday({ open, days, otherWeekdays, chairSeconds, seats }, target, setImmediate),
     );
-    // Each takes tens of milliseconds, and taps must not wait for all seven.
-    await setImmediate();
   }
   return { from, to, seats: store.seats, timedCuts: chairSeconds.length, weekdays };
 }

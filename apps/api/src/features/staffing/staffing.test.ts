@@ -36,3 +36,19 @@ test("a store's own days give its plan, once there are enough of them", async ()
   const sheet = await (await admin.call(exportStaffingPlan, { params, query: {} })).text();
   expect(sheet).toContain(`\r\nTuesday,11,${hours[1].stylists},1,${hours[1].wait},`);
 });
+
+test('a store that never closes is staffed for the crowd after midnight', async () => {
+  const counter = await storeWithCounter(salon, admin, 'S24', { seats: 4, hours: everyDay('00:00-24:00') });
+  const night = TUESDAY.replace(/(\d+):/g, (_, hour) => `${Number(hour) + 14}:`);
+  for (const day of [1, 8, 15]) {
+    const midnight = (date) => `2027-02-${String(date).padStart(2, '0')}T00:00:00+09:00`;
+    await counter.play(midnight(day), night);
+    await counter.play(midnight(day + 1), '12:00 issue, 12:00 chair 1 next, 12:10 chair 1 done');
+  }
+  salon.clock.set('2027-02-17T09:00:00+09:00');
+  const { weekdays } = await admin.call(getStaffingPlan, { params: { code: 'S24' }, query: {} });
+  // The line counted it with Monday's business.
+  const tuesdayAtOne = weekdays[1].hours[1];
+  expect(tuesdayAtOne).toMatchObject({ hour: 1, worked: 1 });
+  expect(tuesdayAtOne.stylists).toBeGreaterThan(1);
+});
