@@ -13,7 +13,7 @@ export type DayOrder = 'day_first' | 'month_first';
 const [FIRST_YEAR, LAST_YEAR] = [1970, 2099];
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
 
-const ISO = /^(\d{4})-(\d\d)-(\d\d)[T ](\d\d):(\d\d)(?::(\d\d)(?:\.(\d+))?)?(Z|[+-]\d\d:\d\d)?$/;
+const ISO = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d(?::\d\d(?:\.(\d+))?)?(Z|[+-]\d\d:\d\d)?$/;
 const DATE_AND_TIME =
   /^(.+?)(?:t|[ ,]+(?:at )?|(?<=[日)]))(午前|午後)? ?(\d{1,2})[:時](\d\d)分?(?::?(\d\d)秒?(?:[.,](\d+))?)? ?(?:([ap])\.?m\.?)? ?(z|utc|gmt)? ?([+-]\d{1,2}(?::?\d\d)?)?$/;
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? | ?\(.{1,3}\)$/;
@@ -73,17 +73,19 @@ function midnightMs([year, month, day]: DateParts): number {
 }
 
 /** NaN for a time that does not exist. */
-function timeOfDayMs(hour: number, minute: number, second = '0', fraction?: string): number {
-  if (hour > 23 || minute > 59 || Number(second) > 59) return Number.NaN;
+function timeOfDayMs(hour: number, minute: number, second: number, fraction?: string): number {
+  if (hour > 23 || minute > 59 || second > 59) return Number.NaN;
   const fractionMs = fraction ? Number(fraction.padEnd(3, '0').slice(0, 3)) : 0;
-  return hour * HOUR_MS + minute * MINUTE_MS + Number(second) * SECOND_MS + fractionMs;
+  return hour * HOUR_MS + minute * MINUTE_MS + second * SECOND_MS + fractionMs;
 }
 
-function readIso([, year, month, day, hour, minute, second, fraction, zone]: RegExpExecArray): WrittenTime {
+/** Its digits are read where they stand, since a log has millions of these. */
+function readIso(text: string, fraction: string | undefined, zone: string | undefined): WrittenTime {
+  const pair = (at: number): number => (text.charCodeAt(at) - 48) * 10 + text.charCodeAt(at + 1) - 48;
   return {
     wallMs:
-      midnightMs([Number(year), Number(month), Number(day)]) +
-      timeOfDayMs(Number(hour), Number(minute), second, fraction),
+      midnightMs([pair(0) * 100 + pair(2), pair(5), pair(8)]) +
+      timeOfDayMs(pair(11), pair(14), text[16] === ':' ? pair(17) : 0, fraction),
     offsetMs: zone === undefined ? null : zone === 'Z' ? 0 : readOffsetMs(zone),
   };
 }
@@ -101,7 +103,7 @@ function readOtherSpelling(text: string, fileOrder: DayOrder | null): WrittenTim
   if (half && Number(hourText) > 12) throw new Unreadable('date_invalid', text);
   const hour = half ? (Number(hourText) % 12) + (half === 'p' || half === '午後' ? 12 : 0) : Number(hourText);
   return {
-    wallMs: midnightMs(date) + timeOfDayMs(hour, Number(minute), second, fraction),
+    wallMs: midnightMs(date) + timeOfDayMs(hour, Number(minute), Number(second ?? 0), fraction),
     offsetMs: offset ? readOffsetMs(offset) : utc ? 0 : null,
   };
 }
@@ -110,7 +112,7 @@ function readOtherSpelling(text: string, fileOrder: DayOrder | null): WrittenTim
 export function parseWrittenTime(text: string, fileOrder: DayOrder | null = null): WrittenTime {
   if (text.length > LONGEST_TEXT) throw new Unreadable('date_invalid', text);
   const iso = ISO.exec(text);
-  const time = iso ? readIso(iso) : readOtherSpelling(text, fileOrder);
+  const time = iso ? readIso(text, iso[1], iso[2]) : readOtherSpelling(text, fileOrder);
   if (Number.isNaN(time.wallMs + (time.offsetMs ?? 0))) throw new Unreadable('date_invalid', text);
   return time;
 }

@@ -11,9 +11,7 @@ export interface Run {
   count: number;
   firstMs: number;
   lastMs: number;
-  /** In COPY's text format. */
-  lines: string;
-  /** The same two columns, each separated by commas. */
+  /** Each separated by commas. */
   instants: string;
   waitings: string;
 }
@@ -23,14 +21,12 @@ export function runOf(store: Run['store'], readings: Reading[]): Run {
   const samples = readings
     .sort((a, b) => a.atMs - b.atMs)
     .filter(({ atMs }, index, sorted) => atMs !== sorted[index + 1]?.atMs) as [Reading, ...Reading[]];
-  const instants = samples.map(({ atMs }) => iso(atMs));
   return {
     store,
     count: samples.length,
     firstMs: samples[0].atMs,
     lastMs: (samples.at(-1) ?? samples[0]).atMs,
-    lines: samples.map(({ waiting }, index) => `${store.id}\t${instants[index]}\t${waiting}\n`).join(''),
-    instants: instants.join(),
+    instants: samples.map(({ atMs }) => iso(atMs)).join(),
     waitings: samples.map(({ waiting }) => waiting).join(),
   };
 }

@@ -29,6 +29,15 @@ function literal(values: readonly string[]): string {
   return `{${values.join()}}`;
 }
 
+/** In COPY's text format. It is written here because the reading thread is the slower of the two. */
+function copyLines({ store, instants, waitings }: Run): string {
+  const counts = waitings.split(',');
+  return instants
+    .split(',')
+    .map((at, index) => `${store.id}\t${at}\t${counts[index]}\n`)
+    .join('');
+}
+
 /** The stores that already have a sample somewhere in their run's span of time. */
 async function storesOverlapping(db: Db, target: Target, runs: Run[]): Promise<Set<string>> {
   const firstStored = inEach(
@@ -80,8 +89,7 @@ export async function storeRuns(tx: Tx, target: Target, runs: Run[], liveFromMs:
   const mayCollide = ({ store, lastMs }: Run): boolean => overlapping.has(store.id) || lastMs >= liveFromMs;
   const [colliding, clear] = [runs.filter(mayCollide), runs.filter((run) => !mayCollide(run))];
 
-  if (clear.length > 0)
-    await tx.copyIn(`${target} (store_id, at, waiting)`, [clear.map(({ lines }) => lines).join('')]);
+  if (clear.length > 0) await tx.copyIn(`${target} (store_id, at, waiting)`, [clear.map(copyLines).join('')]);
   const { added, replaced } =
     colliding.length > 0 ? await merge(tx, target, colliding) : { added: 0, replaced: 0 };
   return { added: clear.reduce((sum, { count }) => sum + count, added), replaced };

@@ -49,7 +49,8 @@ export class TableRow {
 
   /** As the cell shows it. */
   text(column: string): string {
-    return this.cells[this.positionOf(column)]?.trim() ?? '';
+    const position = this.positionOf(column);
+    return (position >= 0 && this.cells[position]?.trim()) || '';
   }
 
   /** For a quantity: without the rounding and the unit that a workbook may show it with. */
@@ -75,11 +76,11 @@ export class TableRow {
     const { delimiter, header } = this.sheet;
     if (delimiter === null) return;
     const width = header.cells.length;
-    for (const [position, cell] of this.cells.entries()) {
+    this.cells.forEach((cell, position) => {
       if (cell.length > 4 && hasSwallowedRows(cell, delimiter, width))
         throw new BadCell(position, new Unreadable('quote_stray', cell));
       if (position >= width && cell.trim()) throw new BadCell(position, new Unreadable('row_too_wide', cell));
-    }
+    });
   }
 
   /** The label of a row of totals, which may stand in any column. */
