@@ -36,7 +36,7 @@ export const STORE_COLUMN_NAMES = {
   'Business name': [
     'name',
     ...ofAStore('name'),
-    ...list('店舗名, 店舗名称, 店名, ビジネス名, ビジネスの名前, 名称, store, shop, branch, 店舗'),
+    ...list('店舗名, 店舗名称, 店名, ビジネス名, ビジネスの名前, 名称, store, shop, branch, salon, 店舗'),
   ],
   'Name in English': list('English name, name en, 英語名, 英語表記, 店舗名 英語'),
   'Name in Japanese': list('Japanese name, name ja, 日本語名, 店舗名 日本語'),
@@ -44,7 +44,7 @@ export const STORE_COLUMN_NAMES = {
     ...list('address, address 1, street address, full address, street, street 1, 住所, 住所 1, 所在地, 番地'),
     ...ofAStore('address'),
   ],
-  'Address line 2': list('address 2, street 2, building, 住所 2, 建物名, ビル名'),
+  'Address line 2': list('address 2, street 2, suite, building, 住所 2, 建物名, ビル名'),
   'Address line 3': list('address 3, 住所 3'),
   'Address line 4': list('address 4, 住所 4'),
   'Address line 5': list('address 5, 住所 5'),
@@ -72,12 +72,12 @@ export const STORE_COLUMN_NAMES = {
 } satisfies ColumnNames;
 
 export const WAIT_COLUMN_NAMES = {
-  store: [CODE_COLUMN, ...CODE_NAMES, ...list('shop, branch, location, 店舗')],
+  store: [CODE_COLUMN, ...CODE_NAMES, ...list('shop, branch, salon, location, 店舗')],
   at: list(
-    'timestamp, date time, date and time, recorded at, 日時, 記録日時, 計測日時, date, 日付, 年月日, time, 時刻',
+    'timestamp, date time, date and time, recorded at, 日時, 記録日時, 計測日時, date, 日付, 年月日, time, 時刻, created at',
   ),
-  time: list('time of day, 時刻, 時間'),
+  time: list('time of day, 時刻, 時間, 時間帯'),
   waiting: list(
-    'count, waiting count, wait count, people waiting, queue length, queue, people, 待ち人数, 待機人数, 人数',
+    'count, waiting count, wait count, people waiting, customers waiting, queue length, queue size, queue, people, 待ち人数, 待機人数, 人数',
   ),
 } satisfies ColumnNames;

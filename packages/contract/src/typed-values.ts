@@ -26,9 +26,9 @@ function decimalOf(text: string): number {
   return /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i.test(decimal) ? Number(decimal) + 0 : Number.NaN;
 }
 
-/** Takes `3`, `3.0` and `3,00`, but not `3.000`, which is three thousand in some countries. */
+/** Takes `3`, `3.0`, `3,00` and `3人`, but not `3.000`, which is three thousand in some countries. */
 function readWholeNumber(text: string, min: number, max: number, cause: UnreadableCause): number {
-  const value = /^\d+$/.test(text) ? Number(text) : decimalOf(text);
+  const value = /^\d+$/.test(text) ? Number(text) : decimalOf(text.replace(/[人名席]$/, ''));
   const inRange = Number.isInteger(value) && value >= min && value <= max;
   if (!inRange || /^[1-9]\d{0,2}[.,]000$/.test(text)) throw new Unreadable(text ? cause : 'empty', text);
   return value;

@@ -7,7 +7,7 @@ import { parsePeriod, tidyHours } from './period-text.ts';
 
 const CLOSED = /^(x|×|closed?|off|休み?|休[業店]日?|定休日?)$/;
 const DATE_SEPARATOR = /[,;、\n]/;
-const PERIOD_SEPARATOR = /[,;、\n&]| and |\/(?!7$)|(?<=-\d\d?:\d\d) (?=\d\d?:\d\d-)/;
+const PERIOD_SEPARATOR = /[,;、\n&]| and |(?<!\bn)\/(?!7$)|(?<=-\d\d?:\d\d) (?=\d\d?:\d\d-)/;
 const DATED = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})(?: ?:| )(.*)$/;
 
 function listItems(text: string, separator: RegExp): string[] {

@@ -129,6 +129,11 @@ describe('a list as a chain keeps it', () => {
     expect(await preview('code,Shown in app\nGONE,yes')).toMatchObject(reactivates);
   });
 
+  test('a zone named by its winter time is refused, since it would be an hour off all summer', async () => {
+    const { details } = await preview('code,name,address,tz\nNY1,Midtown,1 Avenue,EST');
+    expect(details).toMatchObject({ reason: 'time_zone_invalid', value: 'EST' });
+  });
+
   test('a refusal lists every bad row by cause, and the others can be stored without them', async () => {
     const hours = ['10-10', '9am-5pm', '1:00-6:00', '9-5', 'ask', '9-5'];
     const file = lines(
@@ -236,6 +241,16 @@ describe('a log as a store keeps it', () => {
     ]);
     const csv = 'Store,Date,Time,Count\nLOG,12/8/2026,1:30 PM,2\nLOG,12/13/2026 00:00,9:00,4';
     expect(await sendWaits(csv)).toMatchObject({ unchanged: 1, lastAt: '2026-12-13T00:00:00.000Z' });
+    const midnights = lines(
+      'store,date,time,count',
+      'LOG,2026-12-08T00:00:00.000Z,10:00,1人',
+      'LOG,8 Dec 2026 12:00:00 AM,13:30,2',
+      'LOG,2026-12-08 00:00:00,,3',
+    );
+    expect(await sendWaits(midnights, { skipBadRows: 'true' })).toMatchObject({
+      unchanged: 2,
+      badRows: [{ row: 4, reason: 'time_missing' }],
+    });
   });
 
   test('each bad row gets its true cause', async () => {

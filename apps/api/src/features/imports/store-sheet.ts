@@ -116,9 +116,12 @@ function dayColumn(weekday: number): StoreColumn {
   };
 }
 
+/** These are zones that never change their clocks, which is not what a store in New York or London means by them. */
+const WINTER_TIME = /^(EST|MST|GMT)$/i;
+
 function readTimeZone(text: string): string {
   const timeZone = zoneNamed(plain(text));
-  if (!timeZone) throw new Unreadable('time_zone_invalid', text);
+  if (!timeZone || WINTER_TIME.test(plain(text))) throw new Unreadable('time_zone_invalid', text);
   return timeZone;
 }
 
@@ -152,7 +155,7 @@ export const STORE_COLUMNS: readonly [name: string, column: StoreColumn][] = Obj
     cell: ({ hours }) => formatSpecialHours(hours.special),
   },
   'Time zone': {
-    apply: (text) => (text ? { timeZone: readTimeZone(text) } : {}),
+    apply: (text, { timeZone }) => (text && text !== timeZone ? { timeZone: readTimeZone(text) } : {}),
     cell: ({ timeZone }) => timeZone,
   },
   Seats: {

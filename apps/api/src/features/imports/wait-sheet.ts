@@ -35,7 +35,7 @@ const YEAR_NOT_FIRST = /^(?!\d{4}).*[-/／]/;
 const TIME_OF_DAY = /\d[:：時]/;
 /** `10:00-10:30` reads as a time with an offset too. */
 const TIME_SLOT = / \d\d?:\d\d-\d\d?:\d\d$/;
-const MIDNIGHT = /[T ]0?0:00(:00)?$/;
+const MIDNIGHT = /[T ](0?0:00(:00(\.0+)?)?(Z|[+-]\d\d(:?\d\d)?)?|12:00(:00)? ?AM)$/i;
 
 /** The one order that the file's dates prove, if they prove one. */
 async function findDayOrder(source: TableSource): Promise<DayOrder | null> {
@@ -49,11 +49,11 @@ async function findDayOrder(source: TableSource): Promise<DayOrder | null> {
 
 /** The date and the time, from one column or two. Databases write a bare date as its midnight. */
 function writtenTimeOf(row: TableRow): string {
-  const [at, time] = [row.text('at'), row.text('time')];
-  if (!at || !time) return at;
-  const date = at.replace(MIDNIGHT, '');
-  if (TIME_OF_DAY.test(date)) return at;
-  return /\d{4}[-/.年]|[-/.]\d{4} /.test(time) ? time : `${date} ${time}`;
+  const at = row.text('at');
+  if (!at || !row.has('time')) return at;
+  const [date, time] = [at.replace(MIDNIGHT, ''), row.text('time')];
+  if (TIME_OF_DAY.test(date) || (date !== at && MIDNIGHT.test(` ${time}`))) return at;
+  return /\d{4}[-/.年]|[-/.]\d{4} /.test(time) ? time : `${date} ${time}`.trim();
 }
 
 function storeReader(stores: readonly KnownStore[]): (text: string) => KnownStore {
