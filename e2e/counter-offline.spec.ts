@@ -1,14 +1,16 @@
 import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { getCounterQueue, pressChairButton, takeCounterStep } from '@salon/contract/counter';
-import { getDemoDevices } from '@salon/contract/demo';
 import { getLine } from '@salon/contract/queue';
 import { listReportDays } from '@salon/contract/reports';
 import { scanTicket } from '@salon/contract/tickets';
-import { HOUR_MS, MINUTE_MS } from '@salon/domain/time/duration';
+import { MINUTE_MS } from '@salon/domain/time/duration';
 import { seededRandom } from '@salon/toolkit/random';
+import { runSalon, type SalonProcess, spawnSalon } from '../apps/api/src/testing/salon-process.ts';
+import { scratchFolder } from '../apps/api/src/testing/scratch.ts';
 import { startChangingServer } from './support/changing-server.ts';
 import { button } from './support/controls.ts';
-import { ADMIN_EMAIL, DEMO_NOW, startDemo } from './support/demo.ts';
+import { ADMIN_EMAIL, DEMO_NOW } from './support/demo.ts';
 import { expect, inspect, test } from './support/fixtures.ts';
 import {
   inChair,
@@ -182,34 +184,39 @@ test.describe('in a store of its own', () => {
     expect((await store.machine(getCounterQueue)).waiting).toEqual([{ number: 1001 }]);
     await inspect(counter, 'counter-unfit');
   });
-});
 
-test('open tablets show a restored backup, though its line is older than theirs', async ({
-  demo,
-  openPhone,
-}) => {
-  const backup = await startDemo({ empty: false, now: DEMO_NOW });
-  const server = await startChangingServer(demo.url);
-  try {
-    const [counter, board] = [await openPhone(TABLET), await openPhone(TABLET)];
-    const { devices } = await demo.call(getDemoDevices);
-    for (const [page, kind] of [
-      [counter, 'counter'],
-      [board, 'board'],
-    ])
-      await page.goto(devices.find((device) => device.kind === kind).url.replace(demo.url, server.url));
-    const { waiting } = await backup.call(getLine, { params: { code: 'D10' } });
-    const onBoard = region(board, 'Next').getByRole('listitem');
-    for (const { number } of waiting) await press(counter, `Remove ${number}`);
-    await expect(onBoard).toHaveCount(0);
+  test('open tablets show a restored backup, though its line and its clock are behind theirs', async ({
+    demo,
+    openPhone,
+  }) => {
+    const store = await openStore(demo);
+    for (const _ of [1, 2]) await store.issue();
+    const [folder, server] = [scratchFolder(), await startChangingServer(demo.url)];
+    const [file, data] = [join(folder.path, 'backup.tar.gz'), join(folder.path, 'data')];
+    let restored: SalonProcess | undefined;
+    try {
+      const [counter, board] = [await openPhone(TABLET), await openPhone(TABLET)];
+      await counter.goto(server.url + (await store.pair('counter')));
+      await board.goto(server.url + (await store.pair('board')));
+      const running = demo.child.spawnargs[demo.child.spawnargs.indexOf('--data') + 1];
+      expect(await runSalon(['backup', file, '--data', running])).toMatchObject({ status: 0 });
 
-    await backup.moveClockTo((await demo.nowMs()) + HOUR_MS / 12);
-    server.replaceWith(backup.url);
-    expect(waiting.length).toBeGreaterThan(0);
-    await expect(listed(counter, 'Line')).toHaveText(waiting.map(({ number }) => String(number)));
-    await expect(onBoard).toHaveCount(waiting.length);
-  } finally {
-    server.close();
-    await backup.remove();
-  }
+      await demo.advanceClock(10 * MINUTE_MS);
+      for (const name of ['Remove 1', 'Remove 2']) await press(counter, name);
+      await store.issue();
+      const onBoard = region(board, 'Next').getByRole('listitem');
+      for (const shown of [listed(counter, 'Line'), onBoard]) await expect(shown).toHaveText(['3']);
+
+      expect(await runSalon(['restore', file, '--data', data])).toMatchObject({ status: 0 });
+      restored = await spawnSalon(['demo', '--empty', '--data', data]);
+      server.replaceWith(restored.url);
+      for (const shown of [listed(counter, 'Line'), onBoard]) await expect(shown).toHaveText(['1', '2']);
+      await press(region(counter, 'Chair 1'), 'Next');
+      await expect(onBoard).toHaveText(['2']);
+    } finally {
+      server.close();
+      await restored?.stop('SIGKILL');
+      folder.remove();
+    }
+  });
 });
