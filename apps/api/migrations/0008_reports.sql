@@ -46,3 +46,8 @@ UPDATE "lines" SET "experience" = jsonb_build_object(
 --> statement-breakpoint
 UPDATE "tickets" t SET "withdrawn_at" = coalesce(p."ended_at", t."scanned_at") FROM "line_tickets" p
 WHERE p."barcode" = t."barcode" AND t."answered_at" IS NULL AND (p."state" = 'missed' OR p."ending" IN ('removed', 'gave_up'));
+--> statement-breakpoint
+INSERT INTO "clock_watch" ("trusted_at") SELECT max("at") FROM (
+	SELECT max("at") AS "at" FROM "audit_log" UNION ALL SELECT max("scanned_at") FROM "tickets"
+	UNION ALL SELECT max("updated_at") FROM "live_waits") AS seen
+HAVING max("at") IS NOT NULL;

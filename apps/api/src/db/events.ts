@@ -3,10 +3,12 @@ import { sql } from 'drizzle-orm';
 import type { Database, Db } from './database.ts';
 import { prepared } from './raw.ts';
 
-export type Change = readonly [topic: string, key: string | null];
+export type Change = readonly [topic: string, key: string | null, value?: unknown];
 
-/** A null key means that anything under the topic may have changed, as after a lost connection to the database. */
-export type ChangeListener = (key: string | null) => void;
+/**
+ * `value` is the thing as this process just committed it. A null key means that anything under the topic may have changed, as after a lost connection to the database.
+ */
+export type ChangeListener = (key: string | null, value?: unknown) => void;
 
 /** News of committed changes, among all the processes on one database. */
 export interface Events {
@@ -28,7 +30,8 @@ export async function startEvents(database: Database): Promise<Events> {
   const listeners = new Map<string, Set<ChangeListener>>();
 
   function tellSelf(changes: readonly Change[]): void {
-    for (const [topic, key] of changes) for (const listener of listeners.get(topic) ?? []) listener(key);
+    for (const [topic, key, value] of changes)
+      for (const listener of listeners.get(topic) ?? []) listener(key, value);
   }
 
   function encode(changes: readonly Change[]): string {

@@ -1,4 +1,4 @@
-import { getTableColumns, sql } from 'drizzle-orm';
+import { getTableColumns, type SQL, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Db } from './database.ts';
@@ -13,33 +13,52 @@ export function builtOnce<Query>(build: (db: Db) => Query): (db: Db) => Query {
   };
 }
 
-/** Writes whole rows in one statement. It takes its columns from the table, so that none can be left unsaved. */
-export function rowWriter<Table extends PgTable>(
-  table: Table,
-  key: keyof Table['$inferSelect'] & string,
-): (db: Db, rows: readonly Table['$inferSelect'][]) => Promise<void> {
+type RowsOf<Tables extends Record<string, PgTable>> = {
+  [Name in keyof Tables]: readonly Tables[Name]['$inferSelect'][];
+};
+
+function upsertInto(
+  name: string,
+  table: PgTable,
+): { statement: SQL; toJson(rows: readonly object[]): string } {
   const columns = Object.entries(getTableColumns(table)).map(([field, column]) => ({
     field,
     column,
     name: toSnakeCase(field),
   }));
+  const key = columns.filter(({ column }) => column.primary).map(({ name }) => `"${name}"`);
   const others = columns
-    .filter(({ field }) => field !== key)
+    .filter(({ column }) => !column.primary)
     .map(({ name }) => `"${name}" = excluded."${name}"`);
-  const upsert = prepared<{ rows: string }>(sql`
-    insert into ${table} select * from json_populate_recordset(null::${table}, ${sql.placeholder('rows')}::text::json)
-    on conflict (${sql.identifier(toSnakeCase(key))}) do update set ${sql.raw(others.join())}`);
 
-  function asStored(row: Record<string, unknown>): Record<string, unknown> {
+  function asStored(row: object): Record<string, unknown> {
     const stored: Record<string, unknown> = {};
     for (const { field, column, name } of columns) {
-      const value = row[field];
+      const value = row[field as keyof object];
       stored[name] = value === null || column.dataType === 'json' ? value : column.mapToDriverValue(value);
     }
     return stored;
   }
 
-  return async (db, rows) => {
-    if (rows.length > 0) await upsert(db, { rows: JSON.stringify(rows.map(asStored)) });
+  return {
+    statement: sql`${sql.identifier(`${name}_written`)} as (
+      insert into ${table} select * from json_populate_recordset(null::${table}, ${sql.placeholder(name)}::text::json)
+      on conflict (${sql.raw(key.join())}) do update set ${sql.raw(others.join())})`,
+    toJson: (rows) => JSON.stringify(rows.map(asStored)),
   };
+}
+
+/** Writes whole rows of these tables in one statement. It takes the columns from each table, so that none can be left unsaved. */
+export function rowWriter<Tables extends Record<string, PgTable>>(
+  tables: Tables,
+): (db: Db, rows: RowsOf<Tables>) => Promise<unknown> {
+  const upserts = Object.entries(tables).map(([name, table]) => ({ name, ...upsertInto(name, table) }));
+  const write = prepared(
+    sql`with ${sql.join(
+      upserts.map(({ statement }) => statement),
+      sql`, `,
+    )} select 1`,
+  );
+  return (db, rows) =>
+    write(db, Object.fromEntries(upserts.map(({ name, toJson }) => [name, toJson(rows[name] ?? [])])));
 }

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { pathOf } from '@salon/contract/client';
 import type { Endpoint } from '@salon/contract/endpoint';
 import { MINUTE_MS } from '@salon/domain/time/duration';
@@ -10,10 +11,15 @@ import type { CachedRead, ReadInput } from './route.ts';
 const MAX_BYTES = 48 * 1024 * 1024;
 const ENTRY_OVERHEAD_BYTES = 1_500;
 const MAX_AGE_MS = 10 * MINUTE_MS;
+/** A reply that every tap outdates, such as all live waits, rests this many times as long as it took to build. */
+const REST_FACTOR = 5;
+const MAX_REST_MS = 200;
 
 interface Entry {
   reply: PrebuiltReply;
   validUntilMs: number;
+  /** By `performance.now()`. */
+  restsUntilMs: number;
   isUnchanged(): boolean;
 }
 
@@ -48,11 +54,16 @@ export function createReadCache({ events, clock }: Deps): ReadCache {
     const earlier = building.get(key);
     if (earlier?.isUnchanged()) return earlier.entry;
     if (earlier) await earlier.entry.catch(() => {});
+    const restMs = (entries.get(key)?.restsUntilMs ?? 0) - performance.now();
+    if (restMs >= 1) await setTimeout(restMs);
     const later = building.get(key);
     if (later) return later.entry;
+    const meanwhile = current(key);
+    if (meanwhile) return meanwhile;
 
     const isUnchanged = watch(read.dependsOn(input));
     const nowMs = clock.now();
+    const startedMs = performance.now();
     const entry = read
       .read(input)
       .then(async (value) => {
@@ -61,7 +72,9 @@ export function createReadCache({ events, clock }: Deps): ReadCache {
           read.validUntilMs?.(value, input, nowMs) ?? Infinity,
         );
         const json = JSON.stringify(value);
-        const built = { reply: await prebuild(json, read.sharedMaxAgeSeconds), validUntilMs, isUnchanged };
+        const reply = await prebuild(json, read.sharedMaxAgeSeconds);
+        const restsUntilMs = startedMs + Math.min(MAX_REST_MS, REST_FACTOR * (performance.now() - startedMs));
+        const built = { reply, validUntilMs, restsUntilMs, isUnchanged };
         entries.set(key, built);
         return built;
       })

@@ -49,8 +49,8 @@ export async function startScheduler(
 
   /** Notes the time, brings back whatever a fast clock put in the future, and makes up for missed ticks. */
   async function check(): Promise<void> {
-    const clock = await readClock(db, Date.now());
-    await saveClock(db, clock);
+    const inDoubt = await isClockInDoubt(deps);
+    await saveClock(db, inDoubt ? await readClock(db, Date.now()) : { trustedAt: Date.now(), leapAt: null });
     await mendSchedules();
     if (jobs.length === 0) return;
     const runs = await db
@@ -61,7 +61,7 @@ export async function startScheduler(
         set: { dueAt: sql`least(${jobRuns.dueAt}, excluded.due_at)` },
       })
       .returning();
-    if (await isClockInDoubt(deps))
+    if (inDoubt)
       return log.warn(
         'The clock has leapt over a day. Jobs that draw or delete wait an hour, or for "salon confirm clock"',
       );

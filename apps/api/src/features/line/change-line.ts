@@ -8,8 +8,11 @@ import type { Tx } from '../../db/database.ts';
 import { type Announce, transact } from '../../db/transact.ts';
 import { rowWriter } from '../../db/typed-statements.ts';
 import { type Deps, perServer } from '../../runtime/deps.ts';
-import { setLiveWait } from '../waits/set-live-wait.ts';
+import { type LiveWaitRow, liveWaits } from '../waits/schema.ts';
+import { liveWaitRowOf } from '../waits/set-live-wait.ts';
+import { WAITS_TOPIC } from '../waits/topics.ts';
 import { lineNow, lockLine, recentPlaces } from './load-line.ts';
+import { presentLine } from './public-line.ts';
 import { lineRowOf, placeFrom, placeRowOf } from './rows.ts';
 import { lines, type PlaceRow, places } from './schema.ts';
 import { LINES_TOPIC, type StoreLine } from './store-line.ts';
@@ -40,15 +43,14 @@ export function withBarcodes(barcodes: readonly string[]): OlderPlaces {
   };
 }
 
-const writeLines = rowWriter(lines, 'storeId');
-const writePlaces = rowWriter(places, 'barcode');
+const writeRows = rowWriter({ lines, places, liveWaits });
 
 async function loadPlaces(
   tx: Tx,
   line: StoreLine,
   nowMs: number,
   older?: OlderPlaces,
-): Promise<Map<string, PlaceRow>> {
+): Promise<{ rows: Map<string, PlaceRow>; withOlder: boolean }> {
   const rows = await recentPlaces(tx, line, nowMs);
   const wanted = older?.(rows);
   if (wanted)
@@ -58,26 +60,22 @@ async function loadPlaces(
         .from(places)
         .where(and(eq(places.storeId, line.store.id), wanted))),
     );
-  return new Map(rows.map((row) => [row.barcode, row]));
+  return { rows: new Map(rows.map((row) => [row.barcode, row])), withOlder: wanted !== undefined };
 }
 
-async function publishCount(
-  { tx, announce }: Writing,
-  line: StoreLine,
-  waits: LineWaits,
-  nowMs: number,
-): Promise<void> {
-  if (line.contactAtMs === null) return;
+/** None for a store with no counter, which types its count. */
+function liveWaitsOf(line: StoreLine, waits: LineWaits, nowMs: number): LiveWaitRow[] {
+  if (line.contactAtMs === null) return [];
   const [wait] = isTended(line, nowMs) ? waits.joining : [];
-  await setLiveWait(tx, announce, {
+  const row = liveWaitRowOf({
     storeId: line.store.id,
-    storeCode: line.store.code,
     waiting: liveCount(line, nowMs),
     // While its counter is silent, nobody leaves a store's line, and its count must not look fresh.
     atMs: wait ? nowMs : line.contactAtMs,
     minutes: wait && [wait.low, wait.high],
     checkIn: whyCheckInClosed(line, { partySize: 1, waitMinutes: wait?.expected }, nowMs) === null,
   });
+  return [row];
 }
 
 /**
@@ -94,7 +92,7 @@ export async function changeLine(
   const stored = await lockLine(tx, code, deps.clock.now());
   // Read now that the lock is held, so that a line's changes are in order of time.
   const nowMs = deps.clock.now();
-  const rows = await loadPlaces(tx, stored, nowMs, older);
+  const { rows, withOlder } = await loadPlaces(tx, stored, nowMs, older);
   const loaded = new Set([...rows.values()].map(placeFrom));
   const changed = change(lineNow(stored, [...loaded], nowMs), nowMs);
   const waits = waitsOf(changed, 1, nowMs);
@@ -104,10 +102,11 @@ export async function changeLine(
   const saved = line.places
     .filter((place) => !loaded.has(place) || rows.get(place.barcode)?.state !== stateOf(place, nowMs))
     .map((place) => placeRowOf(line, place, nowMs));
-  await writeLines(tx, [lineRowOf(line)]);
-  await writePlaces(tx, saved);
+  const counts = liveWaitsOf(line, waits, nowMs);
+  await writeRows(tx, { lines: [lineRowOf(line)], places: saved, liveWaits: counts });
   await followWithVisits(tx, deps, saved, rows);
-  await publishCount(writing, line, waits, nowMs);
-  announce(LINES_TOPIC, code);
+  if (counts.length > 0) announce(WAITS_TOPIC, code);
+  // With older places in it, it is not the line that a read would give.
+  announce(LINES_TOPIC, code, withOlder ? undefined : presentLine(line, waits, nowMs));
   return line;
 }

@@ -1,6 +1,6 @@
 import type { PublicLine } from '@salon/contract/queue';
 import { isCalledOff, whyCheckInClosed, whyKioskClosed } from '@salon/domain/line/admission';
-import { waitsOf } from '@salon/domain/line/line-waits';
+import { type LineWaits, waitsOf } from '@salon/domain/line/line-waits';
 import { onDuty } from '@salon/domain/line/presses';
 import { showPlaces } from '@salon/domain/line/shown-line';
 import { isTended } from '@salon/domain/line/store-line';
@@ -22,14 +22,11 @@ function doorTimes({ store }: StoreLine, nowMs: number): Pick<PublicLine, 'opens
 }
 
 /** Numbers and waits, and nothing about who holds them. */
-export async function readPublicLine({ db, clock }: Deps, code: string): Promise<PublicLine> {
-  const nowMs = clock.now();
-  const line = await readLine(db, code, nowMs);
-  const waits = waitsOf(line, 1, nowMs);
+export function presentLine(line: StoreLine, waits: LineWaits, nowMs: number): PublicLine {
   const [wait] = isTended(line, nowMs) ? waits.joining : [];
   const shown = showPlaces(line, waits, nowMs);
   return {
-    storeCode: code,
+    storeCode: line.store.code,
     storeName: line.store.name,
     wait: wait ? { low: wait.low, high: wait.high } : null,
     closed: whyCheckInClosed(line, { partySize: 1, waitMinutes: wait?.expected }, nowMs),
@@ -47,4 +44,10 @@ export async function readPublicLine({ db, clock }: Deps, code: string): Promise
       .sort((a, b) => a - b),
     ...shown,
   };
+}
+
+export async function readPublicLine({ db, clock }: Deps, code: string): Promise<PublicLine> {
+  const nowMs = clock.now();
+  const line = await readLine(db, code, nowMs);
+  return presentLine(line, waitsOf(line, 1, nowMs), nowMs);
 }

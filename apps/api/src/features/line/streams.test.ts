@@ -8,6 +8,7 @@ import { startSalon } from '../../testing/salon.ts';
 import { signInAdmin } from '../../testing/sign-in.ts';
 import { makeStore } from '../../testing/stores.ts';
 import { readPublicLine } from './public-line.ts';
+import { LINES_TOPIC } from './store-line.ts';
 import { createLineStreams, MAX_STREAMS } from './streams.ts';
 
 vi.mock('./public-line.ts', { spy: true });
@@ -44,6 +45,10 @@ test('streams share one read, are limited, fall back to polling, and end at shut
   readPublicLine.mockClear();
   await issue();
   await allSee(phones, 1);
+  expect(readPublicLine).not.toHaveBeenCalled();
+  expect(phones[0].lines.at(-1)).toEqual(await readPublicLine(salon.deps, 'S01'));
+  readPublicLine.mockClear();
+  salon.deps.events.tellSelf([[LINES_TOPIC, 'S01']]);
   expect(readPublicLine).toHaveBeenCalledOnce();
   await Promise.all([issue(), issue(), issue()]);
   await allSee(phones, 4);

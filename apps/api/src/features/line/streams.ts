@@ -1,7 +1,7 @@
 import type { ServerResponse } from 'node:http';
 import { RESPONSE_ALREADY_SENT } from '@hono/node-server/utils/response';
 import { Refusal } from '@salon/contract/errors';
-import { STREAM_PING_MS, streamLine } from '@salon/contract/queue';
+import { type PublicLine, STREAM_PING_MS, streamLine } from '@salon/contract/queue';
 import { driverError } from '../../db/errors.ts';
 import { clientAddress } from '../../http/client-address.ts';
 import { API_HEADERS } from '../../http/headers.ts';
@@ -28,6 +28,8 @@ interface Audience {
   members: Set<ServerResponse>;
   /** The latest event, or the read that is making it. */
   event: Promise<Buffer>;
+  /** Of the line in the latest event. */
+  version?: number;
   reading: boolean;
   /** The line changed after the read under way began. */
   outdated: boolean;
@@ -53,8 +55,11 @@ export function createLineStreams(deps: Deps, limits: typeof MAX_STREAMS = MAX_S
   let phones = 0;
   let closed = false;
 
-  async function readEvent(code: string): Promise<Buffer> {
-    return Buffer.from(`data: ${JSON.stringify(await readPublicLine(deps, code))}\n\n`);
+  async function eventOf(code: string, written?: PublicLine): Promise<Buffer> {
+    const line = written ?? (await readPublicLine(deps, code));
+    const audience = audiences.get(code);
+    if (audience) audience.version = line.version;
+    return Buffer.from(`data: ${JSON.stringify(line)}\n\n`);
   }
 
   async function broadcast(code: string, audience: Audience): Promise<void> {
@@ -70,14 +75,15 @@ export function createLineStreams(deps: Deps, limits: typeof MAX_STREAMS = MAX_S
     if (audience.outdated) refresh(code);
   }
 
-  function refresh(code: string): void {
+  function refresh(code: string, written?: PublicLine): void {
     const audience = audiences.get(code);
     if (!audience || closed) return;
     audience.outdated = audience.reading;
     if (audience.reading) return;
     audience.reading = true;
     audience.ping.refresh();
-    audience.event = readEvent(code);
+    // What this process wrote needs no read, unless a change by another came between.
+    audience.event = eventOf(code, written && written.version - 1 === audience.version ? written : undefined);
     void broadcast(code, audience);
   }
 
@@ -88,7 +94,7 @@ export function createLineStreams(deps: Deps, limits: typeof MAX_STREAMS = MAX_S
     const ping = setInterval(refresh, STREAM_PING_MS, code);
     const audience: Audience = {
       members: new Set(),
-      event: readEvent(code),
+      event: eventOf(code),
       reading: true,
       outdated: false,
       ping,
@@ -116,8 +122,9 @@ export function createLineStreams(deps: Deps, limits: typeof MAX_STREAMS = MAX_S
   }
 
   const listening = [LINES_TOPIC, STORES_TOPIC].map((topic) =>
-    deps.events.on(topic, (code) => {
-      for (const changed of code === null ? audiences.keys() : [code]) refresh(changed);
+    deps.events.on(topic, (code, written) => {
+      for (const changed of code === null ? audiences.keys() : [code])
+        refresh(changed, written as PublicLine | undefined);
     }),
   );
 

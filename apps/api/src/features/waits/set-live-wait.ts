@@ -2,7 +2,7 @@ import { MAX_WAITING } from '@salon/domain/forecast/live-wait';
 import type { Db } from '../../db/database.ts';
 import type { Announce } from '../../db/transact.ts';
 import { rowWriter } from '../../db/typed-statements.ts';
-import { liveWaits } from './schema.ts';
+import { type LiveWaitRow, liveWaits } from './schema.ts';
 import { WAITS_TOPIC } from './topics.ts';
 
 export interface Count {
@@ -17,23 +17,21 @@ export interface Count {
 }
 
 const MAX_SMALLINT = 32_767;
-const writeWaits = rowWriter(liveWaits, 'storeId');
+const writeWaits = rowWriter({ liveWaits });
 
-export async function setLiveWait(
-  tx: Db,
-  announce: Announce,
-  { storeId, storeCode, waiting, atMs, minutes, checkIn }: Count,
-): Promise<void> {
+export function liveWaitRowOf({ storeId, waiting, atMs, minutes, checkIn }: Count): LiveWaitRow {
   const [lowMinutes = null, highMinutes = null] = minutes?.map((end) => Math.min(end, MAX_SMALLINT)) ?? [];
-  await writeWaits(tx, [
-    {
-      storeId,
-      waiting: Math.min(waiting, MAX_WAITING),
-      updatedAt: atMs,
-      lowMinutes,
-      highMinutes,
-      checkIn: checkIn ?? null,
-    },
-  ]);
-  announce(WAITS_TOPIC, storeCode);
+  return {
+    storeId,
+    waiting: Math.min(waiting, MAX_WAITING),
+    updatedAt: atMs,
+    lowMinutes,
+    highMinutes,
+    checkIn: checkIn ?? null,
+  };
+}
+
+export async function setLiveWait(tx: Db, announce: Announce, count: Count): Promise<void> {
+  await writeWaits(tx, { liveWaits: [liveWaitRowOf(count)] });
+  announce(WAITS_TOPIC, count.storeCode);
 }
