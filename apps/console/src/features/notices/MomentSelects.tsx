@@ -39,8 +39,9 @@ export function MomentSelects({ labels, today, value, error, onChange }: MomentS
     .sort((a, b) => a - b)
     .map((minute) => ({ value: String(minute), label: format.time(minute * MINUTE_MS, 'UTC') }));
   return (
-    <Group gap="xs" align="start" grow>
+    <Group gap="xs" align="start" wrap="nowrap">
       <NativeSelect
+        flex={3}
         label={labels[0]}
         data={months}
         value={value.date}
@@ -48,6 +49,7 @@ export function MomentSelects({ labels, today, value, error, onChange }: MomentS
         onChange={(event) => onChange({ ...value, date: event.currentTarget.value })}
       />
       <NativeSelect
+        flex={2}
         label={labels[1]}
         data={times}
         value={value.minuteOfDay}
