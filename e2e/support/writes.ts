@@ -1,5 +1,5 @@
 import { readdirSync } from 'node:fs';
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { API_PREFIX, type Endpoint } from '@salon/contract/endpoint';
 
 const BETWEEN_TAPS_MS = 200;
@@ -20,7 +20,9 @@ export async function contractWrites(): Promise<Endpoint[]> {
 
 /** Two taps on one spot. They carry their own times, so a slow machine cannot stretch them into two single taps. */
 export async function doubleTap(control: Locator): Promise<void> {
-  await control.click({ trial: true });
+  // A trial click would reach a listener that the page added early, and count as the first tap.
+  await expect(control).toBeEnabled();
+  await control.hover();
   const page = control.page();
   const box = await control.boundingBox();
   if (!box) throw new Error('The control is not on the screen');
