@@ -174,6 +174,12 @@ test("a chain's own sheet is matched, imported and placed, and staff close for a
     await expect(page.getByText('2 stores hidden from customers')).toBeVisible();
   });
 
+  await test.step('a store can be chosen before it is placed', async () => {
+    await page.goto(page.url().replace(/stores.*/, 'busy-hours'));
+    await expect(page.getByPlaceholder('Name or code')).toHaveValue('N1 East');
+    await page.goBack();
+  });
+
   await test.step('look one up, and place the other on the map', async () => {
     await page.getByRole('button', { name: 'Look up positions' }).click();
     await press('Start');
