@@ -1,7 +1,13 @@
 import { defineConfig } from 'vitest/config';
 import { PROGRAM } from './scripts/paths.ts';
 
-const api = { include: ['apps/api/src/**/*.test.ts'], testTimeout: 60_000, hookTimeout: 60_000 };
+// Loading the server anew for each file would take a third of the run. So no test here can mock a module.
+const api = {
+  include: ['apps/api/src/**/*.test.ts'],
+  isolate: false,
+  testTimeout: 60_000,
+  hookTimeout: 60_000,
+};
 
 export default defineConfig({
   test: {
@@ -26,7 +32,6 @@ export default defineConfig({
         test: {
           ...api,
           name: 'postgres',
-          exclude: ['**/*.embedded.test.ts'],
           globalSetup: 'apps/api/src/testing/postgres-template.ts',
         },
       },

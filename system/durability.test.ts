@@ -1,8 +1,8 @@
 import { fstatSync, fsyncSync, readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { testLocation } from '../testing/location.ts';
-import { startEngine } from './embedded-engine.ts';
+import { startEngine } from '../apps/api/src/db/embedded-engine.ts';
+import { scratchFolder } from '../apps/api/src/testing/scratch.ts';
 
 vi.mock('node:fs', async (original) => {
   const fs = await original();
@@ -10,10 +10,10 @@ vi.mock('node:fs', async (original) => {
 });
 
 test('a commit syncs the write-ahead log before it is acknowledged', async () => {
-  const location = await testLocation();
+  const folder = scratchFolder();
   // In this thread, where the spy is.
-  const engine = await startEngine(join(location.dataDir, 'database'));
-  onTestFinished(() => engine.close().then(location.remove));
+  const engine = await startEngine(join(folder.path, 'database'));
+  onTestFinished(() => engine.close().then(folder.remove));
   await engine.exec('create table notes (n int)');
 
   const synced = [];
@@ -22,7 +22,7 @@ test('a commit syncs the write-ahead log before it is acknowledged', async () =>
     realSync(fd);
     synced.push(fstatSync(fd).ino);
   });
-  const log = join(location.dataDir, 'database/pg_wal');
+  const log = join(folder.path, 'database/pg_wal');
   const logFiles = readdirSync(log).map((name) => statSync(join(log, name)).ino);
 
   for (let n = 0; n < 20; n++) {

@@ -1,1 +1,0 @@
-ALTER TABLE "push_outbox" DROP COLUMN "urgent";
