@@ -30,6 +30,8 @@ test('a chart keeps its photo and levels when the app is closed and opened again
   const file = join(folder.path, 'portrait.jpg');
   writeFileSync(file, await portrait(1600).jpeg().toBuffer());
   await open('/');
+  // It moves the list down as it comes.
+  await sees('Find a store');
   await press('New');
   await (await labelled('Sides')).sendKeys(Key.HOME, Key.PAGE_UP, Key.PAGE_UP, Key.ARROW_RIGHT);
   // Under automation the file dialog would open and be cancelled at once.
