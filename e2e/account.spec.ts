@@ -34,9 +34,11 @@ test.describe('early in the morning', () => {
     await expect(notice).toBeHidden();
     expect(await pushes()).toEqual([]);
 
+    // With the app closed: an open one may show the reminder first, and then the server sends none.
+    await page.goto('about:blank');
     await demo.moveClockTo('2027-03-10T10:00:00+09:00');
     expect(await pushes()).toMatchObject([{ text: expect.stringContaining('Time for a cut') }]);
-    await page.reload();
+    await page.goto('/me');
     await expect(notice).toContainText('It has been 30 days');
     await expectAccessible(page);
     await screenshot(page, 'me-reminder');

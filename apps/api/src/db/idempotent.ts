@@ -53,7 +53,7 @@ export async function idempotent<T>(
   const reserved = await reserve(tx, { callerId, key, userId, requestHash, now: iso(nowMs) });
   if (reserved.length > 0) {
     const reply = await work();
-    await keepReply(tx, { callerId, key, reply: JSON.stringify(reply ?? null) });
+    if (reply != null) await keepReply(tx, { callerId, key, reply: JSON.stringify(reply) });
     return reply;
   }
   const [first] = await readFirst(tx, { callerId, key });

@@ -1,7 +1,7 @@
 import type { IncomingMessage } from 'node:http';
 
-/** Each can hold a JSON body and a socket's buffer, so together about 80 MB. */
-export const MAX_HALF_SENT = 256;
+/** Each can hold a JSON body and a socket's buffer, so together about 40 MB. */
+export const MAX_HALF_SENT = 128;
 
 /** Keeps count of requests whose body has not all come. Past the limit, the one that has taken longest is cut off. */
 export function watchHalfSent(): (request: IncomingMessage) => void {

@@ -12,7 +12,7 @@ const MAX_BYTES = 48 * 1024 * 1024;
 const ENTRY_OVERHEAD_BYTES = 1_500;
 const MAX_AGE_MS = 10 * MINUTE_MS;
 /** A reply that every tap outdates, such as all live waits, rests this many times as long as it took to build. */
-const REST_FACTOR = 5;
+const REST_FACTOR = 8;
 const MAX_REST_MS = 200;
 
 interface Entry {

@@ -107,8 +107,11 @@ export function createLineStreams(deps: Deps, limits: typeof MAX_STREAMS = MAX_S
   function takeSeat(watcher: Watcher, response: ServerResponse): void {
     const [key, asPhone] = 'address' in watcher ? [watcher.address, 1] : [watcher.deviceId, 0];
     const held = heldBy.get(key) ?? new Set();
-    if (closed || (asPhone && (phones >= limits.phones || held.size >= limits.fromOneAddress)))
+    if (closed || (asPhone && (phones >= limits.phones || held.size >= limits.fromOneAddress))) {
+      // Or thousands of refused connections could stay open in place of streams.
+      response.setHeader('connection', 'close');
       throw new Refusal('unavailable', 'No stream is free. Poll the line instead');
+    }
     // A tablet whose network dropped leaves streams behind that have yet to be found dead.
     const [oldest] = held;
     if (!asPhone && held.size >= limits.forOneDevice) oldest?.destroy();

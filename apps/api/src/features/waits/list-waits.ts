@@ -1,15 +1,16 @@
 import type { LiveWait } from '@salon/contract/waits';
 import { iso } from '@salon/domain/time/dates';
 import { SECOND_MS } from '@salon/domain/time/duration';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
 import { stores } from '../stores/schema.ts';
 import { type LiveWaitRow, liveWaits } from './schema.ts';
 
-function present(
-  storeCode: string,
-  { waiting, updatedAt, lowMinutes, highMinutes, checkIn }: LiveWaitRow,
-): LiveWait {
+const { storeId: _, ...COUNT } = getTableColumns(liveWaits);
+
+type Found = Omit<LiveWaitRow, 'storeId'> & { storeCode: string };
+
+function present({ storeCode, waiting, updatedAt, lowMinutes, highMinutes, checkIn }: Found): LiveWait {
   return {
     storeCode,
     waiting,
@@ -23,10 +24,10 @@ function present(
 /** The live waits of active stores: all of them, or those with these codes. */
 export async function selectWaits(db: Db, codes?: string[]): Promise<LiveWait[]> {
   const found = await db
-    .select({ storeCode: stores.code, wait: liveWaits })
+    .select({ storeCode: stores.code, ...COUNT })
     .from(liveWaits)
     .innerJoin(stores, eq(stores.id, liveWaits.storeId))
     .where(and(eq(stores.active, true), codes && inArray(stores.code, codes)))
     .orderBy(stores.code);
-  return found.map(({ storeCode, wait }) => present(storeCode, wait));
+  return found.map(present);
 }
