@@ -85,6 +85,17 @@ const { deviceKey } = await send(admin, 'POST', '/operator/stores/S01/devices', 
 await send(deviceKey, 'POST', '/counter/tickets');
 await send(customer, 'POST', '/stores/S01/check-ins', { partySize: 2 });
 
+await send(admin, 'PATCH', '/operator/chain', { name: 'Made-up Cuts', accent: '#0B6B45' });
+await send(admin, 'POST', '/operator/notices', {
+  text: 'Made up',
+  textTranslations: { ja: '架空のお知らせ' },
+  storeCodes: ['S01'],
+  startsAt: START,
+  endsAt: '2027-03-01T00:00:00+09:00',
+});
+await send(customer, 'POST', '/stores/S02/messages', { text: 'A made-up question' });
+await send(admin, 'POST', '/stores/S01/check-ins', { partySize: 1, arriveAt: '2027-02-01T18:00:00+09:00' });
+
 const keys = { refreshTokens: { admin: admin.refreshToken, customer: customer.refreshToken }, deviceKey };
 const replies = await observe(salon, keys);
 const { now } = await send('', 'GET', '/service');

@@ -29,10 +29,13 @@ export async function observe(
   const tokenFor = async (refreshToken: string): Promise<string> =>
     (await api.call(refreshSession, { body: { refreshToken } })).accessToken;
   const readers: [token: string | undefined, paths: string[]][] = [
-    [undefined, ['/stores', '/stores/S02/forecast']],
+    [undefined, ['/stores', '/stores/S02/forecast', '/notices']],
     [await tokenFor(refreshTokens.customer), ['/me', '/tickets', '/stamps', '/check-ins/latest']],
-    [await tokenFor(refreshTokens.admin), ['/operator/draws', '/operator/operators', '/operator/audit']],
-    [deviceKey, ['/counter/device']],
+    [
+      await tokenFor(refreshTokens.admin),
+      ['/operator/draws', '/operator/operators', '/operator/audit', '/operator/chain', '/operator/messages'],
+    ],
+    [deviceKey, ['/counter/device', '/counter/bookings']],
   ];
   const replies: Record<string, unknown> = {};
   for (const [token, paths] of readers)
