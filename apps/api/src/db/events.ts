@@ -6,7 +6,7 @@ import { prepared } from './raw.ts';
 export type Change = readonly [topic: string, key: string | null, value?: unknown];
 
 /**
- * `value` is the thing as this process just committed it. A null key means that anything under the topic may have changed, as after a lost connection to the database.
+ * `value` comes only from this process, with a change that is certain to have committed. A null key means that anything under the topic may have changed, as after a lost connection to the database.
  */
 export type ChangeListener = (key: string | null, value?: unknown) => void;
 

@@ -5,6 +5,7 @@ import { sha256 } from '../base/sha256.ts';
 import type { Db, Tx } from './database.ts';
 import { lockUntilCommit, prepared } from './raw.ts';
 import { rateLimits } from './schema.ts';
+import { builtOnce } from './typed-statements.ts';
 
 /** At most `hits` in a window. Counted in the database, by the server's own clock. */
 export interface RateLimit {
@@ -103,10 +104,14 @@ export async function addToMark(db: Db, mark: Mark, hits: number, untilMs: numbe
     });
 }
 
-export async function readMark(db: Db, mark: Mark, nowMs: number): Promise<number> {
-  const [kept] = await db
+const selectMark = builtOnce((db, { keyHash, now }: { keyHash: string; now: string }) =>
+  db
     .select({ hits: rateLimits.hits })
     .from(rateLimits)
-    .where(and(eq(rateLimits.keyHash, rateLimitKey(mark, mark.subject)), gt(rateLimits.resetsAt, nowMs)));
+    .where(and(eq(rateLimits.keyHash, keyHash), gt(rateLimits.resetsAt, sql`${now}`))),
+);
+
+export async function readMark(db: Db, mark: Mark, nowMs: number): Promise<number> {
+  const [kept] = await selectMark(db, { keyHash: rateLimitKey(mark, mark.subject), now: iso(nowMs) });
   return kept?.hits ?? 0;
 }

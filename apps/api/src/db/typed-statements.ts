@@ -4,12 +4,30 @@ import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Db } from './database.ts';
 import { prepared } from './raw.ts';
 
-/** A Drizzle query for a hot path, which is built once for each connection rather than for each call. */
-export function builtOnce<Query>(build: (db: Db) => Query): (db: Db) => Query {
-  const built = new WeakMap<Db, Query>();
-  return (db) => {
-    if (!built.has(db)) built.set(db, build(db));
-    return built.get(db) as Query;
+interface Built<Result> {
+  execute(values: Record<string, unknown>): Promise<Result>;
+}
+
+let builtCount = 0;
+
+/**
+ * A Drizzle query for a hot path, where building it costs more than running it. It is built once for each connection and
+ * pattern of null values, from placeholders: so `build` may not compute with them, and a condition takes an instant as ISO text.
+ */
+export function builtOnce<Values extends object, Result>(
+  build: (db: Db, values: Values) => { prepare(name: string): Built<Result> },
+): (db: Db, values: Values) => Promise<Result> {
+  const shapes = new Map<string, { name: string; on: WeakMap<Db, Built<Result>> }>();
+  return (db, values) => {
+    const fields = Object.entries(values);
+    const key = fields.map(([field, value]) => (value == null ? `${field}=${value}` : field)).join();
+    const shape = shapes.get(key) ?? { name: `typed_${builtCount++}`, on: new WeakMap() };
+    shapes.set(key, shape);
+    if (!shape.on.has(db)) {
+      const blanks = fields.map(([field, value]) => [field, value == null ? value : sql.placeholder(field)]);
+      shape.on.set(db, build(db, Object.fromEntries(blanks)).prepare(shape.name));
+    }
+    return (shape.on.get(db) as Built<Result>).execute(values as Record<string, unknown>);
   };
 }
 

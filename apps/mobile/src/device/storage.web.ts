@@ -17,7 +17,11 @@ export function openStorage(name: string): Storage {
   return {
     read: async () => (await database()).get(STORES, name),
     async write(content) {
-      await (await database()).put(STORES, content, name);
+      const saving = (await database()).transaction(STORES, 'readwrite');
+      const put = saving.store.put(content, name);
+      // Otherwise a page that Safari keeps frozen for Back would hold the store, and the next page could not start.
+      saving.commit();
+      await Promise.all([put, saving.done]);
       tabs.postMessage(name);
     },
     // A page on plain HTTP has no locks.

@@ -1,7 +1,7 @@
 import { Refusal } from '@salon/contract/errors';
 import type { CheckIn } from '@salon/contract/queue';
 import { iso } from '@salon/domain/time/dates';
-import { desc, eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
+import { desc, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
 import type { Db, Tx } from '../../db/database.ts';
 import { lockUntilCommit } from '../../db/raw.ts';
 import { builtOnce } from '../../db/typed-statements.ts';
@@ -19,32 +19,27 @@ export function bookingsWhere(db: Db, which: SQL | undefined): Promise<Booking[]
   return db.select(BOOKING).from(bookings).innerJoin(stores, atStore).where(which).orderBy(bookings.madeAt);
 }
 
-const ofPerson = builtOnce((db) =>
+const ofPerson = builtOnce((db, { userId }: { userId: string }) =>
   db
     .select(BOOKING)
     .from(bookings)
     .innerJoin(stores, atStore)
-    .where(inArray(bookings.userId, accountsOfPerson(db, sql.placeholder('userId'))))
-    .orderBy(desc(bookings.madeAt))
-    .prepare('bookings_of_person'),
+    .where(inArray(bookings.userId, accountsOfPerson(db, userId)))
+    .orderBy(desc(bookings.madeAt)),
 );
 
 /** Those of all the accounts of this one's mailbox that have not joined a line, newest first. */
 export async function unjoinedOfPerson(db: Db, userId: string): Promise<Booking[]> {
-  return (await ofPerson(db).execute({ userId })).filter(({ outcome }) => outcome !== 'joined');
+  return (await ofPerson(db, { userId })).filter(({ outcome }) => outcome !== 'joined');
 }
 
-const personKeyOf = builtOnce((db) =>
-  db
-    .select({ personKey: users.personKey })
-    .from(users)
-    .where(eq(users.id, sql.placeholder('userId')))
-    .prepare('person_key'),
+const personKeyOf = builtOnce((db, { userId }: { userId: string }) =>
+  db.select({ personKey: users.personKey }).from(users).where(eq(users.id, userId)),
 );
 
 /** Puts one person's check-ins and bookings in one order, across their accounts. Take it before any line. */
 export async function lockCheckIns(tx: Tx, userId: string): Promise<boolean> {
-  const [user] = await personKeyOf(tx).execute({ userId });
+  const [user] = await personKeyOf(tx, { userId });
   if (user) await lockUntilCommit(tx, `check-in ${user.personKey}`);
   return user !== undefined;
 }

@@ -1,7 +1,7 @@
 import { createHmac, randomBytes } from 'node:crypto';
 import { Refusal } from '@salon/contract/errors';
 import { MINUTE_MS } from '@salon/domain/time/duration';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { sha256 } from '../../base/sha256.ts';
 import { builtOnce } from '../../db/typed-statements.ts';
 import { DEVICE_KEY_PREFIX, type Device } from '../../runtime/actors.ts';
@@ -23,7 +23,7 @@ export function hashDeviceKey(key: string): string {
   return sha256(key);
 }
 
-const byKeyHash = builtOnce((db) =>
+const byKeyHash = builtOnce((db, { keyHash }: { keyHash: string }) =>
   db
     .select({
       deviceId: devices.id,
@@ -35,12 +35,11 @@ const byKeyHash = builtOnce((db) =>
     })
     .from(devices)
     .innerJoin(stores, eq(stores.id, devices.storeId))
-    .where(eq(devices.keyHash, sql.placeholder('keyHash')))
-    .prepare('device_by_key'),
+    .where(eq(devices.keyHash, keyHash)),
 );
 
 export async function authenticateDevice({ db, clock }: Deps, key: string): Promise<Device> {
-  const [found] = await byKeyHash(db).execute({ keyHash: hashDeviceKey(key) });
+  const [found] = await byKeyHash(db, { keyHash: hashDeviceKey(key) });
   if (!found) throw new Refusal('unauthenticated', 'This is not the key of a paired device');
   const { seenAt, ...device } = found;
   const nowMs = clock.now();

@@ -17,6 +17,7 @@ import {
 import { alias } from 'drizzle-orm/pg-core';
 import type { Db } from '../../db/database.ts';
 import { rows } from '../../db/raw.ts';
+import { builtOnce } from '../../db/typed-statements.ts';
 import { lockPerson, type Person } from '../accounts/person.ts';
 import { drawEntries, draws } from './schema.ts';
 
@@ -31,10 +32,14 @@ export async function freezeEntries(tx: Db, month: IsoMonth): Promise<void> {
   await tx.execute(sql`select pg_advisory_xact_lock(${lockId(month)})`);
 }
 
+const selectDraw = builtOnce((db, { month }: { month: IsoMonth }) =>
+  db.select({ month: draws.month }).from(draws).where(eq(draws.month, month)),
+);
+
 /** Keeps the month from being drawn until the transaction ends, unless it is drawn already. */
 export async function isStillUndrawn(tx: Db, month: IsoMonth): Promise<boolean> {
   await tx.execute(sql`select ${holdOffDraw(month)}`);
-  return (await tx.$count(draws, eq(draws.month, month))) === 0;
+  return (await selectDraw(tx, { month })).length === 0;
 }
 
 /** A condition on `draw_entries`: those that take part in the month's draw. */
@@ -56,6 +61,17 @@ async function markDuplicates(tx: Db, userIds: string[], month: IsoMonth): Promi
     .where(and(eq(drawEntries.month, month), inArray(drawEntries.userId, userIds)));
 }
 
+const upsertEntry = builtOnce((db, entry: typeof drawEntries.$inferInsert) =>
+  db
+    .insert(drawEntries)
+    .values(entry)
+    .onConflictDoUpdate({
+      target: [drawEntries.userId, drawEntries.month],
+      set: { issued: entry.issued },
+      setWhere: not(drawEntries.issued),
+    }),
+);
+
 /** Resolves to the stamp's month. One from a month's last instant that loses the race with its draw goes to the next. */
 export async function enterDraw(
   tx: Db,
@@ -63,14 +79,7 @@ export async function enterDraw(
   stamp: { month: IsoMonth; issued: boolean; firstStampAt: number },
 ): Promise<IsoMonth> {
   const month = (await isStillUndrawn(tx, stamp.month)) ? stamp.month : addMonths(stamp.month, 1);
-  await tx
-    .insert(drawEntries)
-    .values({ ...stamp, month, userId: user.id })
-    .onConflictDoUpdate({
-      target: [drawEntries.userId, drawEntries.month],
-      set: { issued: stamp.issued },
-      setWhere: not(drawEntries.issued),
-    });
+  await upsertEntry(tx, { ...stamp, month, userId: user.id });
   if (userIds.length > 1) await markDuplicates(tx, userIds, month);
   return month;
 }

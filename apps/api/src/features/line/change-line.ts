@@ -107,6 +107,6 @@ export async function changeLine(
   await followWithVisits(tx, deps, saved, rows);
   if (counts.length > 0) announce(WAITS_TOPIC, code);
   // With older places in it, it is not the line that a read would give.
-  announce(LINES_TOPIC, code, withOlder ? undefined : presentLine(line, waits, nowMs));
+  announce(LINES_TOPIC, code, withOlder ? undefined : () => presentLine(line, waits, nowMs));
   return line;
 }

@@ -17,35 +17,27 @@ const RECENT_MS = 15 * MINUTE_MS;
 /** No line's day began longer ago. */
 const WHOLE_DAY_MS = 2 * DAY_MS;
 
-const value = sql.placeholder;
 const storeAndLine = { store: STORE_COLUMNS, line: lines };
-const [ofStore, withCode] = [eq(lines.storeId, stores.id), eq(stores.code, value('code'))];
+const ofStore = eq(lines.storeId, stores.id);
 
-const selectLine = builtOnce((db) =>
-  db.select(storeAndLine).from(stores).leftJoin(lines, ofStore).where(withCode).prepare('line'),
+const selectLine = builtOnce((db, { code }: { code: string }) =>
+  db.select(storeAndLine).from(stores).leftJoin(lines, ofStore).where(eq(stores.code, code)),
 );
 
-const selectLineLocked = builtOnce((db) =>
+const selectLineLocked = builtOnce((db, { code }: { code: string }) =>
   db
     .select(storeAndLine)
     .from(stores)
     .innerJoin(lines, ofStore)
-    .where(withCode)
-    .for('no key update', { of: lines })
-    .prepare('line_locked'),
+    .where(eq(stores.code, code))
+    .for('no key update', { of: lines }),
 );
 
-const selectRecent = builtOnce((db) =>
+const selectRecent = builtOnce((db, { storeId, since }: { storeId: string; since: string }) =>
   db
     .select()
     .from(places)
-    .where(
-      and(
-        eq(places.storeId, value('storeId')),
-        or(isNull(places.endedAt), gt(places.endedAt, value('since'))),
-      ),
-    )
-    .prepare('recent_places'),
+    .where(and(eq(places.storeId, storeId), or(isNull(places.endedAt), gt(places.endedAt, sql`${since}`)))),
 );
 
 function wasSetBack({ changedAtMs }: StoreLine, nowMs: number): boolean {
@@ -55,7 +47,7 @@ function wasSetBack({ changedAtMs }: StoreLine, nowMs: number): boolean {
 /** The store's open and lately ended places. */
 export function recentPlaces(db: Db, line: StoreLine, nowMs: number): Promise<PlaceRow[]> {
   const sinceMs = nowMs - (wasSetBack(line, nowMs) ? WHOLE_DAY_MS : RECENT_MS);
-  return selectRecent(db).execute({ storeId: line.store.id, since: iso(sinceMs) });
+  return selectRecent(db, { storeId: line.store.id, since: iso(sinceMs) });
 }
 
 /** A stored line with its places, brought to the present. */
@@ -65,7 +57,7 @@ export function lineNow(stored: StoreLine, loaded: readonly StorePlace[], nowMs:
 }
 
 async function readBareLine(db: Db, code: string, nowMs: number): Promise<StoreLine> {
-  const [found] = await selectLine(db).execute({ code });
+  const [found] = await selectLine(db, { code });
   if (!found) throw noSuchStore(code);
   const store = storeFrom(found.store, nowMs);
   if (found.line) return lineFrom(found.line, store, []);
@@ -81,7 +73,7 @@ async function readBareLine(db: Db, code: string, nowMs: number): Promise<StoreL
 
 /** The line as stored, with no places, and held until the transaction ends. A store's first change makes its line. */
 export async function lockLine(tx: Db, code: string, nowMs: number): Promise<StoreLine> {
-  const [found] = await selectLineLocked(tx).execute({ code });
+  const [found] = await selectLineLocked(tx, { code });
   if (found) return lineFrom(found.line, storeFrom(found.store, nowMs), []);
   await tx
     .insert(lines)

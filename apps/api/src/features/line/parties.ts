@@ -23,19 +23,13 @@ export interface Party {
   places: [PartyPlace, ...PartyPlace[]];
 }
 
-const ofPerson = builtOnce((db) =>
+const ofPerson = builtOnce((db, { userId, since }: { userId: string; since: string }) =>
   db
     .select({ storeCode: stores.code, storeName: stores.name, row: places })
     .from(places)
     .innerJoin(stores, eq(stores.id, places.storeId))
-    .where(
-      and(
-        inArray(places.userId, accountsOfPerson(db, sql.placeholder('userId'))),
-        gt(places.issuedAt, sql.placeholder('since')),
-      ),
-    )
-    .orderBy(desc(places.issuedAt), desc(places.number))
-    .prepare('places_of_person'),
+    .where(and(inArray(places.userId, accountsOfPerson(db, userId)), gt(places.issuedAt, sql`${since}`)))
+    .orderBy(desc(places.issuedAt), desc(places.number)),
 );
 
 /** The parties of all the accounts of this one's mailbox, newest first: by default, as far back as any rule looks. */
@@ -45,7 +39,7 @@ export async function partiesOfPerson(
   nowMs: number,
   sinceMs: number = nowMs - MISS_MEMORY_MS,
 ): Promise<Party[]> {
-  const found = await ofPerson(db).execute({ userId, since: iso(sinceMs) });
+  const found = await ofPerson(db, { userId, since: iso(sinceMs) });
   const parties = new Map<string, Party>();
   for (const { row, ...store } of found) {
     const place = placeFrom(row) as PartyPlace;

@@ -4,7 +4,7 @@ import type { IssuedTicket } from '@salon/contract/queue';
 import { progressOf } from '@salon/domain/line/progress';
 import { isInLine } from '@salon/domain/line/states';
 import { parseBarcode } from '@salon/domain/visits/barcode';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { builtOnce } from '../../db/typed-statements.ts';
 import type { Deps } from '../../runtime/deps.ts';
 import { subscribePlace } from '../push/subscriptions.ts';
@@ -14,7 +14,7 @@ import { placeFrom } from './rows.ts';
 import { places } from './schema.ts';
 import { changePlaces, type StorePlace, tapEach } from './store-line.ts';
 
-const byBarcode = builtOnce((db) =>
+const byBarcode = builtOnce((db, { barcode }: { barcode: string }) =>
   db
     .select({
       store: {
@@ -27,8 +27,7 @@ const byBarcode = builtOnce((db) =>
     })
     .from(places)
     .innerJoin(stores, eq(stores.id, places.storeId))
-    .where(eq(places.barcode, sql.placeholder('barcode')))
-    .prepare('place_by_barcode'),
+    .where(eq(places.barcode, barcode)),
 );
 
 async function lookUp(
@@ -36,7 +35,7 @@ async function lookUp(
   scanned: string,
 ): Promise<{ ticket: IssuedTicket; place: StorePlace }> {
   const barcode = parseBarcode(scanned)?.text;
-  const [found] = barcode ? await byBarcode(db).execute({ barcode }) : [];
+  const [found] = barcode ? await byBarcode(db, { barcode }) : [];
   if (!found?.row.number) throw new Refusal('not_found', 'No store issued this ticket');
   const place = placeFrom(found.row);
   const { state, ending } = progressOf(place, clock.now());

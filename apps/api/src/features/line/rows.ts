@@ -57,7 +57,14 @@ export function placeFrom(row: PlaceRow): StorePlace {
   const { barcode, number, party, taps, told, watched, replaced, excused } = row;
   const { promiseLow: low, promiseHigh: high, checkInId, userId, childAgeBand, kind, dueAt, booked } = row;
   return {
-    ...{ barcode, number, party, taps, told, watched, replaced, excused },
+    barcode,
+    number,
+    party,
+    taps,
+    told,
+    watched,
+    replaced,
+    excused,
     day: { number: row.day, date: row.date, endsAtMs: row.dayEndsAt },
     issuedAtMs: row.issuedAt,
     promise: low === null || high === null ? null : { low, high },
@@ -71,7 +78,14 @@ export function placeRowOf(line: StoreLine, place: StorePlace, nowMs: number): P
   const { barcode, number, party, taps, replaced, day, promise, fromHome, holder } = place;
   const { state, ending, chair, sinceMs, turnAtMs, startedAtMs, finishedAtMs } = progressOf(place, nowMs);
   return {
-    ...{ barcode, number, party, taps, replaced, state, ending, chair },
+    barcode,
+    number,
+    party,
+    taps,
+    replaced,
+    state,
+    ending,
+    chair,
     storeId: line.store.id,
     day: day.number,
     date: day.date,

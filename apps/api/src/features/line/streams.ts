@@ -75,13 +75,14 @@ export function createLineStreams(deps: Deps, limits: typeof MAX_STREAMS = MAX_S
     if (audience.outdated) refresh(code);
   }
 
-  function refresh(code: string, written?: PublicLine): void {
+  function refresh(code: string, present?: () => PublicLine): void {
     const audience = audiences.get(code);
     if (!audience || closed) return;
     audience.outdated = audience.reading;
     if (audience.reading) return;
     audience.reading = true;
     audience.ping.refresh();
+    const written = present?.();
     // What this process wrote needs no read, unless a change by another came between.
     audience.event = eventOf(code, written && written.version - 1 === audience.version ? written : undefined);
     void broadcast(code, audience);
@@ -127,7 +128,7 @@ export function createLineStreams(deps: Deps, limits: typeof MAX_STREAMS = MAX_S
   const listening = [LINES_TOPIC, STORES_TOPIC].map((topic) =>
     deps.events.on(topic, (code, written) => {
       for (const changed of code === null ? audiences.keys() : [code])
-        refresh(changed, written as PublicLine | undefined);
+        refresh(changed, written as (() => PublicLine) | undefined);
     }),
   );
 

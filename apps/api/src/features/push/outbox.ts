@@ -1,5 +1,6 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
+import { builtOnce } from '../../db/typed-statements.ts';
 import type { PlainMail } from '../mail/send-mail.ts';
 import { pushOutbox, type Wording } from './schema.ts';
 
@@ -26,16 +27,27 @@ export interface OutgoingPush {
   browsersOnly?: boolean;
 }
 
+const insertPush = builtOnce((db, row: typeof pushOutbox.$inferInsert) => db.insert(pushOutbox).values(row));
+
+const deleteTagged = builtOnce((db, { tag }: { tag: string }) =>
+  db.delete(pushOutbox).where(eq(pushOutbox.tag, tag)),
+);
+
+const deleteOfAccount = builtOnce((db, { tag, userId }: { tag: string; userId?: string | null }) =>
+  db
+    .delete(pushOutbox)
+    .where(and(eq(pushOutbox.tag, tag), userId ? eq(pushOutbox.userId, userId) : isNull(pushOutbox.userId))),
+);
+
 /** It replaces a pending push to the same account with the same tag. */
 export async function enqueuePush(tx: Db, { urgent, ...push }: OutgoingPush): Promise<void> {
   const { tag, userId } = push;
-  const sameAccount = userId ? eq(pushOutbox.userId, userId) : isNull(pushOutbox.userId);
-  if (tag) await tx.delete(pushOutbox).where(and(eq(pushOutbox.tag, tag), sameAccount));
-  await tx.insert(pushOutbox).values({ ...push, lane: urgent ? 'urgent' : 'ordinary' });
+  if (tag) await deleteOfAccount(tx, { tag, userId });
+  await insertPush(tx, { ...push, lane: urgent ? 'urgent' : 'ordinary' });
 }
 
 export async function withdrawPush(tx: Db, tag: string): Promise<void> {
-  await tx.delete(pushOutbox).where(eq(pushOutbox.tag, tag));
+  await deleteTagged(tx, { tag });
 }
 
 /** The same push for each customer, with a mail for when it reaches none of their devices. */

@@ -3,6 +3,7 @@ import type { StoreTimes } from '@salon/domain/stores/opening-hours';
 import { zoneClockAt } from '@salon/domain/time/zone-offsets';
 import { and, eq, inArray, isNotNull, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
+import { builtOnce } from '../../db/typed-statements.ts';
 import type { Operator } from '../../runtime/actors.ts';
 import { type StoreRow, stores } from './schema.ts';
 
@@ -14,8 +15,12 @@ export function noSuchStore(code: string): Refusal {
 }
 
 /** Active or not. */
+const selectStore = builtOnce((db, { code }: { code: string }) =>
+  db.select().from(stores).where(eq(stores.code, code)),
+);
+
 export async function findStore(db: Db, code: string): Promise<StoreRow | undefined> {
-  const [store] = await db.select().from(stores).where(eq(stores.code, code));
+  const [store] = await selectStore(db, { code });
   return store;
 }
 

@@ -5,12 +5,18 @@ import { localDate } from '@salon/domain/time/calendar';
 import { ticketState } from '@salon/domain/visits/ticket';
 import { eq } from 'drizzle-orm';
 import { idempotent } from '../../db/idempotent.ts';
+import { builtOnce } from '../../db/typed-statements.ts';
 import type { Deps } from '../../runtime/deps.ts';
 import { enterDraw } from '../draws/entries.ts';
 import { lockUnansweredTicket } from '../tickets/lock-ticket.ts';
 import { tickets } from '../tickets/schema.ts';
 import { cancelSurveyAlert } from '../tickets/survey-alert.ts';
 import { saveAnswer } from './save-answer.ts';
+
+const markAnswered = builtOnce(
+  (db, { ticketId, ...stamp }: { ticketId: string; answeredAt: number; stampMonth: string }) =>
+    db.update(tickets).set(stamp).where(eq(tickets.id, ticketId)),
+);
 
 /** The answer, its stamp and the month's entry commit together. Reveals follow from the entry, with no write. */
 export function answerSurvey(
@@ -35,7 +41,7 @@ export function answerSurvey(
         issued: ticket.issued,
         firstStampAt: nowMs,
       });
-      await tx.update(tickets).set({ answeredAt: nowMs, stampMonth: month }).where(eq(tickets.id, ticketId));
+      await markAnswered(tx, { ticketId, answeredAt: nowMs, stampMonth: month });
       await saveAnswer(tx, person, ticket, answer, { day, nowMs });
       await cancelSurveyAlert(tx, ticketId);
       return { id: ticketId, state: 'answered', month };

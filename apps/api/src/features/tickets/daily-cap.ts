@@ -1,18 +1,23 @@
 import { type IsoDate, localDate } from '@salon/domain/time/calendar';
 import { DAY_MS } from '@salon/domain/time/duration';
 import { DAILY_TICKET_CAP } from '@salon/domain/visits/ticket';
-import { and, eq, inArray, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
 import { addToMark, type Mark, readMark } from '../../db/rate-limit.ts';
+import { builtOnce } from '../../db/typed-statements.ts';
 import type { Deps } from '../../runtime/deps.ts';
 import { lockPerson, type Person } from '../accounts/person.ts';
 import { tickets } from './schema.ts';
 
-function takenBy(tx: Db, userIds: string[], day: IsoDate): Promise<number> {
-  return tx.$count(
-    tickets,
-    and(inArray(tickets.userId, userIds), eq(tickets.day, day), isNull(tickets.withdrawnAt)),
-  );
+const selectTaken = builtOnce((db, { userIds, day }: { userIds: string[]; day: IsoDate }) =>
+  db
+    .select({ id: tickets.id })
+    .from(tickets)
+    .where(and(sql`${tickets.userId} = any(${userIds})`, eq(tickets.day, day), isNull(tickets.withdrawnAt))),
+);
+
+async function takenBy(tx: Db, userIds: string[], day: IsoDate): Promise<number> {
+  return (await selectTaken(tx, { userIds, day })).length;
 }
 
 function ofDeletedAccounts({ user }: Person, day: IsoDate): Mark {

@@ -1,5 +1,6 @@
 import { and, desc, eq, isNull } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
+import { builtOnce } from '../../db/typed-statements.ts';
 import type { Deps } from '../../runtime/deps.ts';
 import { recordCut } from '../accounts/record-cut.ts';
 import type { User } from '../accounts/schema.ts';
@@ -8,14 +9,18 @@ import { type TicketRow, tickets } from './schema.ts';
 
 // Both take the customer's locked row, and the ticket once it is written.
 
-async function lastStoreOf(tx: Db, userId: string): Promise<string | null> {
-  const [latest] = await tx
+const selectLastStore = builtOnce((db, { userId }: { userId: string }) =>
+  db
     .select({ code: stores.code })
     .from(tickets)
     .innerJoin(stores, eq(stores.id, tickets.storeId))
     .where(and(eq(tickets.userId, userId), isNull(tickets.withdrawnAt)))
     .orderBy(desc(tickets.scannedAt))
-    .limit(1);
+    .limit(1),
+);
+
+async function lastStoreOf(tx: Db, userId: string): Promise<string | null> {
+  const [latest] = await selectLastStore(tx, { userId });
   return latest?.code ?? null;
 }
 

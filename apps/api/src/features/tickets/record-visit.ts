@@ -2,6 +2,7 @@ import type { ChildAgeBand } from '@salon/domain/people/profile';
 import { localDate } from '@salon/domain/time/calendar';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
+import { builtOnce } from '../../db/typed-statements.ts';
 import type { Deps } from '../../runtime/deps.ts';
 import { lockPerson } from '../accounts/person.ts';
 import { isAtDailyCap } from './daily-cap.ts';
@@ -20,6 +21,14 @@ export interface Visit {
 
 type Recorded = TicketRow | 'unauthenticated' | 'ticket_already_used' | 'daily_limit_reached';
 
+const claimBarcode = builtOnce((db, row: { barcode: string }) =>
+  db.insert(usedBarcodes).values(row).onConflictDoNothing().returning(),
+);
+
+const insertTicket = builtOnce((db, row: typeof tickets.$inferInsert) =>
+  db.insert(tickets).values(row).returning(),
+);
+
 /** The one way that a ticket comes to be. A refusal has written nothing. */
 export async function recordVisit(
   tx: Db,
@@ -35,13 +44,15 @@ export async function recordVisit(
     const used = await tx.$count(usedBarcodes, eq(usedBarcodes.barcode, barcode));
     return used ? 'ticket_already_used' : 'daily_limit_reached';
   }
-  const [claimed] = await tx.insert(usedBarcodes).values({ barcode }).onConflictDoNothing().returning();
+  const [claimed] = await claimBarcode(tx, { barcode });
   if (!claimed) return 'ticket_already_used';
 
-  const [ticket] = (await tx
-    .insert(tickets)
-    .values({ ...visit, day, scannedAt: atMs, previousCutAt: person.user.lastCutAt })
-    .returning()) as [TicketRow];
+  const [ticket] = (await insertTicket(tx, {
+    ...visit,
+    day,
+    scannedAt: atMs,
+    previousCutAt: person.user.lastCutAt,
+  })) as [TicketRow];
   await countCut(tx, deps, person.user, ticket);
   await scheduleSurveyAlert(tx, ticket);
   return ticket;
