@@ -9,7 +9,7 @@ import { type Listener, listenOnPostgres } from './postgres-listener.ts';
 import { postgresLocks } from './postgres-locks.ts';
 
 /** With the five that listen, lock and run the job queue, a process stays within a small pooler's 15. */
-const POOL_SIZE = 8;
+export const POOL_SIZE = 8;
 const CONNECT_TIMEOUT_MS = 5_000;
 const DEADLOCK_TRIES = 3;
 /** A frozen process loses its locks in 10 seconds, and those who wait for them give their connections back sooner. */

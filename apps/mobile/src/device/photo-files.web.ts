@@ -1,16 +1,15 @@
 import { openDB } from 'idb';
 import { useEffect, useState } from 'react';
+import { writeTo } from './indexed-db';
 
 const PHOTOS = 'photos';
 const database = openDB('salon-photos', 1, { upgrade: (db) => db.createObjectStore(PHOTOS) });
 
 // Bytes rather than Blobs, which Safari cannot store in private browsing.
 export async function addPhotos(photos: ReadonlyMap<string, Uint8Array>): Promise<void> {
-  const { store, done } = (await database).transaction(PHOTOS, 'readwrite');
-  const adding = [...photos].map(
-    async ([name, bytes]) => (await store.getKey(name)) ?? store.put(bytes, name),
-  );
-  await Promise.all([...adding, done]);
+  const kept = new Set(await (await database).getAllKeys(PHOTOS));
+  const added = [...photos].filter(([name]) => !kept.has(name));
+  await writeTo(await database, PHOTOS, (store) => added.map(([name, bytes]) => store.put(bytes, name)));
 }
 
 export async function readPhoto(name: string): Promise<Uint8Array<ArrayBuffer> | undefined> {
@@ -18,7 +17,7 @@ export async function readPhoto(name: string): Promise<Uint8Array<ArrayBuffer> |
 }
 
 export async function deletePhoto(name: string): Promise<void> {
-  await (await database).delete(PHOTOS, name);
+  await writeTo(await database, PHOTOS, (store) => [store.delete(name)]);
 }
 
 export function usePhotoUri(name: string): string | null | undefined {

@@ -1,4 +1,5 @@
 import { type IDBPDatabase, openDB } from 'idb';
+import { writeTo } from './indexed-db';
 import type { Storage } from './storage';
 
 const STORES = 'stores';
@@ -17,11 +18,7 @@ export function openStorage(name: string): Storage {
   return {
     read: async () => (await database()).get(STORES, name),
     async write(content) {
-      const saving = (await database()).transaction(STORES, 'readwrite');
-      const put = saving.store.put(content, name);
-      // Otherwise a page that Safari keeps frozen for Back would hold the store, and the next page could not start.
-      saving.commit();
-      await Promise.all([put, saving.done]);
+      await writeTo(await database(), STORES, (store) => [store.put(content, name)]);
       tabs.postMessage(name);
     },
     // A page on plain HTTP has no locks.

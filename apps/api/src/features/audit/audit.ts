@@ -1,5 +1,6 @@
 import type { actionStrings } from '@salon/frontend/audit-words';
 import type { Db } from '../../db/database.ts';
+import { builtOnce } from '../../db/typed-statements.ts';
 import type { Device, Operator } from '../../runtime/actors.ts';
 import { changesBetween } from './changes.ts';
 import { auditLog } from './schema.ts';
@@ -22,6 +23,8 @@ export interface AuditEntry {
   nowMs: number;
 }
 
+const insertEntry = builtOnce((db, row: typeof auditLog.$inferInsert) => db.insert(auditLog).values(row));
+
 function nameOf(actor: AuditActor): string {
   if (typeof actor === 'string') return actor;
   return 'email' in actor ? actor.email : `${actor.name} (${actor.storeCode} ${actor.kind})`;
@@ -32,7 +35,7 @@ export async function audit(
   tx: Db,
   { actor, nowMs, storeCodes = [], before, after, ...entry }: AuditEntry,
 ): Promise<void> {
-  await tx.insert(auditLog).values({
+  await insertEntry(tx, {
     ...entry,
     actor: nameOf(actor),
     at: nowMs,

@@ -3,11 +3,16 @@ import { iso } from '@salon/domain/time/dates';
 import { eq } from 'drizzle-orm';
 import type { CoreDeps } from '../../db/core.ts';
 import { transact } from '../../db/transact.ts';
+import { builtOnce } from '../../db/typed-statements.ts';
 import type { Operator } from '../../runtime/actors.ts';
 import { audit } from '../audit/audit.ts';
 import { requireActiveStore } from '../stores/find-store.ts';
 import { liveWaits } from './schema.ts';
 import { setLiveWait } from './set-live-wait.ts';
+
+const selectCount = builtOnce((db, { storeId }: { storeId: string }) =>
+  db.select({ waiting: liveWaits.waiting }).from(liveWaits).where(eq(liveWaits.storeId, storeId)),
+);
 
 export function enterCount(
   deps: CoreDeps,
@@ -18,10 +23,7 @@ export function enterCount(
   return transact(deps, async (tx, announce) => {
     const store = await requireActiveStore(tx, code);
     const atMs = deps.clock.now();
-    const [before = null] = await tx
-      .select({ waiting: liveWaits.waiting })
-      .from(liveWaits)
-      .where(eq(liveWaits.storeId, store.id));
+    const [before = null] = await selectCount(tx, { storeId: store.id });
     await setLiveWait(tx, announce, { storeId: store.id, storeCode: code, waiting, atMs });
     await audit(tx, {
       actor,
