@@ -1,15 +1,17 @@
 import type { IDBPDatabase, IDBPObjectStore } from 'idb';
 
-type Writable = IDBPObjectStore<unknown, [string], string, 'readwrite'>;
-
-/** Commits at once. Otherwise a page that Safari keeps frozen for Back would hold the store against the next page. */
-export async function writeTo(
+/**
+ * One transaction, committed at once. Otherwise a page that Safari keeps frozen for Back would hold the store against
+ * the next page: a write against its reads, and a read against its writes.
+ */
+export async function inStore<Mode extends 'readonly' | 'readwrite', T>(
   database: IDBPDatabase,
   name: string,
-  write: (store: Writable) => Promise<unknown>[],
-): Promise<void> {
-  const transaction = database.transaction(name, 'readwrite');
-  const requests = write(transaction.store);
+  mode: Mode,
+  ask: (store: IDBPObjectStore<unknown, [string], string, Mode>) => Promise<T>,
+): Promise<T> {
+  const transaction = database.transaction(name, mode);
+  const answer = ask(transaction.store);
   transaction.commit();
-  await Promise.all([...requests, transaction.done]);
+  return (await Promise.all([answer, transaction.done]))[0];
 }

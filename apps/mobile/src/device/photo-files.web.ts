@@ -1,23 +1,25 @@
 import { openDB } from 'idb';
 import { useEffect, useState } from 'react';
-import { writeTo } from './indexed-db';
+import { inStore } from './indexed-db';
 
 const PHOTOS = 'photos';
 const database = openDB('salon-photos', 1, { upgrade: (db) => db.createObjectStore(PHOTOS) });
 
 // Bytes rather than Blobs, which Safari cannot store in private browsing.
 export async function addPhotos(photos: ReadonlyMap<string, Uint8Array>): Promise<void> {
-  const kept = new Set(await (await database).getAllKeys(PHOTOS));
+  const kept = new Set(await inStore(await database, PHOTOS, 'readonly', (store) => store.getAllKeys()));
   const added = [...photos].filter(([name]) => !kept.has(name));
-  await writeTo(await database, PHOTOS, (store) => added.map(([name, bytes]) => store.put(bytes, name)));
+  await inStore(await database, PHOTOS, 'readwrite', (store) =>
+    Promise.all(added.map(([name, bytes]) => store.put(bytes, name))),
+  );
 }
 
 export async function readPhoto(name: string): Promise<Uint8Array<ArrayBuffer> | undefined> {
-  return (await database).get(PHOTOS, name);
+  return inStore(await database, PHOTOS, 'readonly', (store) => store.get(name));
 }
 
 export async function deletePhoto(name: string): Promise<void> {
-  await writeTo(await database, PHOTOS, (store) => [store.delete(name)]);
+  await inStore(await database, PHOTOS, 'readwrite', (store) => store.delete(name));
 }
 
 export function usePhotoUri(name: string): string | null | undefined {

@@ -1,5 +1,5 @@
 import { type IDBPDatabase, openDB } from 'idb';
-import { writeTo } from './indexed-db';
+import { inStore } from './indexed-db';
 import type { Storage } from './storage';
 
 const STORES = 'stores';
@@ -16,9 +16,9 @@ const tabs = new BroadcastChannel('salon-device');
 
 export function openStorage(name: string): Storage {
   return {
-    read: async () => (await database()).get(STORES, name),
+    read: async () => inStore(await database(), STORES, 'readonly', (store) => store.get(name)),
     async write(content) {
-      await writeTo(await database(), STORES, (store) => [store.put(content, name)]);
+      await inStore(await database(), STORES, 'readwrite', (store) => store.put(content, name));
       tabs.postMessage(name);
     },
     // A page on plain HTTP has no locks.
