@@ -61,6 +61,8 @@ export const STORE_COLUMN_NAMES = {
   'Opening hours': list(
     'hours, business hours, open hours, store hours, trading hours, opening times, 営業時間',
   ),
+  'Opening time': list('opens, open time, opens at, 開店時間, 開店時刻, 営業開始時間, 営業開始'),
+  'Closing time': list('closes, close time, closes at, 閉店時間, 閉店時刻, 営業終了時間, 営業終了'),
   ...Object.fromEntries(WEEKDAY_NAMES.map((day, index) => [`${day} hours`, dayNames(day, index)])),
   'Closed days': list('closed on, closing day, 定休日'),
   'Last admission': list('last entry, 最終受付, 最終受付時間, 受付終了'),

@@ -3,6 +3,8 @@ export const UNREADABLE_CAUSES = {
   empty: 'needs a value',
   too_long: 'is too long',
   text_damaged: 'looks garbled. Name the file\'s encoding, or save it as "CSV UTF-8" or xlsx',
+  text_doubtful:
+    'has other letters in other encodings. Name the file\'s encoding (Windows-1252 for Western Europe and the Americas), or save it as "CSV UTF-8" or xlsx',
   error_cell: "is a formula's error, not a value. Mend the formula",
   total_row: 'starts a row of totals. Delete the row',
   row_too_wide:

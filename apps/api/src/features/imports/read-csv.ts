@@ -7,17 +7,8 @@ import iconv, { type Encoding } from 'iconv-lite';
 import jschardet from 'jschardet';
 import { fileRefusal, HEADER_SEARCH_ROWS, type OpenedFile, type RowBatch } from './sheet.ts';
 
-/** With more to choose from, a short file is taken for the wrong one, in letters that no check can tell from a name. */
-const ENCODINGS = [
-  'ascii',
-  'UTF-8',
-  'UTF-16LE',
-  'UTF-16BE',
-  'SHIFT_JIS',
-  'Windows-1252',
-  'Windows-1250',
-  'Windows-1254',
-];
+/** A list of names is too little to tell one Latin code page from another, so the others have to be named. */
+const ENCODINGS = ['ascii', 'UTF-8', 'UTF-16LE', 'UTF-16BE', 'SHIFT_JIS', 'Windows-1252'];
 const DELIMITERS = [',', ';', '\t', '|'];
 /** About a millisecond of work, which is how long a request may have to wait behind it. */
 const CHUNK_BYTES = 8_192;

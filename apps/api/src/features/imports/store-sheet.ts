@@ -15,7 +15,6 @@ import type { DayHours } from '@salon/domain/stores/opening-hours';
 import { weekWithLastAdmission } from '@salon/domain/stores/period-text';
 import { parseWeekdays, parseWeekHours } from '@salon/domain/stores/week-text';
 import { unguardFormula } from '@salon/domain/text/formula';
-import { isGarbled } from '@salon/domain/text/garbled';
 import { Unreadable } from '@salon/domain/text/unreadable';
 import type { CsvCell } from '../../http/csv.ts';
 import { zoneNamed } from '../stores/store-fields.ts';
@@ -40,17 +39,12 @@ interface StoreColumn {
 const YES = /^(yes|y|true|1|はい|○|表示)$/i;
 const NO = /^(no|n|false|0|いいえ|×|非表示)$/i;
 
-function readText(text: string): string {
-  if (isGarbled(text)) throw new Unreadable('text_damaged', text);
-  return unguardFormula(text);
-}
-
 function textColumn(field: Exclude<TypedField, 'lat' | 'lon' | 'seats'>): StoreColumn {
   return {
-    apply(text, store): Partial<StoreFields> {
+    apply(text, store, row): Partial<StoreFields> {
       // Excel drops the zeros before a postal code or a phone number.
       const isAsStored = text !== '' && [store[field], withoutLeadingZeros(store[field])].includes(text);
-      return isAsStored ? {} : { [field]: TYPED_FIELDS[field](readText(text)) };
+      return isAsStored ? {} : { [field]: TYPED_FIELDS[field](row.words(text)) };
     },
     cell: (store) => store[field],
   };
@@ -58,9 +52,9 @@ function textColumn(field: Exclude<TypedField, 'lat' | 'lon' | 'seats'>): StoreC
 
 function nameColumn(language: Language): StoreColumn {
   return {
-    apply(text, { nameTranslations: { [language]: _old, ...others } }): Partial<StoreFields> {
+    apply(text, { nameTranslations: { [language]: _old, ...others } }, row): Partial<StoreFields> {
       return {
-        nameTranslations: { ...others, ...(text && { [language]: TYPED_FIELDS.name(readText(text)) }) },
+        nameTranslations: { ...others, ...(text && { [language]: TYPED_FIELDS.name(row.words(text)) }) },
       };
     },
     cell: ({ nameTranslations }) => nameTranslations[language] ?? '',
@@ -79,7 +73,7 @@ const FURTHER_LINES = [
 const furtherLine: StoreColumn = {
   apply(text, _store, row): Partial<StoreFields> {
     const lines = FURTHER_LINES.map((column) => unguardFormula(row.text(column))).filter(Boolean);
-    return readText(text) ? { addressLine2: TYPED_FIELDS.addressLine2(lines.join(', ')) } : {};
+    return row.words(text) ? { addressLine2: TYPED_FIELDS.addressLine2(lines.join(', ')) } : {};
   },
 };
 
@@ -107,10 +101,18 @@ function weekColumn(change: (text: string, weekly: DayHours[], row: TableRow) =>
   };
 }
 
+/** A column for each end of the day, which is the same all week. */
+const endOfDay = weekColumn((_text, weekly, row) => {
+  const period = `${row.text('Opening time')}-${row.text('Closing time')}`;
+  return period === '-' ? weekly : weekly.map(() => readDayHours(period));
+});
+
 function dayColumn(weekday: number): StoreColumn {
   return {
     ...weekColumn((text, weekly, row) =>
-      !text && row.text('Opening hours') ? weekly : weekly.with(weekday, readDayHours(text)),
+      !text && (row.text('Opening hours') || row.text('Opening time'))
+        ? weekly
+        : weekly.with(weekday, readDayHours(text)),
     ),
     cell: ({ hours }) => formatDayHours(hours.weekly[weekday] ?? null),
   };
@@ -142,6 +144,8 @@ export const STORE_COLUMNS: readonly [name: string, column: StoreColumn][] = Obj
   Latitude: degreesColumn('lat', 'Longitude'),
   Longitude: degreesColumn('lon', 'Latitude'),
   'Opening hours': weekColumn(parseWeekHours),
+  'Opening time': endOfDay,
+  'Closing time': endOfDay,
   ...Object.fromEntries(DAY_COLUMNS.map((name, weekday) => [name, dayColumn(weekday)])),
   'Closed days': weekColumn((text, weekly) => {
     const closed = parseWeekdays(text);

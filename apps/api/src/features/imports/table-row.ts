@@ -1,4 +1,7 @@
 import type { BadRow } from '@salon/contract/imports';
+import { isDoubtful } from '@salon/domain/text/doubtful';
+import { unguardFormula } from '@salon/domain/text/formula';
+import { isGarbled } from '@salon/domain/text/garbled';
 import { Unreadable } from '@salon/domain/text/unreadable';
 import { columnLetters, type Header } from './header.ts';
 
@@ -10,6 +13,8 @@ export interface Sheet {
   header: Header;
   /** Null in a workbook. */
   delimiter: string | null;
+  /** Null in a workbook, or when the operator named it. */
+  guessedEncoding: string | null;
 }
 
 export class BadCell extends Error {
@@ -51,6 +56,14 @@ export class TableRow {
   text(column: string): string {
     const position = this.positionOf(column);
     return (position >= 0 && this.cells[position]?.trim()) || '';
+  }
+
+  /** For a name or an address, where any letters would pass unless they were checked for a wrong encoding. */
+  words(text: string): string {
+    const { guessedEncoding } = this.sheet;
+    if (isGarbled(text)) throw new Unreadable('text_damaged', text);
+    if (guessedEncoding && isDoubtful(text, guessedEncoding)) throw new Unreadable('text_doubtful', text);
+    return unguardFormula(text);
   }
 
   /** For a quantity: without the rounding and the unit that a workbook may show it with. */

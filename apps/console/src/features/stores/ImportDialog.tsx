@@ -24,7 +24,7 @@ import { STORE_READS } from './store-reads.ts';
 const ENDPOINTS = { stores: importStores, waits: importWaits };
 const TIMEOUT_MS = 15 * MINUTE_MS;
 const ENCODINGS =
-  'UTF-8 UTF-16LE Shift_JIS EUC-JP Windows-1252 Windows-1250 Windows-1251 Windows-1254 Macintosh Big5 GB18030 EUC-KR';
+  'UTF-8 UTF-16LE Shift_JIS EUC-JP Windows-1252 Windows-1250 Windows-1251 Windows-1254 Windows-1257 Macintosh Big5 GB18030 EUC-KR';
 
 interface Upload {
   kind: keyof typeof ENDPOINTS;
