@@ -23,8 +23,8 @@ const PROGRAMS = {
     condaForge: 'postgresql=17',
   },
   WebKit: {
-    isPresent: () => Boolean(findProgram('WebKitWebDriver') && findProgram('Xvfb')),
-    debian: 'webkit2gtk-driver xvfb',
+    isPresent: () => ['WebKitWebDriver', 'gjs', 'Xvfb'].every((name) => findProgram(name)),
+    debian: 'webkit2gtk-driver gir1.2-webkit2-4.1 gjs xvfb',
   },
   SeaweedFS: { isPresent: () => Boolean(findProgram('weed')), condaForge: 'seaweedfs' },
 } satisfies Record<string, Program>;

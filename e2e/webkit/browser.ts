@@ -2,9 +2,12 @@ import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import type { Readable } from 'node:stream';
 import { setTimeout } from 'node:timers/promises';
+import { fileURLToPath } from 'node:url';
 import { Builder, By, type Condition, until, type WebDriver, type WebElement } from 'selenium-webdriver';
+import { findProgram } from '../../scripts/find-program.ts';
 import { freePort } from '../../scripts/local-postgres.ts';
 
+const WINDOW = fileURLToPath(new URL('window.js', import.meta.url));
 const PATIENCE_MS = 30_000;
 const DOUBLE_TAP_MS = 600;
 
@@ -27,7 +30,8 @@ async function startScreen(): Promise<{ screen: ChildProcess; display: string }>
   return { screen, display: `:${String(number).trim()}` };
 }
 
-export async function openWebKit(): Promise<WebKit> {
+/** What the browser stores is kept in the folder `profile`. */
+export async function openWebKit(profile: string): Promise<WebKit> {
   const { screen, display } = await startScreen();
   const server = `http://127.0.0.1:${await freePort()}`;
   const service = spawn('WebKitWebDriver', [`--port=${new URL(server).port}`], {
@@ -44,7 +48,10 @@ export async function openWebKit(): Promise<WebKit> {
   while (!(await fetch(`${server}/status`).catch(() => null))) await setTimeout(50);
   const driver = await new Builder()
     .usingServer(server)
-    .withCapabilities({ browserName: 'MiniBrowser' })
+    .withCapabilities({
+      browserName: 'gjs',
+      'webkitgtk:browserOptions': { binary: findProgram('gjs'), args: ['-m', WINDOW, profile] },
+    })
     .build();
 
   const shown = (): Promise<string> => driver.executeScript('return document.body.innerText');

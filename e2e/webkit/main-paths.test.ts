@@ -11,11 +11,12 @@ import { openWebKit } from './browser.ts';
 
 process.env.E2E_STARTED_MS = String(Date.now());
 const folder = scratchFolder();
-const [demo, { driver, find, sees, press, close }] = await Promise.all([
+const startBrowser = () => openWebKit(join(folder.path, 'profile'));
+let [demo, { driver, find, sees, press, close }] = await Promise.all([
   startDemo({ empty: true, now: DEMO_NOW }),
-  openWebKit(),
+  startBrowser(),
 ]);
-afterAll(() => Promise.all([close(), demo.remove(), folder.remove()]));
+afterAll(() => Promise.all([close().then(folder.remove), demo.remove()]));
 
 const admin = await openStore(demo);
 const paired = await demo.request('POST', '/operator/stores/S01/devices', {
@@ -26,7 +27,7 @@ const counter = async (path) => (await demo.request('POST', path, { token: paire
 const open = (path) => driver.get(demo.url + path);
 const labelled = (label) => find(By.css(`[aria-label="${label}"]`));
 
-test('a chart keeps its photo and levels when the app is closed and opened again', async () => {
+test('a chart keeps its photo and levels when the browser is closed and opened again', async () => {
   const file = join(folder.path, 'portrait.jpg');
   writeFileSync(file, await portrait(1600).jpeg().toBuffer());
   await open('/');
@@ -43,7 +44,8 @@ test('a chart keeps its photo and levels when the app is closed and opened again
   await press('Save');
   await sees('Spring cut');
 
-  await driver.get('about:blank');
+  await close();
+  ({ driver, find, sees, press, close } = await startBrowser());
   await open('/');
   await press('Spring cut');
   expect(await (await labelled('Sides')).getAttribute('aria-valuenow')).toBe('21');
