@@ -1,4 +1,6 @@
+import { randomBytes } from 'node:crypto';
 import { endpoint } from '@salon/contract/endpoint';
+import { Refusal } from '@salon/contract/errors';
 import { sql } from 'drizzle-orm';
 import * as v from 'valibot';
 import { describe, expect, test } from 'vitest';
@@ -7,11 +9,13 @@ import { countFailure, requireFewFailures, spend } from '../db/rate-limit.ts';
 import { rows } from '../db/raw.ts';
 import { transact } from '../db/transact.ts';
 import { salonForFile } from '../testing/salon.ts';
+import { prebuild } from './prebuilt-reply.ts';
 import { publicRead, route } from './route.ts';
 
 const common = { summary: 'A test route', access: 'public', reply: v.any() } as const;
 const params = v.object({ name: v.string() });
 const readTally = endpoint({ ...common, method: 'GET', path: '/tallies/:name', params });
+const readTotal = endpoint({ ...common, method: 'GET', path: '/tallies' });
 const addToTally = endpoint({
   ...common,
   method: 'POST',
@@ -33,6 +37,14 @@ const routes = [
       const [row] = await rows(deps.db, sql`select count(*)::int from tallies where name = ${params.name}`);
       await duringRead();
       return { ...row, padding: 'x'.repeat(2000) };
+    },
+  }),
+  publicRead(readTotal, {
+    dependsOn: () => ['tallies'],
+    sharedMaxAgeSeconds: 30,
+    async read({ deps }) {
+      await duringRead();
+      return (await rows(deps.db, sql`select count(*)::int from tallies`))[0];
     },
   }),
   route(addToTally, ({ deps, params, body, idempotencyKey: key }) =>
@@ -84,6 +96,23 @@ describe('public reads', () => {
     expect(await count('c')).toBe(0);
     expect(await late).toBe(1);
     expect(await count('c')).toBe(1);
+  });
+
+  test('that everyone shares follow each write, and give an error rather than an old reply', async () => {
+    const total = async () => (await salon.request('GET', '/tallies?from=app')).json;
+    const before = (await total()).count;
+    await add('shared');
+    expect(await Promise.all([total(), total()])).toEqual(Array(2).fill({ count: before + 1 }));
+    await add('shared');
+    duringRead = () => Promise.reject(new Refusal('unavailable', 'The database is away'));
+    expect((await total()).error.code).toBe('unavailable');
+    duringRead = async () => {};
+    expect(await total()).toEqual({ count: before + 2 });
+  });
+
+  test('hold no more memory than their bytes', async () => {
+    const { gzipped } = await prebuild(JSON.stringify(randomBytes(10_000).toString('hex')), 30);
+    expect(gzipped.body.buffer.byteLength).toBe(gzipped.body.length);
   });
 
   test('expire by the clock', async () => {

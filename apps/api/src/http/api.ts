@@ -49,7 +49,8 @@ export function mountApi(
 
     if ('cached' in route) {
       const input = { deps, params, query } as ReadInput<typeof endpoint>;
-      sendPrebuilt(await cache.load(incoming.url ?? '', endpoint, route.cached, input), incoming, outgoing);
+      const reply = await cache.load(incoming.url ?? '', { endpoint, read: route.cached, input });
+      sendPrebuilt(reply, incoming, outgoing);
       return RESPONSE_ALREADY_SENT;
     }
 

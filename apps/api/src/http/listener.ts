@@ -11,7 +11,7 @@ import type { Feature } from './feature.ts';
 import { watchHalfSent } from './half-sent.ts';
 import { mountMonitoring } from './monitoring.ts';
 import { mountPages } from './pages.ts';
-import { sendPrebuilt } from './prebuilt-reply.ts';
+import { type PrebuiltReply, sendPrebuilt } from './prebuilt-reply.ts';
 import { createReadCache } from './read-cache.ts';
 import { sendRefusal } from './refusals.ts';
 import { requestLog } from './request-log.ts';
@@ -37,14 +37,22 @@ export function createListener(deps: Deps, features: readonly Feature[]): Reques
     return env.outgoing.headersSent ? RESPONSE_ALREADY_SENT : response;
   });
 
+  const routed: RequestListener = (request, response) => {
+    if (known.peek(request.headers.authorization ?? '') !== 'chain') watch(request);
+    void throughHono(request, response);
+  };
+
   // A cached public read needs no routing, parsing or log line, and those would halve its speed.
   return (request, response) => {
-    const ready = request.method === 'GET' ? cache.peek(request.url ?? '') : undefined;
-    if (!ready) {
-      if (known.peek(request.headers.authorization ?? '') !== 'chain') watch(request);
-      return void throughHono(request, response);
-    }
-    metrics.cachedReads++;
-    sendPrebuilt(ready, request, response);
+    const url = (request.method === 'GET' && request.url) || '';
+    const send = (reply: PrebuiltReply): void => {
+      metrics.cachedReads++;
+      sendPrebuilt(reply, request, response);
+    };
+    const ready = cache.peek(url);
+    if (ready) return send(ready);
+    const next = cache.renew(url);
+    if (next) next.then(send, () => routed(request, response));
+    else routed(request, response);
   };
 }

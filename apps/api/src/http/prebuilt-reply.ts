@@ -5,13 +5,15 @@ import { sha256 } from '../base/sha256.ts';
 import { API_HEADERS, JSON_TYPE } from './headers.ts';
 
 const MIN_COMPRESSED_BYTES = 1_024;
+const SHORT_BYTES = 4_096;
 /** Readers wait for this after each write. It takes a quarter less time than the defaults, for 4% more bytes. */
 const GZIP = { level: 5, chunkSize: 128 * 1_024 };
 
 interface Variant {
   /** Names and values in turn: the form that Node writes fastest. */
   headers: string[];
-  body: Buffer;
+  /** Short ones are Latin-1 text, which Node sends in one piece with the headers. */
+  body: Buffer | string;
 }
 
 /** Everything that a reply needs, so that sending it is two calls. */
@@ -42,7 +44,8 @@ export async function prebuild(json: string, sharedMaxAgeSeconds: number): Promi
       }).flat(),
       ...extra,
     ],
-    body: bytes,
+    // Either way a copy: zlib's result would keep its whole chunk alive.
+    body: bytes.length < SHORT_BYTES ? bytes.toString('latin1') : Buffer.from(bytes),
   });
   const compressed = await compressing;
   return {
@@ -66,5 +69,5 @@ export function sendPrebuilt(
   }
   const variant =
     reply.gzipped && ACCEPTS_GZIP.test(headers['accept-encoding'] ?? '') ? reply.gzipped : reply.plain;
-  response.writeHead(200, variant.headers).end(variant.body);
+  response.writeHead(200, variant.headers).end(variant.body, 'latin1');
 }

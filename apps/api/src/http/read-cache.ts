@@ -15,23 +15,28 @@ const MAX_AGE_MS = 10 * MINUTE_MS;
 const REST_FACTOR = 8;
 const MAX_REST_MS = 200;
 
+/** A request, parsed. */
+interface Source {
+  endpoint: Endpoint;
+  read: CachedRead<Endpoint>;
+  input: ReadInput<Endpoint>;
+}
+
 interface Entry {
   reply: PrebuiltReply;
   validUntilMs: number;
   /** By `performance.now()`. */
   restsUntilMs: number;
   isUnchanged(): boolean;
+  source: Source;
 }
 
 export interface ReadCache {
   /** The current reply for a URL exactly as it was requested, if one is ready. */
   peek(url: string): PrebuiltReply | undefined;
-  load(
-    url: string,
-    endpoint: Endpoint,
-    read: CachedRead<Endpoint>,
-    input: ReadInput<Endpoint>,
-  ): Promise<PrebuiltReply>;
+  /** The next reply for a URL whose last is out of date, if all callers share it. For others, strangers take turns. */
+  renew(url: string): Promise<PrebuiltReply> | undefined;
+  load(url: string, source: Source): Promise<PrebuiltReply>;
 }
 
 export function createReadCache({ events, clock }: Deps): ReadCache {
@@ -44,11 +49,12 @@ export function createReadCache({ events, clock }: Deps): ReadCache {
   const building = new Map<string, { entry: Promise<Entry>; isUnchanged(): boolean }>();
 
   function current(url: string): Entry | undefined {
-    const entry = entries.get(url);
+    // No entry lives long, so reading one need not keep it.
+    const entry = entries.peek(url);
     return entry?.isUnchanged() && clock.now() < entry.validUntilMs ? entry : undefined;
   }
 
-  async function build(key: string, read: CachedRead<Endpoint>, input: ReadInput<Endpoint>): Promise<Entry> {
+  async function build(key: string, source: Source): Promise<Entry> {
     // Callers share a read under way, unless it began before a write that they may have seen acknowledged.
     // Then they wait it out and share the next, so that a stream of writes never has several reads running at once.
     const earlier = building.get(key);
@@ -61,6 +67,7 @@ export function createReadCache({ events, clock }: Deps): ReadCache {
     const meanwhile = current(key);
     if (meanwhile) return meanwhile;
 
+    const { read, input } = source;
     const isUnchanged = watch(read.dependsOn(input));
     const nowMs = clock.now();
     const startedMs = performance.now();
@@ -74,7 +81,7 @@ export function createReadCache({ events, clock }: Deps): ReadCache {
         const json = JSON.stringify(value);
         const reply = await prebuild(json, read.sharedMaxAgeSeconds);
         const restsUntilMs = startedMs + Math.min(MAX_REST_MS, REST_FACTOR * (performance.now() - startedMs));
-        const built = { reply, validUntilMs, restsUntilMs, isUnchanged };
+        const built = { reply, validUntilMs, restsUntilMs, isUnchanged, source };
         entries.set(key, built);
         return built;
       })
@@ -83,14 +90,22 @@ export function createReadCache({ events, clock }: Deps): ReadCache {
     return entry;
   }
 
-  return {
-    peek: (url) => current(url)?.reply,
-    async load(url, endpoint, read, input): Promise<PrebuiltReply> {
-      // Spellings of one request (letter case, order, unknown parameters) share one read.
-      const key = pathOf(endpoint, input);
-      const entry = current(key) ?? (await build(key, read, input));
-      if (url !== key) entries.set(url, entry);
-      return entry.reply;
-    },
-  };
+  async function load(url: string, source: Source): Promise<PrebuiltReply> {
+    // Spellings of one request (letter case, order, unknown parameters) share one read.
+    const key = pathOf(source.endpoint, source.input);
+    const entry = current(key) ?? (await build(key, source));
+    if (url !== key) entries.set(url, entry);
+    return entry.reply;
+  }
+
+  function renew(url: string): Promise<PrebuiltReply> | undefined {
+    const source = entries.peek(url)?.source;
+    if (!source || source.endpoint.params) return undefined;
+    const reply = load(url, source);
+    // After a failure the route reads it, and reports the cause.
+    reply.catch(() => entries.delete(url));
+    return reply;
+  }
+
+  return { peek: (url) => current(url)?.reply, renew, load };
 }

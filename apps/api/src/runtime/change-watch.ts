@@ -12,6 +12,10 @@ interface TopicHistory {
   byKey: Map<string, number>;
 }
 
+function hasChanged({ any, whole, byKey }: TopicHistory, key: string | undefined, since: number): boolean {
+  return any > since && (key === undefined || whole > since || (byKey.get(key) ?? 0) > since);
+}
+
 /** Remembers every key that it hears of, so it suits topics with few: stores, not customers. */
 export function watchChanges(events: Events): ChangeWatch {
   const histories = new Map<string, TopicHistory>();
@@ -32,12 +36,10 @@ export function watchChanges(events: Events): ChangeWatch {
 
   return (dependencies) => {
     const since = sequence;
-    const checks = dependencies.map((dependency): (() => boolean) => {
+    const watched = dependencies.map((dependency) => {
       const [topic, key] = typeof dependency === 'string' ? [dependency] : dependency;
-      const history = historyOf(topic);
-      if (key === undefined) return () => history.any <= since;
-      return () => history.whole <= since && (history.byKey.get(key) ?? 0) <= since;
+      return { history: historyOf(topic), key };
     });
-    return () => checks.every((check) => check());
+    return () => watched.every(({ history, key }) => !hasChanged(history, key, since));
   };
 }

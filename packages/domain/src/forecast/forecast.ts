@@ -1,9 +1,9 @@
 import {
   DAY_MINUTES,
+  type DayHours,
   hoursOn,
   type OpeningHours,
   openPeriodsOn,
-  type Period,
 } from '../stores/opening-hours.ts';
 import type { IsoDate } from '../time/calendar.ts';
 import { addDays, weekdayOf } from '../time/dates.ts';
@@ -95,28 +95,27 @@ export function forecastDates(today: IsoDate): IsoDate[] {
   return Array.from({ length: FORECAST_DAYS }, (_, day) => addDays(today, day));
 }
 
-function admitsAt(hours: OpeningHours, date: IsoDate, minute: number): boolean {
-  const within = (periods: Period[] | null, at: number): boolean | undefined =>
-    periods?.some(({ opens, closes, lastAdmission = closes }) => opens <= at && at < lastAdmission);
-  return (
-    within(hoursOn(hours, addDays(date, -1)), minute + DAY_MINUTES) ||
-    (within(hoursOn(hours, date), minute) ?? true)
+function admitsAt(periods: DayHours, minute: number): boolean | undefined {
+  return periods?.some(
+    ({ opens, closes, lastAdmission = closes }) => opens <= minute && minute < lastAdmission,
   );
 }
 
 /** Every slot of a date in which the store is open for any time. */
 export function forecastDay(week: UsualWeek, hours: OpeningHours, date: IsoDate): DayForecast {
   const periods = openPeriodsOn(hours, date);
+  const [eve, own] = [hoursOn(hours, addDays(date, -1)), hoursOn(hours, date)];
   const firstSlot = weekdayOf(date) * SLOTS_PER_DAY;
   const slots: ForecastSlot[] = [];
   for (let minute = 0; minute < DAY_MINUTES; minute += SLOT_MINUTES) {
     if (!periods.some(({ opens, closes }) => opens < minute + SLOT_MINUTES && minute < closes)) continue;
     const usual = week[firstSlot + minute / SLOT_MINUTES];
+    const admits = admitsAt(eve, minute + DAY_MINUTES) || (admitsAt(own, minute) ?? true);
     slots.push({
       time: formatMinuteOfDay(minute),
       waiting: usual?.waiting ?? null,
       thin: usual?.thin ?? false,
-      ...(!admitsAt(hours, date, minute) && { shut: true }),
+      ...(!admits && { shut: true }),
     });
   }
   if (slots.length === 0) return { state: 'closed', slots };

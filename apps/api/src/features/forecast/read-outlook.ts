@@ -20,10 +20,7 @@ const learnedFor = fromHistory((samples) => {
 
 export async function readOutlook(deps: CoreDeps, code: string): Promise<Outlook> {
   const nowMs = deps.clock.now();
-  const [store, [wait]] = await Promise.all([
-    requireActiveStore(deps.db, code),
-    selectWaits(deps.db, [code]),
-  ]);
+  const [store, [wait]] = await Promise.all([requireActiveStore(deps.db, code), selectWaits(deps.db, code)]);
   const { week, horizons } = await learnedFor(deps, store, nowMs);
   const times = timesOf(store, nowMs);
   const isLive = wait && isFresh(Date.parse(wait.updatedAt), nowMs) && isOpenAt(times, nowMs);

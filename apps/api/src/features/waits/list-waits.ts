@@ -1,8 +1,9 @@
 import type { LiveWait } from '@salon/contract/waits';
 import { iso } from '@salon/domain/time/dates';
 import { SECOND_MS } from '@salon/domain/time/duration';
-import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
+import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { Db } from '../../db/database.ts';
+import { builtOnce } from '../../db/typed-statements.ts';
 import { stores } from '../stores/schema.ts';
 import { type LiveWaitRow, liveWaits } from './schema.ts';
 
@@ -21,13 +22,16 @@ function present({ storeCode, waiting, updatedAt, lowMinutes, highMinutes, check
   };
 }
 
-/** The live waits of active stores: all of them, or those with these codes. */
-export async function selectWaits(db: Db, codes?: string[]): Promise<LiveWait[]> {
-  const found = await db
+const selectCounts = builtOnce((db, { code }: { code: string | undefined }) =>
+  db
     .select({ storeCode: stores.code, ...COUNT })
     .from(liveWaits)
     .innerJoin(stores, eq(stores.id, liveWaits.storeId))
-    .where(and(eq(stores.active, true), codes && inArray(stores.code, codes)))
-    .orderBy(stores.code);
-  return found.map(present);
+    .where(and(eq(stores.active, true), code ? eq(stores.code, code) : undefined))
+    .orderBy(stores.code),
+);
+
+/** The live waits of active stores: all of them, or that of one. */
+export async function selectWaits(db: Db, code?: string): Promise<LiveWait[]> {
+  return (await selectCounts(db, { code })).map(present);
 }
