@@ -1,4 +1,4 @@
-import { Placeholder, type SQL, sql } from 'drizzle-orm';
+import { Placeholder, type SQL, type SQLWrapper, sql } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
 import type { Db } from './database.ts';
 
@@ -29,9 +29,12 @@ export function prepared<Values extends object, Row = never>(
   };
 }
 
-const advisoryLock = prepared<{ name: string }>(
-  sql`select pg_advisory_xact_lock(hashtextextended(${sql.placeholder('name')}, 0))`,
-);
+/** `lockUntilCommit` as an expression, for a name that the same statement reads. */
+export function lockNamed(name: SQLWrapper): SQL {
+  return sql`pg_advisory_xact_lock(hashtextextended(${name}, 0))`;
+}
+
+const advisoryLock = prepared<{ name: string }>(sql`select ${lockNamed(sql.placeholder('name'))}`);
 
 /** Makes other transactions that ask for this name wait until this one ends. */
 export async function lockUntilCommit(tx: Db, name: string): Promise<void> {

@@ -49,8 +49,11 @@ function upsertInto(
     .filter(({ column }) => !column.primary)
     .map(({ name }) => `"${name}" = excluded."${name}"`);
 
+  // An object that is given this many fields one by one becomes slow to fill and to write.
+  const blank = Object.fromEntries(columns.map(({ name }) => [name, null]));
+
   function asStored(row: object): Record<string, unknown> {
-    const stored: Record<string, unknown> = {};
+    const stored: Record<string, unknown> = { ...blank };
     for (const { field, column, name } of columns) {
       const value = row[field as keyof object];
       stored[name] = value === null || column.dataType === 'json' ? value : column.mapToDriverValue(value);

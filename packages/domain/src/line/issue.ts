@@ -5,6 +5,7 @@ import { joiningWaits } from './line-waits.ts';
 import { numberAfter, withNumberUsed } from './numbers.ts';
 import { isTended, type Line } from './store-line.ts';
 import type { Issued } from './taps.ts';
+import type { WaitEstimate } from './wait-estimate.ts';
 
 /** Twelve digits, so that a day's tickets cannot be guessed. `random` is from 0 up to 1, from a secure source. */
 export function newBarcode({ store }: Line, random: number, nowMs: number): string {
@@ -23,13 +24,16 @@ export interface Joining {
   series: number;
   /** When the party will be in the store, if not at once. */
   dueAtMs?: number;
+  /** Each member's wait, if the caller has worked it out. */
+  waits?: readonly WaitEstimate[];
 }
 
 /** A party's tickets, for the end of the line. Fewer than were asked for once the series is used up. */
-export function issueTickets(line: Line, { barcodes, series, dueAtMs }: Joining, nowMs: number): Issued[] {
+export function issueTickets(line: Line, joining: Joining, nowMs: number): Issued[] {
+  const { barcodes, series, dueAtMs } = joining;
   // Without word from a counter, the line says nothing about the wait. A counter's own series is such word.
   const tended = series > 0 || isTended(line, nowMs);
-  const waits = tended ? joiningWaits(line, barcodes.length, nowMs, dueAtMs) : [];
+  const waits = tended ? (joining.waits ?? joiningWaits(line, barcodes.length, nowMs, dueAtMs)) : [];
   // A clock that went back must not put a newcomer ahead.
   const issuedAtMs = line.places.reduce(
     (latest, place) => (place.day.number === line.day.number ? Math.max(latest, place.issuedAtMs) : latest),

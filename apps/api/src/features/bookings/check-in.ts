@@ -3,6 +3,7 @@ import { Refusal } from '@salon/contract/errors';
 import type { CheckIn, Occupant } from '@salon/contract/queue';
 import { whyCheckInClosed } from '@salon/domain/line/admission';
 import { LATE_TAPS_MS } from '@salon/domain/line/line-day';
+import { joiningWaits } from '@salon/domain/line/line-waits';
 import { iso } from '@salon/domain/time/dates';
 import { DAY_MS, MINUTE_MS } from '@salon/domain/time/duration';
 import { idempotent } from '../../db/idempotent.ts';
@@ -53,8 +54,10 @@ async function joinNow(
 ): Promise<CheckIn> {
   const line = await changeLine(writing, code, (current, nowMs) => {
     const dueAtMs = nowMs + party.travelMinutes * MINUTE_MS;
-    requireAdmission(whyCheckInClosed(current, { partySize: party.occupants.length, dueAtMs }, nowMs));
-    return withParty(current, { ...party, dueAtMs, booked: false }, nowMs);
+    const partySize = party.occupants.length;
+    const waits = joiningWaits(current, partySize, nowMs, dueAtMs);
+    requireAdmission(whyCheckInClosed(current, { partySize, waitMinutes: waits.at(-1)?.expected }, nowMs));
+    return withParty(current, { dueAtMs, waits, booked: false, ...party }, nowMs);
   });
   return presentParty(partyIn(line, party.id), line.changedAtMs);
 }

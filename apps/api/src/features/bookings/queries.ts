@@ -1,9 +1,9 @@
 import { Refusal } from '@salon/contract/errors';
 import type { CheckIn } from '@salon/contract/queue';
 import { iso } from '@salon/domain/time/dates';
-import { desc, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
+import { desc, eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
 import type { Db, Tx } from '../../db/database.ts';
-import { lockUntilCommit } from '../../db/raw.ts';
+import { lockNamed } from '../../db/raw.ts';
 import { builtOnce } from '../../db/typed-statements.ts';
 import { accountsOfPerson } from '../accounts/person.ts';
 import { users } from '../accounts/schema.ts';
@@ -33,15 +33,16 @@ export async function unjoinedOfPerson(db: Db, userId: string): Promise<Booking[
   return (await ofPerson(db, { userId })).filter(({ outcome }) => outcome !== 'joined');
 }
 
-const personKeyOf = builtOnce((db, { userId }: { userId: string }) =>
-  db.select({ personKey: users.personKey }).from(users).where(eq(users.id, userId)),
+const lockPersonOf = builtOnce((db, { userId }: { userId: string }) =>
+  db
+    .select({ locked: lockNamed(sql`'check-in ' || ${users.personKey}`) })
+    .from(users)
+    .where(eq(users.id, userId)),
 );
 
 /** Puts one person's check-ins and bookings in one order, across their accounts. Take it before any line. */
 export async function lockCheckIns(tx: Tx, userId: string): Promise<boolean> {
-  const [user] = await personKeyOf(tx, { userId });
-  if (user) await lockUntilCommit(tx, `check-in ${user.personKey}`);
-  return user !== undefined;
+  return (await lockPersonOf(tx, { userId })).length > 0;
 }
 
 export function noSuchCheckIn(): Refusal {

@@ -83,10 +83,12 @@ export function suspensionOf(parties: readonly Party[], nowMs: number): number |
   return suspendedUntil(missedAtMs, nowMs);
 }
 
-export function presentParty({ places: own, ...party }: Party, nowMs: number): CheckIn {
+export function presentParty({ id, storeCode, storeName, places: own }: Party, nowMs: number): CheckIn {
   const [{ fromHome, day, issuedAtMs }] = own;
   return {
-    ...party,
+    id,
+    storeCode,
+    storeName,
     numbers: own.map(({ number }) => number),
     partySize: own.length,
     day: day.number,

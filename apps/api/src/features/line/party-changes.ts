@@ -1,7 +1,7 @@
 import { Refusal } from '@salon/contract/errors';
 import type { Occupant } from '@salon/contract/queue';
 import { applyEntries } from '@salon/domain/line/entries';
-import { issueTickets } from '@salon/domain/line/issue';
+import { issueTickets, type Joining } from '@salon/domain/line/issue';
 import { SERVER_SERIES } from '@salon/domain/line/numbers';
 import { progressOf } from '@salon/domain/line/progress';
 import { changeLine, type Writing, withBarcodes } from './change-line.ts';
@@ -9,7 +9,7 @@ import { isLive, isOfParty, type Party, partyIn } from './parties.ts';
 import type { Told } from './schema.ts';
 import { changePlaces, newBarcodes, type StoreLine, tapEach } from './store-line.ts';
 
-export interface NewParty {
+export interface NewParty extends Pick<Joining, 'waits'> {
   id: string;
   userId: string;
   occupants: readonly Occupant[];
@@ -21,9 +21,9 @@ export interface NewParty {
 
 /** Puts a party at the end of the line. */
 export function withParty(line: StoreLine, party: NewParty, nowMs: number): StoreLine {
-  const { id: checkInId, userId, occupants, travelMinutes, dueAtMs, booked, told } = party;
+  const { id: checkInId, userId, occupants, travelMinutes, dueAtMs, booked, told, waits } = party;
   const barcodes = newBarcodes(line, occupants.length, nowMs);
-  const tickets = issueTickets(line, { barcodes, series: SERVER_SERIES, dueAtMs }, nowMs).map(
+  const tickets = issueTickets(line, { barcodes, series: SERVER_SERIES, dueAtMs, waits }, nowMs).map(
     (ticket, index) => {
       const occupant = occupants[index] as Occupant;
       const childAgeBand = occupant.kind === 'child' ? occupant.childAgeBand : null;

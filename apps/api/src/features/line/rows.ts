@@ -25,31 +25,41 @@ export function storeFrom(
   row: Pick<StoreRow, keyof typeof STORE_COLUMNS>,
   nowMs: number,
 ): StoreLine['store'] {
-  const { timeZone: _, timesEditedAt: timesEditedAtMs, ...store } = row;
+  const { id, code, name, nameTranslations, active } = row;
   return {
-    ...store,
+    id,
+    code,
+    name,
+    nameTranslations,
+    active,
+    seats: Math.min(row.seats || USUAL_SEATS, MAX_CHAIRS),
+    timesEditedAtMs: row.timesEditedAt,
     // The clock must be right since before the oldest day that still takes taps began.
     ...timesOf(row, nowMs - 3 * DAY_MS),
-    seats: Math.min(row.seats || USUAL_SEATS, MAX_CHAIRS),
-    timesEditedAtMs,
   };
 }
 
-export function lineFrom(row: LineRow, store: StoreLine['store'], places: readonly StorePlace[]): StoreLine {
-  const { storeId: _, changedAt, day, date, dayEndsAt, contactAt, ...same } = row;
-  const lineDay = { number: day, date, endsAtMs: dayEndsAt };
-  return { ...same, store, places, day: lineDay, changedAtMs: changedAt, contactAtMs: contactAt };
+type SameInBoth = Pick<LineRow, Exclude<keyof LineRow & keyof StoreLine, 'day'>>;
+
+function sameIn(line: SameInBoth): SameInBoth {
+  const { version, lastNumbers, series, issuing, stylists, paused, closure, experience, presses } = line;
+  return { version, lastNumbers, series, issuing, stylists, paused, closure, experience, presses };
 }
 
-export function lineRowOf({ store, places: _, day, changedAtMs, contactAtMs, ...same }: StoreLine): LineRow {
+export function lineFrom(row: LineRow, store: StoreLine['store'], places: readonly StorePlace[]): StoreLine {
+  const day = { number: row.day, date: row.date, endsAtMs: row.dayEndsAt };
+  return { store, places, day, changedAtMs: row.changedAt, contactAtMs: row.contactAt, ...sameIn(row) };
+}
+
+export function lineRowOf(line: StoreLine): LineRow {
   return {
-    ...same,
-    storeId: store.id,
-    changedAt: changedAtMs,
-    day: day.number,
-    date: day.date,
-    dayEndsAt: day.endsAtMs,
-    contactAt: contactAtMs,
+    storeId: line.store.id,
+    changedAt: line.changedAtMs,
+    day: line.day.number,
+    date: line.day.date,
+    dayEndsAt: line.day.endsAtMs,
+    contactAt: line.contactAtMs,
+    ...sameIn(line),
   };
 }
 
