@@ -4,7 +4,6 @@ import { launchOptions, PHONE } from './e2e/support/chromium.ts';
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '*.spec.ts',
-  globalSetup: './e2e/support/build-first.ts',
   fullyParallel: true,
   workers: 1,
   forbidOnly: process.env.CI === 'true',

@@ -26,6 +26,7 @@ export default defineConfig({
           // Races and several processes need a real server.
           exclude: ['**/*.postgres.test.ts'],
           globalSetup: 'apps/api/src/testing/pglite-template.ts',
+          setupFiles: 'apps/api/src/testing/keep-pglite-compiled.ts',
         },
       },
       {

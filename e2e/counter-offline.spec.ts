@@ -184,6 +184,10 @@ test.describe('in a store of its own', () => {
     expect((await store.machine(getCounterQueue)).waiting).toEqual([{ number: 1001 }]);
     await inspect(counter, 'counter-unfit');
   });
+});
+
+test.describe('on the embedded database', () => {
+  test.use({ empty: true, embedded: true });
 
   test('open tablets show a restored backup, though its line and its clock are behind theirs', async ({
     demo,

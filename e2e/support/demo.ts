@@ -1,21 +1,9 @@
-import {
-  cpSync,
-  existsSync,
-  mkdirSync,
-  mkdtempSync,
-  readdirSync,
-  readFileSync,
-  renameSync,
-  rmSync,
-} from 'node:fs';
-import { join } from 'node:path';
 import { getInbox, type InboxMessage, moveClock } from '@salon/contract/demo';
 import { getService } from '@salon/contract/service';
-import { HOUR_MS } from '@salon/domain/time/duration';
 import { type SalonProcess, spawnSalon } from '../../apps/api/src/testing/salon-process.ts';
 import { scratchFolder } from '../../apps/api/src/testing/scratch.ts';
 import { signIn } from '../../apps/api/src/testing/sign-in.ts';
-import { DIST, PROGRAM, TOOLS } from '../../scripts/paths.ts';
+import { PROGRAM } from '../../scripts/paths.ts';
 
 process.env.SALON_PROGRAM = PROGRAM;
 
@@ -42,36 +30,19 @@ export interface Demo extends SalonProcess {
   remove(): Promise<void>;
 }
 
-const PREPARED = join(TOOLS, 'demos');
-
-function start(dataDir: string, { empty, now }: DemoOptions): Promise<SalonProcess> {
-  return spawnSalon(['demo', '--data', dataDir, '--now', now, ...(empty ? ['--empty'] : [])]);
+/** Where a demo keeps its data. With no URL, that is the embedded database. */
+export interface DemoData {
+  path: string;
+  url?: string;
+  remove(): unknown;
 }
 
-/** A demo's folder after its first start. It is made again for a new build, and before its clock has run on far. */
-async function prepared(options: DemoOptions): Promise<string> {
-  const build = readFileSync(join(DIST, 'server.version'), 'utf8');
-  const generation = `${build}-${Math.floor(Number(process.env.E2E_STARTED_MS) / (HOUR_MS / 4))}`;
-  const folder = join(
-    PREPARED,
-    `${generation}-${Date.parse(options.now)}-${options.empty ? 'empty' : 'seeded'}`,
-  );
-  if (existsSync(folder)) return folder;
-
-  mkdirSync(PREPARED, { recursive: true });
-  for (const name of readdirSync(PREPARED))
-    if (!name.startsWith(generation)) rmSync(join(PREPARED, name), { recursive: true, force: true });
-  const draft = mkdtempSync(`${folder}-draft-`);
-  await (await start(draft, options)).stop();
-  // Another worker may have been quicker.
-  if (!existsSync(folder)) renameSync(draft, folder);
-  return folder;
-}
-
-export async function startDemo(options: DemoOptions): Promise<Demo> {
-  const data = scratchFolder();
-  cpSync(await prepared(options), data.path, { recursive: true });
-  const salon = await start(data.path, options);
+export async function startDemo(
+  { empty, now }: DemoOptions,
+  data: DemoData = scratchFolder(),
+): Promise<Demo> {
+  const flags = [...(empty ? ['--empty'] : []), ...(data.url ? ['--database', data.url] : [])];
+  const salon = await spawnSalon(['demo', '--data', data.path, '--now', now, ...flags]);
 
   const demo: Demo = {
     ...salon,
@@ -89,7 +60,7 @@ export async function startDemo(options: DemoOptions): Promise<Demo> {
     signIn: async (email) => (await signIn(salon, email)).token,
     async remove() {
       await salon.stop('SIGKILL');
-      data.remove();
+      await data.remove();
     },
   };
   return demo;

@@ -3,6 +3,7 @@ import { type Browser, type BrowserContextOptions, test as base, expect, type Pa
 import { type BarcodeFormat, barcodeVideo } from './barcode-video.ts';
 import { DESKTOP, launchOptions, PHONE } from './chromium.ts';
 import { DEMO_NOW, type Demo, type DemoOptions, startDemo } from './demo.ts';
+import { type DemoCopies, demoCopies } from './demo-copies.ts';
 import { watchPages } from './watch-pages.ts';
 
 export { expectAccessible, inspect, screenshot } from './checks.ts';
@@ -12,6 +13,8 @@ export { expect };
 type OpenPage = (options?: BrowserContextOptions) => Promise<Page>;
 
 interface Fixtures extends DemoOptions {
+  /** Runs the demo on the embedded database, in place of Postgres. */
+  embedded: boolean;
   /** This test's own running `salon demo`. `page` is a phone that points at it. */
   demo: Demo;
   /** Page errors, content policy breaches and outside requests. Any left here fails the test. */
@@ -30,13 +33,24 @@ async function openPage(browser: Browser, options: BrowserContextOptions, proble
   return context.newPage();
 }
 
-export const test = base.extend<Fixtures>({
+export const test = base.extend<Fixtures, { copies: DemoCopies }>({
   empty: [false, { option: true }],
   now: [DEMO_NOW, { option: true }],
+  embedded: [false, { option: true }],
+
+  copies: [
+    // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's needs from this pattern
+    async ({}, use) => {
+      const copies = demoCopies();
+      await use(copies);
+      await copies.remove();
+    },
+    { scope: 'worker' },
+  ],
 
   demo: [
-    async ({ empty, now }, use, testInfo) => {
-      const demo = await startDemo({ empty, now });
+    async ({ empty, now, embedded, copies }, use, testInfo) => {
+      const demo = await startDemo({ empty, now }, embedded ? undefined : await copies.copy({ empty, now }));
       await use(demo);
       await demo.remove();
       if (testInfo.status !== testInfo.expectedStatus)

@@ -9,7 +9,6 @@ import { DEMO_NOW, startDemo } from '../support/demo.ts';
 import { openStore } from '../support/visits.ts';
 import { openWebKit } from './browser.ts';
 
-process.env.E2E_STARTED_MS = String(Date.now());
 const folder = scratchFolder();
 const startBrowser = () => openWebKit(join(folder.path, 'profile'));
 let [demo, { driver, find, sees, press, close }] = await Promise.all([

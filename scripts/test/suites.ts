@@ -47,7 +47,7 @@ export const SUITES: Suite[] = [
     name: 'browser',
     commands: [['npx', 'playwright', 'test', `--workers=${Math.max(2, WORKERS)}`, '--reporter=list,json']],
     env: { PLAYWRIGHT_JSON_OUTPUT_NAME: reportOf('browser') },
-    needs: ['Chromium', 'Japanese fonts'],
+    needs: ['Chromium', 'Japanese fonts', 'PostgreSQL'],
     builds: TARGET_NAMES,
   },
   {
