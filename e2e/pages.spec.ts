@@ -36,13 +36,16 @@ const isUpgraded = (page) =>
     .count()
     .then(Boolean, () => false);
 
-/** Lets minutes pass on the page, for as long as it takes to find the new release and reload. */
+/** Lets minutes pass on the page, for as long as it takes to find the new release, download all of it and reload. */
 async function idleUntilUpgraded(page) {
   await expect
-    .poll(async () => {
-      await page.clock.fastForward(MINUTE_MS).catch(() => {});
-      return isUpgraded(page);
-    })
+    .poll(
+      async () => {
+        await page.clock.fastForward(MINUTE_MS).catch(() => {});
+        return isUpgraded(page);
+      },
+      { timeout: 90_000 },
+    )
     .toBe(true);
 }
 
