@@ -147,6 +147,19 @@ test("a chain's own sheet is matched, imported and placed, and staff close for a
   const listed = async () => (await demo.call(listStores)).stores;
   await signInConsole(page, demo, ADMIN_EMAIL, 'stores');
 
+  await test.step('name an encoding that cannot be guessed', async () => {
+    // Plzeň, in Windows-1250.
+    const buffer = Buffer.from('code,name,address\nC1,Plze\xf2,1 Road', 'latin1');
+    await page.getByRole('button', { name: 'Import' }).click();
+    await dialog
+      .locator('input[type=file]')
+      .setInputFiles({ name: 'czech.csv', mimeType: 'text/csv', buffer });
+    await expect(dialog.getByRole('alert')).toContainText('These letters differ between encodings');
+    await screenshot(page, 'console-import-encoding');
+    await dialog.getByLabel('Encoding').selectOption('Windows-1250');
+    await expect(dialog.getByRole('row', { name: /C1 Plzeň/ })).toBeVisible();
+  });
+
   await test.step('match a column, and skip a bad row', async () => {
     const sheet = [
       'Filiale,Shop name,Street,Hours,Manager',
@@ -154,7 +167,6 @@ test("a chain's own sheet is matched, imported and placed, and staff close for a
       'N-2,West,2 Nowhere,24/7,B',
       'N-3,South,3 Nakano,=10-10,C',
     ];
-    await page.getByRole('button', { name: 'Import' }).click();
     await dialog
       .locator('input[type=file]')
       .setInputFiles({ name: 'own.csv', mimeType: 'text/csv', buffer: Buffer.from(sheet.join('\n')) });

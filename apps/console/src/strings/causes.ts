@@ -11,8 +11,8 @@ export const causeStrings = defineStrings({
     ja: '文字化けしているようです。文字コードを選ぶか、「CSV UTF-8」またはxlsxで保存してください',
   },
   text_doubtful: {
-    en: 'These letters differ between encodings. Choose the file’s encoding (Windows-1252 for Western Europe and the Americas), and check the preview',
-    ja: '文字コードによって読み方が変わる文字があります。文字コード（日本語はShift_JIS）を選び、プレビューを確認してください',
+    en: 'These letters differ between encodings. Choose the file’s encoding, and check the preview',
+    ja: '文字コードによって読み方が変わる文字があります。文字コードを選び、プレビューを確認してください',
   },
   error_cell: {
     en: 'The cell holds a formula’s error. Mend the formula',

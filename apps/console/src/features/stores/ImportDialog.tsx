@@ -15,6 +15,7 @@ import { useStrings } from '../../strings/language.ts';
 import { FormDialog } from '../../ui/Dialog.tsx';
 import { notifyDone } from '../../ui/notify.ts';
 import { StorePicker } from '../../ui/StorePicker.tsx';
+import { EncodingSelect } from './EncodingSelect.tsx';
 import { ImportColumns } from './ImportColumns.tsx';
 import { ImportRefusal, problemIn } from './ImportFaults.tsx';
 import { changedIn, ImportPreview, type ImportReport } from './ImportPreview.tsx';
@@ -23,8 +24,6 @@ import { STORE_READS } from './store-reads.ts';
 
 const ENDPOINTS = { stores: importStores, waits: importWaits };
 const TIMEOUT_MS = 15 * MINUTE_MS;
-const ENCODINGS =
-  'UTF-8 UTF-16LE Shift_JIS EUC-JP Windows-1252 Windows-1250 Windows-1251 Windows-1254 Windows-1257 Macintosh Big5 GB18030 EUC-KR';
 
 interface Upload {
   kind: keyof typeof ENDPOINTS;
@@ -141,15 +140,11 @@ export function ImportDialog({ onClose }: { onClose: () => void }): ReactNode {
             }
           />
           {reading?.encoding && (
-            <NativeSelect
-              label={t.encoding}
-              data={[
-                { value: '', label: upload.encoding ? t.detect : t.detected(reading.encoding) },
-                ...ENCODINGS.split(' '),
-              ]}
+            <EncodingSelect
+              used={reading.encoding}
               value={upload.encoding ?? ''}
               disabled={disabled}
-              onChange={(event) => check({ ...upload, encoding: event.currentTarget.value, columns: {} })}
+              onChange={(encoding) => check({ ...upload, encoding, columns: {} })}
             />
           )}
           {lacksStore && (
