@@ -8,7 +8,7 @@ import { salonForFile } from '../testing/salon.ts';
 import { smallChain } from '../testing/small-chain.ts';
 
 // The embedded database is the same Postgres, several times slower.
-const RUNS = Number(process.env.FUZZ_RUNS ?? (inject('template').kind === 'embedded' ? 10 : 40));
+const RUNS = Number(process.env.FUZZ_RUNS ?? (inject('template').kind === 'embedded' ? 20 : 40));
 const SEED = Number(process.env.FUZZ_SEED ?? 1);
 
 const salon = await salonForFile();
