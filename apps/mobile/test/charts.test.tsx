@@ -234,14 +234,17 @@ test('a memberâ€™s last cut only moves forward, and removing them keeps their ch
   await screen.findByRole('button', { name: /School cut/ });
 });
 
+function send(name, handler, [x, y]) {
+  const nativeEvent = { pageX: 30 + x, pageY: 200 + y, locationX: x, locationY: y };
+  act(() => void slider(name).props[handler]({ nativeEvent }));
+}
+
 /** A finger through points of a control. Gives whether the screen could still scroll at its last point. */
 function drag(name, points) {
-  const at = ([x, y]) => ({ nativeEvent: { pageX: 30 + x, pageY: 200 + y, locationX: x, locationY: y } });
-  const send = (handler, point) => act(() => void slider(name).props[handler](at(point)));
-  send('onResponderGrant', points[0]);
-  for (const point of points.slice(1)) send('onResponderMove', point);
+  send(name, 'onResponderGrant', points[0]);
+  for (const point of points.slice(1)) send(name, 'onResponderMove', point);
   const scrolls = slider(name).props.onResponderTerminationRequest();
-  send('onResponderRelease', points.at(-1));
+  send(name, 'onResponderRelease', points.at(-1));
   return scrolls;
 }
 
@@ -260,6 +263,9 @@ test('the dial and sliders follow a drag and let a swipe scroll, and the phoneâ€
         [91, -60],
       ]),
     ).toBe(true);
+    // The same swipe, when only its ends are reported.
+    send(name, 'onResponderGrant', [90, 20]);
+    send(name, 'onResponderRelease', [91, -60]);
     expect(slider(name)).toHaveAccessibilityValue({ now: 30 });
   }
   // The pointer turns whichever way the finger starts.

@@ -27,6 +27,8 @@ const SCREEN_READER_STEP = 5;
 
 const SLOP_POINTS = 5;
 
+type TouchKind = 'tap' | 'drag' | 'scroll';
+
 /** The browser keeps the upward and downward swipes. */
 export const LEVEL_SURFACE = { touchAction: 'pan-y', userSelect: 'none', cursor: 'pointer' } as ViewStyle;
 
@@ -75,7 +77,7 @@ export function useLevelControl(
   isHandle?: (x: number, y: number) => boolean,
 ): ViewProps {
   const { onChange, onDragging } = props;
-  const touch = useRef({ left: 0, top: 0, x: 0, y: 0, kind: 'tap' as 'tap' | 'drag' | 'scroll' });
+  const touch = useRef({ left: 0, top: 0, x: 0, y: 0, kind: 'tap' as TouchKind });
   const previous = useRef<number>(undefined);
 
   function follow({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
@@ -83,6 +85,16 @@ export function useLevelControl(
     if (level === undefined) return;
     previous.current = level;
     onChange(level);
+  }
+
+  function kindBy({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): TouchKind {
+    const across = Math.abs(pageX - touch.current.x);
+    const down = Math.abs(pageY - touch.current.y);
+    if (touch.current.kind === 'tap' && Math.max(across, down) > SLOP_POINTS) {
+      touch.current.kind = across > down ? 'drag' : 'scroll';
+      onDragging(across > down);
+    }
+    return touch.current.kind;
   }
 
   return {
@@ -99,16 +111,11 @@ export function useLevelControl(
       return grabs;
     },
     onResponderMove(event) {
-      const across = Math.abs(event.nativeEvent.pageX - touch.current.x);
-      const down = Math.abs(event.nativeEvent.pageY - touch.current.y);
-      if (touch.current.kind === 'tap' && Math.max(across, down) > SLOP_POINTS) {
-        touch.current.kind = across > down ? 'drag' : 'scroll';
-        onDragging(across > down);
-      }
-      if (touch.current.kind === 'drag') follow(event);
+      if (kindBy(event) === 'drag') follow(event);
     },
+    // A busy browser may report no move before the release.
     onResponderRelease(event) {
-      if (touch.current.kind !== 'scroll') follow(event);
+      if (kindBy(event) !== 'scroll') follow(event);
       onDragging(false);
     },
     onResponderTerminationRequest: () => touch.current.kind !== 'drag',
