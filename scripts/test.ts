@@ -31,10 +31,23 @@ for (const name of wanted) {
 }
 
 const programFolders = ['initdb', 'weed'].flatMap((name) => findProgram(name) ?? []).map(dirname);
-const env: NodeJS.ProcessEnv = { PATH: [process.env.PATH, ...programFolders].join(delimiter), NO_COLOR: '1' };
+const env: NodeJS.ProcessEnv = {
+  PATH: [process.env.PATH, ...programFolders].join(delimiter),
+  NO_COLOR: '1',
+  // A test's server is too short-lived to repay optimising most of the embedded database.
+  SALON_NODE_FLAGS: '--wasm-tiering-budget=1000000000',
+};
 if (wanted.has('PostgreSQL') && !missing.has('PostgreSQL') && !process.env.TEST_DATABASE_URL)
   // Tests of durability start a server of their own.
-  env.TEST_DATABASE_URL = (await startPostgres({ fsync: 'off' })).url;
+  env.TEST_DATABASE_URL = (
+    await startPostgres({
+      fsync: 'off',
+      full_page_writes: 'off',
+      autovacuum: 'off',
+      wal_level: 'minimal',
+      max_wal_senders: '0',
+    })
+  ).url;
 
 const builds = new Map<TargetName, Promise<void>>();
 

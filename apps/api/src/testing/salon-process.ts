@@ -26,7 +26,8 @@ interface Launched {
 function launch(args: readonly string[], env: NodeJS.ProcessEnv): Launched {
   const built = process.env.SALON_PROGRAM;
   const program = built ? [built] : ['--import', 'tsx', join(PACKAGE_ROOT, 'apps/api/src/cli/main.ts')];
-  const child = spawn(process.execPath, [...program, ...args], {
+  const flags = process.env.SALON_NODE_FLAGS?.split(' ') ?? [];
+  const child = spawn(process.execPath, [...flags, ...program, ...args], {
     cwd: PACKAGE_ROOT,
     env: { PATH: process.env.PATH, ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
