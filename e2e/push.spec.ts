@@ -66,13 +66,22 @@ test('a browser subscribes when asked to, and its worker shows a push once howev
         data.route,
       ]),
     );
+  // Chromium forgets a notification that is listed while it is still being put up.
+  const [worker] = context.serviceWorkers();
+  await worker.evaluate(() => {
+    const show = registration.showNotification.bind(registration);
+    registration.showNotification = async (title, options) => {
+      await show(title, options);
+      self.putUp = options.body;
+    };
+  });
   for (const body of ['First', 'Again']) {
     const data = JSON.stringify({ title: 'Leave now', body, route: '/line', tag: 'leave.1' });
     await browser.send('ServiceWorker.deliverPushMessage', { origin: demo.url, registrationId, data });
+    await expect.poll(() => worker.evaluate(() => self.putUp)).toBe(body);
     await expect.poll(shown).toEqual([[body, '/line']]);
   }
 
-  const [worker] = context.serviceWorkers();
   await worker.evaluate(async () => {
     // Only a real tap may move the focus.
     WindowClient.prototype.focus = async () => {};

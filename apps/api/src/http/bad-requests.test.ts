@@ -1,14 +1,13 @@
 import { ERROR_STATUS } from '@salon/contract/errors';
 import fc from 'fast-check';
 import * as v from 'valibot';
-import { expect, inject, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { features } from '../features/index.ts';
 import { describedRoutes, probe } from '../testing/described-routes.ts';
 import { salonForFile } from '../testing/salon.ts';
 import { smallChain } from '../testing/small-chain.ts';
 
-// The embedded database is the same Postgres, several times slower.
-const RUNS = Number(process.env.FUZZ_RUNS ?? (inject('template').kind === 'embedded' ? 20 : 40));
+const RUNS = Number(process.env.FUZZ_RUNS ?? 40);
 const SEED = Number(process.env.FUZZ_SEED ?? 1);
 
 const salon = await salonForFile();
