@@ -9,6 +9,12 @@ const api = {
   hookTimeout: 60_000,
 };
 
+/** Those that call every route, and those whose subject is the database. `.ci/run` adds the others. */
+const ON_BOTH_DATABASES = [
+  'apps/api/src/{backup,cli,demo,http,jobs}/**/*.test.ts',
+  'apps/api/src/features/*/{draws,imports,line}.test.ts',
+];
+
 export default defineConfig({
   test: {
     projects: [
@@ -23,12 +29,9 @@ export default defineConfig({
         test: {
           ...api,
           name: 'pglite',
-          exclude: [
-            // Races and several processes need a real server.
-            '**/*.postgres.test.ts',
-            // Long runs of queries that shorter tests make here too.
-            '**/{offline,providers,one-person}.test.ts',
-          ],
+          ...(process.env.EMBEDDED_TESTS !== 'all' && { include: ON_BOTH_DATABASES }),
+          // Races and several processes need a real server.
+          exclude: ['**/*.postgres.test.ts'],
           globalSetup: 'apps/api/src/testing/pglite-template.ts',
           setupFiles: 'apps/api/src/testing/keep-pglite-compiled.ts',
         },
@@ -53,7 +56,10 @@ export default defineConfig({
           // The built program and the packed package, as separate processes.
           name: 'system',
           include: ['system/**/*.test.ts'],
+          // Installing the package takes minutes, so only .ci/run asks for it.
+          exclude: process.env.PACKAGE_SOURCES ? [] : ['system/package.test.ts'],
           env: { SALON_PROGRAM: PROGRAM },
+          setupFiles: 'apps/api/src/testing/keep-pglite-compiled.ts',
           testTimeout: 600_000,
           hookTimeout: 600_000,
         },

@@ -9,8 +9,7 @@ import { scratchFolder } from '../apps/api/src/testing/scratch.ts';
 import { ROOT } from '../scripts/paths.ts';
 import { runCommand } from '../scripts/run-command.ts';
 
-// A git install builds everything again, so only .ci/run asks for it.
-const SOURCES = (process.env.PACKAGE_SOURCES ?? 'tarball').split(',');
+const SOURCES = process.env.PACKAGE_SOURCES.split(',');
 
 /** What a user's shell holds: none of npm's or the test runner's variables, and none of the checkout's programs. */
 const OUTSIDE = {
