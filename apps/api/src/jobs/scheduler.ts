@@ -51,7 +51,8 @@ export async function startScheduler(
   async function check(): Promise<void> {
     const inDoubt = await isClockInDoubt(deps);
     await saveClock(db, inDoubt ? await readClock(db, Date.now()) : { trustedAt: Date.now(), leapAt: null });
-    await mendSchedules();
+    // BullMQ refuses the second of two processes that write one schedule at once.
+    await deps.database.exclusive('schedules', mendSchedules);
     if (jobs.length === 0) return;
     const runs = await db
       .insert(jobRuns)
