@@ -4,30 +4,65 @@
 const CONSONANT = '[b-df-hj-np-tv-xzB-DF-HJ-NP-TV-XZ]';
 const START = '(?<!\\p{L})';
 const END = '(?!\\p{L})';
+/** Within a word in small letters. A capital of DOS or the Mac often has the byte of a small letter here. */
+const SMALL = `(?:(?<=\\p{Ll})(?!.\\p{Lu})|(?<=${START}\\p{Lu})(?=.\\p{Ll}))`;
 
 /** Spellings whose bytes are the same letters, or no word at all, in the other Latin code pages. */
-const WESTERN = [
-  '[\\0-~\\u00A0éÉäÄöÖüÜóÓúÚåÅôÔÁ]|(?<=\\p{L})í|(?<=\\p{L})(?<![Aaeo]|ei|[ae]u)á|(?<=\\p{Ll})ß',
-  '[ñÑ](?=[aeiouáéíóúAEIOU])|[çÇ](?=[aouãõóAOUÃÕ])|[ãÃ](?=[oO])|õ(?=es)',
-  `(?<=${CONSONANT}i?|[qg]u)è(?=${CONSONANT}{1,2}u?e|s${END})|ê(?=t(e|${END}))|â(?=teau)|${START}Î(?=le)|[àÀ]${END}`,
-  `(?<=${CONSONANT}|${START})(?<![tp])[øØæ](?=${CONSONANT}|y)|(?<=[bds])ø${END}`,
-  `’(?=s${END})|(?<=${START}[dlDLO])’|(?<= )[–—•·](?= )|–(?=[A-Z][a-z])|(?<=^| )[‘“«](?=\\w\\w)|(?<=\\w\\w)[”»®]${END}`,
-  '(?<=\\d|[nN]\\.?)[º°ª]|[€£](?=\\d)',
-];
+const SURELY_WESTERN = [
+  `${SMALL}([öüß]|ñ(?=[aeiouáéíóú])|ã(?=o${END})|õ(?=es)|ó(?=n${END})|ø(?=[rldjy]|be))`,
+  `${SMALL}(?<=${CONSONANT})(é(?![aou])|á(?!e)|[íôú])`,
+  `${START}[ÉÜ](?=[a-z]{2})|(?<=[A-Z]{2})É|(?<=[A-Z])Ü(?=[A-Z]{2})`,
+  `(?<=[a-z][eyk])’(?=s${END})|(?<= )–(?= )|(?<=\\d|[nN]\\.?)[º°ª]|£(?=\\d)`,
+].join('|');
+
+/** Spellings that are words in a code page of DOS or the Mac too, which the ones above rule out. */
+const ALSO_WESTERN = [
+  `${SMALL}([éäåóôúí]|(?<![Aaeo]|ei|[ae]u)á|ç(?=[aouãõó]))`,
+  `${START}[ÄÅÖÓÚÁÉÜ]|(?<=[A-Z])[ÄÅÖÓÚÁÔÜÉ]|Ñ(?=[AEIOU])|Ç(?=[AOUÃÕ])|Ã(?=O)`,
+  `(?<=${CONSONANT}i?|[qg]u)è(?![ck])(?=${CONSONANT}{1,2}u?e|s${END})|ê(?=t(e|${END}))|â(?=teau)|${START}Î(?=le)|[àÀ]${END}`,
+  `(?<=${CONSONANT}|${START})(?<![tpTP])[øØæ](?![bB]|ti)(?=${CONSONANT}|y)|(?<=[ds])ø${END}`,
+  `’(?=s${END})|(?<=${START}[dlDLO])’|(?<= )[—•·](?= )|–(?=[A-Z][a-z])`,
+  `${START}[‘“](?=\\w\\w)|(?<=\\w\\w)[”®]${END}|€|\\u00A0(?![a-z])`,
+].join('|');
 
 const JAPANESE = '[^\\0-~　、。・！-／]';
-/** A character or two within a Latin word, or a half-width kana on its own. */
-const STRAY = [
-  `[a-z]${JAPANESE}(?!${JAPANESE})|(?<!${JAPANESE})${JAPANESE}[a-z]`,
-  `[A-Za-z]${JAPANESE}{2}[a-z]|(?<![｡-ﾟ])[ｦ-ﾝ](?<!ｰ)(?![｡-ﾟ])`,
-];
+const RARE_LETTER = '(?![ƏəƠơƯưȘ-țʻʼ])[ª\\u0180-\\u07FF\\uAC00-\\uD7A3]';
 
-/** What may be a misreading, in each encoding that cannot vouch for itself as Unicode does. */
-const DOUBTS: Record<string, RegExp> = {
-  'Windows-1252': new RegExp(`(?!${WESTERN.join('|')})[^]|[À-ÿ]{3}`, 'u'),
-  SHIFT_JIS: new RegExp(STRAY.join('|')),
+/** What two or three letters of a Latin code page make when their bytes happen to be valid UTF-8. */
+const BY_CHANCE = [
+  `${RARE_LETTER}[A-Za-z]|(?<=[A-Za-z])${RARE_LETTER}|(?<=[A-Z])[à-ÿ][A-Z]`,
+  '(?<=[A-Za-z])[\\u0800-\\u1E9F\\u3400-\\u9FFF][a-z]',
+].join('|');
+
+interface Guess {
+  /** What the file must have somewhere. */
+  sign: RegExp;
+  /** What it must not have anywhere. */
+  stray?: RegExp;
+}
+
+const GUESSES: Record<string, Guess> = {
+  'utf-8': { sign: new RegExp(`^[\\0-~]*$|(?!${BY_CHANCE})[^\\0-~]`) },
+  'windows-1252': {
+    sign: new RegExp(SURELY_WESTERN, 'u'),
+    stray: new RegExp(`(?![\\0-~]|${SURELY_WESTERN}|${ALSO_WESTERN})[^]|[À-ÿ]{3}`, 'u'),
+  },
+  shift_jis: {
+    // The words of a store's name or address.
+    sign: /[\p{Script=Han}ぁ-ヶー][店都道府県市区町村駅]|[ぁ-ヶー]{3}|店舗|住所|丁目/u,
+    // A character or two within a Latin word.
+    stray: new RegExp(`[A-Za-z]${JAPANESE}{1,2}[a-z]`),
+  },
 };
 
-export function isDoubtful(text: string, guessedEncoding: string): boolean {
-  return DOUBTS[guessedEncoding]?.test(text) ?? false;
+const BEYOND_ASCII = /[^\0-~]/;
+
+/**
+ * Matches the cells that may be misread, in a file that starts with `head` in the encoding that was guessed for it.
+ * Doubt about one word is doubt about the encoding, and so about every letter beyond ASCII.
+ */
+export function doubtfulText(head: string, guessedEncoding: string): RegExp | undefined {
+  const guess = GUESSES[guessedEncoding.toLowerCase()];
+  if (!guess) return undefined;
+  return guess.sign.test(head.normalize()) && !guess.stray?.test(head) ? guess.stray : BEYOND_ASCII;
 }

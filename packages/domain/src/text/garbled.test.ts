@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { isDoubtful } from './doubtful.ts';
+import { doubtfulText } from './doubtful.ts';
 import { isGarbled } from './garbled.ts';
 
 const each = (list) => list.split('|').map((text) => text.trim());
@@ -14,20 +14,43 @@ test('names in any language pass, and runs of symbols do not', () =>
     isGarbled,
     `Coiffure Élégance|Cut – “Go”|Cut‘n’Go|Rock’n’Roll|Šaša|¡Ándale!|¿Él?|Café® 2ª planta|Calle 5, 1º izq.|Nº 12|Hääyö|SÃO JOÃO
       |Þýðing|Café´s|£10 Cuts|Shop ½, 20 m²|Salon Łódź|Tóc Đẹp Việt|渋谷①番街店 ※２Ｆ|ｻﾛﾝ ｼﾌﾞﾔ|“Œuvre”|L’Œil d’Or|A–Z • Hair…|Why??
-      |Üçışık|»Überall«|D´Élite|Żółć|Źdźbło|Šťastný|Gdańsk|Žilina|Õismäe|GYŐR|Užice|Bacău|ŽĎÁR|NOVÉ ŘÍŠE|Příšťpo|Ĺubica`,
-    `CafÃ©|æ¸‹è°·|Joeâ€™s|³´É|Ñàëîí|£ódŸ|D³uga|¥x¥_¨®¯¸©±|縺ｮ|Ŷϼ|????|a\uFFFDb|\u032F¼`,
+      |Üçışık|»Überall«|D´Élite|Żółć|Źdźbło|Šťastný|Gdańsk|Žilina|Õismäe|GYŐR|Užice|Bacău|ŽĎÁR|NOVÉ ŘÍŠE|Příšťpo|Ĺubica|Ka‘a‘awa`,
+    `CafÃ©|æ¸‹è°·|Joeâ€™s|³´É|Ñàëîí|£ódŸ|D³uga|¥x¥_¨®¯¸©±|縺ｮ|“Œ‹ž“X|Ŷϼ|????|a\uFFFDb|\u032F¼`,
   ));
+
+const aloneIn = (encoding) => (text) => Boolean(doubtfulText(`name\n${text}\n`, encoding)?.test(text));
 
 test('a guess at Windows-1252 stands only for spellings that no other code page explains', () =>
   sorts(
-    (text) => isDoubtful(text, 'Windows-1252'),
-    'Café Müller|Crème|Château|Besançon|A Coruña|São João|Århus|København|Città|Joe’s|L’Atelier|Cut – “Go”|£10|Nº 12',
-    'Plzeò|Dvoøák|Poznañ|Gyõr|Èakovec|Ýzmir|Rîga|Braºov|£ódŸ|CafŽ|ZŸrich|JoeÕs|Espa–a|Straáe|“Œ‹ž|’r‘Ü|”~“c|Óôà|ÂÀÞ',
+    aloneIn('Windows-1252'),
+    `Café Müller|Crème Café|Château Hébert|A Coruña|São João|København|Joe’s|L’Atelier Doré|Cut – “Go”|£10|Nº 12
+      |Mühlhäuser Straße|Élégance|CAFÉ`,
+    `Plzeò|Dvoøák|Poznañ|Gyõr|Èakovec|Ýzmir|Rîga|Braºov|£ódŸ|CafŽ|ZŸrich|JoeÕs|Espa–a|Straáe|“Œ‹ž|’r‘Ü|”~“c|Óôà|ÂÀÞ
+      |Przemêt|Gen’s|Beráen|Z\u00A0rate|RIVIéRES|SOFÖA|Väru|Nataça|Podolské Nábø.|Éö`,
   ));
 
-test('a guess at Shift_JIS does not stand for a kanji inside a Latin word', () =>
+test("a guess at Shift_JIS stands only with the words of a store's name or address", () =>
   sorts(
-    (text) => isDoubtful(text, 'SHIFT_JIS'),
-    '東京|堺|ｶｯﾄﾊｳｽ渋谷店|QBhouse渋谷|Hair＆Make　駅前店|A棟 2F|Cut・Go（北口）',
-    'Pont-H饕ert|ﾉvian|Pom痙|Pl馘駘iac|ﾟ蔆ﾇ',
+    aloneIn('SHIFT_JIS'),
+    '東京都|堺市|ｶｯﾄﾊｳｽ渋谷店|QBhouse渋谷区|Hair＆Make　駅前店|カットハウス A棟 2F|Cut・Go（北口店）',
+    'Pont-H饕ert|ﾉvian|Pom痙|Pl馘駘iac|ﾟ蔆ﾇ|Hn埇拌|RINC琮|執借鹿宍湿|H饕ert 渋谷店',
   ));
+
+test('a guess at UTF-8 stands unless all that shows it may be chance', () =>
+  sorts(
+    aloneIn('utf-8'),
+    'Cut|Café|Cafe\u0301|Việt|București|Cut ★|Cut Ω|A棟|堺|Салон|Сalon Центр|강남|STRAßE',
+    'ROGӏNO|RªNOV|TêNAD|Va䒋ka|T\u030AANY',
+  ));
+
+test('a byte order mark settles that a file is UTF-8', () => {
+  expect(doubtfulText('name\nСalon', 'utf-8').test('Сalon')).toBe(true);
+  expect(doubtfulText('\uFEFFname\nСalon', 'utf-8')).toBeUndefined();
+});
+
+test('one doubtful word puts every letter beyond ASCII in doubt', () => {
+  const cells = ['Café', 'Müller', 'Plain'];
+  const doubted = (head) => cells.filter((cell) => doubtfulText(head, 'Windows-1252').test(cell));
+  expect(doubted('Café,Müller')).toEqual([]);
+  expect(doubted('Café,Müller,Plzeò')).toEqual(['Café', 'Müller']);
+});

@@ -3,14 +3,18 @@
 /** Symbols of the Latin code pages that a name never has against an accented letter or another symbol, or inside a word. */
 const RARE = '[¢-¥§¦¨ª¬¯±-³µ¶¸¹¼-¾÷†‡ˆ‰‹›˜ƒ‚ˇ˘˙˛˝]';
 const ACCENTED = '[À-ÖØ-öø-ž]';
+/** Where Shift_JIS has the first byte of a kanji, Windows-1252 has one of these. */
+const FIRST_BYTE = '[ƒ„…†‡ˆ‰‹Œ‘’“”•–—˜™›œŸ]';
 
 const SIGNS = [
   '[\\uFFFD\\u0080-\\u009F\\p{Surrogate}]|^\\p{M}',
   `${RARE}(${RARE}|´|${ACCENTED})|${ACCENTED}(?!ª)${RARE}|[A-Za-z](?!ª)${RARE}[a-z]|[À-ÿ]{5}`,
   // UTF-8 read as Windows-1252, then as Shift_JIS.
   '[ÃÂ][¡-¿]|â€|[ã-é][¡-¿ŒœŠšŽž‘-•][¡-¿]|[縺繧繝][ｦ-ﾟ]',
-  // Half-width kana that happen to be valid UTF-8.
-  '[À-ɏ][\\u0370-\\u07FF]|[\\u0370-\\u07FF][À-ɏ]|[\\u03E2-\\u03FF]',
+  // Shift_JIS read as Windows-1252.
+  `(?![‘’][a-zA-Z][‘’])(${FIRST_BYTE}[@-~¡-ÿŒ-™]){2}`,
+  // Other encodings' bytes that happen to be valid UTF-8.
+  '[À-˿][\\u0370-\\u07FF]|[\\u0370-\\u07FF][À-˿]|[\\u03E2-\\u03FF]',
   // What a spreadsheet saves for letters that its encoding lacks.
   '\\?{3}|^\\?+$',
 ];

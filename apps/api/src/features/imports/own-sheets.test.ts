@@ -164,6 +164,9 @@ describe('a list as a chain keeps it', () => {
     ['Győr', 'Windows-1250'],
     ['Kadıköy', 'Windows-1254'],
     ['Rīga', 'Windows-1257'],
+    ['Przemęt', 'Windows-1250'],
+    ['Zárate', 'cp850'],
+    ['ASUNCIÓN', 'Macintosh'],
     ['Forlì', 'Windows-1252'],
     ['Logroño', 'Macintosh'],
     ['Große Straße', 'cp850'],
@@ -183,10 +186,16 @@ describe('a list as a chain keeps it', () => {
       const { changes, details } = await preview(sheet(names));
       return changes?.map(({ name }) => name) ?? details.reason;
     };
-    for (const name of ['Crème', 'São Paulo', 'Peluquería Muñoz', 'Tromsø', 'Große Straße', 'Malmö Å'])
-      expect(await read([name])).toEqual([name]);
+    const names = ['Crème', 'São Paulo', 'Peluquería Muñoz', 'Tromsø', 'Große Straße', 'Malmö Å'];
+    expect(await read(names)).toEqual(names);
     const french = 'Pont-Hébert Plédéliac Garéoult Sartène Homécourt Pérignac Trémentines'.split(' ');
     expect([french, 'text_doubtful']).toContainEqual(await read(french));
+  });
+
+  test('skipping the bad rows of a misread file keeps only names that every encoding reads alike', async () => {
+    const rows = ['code,name,address', 'K1,Plzeň,1 Road', 'K2,Křtiny Café,1 Road', 'K3,Praha,1 Road'];
+    const report = await preview(iconv.encode(lines(...rows), 'Windows-1250'), { skipBadRows: true });
+    expect(report).toMatchObject({ badRowCount: 2, changes: [{ name: 'Praha' }] });
   });
 
   test('the day may be given as an opening and a closing column', async () => {

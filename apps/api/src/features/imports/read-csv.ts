@@ -1,6 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { setImmediate as yieldToReads } from 'node:timers/promises';
 import { Refusal } from '@salon/contract/errors';
+import { doubtfulText } from '@salon/domain/text/doubtful';
 import { CsvError, type Options, parse } from 'csv-parse';
 import { parse as parseAll } from 'csv-parse/sync';
 import iconv, { type Encoding } from 'iconv-lite';
@@ -26,6 +27,7 @@ function delimiterOf(head: string, headerScore: (row: string[]) => number): stri
   const scores = DELIMITERS.map((delimiter) => {
     const rows = parseAll(head, {
       ...LENIENT,
+      bom: true,
       delimiter,
       to: HEADER_SEARCH_ROWS,
       skip_records_with_error: true,
@@ -92,6 +94,8 @@ export function openCsv(file: CsvFile, headerScore: (row: string[]) => number): 
       'invalid_request',
       `There is no encoding "${encoding}". Try UTF-8, Shift_JIS or Windows-1252.`,
     );
-  const delimiter = delimiterOf(iconv.decode(file.head, encoding), headerScore);
-  return { encoding, delimiter, hiddenSheets: [], batches: readRows(file, encoding, delimiter) };
+  const head = iconv.decode(file.head, encoding, { stripBOM: false });
+  const delimiter = delimiterOf(head, headerScore);
+  const doubtful = file.encoding ? undefined : doubtfulText(head, encoding);
+  return { encoding, delimiter, doubtful, hiddenSheets: [], batches: readRows(file, encoding, delimiter) };
 }

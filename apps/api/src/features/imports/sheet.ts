@@ -16,6 +16,8 @@ export interface OpenedFile {
   /** Both null for a workbook. */
   encoding: string | null;
   delimiter: string | null;
+  /** Matches the text that a guess at the encoding may have misread. */
+  doubtful?: RegExp;
   hiddenSheets: string[];
   batches: AsyncIterable<RowBatch>;
 }

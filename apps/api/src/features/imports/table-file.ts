@@ -89,7 +89,7 @@ export class TableFile {
     if (top.length < HEADER_SEARCH_ROWS && top.every(isBlank)) return undefined;
     const scores = top.map(this.matcher.score);
     const index = scores.indexOf(Math.max(...scores));
-    const { delimiter, encoding } = this.opened;
+    const { delimiter, doubtful } = this.opened;
     const cells = top[index] ?? [];
     // In a workbook, a cell beyond the header is a column with no name.
     const width = delimiter === null ? Math.max(...top.map(({ length }) => length)) : cells.length;
@@ -98,8 +98,7 @@ export class TableFile {
       index + 1,
     );
     const missing = this.table.required.filter((column) => !header.positions.has(column));
-    const guessedEncoding = this.source.encoding ? null : encoding;
-    const sheet = { name, header, delimiter, guessedEncoding, missing, sample: top.slice(index + 1) };
+    const sheet = { name, header, delimiter, doubtful, missing, sample: top.slice(index + 1) };
     this.sheets.push(sheet);
     if (missing.length > 0 || !header.repeated) return sheet;
     throw this.refusal(

@@ -1,20 +1,16 @@
 import type { BadRow } from '@salon/contract/imports';
-import { isDoubtful } from '@salon/domain/text/doubtful';
 import { unguardFormula } from '@salon/domain/text/formula';
 import { isGarbled } from '@salon/domain/text/garbled';
 import { Unreadable } from '@salon/domain/text/unreadable';
 import { columnLetters, type Header } from './header.ts';
+import type { OpenedFile } from './sheet.ts';
 
 const ERROR_CELL = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|SPILL!|CALC!|ERROR!|#+)$/;
 const TOTAL = /^((grand|sub)[ -]?)?(totals?|sum|average)\b:?$|^(合計|総計|小計|計|平均)$/i;
 
-export interface Sheet {
+export interface Sheet extends Pick<OpenedFile, 'delimiter' | 'doubtful'> {
   name: string | null;
   header: Header;
-  /** Null in a workbook. */
-  delimiter: string | null;
-  /** Null in a workbook, or when the operator named it. */
-  guessedEncoding: string | null;
 }
 
 export class BadCell extends Error {
@@ -60,9 +56,8 @@ export class TableRow {
 
   /** For a name or an address, where any letters would pass unless they were checked for a wrong encoding. */
   words(text: string): string {
-    const { guessedEncoding } = this.sheet;
     if (isGarbled(text)) throw new Unreadable('text_damaged', text);
-    if (guessedEncoding && isDoubtful(text, guessedEncoding)) throw new Unreadable('text_doubtful', text);
+    if (this.sheet.doubtful?.test(text)) throw new Unreadable('text_doubtful', text);
     return unguardFormula(text);
   }
 
