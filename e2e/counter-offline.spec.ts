@@ -65,7 +65,10 @@ test.describe('in a store of its own', () => {
       tablet.connected = connected;
       await tablet.page.context().setOffline(!connected);
       await expect(tablet.page.getByText('No connection')).toHaveCount(connected ? 0 : 1);
-      if (tablets.every((each) => each.connected)) for (const each of tablets) each.hasHeardAll = true;
+      if (!tablets.every((each) => each.connected)) return;
+      for (const each of tablets) each.hasHeardAll = true;
+      // Before the other is cut off, which may come next.
+      await expectSameLine();
     }
 
     async function issue({ page, connected }) {
@@ -114,7 +117,6 @@ test.describe('in a store of its own', () => {
       await expectSameLine();
     }
     for (const tablet of tablets) await connect(tablet, true);
-    await expectSameLine();
 
     const tickets = [...customers.values()];
     const states = await Promise.all(tickets.map(patchy.stateOf));

@@ -36,15 +36,31 @@ const isUpgraded = (page) =>
     .count()
     .then(Boolean, () => false);
 
+/**
+ * A request that meets the old service worker as it stops starts it again, and Chromium then gives it up to five
+ * minutes before the new one takes over. The page's clock cannot skip those.
+ */
+async function hurryOldWorker(page) {
+  if (!(await page.evaluate(async () => Boolean((await navigator.serviceWorker.getRegistration()).waiting))))
+    return;
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('ServiceWorker.enable');
+  await browser.send('ServiceWorker.stopAllWorkers');
+  await browser.detach();
+}
+
 /** Lets minutes pass on the page, for as long as it takes to find the new release, download all of it and reload. */
 async function idleUntilUpgraded(page) {
   await expect
     .poll(
       async () => {
+        // Either may meet the reload.
+        await hurryOldWorker(page).catch(() => {});
         await page.clock.fastForward(MINUTE_MS).catch(() => {});
         return isUpgraded(page);
       },
-      { timeout: 90_000 },
+      // Chromium puts off looking for a new worker for as long as the page keeps making requests.
+      { timeout: 90_000, intervals: [1_000, 1_000, 4_000] },
     )
     .toBe(true);
 }
