@@ -1,6 +1,19 @@
 import type { LaunchOptions } from '@playwright/test';
 import { findChromium } from '../../scripts/find-program.ts';
 
+const FEATURES_OFF = [
+  // Each window would start processes for these, which takes an eighth of a test's processor time.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+  // This list replaces Playwright's, and these would get in the way of driving a page.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'DestroyProfileOnBrowserClose',
+  'PaintHolding',
+  'SuppressFullscreenFromUnfocusedView',
+];
+
 /** Chromium with a fake camera, which plays `video` if given, and no way to look up an outside host. */
 export function launchOptions(video?: string): LaunchOptions {
   return {
@@ -9,6 +22,7 @@ export function launchOptions(video?: string): LaunchOptions {
       '--use-fake-device-for-media-stream',
       ...(video ? [`--use-file-for-fake-video-capture=${video}`] : []),
       '--disable-quic',
+      `--disable-features=${FEATURES_OFF.join()}`,
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
     ],
   };
