@@ -9,7 +9,8 @@ import { scratchFolder } from '../apps/api/src/testing/scratch.ts';
 import { ROOT } from '../scripts/paths.ts';
 import { runCommand } from '../scripts/run-command.ts';
 
-const SOURCES = process.env.PACKAGE_SOURCES.split(',');
+// A git install builds everything again, so it is run only when asked for.
+const SOURCES = (process.env.PACKAGE_SOURCES ?? 'tarball').split(',');
 
 /** What a user's shell holds: none of npm's or the test runner's variables, and none of the checkout's programs. */
 const OUTSIDE = {

@@ -6,7 +6,7 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { rows } from '../../apps/api/src/db/raw.ts';
 import { createChain } from '../../bench/harness/chain.ts';
 import { adminToken } from '../../bench/harness/tokens.ts';
-import { IS_LONG, KILLS_EMBEDDED, SEED, TIMEOUT_MS } from './options.ts';
+import { IS_LONG, SEED, TIMEOUT_MS } from './options.ts';
 
 const SAMPLES = IS_LONG ? 500_000 : 40_000;
 const ENTRANTS = IS_LONG ? 100_000 : 6_000;
@@ -44,9 +44,7 @@ async function killUntilDone(chain, work, whole) {
   }
 }
 
-const DATABASES = KILLS_EMBEDDED ? ['postgres', 'embedded'] : ['postgres'];
-
-describe.for(DATABASES)('killed half way, on %s', { timeout: TIMEOUT_MS }, (database) => {
+describe.for(['postgres', 'embedded'])('killed half way, on %s', { timeout: TIMEOUT_MS }, (database) => {
   test('an import and a draw each leave all or nothing, and can be run again', async () => {
     const chain = await createChain({ database });
     onTestFinished(chain.remove);

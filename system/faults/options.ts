@@ -2,6 +2,4 @@
 export const KILLS = Number(process.env.FAULT_KILLS ?? 4);
 export const SEED = Number(process.env.FAULT_SEED ?? 1);
 export const IS_LONG = KILLS > 20;
-/** The embedded database takes seconds to start after each kill. */
-export const KILLS_EMBEDDED = IS_LONG || process.env.EMBEDDED_TESTS === 'all';
 export const TIMEOUT_MS = 600_000 + KILLS * 30_000;

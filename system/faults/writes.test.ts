@@ -10,7 +10,7 @@ import { scratchFolder } from '../../apps/api/src/testing/scratch.ts';
 import { signIn } from '../../apps/api/src/testing/sign-in.ts';
 import { startPostgres } from '../../scripts/local-postgres.ts';
 import { Cluster } from './cluster.ts';
-import { IS_LONG, KILLS, KILLS_EMBEDDED, SEED, TIMEOUT_MS } from './options.ts';
+import { IS_LONG, KILLS, SEED, TIMEOUT_MS } from './options.ts';
 
 const FIRST_DAY_MS = Date.parse('2027-03-01T11:20:00+09:00');
 const CUSTOMERS = IS_LONG ? 24 : 8;
@@ -76,7 +76,7 @@ async function handInOfflineWork(cluster, token, day, nowMs, ledger) {
 
 test.for([
   { name: 'two processes on Postgres', processes: 2 },
-  ...(KILLS_EMBEDDED ? [{ name: 'the embedded database', processes: 1 }] : []),
+  { name: 'the embedded database', processes: 1 },
 ])(
   'every acknowledged write is there exactly once: $name',
   { timeout: TIMEOUT_MS },
