@@ -32,17 +32,19 @@ export interface Demo extends SalonProcess {
 
 /** Where a demo keeps its data. With no URL, that is the embedded database. */
 export interface DemoData {
-  path: string;
+  dataDir: string;
   url?: string;
   remove(): unknown;
 }
 
-export async function startDemo(
-  { empty, now }: DemoOptions,
-  data: DemoData = scratchFolder(),
-): Promise<Demo> {
+function embeddedData(): DemoData {
+  const { path, remove } = scratchFolder();
+  return { dataDir: path, remove };
+}
+
+export async function startDemo({ empty, now }: DemoOptions, data = embeddedData()): Promise<Demo> {
   const flags = [...(empty ? ['--empty'] : []), ...(data.url ? ['--database', data.url] : [])];
-  const salon = await spawnSalon(['demo', '--data', data.path, '--now', now, ...flags]);
+  const salon = await spawnSalon(['demo', '--data', data.dataDir, '--now', now, ...flags]);
 
   const demo: Demo = {
     ...salon,

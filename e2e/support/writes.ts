@@ -49,14 +49,16 @@ export async function doubleTap(control: Locator): Promise<void> {
 export interface WriteWatch {
   /** The name of each write that has reached the server, in order. */
   sent: string[];
-  /** The next such write reaches the server and takes effect, and its reply never comes. */
-  dropNextReply(endpoint: Endpoint): void;
+  /** The next such write whose body matches takes effect, and its reply never comes. */
+  dropNextReply(endpoint: Endpoint, body?: RegExp): void;
+  /** Whether a reply that is to be dropped has yet to come. */
+  isWaiting(): boolean;
 }
 
 export async function watchWrites(page: Page): Promise<WriteWatch> {
   const writes = await contractWrites();
   const sent: string[] = [];
-  const toDrop = new Set<string>();
+  const toDrop = new Map<string, RegExp>();
   await page.context().route(`**${API_PREFIX}/**`, async (route) => {
     const request = route.request();
     const path = new URL(request.url()).pathname.slice(API_PREFIX.length);
@@ -70,9 +72,14 @@ export async function watchWrites(page: Page): Promise<WriteWatch> {
       .sort((one, other) => one.path.split(':').length - other.path.split(':').length);
     if (!endpoint) return route.fallback();
     sent.push(nameOf(endpoint));
-    if (!toDrop.delete(nameOf(endpoint))) return route.fallback();
+    if (!toDrop.get(nameOf(endpoint))?.test(request.postData() ?? '')) return route.fallback();
+    toDrop.delete(nameOf(endpoint));
     await route.fetch();
     await route.abort('connectionreset');
   });
-  return { sent, dropNextReply: (endpoint) => void toDrop.add(nameOf(endpoint)) };
+  return {
+    sent,
+    dropNextReply: (endpoint, body = /^/) => void toDrop.set(nameOf(endpoint), body),
+    isWaiting: () => toDrop.size > 0,
+  };
 }

@@ -77,7 +77,10 @@ test('with notifications denied the toggle says so, and the reminder follows onc
   fakeNotifications.setPermission('granted');
   returnToApp();
   await waitFor(() => expect(reminders()).toMatchObject([{ atMs: march(31, 10) }]), slowly);
-  await waitFor(() => expect(screen.queryByText('Notification permission is needed')).toBeNull(), slowly);
+  await waitFor(
+    () => expect(screen.queryByText('Notification permission is needed')).not.toBeOnTheScreen(),
+    slowly,
+  );
 });
 
 test('each family member has a reminder of their own, whose name reaches no request', async () => {
@@ -201,7 +204,7 @@ test.each([
     expect(storedProfile()).toMatchObject({ nickname: 'Kei', preferredStyle: 'long' });
 
     await press(answer);
-    await waitFor(() => expect(screen.queryByText('This device: Buzz')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('This device: Buzz')).not.toBeOnTheScreen());
     await act(refreshSettings);
     expect([storedProfile(), settings.get()]).toMatchObject([{ preferredStyle }, { preferredStyle }]);
   },

@@ -191,7 +191,7 @@ test('a phone that pushes reach sets no alarm of its own', async () => {
   await screen.findByText(range(server.call(getLine, { params }).wait));
   await press('Join the line');
   await screen.findByText(/^Leave at about/);
-  await waitFor(() => expect(screen.queryByText(/keep the app open/i)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/keep the app open/i)).not.toBeOnTheScreen());
   await waitFor(() => expect(fakeNotifications.scheduled()).toEqual([]));
 });
 

@@ -1,7 +1,7 @@
 import { cpSync } from 'node:fs';
 import { inject } from 'vitest';
 import type { DatabaseLocation } from '../db/open.ts';
-import { scratchDatabase, scratchFolder } from './scratch.ts';
+import { scratchFolder, scratchLocation } from './scratch.ts';
 
 export interface TestLocation extends DatabaseLocation {
   remove(): Promise<void>;
@@ -10,15 +10,8 @@ export interface TestLocation extends DatabaseLocation {
 /** A migrated, empty database of the kind that this Vitest project tests, with a data folder. */
 export async function testLocation(): Promise<TestLocation> {
   const template = inject('template');
+  if (template.kind === 'postgres') return scratchLocation(template);
   const folder = scratchFolder();
-  if (template.kind === 'embedded') cpSync(template.dataDir, folder.path, { recursive: true });
-  const database = template.kind === 'postgres' ? await scratchDatabase(template.name) : undefined;
-  return {
-    dataDir: folder.path,
-    url: database?.url,
-    async remove(): Promise<void> {
-      folder.remove();
-      await database?.drop();
-    },
-  };
+  cpSync(template.dataDir, folder.path, { recursive: true });
+  return { dataDir: folder.path, url: undefined, remove: async () => folder.remove() };
 }

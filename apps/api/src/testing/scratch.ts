@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
@@ -43,4 +43,22 @@ export async function scratchDatabase(template = 'template0'): Promise<ScratchDa
     url,
     drop: async () => void (await queryOnce(serverUrl, `drop database if exists ${name} with (force)`)),
   };
+}
+
+export interface ScratchLocation {
+  dataDir: string;
+  name: string;
+  url: string;
+  remove(): Promise<void>;
+}
+
+/** A new Postgres database with a data folder: empty, or a copy of the original's. */
+export async function scratchLocation(original?: {
+  name: string;
+  dataDir?: string;
+}): Promise<ScratchLocation> {
+  const folder = scratchFolder();
+  if (original?.dataDir) cpSync(original.dataDir, folder.path, { recursive: true });
+  const { name, url, drop } = await scratchDatabase(original?.name);
+  return { dataDir: folder.path, name, url, remove: () => drop().finally(folder.remove) };
 }

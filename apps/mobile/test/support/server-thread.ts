@@ -6,7 +6,7 @@ import { waitSamples } from '../../../api/src/features/waits/schema.ts';
 import { addAnswers } from '../../../api/src/testing/answers.ts';
 import { uploadModel } from '../../../api/src/testing/models.ts';
 import { startSalon } from '../../../api/src/testing/salon.ts';
-import { scratchDatabase, scratchFolder } from '../../../api/src/testing/scratch.ts';
+import { scratchDatabase, scratchLocation } from '../../../api/src/testing/scratch.ts';
 import { signIn, signInAdmin } from '../../../api/src/testing/sign-in.ts';
 import { everyDay, makeStore } from '../../../api/src/testing/stores.ts';
 
@@ -25,8 +25,7 @@ async function migratedTemplate() {
 
 async function start(nowMs) {
   template ??= await migratedTemplate();
-  const [folder, { url, drop }] = [scratchFolder(), await scratchDatabase(template.name)];
-  const location = { dataDir: folder.path, url, remove: () => drop().then(folder.remove) };
+  const location = await scratchLocation(template);
   salon = await startSalon({ now: new Date(nowMs).toISOString(), location, config: { kind: 'real' } });
 }
 
