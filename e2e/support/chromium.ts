@@ -18,6 +18,8 @@ const FEATURES_OFF = [
 export function launchOptions(video?: string): LaunchOptions {
   return {
     executablePath: findChromium(),
+    // A page that is being left loses its emulated zone, and may tell the server of the machine's.
+    env: { ...process.env, TZ: PHONE.timezoneId },
     args: [
       '--use-fake-device-for-media-stream',
       ...(video ? [`--use-file-for-fake-video-capture=${video}`] : []),
