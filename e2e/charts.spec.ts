@@ -34,6 +34,8 @@ async function drag(page, control, points) {
     const touchPoints = [{ x: box.x + x * box.width, y: box.y + y * box.height }];
     await session.send('Input.dispatchTouchEvent', { type: index ? 'touchMove' : 'touchStart', touchPoints });
   }
+  // A finger that lifts while it moves would fling the page, and the next would land elsewhere than measured.
+  await page.waitForTimeout(150);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
