@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { launchOptions, PHONE } from './e2e/support/chromium.ts';
+import { launchOptions, PHONE, UNOPTIMISED } from './e2e/support/chromium.ts';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -10,5 +10,10 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
-  use: { ...PHONE, launchOptions: launchOptions(), actionTimeout: 30_000, screenshot: 'only-on-failure' },
+  use: {
+    ...PHONE,
+    launchOptions: launchOptions(UNOPTIMISED),
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
 });

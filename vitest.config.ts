@@ -16,6 +16,8 @@ export default defineConfig({
         test: {
           name: 'rules',
           include: ['packages/*/src/**/*.test.ts', 'apps/console/src/**/*.test.ts'],
+          isolate: false,
+          unstubGlobals: true,
           testTimeout: 30_000,
         },
       },

@@ -37,6 +37,7 @@ module.exports = {
       `/node_modules/(?!(${esmPackages.join('|')}))`,
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
+      '/node_modules/react-native/Libraries/Renderer/implementations/',
     ],
   })),
 };

@@ -1,16 +1,21 @@
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { join } from 'node:path';
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { TOOLS } from '../../scripts/paths.ts';
 
 const WCAG = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
+const AXE = readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
+
+declare const axe: typeof import('axe-core');
+
 async function findFaults(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .withTags([...WCAG, 'best-practice'])
-    .analyze();
+  if (await page.evaluate(() => typeof axe === 'undefined')) await page.evaluate(AXE);
+  const violations = await page.evaluate(
+    async (runOnly) => (await axe.run({ runOnly, resultTypes: ['violations'] })).violations,
+    [...WCAG, 'best-practice'],
+  );
   return violations
     .filter(
       ({ tags, impact }) =>

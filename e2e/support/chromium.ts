@@ -14,21 +14,24 @@ const FEATURES_OFF = [
   'SuppressFullscreenFromUnfocusedView',
 ];
 
-/** Chromium with a fake camera, which plays `video` if given, and no way to look up an outside host. */
-export function launchOptions(video?: string): LaunchOptions {
+/** Chromium with a fake camera, and no way to look up an outside host. */
+export function launchOptions(...flags: string[]): LaunchOptions {
   return {
     executablePath: findChromium(),
     // A page that is being left loses its emulated zone, and may tell the server of the machine's.
     env: { ...process.env, TZ: PHONE.timezoneId },
     args: [
       '--use-fake-device-for-media-stream',
-      ...(video ? [`--use-file-for-fake-video-capture=${video}`] : []),
       '--disable-quic',
       `--disable-features=${FEATURES_OFF.join()}`,
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+      ...flags,
     ],
   };
 }
+
+/** A test's page is too short-lived to repay optimising its scripts. Not for benchmarks. */
+export const UNOPTIMISED = '--js-flags=--max-optimized-bytecode-size=0,--no-maglev,--single-threaded-gc';
 
 export const PHONE = {
   viewport: { width: 390, height: 844 },

@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { type Browser, type BrowserContextOptions, test as base, expect, type Page } from '@playwright/test';
 import { type BarcodeFormat, barcodeVideo } from './barcode-video.ts';
-import { DESKTOP, launchOptions, PHONE } from './chromium.ts';
+import { DESKTOP, launchOptions, PHONE, UNOPTIMISED } from './chromium.ts';
 import { DEMO_NOW, type Demo, type DemoOptions, startDemo } from './demo.ts';
 import { type DemoCopies, demoCopies } from './demo-copies.ts';
 import { watchPages } from './watch-pages.ts';
@@ -90,7 +90,9 @@ export const test = base.extend<Fixtures, { copies: DemoCopies }>({
     await use(async (text, format = 'qrcode', options = {}) => {
       const video = testInfo.outputPath(`barcode-${browsers.length}.mjpeg`);
       await writeFile(video, await barcodeVideo(text, format));
-      const browser = await playwright.chromium.launch(launchOptions(video));
+      const browser = await playwright.chromium.launch(
+        launchOptions(UNOPTIMISED, `--use-file-for-fake-video-capture=${video}`),
+      );
       browsers.push(browser);
       return openPage(browser, { ...PHONE, baseURL, ...options }, problems);
     });

@@ -11,6 +11,9 @@ jest.mock('../../src/data/device-store', () => {
   return { opened, deviceStore: (name) => opened[opened.push(deviceStore(name)) - 1] };
 });
 
+// React takes a stack for each element that it makes, and Jest's are 100 calls deep.
+Error.stackTraceLimit = 10;
+
 beforeEach(async () => {
   jest.useRealTimers();
   queryClient.clear();
