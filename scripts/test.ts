@@ -74,9 +74,9 @@ function describe({ name, passed, failed, seconds }: SuiteResult): string {
 
 const waiting = chosen.filter((suite) => !suite.needs?.some((name) => missing.has(name)));
 const results: SuiteResult[] = [];
-// One more than the cores, since suites spend part of their time waiting.
+// More suites at once than cores would slow one another by more than they fill each other's waits.
 await Promise.all(
-  Array.from({ length: Math.min(4, availableParallelism() + 1) }, async () => {
+  Array.from({ length: Math.min(4, availableParallelism()) }, async () => {
     for (let suite = waiting.shift(); suite; suite = waiting.shift()) {
       const result = await buildAndRun(suite);
       results.push(result);
