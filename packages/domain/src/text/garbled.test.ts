@@ -14,7 +14,8 @@ test('names in any language pass, and runs of symbols do not', () =>
     isGarbled,
     `Coiffure Élégance|Cut – “Go”|Cut‘n’Go|Rock’n’Roll|Šaša|¡Ándale!|¿Él?|Café® 2ª planta|Calle 5, 1º izq.|Nº 12|Hääyö|SÃO JOÃO
       |Þýðing|Café´s|£10 Cuts|Shop ½, 20 m²|Salon Łódź|Tóc Đẹp Việt|渋谷①番街店 ※２Ｆ|ｻﾛﾝ ｼﾌﾞﾔ|“Œuvre”|L’Œil d’Or|A–Z • Hair…|Why??
-      |Üçışık|»Überall«|D´Élite|Żółć|Źdźbło|Šťastný|Gdańsk|Žilina|Õismäe|GYŐR|Užice|Bacău|ŽĎÁR|NOVÉ ŘÍŠE|Příšťpo|Ĺubica|Ka‘a‘awa`,
+      |Üçışık|»Überall«|D´Élite|Żółć|Źdźbło|Šťastný|Gdańsk|Žilina|Õismäe|GYŐR|Užice|Bacău|ŽĎÁR|NOVÉ ŘÍŠE|Příšťpo|Ĺubica|Ka‘a‘awa
+      |Cut–n–Go|Hair•N•Go`,
     `CafÃ©|æ¸‹è°·|Joeâ€™s|³´É|Ñàëîí|£ódŸ|D³uga|¥x¥_¨®¯¸©±|縺ｮ|“Œ‹ž“X|Ŷϼ|????|a\uFFFDb|\u032F¼`,
   ));
 

@@ -11,8 +11,8 @@ const SIGNS = [
   `${RARE}(${RARE}|´|${ACCENTED})|${ACCENTED}(?!ª)${RARE}|[A-Za-z](?!ª)${RARE}[a-z]|[À-ÿ]{5}`,
   // UTF-8 read as Windows-1252, then as Shift_JIS.
   '[ÃÂ][¡-¿]|â€|[ã-é][¡-¿ŒœŠšŽž‘-•][¡-¿]|[縺繧繝][ｦ-ﾟ]',
-  // Shift_JIS read as Windows-1252.
-  `(?![‘’][a-zA-Z][‘’])(${FIRST_BYTE}[@-~¡-ÿŒ-™]){2}`,
+  // Shift_JIS read as Windows-1252, but not a letter between marks, as in "Cut–n–Go".
+  `(?!\\p{P}[a-zA-Z]\\p{P})(${FIRST_BYTE}[@-~¡-ÿŒ-™]){2}`,
   // Other encodings' bytes that happen to be valid UTF-8.
   '[À-˿][\\u0370-\\u07FF]|[\\u0370-\\u07FF][À-˿]|[\\u03E2-\\u03FF]',
   // What a spreadsheet saves for letters that its encoding lacks.
