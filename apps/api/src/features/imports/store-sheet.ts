@@ -104,7 +104,7 @@ function weekColumn(change: (text: string, weekly: DayHours[], row: TableRow) =>
 /** A column for each end of the day, which is the same all week. */
 const endOfDay = weekColumn((_text, weekly, row) => {
   const period = `${row.text('Opening time')}-${row.text('Closing time')}`;
-  return period === '-' ? weekly : Array(weekly.length).fill(readDayHours(period));
+  return period === '-' ? weekly : weekly.map(() => readDayHours(period));
 });
 
 function dayColumn(weekday: number): StoreColumn {
