@@ -15,8 +15,9 @@ test('names in any language pass, and runs of symbols do not', () =>
     `Coiffure Élégance|Cut – “Go”|Cut‘n’Go|Rock’n’Roll|Šaša|¡Ándale!|¿Él?|Café® 2ª planta|Calle 5, 1º izq.|Nº 12|Hääyö|SÃO JOÃO
       |Þýðing|Café´s|£10 Cuts|Shop ½, 20 m²|Salon Łódź|Tóc Đẹp Việt|渋谷①番街店 ※２Ｆ|ｻﾛﾝ ｼﾌﾞﾔ|“Œuvre”|L’Œil d’Or|A–Z • Hair…|Why??
       |Üçışık|»Überall«|D´Élite|Żółć|Źdźbło|Šťastný|Gdańsk|Žilina|Õismäe|GYŐR|Užice|Bacău|ŽĎÁR|NOVÉ ŘÍŠE|Příšťpo|Ĺubica|Ka‘a‘awa
-      |Cut–n–Go|Hair•N•Go`,
-    `CafÃ©|æ¸‹è°·|Joeâ€™s|³´É|Ñàëîí|£ódŸ|D³uga|¥x¥_¨®¯¸©±|縺ｮ|“Œ‹ž“X|Ŷϼ|????|a\uFFFDb|\u032F¼`,
+      |Cut–n–Go|Hair•N•Go|Kɔɔ Barbers|ʜᴀɪʀ ʙʏ ᴊᴏ|Əş|Üç|Şiş 2|20 м²`,
+    `CafÃ©|æ¸‹è°·|Joeâ€™s|³´É|Ñàëîí|£ódŸ|D³uga|¥x¥_¨®¯¸©±|縺ｮ|“Œ‹ž“X|Ŷϼ|????|a\uFFFDb|\u032F¼
+      |ɴ¼|˧ͧĮ|˺ȼ|Ŷɸ|˼Դ|ĹȪĮ|ȬȨʿ 1-2`,
   ));
 
 const aloneIn = (encoding) => (text) => Boolean(doubtfulText(`name\n${text}\n`, encoding)?.test(text));
@@ -40,8 +41,9 @@ test("a guess at Shift_JIS stands only with the words of a store's name or addre
 test('a guess at UTF-8 stands unless all that shows it may be chance', () =>
   sorts(
     aloneIn('utf-8'),
-    'Cut|Café|Cafe\u0301|Việt|București|Cut ★|Cut Ω|A棟|堺|Салон|Сalon Центр|강남|STRAßE',
-    'ROGӏNO|RªNOV|TêNAD|Va䒋ka|T\u030AANY',
+    `Cut|Café|Cafe\u0301|Việt|Đỗ|București|Cut ★|A棟|堺|QB渋谷|Салон|Сalon Центр|강남|STRAßE|Αθήνα|חיפה|لاہور|กรุงเทพ|Cut💈
+      |Pont-à-Mousson|Cut · Go|£10|Hair®|Nº 12|Mª Carmen|¡Hola|Joe’s|5×5|1\u00A0Road`,
+    `ROGӏNO|RªNOV|TêNAD|AGê|Va䒋ka|T\u030AANY|HA欵K|ö|¥|\u00ADΩ|ĹëĮ|ήα|ë Group|Ԭ Inc|壐쒬|䴒n|壒J|101ȣ`,
   ));
 
 test('a byte order mark settles that a file is UTF-8', () => {

@@ -5,6 +5,8 @@ const RARE = '[¢-¥§¦¨ª¬¯±-³µ¶¸¹¼-¾÷†‡ˆ‰‹›˜ƒ‚ˇ˘
 const ACCENTED = '[À-ÖØ-öø-ž]';
 /** Where Shift_JIS has the first byte of a kanji, Windows-1252 has one of these. */
 const FIRST_BYTE = '[ƒ„…†‡ˆ‰‹Œ‘’“”•–—˜™›œŸ]';
+/** Phonetic signs, and letters that no widely written alphabet has. */
+export const RARE_LETTER = '(?![ƏəƠơƯưȘ-țʻʼ])[\\u0180-\\u02FF]';
 
 const SIGNS = [
   '[\\uFFFD\\u0080-\\u009F\\p{Surrogate}]|^\\p{M}',
@@ -15,6 +17,7 @@ const SIGNS = [
   `(?!\\p{P}[a-zA-Z]\\p{P})(${FIRST_BYTE}[@-~¡-ÿŒ-™]){2}`,
   // Other encodings' bytes that happen to be valid UTF-8.
   '[À-˿][\\u0370-\\u07FF]|[\\u0370-\\u07FF][À-˿]|[\\u03E2-\\u03FF]',
+  `^(?=[\\0-@¡-\\u036F]*$).*(${RARE_LETTER}[¡-\\u036F]|[¡-\\u036F]${RARE_LETTER})`,
   // What a spreadsheet saves for letters that its encoding lacks.
   '\\?{3}|^\\?+$',
 ];

@@ -170,6 +170,12 @@ describe('a list as a chain keeps it', () => {
     ['Forlì', 'Windows-1252'],
     ['Logroño', 'Macintosh'],
     ['Große Straße', 'cp850'],
+    // These bytes are valid UTF-8 too.
+    ['百村', 'EUC-JP'],
+    ['足立', 'EUC-JP'],
+    ['ﾋｺﾈｼ', 'Shift_JIS'],
+    ['螢川町', 'Shift_JIS'],
+    ['楼', 'GBK'],
   ])('%s in %s is right or refused, and right once the encoding is named', async (name, encoding) => {
     const file = iconv.encode(`code,name,address\nE1,${name},1 Road`, encoding);
     const guessed = await preview(file);
