@@ -114,7 +114,7 @@ test('every store is reachable, the position is never sent, and the list stands 
   await page.getByRole('button', { name: 'Add to favourites' }).click();
   await expect(page.getByRole('button', { name: 'Remove from favourites' })).toBeVisible();
 
-  await page.route('**/maplibre-gl-*.js', (route) => route.abort());
+  await page.route('**/maplibre-gl.mjs', (route) => route.abort());
   await page.goto('/map');
   await expect(page.getByText('The map is unavailable, so here is the list.')).toBeVisible();
   const rows = page.getByRole('link', { name: /Sample Street/ });
@@ -131,4 +131,8 @@ test('every store is reachable, the position is never sent, and the list stands 
   await other.goto('/store/S01');
   await other.getByRole('button', { name: 'Add to favourites' }).click();
   await expect(rows).toHaveText([/Ueno East/, /Shibuya/]);
+
+  await page.unrouteAll();
+  await page.getByRole('button', { name: 'Show map' }).click();
+  await expect(page.locator('.maplibregl-marker').first()).toBeVisible();
 });

@@ -15,9 +15,10 @@ expoExport(['--platform', 'web', '--output-dir', dist, ...process.argv.slice(2)]
   EXPO_UNSTABLE_TREE_SHAKING: '1',
 });
 
-// These libraries fetch a file of their own at run time, by default from a CDN.
+// Files that are fetched as their libraries ship them, and from our server rather than a CDN.
 for (const file of [
   'zxing-wasm/reader/zxing_reader.wasm',
+  'maplibre-gl/dist/maplibre-gl.mjs',
   'maplibre-gl/dist/maplibre-gl-worker.mjs',
   'maplibre-gl/dist/maplibre-gl.css',
 ])

@@ -6,6 +6,7 @@ import { useService } from '../../data/service';
 import { useStrings } from '../../strings/language';
 import { mapStrings } from '../../strings/map';
 import { useScheme } from '../../ui/theme';
+import { loadMapLibre } from './load-maplibre';
 import { FRAME_PADDING, MAP_LOAD_TIMEOUT_MS, type StoreMapProps } from './map-types';
 import { type OpenedMap, WebMapPins } from './WebMapPins';
 
@@ -28,9 +29,8 @@ export function StoreMap({ frame, markers, controls, onView, onFail }: StoreMapP
     const timer = setTimeout(onFail, MAP_LOAD_TIMEOUT_MS);
 
     async function open(): Promise<void> {
-      const library = await import('maplibre-gl');
+      const library = await loadMapLibre();
       if (left || !container.current) return;
-      library.setWorkerUrl('/maplibre-gl-worker.mjs');
       const created = new library.Map({
         container: container.current,
         style: styleUrl ?? coastlineStyle(PALETTE[scheme]),
