@@ -29,6 +29,7 @@ module.exports = {
     testMatch: [`<rootDir>/test/${platform === 'ios' ? '*' : BY_PLATFORM}.test.{ts,tsx}`],
     setupFiles: ['<rootDir>/test/support/native-modules.js'],
     setupFilesAfterEnv: ['<rootDir>/test/support/fresh-install.ts'],
+    transform: { '\\.[jt]sx?$': ['<rootDir>/test/support/transform-once.js', { platform }] },
     moduleNameMapper: {
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/../../node_modules/lucide-react-native/dist/cjs/icons/$1.js',

@@ -1,12 +1,11 @@
 // The real server, over HTTP and on Postgres, in a thread that `server.ts` calls and waits for.
 import { runAsWorker } from 'synckit';
-import { migrate } from '../../../api/src/db/migrate.ts';
-import { connect } from '../../../api/src/db/open.ts';
 import { waitSamples } from '../../../api/src/features/waits/schema.ts';
 import { addAnswers } from '../../../api/src/testing/answers.ts';
+import { migratedDatabase } from '../../../api/src/testing/migrated-database.ts';
 import { uploadModel } from '../../../api/src/testing/models.ts';
 import { startSalon } from '../../../api/src/testing/salon.ts';
-import { scratchDatabase, scratchLocation } from '../../../api/src/testing/scratch.ts';
+import { scratchLocation } from '../../../api/src/testing/scratch.ts';
 import { signIn, signInAdmin } from '../../../api/src/testing/sign-in.ts';
 import { everyDay, makeStore } from '../../../api/src/testing/stores.ts';
 
@@ -15,16 +14,8 @@ let salon = null;
 const people = new Map();
 const streams = new Map();
 
-async function migratedTemplate() {
-  const made = await scratchDatabase();
-  const database = await connect({ dataDir: '', url: made.url });
-  await database.transaction(migrate);
-  await database.close();
-  return made;
-}
-
 async function start(nowMs) {
-  template ??= await migratedTemplate();
+  template ??= await migratedDatabase();
   const location = await scratchLocation(template);
   salon = await startSalon({ now: new Date(nowMs).toISOString(), location, config: { kind: 'real' } });
 }
