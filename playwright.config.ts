@@ -1,5 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import { launchOptions, PHONE, UNOPTIMISED } from './e2e/support/chromium.ts';
+import { findHeadlessShell } from './scripts/find-program.ts';
+
+const full = launchOptions(UNOPTIMISED);
 
 export default defineConfig({
   testDir: 'e2e',
@@ -12,8 +15,16 @@ export default defineConfig({
   reporter: 'list',
   use: {
     ...PHONE,
-    launchOptions: launchOptions(UNOPTIMISED),
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },
+  // The headless shell takes less processor time, but has neither a camera nor notifications.
+  projects: [
+    { name: 'full', grep: /@devices/, workers: 1, use: { launchOptions: full } },
+    {
+      name: 'shell',
+      grepInvert: /@devices/,
+      use: { launchOptions: { ...full, executablePath: findHeadlessShell() ?? full.executablePath } },
+    },
+  ],
 });

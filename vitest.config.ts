@@ -52,6 +52,8 @@ export default defineConfig({
           name: 'system',
           include: ['system/**/*.test.ts'],
           env: { SALON_PROGRAM: PROGRAM },
+          isolate: false,
+          unstubEnvs: true,
           setupFiles: 'apps/api/src/testing/keep-pglite-compiled.ts',
           testTimeout: 600_000,
           hookTimeout: 600_000,

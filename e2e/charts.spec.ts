@@ -56,9 +56,9 @@ async function addChart(page, title) {
   await expect(row(page, title)).toBeVisible();
 }
 
-test('acceptance 1: a chart with a camera photo and 20/40/60/80 reopens with the same values', async ({
-  page,
-}) => {
+test('acceptance 1: a chart with a camera photo and 20/40/60/80 reopens with the same values', {
+  tag: '@devices',
+}, async ({ page }) => {
   await page.goto('/');
   await expect(page.getByText('No charts yet')).toBeVisible();
   await expectAccessible(page);
@@ -134,9 +134,9 @@ test('acceptance 1: a chart with a camera photo and 20/40/60/80 reopens with the
   await screenshot(page, 'charts-comfort');
 });
 
-test('acceptance 2: with the camera denied, Camera is disabled and a Settings link shows', async ({
-  openPhone,
-}) => {
+test('acceptance 2: with the camera denied, Camera is disabled and a Settings link shows', {
+  tag: '@devices',
+}, async ({ openPhone }) => {
   const page = await openPhone({ permissions: [] });
   await page.goto('/chart/new');
   await button(page, 'Camera').click();

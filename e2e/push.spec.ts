@@ -16,11 +16,9 @@ async function withPushKey(page) {
   return key;
 }
 
-test('a browser subscribes when asked to, and its worker shows a push once however often it comes', async ({
-  page,
-  context,
-  demo,
-}) => {
+test('a browser subscribes when asked to, and its worker shows a push once however often it comes', {
+  tag: '@devices',
+}, async ({ page, context, demo }) => {
   const key = await withPushKey(page);
   const subscription = {
     endpoint: 'https://fcm.googleapis.com/fcm/send/made-up',
@@ -93,7 +91,10 @@ test('a browser subscribes when asked to, and its worker shows a push once howev
   await expect(page.getByRole('heading', { name: 'Place in line' })).toBeVisible();
 });
 
-test("an iPhone's browser is told that alerts need the installed app", async ({ page, demo }) => {
+test("an iPhone's browser is told that alerts need the installed app", { tag: '@devices' }, async ({
+  page,
+  demo,
+}) => {
   await withPushKey(page);
   await page.addInitScript(() => {
     delete window.PushManager;
@@ -103,7 +104,7 @@ test("an iPhone's browser is told that alerts need the installed app", async ({ 
   await expect(page.getByText('On an iPhone, alerts need the installed app')).toBeVisible();
 });
 
-test('a reminder that was opened from its push is not shown again in the page', async ({
+test('a reminder that was opened from its push is not shown again in the page', { tag: '@devices' }, async ({
   page,
   context,
   demo,

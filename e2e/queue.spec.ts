@@ -233,11 +233,9 @@ test('a kiosk prints each ticket once, and says why it gives none: offline, paus
   await inspect(kiosk, 'kiosk-closed');
 });
 
-test("a ticket's page follows the line in the phone's language, tells its holder, and gives a place up", async ({
-  page,
-  demo,
-  openPhone,
-}) => {
+test("a ticket's page follows the line in the phone's language, tells its holder, and gives a place up", {
+  tag: '@devices',
+}, async ({ page, demo, openPhone }) => {
   const store = await openStore(demo);
   await brand(demo, store);
   const [, second, third] = [await store.issue(), await store.issue(), await store.issue()];

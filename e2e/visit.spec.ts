@@ -246,7 +246,9 @@ test.describe('in a chain of one store', () => {
   });
 });
 
-test("the demo's panel leads a Japanese visitor from sign-in to a won voucher", async ({ openPhone }) => {
+test("the demo's panel leads a Japanese visitor from sign-in to a won voucher", { tag: '@devices' }, async ({
+  openPhone,
+}) => {
   const page = await openPhone({ locale: 'ja-JP', permissions: [] });
   await page.goto('/survey');
   await expect(page.getByText('ヘアワックス')).toBeVisible();

@@ -18,6 +18,11 @@ export function findProgram(...names: string[]): string | undefined {
   return names.flatMap((name) => folders.map((folder) => join(folder, name))).find(existsSync);
 }
 
+/** Chromium without its windows. `CHROMIUM_PATH` is for every test, so it rules this out. */
+export function findHeadlessShell(): string | undefined {
+  return process.env.CHROMIUM_PATH ?? findProgram('chromium-headless-shell');
+}
+
 export function findChromium(): string | undefined {
   const onMac = '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome';
   return (

@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { findChromium, findProgram } from './find-program.ts';
+import { findChromium, findHeadlessShell, findProgram } from './find-program.ts';
 import { TOOLS } from './paths.ts';
 import { tryCommand } from './run-command.ts';
 
@@ -11,6 +11,7 @@ interface Program {
 
 const PROGRAMS = {
   Chromium: { isPresent: () => Boolean(findChromium()), debian: 'chromium' },
+  'Headless shell': { isPresent: () => Boolean(findHeadlessShell()), debian: 'chromium-headless-shell' },
   'Japanese fonts': {
     isPresent: async () =>
       process.platform !== 'linux' ||

@@ -29,6 +29,7 @@ for (const name of wanted) {
   const advice = await provide(name);
   if (advice) missing.set(name, advice);
 }
+for (const name of chosen.flatMap((suite) => suite.prefers ?? [])) await provide(name);
 
 const programFolders = ['initdb', 'weed'].flatMap((name) => findProgram(name) ?? []).map(dirname);
 const env: NodeJS.ProcessEnv = {
@@ -72,19 +73,26 @@ function describe({ name, passed, failed, seconds }: SuiteResult): string {
   return `${name.padEnd(9)}${`${Math.round(seconds)} s`.padStart(6)}  ${verdict}`;
 }
 
-const waiting = chosen.filter((suite) => !suite.needs?.some((name) => missing.has(name)));
 const results: SuiteResult[] = [];
+
+async function runAll(waiting: Suite[], atOnce: number): Promise<void> {
+  await Promise.all(
+    Array.from({ length: atOnce }, async () => {
+      for (let suite = waiting.shift(); suite; suite = waiting.shift()) {
+        const result = await buildAndRun(suite);
+        results.push(result);
+        if (result.failed > 0) console.log(result.output);
+        console.log(describe(result));
+      }
+    }),
+  );
+}
+
+const runnable = chosen.filter((suite) => !suite.needs?.some((name) => missing.has(name)));
+const patient = runnable.filter((suite) => suite.patient);
+const timed = runnable.filter((suite) => !suite.patient);
 // More suites at once than cores would slow one another by more than they fill each other's waits.
-await Promise.all(
-  Array.from({ length: Math.min(4, availableParallelism()) }, async () => {
-    for (let suite = waiting.shift(); suite; suite = waiting.shift()) {
-      const result = await buildAndRun(suite);
-      results.push(result);
-      if (result.failed > 0) console.log(result.output);
-      console.log(describe(result));
-    }
-  }),
-);
+await Promise.all([runAll(timed, Math.min(4, availableParallelism())), runAll(patient, 1)]);
 
 console.log(`\n${results.map(describe).join('\n')}`);
 for (const [name, advice] of missing) {

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { updateChain } from '@salon/contract/chain';
 import { afterAll, expect, test } from 'vitest';
 import { spawnSalon } from '../apps/api/src/testing/salon-process.ts';
-import { scratchFolder } from '../apps/api/src/testing/scratch.ts';
+import { scratchFolder, scratchLocation } from '../apps/api/src/testing/scratch.ts';
 import { signIn } from '../apps/api/src/testing/sign-in.ts';
 import mobile from '../apps/mobile/package.json';
 import { ROOT } from '../scripts/paths.ts';
@@ -19,8 +19,9 @@ cpSync(join(ROOT, 'package.json'), join(copy.path, 'package.json'));
 symlinkSync(join(ROOT, 'node_modules'), join(copy.path, 'node_modules'));
 const read = (path) => readFileSync(join(app, path), 'utf8');
 
-const server = await spawnSalon(['demo', '--empty', '--data', join(copy.path, 'data')]);
-afterAll(() => server.stop());
+const { dataDir, url, remove } = await scratchLocation();
+const server = await spawnSalon(['demo', '--empty', '--data', dataDir, '--database', url]);
+afterAll(() => server.stop().then(remove));
 const admin = await signIn(server, 'admin@demo.example');
 await admin.call(updateChain, {
   body: { name: 'Snip', nameTranslations: { ja: 'スニップ' }, accent: '#0055AA' },

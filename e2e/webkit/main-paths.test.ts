@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { HOUR_MS } from '@salon/domain/time/duration';
 import { By, Key } from 'selenium-webdriver';
 import { afterAll, expect, test } from 'vitest';
-import { scratchFolder } from '../../apps/api/src/testing/scratch.ts';
+import { scratchFolder, scratchLocation } from '../../apps/api/src/testing/scratch.ts';
 import { portrait } from '../support/charts.ts';
 import { DEMO_NOW, startDemo } from '../support/demo.ts';
 import { openStore } from '../support/visits.ts';
@@ -12,7 +12,7 @@ import { openWebKit } from './browser.ts';
 const folder = scratchFolder();
 const startBrowser = () => openWebKit(join(folder.path, 'profile'));
 let [demo, { driver, find, sees, press, close }] = await Promise.all([
-  startDemo({ empty: true, now: DEMO_NOW }),
+  startDemo({ empty: true, now: DEMO_NOW }, await scratchLocation()),
   startBrowser(),
 ]);
 afterAll(() => Promise.all([close().then(folder.remove), demo.remove()]));

@@ -33,7 +33,8 @@ export async function runSuite(
   const commands = { passed: 0, failed: 0 };
   let output = '';
   for (const command of suite.commands) {
-    const result = await tryCommand(suite.unfiltered ? command : [...command, ...filters], {
+    const priority = suite.patient ? ['nice', '-n', '19'] : [];
+    const result = await tryCommand([...priority, ...command, ...(suite.unfiltered ? [] : filters)], {
       cwd: suite.cwd,
       env: { ...env, ...suite.env },
     });

@@ -15,9 +15,13 @@ export interface Suite {
   needs?: ProgramName[];
   /** It skips some tests without these. */
   uses?: ProgramName[];
+  /** It only takes longer without these. */
+  prefers?: ProgramName[];
   builds?: readonly TargetName[];
   /** It has no tests for a filter to choose among. */
   unfiltered?: true;
+  /** It has no time limits, so it can run at the lowest priority, whenever the others leave a core idle. */
+  patient?: true;
 }
 
 /** Where a suite's runner writes its counts. A suite that writes none counts each command as one check. */
@@ -48,6 +52,7 @@ export const SUITES: Suite[] = [
     commands: [['npx', 'playwright', 'test', `--workers=${Math.max(2, WORKERS)}`, '--reporter=list,json']],
     env: { PLAYWRIGHT_JSON_OUTPUT_NAME: reportOf('browser') },
     needs: ['Chromium', 'Japanese fonts', 'PostgreSQL'],
+    prefers: ['Headless shell'],
     builds: TARGET_NAMES,
   },
   {
@@ -64,8 +69,9 @@ export const SUITES: Suite[] = [
     commands: [['npm', 'run', 'export:native', '--', '--max-workers', String(WORKERS)]],
     cwd: MOBILE,
     unfiltered: true,
+    patient: true,
   },
-  vitest('webkit', { needs: ['WebKit'], builds: TARGET_NAMES }),
+  vitest('webkit', { needs: ['WebKit', 'PostgreSQL'], builds: TARGET_NAMES }),
   vitest('rules'),
   {
     name: 'types',
@@ -76,6 +82,7 @@ export const SUITES: Suite[] = [
       path,
     ]),
     unfiltered: true,
+    patient: true,
   },
-  { name: 'lint', commands: [['npx', 'biome', 'check', '.']], unfiltered: true },
+  { name: 'lint', commands: [['npx', 'biome', 'check', '.']], unfiltered: true, patient: true },
 ];
