@@ -17,7 +17,7 @@ test('names in any language pass, and runs of symbols do not', () =>
       |Üçışık|»Überall«|D´Élite|Żółć|Źdźbło|Šťastný|Gdańsk|Žilina|Õismäe|GYŐR|Užice|Bacău|ŽĎÁR|NOVÉ ŘÍŠE|Příšťpo|Ĺubica|Ka‘a‘awa
       |Cut–n–Go|Hair•N•Go|Kɔɔ Barbers|ʜᴀɪʀ ʙʏ ᴊᴏ|Əş|Üç|Şiş 2|20 м²`,
     `CafÃ©|æ¸‹è°·|Joeâ€™s|³´É|Ñàëîí|£ódŸ|D³uga|¥x¥_¨®¯¸©±|縺ｮ|“Œ‹ž“X|Ŷϼ|????|a\uFFFDb|\u032F¼
-      |ɴ¼|˧ͧĮ|˺ȼ|Ŷɸ|˼Դ|ĹȪĮ|ȬȨʿ 1-2`,
+      |ɴ¼|˧ͧĮ|˺ȼ|Ŷɸ|˼Դ|ĹȪĮ|ȬȨʿ 1-2|\x1B$B=BC+E9\x1B(B|\x0E0-32\x0F|Caf\x1A`,
   ));
 
 const aloneIn = (encoding) => (text) => Boolean(doubtfulText(`name\n${text}\n`, encoding)?.test(text));

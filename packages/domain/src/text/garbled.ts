@@ -18,6 +18,8 @@ const SIGNS = [
   // Other encodings' bytes that happen to be valid UTF-8.
   '[À-˿][\\u0370-\\u07FF]|[\\u0370-\\u07FF][À-˿]|[\\u03E2-\\u03FF]',
   `^(?=[\\0-@¡-\\u036F]*$).*(${RARE_LETTER}[¡-\\u036F]|[¡-\\u036F]${RARE_LETTER})`,
+  // The shifts and escapes of ISO 2022, whose other bytes are all ASCII, and a converter's stand-in for a letter.
+  '[\\x0E\\x0F\\x1A\\x1B]',
   // What a spreadsheet saves for letters that its encoding lacks.
   '\\?{3}|^\\?+$',
 ];
