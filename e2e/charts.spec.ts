@@ -217,9 +217,9 @@ test('acceptance 3: Show to stylist fills the screen and keeps it awake for 2 mi
   await expectLevels(page, { Overall: 45 });
 });
 
-test('photos are stored upright without EXIF, and files follow drafts, cancels and deletes', async ({
-  page,
-}) => {
+test('photos are stored upright without EXIF, and files follow drafts, cancels and deletes', {
+  tag: '@devices',
+}, async ({ page }) => {
   await page.goto('/');
   await button(page, 'New').click();
   // What a camera stores under each EXIF orientation, for a viewer to turn upright.

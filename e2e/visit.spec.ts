@@ -85,10 +85,9 @@ test.describe('in a chain of one store', () => {
     await inspect(page, 'scan-refused');
   });
 
-  test('acceptance 8: five answers make the ticket answered and put a stamp on this month', async ({
-    demo,
-    page,
-  }) => {
+  test('acceptance 8: five answers make the ticket answered and put a stamp on this month', {
+    tag: '@devices',
+  }, async ({ demo, page }) => {
     await openStore(demo);
     const customer = await signIn(demo, EMAIL);
     await scanAtS01(demo, customer);
