@@ -7,6 +7,7 @@ const full = launchOptions(UNOPTIMISED);
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '*.spec.ts',
+  build: { external: ['**/dist/**'] },
   fullyParallel: true,
   workers: 1,
   forbidOnly: process.env.CI === 'true',

@@ -42,6 +42,7 @@ export default defineConfig({
         test: {
           name: 'webkit',
           include: ['e2e/webkit/*.test.ts'],
+          server: { deps: { external: [/\/dist\//] } },
           testTimeout: 300_000,
           hookTimeout: 300_000,
         },

@@ -204,8 +204,7 @@ test.describe('on the embedded database', () => {
       const [counter, board] = [await openPhone(TABLET), await openPhone(TABLET)];
       await counter.goto(server.url + (await store.pair('counter')));
       await board.goto(server.url + (await store.pair('board')));
-      const running = demo.child.spawnargs[demo.child.spawnargs.indexOf('--data') + 1];
-      expect(await runSalon(['backup', file, '--data', running])).toMatchObject({ status: 0 });
+      expect(await runSalon(['backup', file, '--data', demo.dataDir])).toMatchObject({ status: 0 });
 
       await demo.advanceClock(10 * MINUTE_MS);
       for (const name of ['Remove 1', 'Remove 2']) await press(counter, name);

@@ -1,11 +1,15 @@
+import { pathToFileURL } from 'node:url';
 import { getInbox, type InboxMessage, moveClock } from '@salon/contract/demo';
 import { getService } from '@salon/contract/service';
-import { type SalonProcess, spawnSalon } from '../../apps/api/src/testing/salon-process.ts';
+import { type Api, apiAt } from '../../apps/api/src/testing/request.ts';
 import { scratchFolder } from '../../apps/api/src/testing/scratch.ts';
 import { signIn } from '../../apps/api/src/testing/sign-in.ts';
 import { PROGRAM } from '../../scripts/paths.ts';
 
 process.env.SALON_PROGRAM = PROGRAM;
+
+type BuiltDemo = typeof import('../../apps/api/src/cli/demo.ts');
+const BUILT_DEMO = new URL('demo.js', pathToFileURL(PROGRAM)).href;
 
 export const ADMIN_EMAIL = 'admin@demo.example';
 /** A Wednesday morning in the middle of a month, so that no test meets a midnight by chance. */
@@ -18,7 +22,10 @@ export interface DemoOptions {
   now: string;
 }
 
-export interface Demo extends SalonProcess {
+export interface Demo extends Api {
+  dataDir: string;
+  /** What the server has printed and logged. */
+  output(): string;
   nowMs(): Promise<number>;
   moveClockTo(instant: string | number): Promise<void>;
   advanceClock(ms: number): Promise<void>;
@@ -27,6 +34,7 @@ export interface Demo extends SalonProcess {
   codeFor(email: string): Promise<string>;
   /** Signs in over the API, and gives the access token. */
   signIn(email: string): Promise<string>;
+  stop(): Promise<void>;
   remove(): Promise<void>;
 }
 
@@ -42,12 +50,21 @@ function embeddedData(): DemoData {
   return { dataDir: path, remove };
 }
 
+/** The built demo, run in this process: loading its code anew for each test would take longer than most tests' requests. */
 export async function startDemo({ empty, now }: DemoOptions, data = embeddedData()): Promise<Demo> {
-  const flags = [...(empty ? ['--empty'] : []), ...(data.url ? ['--database', data.url] : [])];
-  const salon = await spawnSalon(['demo', '--data', data.dataDir, '--now', now, ...flags]);
+  const { openDemo }: BuiltDemo = await import(BUILT_DEMO);
+  const lines: string[] = [];
+  const { url, stop } = await openDemo(
+    { empty, now: Date.parse(now), data: data.dataDir, database: data.url, host: '127.0.0.1', port: 0 },
+    { write: (line) => lines.push(line) },
+  );
+  const salon = apiAt(url);
 
   const demo: Demo = {
     ...salon,
+    dataDir: data.dataDir,
+    output: () => lines.join(''),
+    stop,
     nowMs: async () => Date.parse((await salon.call(getService)).now),
     async moveClockTo(instant) {
       await salon.call(moveClock, { body: { now: new Date(instant).toISOString() } });
@@ -61,7 +78,7 @@ export async function startDemo({ empty, now }: DemoOptions, data = embeddedData
     },
     signIn: async (email) => (await signIn(salon, email)).token,
     async remove() {
-      await salon.stop('SIGKILL');
+      await stop();
       await data.remove();
     },
   };

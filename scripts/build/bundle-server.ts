@@ -11,6 +11,8 @@ export async function bundleServer(folder: string): Promise<void> {
     absWorkingDir: ROOT,
     entryPoints: {
       salon: 'apps/api/src/cli/main.ts',
+      // Browser tests load it by this name.
+      demo: 'apps/api/src/cli/demo.ts',
       'embedded-thread': 'apps/api/src/db/embedded-thread.ts',
       'sample-thread': 'apps/api/src/features/imports/sample-thread.ts',
       'workbook-thread': 'apps/api/src/features/imports/workbook-thread.ts',

@@ -1,18 +1,4 @@
-import type { Database } from '../db/database.ts';
-import type { DatabaseLocation } from '../db/location.ts';
-import { connect } from '../db/open.ts';
-import type { Feature } from '../http/feature.ts';
-import { openPort } from '../http/port.ts';
-import { startServer } from '../http/server.ts';
-import { startScheduler } from '../jobs/scheduler.ts';
-import type { Deps } from '../runtime/deps.ts';
-import { openControl } from './control.ts';
-import type { ServerOptions } from './options.ts';
-
-export type Assemble = (
-  database: Database,
-  listeningUrl: string,
-) => Promise<{ deps: Deps; features: readonly Feature[] }>;
+import type { OpenServer } from './open-server.ts';
 
 const LOG_FLUSH_MS = 2_000;
 
@@ -27,31 +13,13 @@ function toldToStop(): Promise<unknown> {
   });
 }
 
-/** What `serve` and `demo` share: runs until SIGTERM or SIGINT, then finishes what is under way. */
-export async function runServer(
-  options: ServerOptions,
-  location: DatabaseLocation,
-  assemble: Assemble,
-): Promise<void> {
-  const database = await connect(location);
-  try {
-    const port = await openPort(options);
-    const { deps, features } = await assemble(database, port.url);
-    process.on('unhandledRejection', (err) => deps.log.error({ err }, 'unhandled rejection'));
-    const stopJobs = await startScheduler(
-      deps,
-      features.flatMap((feature) => feature.jobs ?? []),
-    );
-    const stopServer = await startServer(deps, features, port);
-    const closeControl = location.url ? undefined : await openControl(deps);
-
-    const stopping = toldToStop();
-    console.log(`Ready: ${port.url}`);
-    await stopping;
-    await Promise.all([stopServer(), stopJobs(), closeControl?.()]);
-  } finally {
-    await database.close();
-  }
+/** Keeps the process serving until SIGTERM or SIGINT. */
+export async function runServer({ url, log, stop }: OpenServer): Promise<void> {
+  process.on('unhandledRejection', (err) => log.error({ err }, 'unhandled rejection'));
+  const stopping = toldToStop();
+  console.log(`Ready: ${url}`);
+  await stopping;
+  await stop();
   // Lines that a stalled reader never takes would keep the process alive.
   setTimeout(() => process.exit(), LOG_FLUSH_MS).unref();
 }

@@ -15,7 +15,7 @@ function describeError(error: unknown): object {
  * Request lines are written together, since a write for each slows a busy server. Warnings and errors go at once.
  * What a stalled reader or a full disk cannot take is dropped, and counted in a later line.
  */
-function standardOutput(): DestinationStream {
+export function standardOutput(): DestinationStream {
   const { stdout } = process;
   let lines = '';
   let lostBytes = 0;
