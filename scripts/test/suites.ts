@@ -45,7 +45,7 @@ function vitest(name: string, more: Partial<Suite> = {}): Suite {
 /** For tests that start `salon`: the bundle starts in a fraction of the source's time. */
 const ON_BUILT_PROGRAM: Partial<Suite> = { builds: ['server'], env: { SALON_PROGRAM: PROGRAM } };
 
-/** Longest first, so that the cores finish together. */
+/** Those that often wait run beside the browser, which can use two cores. Then longest first, to finish together. */
 export const SUITES: Suite[] = [
   {
     name: 'browser',
@@ -55,15 +55,15 @@ export const SUITES: Suite[] = [
     prefers: ['Headless shell'],
     builds: TARGET_NAMES,
   },
+  vitest('postgres', { ...ON_BUILT_PROGRAM, needs: ['PostgreSQL'], uses: ['SeaweedFS'] }),
+  vitest('system', { needs: ['PostgreSQL'], builds: TARGET_NAMES }),
+  vitest('pglite', ON_BUILT_PROGRAM),
   {
     name: 'native',
     commands: [['npx', 'jest', `--maxWorkers=${WORKERS}`, '--json', `--outputFile=${reportOf('native')}`]],
     cwd: MOBILE,
     needs: ['PostgreSQL'],
   },
-  vitest('pglite', ON_BUILT_PROGRAM),
-  vitest('postgres', { ...ON_BUILT_PROGRAM, needs: ['PostgreSQL'], uses: ['SeaweedFS'] }),
-  vitest('system', { needs: ['PostgreSQL'], builds: TARGET_NAMES }),
   {
     name: 'exports',
     commands: [['npm', 'run', 'export:native', '--', '--max-workers', String(WORKERS)]],
