@@ -6,7 +6,7 @@ import type { Feature } from '../http/feature.ts';
 import { openPort } from '../http/port.ts';
 import { startServer } from '../http/server.ts';
 import { startScheduler } from '../jobs/scheduler.ts';
-import type { Deps, Stop } from '../runtime/deps.ts';
+import type { Deps } from '../runtime/deps.ts';
 import { openControl } from './control.ts';
 import type { ServerOptions } from './options.ts';
 
@@ -19,7 +19,7 @@ export interface OpenServer {
   url: string;
   log: Logger;
   /** Finishes what is under way, then closes the database. */
-  stop: Stop;
+  stop(): Promise<void>;
 }
 
 /** What `serve` and `demo` share: the database, the jobs and the port. */
