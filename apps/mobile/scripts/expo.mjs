@@ -12,7 +12,8 @@ export const resolve = createRequire(import.meta.url).resolve;
  * @returns {void}
  */
 export function expoExport(args, env = {}) {
-  execFileSync(process.execPath, [resolve('expo/bin/cli'), 'export', ...args], {
+  // Babel's trees die young, and room for them saves a twelfth of the time.
+  execFileSync(process.execPath, ['--max-semi-space-size=128', resolve('expo/bin/cli'), 'export', ...args], {
     cwd: APP_DIR,
     stdio: 'inherit',
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1', ...env },
