@@ -1,4 +1,3 @@
-import type { Logger } from 'pino';
 import type { Database } from '../db/database.ts';
 import type { DatabaseLocation } from '../db/location.ts';
 import { connect } from '../db/open.ts';
@@ -17,7 +16,6 @@ export type Assemble = (
 
 export interface OpenServer {
   url: string;
-  log: Logger;
   /** Finishes what is under way, then closes the database. */
   stop(): Promise<void>;
 }
@@ -40,7 +38,6 @@ export async function openServer(
     const closeControl = location.url ? undefined : await openControl(deps);
     return {
       url: port.url,
-      log: deps.log,
       async stop(): Promise<void> {
         await Promise.all([stopServer(), stopJobs(), closeControl?.()]).finally(() => database.close());
       },

@@ -1,4 +1,6 @@
-import type { OpenServer } from './open-server.ts';
+import type { DatabaseLocation } from '../db/location.ts';
+import { type Assemble, openServer } from './open-server.ts';
+import type { ServerOptions } from './options.ts';
 
 const LOG_FLUSH_MS = 2_000;
 
@@ -14,8 +16,17 @@ function toldToStop(): Promise<unknown> {
 }
 
 /** Keeps the process serving until SIGTERM or SIGINT. */
-export async function runServer({ url, log, stop }: OpenServer): Promise<void> {
-  process.on('unhandledRejection', (err) => log.error({ err }, 'unhandled rejection'));
+export async function runServer(
+  options: ServerOptions,
+  location: DatabaseLocation,
+  assemble: Assemble,
+): Promise<void> {
+  const { url, stop } = await openServer(options, location, async (database, listeningUrl) => {
+    const assembled = await assemble(database, listeningUrl);
+    // Before the first job or request.
+    process.on('unhandledRejection', (err) => assembled.deps.log.error({ err }, 'unhandled rejection'));
+    return assembled;
+  });
   const stopping = toldToStop();
   console.log(`Ready: ${url}`);
   await stopping;

@@ -6,14 +6,13 @@ import { locate, markAsMoved } from '../db/location.ts';
 import { claim, describeOpened } from '../db/open.ts';
 import { features } from '../features/index.ts';
 import { createLog } from '../runtime/log.ts';
-import { openServer } from './open-server.ts';
 import type { ServerOptions } from './options.ts';
 import { runServer } from './run-server.ts';
 
 export async function serve(options: ServerOptions): Promise<void> {
   const settings = readSettings(process.env);
   const location = { ...locate(options.data, settings.DATABASE_URL), poolSize: settings.DATABASE_POOL_SIZE };
-  const server = await openServer(options, location, async (database, listeningUrl) => {
+  await runServer(options, location, async (database, listeningUrl) => {
     const config = realConfig(settings, options.data, listeningUrl);
     const { isNew } = await claim(database, config);
     if (!isNew) markAsMoved(location);
@@ -21,5 +20,4 @@ export async function serve(options: ServerOptions): Promise<void> {
     core.log[isNew ? 'warn' : 'info'](describeOpened(location, isNew));
     return { deps: { ...core, config, adapters: await createAdapters(core, config, settings) }, features };
   });
-  await runServer(server);
 }
