@@ -18,7 +18,27 @@ export async function contractWrites(): Promise<Endpoint[]> {
   return [...new Set(exported)].filter((each): each is Endpoint => !!each?.method && each.method !== 'GET');
 }
 
-/** Two taps on one spot. They carry their own times, so a slow machine cannot stretch them into two single taps. */
+/** Runs in the page. Its animations stand still from when the second tap is due until it has come. */
+function awaitSecondTap(gapMs: number): void {
+  const onRelease = (act: () => void): void =>
+    addEventListener('pointerup', act, { capture: true, once: true });
+  onRelease(() => {
+    let held: Animation[] = [];
+    const timer = setTimeout(() => {
+      held = document.getAnimations();
+      for (const animation of held) animation.playbackRate = 0;
+    }, gapMs);
+    onRelease(() => {
+      clearTimeout(timer);
+      for (const animation of held) animation.playbackRate = 1;
+    });
+  });
+}
+
+/**
+ * Two taps on one spot, which a slow machine cannot stretch into two single taps. The console goes by the times that
+ * they carry, and the app by an animation.
+ */
 export async function doubleTap(control: Locator): Promise<void> {
   // A trial click would reach a listener that the page added early, and count as the first tap.
   await expect(control).toBeEnabled();
@@ -33,6 +53,7 @@ export async function doubleTap(control: Locator): Promise<void> {
     clickCount: 1,
   } as const;
   const browser = await page.context().newCDPSession(page);
+  await page.evaluate(awaitSecondTap, BETWEEN_TAPS_MS);
   const startMs = Date.now();
   for (const afterMs of [0, BETWEEN_TAPS_MS]) {
     await page.waitForTimeout(afterMs);
