@@ -9,7 +9,7 @@ import { syncCounter } from '@salon/contract/counter-line';
 import { giveUpPlace } from '@salon/contract/queue';
 import { button } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
-import { inChair, listed, openStore, region, TABLET } from './support/tablets.ts';
+import { inChair, listed, openStore, press, region, TABLET } from './support/tablets.ts';
 import { doubleTap, watchWrites } from './support/writes.ts';
 
 test.use({ empty: true });
@@ -28,15 +28,19 @@ for (const mishap of ['is tapped twice', 'loses its reply'])
     await counter.goto(await store.pair('counter'));
     const chair = region(counter, 'Chair 1');
 
-    async function write(endpoint, control, shown, body?) {
-      const watch = watches.get(control.page());
-      if (mishap === 'is tapped twice') await doubleTap(control);
-      else {
-        watch.dropNextReply(endpoint, body);
-        await expect(control).toBeEnabled();
-        await control.press('Enter');
-        await expect.poll(watch.isWaiting).toBe(false);
-      }
+    async function loseReply(endpoint, control, tap?) {
+      const screen = control.page();
+      watches.get(screen).dropNextReply(endpoint, tap);
+      await expect(control).toBeEnabled();
+      await Promise.all([
+        screen.waitForEvent('requestfailed', (request) => request.method() === endpoint.method),
+        // The counter shows a tap at once, and disables its tools from the loss until it has sent the tap again.
+        tap && screen.waitForResponse((reply) => tap.test(reply.request().postData())),
+        control.press('Enter'),
+      ]);
+    }
+    async function write(endpoint, control, shown, tap?) {
+      await (mishap === 'is tapped twice' ? doubleTap(control) : loseReply(endpoint, control, tap));
       await expect(shown).toBeVisible();
       await expect(counter.getByText(/will be sent/)).toBeHidden();
     }
@@ -51,7 +55,7 @@ for (const mishap of ['is tapped twice', 'loses its reply'])
     await write(issueTicket, button(counter, 'New ticket'), counter.getByRole('dialog'));
     // With no reply the counter prints a number of its own, which the line then takes.
     const second = await counter.locator('.ticket-number').innerText();
-    await button(counter.getByRole('dialog'), 'Done').press('Enter');
+    await press(counter.getByRole('dialog'), 'Done');
     const third = await store.issue();
     await store.issue();
     await expect(listed(counter, 'Line')).toHaveText(['1', second, '3', '4']);
@@ -69,12 +73,12 @@ for (const mishap of ['is tapped twice', 'loses its reply'])
 
     await write(updateCounter, button(counter, 'Pause admissions'), button(counter, 'Resume admissions'));
     await write(updateCounter, button(counter, 'Resume admissions'), button(counter, 'Pause admissions'));
-    await button(counter, 'Close now').press('Enter');
+    await press(counter, 'Close now');
     await write(closeCounter, button(counter, 'Close the store'), button(counter, 'Reopen'));
     await write(reopenCounter, button(counter, 'Reopen'), button(counter, 'Close now'));
 
     await page.goto(`/t/${third.barcode}`);
-    await button(page, 'Give up my place').press('Enter');
+    await press(page, 'Give up my place');
     await write(
       giveUpPlace,
       button(page.getByRole('dialog'), 'Give up my place'),

@@ -72,8 +72,6 @@ export interface WriteWatch {
   sent: string[];
   /** The next such write whose body matches takes effect, and its reply never comes. */
   dropNextReply(endpoint: Endpoint, body?: RegExp): void;
-  /** Whether a reply that is to be dropped has yet to come. */
-  isWaiting(): boolean;
 }
 
 export async function watchWrites(page: Page): Promise<WriteWatch> {
@@ -101,6 +99,5 @@ export async function watchWrites(page: Page): Promise<WriteWatch> {
   return {
     sent,
     dropNextReply: (endpoint, body = /^/) => void toDrop.set(nameOf(endpoint), body),
-    isWaiting: () => toDrop.size > 0,
   };
 }
