@@ -16,6 +16,8 @@ test("the installed app opens every tab offline, leaves the server's pages alone
 
   for (const path of ['/api/v1/openapi.json', '/console/'])
     expect((await page.goto(path)).fromServiceWorker()).toBe(false);
+  // A console cut off while loading reloads once it is online, as the emulation tells a page that is being left.
+  await expect(page.getByLabel('Email')).toBeVisible();
 
   await context.setOffline(true);
   await page.goto('/forecast?store=S01');
