@@ -35,7 +35,7 @@ export async function openWebKit(profile: string): Promise<WebKit> {
   const { screen, display } = await startScreen();
   const server = `http://127.0.0.1:${await freePort()}`;
   const service = spawn('WebKitWebDriver', [`--port=${new URL(server).port}`], {
-    stdio: 'ignore',
+    stdio: ['ignore', 'pipe', 'ignore'],
     // Without a graphics card, compositing is done by the processor and is slow.
     env: {
       ...process.env,
@@ -45,6 +45,8 @@ export async function openWebKit(profile: string): Promise<WebKit> {
       WEBKIT_DISABLE_COMPOSITING_MODE: '1',
     },
   });
+  // The browser's processes outlive the driver, and may still write to the profile. The last to end closes this pipe.
+  const ended = once(service.stdout.resume(), 'close');
   while (!(await fetch(`${server}/status`).catch(() => null))) await setTimeout(50);
   const driver = await new Builder()
     .usingServer(server)
@@ -87,6 +89,7 @@ export async function openWebKit(profile: string): Promise<WebKit> {
         service.kill();
         screen.kill();
       });
+      await ended;
     },
   };
 }
